@@ -1,0 +1,91 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const CONFIG_FILES = ['**/*.config.{js,ts}'];
+const NON_PRODUCTION_IMPORTS = {
+  regex: '^(@chit/(test|dev-server|preview|bench)|(\\.\\./)+(dev|test|bench))(/|$)',
+  message: 'Production code must not import dev/, test/ or bench/.',
+};
+
+function restrictImports(...patterns) {
+  return {
+    'no-restricted-imports': ['error', { patterns: [NON_PRODUCTION_IMPORTS, ...patterns] }],
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '**/*.generated.ts', 'screenshots/', 'test-results/']),
+  expoConfig,
+  {
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // TypeScript reports these faults, and the rules parse every dependency to find them.
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['{apps,packages,dev,bench}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, ...CONFIG_FILES],
+    extends: [typescriptEslint.configs.strictTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
+    },
+  },
+  {
+    files: ['packages/**'],
+    ignores: TEST_FILES,
+    rules: restrictImports({
+      regex: '^(node:|@chit/(server|mobile)|(\\.\\./)+apps/)',
+      message: 'Packages run on the phone and the server, so they import neither.',
+    }),
+  },
+  {
+    files: ['apps/server/**'],
+    ignores: TEST_FILES,
+    rules: restrictImports({
+      regex: '^(@chit|(\\.\\./)+\\.\\.)/mobile',
+      message: 'Move code that both apps need into packages/.',
+    }),
+  },
+  {
+    files: ['apps/mobile/**'],
+    ignores: [...TEST_FILES, ...CONFIG_FILES],
+    rules: restrictImports(
+      {
+        regex: '^(@chit|(\\.\\./)+\\.\\.)/server',
+        message: 'Move code that both apps need into packages/.',
+      },
+      {
+        regex: '^(lucide-react-native|@expo-google-fonts/[a-z-]+)$',
+        allowTypeImports: true,
+        message: 'Import one icon or font weight: the index module bundles all of them.',
+      },
+    ),
+  },
+  {
+    files: ['apps/mobile/**', 'packages/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes does not implement Array.prototype.toSorted.' },
+      ],
+    },
+  },
+);
