@@ -1,0 +1,1 @@
+export type { AlertType, ErrorCode } from './catalog.ts';
