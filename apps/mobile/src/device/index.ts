@@ -1,0 +1,4 @@
+// The native adapters are not exported here: only the production entry point imports them.
+export type * from './device';
+export { DeviceProvider, useDevice } from './DeviceProvider';
+export { useIsOnline } from './use-is-online';
