@@ -1,0 +1,58 @@
+create type payment_state as enum ('Initiated', 'Pending', 'Confirmed', 'Failed', 'Reversed');
+create type payment_method as enum ('Upi', 'BankTransfer', 'Cash', 'Cheque', 'SetOff');
+create type payment_failure_cause as enum ('Expired', 'Cancelled', 'Rejected');
+create type payer_type as enum ('Subscriber', 'Guarantor', 'Foreman');
+
+create table payments (
+  id uuid primary key default gen_random_uuid(),
+  -- Our short reference, which the payer's UPI note or transfer remark carries.
+  reference text not null unique,
+  group_id uuid not null references groups,
+  membership_id uuid not null references memberships,
+  -- The subscriber who keeps the receipt. Null on a ticket of the foreman.
+  user_id uuid references users,
+  payer_type payer_type not null default 'Subscriber',
+  guarantor_name text,
+  is_joining boolean not null default false,
+  method payment_method not null,
+  state payment_state not null,
+  quoted_paise bigint not null check (quoted_paise > 0),
+  -- Equals quoted_paise until a confirmation records what arrived.
+  amount_paise bigint not null check (amount_paise > 0),
+  -- What the payer typed. It is a hint for matching, never proof.
+  claimed_bank_reference text,
+  bank_reference text,
+  -- The money belongs to no ticket, and was posted to the user's own account.
+  is_refundable boolean not null default false,
+  receipt_number text unique,
+  created_at timestamptz not null,
+  expires_at timestamptz not null,
+  confirmed_at timestamptz,
+  confirmed_by uuid references users check (confirmed_by <> user_id),
+  failure_cause payment_failure_cause,
+  -- The operator's reason for a rejection or a reversal.
+  reason text,
+  reversed_at timestamptz,
+  check ((state in ('Confirmed', 'Reversed')) = (confirmed_at is not null)),
+  check ((confirmed_at is null) = (receipt_number is null)),
+  check ((state = 'Failed') = (failure_cause is not null)),
+  check ((state = 'Reversed') = (reversed_at is not null)),
+  check (not is_refundable or user_id is not null),
+  check (not is_joining or user_id is not null)
+);
+-- An unconfirmed joining payment is the hold on its ticket.
+create unique index payments_ticket_hold on payments (membership_id)
+  where is_joining and state in ('Initiated', 'Pending');
+create unique index payments_bank_reference on payments (bank_reference) where state = 'Confirmed';
+create index payments_claimed_bank_reference on payments (claimed_bank_reference)
+  where claimed_bank_reference is not null;
+create index payments_unconfirmed on payments (created_at) where state in ('Initiated', 'Pending');
+create index payments_refundable on payments (confirmed_at) where is_refundable;
+create index payments_membership on payments (membership_id, created_at);
+create index payments_user on payments (user_id, created_at);
+
+-- A table, because a sequence would leave a gap after each rolled-back transaction.
+create table receipt_counters (
+  financial_year text primary key,
+  receipt_count integer not null
+);

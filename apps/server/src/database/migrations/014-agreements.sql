@@ -1,0 +1,12 @@
+-- One row for each holder of a ticket: after a transfer, the new holder signs again.
+create table agreements (
+  membership_id uuid not null references memberships,
+  user_id uuid not null references users,
+  address text not null,
+  nominee_name text not null,
+  nominee_relationship text not null,
+  text_hash text not null,
+  file_id uuid not null references files,
+  signed_at timestamptz not null,
+  primary key (membership_id, user_id)
+);
