@@ -1,0 +1,35 @@
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@expo',
+  '@formatjs',
+  '@noble',
+  '@react-native',
+  '@sentry/react-native',
+  'expo',
+  'jail-monkey',
+  'lucide-react-native',
+  'react-native',
+  'standard-navigation',
+];
+
+/** Returns the Jest configuration that runs the tests in `testDirectories` on `platform`. */
+export function createJestConfig(platform, testDirectories) {
+  const transformer = ['<rootDir>/test/native/babel-transformer.cjs', { platform }];
+
+  return {
+    // `id` names the transform cache, which both platforms share.
+    id: 'chit-fund',
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/apps/mobile', '<rootDir>/test'],
+    testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
+    testTimeout: 180_000,
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/native/mock-native-views.ts'],
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    ],
+  };
+}
