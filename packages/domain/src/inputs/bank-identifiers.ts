@@ -1,0 +1,21 @@
+import { normalizeDigits, parseIdentifier } from './normalize.ts';
+
+/** Checks the format only, because offline IFSC lists omit thousands of real branches. */
+export function parseIfsc(text: string): string | null {
+  return parseIdentifier(text, /^[A-Z]{4}0[A-Z\d]{6}$/);
+}
+
+export function parseAccountNumber(text: string): string | null {
+  return parseIdentifier(text, /^\d{9,18}$/);
+}
+
+/** A UPI or IMPS reference has 12 digits; NEFT has 16 letters and digits, and RTGS 22. */
+export function parseBankReference(text: string): string | null {
+  return parseIdentifier(text, /^(\d{12}|[A-Z\d]{16}|[A-Z\d]{22})$/);
+}
+
+/** Hyphens are significant in a UPI address, so only spaces are removed. */
+export function parseUpiAddress(text: string): string | null {
+  const address = normalizeDigits(text).replace(/\s/g, '').toLowerCase();
+  return /^[a-z\d._-]{2,64}@[a-z][a-z\d.]{1,34}$/.test(address) ? address : null;
+}

@@ -1,0 +1,86 @@
+import {
+  isBusinessDate,
+  type Language,
+  toBusinessDate,
+  toBusinessTime,
+  toInstant,
+} from '@chit/domain';
+
+import { CALENDAR_NAMES } from './calendar-names.ts';
+
+export const DATE_STYLES = [
+  'date',
+  'shortDate',
+  'weekdayDate',
+  'monthYear',
+  'month',
+  'time',
+  'timeWithSeconds',
+  'dateTime',
+] as const;
+export type DateStyle = (typeof DATE_STYLES)[number];
+
+function parseInstant(value: string | Date): Date {
+  const instant =
+    typeof value === 'string' && isBusinessDate(value)
+      ? toInstant(value, '00:00')
+      : new Date(value);
+  if (Number.isNaN(instant.getTime())) {
+    throw new RangeError(`value (${String(value)}) must be a business date or an ISO instant`);
+  }
+  return instant;
+}
+
+function getDateFields(instant: Date, language: Language) {
+  const names = CALENDAR_NAMES[language];
+  // A date-only string parses as midnight UTC, so the UTC fields are the business date's.
+  const date = new Date(toBusinessDate(instant));
+  return {
+    day: date.getUTCDate(),
+    weekday: names.weekdays[date.getUTCDay()] ?? '',
+    month: names.months[date.getUTCMonth()] ?? '',
+    shortMonth: names.shortMonths[date.getUTCMonth()] ?? '',
+    year: date.getUTCFullYear(),
+  };
+}
+
+function getTimeFields(instant: Date) {
+  const timeOfDay = toBusinessTime(instant);
+  const hourOfDay = Number(timeOfDay.slice(0, 2));
+  return {
+    hour: hourOfDay % 12 || 12,
+    minute: timeOfDay.slice(3),
+    second: String(instant.getUTCSeconds()).padStart(2, '0'),
+    period: hourOfDay < 12 ? 'am' : 'pm',
+  };
+}
+
+/** Formats a business date, an ISO instant or a Date in India time. */
+export function formatDate(
+  value: string | Date,
+  language: Language,
+  style: DateStyle = 'date',
+): string {
+  const instant = parseInstant(value);
+  const { day, weekday, month, shortMonth, year } = getDateFields(instant, language);
+  const { hour, minute, second, period } = getTimeFields(instant);
+
+  switch (style) {
+    case 'date':
+      return `${day} ${shortMonth} ${year}`;
+    case 'shortDate':
+      return `${day} ${shortMonth}`;
+    case 'weekdayDate':
+      return `${weekday} ${day} ${shortMonth}`;
+    case 'monthYear':
+      return `${month} ${year}`;
+    case 'month':
+      return month;
+    case 'time':
+      return `${hour}:${minute} ${period}`;
+    case 'timeWithSeconds':
+      return `${hour}:${minute}:${second} ${period}`;
+    case 'dateTime':
+      return `${day} ${shortMonth} ${year}, ${hour}:${minute} ${period}`;
+  }
+}
