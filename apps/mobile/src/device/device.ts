@@ -57,7 +57,7 @@ export interface System {
   openSettings: () => Promise<void>;
 }
 
-/** A file in the app's own storage. It survives a restart, and can be stored as JSON. */
+/** A file in private storage. It survives a restart unless the system reclaims the space. */
 export interface LocalFile {
   /** For an image, also valid as the `uri` of an `<Image>`. */
   uri: string;
@@ -91,7 +91,7 @@ export interface Files {
   hasFile: (file: LocalFile) => Promise<boolean>;
   /** Opens the system's share sheet. */
   shareFile: (file: LocalFile) => Promise<void>;
-  /** Copies `file` to a directory that the user picks, for a Download button. */
+  /** Copies `file` to a directory that the user picks, where it outlives the app. */
   exportFile: (file: LocalFile) => Promise<'saved' | 'cancelled'>;
   /** Does nothing when `file` does not exist. */
   deleteFile: (file: LocalFile) => Promise<void>;
@@ -169,6 +169,7 @@ export type LocationResult =
   /** Location services are off, or no position arrived in time. */
   | { status: 'unavailable' };
 
+/** `undetermined` means that a request shows a prompt; `denied` that only Settings can grant it. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface Location {

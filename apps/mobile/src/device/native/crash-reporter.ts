@@ -1,0 +1,30 @@
+import { captureException, init, type ErrorEvent } from '@sentry/react-native';
+
+import type { CrashReporter } from '../device';
+
+/** Matches a word with an `@` or 4 consecutive digits: email, UPI, phone, account and ID numbers. */
+const PERSONAL_DATA_PATTERN = /[\w.+-]*(@|\d{4})[\w.@-]*/g;
+
+function redactEvent(event: ErrorEvent): ErrorEvent {
+  delete event.user;
+  delete event.request;
+  delete event.extra;
+  for (const exception of event.exception?.values ?? []) {
+    exception.value = exception.value?.replace(PERSONAL_DATA_PATTERN, '[redacted]');
+  }
+  return event;
+}
+
+/** Without `dsn`, Sentry is not started and errors go only to the device log. */
+export function createCrashReporter(dsn: string | undefined): CrashReporter {
+  if (!dsn) return { reportError: (error) => console.error(error) };
+
+  init({
+    dsn,
+    sendDefaultPii: false,
+    // Breadcrumbs hold request URLs and console output, which can name a subscriber.
+    maxBreadcrumbs: 0,
+    beforeSend: redactEvent,
+  });
+  return { reportError: (error) => void captureException(error) };
+}

@@ -1,0 +1,39 @@
+import type { Device } from '../device';
+import { createAppState } from './app-state';
+import { createCache } from './cache';
+import { camera } from './camera';
+import { clipboard } from './clipboard';
+import { createCrashReporter } from './crash-reporter';
+import { files } from './files';
+import { haptics } from './haptics';
+import { links } from './links';
+import { location } from './location';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { PdfView } from './PdfView';
+import { createScreen } from './screen';
+import { secureStorage } from './secure-storage';
+import { createSystem } from './system';
+import { transfers } from './transfers';
+
+export function createNativeDevice({ sentryDsn }: { sentryDsn: string | undefined }): Device {
+  return {
+    // First, so that a crash while creating another adapter is reported.
+    crashReporter: createCrashReporter(sentryDsn),
+    secureStorage,
+    cache: createCache(secureStorage),
+    network: createNetwork(),
+    appState: createAppState(),
+    system: createSystem(),
+    camera,
+    files,
+    transfers,
+    links,
+    clipboard,
+    haptics,
+    screen: createScreen(),
+    location,
+    notifications: createNotifications(),
+    PdfView,
+  };
+}

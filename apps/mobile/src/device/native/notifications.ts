@@ -1,0 +1,105 @@
+import { NOTIFICATION_CHANNEL_IDS, type NotificationChannelId } from '@chit/domain';
+import Constants from 'expo-constants';
+import * as ExpoNotifications from 'expo-notifications';
+
+import type { Notifications, PermissionStatus, Reminder, Unsubscribe } from '../device';
+import { getPermissionStatus } from './permission-status';
+
+/** iOS discards scheduled notifications beyond this count. */
+const MAX_REMINDER_COUNT = 64;
+
+const CHANNEL_IMPORTANCE: Record<NotificationChannelId, ExpoNotifications.AndroidImportance> = {
+  payments: ExpoNotifications.AndroidImportance.HIGH,
+  auctions: ExpoNotifications.AndroidImportance.HIGH,
+  account: ExpoNotifications.AndroidImportance.DEFAULT,
+};
+
+async function configureChannels(names: Record<NotificationChannelId, string>): Promise<void> {
+  for (const channelId of NOTIFICATION_CHANNEL_IDS) {
+    await ExpoNotifications.setNotificationChannelAsync(channelId, {
+      name: names[channelId],
+      importance: CHANNEL_IMPORTANCE[channelId],
+    });
+  }
+}
+
+async function getPermission(): Promise<PermissionStatus> {
+  return getPermissionStatus(await ExpoNotifications.getPermissionsAsync());
+}
+
+async function requestPermission(): Promise<PermissionStatus> {
+  return getPermissionStatus(await ExpoNotifications.requestPermissionsAsync());
+}
+
+async function getPushToken(): Promise<string | null> {
+  const easConfig = Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined;
+  if (!easConfig?.projectId || (await getPermission()) !== 'granted') return null;
+
+  const token = await ExpoNotifications.getExpoPushTokenAsync({ projectId: easConfig.projectId });
+  return token.data;
+}
+
+async function rescheduleReminders(reminders: Reminder[]): Promise<void> {
+  await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+
+  const upcomingReminders = reminders
+    .filter((reminder) => reminder.triggerAt.getTime() > Date.now())
+    .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
+    .slice(0, MAX_REMINDER_COUNT);
+  for (const { title, body, path, triggerAt, channelId } of upcomingReminders) {
+    await ExpoNotifications.scheduleNotificationAsync({
+      content: { title, body, data: { path }, sound: true },
+      trigger: {
+        type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+        date: triggerAt,
+        channelId,
+      },
+    });
+  }
+}
+
+/** The router opens a URL or a `//host` path outside the app, so those are not route paths. */
+function isRoutePath(value: unknown): value is string {
+  return typeof value === 'string' && value.startsWith('/') && !value.startsWith('//');
+}
+
+function subscribeToTaps(listener: (path: string) => void): Unsubscribe {
+  let lastIdentifier: string | undefined;
+
+  function handleResponse({ notification }: ExpoNotifications.NotificationResponse) {
+    // Otherwise the next subscriber, after a new sign-in, would receive this tap again.
+    ExpoNotifications.clearLastNotificationResponse();
+
+    // The tap that launches the app can arrive both as the last response and as an event.
+    const { identifier, content } = notification.request;
+    if (identifier === lastIdentifier) return;
+    lastIdentifier = identifier;
+
+    const path = content.data?.path;
+    if (isRoutePath(path)) listener(path);
+  }
+
+  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = ExpoNotifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+export function createNotifications(): Notifications {
+  let previousRescheduling = Promise.resolve();
+
+  return {
+    configureChannels,
+    getPermission,
+    requestPermission,
+    getPushToken,
+    // Calls run in sequence: interleaved calls would leave reminders from both lists.
+    replaceReminders(reminders) {
+      const rescheduling = previousRescheduling.then(() => rescheduleReminders(reminders));
+      previousRescheduling = rescheduling.catch(() => undefined);
+      return rescheduling;
+    },
+    dismissAll: ExpoNotifications.dismissAllNotificationsAsync,
+    subscribeToTaps,
+  };
+}
