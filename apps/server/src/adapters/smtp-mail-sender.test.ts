@@ -1,0 +1,110 @@
+import { inspect } from 'node:util';
+
+import { startSmtpService } from '@chit/test/local-services/smtp-service.ts';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+
+import { createSmtpMailSender } from './smtp-mail-sender.ts';
+
+const MESSAGE = {
+  to: 'lakshmi@example.com',
+  subject: 'ரசீது ₹9,000',
+  text: 'रसीद ₹9,000',
+  html: '<p>रसीद ₹9,000</p>',
+};
+
+let service;
+
+beforeEach(async () => {
+  service = await startSmtpService();
+});
+
+afterEach(() => service.stop());
+
+const createSender = (options = {}) =>
+  createSmtpMailSender({ ...service.adapterOptions, ...options });
+
+test('delivers a message in Indian scripts unchanged', async () => {
+  await createSender().sendMail(MESSAGE);
+
+  expect(service.messages).toMatchObject([
+    {
+      from: { value: [{ name: 'Example Chits', address: 'receipts@example.com' }] },
+      recipients: [MESSAGE.to],
+      subject: MESSAGE.subject,
+      text: MESSAGE.text,
+      html: MESSAGE.html,
+    },
+  ]);
+});
+
+test('delivers a binary attachment unchanged', async () => {
+  const content = Buffer.from([0x25, 0x00, 0xff, 0x0d, 0x0a, 0x2e]);
+  const attachments = [{ filename: 'receipt.pdf', contentType: 'application/pdf', content }];
+
+  await createSender().sendMail({ ...MESSAGE, attachments });
+
+  expect(service.messages[0].attachments).toMatchObject(attachments);
+});
+
+test('does not turn a line break in the subject into a header', async () => {
+  await createSender().sendMail({ ...MESSAGE, subject: 'Receipt\r\nBcc: other@example.com' });
+
+  expect(service.messages).toMatchObject([
+    { recipients: [MESSAGE.to], subject: 'Receipt Bcc: other@example.com' },
+  ]);
+});
+
+test('does not treat the recipient as an address list', async () => {
+  const delivery = createSender().sendMail({ ...MESSAGE, to: 'a@example.com, b@example.com' });
+
+  await expect(delivery).rejects.toThrow('EENVELOPE');
+  expect(service.messages).toEqual([]);
+});
+
+test.each(['starttls', 'tls'])(
+  'sends nothing to a plaintext server in mode %s',
+  async (security) => {
+    await expect(createSender({ security }).sendMail(MESSAGE)).rejects.toThrow(/ETLS|ESOCKET/);
+    expect(service.messages).toEqual([]);
+  },
+);
+
+test('rejects when authentication fails', async () => {
+  const sender = createSender({ credentials: { username: 'unknown', password: 'incorrect' } });
+
+  await expect(sender.sendMail(MESSAGE)).rejects.toThrow('code=EAUTH, responseCode=535');
+});
+
+test('reports a rejected recipient without quoting the address', async () => {
+  service.unknownRecipients.add(MESSAGE.to);
+
+  const error = await createSender()
+    .sendMail(MESSAGE)
+    .catch((error) => error);
+
+  expect(error.message).toContain('responseCode=550');
+  expect(inspect(error)).not.toContain(MESSAGE.to);
+});
+
+test.each(['failing', 'disconnecting'])('rejects when the server is %s', async (state) => {
+  service.setState(state);
+
+  await expect(createSender().sendMail(MESSAGE)).rejects.toThrow('SMTP delivery failed');
+});
+
+test('times out when the server hangs', async () => {
+  service.setState('hanging');
+
+  await expect(createSender({ timeoutMs: 50 }).sendMail(MESSAGE)).rejects.toThrow('ETIMEDOUT');
+});
+
+test('delivers again after an outage', async () => {
+  const sender = createSender();
+  service.setState('disconnecting');
+  await expect(sender.sendMail(MESSAGE)).rejects.toThrow();
+  service.setState('available');
+
+  await sender.sendMail(MESSAGE);
+
+  expect(service.messages).toHaveLength(1);
+});

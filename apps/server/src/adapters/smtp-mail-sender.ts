@@ -1,0 +1,46 @@
+import { createTransport } from 'nodemailer';
+
+import { callService } from './call-service.ts';
+import type { MailSender } from './mail-sender.ts';
+
+/** Mandatory STARTTLS (port 587), implicit TLS (port 465), or plaintext for a local relay. */
+export const SMTP_SECURITY_MODES = ['starttls', 'tls', 'none'] as const;
+
+export interface SmtpOptions {
+  host: string;
+  port: number;
+  security: (typeof SMTP_SECURITY_MODES)[number];
+  credentials?: { username: string; password: string };
+  /** The From header, for example `Example Chits <receipts@example.com>`. */
+  from: string;
+  timeoutMs?: number;
+}
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+
+export function createSmtpMailSender(options: SmtpOptions): MailSender {
+  const { host, port, security, credentials, from, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const transport = createTransport({
+    host,
+    port,
+    secure: security === 'tls',
+    requireTLS: security === 'starttls',
+    ignoreTLS: security === 'none',
+    auth: credentials && { user: credentials.username, pass: credentials.password },
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+
+  return {
+    async sendMail({ to, subject, text, html, attachments }) {
+      // Nodemailer parses a string as an address list; the object form is always one recipient.
+      const recipient = { name: '', address: to };
+      await callService('SMTP delivery', () =>
+        transport.sendMail({ from, to: recipient, subject, text, html, attachments }),
+      );
+    },
+  };
+}
