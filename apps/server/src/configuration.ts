@@ -16,13 +16,14 @@ const MAXIMUM_POOL_SIZE = 200;
 const DEFAULT_SMTP_PORTS = { starttls: 587, tls: 465, none: 25 };
 
 export interface Configuration {
-  database: { url: string; poolSize: number };
+  databaseUrl: string;
+  databasePoolSize: number;
   host: string;
   port: number;
   trustedProxies: string[];
   logLevel: (typeof LOG_LEVELS)[number];
   metrics: { host: string; port: number };
-  secrets: { tokenSecret: string; encryptionKey: Buffer; razorpayWebhookSecret?: string };
+  secrets: { tokenSecret: Buffer; encryptionKey: Buffer; gatewaySecret?: string };
   msg91: Msg91Options;
   expoPush: ExpoPushOptions;
   smtp: SmtpOptions;
@@ -33,11 +34,9 @@ export interface Configuration {
 export function parseConfiguration(environment: Environment): Configuration {
   const reader = createEnvironmentReader(environment);
   const configuration: Configuration = {
-    database: {
-      url: reader.readRequired('DATABASE_URL', RULES.databaseUrl),
-      poolSize:
-        reader.readInteger('DATABASE_POOL_SIZE', MINIMUM_POOL_SIZE, MAXIMUM_POOL_SIZE) ?? 20,
-    },
+    databaseUrl: reader.readRequired('DATABASE_URL', RULES.databaseUrl),
+    databasePoolSize:
+      reader.readInteger('DATABASE_POOL_SIZE', MINIMUM_POOL_SIZE, MAXIMUM_POOL_SIZE) ?? 20,
     host: reader.readOptional('HOST', RULES.host) ?? '127.0.0.1',
     port: reader.readInteger('PORT', 0, MAXIMUM_PORT) ?? 3000,
     trustedProxies: readTrustedProxies(reader),
@@ -65,15 +64,15 @@ function readTrustedProxies(reader: EnvironmentReader): string[] {
 }
 
 function readSecrets(reader: EnvironmentReader): Configuration['secrets'] {
-  const tokenSecret = reader.readRequired('TOKEN_SECRET', RULES.secret);
+  const tokenSecretHex = reader.readRequired('TOKEN_SECRET', RULES.secret);
   const encryptionKeyHex = reader.readRequired('ENCRYPTION_KEY', RULES.secret);
-  if (tokenSecret !== '' && tokenSecret.toLowerCase() === encryptionKeyHex.toLowerCase()) {
+  if (tokenSecretHex !== '' && tokenSecretHex.toLowerCase() === encryptionKeyHex.toLowerCase()) {
     reader.errors.push('ENCRYPTION_KEY must differ from TOKEN_SECRET');
   }
   return {
-    tokenSecret,
+    tokenSecret: Buffer.from(tokenSecretHex, 'hex'),
     encryptionKey: Buffer.from(encryptionKeyHex, 'hex'),
-    razorpayWebhookSecret: reader.readOptional('RAZORPAY_WEBHOOK_SECRET', RULES.webhookSecret),
+    gatewaySecret: reader.readOptional('RAZORPAY_WEBHOOK_SECRET', RULES.webhookSecret),
   };
 }
 
