@@ -6,12 +6,10 @@ import { afterAll, beforeAll } from 'vitest';
 
 import { describeFileStoreContract } from '../contracts/file-store-contract.ts';
 
-const {
-  S3_ENDPOINT: endpoint,
-  S3_REGION: region = 'us-east-1',
-  S3_ACCESS_KEY_ID: accessKeyId = 'test',
-  S3_SECRET_ACCESS_KEY: secretAccessKey = 'test',
-} = process.env;
+const endpoint = process.env.S3_ENDPOINT;
+const region = process.env.S3_REGION ?? 'us-east-1';
+const accessKeyId = process.env.S3_ACCESS_KEY_ID ?? 'test';
+const secretAccessKey = process.env.S3_SECRET_ACCESS_KEY ?? 'test';
 if (!endpoint) {
   throw new Error(
     'S3_ENDPOINT must be the URL of an S3-compatible server on which to create a bucket',
