@@ -15,17 +15,21 @@ type SectionKey<Feature, Section extends string> =
 export type ErrorCode = SectionKey<Features[keyof Features], 'errors'>;
 /** An alert type exists only where a feature's `alertMessages` section gives it a message. */
 export type AlertType = SectionKey<Features[keyof Features], 'alertMessages'>;
+/** An audit action exists only where a feature's `auditMessages` section describes it. */
+export type AuditAction = SectionKey<Features[keyof Features], 'auditMessages'>;
 
 export type Catalog = Features & {
   errors: Record<ErrorCode, string>;
   alertMessages: Record<AlertType, { title: string; body: string }>;
+  auditMessages: Record<AuditAction, string>;
 };
 
-type FeatureMessages = Record<string, { errors?: object; alertMessages?: object } & object>;
+type SectionName = 'errors' | 'alertMessages' | 'auditMessages';
+type FeatureMessages = Record<string, Partial<Record<SectionName, object>> & object>;
 
 const FEATURES_BY_LANGUAGE: Record<Language, Record<string, object>> = { en, hi, ta, te, kn, ml };
 
-function mergeSection(features: FeatureMessages, section: 'errors' | 'alertMessages'): object {
+function mergeSection(features: FeatureMessages, section: SectionName): object {
   const entries = Object.values(features).flatMap((feature) =>
     Object.entries(feature[section] ?? {}),
   );
@@ -39,5 +43,6 @@ export function buildCatalog(language: Language): object {
     ...features,
     errors: mergeSection(features, 'errors'),
     alertMessages: mergeSection(features, 'alertMessages'),
+    auditMessages: mergeSection(features, 'auditMessages'),
   };
 }

@@ -1,4 +1,4 @@
-export type { AlertType, ErrorCode } from './catalog.ts';
+export type { AlertType, AuditAction, ErrorCode } from './catalog.ts';
 export { type DateStyle, formatDate } from './format-date.ts';
 export { formatLakhs, formatPercent } from './format-number.ts';
 export { createI18n, getTranslator, type Translator } from './i18n.ts';

@@ -1,1 +1,6 @@
-export const branches = {};
+export const branches = {
+  auditMessages: {
+    branchCreated: 'Added the {{name}} branch',
+    branchUpdated: 'Edited the {{name}} branch',
+  },
+};

@@ -1,1 +1,5 @@
-export const kyc = {};
+export const kyc = {
+  auditMessages: {
+    kycImageViewed: 'Viewed a KYC photo',
+  },
+};

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+
+import type { Context } from './context.ts';
+import { ApiError } from './errors/api-error.ts';
+import { registerAccessControl } from './http/access-control.ts';
+import type { App } from './http/app.ts';
+import { handleError } from './http/error-handler.ts';
+import { registerRateLimit } from './http/rate-limit.ts';
+import { compileValidator } from './http/validator.ts';
+import { registerSocket } from './modules/realtime/register-socket.ts';
+import { registerRoutes } from './modules/routes.ts';
+
+const MAXIMUM_JSON_BODY_BYTES = 64 * 1024;
+/** Long enough to receive the largest upload over a weak mobile connection. */
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+interface ServerOptions {
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  trustedProxies?: string[];
+}
+
+/** Builds the HTTP and WebSocket server. The caller listens, and closes `context` afterwards. */
+export function buildServer(context: Context, { trustedProxies = [] }: ServerOptions = {}): App {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app: App = Fastify({
+    loggerInstance,
+    genReqId: () => randomUUID(),
+    bodyLimit: MAXIMUM_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    exposeHeadRoutes: false,
+    trustProxy: trustedProxies,
+  });
+
+  app.setValidatorCompiler(compileValidator);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request) => {
+    throw new ApiError('NOT_FOUND', `no ${request.method} route matches the path`);
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers({ 'x-request-id': request.id, 'cache-control': 'no-store' });
+    done();
+  });
+
+  app.register(helmet);
+  app.register(async (api: App) => {
+    registerAccessControl(api, context);
+    await registerRateLimit(api);
+    await registerSocket(api, context);
+    registerRoutes(api, context);
+  });
+  return app;
+}

@@ -1,0 +1,44 @@
+import { PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+
+import type { Job } from './job.ts';
+
+const POOL_SIZE = 3;
+const DEFAULT_TIMEOUT_SECONDS = 300;
+/** With backoff up to 5 minutes, this outlasts an outage of about two days. */
+const RETRY_OPTIONS = { retryLimit: 600, retryDelay: 1, retryBackoff: true, retryDelayMax: 300 };
+
+interface JobQueueOptions {
+  databaseUrl: string;
+  hasWorkers: boolean;
+  logger: Logger;
+}
+
+/** Creates or upgrades pg-boss's schema and the queue of each job. */
+export async function installJobQueue(databaseUrl: string, jobs: Job[]): Promise<void> {
+  const jobQueue = new PgBoss({ connectionString: databaseUrl, schedule: false, supervise: false });
+  await jobQueue.start();
+  try {
+    for (const { queue } of jobs) {
+      const expireInSeconds = queue.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS;
+      await jobQueue.createQueue(queue.name);
+      await jobQueue.updateQueue(queue.name, { ...RETRY_OPTIONS, expireInSeconds, notify: true });
+    }
+  } finally {
+    await jobQueue.stop();
+  }
+}
+
+export async function startJobQueue(options: JobQueueOptions): Promise<PgBoss> {
+  const jobQueue = new PgBoss({
+    connectionString: options.databaseUrl,
+    max: POOL_SIZE,
+    migrate: false,
+    registerInstance: false,
+    schedule: options.hasWorkers,
+    supervise: options.hasWorkers,
+    useListenNotify: options.hasWorkers,
+  });
+  jobQueue.on('error', (error) => options.logger.error(error, 'job queue error'));
+  return jobQueue.start();
+}

@@ -1,0 +1,7 @@
+import type { Job } from '../jobs/job.ts';
+import { AUTH_JOBS } from './auth/jobs.ts';
+
+// prettier-ignore
+export const JOBS: Job[] = [
+  ...AUTH_JOBS,
+];

@@ -1,0 +1,27 @@
+import type { ClientMessage } from '@chit/domain';
+import { Type } from 'typebox';
+import { Compile } from 'typebox/compile';
+
+import { Id } from '../../http/schemas.ts';
+
+const validator = Compile(
+  Type.Union([
+    Type.Object({ type: Type.Literal('authenticate'), accessToken: Type.String() }),
+    Type.Object({
+      type: Type.Literal('joinRoom'),
+      auctionId: Id,
+      afterSequence: Type.Integer({ minimum: 0, maximum: 1_000_000 }),
+    }),
+    Type.Object({ type: Type.Literal('leaveRoom'), auctionId: Id }),
+  ]),
+);
+
+/** Returns null unless `data` is the JSON of a client message. */
+export function parseClientMessage(data: Buffer): ClientMessage | null {
+  try {
+    const message: unknown = JSON.parse(data.toString());
+    return validator.Check(message) ? message : null;
+  } catch {
+    return null;
+  }
+}

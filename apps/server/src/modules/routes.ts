@@ -1,0 +1,15 @@
+import type { Context } from '../context.ts';
+import type { App } from '../http/app.ts';
+import { registerAuthRoutes } from './auth/routes.ts';
+import { registerBranchRoutes } from './branches/routes.ts';
+import { registerFileRoutes } from './files/routes.ts';
+import { registerHealthRoutes } from './health/routes.ts';
+import { registerUserRoutes } from './users/routes.ts';
+
+export function registerRoutes(app: App, context: Context): void {
+  registerAuthRoutes(app, context);
+  registerBranchRoutes(app, context);
+  registerFileRoutes(app, context);
+  registerHealthRoutes(app, context);
+  registerUserRoutes(app, context);
+}

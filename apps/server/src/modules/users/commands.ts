@@ -1,0 +1,51 @@
+import { isAdult, toBusinessDate, type Language } from '@chit/domain';
+
+import type { Context } from '../../context.ts';
+import { runInTransaction } from '../../database/transaction.ts';
+import { ApiError } from '../../errors/api-error.ts';
+import type { Caller } from '../../security/caller.ts';
+import { publishDataChange } from '../realtime/publish-event.ts';
+import { findUserByPhone, getUser, lockUser } from './queries.ts';
+import type { ProfileInput } from './schemas.ts';
+
+/** Returns the id of the user who signs in with `phone`. */
+export async function findOrCreateUser(
+  context: Context,
+  { phone, language }: { phone: string; language?: Language },
+): Promise<string> {
+  const existingUser = await findUserByPhone(context, phone);
+  if (existingUser !== undefined) return existingUser.id;
+  const { id } = await context.database
+    .insertInto('users')
+    .values({ phone, language, createdAt: context.clock.getTime() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export function updateProfile(context: Context, { userId }: Caller, input: ProfileInput) {
+  return runInTransaction(context, async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    const name = input.name?.trim() ?? user.name;
+    const dateOfBirth = input.dateOfBirth ?? user.dateOfBirth;
+
+    if (dateOfBirth !== null && !isAdult(dateOfBirth, toBusinessDate(context.clock.getTime()))) {
+      throw new ApiError('UNDER_AGE', 'dateOfBirth must be at least 18 years ago');
+    }
+    const isIdentityChanged = name !== user.name || dateOfBirth !== user.dateOfBirth;
+    if (isIdentityChanged && (user.kycState === 'Submitted' || user.kycState === 'Verified')) {
+      throw new ApiError(
+        'IDENTITY_LOCKED',
+        `name and dateOfBirth are fixed while kycState is ${user.kycState}`,
+      );
+    }
+
+    await transaction.database
+      .updateTable('users')
+      .set({ ...input, name })
+      .where('id', '=', userId)
+      .execute();
+    await publishDataChange(transaction, [userId]);
+    return getUser(transaction, userId);
+  });
+}
