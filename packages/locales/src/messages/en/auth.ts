@@ -1,1 +1,3 @@
-export const auth = {};
+export const auth = {
+  unexpectedError: 'Something went wrong. Please try again.',
+};

@@ -1,1 +1,3 @@
-export const auth = {};
+export const auth = {
+  unexpectedError: 'कुछ गड़बड़ हो गई। फिर से कोशिश करें।',
+};

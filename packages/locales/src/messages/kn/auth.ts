@@ -1,1 +1,3 @@
-export const auth = {};
+export const auth = {
+  unexpectedError: 'ಏನೋ ತಪ್ಪಾಗಿದೆ. ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
+};

@@ -1,1 +1,3 @@
-export const auth = {};
+export const auth = {
+  unexpectedError: 'എന്തോ പിശക് പറ്റി. വീണ്ടും ശ്രമിക്കൂ.',
+};

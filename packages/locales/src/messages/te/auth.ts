@@ -1,1 +1,3 @@
-export const auth = {};
+export const auth = {
+  unexpectedError: 'ఏదో పొరపాటు జరిగింది. మళ్లీ ప్రయత్నించండి.',
+};

@@ -1,0 +1,54 @@
+import type { ErrorCode } from '@chit/locales';
+
+const FIRST_SERVER_ERROR_STATUS = 500;
+
+type ErrorDetails = Partial<Record<string, string | number>>;
+
+interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  details?: ErrorDetails;
+}
+
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  /** Null when no response arrived. */
+  readonly status: number | null;
+  readonly code: ErrorCode;
+  readonly details: ErrorDetails;
+
+  constructor(status: number | null, body: ErrorBody) {
+    super(body.message);
+    this.status = status;
+    this.code = body.code;
+    this.details = body.details ?? {};
+  }
+}
+
+function isErrorBody(body: unknown): body is ErrorBody {
+  return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+}
+
+/** A proxy in front of the server can answer with a body of its own, such as an HTML page. */
+export function createResponseError(status: number, body: unknown): ApiError {
+  if (isErrorBody(body)) return new ApiError(status, body);
+  return new ApiError(status, {
+    code: 'SERVICE_UNAVAILABLE',
+    message: `The response with status ${status} has no error code`,
+  });
+}
+
+export function createNetworkError(cause: unknown): ApiError {
+  return new ApiError(null, { code: 'NETWORK_ERROR', message: `No response: ${String(cause)}` });
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** True for a 4xx response. After any other failure the request may still have been executed. */
+export function isRejection(error: unknown): error is ApiError {
+  return (
+    error instanceof ApiError && error.status !== null && error.status < FIRST_SERVER_ERROR_STATUS
+  );
+}
