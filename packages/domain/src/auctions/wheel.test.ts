@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+
+import { MAXIMUM_MEMBER_COUNT } from '../money/plan-terms.ts';
+import { calculateWheelAngle, getTicketAtPointer } from './wheel.ts';
+
+test("stops at the centre of the winner's segment", () => {
+  // Ticket 11 is the second of four, so its centre starts 135° clockwise from the pointer.
+  expect(calculateWheelAngle([27, 3, 18, 11], 11) % 360).toBe(360 - 135);
+});
+
+test('points at the winner for every ticket count and every winner', () => {
+  for (let ticketCount = 1; ticketCount <= MAXIMUM_MEMBER_COUNT; ticketCount += 1) {
+    const ticketNumbers = Array.from({ length: ticketCount }, (_, index) => ticketCount - index);
+
+    const ticketsAtPointer = ticketNumbers.map((winner) =>
+      getTicketAtPointer(ticketNumbers, calculateWheelAngle(ticketNumbers, winner)),
+    );
+
+    expect(ticketsAtPointer).toEqual(ticketNumbers);
+  }
+});
+
+test('rejects a winner that is not on the wheel', () => {
+  expect(() => calculateWheelAngle([3, 11], 4)).toThrow('winnerTicketNumber (4)');
+});

@@ -1,0 +1,46 @@
+import { LANGUAGES } from '@chit/domain';
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { CALENDAR_NAMES } from './calendar-names.ts';
+import { formatDate } from './format-date.ts';
+
+afterEach(() => vi.unstubAllEnvs());
+
+test.each([
+  ['date', '9 Jan 2027'],
+  ['shortDate', '9 Jan'],
+  ['weekdayDate', 'Saturday 9 Jan'],
+  ['monthYear', 'January 2027'],
+  ['month', 'January'],
+  ['time', '7:00 pm'],
+  ['timeWithSeconds', '7:00:05 pm'],
+  ['dateTime', '9 Jan 2027, 7:00 pm'],
+])('formats the %s style as %s', (style, expected) => {
+  expect(formatDate('2027-01-09T13:30:05Z', 'en', style)).toBe(expected);
+});
+
+test('shows India time on a phone set to Dubai', () => {
+  vi.stubEnv('TZ', 'Asia/Dubai');
+
+  expect(formatDate('2027-01-31T18:30:00Z', 'en', 'dateTime')).toBe('1 Feb 2027, 12:00 am');
+});
+
+test('keeps a business date unchanged west of UTC', () => {
+  vi.stubEnv('TZ', 'America/Los_Angeles');
+
+  expect(formatDate('2027-02-01', 'en', 'date')).toBe('1 Feb 2027');
+});
+
+test('formats noon as 12:00 pm', () => {
+  expect(formatDate(new Date('2027-01-09T06:30:00Z'), 'en', 'time')).toBe('12:00 pm');
+});
+
+test('rejects a value that is not a date', () => {
+  expect(() => formatDate('tomorrow', 'en', 'date')).toThrow('value (tomorrow)');
+});
+
+test.each(LANGUAGES)('%s has a distinct name for every month and weekday', (language) => {
+  const { months, shortMonths, weekdays } = CALENDAR_NAMES[language];
+
+  expect([months, shortMonths, weekdays].map((names) => new Set(names).size)).toEqual([12, 12, 7]);
+});
