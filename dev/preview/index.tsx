@@ -4,6 +4,7 @@ import { App } from '@chit/mobile/src/App';
 import { registerRootComponent } from 'expo';
 
 import { createPreviewDevice } from './preview-device';
+import { applySimulatedFontScale } from './preview-device/font-scale';
 
 /** Browser tests share one build, and store their own server's URL under this key. */
 const API_URL_STORAGE_KEY = 'preview.apiUrl';
@@ -17,4 +18,5 @@ function Preview() {
   return <App device={device} apiUrl={apiUrl} />;
 }
 
+applySimulatedFontScale();
 registerRootComponent(Preview);

@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-native',
   'standard-navigation',
 ];
+const SERVER_MODULE_PATTERN = '/(apps/server|dev/server|test/(server|factories))/.*\\.ts$';
 
 /** Returns the Jest configuration that runs the tests in `testDirectories` on `platform`. */
 export function createJestConfig(platform, testDirectories) {
@@ -24,11 +25,21 @@ export function createJestConfig(platform, testDirectories) {
     testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
     testTimeout: 180_000,
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/native/mock-native-views.ts'],
-    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
+    testEnvironment: '<rootDir>/test/native/environment.cjs',
+    setupFilesAfterEnv: [
+      '<rootDir>/test/native/mock-native-views.ts',
+      '<rootDir>/test/native/mock-layout.ts',
+    ],
+    transform: {
+      [SERVER_MODULE_PATTERN]: '<rootDir>/test/native/server-module-transformer.cjs',
+      '\\.[jt]sx?$': transformer,
+      '\\.mjs$': transformer,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      // Already CommonJS. The environment supplies the `EXPO_OS` that Babel would inline.
+      '/node_modules/expo-router/build/',
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
     ],
   };

@@ -4,7 +4,7 @@ const SIMULATION_KEY = 'preview.simulation';
  * Phone conditions that a browser does not have. Set them in the browser's console, for example:
  * `localStorage.setItem('preview.simulation', '{"isRooted":true,"upi":"appList"}')`.
  */
-interface Simulation {
+export interface Simulation {
   isRooted?: boolean;
   camera?: 'denied' | 'cancelled';
   location?: 'denied' | 'unavailable';
@@ -13,6 +13,8 @@ interface Simulation {
   upi?: 'none' | 'appList';
   /** An ISO 639 code. The default is the browser's language list. */
   systemLanguage?: string;
+  /** For example 1.3. Chromium enlarges text only while it emulates a mobile device. */
+  fontScale?: number;
 }
 
 export function readSimulation(): Simulation {

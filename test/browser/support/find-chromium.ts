@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+export function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const executablePath =
+    CHROMIUM_PATH ??
+    PATH.split(path.delimiter)
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+      .find((candidate) => existsSync(candidate));
+
+  if (executablePath === undefined) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
