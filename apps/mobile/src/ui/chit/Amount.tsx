@@ -1,0 +1,78 @@
+import { formatRupees } from '@chit/domain';
+import { useWindowDimensions } from 'react-native';
+
+import { Text } from '../primitives/Text';
+import type { ColorName } from '../theme/colors';
+import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+
+const RUPEE_SYMBOL = '₹';
+const SYMBOL_SIZE_RATIO = 0.68;
+const AVERAGE_CHARACTER_WIDTH_EM = 0.5;
+/** The horizontal padding of a screen and a card together. */
+const SURROUNDING_PADDING_DP = 72;
+
+interface AmountProps {
+  amountPaise: number;
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Shows a plus sign on a positive amount. A negative amount always has a minus sign. */
+  signed?: boolean;
+  /** The width of what shares the line with a large amount, such as a countdown ring. */
+  reservedWidthDp?: number;
+}
+
+function getSignPrefix(amountPaise: number, isSigned: boolean): string {
+  if (amountPaise < 0) return '−\u00A0';
+  return isSigned && amountPaise > 0 ? '+\u00A0' : '';
+}
+
+export function Amount({
+  amountPaise,
+  variant = 'body',
+  color = 'text',
+  signed = false,
+  reservedWidthDp = 0,
+}: AmountProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const sign = getSignPrefix(amountPaise, signed);
+  const rupees = formatRupees(Math.abs(amountPaise));
+  const text = sign + rupees;
+  const variantSize = TEXT_VARIANTS[variant].fontSize;
+
+  if (variantSize < TEXT_VARIANTS.title.fontSize) {
+    return (
+      <Text variant={variant} weight="semibold" color={color} tabular>
+        {text}
+      </Text>
+    );
+  }
+
+  // A line break inside a number would misstate it, so a large amount shrinks to fit.
+  const widthEm = text.length * AVERAGE_CHARACTER_WIDTH_EM * fontScale;
+  const fontSize = Math.min(
+    variantSize,
+    (width - SURROUNDING_PADDING_DP - reservedWidthDp) / widthEm,
+  );
+  return (
+    <Text
+      variant={variant}
+      language="en"
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={{ fontSize }}
+    >
+      {sign}
+      <Text
+        variant={variant}
+        language="en"
+        weight="regular"
+        color={color === 'text' ? 'textMuted' : color}
+        style={{ fontSize: fontSize * SYMBOL_SIZE_RATIO }}
+      >
+        {RUPEE_SYMBOL}
+      </Text>
+      {rupees.replace(RUPEE_SYMBOL, '')}
+    </Text>
+  );
+}

@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../primitives/Icon';
+import { Row } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { TONE_COLORS, type Tone } from '../theme/colors';
+
+interface ChipProps {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+}
+
+export function Chip({ label, tone = 'neutral', icon }: ChipProps) {
+  const { foreground, background } = TONE_COLORS[tone];
+
+  // The outer row keeps the chip at its content's width in a column that stretches its children.
+  return (
+    <Row style={styles.container}>
+      <Row gap="xs" paddingY="xs" radius="md" background={background} style={styles.chip}>
+        {icon && <Icon icon={icon} size="sm" color={foreground} />}
+        <Text variant="label" color={foreground}>
+          {label}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { maxWidth: '100%' },
+  chip: { paddingHorizontal: 10 },
+});

@@ -1,0 +1,100 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../primitives/Icon';
+import { IconTile } from '../primitives/IconTile';
+import { Row } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import type { ColorName, Tone } from '../theme/colors';
+import { CONTROL_HEIGHT_DP, SPACING } from '../theme/metrics';
+import { useTextWidthScale } from '../theme/use-text-width-scale';
+
+/** With less width than this for the text, `trailing` wraps to the next line. */
+const MIN_TEXT_WIDTH_DP = 104;
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  icon?: LucideIcon;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Must not be a control if the row has `onPress`: screen readers skip nested controls. */
+  trailing?: ReactNode;
+  /** Further content under the subtitle. */
+  children?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = 'textMuted',
+  icon,
+  tone,
+  leading,
+  trailing,
+  children,
+  onPress,
+  chevron = onPress !== undefined && !trailing,
+  testID,
+}: ListRowProps) {
+  const textWidthScale = useTextWidthScale();
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      {leading}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH_DP * textWidthScale }]}>
+          <Text weight="semibold">{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          )}
+          {children ? <View style={styles.details}>{children}</View> : null}
+        </View>
+        {trailing ? <Row>{trailing}</Row> : null}
+      </View>
+      {chevron && <Icon icon={ChevronRight} />}
+    </>
+  );
+
+  if (!onPress)
+    return (
+      <View testID={testID} style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable testID={testID} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: CONTROL_HEIGHT_DP,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  details: { gap: SPACING.xs, marginTop: SPACING.xs },
+});

@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../primitives/Icon';
+import { Row } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { TOUCH_TARGET_DP } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeScope';
+
+const UNSELECTED_COLORS = { text: 'text', fill: 'surface', border: 'border' } as const;
+const SELECTED_COLORS = {
+  solid: { text: 'background', fill: 'text', border: 'text' },
+  accent: { text: 'warning', fill: 'surface', border: 'warning' },
+} as const;
+
+interface ChoiceChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  disabled?: boolean;
+  variant?: keyof typeof SELECTED_COLORS;
+  role?: 'button' | 'tab' | 'radio' | 'checkbox';
+}
+
+/** A pressable pill that grows to share its row. */
+export function ChoiceChip({
+  label,
+  onPress,
+  selected = false,
+  disabled = false,
+  variant = 'solid',
+  role = 'button',
+}: ChoiceChipProps) {
+  const { colors } = useTheme();
+  const { text, fill, border } = selected ? SELECTED_COLORS[variant] : UNSELECTED_COLORS;
+  const isCheckable = role === 'radio' || role === 'checkbox';
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isCheckable ? selected : undefined}
+      aria-selected={isCheckable ? undefined : selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.target, disabled && styles.disabled]}
+    >
+      <Row
+        justify="center"
+        gap="xs"
+        paddingX="md"
+        paddingY="xs"
+        radius="xl"
+        background={fill}
+        style={[styles.chip, { borderColor: colors[border] }]}
+      >
+        {role === 'checkbox' && selected && <Icon icon={Check} size="sm" color={text} />}
+        <Text variant="caption" weight="semibold" align="center" color={text}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_DP, maxWidth: '100%' },
+  chip: { minWidth: TOUCH_TARGET_DP, minHeight: 44, borderWidth: 1 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,74 @@
+import type { Language } from '@chit/domain';
+import { StyleSheet } from 'react-native';
+
+import { Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { CONTROL_HEIGHT_DP, RADII, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeScope';
+import { SelectionMark } from './SelectionMark';
+
+interface OptionRowProps {
+  label: string;
+  description?: string;
+  /** The language of `label`, where it differs from the app's. */
+  language?: Language;
+  selected: boolean;
+  disabled?: boolean;
+  role?: 'radio' | 'checkbox';
+  onPress: () => void;
+}
+
+export function OptionRow({
+  label,
+  description,
+  language,
+  selected,
+  disabled = false,
+  role = 'radio',
+  onPress,
+}: OptionRowProps) {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={selected}
+      accessibilityHint={description}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.row,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+        selected && { backgroundColor: colors.primarySubtle, borderColor: colors.primary },
+        disabled && { backgroundColor: colors.surfaceMuted },
+      ]}
+    >
+      <SelectionMark kind={role} selected={selected} />
+      <Stack flex>
+        <Text weight="semibold" language={language} color={disabled ? 'textMuted' : 'text'}>
+          {label}
+        </Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: CONTROL_HEIGHT_DP,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.md,
+    borderWidth: 1,
+  },
+});

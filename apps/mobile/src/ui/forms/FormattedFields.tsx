@@ -1,0 +1,66 @@
+import { parseRupees } from '@chit/domain';
+import { formatLakhs } from '@chit/locales';
+import { useWatch, type FieldValues } from 'react-hook-form';
+
+import { useTextLanguage } from '../theme/use-text-language';
+import { insertDateSeparators } from './input-formats';
+import { TextField, type TextFieldProps } from './TextField';
+
+const DATE_FORMAT = 'DD/MM/YYYY';
+/** Leaves room for the prefixes and separators of a pasted amount or phone number. */
+const MAX_NUMBER_LENGTH = 20;
+const LAKH_PAISE = 1_00_000_00;
+const THOUSAND_RUPEES_PAISE = 1_000_00;
+
+/** Restates a large round amount in lakhs, so that a missing or extra zero is noticed. */
+export function AmountField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  const language = useTextLanguage();
+  const text = useWatch({ control: props.control, name: props.name });
+  const amountPaise = parseRupees(text) ?? 0;
+  const isExactInLakhs =
+    amountPaise >= LAKH_PAISE &&
+    amountPaise < 100 * LAKH_PAISE &&
+    amountPaise % THOUSAND_RUPEES_PAISE === 0;
+  const suffix = isExactInLakhs ? formatLakhs(amountPaise, language).replace('₹', '') : undefined;
+
+  return (
+    <TextField
+      prefix="₹"
+      suffix={suffix}
+      inputMode="decimal"
+      maxLength={MAX_NUMBER_LENGTH}
+      {...props}
+    />
+  );
+}
+
+export function PhoneField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  return (
+    <TextField
+      prefix="+91"
+      inputMode="tel"
+      autoComplete="tel-national"
+      textContentType="telephoneNumber"
+      maxLength={MAX_NUMBER_LENGTH}
+      {...props}
+    />
+  );
+}
+
+export function DateField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  return (
+    <TextField
+      placeholder={DATE_FORMAT}
+      inputMode="numeric"
+      maxLength={DATE_FORMAT.length}
+      formatText={insertDateSeparators}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { Language } from '@chit/domain';
+import { useWindowDimensions } from 'react-native';
+
+import { useTextLanguage } from './use-text-language';
+
+const WORD_WIDTH_RATIOS: Record<Language, number> = {
+  en: 1,
+  hi: 1,
+  te: 1.15,
+  kn: 1.15,
+  ta: 1.3,
+  ml: 1.3,
+};
+
+/** Returns the factor by which a text column must widen for the language and the font size. */
+export function useTextWidthScale(): number {
+  const { fontScale } = useWindowDimensions();
+  return WORD_WIDTH_RATIOS[useTextLanguage()] * fontScale;
+}
