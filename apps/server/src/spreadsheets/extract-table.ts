@@ -62,15 +62,26 @@ function selectSheet(
     return header ? [{ name, header, bodyRows: rows.slice(rows.indexOf(header) + 1) }] : [];
   });
   const populatedCandidates = candidates.filter(({ bodyRows }) => bodyRows.length > 0);
-  if (populatedCandidates.length > 1) {
-    const sheetNames = populatedCandidates.map(({ name }) => name).join(', ');
-    throw new ApiError('SPREADSHEET_SHEET_AMBIGUOUS', `sheets ${sheetNames} all match the layout`, {
-      sheetNames,
-    });
-  }
   const selected = populatedCandidates[0] ?? candidates[0];
   if (!selected) throw createMissingHeaderError(sheets, matcher);
-  return selected;
+
+  const matchingSheets = [
+    selected,
+    ...populatedCandidates,
+    ...sheets.filter((sheet) => isContinuationSheet(sheet, selected.header)),
+  ];
+  const matchingNames = [...new Set(matchingSheets.map(({ name }) => name))];
+  if (matchingNames.length === 1) return selected;
+  const sheetNames = matchingNames.join(', ');
+  throw new ApiError('SPREADSHEET_SHEET_AMBIGUOUS', `sheets ${sheetNames} all match the layout`, {
+    sheetNames,
+  });
+}
+
+/** PDF converters write each page to its own sheet, with the header on the first only. */
+function isContinuationSheet({ rows: [firstRow] }: Sheet, header: SheetRow): boolean {
+  if (!firstRow || countColumns(firstRow) !== countColumns(header)) return false;
+  return firstRow.cells.some((cell) => /^\d/.test(cell));
 }
 
 function createMissingHeaderError(sheets: Sheet[], matcher: HeaderMatcher): ApiError {

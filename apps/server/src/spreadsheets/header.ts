@@ -51,7 +51,15 @@ export class HeaderMatcher {
   }
 
   isHeader(cells: string[]): boolean {
-    return this.listMissingColumnNames([cells]).length === 0;
+    // Called for every row of a file, most of which are rejected here: no column name has a digit.
+    const textCells = cells.filter((cell) => cell !== '' && !/\d/.test(cell));
+    if (this.#layout.requiredColumnSets.every(({ length }) => textCells.length < length))
+      return false;
+
+    const headings = textCells.map(normalizeColumnName);
+    return this.#layout.requiredColumnSets.some((columns) =>
+      columns.every((column) => this.#findIndexes(headings, column).length > 0),
+    );
   }
 
   /** Returns the required columns that are absent from the row most similar to a header. */

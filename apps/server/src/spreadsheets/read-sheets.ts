@@ -22,6 +22,9 @@ export interface Sheet {
 /** Blocks the thread, and a corrupt file can exhaust its heap: call it in a worker. */
 export function readSheets(bytes: Buffer, separator: string | undefined): Sheet[] {
   const workbook = readWorkbook(bytes, separator);
+  if (workbook.SheetNames.length === 0) {
+    throw new ApiError('SPREADSHEET_CORRUPT', 'workbook has no readable sheet');
+  }
   return workbook.SheetNames.map((name) => {
     // SheetJS lists a sheet that it failed to parse, but omits its content.
     const worksheet = workbook.Sheets[name];

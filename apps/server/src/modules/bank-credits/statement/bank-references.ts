@@ -14,15 +14,17 @@ const UTR = /^(?=[A-Z])(?=(?:[A-Z]*\d){7})(?!.*XXX)(?:[A-Z\d]{16}|[A-Z\d]{22})$/
 const CHANNEL = /(?<![A-Z])(UPI|IMPS|NEFT|RTGS|CASH|CHQ|CHEQUE|CLG|INT|INTEREST)(?![A-Z])/;
 const ACCOUNT_OR_PHONE_NUMBER =
   /\b(A\/C|AC|ACC|ACCT|ACCOUNT|FROM|FRM|TO|MOB|MOBILE|PH|PHONE)[ .]*(NO|NUMBER)?[ .:]*\d+\b/g;
-const LABELLED_RRN = /\b(?:UPI|IMPS|NEFT|RRN|UTR|REF)(?:\W+(?:CR|IN|NO|P2A|P2P|P2M))?\W*(\d{12})\b/;
+/** Twelve digits directly after the channel, a label or the payer's IFSC. */
+const LABELLED_RRN =
+  /\b(?:UPI|IMPS|NEFT|RRN|UTR|REF|[A-Z]{4}0\w{6})(?:\W+(?:CR|IN|NO|P2A|P2P|P2M))?\W*(\d{12})\b/;
 
 export function hasReferenceFormat(token: string): boolean {
   return RRN.test(token) || UTR.test(token.toUpperCase());
 }
 
 /**
- * Returns the transfer's references, most trustworthy first. A number that could recur in the
- * payer's next transfer is excluded, because it would make two credits look like one.
+ * Returns the references from the row's most trustworthy source. Other numbers are excluded: one
+ * that recurs in the payer's next transfer would make two credits look like one.
  */
 export function findBankReferences(
   cells: StatementCells,
@@ -30,18 +32,18 @@ export function findBankReferences(
   date: string,
 ): string[] {
   const declaredReference = parseBankReference(removeZeroPadding(cells.utr));
-  const columnText = removeZeroPadding(cells.reference);
-  const narrationReferences = findReferencesInText(narration, date);
-  const confirmedReferences = narrationReferences.filter(
-    (reference) => reference === declaredReference || columnText.includes(reference),
-  );
-  const references = confirmedReferences.length > 0 ? confirmedReferences : narrationReferences;
+  if (declaredReference !== null && /[1-9]/.test(declaredReference)) return [declaredReference];
 
-  if (declaredReference !== null && !/^0+$/.test(declaredReference)) {
-    return [...new Set([declaredReference, ...references])];
-  }
   // The general reference column can hold a number that is internal to the bank.
-  return references.length > 0 ? references : findReferencesInText(columnText, date);
+  const columnText = removeZeroPadding(cells.reference);
+  const columnReferences = RRN.test(columnText)
+    ? [columnText]
+    : findReferencesInText(columnText, date);
+  return selectFirstNonEmpty([
+    columnReferences.filter((reference) => narration.toUpperCase().includes(reference)),
+    findReferencesInText(narration, date),
+    columnReferences,
+  ]);
 }
 
 function removeZeroPadding(text = ''): string {
@@ -54,14 +56,15 @@ function findReferencesInText(text: string, date: string): string[] {
     .split(/[^A-Z\d]+/)
     .map((token) => token.replace(/^(UPI|IMPS|RRN|UTR|REF)(?=\d{12}$)/, ''));
   const rrns = [...new Set(tokens.filter((token) => RRN.test(token)))];
-  const labelledRrns = rrns.filter((rrn) => rrn === LABELLED_RRN.exec(searchText)?.[1]);
+  const labelledNumber = LABELLED_RRN.exec(searchText)?.[1];
+  const labelledRrns = rrns.filter((rrn) => rrn === labelledNumber);
   // A later token of the same format is in the payer's name or note.
   const utrs = tokens.filter((token) => UTR.test(token)).slice(0, 1);
   const nonPhoneRrns = rrns.filter(
     (rrn) => !rrn.startsWith('91') || parsePhoneNumber(rrn) === null,
   );
   const rankedRrns = [
-    rrns.filter((rrn) => isRrnOfDate(rrn, date)),
+    rrns.filter((rrn) => isRrnOfDate(rrn, date)).slice(0, 1),
     labelledRrns.filter((rrn) => nonPhoneRrns.includes(rrn)),
     nonPhoneRrns,
     labelledRrns,

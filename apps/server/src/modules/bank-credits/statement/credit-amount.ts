@@ -10,7 +10,7 @@ const CREDIT_DIRECTION = /^(c|cr|credit|credited|deposit)\.?$/i;
 const DEBIT_DIRECTION = /^(d|dr|db|debit|debited|withdrawal)\.?$/i;
 const OUTGOING_REPORT_TYPE = /refund|payout|settlement|chargeback|reversal|adjustment|fee/i;
 const SUCCESS_STATUS =
-  /^((txn|transaction|payment)[ _])?(success|successful|succeeded|captured|completed?|settled|paid|credited|received)$/i;
+  /^((txn|transaction|payment)[ _])?(success|successful|succeeded|captured|completed?|settled|paid|credited|received)\.?$/i;
 const NON_SUCCESS_STATUS =
   /fail|unsuccessful|pending|declined|rejected|cancel|expired|^refunded|reversed|created|initiated|authori[sz]ed|processing|dropped|timed? ?out/i;
 
@@ -39,7 +39,8 @@ export function readCreditAmount(
 }
 
 function readCreditColumn(cells: StatementCells): number | InvalidCell {
-  if (cells.credit === '' && cells.debit === '') return { column: 'credit', code: 'CELL_EMPTY' };
+  if (cells.debit !== undefined && isBlankCell(cells.debit) && isBlankCell(cells.credit))
+    return { column: 'credit', code: 'CELL_EMPTY' };
   const creditPaise = parseSignedAmountCell(cells.credit);
   const debitPaise = parseSignedAmountCell(cells.debit);
   if (creditPaise === null) return { column: 'credit', code: 'CELL_AMOUNT_INVALID' };

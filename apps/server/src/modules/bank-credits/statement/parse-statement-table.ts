@@ -36,6 +36,7 @@ export async function parseStatementTable(table: Table<StatementColumn>): Promis
   const rows = await listTransactionRows(table.rows);
   await assertDayFirstDates(rows);
   const hasNegativeAmounts = rows.some((row) => /^-\d/.test(row.cells.amount ?? ''));
+  const truncatedRow = findTruncatedRow(rows);
 
   const statement: BankStatement = { credits: [], unreadableRows: [] };
   for await (const row of iterateCooperatively(rows)) {
@@ -44,6 +45,10 @@ export async function parseStatementTable(table: Table<StatementColumn>): Promis
     if ('code' in result) {
       statement.unreadableRows.push(
         createCellProblem(table.headings, row, result.column, result.code),
+      );
+    } else if (row === truncatedRow) {
+      statement.unreadableRows.push(
+        createCellProblem(table.headings, row, 'balance', 'CELL_EMPTY'),
       );
     } else {
       statement.credits.push(result);
@@ -89,9 +94,7 @@ function parseCreditRow(
   const balancePaise = parseSignedAmountCell(cells.balance);
   if (balancePaise === null) return { column: 'balance', code: 'CELL_AMOUNT_INVALID' };
 
-  const narration = [cells.narration, cells.payerName, cells.note]
-    .filter((text) => !isBlankCell(text))
-    .join(' / ');
+  const narration = buildNarration(cells);
   if (narration.length > MAXIMUM_NARRATION_LENGTH)
     return { column: 'narration', code: 'CELL_TOO_LONG' };
 
@@ -108,6 +111,18 @@ function parseCreditRow(
     payerUpiAddress: findUpiAddress(cells.payerUpiAddress, narration),
     balancePaise: isBlankCell(cells.balance) ? null : balancePaise,
   };
+}
+
+/** A note beside a bank's narration was added by a person, and must not change the credit. */
+function buildNarration({ narration, payerName, note, status }: StatementCells): string {
+  if (narration !== undefined && status === undefined) return narration;
+  return [narration, payerName, note].filter((text) => !isBlankCell(text)).join(' / ');
+}
+
+/** An interrupted download can end inside the last amount, before that row's balance. */
+function findTruncatedRow(rows: StatementRow[]): StatementRow | undefined {
+  const firstIndex = rows.findIndex((row) => row.cells.balance === '');
+  return firstIndex > 0 && firstIndex === rows.length - 1 ? rows[firstIndex] : undefined;
 }
 
 /** Excel saves a 12-digit reference in scientific notation, or without its leading zeros. */

@@ -89,16 +89,21 @@ const COLUMN_NAMES = {
   ],
 };
 
+const AMOUNT_COLUMNS = ['credit', 'amount'] as const;
+/** Without one of these, every credit would silently lack its bank reference. */
+const IDENTIFYING_COLUMNS = ['narration', 'note', 'utr', 'reference'] as const;
+
 export type StatementColumn = keyof typeof COLUMN_NAMES;
 export type StatementCells = Cells<StatementColumn>;
 export type StatementRow = TableRow<StatementColumn>;
 
 export const STATEMENT_LAYOUT: TableLayout<StatementColumn> = {
   columnNames: COLUMN_NAMES,
-  requiredColumnSets: [
-    ['date', 'credit'],
-    ['date', 'amount'],
-  ],
+  requiredColumnSets: AMOUNT_COLUMNS.flatMap((amountColumn) =>
+    IDENTIFYING_COLUMNS.map(
+      (identifyingColumn) => ['date', amountColumn, identifyingColumn] satisfies StatementColumn[],
+    ),
+  ),
   // A second "Dr / Cr" column describes the balance.
   adjacentColumns: { direction: 'amount' },
 };

@@ -69,8 +69,10 @@ function isPossibleTransaction(row: StatementRow): boolean {
   // A footer such as "Page 1 of 2" can be in an amount column.
   if (listAmountCells(row).some((cell) => /[1-9]/.test(cell) && !/^[a-z]{4}/i.test(cell)))
     return true;
-  // A date alone is the time of the export.
-  if (parseDateCell(date) !== null) return Object.values(otherCells).some(Boolean);
+  if (parseDateCell(date) !== null) {
+    // A date alone, or beside a page number, is the time of the export.
+    return Object.values(otherCells).some((cell) => cell !== '' && !FOOTER_TEXT.test(cell));
+  }
   return DATE_PREFIX.test(date) || hasShiftedDate(row);
 }
 
