@@ -10,6 +10,7 @@ export default defineConfig({
     include: ['{packages,apps/server,dev/server,test/scenarios}/**/*.test.ts'],
     // Files share loaded modules, which take seconds to import, but each has its own database.
     isolate: false,
+    fsModuleCache: true,
     maxWorkers: Math.min(availableParallelism(), MAXIMUM_WORKER_COUNT),
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -12,6 +12,7 @@ export * from './dates/countdown.ts';
 export * from './dates/due-date.ts';
 export * from './dates/financial-year.ts';
 export * from './distance.ts';
+export * from './group.ts';
 export * from './inputs/bank-identifiers.ts';
 export * from './inputs/identity-numbers.ts';
 export { normalizeDigits } from './inputs/normalize.ts';

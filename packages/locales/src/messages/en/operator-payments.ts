@@ -1,1 +1,5 @@
-export const operatorPayments = {};
+export const operatorPayments = {
+  errors: {
+    BANK_REFERENCE_USED: 'This bank reference already confirms another payment.',
+  },
+};

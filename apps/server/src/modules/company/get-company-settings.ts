@@ -1,0 +1,20 @@
+import type { Context } from '../../context.ts';
+import { ApiError } from '../../errors/api-error.ts';
+
+export function findCompanySettings(context: Context) {
+  return context.database.selectFrom('companySettings').selectAll().executeTakeFirst();
+}
+
+export async function getCompanySettings(context: Context) {
+  const settings = await findCompanySettings(context);
+  if (settings === undefined) {
+    throw new ApiError('COMPANY_NOT_CONFIGURED', 'no operator has saved the company settings');
+  }
+  return settings;
+}
+
+/** The letterhead of every PDF. */
+export async function getDocumentIssuer(context: Context) {
+  const { name, gstNumber, tollFreeNumber } = await getCompanySettings(context);
+  return { name, details: [`GSTIN ${gstNumber}`, tollFreeNumber] };
+}

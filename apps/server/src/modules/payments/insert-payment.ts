@@ -1,0 +1,52 @@
+import { randomInt } from 'node:crypto';
+
+import { PAYMENT_EXPIRY_HOURS, type PaymentMethod } from '@chit/domain';
+
+import type { PayerType } from '../../database/schema.generated.ts';
+import type { Transaction } from '../../database/transaction.ts';
+import type { Payment } from './get-payment.ts';
+
+/** Leaves out characters that people confuse, and vowels, so that no word or name is a reference. */
+const REFERENCE_LETTERS = 'BCDFGHJKMNPQRSTVWXZ';
+const REFERENCE_CHARACTERS = `${REFERENCE_LETTERS}23456789`;
+const REFERENCE_LENGTH = 8;
+
+export interface NewPayment {
+  groupId: string;
+  membershipId: string;
+  userId: string | null;
+  method: PaymentMethod;
+  amountPaise: number;
+  isJoining?: boolean;
+  payerType?: PayerType;
+  guarantorName?: string;
+}
+
+function generateReference(): string {
+  const characters = Array.from({ length: REFERENCE_LENGTH }, (_, index) => {
+    // A leading letter keeps a reference distinct from any number in a bank's narration.
+    const alphabet = index === 0 ? REFERENCE_LETTERS : REFERENCE_CHARACTERS;
+    return alphabet.charAt(randomInt(alphabet.length));
+  });
+  return characters.join('');
+}
+
+/** Inserts an Initiated payment with a new reference. The caller holds the group's lock. */
+export async function insertPayment(transaction: Transaction, input: NewPayment): Promise<Payment> {
+  const now = transaction.clock.getTime();
+  const payment = await transaction.database
+    .insertInto('payments')
+    .values({
+      ...input,
+      reference: generateReference(),
+      state: 'Initiated',
+      quotedPaise: input.amountPaise,
+      createdAt: now,
+      expiresAt: new Date(now.getTime() + PAYMENT_EXPIRY_HOURS * 3_600_000),
+    })
+    .onConflict((conflict) => conflict.column('reference').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  // No row means that the random reference was taken.
+  return payment ?? insertPayment(transaction, input);
+}

@@ -1,0 +1,43 @@
+import { createBranch } from '@chit/server/modules/branches/commands.ts';
+
+import type { TestServer } from '../server/test-server.ts';
+import { getDefaultOperator } from './users.ts';
+
+export const COMPANY_SETTINGS = {
+  name: 'Sample Chits & Co',
+  gstNumber: '33AAACS1234A1ZS',
+  gstBasisPoints: 1800,
+  upiAddress: 'chits@okhdfcbank',
+  upiLimitPaise: 1_00_000_00,
+  payeeName: 'Sample Chits & Co',
+  accountNumber: '50200012345678',
+  ifsc: 'HDFC0000001',
+  payoutPeriodDays: 7,
+  tollFreeNumber: '18000000000',
+  whatsappPhone: '+919000000000',
+};
+
+/** Saves the company settings and one branch, unless they exist. */
+export async function setUpCompany(server: TestServer) {
+  await server.database
+    .insertInto('companySettings')
+    .values(COMPANY_SETTINGS)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const existingBranch = await server.database
+    .selectFrom('branches')
+    .select('id')
+    .where('name', '=', 'T. Nagar')
+    .executeTakeFirst();
+  if (existingBranch !== undefined) return { branchId: existingBranch.id };
+
+  const branch = await createBranch(server.context, await getDefaultOperator(server), {
+    name: 'T. Nagar',
+    city: 'Chennai',
+    address: '12, Usman Road, T. Nagar',
+    hours: 'Mon to Sat, 10 am to 6 pm',
+    latitude: 13.0418,
+    longitude: 80.2341,
+  });
+  return { branchId: branch.id };
+}
