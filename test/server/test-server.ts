@@ -58,7 +58,7 @@ export async function createTestServer({ gatewaySecret, ...overrides }: TestServ
     runDueJobs: () => runDueJobs(context),
     /** Serves HTTP and the socket on a free loopback port, and resolves to the base URL. */
     listen: async () =>
-      app.server.listening ? app.listeningOrigin : app.listen({ host: '127.0.0.1' }),
+      app.server.listening ? app.listeningOrigin : app.listen({ host: '127.0.0.1', port: 0 }),
     async close() {
       app.server.closeAllConnections();
       await app.close();

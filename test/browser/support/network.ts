@@ -1,8 +1,9 @@
 import type { Page, Request, Route } from '@playwright/test';
 
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
 export type Network = ReturnType<typeof controlNetwork>;
 
-/** In each function, `pathPart` selects the API requests whose path contains it; the default is all. */
 export function controlNetwork(page: Page) {
   const activeRequests = new Set<Request>();
   page.on('request', (request) => {
@@ -12,11 +13,16 @@ export function controlNetwork(page: Page) {
   page.on('requestfinished', (request) => activeRequests.delete(request));
   page.on('requestfailed', (request) => activeRequests.delete(request));
 
-  async function interceptRequests(pathPart: string, handleRoute: (route: Route) => unknown) {
+  /** Intercepts the API requests that have `method`, and whose path contains `pathPart`. */
+  async function interceptRequests(
+    method: Method,
+    pathPart: string,
+    handleRoute: (route: Route) => unknown,
+  ) {
     const previewOrigin = new URL(page.url()).origin;
     await page.route(
       (url) => url.origin !== previewOrigin && url.pathname.includes(pathPart),
-      handleRoute,
+      (route) => (route.request().method() === method ? handleRoute(route) : route.fallback()),
     );
   }
 
@@ -25,11 +31,11 @@ export function controlNetwork(page: Page) {
     hasActiveRequests: () => activeRequests.size > 0,
 
     /** Leaves the requests unanswered. They never reach the server. */
-    holdRequests: (pathPart = '') =>
-      interceptRequests(pathPart, (route) => activeRequests.delete(route.request())),
+    holdRequests: (method: Method, pathPart = '') =>
+      interceptRequests(method, pathPart, (route) => activeRequests.delete(route.request())),
 
-    failRequests: (pathPart = '') =>
-      interceptRequests(pathPart, (route) =>
+    failRequests: (method: Method, pathPart = '') =>
+      interceptRequests(method, pathPart, (route) =>
         route.fulfill({
           status: 503,
           json: { code: 'SERVICE_UNAVAILABLE', message: 'failRequests intercepted the request' },

@@ -20,12 +20,12 @@ export interface CaptureOptions extends Scene {
 const GENERIC_STATES = {
   loading: (scene: Scene): Scene => ({
     ...scene,
-    prepareNetwork: (network) => network.holdRequests(),
+    prepareNetwork: (network) => network.holdRequests('GET'),
     interact: undefined,
   }),
   error: (scene: Scene): Scene => ({
     ...scene,
-    prepareNetwork: (network) => network.failRequests(),
+    prepareNetwork: (network) => network.failRequests('GET'),
     interact: ({ page, t }) =>
       page
         .getByRole('button', { name: t('ui.retry') })

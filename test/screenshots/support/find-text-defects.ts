@@ -49,7 +49,9 @@ function inspectVisibleTexts(): { text: string; layoutDefect: LayoutDefect | nul
       if (!isTooWide && !isTooTall) continue;
 
       if (style.textOverflow === 'ellipsis') return 'is truncated';
-      return isTooWide && bounds.width >= innerWidth ? 'overflows the viewport' : 'is clipped';
+      return isTooWide && bounds.width >= document.body.clientWidth
+        ? 'overflows the viewport'
+        : 'is clipped';
     }
 
     const hasSplitAmount = getLineBoxes(node, /\d[\d,.]*\d/g).some((boxes) =>
