@@ -1,3 +1,4 @@
+import type { AuctionEvent } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Transaction } from '../../database/transaction.ts';
@@ -8,11 +9,19 @@ const MAXIMUM_USER_IDS_PER_EVENT = 150;
 
 /** What one process tells all processes, itself included, when a transaction commits. */
 export type ServerEvent =
-  { type: 'dataChanged'; userIds: string[] } | { type: 'sessionsChanged'; userId: string };
+  | { type: 'dataChanged'; userIds: string[] }
+  | { type: 'sessionsChanged'; userId: string }
+  | { type: 'ticketChanged'; userId: string }
+  /** `events` may stop short of `lastSequence`; the receiver then reads the rest. */
+  | { type: 'auctionChanged'; auctionId: string; lastSequence: number; events: AuctionEvent[] };
+
+/** The statement that publishes `event`, for a caller that prefixes it with its own writes. */
+export function buildPublishStatement(event: ServerEvent) {
+  return sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`;
+}
 
 export async function publishEvent(transaction: Transaction, event: ServerEvent): Promise<void> {
-  const payload = JSON.stringify(event);
-  await sql`select pg_notify(${EVENT_CHANNEL}, ${payload})`.execute(transaction.database);
+  await buildPublishStatement(event).execute(transaction.database);
 }
 
 /**

@@ -47,7 +47,7 @@ export async function registerSocket(app: App, context: Context): Promise<void> 
     }
     // A heartbeat promises that events are arriving. Without one, the phone falls back to polling.
     if (!listener.isListening()) return;
-    broadcastMessage(connections, { type: 'heartbeat', serverTime: now.toISOString() });
+    broadcastMessage(connections, { type: 'heartbeat', serverTime: now.toISOString(), rooms: [] });
   }
 
   const heartbeatTimer = setInterval(sendHeartbeats, HEARTBEAT_INTERVAL_MS);

@@ -28,7 +28,7 @@ async function openConnection(
   await closeRevokedConnections(context, [connection]);
   broadcastMessage([connection], { type: 'ready' });
   const serverTime = context.clock.getTime().toISOString();
-  broadcastMessage([connection], { type: 'heartbeat', serverTime });
+  broadcastMessage([connection], { type: 'heartbeat', serverTime, rooms: [] });
 }
 
 /** Handles one client's messages in order, until its socket closes. */
