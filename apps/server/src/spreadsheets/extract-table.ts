@@ -13,13 +13,16 @@ const MAXIMUM_CELL_LENGTH = 5_000;
 export function extractTable(bytes: Buffer, layout: TableLayout<string>): Table<string> {
   const matcher = new HeaderMatcher(layout);
   const separator = findSeparator(bytes, matcher);
-  const { header, bodyRows } = selectSheet(readSheets(bytes, separator), matcher);
+  const { header, titleRows, bodyRows } = selectSheet(readSheets(bytes, separator), matcher);
   if (bodyRows.length > MAXIMUM_ROW_COUNT) throw createRowLimitError();
 
   let indexByColumn = matcher.locateColumns(header.cells);
   let columnCount = countColumns(header);
-  const headings = selectCells(header, indexByColumn);
-  const rows: TableRow<string>[] = [];
+  const table: Table<string> = {
+    headings: selectCells(header, indexByColumn),
+    titleRows: titleRows.map((row) => buildTableRow(row, indexByColumn)),
+    rows: [],
+  };
   for (const row of bodyRows) {
     // A repeated header may order its columns differently, as when two exports are concatenated.
     if (matcher.isHeader(row.cells)) {
@@ -28,14 +31,12 @@ export function extractTable(bytes: Buffer, layout: TableLayout<string>): Table<
       continue;
     }
     assertCellBoundaries(row, separator, columnCount);
-    rows.push({
-      rowNumber: row.rowNumber,
-      cells: selectCells(row, indexByColumn),
-      firstCell: row.cells.find(Boolean) ?? '',
+    table.rows.push({
+      ...buildTableRow(row, indexByColumn),
       overflowCell: separator ? row.cells.slice(columnCount).find(Boolean) : undefined,
     });
   }
-  return { headings, rows };
+  return table;
 }
 
 /**
@@ -54,12 +55,14 @@ function findSeparator(bytes: Buffer, matcher: HeaderMatcher): string | undefine
 function selectSheet(
   sheets: Sheet[],
   matcher: HeaderMatcher,
-): { header: SheetRow; bodyRows: SheetRow[] } {
+): { header: SheetRow; titleRows: SheetRow[]; bodyRows: SheetRow[] } {
   const candidates = sheets.flatMap(({ name, rows }) => {
     const header = rows
       .slice(0, HEADER_SEARCH_ROW_COUNT)
       .find((row) => matcher.isHeader(row.cells));
-    return header ? [{ name, header, bodyRows: rows.slice(rows.indexOf(header) + 1) }] : [];
+    if (!header) return [];
+    const index = rows.indexOf(header);
+    return [{ name, header, titleRows: rows.slice(0, index), bodyRows: rows.slice(index + 1) }];
   });
   const populatedCandidates = candidates.filter(({ bodyRows }) => bodyRows.length > 0);
   const selected = populatedCandidates[0] ?? candidates[0];
@@ -130,6 +133,14 @@ function hasUnclosedQuote(cell: string, separator: string, columnCount: number):
 
 function countColumns(header: SheetRow): number {
   return header.cells.findLastIndex(Boolean) + 1;
+}
+
+function buildTableRow(row: SheetRow, indexByColumn: Map<string, number>): TableRow<string> {
+  return {
+    rowNumber: row.rowNumber,
+    cells: selectCells(row, indexByColumn),
+    firstCell: row.cells.find(Boolean) ?? '',
+  };
 }
 
 function selectCells(row: SheetRow, indexByColumn: Map<string, number>): Cells<string> {

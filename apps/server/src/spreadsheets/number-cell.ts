@@ -2,6 +2,8 @@ import { parseRupees } from '@chit/domain';
 
 const BLANK_PLACEHOLDER = /^([-–—]*|n\/?a|nil|null|none)$/i;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d\d$/i;
+/** A two-decimal amount that a program printed unrounded, such as 116965.64000000001. */
+const FLOATING_POINT_ERROR = /^\d{1,10}\.\d\d(0{5}|9{5})\d+$/;
 const NEGATIVE_FORMATS = [
   /^[-−](.+)$/,
   /^(?:₹|rs\.?|inr) ?-(.+)$/i,
@@ -23,6 +25,7 @@ export function isScientificNotation(text = ''): boolean {
 /** Returns paise, 0 for a blank cell, or null if `text` is not an unsigned amount. */
 export function parseAmountCell(text = ''): number | null {
   const amountText = text.replace(/^(inr|₹)|(inr|₹)$/i, '').trim();
+  if (FLOATING_POINT_ERROR.test(amountText)) return parseRupees(Number(amountText).toFixed(2));
   // Some banks write an amount below one rupee, or zero, without its integer part.
   return isBlankCell(amountText) ? 0 : parseRupees(amountText.replace(/^\./, '0.'));
 }

@@ -6,7 +6,7 @@ import type { Table, TableLayout, TableRow } from './table.ts';
 import { createTaskQueue } from './task-queue.ts';
 
 const DEFAULT_WORKER_LIMITS: WorkerLimits = {
-  timeoutMs: 20_000,
+  timeoutMs: 30_000,
   heapMegabytes: 384,
   bufferMegabytes: 384,
 };
@@ -33,7 +33,7 @@ export async function readTable<Column extends string>(
   for await (const serializedRow of iterateCooperatively(response.serializedRows)) {
     rows.push(JSON.parse(serializedRow) as TableRow<Column>);
   }
-  return { headings: response.headings, rows };
+  return { headings: response.headings, titleRows: response.titleRows, rows };
 }
 
 function assertSupportedFile(bytes: Uint8Array): void {

@@ -3,6 +3,8 @@ const SUMMARY_LABELS = [
   /^(opening|closing)bal(ance)?(ason[a-z]{0,9})?(inr|rs)?$/,
   /^(bal|balance)?(broughtforward|carriedforward|bf|cf)$/,
   /^(statement|account)?summary$/,
+  /^totals?for(the)?(day|month|page|period)$/,
+  /^(total)?(no|number)of(transactions|credits|debits)$/,
 ];
 
 /** Matches the whole cell, so that a payer named "Total Gas Agency" is not a summary. */

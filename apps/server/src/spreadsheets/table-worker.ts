@@ -2,7 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 
 import { ApiError } from '../errors/api-error.ts';
 import { extractTable } from './extract-table.ts';
-import type { Cells, TableLayout } from './table.ts';
+import type { Table, TableLayout } from './table.ts';
 
 export interface WorkerRequest {
   bytes: Uint8Array;
@@ -11,13 +11,13 @@ export interface WorkerRequest {
 
 /** Rows are JSON strings: the main thread would deserialize objects in one blocking step. */
 export type WorkerResponse =
-  | { headings: Cells<string>; serializedRows: string[] }
+  | (Omit<Table<string>, 'rows'> & { serializedRows: string[] })
   | { error: Pick<ApiError, 'code' | 'message' | 'details'> };
 
 function handleRequest({ bytes, layout }: WorkerRequest): WorkerResponse {
   try {
-    const { headings, rows } = extractTable(Buffer.from(bytes), layout);
-    return { headings, serializedRows: rows.map((row) => JSON.stringify(row)) };
+    const { headings, titleRows, rows } = extractTable(Buffer.from(bytes), layout);
+    return { headings, titleRows, serializedRows: rows.map((row) => JSON.stringify(row)) };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     // An error loses its class when it crosses threads.

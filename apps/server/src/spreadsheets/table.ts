@@ -26,6 +26,8 @@ export interface TableRow<Column extends string> {
 export interface Table<Column extends string> {
   /** Column names as the file spells them. */
   headings: Cells<Column>;
+  /** The non-blank rows above the header. Sorting a sheet can move data here. */
+  titleRows: TableRow<Column>[];
   /** The non-blank rows below the header, without repeated headers. */
   rows: TableRow<Column>[];
 }

@@ -25,6 +25,7 @@ export const spreadsheets = {
     CELL_TOO_LONG: 'Row {{rowNumber}}, {{column}}: this is too long. Shorten it.',
     CELL_DUPLICATE:
       'Row {{rowNumber}}, {{column}}: “{{value}}” is in an earlier row too. Correct one of them.',
+    CELL_ABOVE_HEADER: 'Row {{rowNumber}} is above the column headings. Move it below them.',
     CELL_OUTSIDE_TABLE:
       'Row {{rowNumber}}: “{{value}}” is past the last column. Remove the extra comma or cell from this row.',
     CELL_DATE_INVALID:

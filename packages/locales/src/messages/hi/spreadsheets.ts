@@ -23,6 +23,7 @@ export const spreadsheets = {
     CELL_TOO_LONG: 'पंक्ति {{rowNumber}}, {{column}}: यह बहुत लंबा है। इसे छोटा करें।',
     CELL_DUPLICATE:
       'पंक्ति {{rowNumber}}, {{column}}: “{{value}}” पहले की एक पंक्ति में भी है। दोनों में से एक को ठीक करें।',
+    CELL_ABOVE_HEADER: 'पंक्ति {{rowNumber}} कॉलम के नामों से ऊपर है। इसे उनके नीचे ले जाएँ।',
     CELL_OUTSIDE_TABLE:
       'पंक्ति {{rowNumber}}: “{{value}}” आखिरी कॉलम के बाहर है। इस पंक्ति से फ़ालतू कॉमा या सेल हटाएँ।',
     CELL_DATE_INVALID:

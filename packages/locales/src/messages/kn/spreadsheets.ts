@@ -23,6 +23,7 @@ export const spreadsheets = {
     CELL_TOO_LONG: 'ಸಾಲು {{rowNumber}}, {{column}}: ಇದು ತುಂಬಾ ಉದ್ದವಿದೆ. ಚಿಕ್ಕದಾಗಿಸಿ.',
     CELL_DUPLICATE:
       'ಸಾಲು {{rowNumber}}, {{column}}: “{{value}}” ಹಿಂದಿನ ಒಂದು ಸಾಲಿನಲ್ಲೂ ಇದೆ. ಎರಡರಲ್ಲಿ ಒಂದನ್ನು ಸರಿಪಡಿಸಿ.',
+    CELL_ABOVE_HEADER: 'ಸಾಲು {{rowNumber}} ಶೀರ್ಷಿಕೆಗಳ ಮೇಲಿದೆ. ಅದನ್ನು ಅವುಗಳ ಕೆಳಗೆ ಸರಿಸಿ.',
     CELL_OUTSIDE_TABLE:
       'ಸಾಲು {{rowNumber}}: “{{value}}” ಕೊನೆಯ ಕಾಲಂನ ಆಚೆ ಇದೆ. ಹೆಚ್ಚುವರಿ ಕಾಮಾ ಅಥವಾ ಸೆಲ್ ತೆಗೆಯಿರಿ.',
     CELL_DATE_INVALID:

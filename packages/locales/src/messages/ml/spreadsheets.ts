@@ -25,6 +25,7 @@ export const spreadsheets = {
     CELL_TOO_LONG: 'വരി {{rowNumber}}, {{column}}: ഇതിന് നീളം കൂടുതലാണ്. ചുരുക്കുക.',
     CELL_DUPLICATE:
       'വരി {{rowNumber}}, {{column}}: “{{value}}” മുമ്പുള്ള ഒരു വരിയിലുമുണ്ട്. രണ്ടിലൊന്ന് തിരുത്തുക.',
+    CELL_ABOVE_HEADER: 'വരി {{rowNumber}} തലക്കെട്ടുകൾക്ക് മുകളിലാണ്. അത് അവയ്ക്ക് താഴേക്ക് മാറ്റുക.',
     CELL_OUTSIDE_TABLE:
       'വരി {{rowNumber}}: “{{value}}” അവസാന കോളത്തിന് പുറത്താണ്. അധികമുള്ള കോമയോ സെല്ലോ നീക്കുക.',
     CELL_DATE_INVALID:

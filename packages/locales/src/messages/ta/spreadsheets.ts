@@ -26,6 +26,8 @@ export const spreadsheets = {
     CELL_TOO_LONG: 'வரிசை {{rowNumber}}, {{column}}: இது மிக நீளமாக உள்ளது. சுருக்குங்கள்.',
     CELL_DUPLICATE:
       'வரிசை {{rowNumber}}, {{column}}: “{{value}}” முந்தைய வரிசை ஒன்றிலும் உள்ளது. இரண்டில் ஒன்றைத் திருத்துங்கள்.',
+    CELL_ABOVE_HEADER:
+      'வரிசை {{rowNumber}} தலைப்புகளுக்கு மேலே உள்ளது. அதைத் தலைப்புகளுக்குக் கீழே நகர்த்துங்கள்.',
     CELL_OUTSIDE_TABLE:
       'வரிசை {{rowNumber}}: “{{value}}” கடைசி நெடுவரிசைக்கு வெளியே உள்ளது. கூடுதல் கமா அல்லது கட்டத்தை நீக்குங்கள்.',
     CELL_DATE_INVALID:

@@ -22,6 +22,7 @@ export const spreadsheets = {
     CELL_TOO_LONG: 'వరుస {{rowNumber}}, {{column}}: ఇది చాలా పొడవుగా ఉంది. తగ్గించండి.',
     CELL_DUPLICATE:
       'వరుస {{rowNumber}}, {{column}}: “{{value}}” ఇంతకు ముందు వరుసలో కూడా ఉంది. రెండింటిలో ఒకదాన్ని సరిచేయండి.',
+    CELL_ABOVE_HEADER: 'వరుస {{rowNumber}} శీర్షికల పైన ఉంది. దాన్ని వాటి కిందికి జరపండి.',
     CELL_OUTSIDE_TABLE: 'వరుస {{rowNumber}}: “{{value}}” చివరి కాలమ్ దాటి ఉంది. అదనపు కామా లేదా సెల్ తీసేయండి.',
     CELL_DATE_INVALID:
       'వరుస {{rowNumber}}, {{column}}: “{{value}}” తేదీ కాదు. 31/01/2027 లాగా రోజును ముందు రాయండి.',

@@ -10,7 +10,7 @@ const CREDIT_DIRECTION = /^(c|cr|credit|credited|deposit)\.?$/i;
 const DEBIT_DIRECTION = /^(d|dr|db|debit|debited|withdrawal)\.?$/i;
 const OUTGOING_REPORT_TYPE = /refund|payout|settlement|chargeback|reversal|adjustment|fee/i;
 const SUCCESS_STATUS =
-  /^((txn|transaction|payment)[ _])?(success|successful|succeeded|captured|completed?|settled|paid|credited|received)\.?$/i;
+  /^((txn|transaction|payment)[ _])?(success|successful|succeeded|captured|completed?|settled|posted|paid|credited|received)\.?$/i;
 const NON_SUCCESS_STATUS =
   /fail|unsuccessful|pending|declined|rejected|cancel|expired|^refunded|reversed|created|initiated|authori[sz]ed|processing|dropped|timed? ?out/i;
 

@@ -38,7 +38,7 @@ export async function parseStatementTable(table: Table<StatementColumn>): Promis
   const hasNegativeAmounts = rows.some((row) => /^-\d/.test(row.cells.amount ?? ''));
   const truncatedRow = findTruncatedRow(rows);
 
-  const statement: BankStatement = { credits: [], unreadableRows: [] };
+  const statement: BankStatement = { credits: [], unreadableRows: listCreditsAboveHeader(table) };
   for await (const row of iterateCooperatively(rows)) {
     const result = parseCreditRow(row, hasNegativeAmounts);
     if (result === null) continue;
@@ -111,6 +111,16 @@ function parseCreditRow(
     payerUpiAddress: findUpiAddress(cells.payerUpiAddress, narration),
     balancePaise: isBlankCell(cells.balance) ? null : balancePaise,
   };
+}
+
+/** A credit needs a narration or a reference here, so that a row of balances is not reported. */
+function listCreditsAboveHeader({ headings, titleRows }: Table<StatementColumn>): CellProblem[] {
+  const creditRows = titleRows.filter((row) => {
+    const result = parseCreditRow(row, true);
+    if (result === null || 'code' in result) return false;
+    return result.bankReferences.length > 0 || /[a-z]/i.test(result.narration);
+  });
+  return creditRows.map((row) => createCellProblem(headings, row, 'date', 'CELL_ABOVE_HEADER'));
 }
 
 /** A note beside a bank's narration was added by a person, and must not change the credit. */

@@ -8,6 +8,8 @@ import type { StatementCells, StatementRow } from './statement-layout.ts';
 export const MAXIMUM_NARRATION_LENGTH = 1_000;
 
 const DATE_PREFIX = /^\W{0,2}\d{1,4}[-/. ]\w{1,9}[-/. ]\d{2,4}/;
+/** The start of a footer such as "Generated On:", whose values can be in any column. */
+const FIELD_LABEL = /^[a-z][a-z .]*:/i;
 const FOOTER_TEXT =
   /^[-*=_]{3}|^page \d|^legend|end of (the )?(statement|report)|(computer|system).generated/i;
 
@@ -66,6 +68,7 @@ function isDivider({ firstCell }: StatementRow): boolean {
 
 function isPossibleTransaction(row: StatementRow): boolean {
   const { date = '', ...otherCells } = row.cells;
+  if (FIELD_LABEL.test(date)) return false;
   // A footer such as "Page 1 of 2" can be in an amount column.
   if (listAmountCells(row).some((cell) => /[1-9]/.test(cell) && !/^[a-z]{4}/i.test(cell)))
     return true;
