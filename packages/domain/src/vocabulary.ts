@@ -31,6 +31,8 @@ export type PaymentState = (typeof PAYMENT_STATES)[number];
 export const PAYMENT_METHODS = ['Upi', 'BankTransfer', 'Cash', 'Cheque', 'SetOff'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
+export const PAYER_TYPES = ['Subscriber', 'Guarantor', 'Foreman'] as const;
+
 export const AUCTION_STATES = ['Scheduled', 'Live', 'Tie', 'Closed'] as const;
 export type AuctionState = (typeof AUCTION_STATES)[number];
 

@@ -4,6 +4,8 @@ import { registerAuthRoutes } from './auth/routes.ts';
 import { registerBranchRoutes } from './branches/routes.ts';
 import { registerFileRoutes } from './files/routes.ts';
 import { registerHealthRoutes } from './health/routes.ts';
+import { registerOperatorPaymentRoutes } from './payments/operator-routes.ts';
+import { registerPaymentRoutes } from './payments/routes.ts';
 import { registerUserRoutes } from './users/routes.ts';
 
 export function registerRoutes(app: App, context: Context): void {
@@ -11,5 +13,7 @@ export function registerRoutes(app: App, context: Context): void {
   registerBranchRoutes(app, context);
   registerFileRoutes(app, context);
   registerHealthRoutes(app, context);
+  registerOperatorPaymentRoutes(app, context);
+  registerPaymentRoutes(app, context);
   registerUserRoutes(app, context);
 }

@@ -14,6 +14,10 @@ export function parseBankReference(text: string): string | null {
   return parseIdentifier(text, /^(\d{12}|[A-Z\d]{16}|[A-Z\d]{22})$/);
 }
 
+export function parseChequeNumber(text: string): string | null {
+  return parseIdentifier(text, /^\d{6}$/);
+}
+
 /** Hyphens are significant in a UPI address, so only spaces are removed. */
 export function parseUpiAddress(text: string): string | null {
   const address = normalizeDigits(text).replace(/\s/g, '').toLowerCase();

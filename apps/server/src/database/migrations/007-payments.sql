@@ -19,12 +19,20 @@ create table payments (
   quoted_paise bigint not null check (quoted_paise > 0),
   -- Equals quoted_paise until a confirmation records what arrived.
   amount_paise bigint not null check (amount_paise > 0),
+  -- The instalments that the amount settles. Null when it is wholly an excess.
+  first_month_number integer,
+  last_month_number integer check (last_month_number >= first_month_number),
+  -- The part of the first of those instalments that other payments cover.
+  paid_earlier_paise bigint not null default 0 check (paid_earlier_paise >= 0),
   -- What the payer typed. It is a hint for matching, never proof.
   claimed_bank_reference text,
   bank_reference text,
+  cheque_number text,
+  cheque_bank_name text,
   -- The money belongs to no ticket, and was posted to the user's own account.
   is_refundable boolean not null default false,
   receipt_number text unique,
+  receipt_emailed_at timestamptz,
   created_at timestamptz not null,
   expires_at timestamptz not null,
   confirmed_at timestamptz,
@@ -37,6 +45,7 @@ create table payments (
   check ((confirmed_at is null) = (receipt_number is null)),
   check ((state = 'Failed') = (failure_cause is not null)),
   check ((state = 'Reversed') = (reversed_at is not null)),
+  check ((cheque_number is null) = (cheque_bank_name is null)),
   check (not is_refundable or user_id is not null),
   check (not is_joining or user_id is not null)
 );
@@ -44,10 +53,15 @@ create table payments (
 create unique index payments_ticket_hold on payments (membership_id)
   where is_joining and state in ('Initiated', 'Pending');
 create unique index payments_bank_reference on payments (bank_reference) where state = 'Confirmed';
+-- Cheque numbers repeat across banks and accounts, so one is unique only for its payer and bank.
+create unique index payments_cheque on payments (cheque_number, lower(cheque_bank_name), user_id)
+  nulls not distinct where state = 'Confirmed' and cheque_number is not null;
 create index payments_claimed_bank_reference on payments (claimed_bank_reference)
   where claimed_bank_reference is not null;
 create index payments_unconfirmed on payments (created_at) where state in ('Initiated', 'Pending');
 create index payments_refundable on payments (confirmed_at) where is_refundable;
+create index payments_cash on payments (confirmed_at) where method = 'Cash';
+create index payments_state on payments (state, created_at, id);
 create index payments_membership on payments (membership_id, created_at);
 create index payments_user on payments (user_id, created_at);
 

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { PAYMENT_EXPIRY_HOURS, type PaymentMethod } from '@chit/domain';
+import { PAYMENT_EXPIRY_HOURS, type Coverage, type PaymentMethod } from '@chit/domain';
 
 import type { PayerType } from '../../database/schema.generated.ts';
 import type { Transaction } from '../../database/transaction.ts';
@@ -11,7 +11,7 @@ const REFERENCE_LETTERS = 'BCDFGHJKMNPQRSTVWXZ';
 const REFERENCE_CHARACTERS = `${REFERENCE_LETTERS}23456789`;
 const REFERENCE_LENGTH = 8;
 
-export interface NewPayment {
+export interface NewPayment extends Partial<Coverage> {
   groupId: string;
   membershipId: string;
   userId: string | null;

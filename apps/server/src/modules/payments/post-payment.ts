@@ -1,13 +1,15 @@
+import { calculateCoverage, type Coverage } from '@chit/domain';
+
 import type { Transaction } from '../../database/transaction.ts';
 import { isUniqueViolation } from '../../database/unique-violation.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import type { Group } from '../groups/get-group.ts';
 import { allocateFunds } from '../instalments/allocate-funds.ts';
+import { getDues } from '../instalments/queries.ts';
 import { postLedgerTransaction, type LedgerAccount } from '../ledger/post-ledger-transaction.ts';
 import { assignTicket } from '../memberships/assign-ticket.ts';
-import { getMembership } from '../memberships/get-membership.ts';
-import { canTakeTicket } from './can-take-ticket.ts';
-import type { Payment } from './get-payment.ts';
+import { canCreditTicket } from './can-credit-ticket.ts';
+import { createAlreadyHandledError, type Payment } from './get-payment.ts';
 import { allocateReceiptNumber } from './receipt-number.ts';
 
 export interface Confirmation {
@@ -18,12 +20,6 @@ export interface Confirmation {
   confirmedBy: string | null;
 }
 
-/** False once the group has ended, or the payer's ticket was removed or transferred. */
-async function isTicketPayable(transaction: Transaction, group: Group, payment: Payment) {
-  const { userId, removedAt } = await getMembership(transaction, payment.membershipId);
-  return group.endedAt === null && removedAt === null && userId === payment.userId;
-}
-
 /** Money that no ticket can take goes to the payer's own account, and is refundable. */
 async function selectCreditedAccount(
   transaction: Transaction,
@@ -31,9 +27,7 @@ async function selectCreditedAccount(
   payment: Payment,
   amountPaise: number,
 ): Promise<LedgerAccount> {
-  const isForTicket = payment.isJoining
-    ? await canTakeTicket(transaction, group, payment, amountPaise)
-    : await isTicketPayable(transaction, group, payment);
+  const isForTicket = await canCreditTicket(transaction, group, payment, amountPaise);
   if (isForTicket) return { accountType: 'Membership', ownerId: payment.membershipId };
   if (payment.userId === null) throw new Error(`payment ${payment.id} has no ticket and no user`);
   return { accountType: 'User', ownerId: payment.userId };
@@ -42,7 +36,7 @@ async function selectCreditedAccount(
 async function markConfirmed(
   transaction: Transaction,
   paymentId: string,
-  confirmation: Confirmation & { isRefundable: boolean },
+  confirmation: Confirmation & Coverage & { isRefundable: boolean },
 ): Promise<Payment> {
   try {
     return await transaction.database
@@ -59,6 +53,9 @@ async function markConfirmed(
       .returningAll()
       .executeTakeFirstOrThrow();
   } catch (error) {
+    if (isUniqueViolation(error, 'payments_cheque')) {
+      throw new ApiError('CHEQUE_USED', 'chequeNumber confirms another payment of this payer');
+    }
     if (!isUniqueViolation(error, 'payments_bank_reference')) throw error;
     throw new ApiError('BANK_REFERENCE_USED', 'bankReference confirms another payment');
   }
@@ -74,9 +71,7 @@ export async function postPayment(
   payment: Payment,
   confirmation: Confirmation,
 ): Promise<Payment> {
-  if (payment.confirmedAt !== null) {
-    throw new ApiError('ALREADY_HANDLED', `payment ${payment.id} is ${payment.state}`);
-  }
+  if (payment.confirmedAt !== null) throw createAlreadyHandledError(payment);
   const { amountPaise } = confirmation;
   const account = await selectCreditedAccount(transaction, group, payment, amountPaise);
   await postLedgerTransaction(transaction, {
@@ -90,13 +85,15 @@ export async function postPayment(
   });
 
   const isRefundable = account.accountType === 'User';
+  const { membershipId, userId } = payment;
+  const instalments = isRefundable ? [] : (await getDues(transaction, membershipId)).instalments;
+  const coverage = calculateCoverage(instalments, amountPaise);
   if (!isRefundable) {
-    const { membershipId, userId } = payment;
     if (payment.isJoining && userId !== null) {
       await assignTicket(transaction, group, { membershipId, userId });
     }
     await allocateFunds(transaction, membershipId);
   }
   // Last, because the receipt counter stays locked for all groups until the commit.
-  return markConfirmed(transaction, payment.id, { ...confirmation, isRefundable });
+  return markConfirmed(transaction, payment.id, { ...confirmation, ...coverage, isRefundable });
 }

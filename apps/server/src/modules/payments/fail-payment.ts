@@ -1,0 +1,79 @@
+import { isUnconfirmed } from '@chit/domain';
+
+import type { Context } from '../../context.ts';
+import type { PaymentFailureCause } from '../../database/schema.generated.ts';
+import { runInTransaction, type Transaction } from '../../database/transaction.ts';
+import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Group } from '../groups/get-group.ts';
+import { auditPayment } from './audit-payment.ts';
+import {
+  createAlreadyHandledError,
+  lockOwnPayment,
+  lockPayment,
+  type Payment,
+} from './get-payment.ts';
+import { createPaymentAlerts, type PaymentAlertType } from './payment-alerts.ts';
+import type { PaymentJobPayload } from './queues.ts';
+
+const INSTALMENT_ALERTS_BY_CAUSE: Record<PaymentFailureCause, PaymentAlertType[]> = {
+  Expired: ['paymentExpired'],
+  Rejected: ['paymentRejected'],
+  Cancelled: [],
+};
+
+/** Marks an unconfirmed payment Failed, which releases its hold. The caller holds the group's lock. */
+async function failPayment(
+  transaction: Transaction,
+  group: Group,
+  payment: Payment,
+  failure: { failureCause: PaymentFailureCause; reason?: string },
+): Promise<Payment> {
+  if (!isUnconfirmed(payment)) throw createAlreadyHandledError(payment);
+  const failedPayment = await transaction.database
+    .updateTable('payments')
+    .set({ ...failure, state: 'Failed' })
+    .where('id', '=', payment.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await createPaymentAlerts(
+    transaction,
+    group,
+    failedPayment,
+    payment.isJoining ? ['ticketReleased'] : INSTALMENT_ALERTS_BY_CAUSE[failure.failureCause],
+  );
+  return failedPayment;
+}
+
+export function cancelPayment(context: Context, caller: Caller, paymentId: string) {
+  return runInTransaction(context, async (transaction) => {
+    const { group, payment } = await lockOwnPayment(transaction, caller, paymentId);
+    await failPayment(transaction, group, payment, { failureCause: 'Cancelled' });
+    return { id: paymentId };
+  });
+}
+
+export function rejectPayment(
+  context: Context,
+  operator: Caller,
+  paymentId: string,
+  reason: string,
+) {
+  return runInTransaction(context, async (transaction) => {
+    const { group, payment } = await lockPayment(transaction, paymentId);
+    refuseSelfApproval(operator, payment.userId);
+    const failedPayment = await failPayment(transaction, group, payment, {
+      failureCause: 'Rejected',
+      reason,
+    });
+    await auditPayment(transaction, operator, 'paymentRejected', failedPayment);
+    return { id: paymentId };
+  });
+}
+
+export function expirePayment(context: Context, { paymentId }: PaymentJobPayload): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const { group, payment } = await lockPayment(transaction, paymentId);
+    if (!isUnconfirmed(payment)) return;
+    await failPayment(transaction, group, payment, { failureCause: 'Expired' });
+  });
+}

@@ -1,0 +1,71 @@
+import { UNCONFIRMED_PAYMENT_STATES } from '@chit/domain';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context.ts';
+import { buildPaiseSum } from '../../database/paise-sum.ts';
+import { buildContainsPattern } from '../../database/search-pattern.ts';
+import { readPage } from '../../http/pagination.ts';
+import { buildOverdueCondition } from '../instalments/queries.ts';
+import type { TicketSearchQuery } from './input-schemas.ts';
+import { buildMatchingUserIds } from './search-conditions.ts';
+
+/** A group code followed by a ticket number, such as `SV-12 18` or `SV-12/18`. */
+const TICKET_PATTERN = /^(?<groupCode>.*[^\s/])[\s/]+(?<ticketNumber>\d{1,3})$/;
+
+function buildTicketSearchCondition(search: string) {
+  const { groupCode = search, ticketNumber } = TICKET_PATTERN.exec(search.trim())?.groups ?? {};
+  const userIds = buildMatchingUserIds(search);
+  return sql<boolean>`(
+    memberships.user_id = any(${userIds})
+    or (memberships.is_vacant and holds.user_id = any(${userIds}))
+    or (
+      memberships.group_id = any(
+        array(select id from groups where code ilike ${buildContainsPattern(groupCode)})
+      )
+      and memberships.ticket_number = coalesce(${ticketNumber ?? null}, memberships.ticket_number)
+    )
+  )`;
+}
+
+/** Finds the tickets that the counter can take money for: those with a holder, and those on hold. */
+export function searchPayableTickets(context: Context, request: TicketSearchQuery) {
+  const query = context.database
+    .selectFrom('memberships')
+    .innerJoin('groups', 'groups.id', 'memberships.groupId')
+    .innerJoin('plans', 'plans.id', 'groups.planId')
+    .leftJoin('payments as holds', (join) =>
+      join
+        .onRef('holds.membershipId', '=', 'memberships.id')
+        .on('holds.isJoining', '=', true)
+        .on('holds.state', 'in', UNCONFIRMED_PAYMENT_STATES)
+        .on('memberships.isVacant', '=', true),
+    )
+    .leftJoin('users', (join) =>
+      join.on('users.id', '=', sql`coalesce(memberships.user_id, holds.user_id)`),
+    )
+    .select((builder) => [
+      'memberships.id as membershipId',
+      'memberships.ticketNumber',
+      'groups.code as groupCode',
+      'plans.name as planName',
+      'users.name as userName',
+      'users.phone',
+      'holds.id as holdPaymentId',
+      buildOverdueCondition(context.clock.getTime()).as('isOverdue'),
+      builder
+        .selectFrom('instalments')
+        .select(buildPaiseSum('outstandingPaise').as('totalPaise'))
+        .whereRef('instalments.membershipId', '=', 'memberships.id')
+        .where('outstandingPaise', '>', 0)
+        .$asScalar()
+        .$notNull()
+        .as('outstandingPaise'),
+    ])
+    .where(buildTicketSearchCondition(request.search))
+    .where('groups.endedAt', 'is', null)
+    .where('memberships.removedAt', 'is', null)
+    .where((builder) => builder('memberships.isVacant', '=', false).or('holds.id', 'is not', null))
+    .orderBy('groups.code')
+    .orderBy('memberships.ticketNumber');
+  return readPage(query, request);
+}

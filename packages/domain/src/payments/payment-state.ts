@@ -1,0 +1,15 @@
+import type { PaymentState } from '../vocabulary.ts';
+
+export const UNCONFIRMED_PAYMENT_STATES: readonly PaymentState[] = ['Initiated', 'Pending'];
+
+/** The methods by which a subscriber pays from the app. */
+export const ONLINE_PAYMENT_METHODS = ['Upi', 'BankTransfer'] as const;
+export type OnlinePaymentMethod = (typeof ONLINE_PAYMENT_METHODS)[number];
+
+/** The methods that an operator can confirm or record. */
+export const COUNTER_PAYMENT_METHODS = ['Cash', 'Cheque', 'Upi', 'BankTransfer'] as const;
+export type CounterPaymentMethod = (typeof COUNTER_PAYMENT_METHODS)[number];
+
+export function isUnconfirmed(payment: { state: PaymentState }): boolean {
+  return UNCONFIRMED_PAYMENT_STATES.includes(payment.state);
+}
