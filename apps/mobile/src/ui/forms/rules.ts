@@ -11,8 +11,7 @@ type RuleMessage = ParseKeys | ((t: Translator) => string);
 function createRuleError(helpers: Joi.CustomHelpers, message: RuleMessage): Joi.ErrorReport {
   const { t } = helpers.prefs.context as { t: Translator };
   const text = typeof message === 'function' ? message(t) : t(message);
-  // The text is passed as a variable because joi would parse braces in a template.
-  return helpers.message({ custom: '{#text}' }, { text });
+  return helpers.error('rule.translated', { text });
 }
 
 /** A required text field whose output is the result of `parse`. Null shows `message`. */

@@ -17,10 +17,15 @@ export type FormOutput<FormRules extends Rules> = {
   [Name in keyof FormRules]: FormRules[Name] extends Joi.AnySchema<infer Value> ? Value : never;
 };
 
-/** Replaces joi's English messages, for rules that have none of their own. */
-function buildFallbackMessages(t: Translator): Joi.LanguageMessages {
+/** Replaces joi's English messages. The rules of `rules.ts` supply their translated `text`. */
+function buildJoiMessages(t: Translator): Joi.LanguageMessages {
   const required = t('ui.validation.required');
-  return { '*': t('ui.validation.invalid'), 'any.required': required, 'string.empty': required };
+  return {
+    'rule.translated': '{#text}',
+    '*': t('ui.validation.invalid'),
+    'any.required': required,
+    'string.empty': required,
+  };
 }
 
 /**
@@ -35,7 +40,7 @@ export function useValidatedForm<Input extends FieldValues, FormRules extends Ru
 
   const resolver: Resolver<Input, unknown, unknown> = (input, _context, options) => {
     const schema = Joi.object(typeof rules === 'function' ? rules(input) : rules);
-    const resolve = joiResolver(schema, { stripUnknown: true, messages: buildFallbackMessages(t) });
+    const resolve = joiResolver(schema, { stripUnknown: true, messages: buildJoiMessages(t) });
     return resolve(input, { t }, options);
   };
 

@@ -101,7 +101,8 @@ export function ListScreen<Item>({
         ListFooterComponent={<NextPageStatus query={query} />}
         style={styles.list}
         contentContainerStyle={{
-          paddingHorizontal: SPACING.lg,
+          paddingLeft: SPACING.lg,
+          paddingRight: SPACING.lg,
           paddingTop: SPACING.xs,
           paddingBottom: SPACING.xl + insets.bottom,
         }}

@@ -76,7 +76,7 @@ function SheetPanel({
         role="button"
         aria-label={t('ui.actions.dismiss')}
         onPress={onClose}
-        style={{ flexGrow: 1, minHeight: insets.top + TOUCH_TARGET_DP }}
+        style={[styles.backdrop, { minHeight: insets.top + TOUCH_TARGET_DP }]}
       />
       <Animated.View
         onAccessibilityEscape={onClose}
@@ -107,6 +107,7 @@ function SheetPanel({
 
 const styles = StyleSheet.create({
   overlay: { flex: 1 },
+  backdrop: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     paddingTop: SPACING.xl,
