@@ -1,5 +1,2 @@
-import { Stack } from 'expo-router';
-
-export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+export { CrashScreen as ErrorBoundary } from '../navigation/CrashScreen';
+export { RootLayout as default } from '../navigation/RootLayout';

@@ -116,7 +116,7 @@ export interface HttpResponse {
 export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
-  /** The name that the user sees when sharing, with its extension. */
+  /** The name that the user sees when sharing. A PDF or JPEG gets its extension if it has none. */
   fileName: string;
 }
 

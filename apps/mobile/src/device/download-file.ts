@@ -1,6 +1,11 @@
 import type { DownloadRequest, DownloadResult, LocalFile } from './device';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
+/** A stored file's type is known only from the response, and iOS shares a file by its extension. */
+const EXTENSIONS_BY_MIME_TYPE: Record<string, string> = {
+  'application/pdf': '.pdf',
+  'image/jpeg': '.jpg',
+};
 
 export interface FileContent {
   name: string;
@@ -20,9 +25,11 @@ export async function downloadFile(
     if (!response.ok) return { ok: false, status: response.status, body: await response.text() };
 
     const contentType = response.headers.get('content-type') ?? 'application/octet-stream';
+    const mimeType = contentType.replace(/;.*/, '');
+    const extension = EXTENSIONS_BY_MIME_TYPE[mimeType] ?? '';
     const file = await writeFile({
-      name: fileName,
-      mimeType: contentType.replace(/;.*/, ''),
+      name: fileName.endsWith(extension) ? fileName : fileName + extension,
+      mimeType,
       content: new Uint8Array(await response.arrayBuffer()),
     });
     return { ok: true, file };

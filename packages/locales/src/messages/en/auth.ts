@@ -1,3 +1,60 @@
 export const auth = {
+  appName: 'Chit Fund',
+  language: 'Language',
+  signOut: 'Sign out',
+  goHome: 'Go to Home',
   unexpectedError: 'Something went wrong. Please try again.',
+  signIn: {
+    headline: 'Save together, every month',
+    tagline: 'Pay, bid and see every rupee from your phone.',
+    phone: 'Mobile number',
+    phoneHint: 'We will send a 6-digit code by SMS.',
+    sendCode: 'Send code',
+  },
+  code: {
+    title: 'Enter the code',
+    label: '6-digit code',
+    sentBySms: 'Code sent by SMS',
+    confirmWithCode: 'To confirm, enter the code from our SMS to {{phone}}.',
+    keepSecret: 'Never tell anyone this code. Our staff will not ask for it.',
+    sending: 'Sending the code',
+    resend: 'Resend code',
+    resendIn: 'Resend code in {{countdown}}',
+    attemptsLeft_one: '{{count}} try left. After that you must wait 15 minutes.',
+    attemptsLeft_other: '{{count}} tries left. After that you must wait 15 minutes.',
+    signIn: 'Sign in',
+  },
+  profile: {
+    title: 'About you',
+    subtitle: 'One last step',
+    numberConfirmed: 'Number confirmed',
+    name: 'Full name',
+    nameHint: 'As on your PAN card',
+    dateOfBirth: 'Date of birth',
+    email: 'Email (optional)',
+    emailHint: 'We will send your receipts here.',
+    invalidEmail: 'Enter an email address, like name@example.com',
+  },
+  blockers: {
+    offline: {
+      pay: 'Connect to the internet to pay',
+      bid: 'Connect to the internet to bid',
+    },
+    rooted: {
+      pay: 'This phone seems to be rooted, so paying here is not safe. You can pay at your branch.',
+      bid: 'This phone seems to be rooted, so bidding here is not safe. Give your branch a signed letter before the auction, and they will bid for you.',
+    },
+  },
+  operatorOnly: {
+    title: 'For branch staff only',
+    message: 'Your account cannot open this page.',
+  },
+  notFound: {
+    title: 'Page not found',
+    message: 'This link is old or incomplete.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'The app could not show this page. Your money and your records are not affected.',
+  },
 };

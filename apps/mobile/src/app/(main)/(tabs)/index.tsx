@@ -1,5 +1,12 @@
-import { Text } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../../ui';
 
 export default function DashboardRoute() {
-  return <Text>Dashboard</Text>;
+  const { t } = useTranslation();
+  return (
+    <Screen large title={t('ui.tabs.home')}>
+      {null}
+    </Screen>
+  );
 }

@@ -1,0 +1,86 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+  keepPreviousData,
+} from '@tanstack/react-query';
+
+import type { ApiPath, RequestInput, ResponseBody, ResponseItem } from './api-types';
+import { useApi } from './ApiProvider';
+import type { UntypedInput } from './http-client';
+
+interface QueryOptions {
+  enabled?: boolean;
+  refetchInterval?: number | false;
+  /** Shows the previous input's data while the next loads: for search fields and filters. */
+  keepsPreviousData?: boolean;
+  /** Stores the data on the phone for offline use. Default: true, except under `/operator`. */
+  isPersisted?: boolean;
+}
+
+/** `input` is optional for an endpoint that requires no parameter. */
+type QueryArguments<Input> = object extends Input
+  ? [input?: Input, options?: QueryOptions]
+  : [input: Input, options?: QueryOptions];
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+function resolveOptions(path: string, options: QueryOptions = {}) {
+  // Operator responses hold other people's data, and a stale work queue would mislead.
+  const { isPersisted = !path.startsWith('/operator'), keepsPreviousData, ...rest } = options;
+  return {
+    ...rest,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    gcTime: isPersisted ? Infinity : 0,
+    meta: { isPersisted },
+  };
+}
+
+function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap((page) => page.items);
+}
+
+/** Reads a GET endpoint. The query key is `[path, input]`. */
+export function useApiQuery<Path extends ApiPath<'get'>>(
+  path: Path,
+  ...[optionalInput, options]: QueryArguments<RequestInput<'get', Path>>
+): UseQueryResult<ResponseBody<'get', Path>> {
+  const api = useApi();
+  const input = (optionalInput ?? {}) as RequestInput<'get', Path>;
+
+  return useQuery<unknown, Error, ResponseBody<'get', Path>>({
+    ...resolveOptions(path, options),
+    queryKey: [path, input],
+    queryFn: () => api.sendRequest('get', path, input),
+  });
+}
+
+/** Reads a cursor-paginated GET endpoint. `data` holds the items of all loaded pages. */
+export function usePagedQuery<Path extends ApiPath<'get'>>(
+  path: Path,
+  ...[optionalInput, options]: QueryArguments<RequestInput<'get', Path>>
+): UseInfiniteQueryResult<ResponseItem<Path>[]> {
+  const api = useApi();
+  const input: UntypedInput = optionalInput ?? {};
+
+  async function fetchPage(cursor: string | null) {
+    // openapi-fetch omits a null query parameter.
+    const pageInput: UntypedInput = { ...input, query: { ...input.query, cursor } };
+    const page = await api.sendRequest('get', path, pageInput as RequestInput<'get', Path>);
+    return page as unknown as Page<ResponseItem<Path>>;
+  }
+
+  return useInfiniteQuery({
+    ...resolveOptions(path, options),
+    queryKey: [path, input, 'pages'],
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    select: flattenPages<ResponseItem<Path>>,
+  });
+}

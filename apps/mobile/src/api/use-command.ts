@@ -1,0 +1,31 @@
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useDevice } from '../device';
+import { isRejection } from './api-error';
+import type { ApiPath, CommandMethod, RequestInput, ResponseBody } from './api-types';
+import { useApi } from './ApiProvider';
+import { createIdempotentRunner } from './idempotency';
+
+/** Returns a mutation for a writing endpoint: `command.mutate({ path, body }, { onSuccess })`. */
+export function useCommand<Method extends CommandMethod, Path extends ApiPath<Method>>(
+  method: Method,
+  path: Path,
+): UseMutationResult<ResponseBody<Method, Path>, Error, RequestInput<Method, Path>> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { system } = useDevice();
+  const [runIdempotently] = useState(() => createIdempotentRunner(system.createUuid));
+
+  return useMutation({
+    mutationFn: (input) =>
+      runIdempotently([path, input], (idempotencyKey) =>
+        api.sendRequest(method, path, input, { 'Idempotency-Key': idempotencyKey }),
+      ),
+    onSettled(_data, error) {
+      // A rejection often means that the screen showed stale data. The refetch is not awaited: it
+      // can unmount the caller, and React Query then skips the caller's `onSuccess`.
+      if (error === null || isRejection(error)) void queryClient.invalidateQueries();
+    },
+  });
+}

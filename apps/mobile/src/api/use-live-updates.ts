@@ -1,0 +1,30 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { useDevice, useIsOnline } from '../device';
+import { useServerClock, useSocket } from './ApiProvider';
+import { coalesceCalls } from './coalesce-calls';
+
+/** Keeps the socket connected in the foreground, and the queries and the server clock current. */
+export function useLiveUpdates(): void {
+  const { appState } = useDevice();
+  const socket = useSocket();
+  const serverClock = useServerClock();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isForeground = useSyncExternalStore(appState.subscribe, appState.isForeground);
+
+  useEffect(() => {
+    if (isOnline && isForeground) return socket.connect();
+  }, [socket, isOnline, isForeground]);
+
+  useEffect(() => {
+    const refetchQueries = coalesceCalls(() => queryClient.invalidateQueries());
+
+    return socket.subscribeToMessages((message) => {
+      if (message.type === 'heartbeat') serverClock.recordServerTime(message.serverTime);
+      // The server does not replay an `invalidate` that was due before `ready`.
+      if (message.type === 'invalidate' || message.type === 'ready') void refetchQueries();
+    });
+  }, [socket, serverClock, queryClient]);
+}

@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+
+import { useStackOptions } from '../../navigation/use-stack-options';
+
+export const unstable_settings = { anchor: 'sign-in' };
+
+export default function AuthLayout() {
+  return <Stack screenOptions={useStackOptions()} />;
+}

@@ -1,0 +1,36 @@
+import type { Language } from '@chit/domain';
+import { LANGUAGE_NAMES } from '@chit/locales';
+import Languages from 'lucide-react-native/icons/languages';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppLanguage } from '../../session';
+import { Button, LanguagePicker, Sheet } from '../../ui';
+
+/** The picker is in a sheet so that the other scripts' fonts load only when it opens. */
+export function LanguageButton() {
+  const { t } = useTranslation();
+  const { language, setLanguage } = useAppLanguage();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectLanguage(selectedLanguage: Language) {
+    setLanguage(selectedLanguage);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        compact
+        icon={Languages}
+        label={LANGUAGE_NAMES[language]}
+        accessibilityLabel={`${t('auth.language')}: ${LANGUAGE_NAMES[language]}`}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet visible={isOpen} title={t('auth.language')} onClose={() => setIsOpen(false)}>
+        <LanguagePicker value={language} onChange={selectLanguage} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Illustration, Stack, SummaryCard, Text } from '../../ui';
+import { useTitleVariant } from '../../ui/theme/use-title-variant';
+
+/** In a shorter window, the large illustration would push the phone field out of view. */
+const TALL_WINDOW_HEIGHT_DP = 760;
+
+export function WelcomeCard() {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const titleVariant = useTitleVariant();
+
+  return (
+    <SummaryCard gap="sm">
+      <Illustration name="coinCircle" size={height >= TALL_WINDOW_HEIGHT_DP ? 'lg' : 'sm'} />
+      <Stack gap="xs">
+        <Text variant={titleVariant} align="center">
+          {t('auth.signIn.headline')}
+        </Text>
+        <Text variant="caption" color="textMuted" align="center">
+          {t('auth.signIn.tagline')}
+        </Text>
+      </Stack>
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,6 @@
+export { getStoredFilePath, type DocumentSource } from './document-source';
+export { FILE_RULE } from './file-rule';
+export { FileUploadField } from './FileUploadField';
+export { useShareDocument } from './queries';
+export { StoredImage } from './StoredImage';
+export { useOpenDocument } from './use-open-document';
