@@ -61,6 +61,9 @@ export type LedgerEntryType = (typeof LEDGER_ENTRY_TYPES)[number];
 export const CERTIFICATE_TYPES = ['FDR', 'PSO', 'CC', 'Agreement'] as const;
 export type CertificateType = (typeof CERTIFICATE_TYPES)[number];
 
+/** The types that are uploaded once for a whole group. */
+export const GROUP_CERTIFICATE_TYPES = ['PSO', 'FDR', 'CC'] as const;
+
 export const SURETY_TYPES = ['Guarantors', 'Deposit', 'Gold', 'Property', 'Pledge'] as const;
 export type SuretyType = (typeof SURETY_TYPES)[number];
 

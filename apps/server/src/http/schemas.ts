@@ -37,5 +37,8 @@ export const BusinessDate = Type.String({ format: 'date', pattern: '^(19|20)' })
 /** For responses only: a handler returns a Date, and the client receives an ISO 8601 string. */
 export const Instant = Type.Unsafe<Date>({ type: 'string', format: 'date-time' });
 
+export const GroupParameters = Type.Object({ groupId: Id });
+export const MembershipParameters = Type.Object({ membershipId: Id });
+
 export const IdResponse = Type.Object({ id: Id });
 export const EmptyResponse = Type.Object({});

@@ -6,7 +6,7 @@ const QUARTER_COUNT = 4;
 
 /** Closed auctions of comparable groups, aggregated over one quarter of their terms. */
 export type QuarterHistory = {
-  /** 0 to 3. In SQL: `(month_number - 1) * 4 / member_count`. */
+  /** 0 to 3, from `getQuarterIndex`. */
   quarterIndex: number;
   averageDiscountBasisPoints: number;
   auctionCount: number;
@@ -20,6 +20,10 @@ export type DividendEstimate = {
 };
 
 type EstimateTerms = PlanTerms & { capBasisPoints?: number; foremanMonthNumber?: number | null };
+
+export function getQuarterIndex(monthNumber: number, memberCount: number): number {
+  return divideRoundingDown((monthNumber - 1) * QUARTER_COUNT, memberCount);
+}
 
 function estimateMonthDividend(terms: EstimateTerms, quarter: QuarterHistory): number {
   const discountBasisPoints = Math.min(
@@ -43,7 +47,7 @@ export function estimateDividend(
   let totalDividendPaise = 0;
   // The last month and the foreman's month have no auction, so they add no dividend.
   for (let monthNumber = 1; monthNumber < terms.memberCount; monthNumber += 1) {
-    const quarterIndex = divideRoundingDown((monthNumber - 1) * QUARTER_COUNT, terms.memberCount);
+    const quarterIndex = getQuarterIndex(monthNumber, terms.memberCount);
     const quarter = history.find((entry) => entry.quarterIndex === quarterIndex);
     if (quarter && monthNumber !== terms.foremanMonthNumber) {
       totalDividendPaise += estimateMonthDividend(terms, quarter);

@@ -58,6 +58,18 @@ export function isValidCap(terms: {
   );
 }
 
+/** Validates the terms that a group adds to its plan's. */
+export function validateGroupTerms(
+  terms: PlanTerms & { capBasisPoints: number; foremanMonthNumber: number | null },
+): 'GROUP_CAP_OUT_OF_RANGE' | 'GROUP_FOREMAN_MONTH_OUT_OF_RANGE' | null {
+  if (!isValidCap(terms)) return 'GROUP_CAP_OUT_OF_RANGE';
+  const { foremanMonthNumber, memberCount } = terms;
+  if (foremanMonthNumber !== null && !isIntegerInRange(foremanMonthNumber, 1, memberCount)) {
+    return 'GROUP_FOREMAN_MONTH_OUT_OF_RANGE';
+  }
+  return null;
+}
+
 export function calculateCommission(terms: Omit<PlanTerms, 'memberCount'>): number {
   return applyBasisPoints(terms.chitValuePaise, terms.commissionBasisPoints);
 }

@@ -93,9 +93,12 @@ create table certificates (
   id bigint generated always as identity primary key,
   group_id uuid not null references groups,
   membership_id uuid references memberships,
+  -- The holder to whom a membership's certificate was issued. No later holder can read it.
+  user_id uuid references users,
   type certificate_type not null,
   file_id uuid not null references files,
   issued_at timestamptz not null,
+  check ((membership_id is null) = (user_id is null)),
   check (type <> 'Agreement' or membership_id is not null)
 );
 create index certificates_group on certificates (group_id, membership_id, type);
@@ -116,3 +119,12 @@ create table instalments (
   primary key (membership_id, month_number)
 );
 create index instalments_open on instalments (membership_id, due_date) where outstanding_paise > 0;
+
+-- Running totals of closed auctions, so that the dividend estimate never reads their history.
+create table discount_totals (
+  chit_value_paise bigint not null,
+  quarter_index integer not null check (quarter_index between 0 and 3),
+  auction_count integer not null check (auction_count > 0),
+  discount_paise bigint not null,
+  primary key (chit_value_paise, quarter_index)
+);

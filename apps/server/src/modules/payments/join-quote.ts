@@ -6,25 +6,16 @@ import type { Caller } from '../../security/caller.ts';
 import { getCompanySettings } from '../company/get-company-settings.ts';
 import { getGroup, type Group } from '../groups/get-group.ts';
 import { getDues } from '../instalments/queries.ts';
+import { selectAvailableTickets } from '../memberships/available-tickets.ts';
 import { getUser } from '../users/queries.ts';
 import { selectPaymentSummaries } from './list-payments.ts';
 import type { JoinRefusal } from './quote-schemas.ts';
 
 /** The lowest vacant ticket that nobody holds. */
-async function findAvailableTicket(context: Context, group: Group) {
-  if (group.status !== 'Open' && group.status !== 'Running') return undefined;
-  return context.database
-    .selectFrom('memberships')
-    .leftJoin('payments as holds', (join) =>
-      join
-        .onRef('holds.membershipId', '=', 'memberships.id')
-        .on('holds.isJoining', '=', true)
-        .on('holds.state', 'in', UNCONFIRMED_PAYMENT_STATES),
-    )
+function findAvailableTicket(context: Context, group: Group) {
+  return selectAvailableTickets(context)
     .select('memberships.id')
     .where('memberships.groupId', '=', group.id)
-    .where('memberships.isVacant', '=', true)
-    .where('holds.id', 'is', null)
     .orderBy('memberships.ticketNumber')
     .limit(1)
     .executeTakeFirst();

@@ -7,6 +7,7 @@ import {
 } from '@chit/domain';
 
 import type { Transaction } from '../../database/transaction.ts';
+import { recordDiscount } from '../explore/discount-totals.ts';
 import type { Group } from '../groups/get-group.ts';
 import { createInstalments } from '../instalments/create-instalments.ts';
 import { postLedgerTransaction, type LedgerEntry } from '../ledger/post-ledger-transaction.ts';
@@ -122,5 +123,7 @@ export async function settleMonth(transaction: Transaction, group: Group, outcom
     const dueDate = calculateNextDueDate({ ...nextMonth, settledDate: toBusinessDate(settledAt) });
     await createInstalments(transaction, group, { ...nextMonth, dueDate, dividendPaise });
   }
+  // Last, because groups of one chit value share the row, which stays locked until the commit.
+  await recordDiscount(transaction, group, settlement);
   return { ...settlement, winnerTicketNumber, nextInstalmentPaise, tickets };
 }

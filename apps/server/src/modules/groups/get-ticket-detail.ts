@@ -1,0 +1,57 @@
+import { getInstalmentState, toBusinessDate } from '@chit/domain';
+
+import type { Context } from '../../context.ts';
+import { readSnapshot } from '../../database/transaction.ts';
+import { createNotFoundError } from '../../errors/api-error.ts';
+import { listMembershipCertificates } from '../certificates/queries.ts';
+import { listPayments } from '../payments/list-payments.ts';
+import { getGroup } from './get-group.ts';
+import { selectRosterEntries } from './roster.ts';
+
+/** Three payments for each month of the longest term. */
+const MAXIMUM_PAYMENT_COUNT = 360;
+
+async function listInstalments(context: Context, membershipId: string, hasPendingPayment: boolean) {
+  const instalments = await context.database
+    .selectFrom('instalments')
+    .selectAll()
+    .where('membershipId', '=', membershipId)
+    .orderBy('monthNumber', 'desc')
+    .execute();
+  const today = toBusinessDate(context.clock.getTime());
+  return instalments.map((instalment) => ({
+    ...instalment,
+    state: getInstalmentState({ ...instalment, hasPendingPayment }, today),
+  }));
+}
+
+function findPrize(context: Context, membershipId: string) {
+  return context.database
+    .selectFrom('settlements')
+    .leftJoin('payouts', 'payouts.membershipId', 'settlements.winnerMembershipId')
+    .select(['monthNumber', 'prizePaise', 'paidAt'])
+    .where('winnerMembershipId', '=', membershipId)
+    .executeTakeFirst();
+}
+
+/** One membership, as an operator sees it. */
+export function getTicketDetail(context: Context, membershipId: string) {
+  return readSnapshot(context, async (snapshot) => {
+    const ticket = await selectRosterEntries(snapshot)
+      .where('memberships.id', '=', membershipId)
+      .executeTakeFirstOrThrow(() => createNotFoundError('membership', membershipId));
+    const { items: payments } = await listPayments(snapshot, {
+      membershipId,
+      limit: MAXIMUM_PAYMENT_COUNT,
+    });
+    const hasPendingPayment = payments.some(({ state }) => state === 'Pending');
+    return {
+      ...ticket,
+      payments,
+      group: await getGroup(snapshot, ticket.groupId),
+      prize: (await findPrize(snapshot, membershipId)) ?? null,
+      instalments: await listInstalments(snapshot, membershipId, hasPendingPayment),
+      certificates: await listMembershipCertificates(snapshot, ticket),
+    };
+  });
+}

@@ -1,0 +1,73 @@
+import { GROUP_REQUIREMENT_TYPES, GROUP_STATUSES } from '@chit/domain';
+import { Type, type Static } from 'typebox';
+
+import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
+import {
+  BusinessDate,
+  createEnumSchema,
+  createNullableSchema,
+  createTextSchema,
+  Id,
+  Instant,
+  Reason,
+  SearchText,
+  TypedIdentifier,
+} from '../../http/schemas.ts';
+import { OperatorCertificate } from '../certificates/schemas.ts';
+import { PLAN_TERMS_PROPERTIES } from '../plans/schemas.ts';
+import { RosterEntry } from './ticket-schemas.ts';
+
+export type GroupInput = Static<typeof GroupInput>;
+export const GroupInput = Type.Object({
+  code: createTextSchema(20),
+  branchId: Id,
+  registrationNumber: createNullableSchema(TypedIdentifier),
+  startDate: BusinessDate,
+  capBasisPoints: Type.Integer(),
+  foremanMonthNumber: createNullableSchema(Type.Integer()),
+});
+
+export type NewGroupInput = Static<typeof NewGroupInput>;
+export const NewGroupInput = Type.Object({ planId: Id, ...GroupInput.properties });
+
+export const CancellationInput = Type.Object({ reason: Reason });
+
+export type GroupListQuery = Static<typeof GroupListQuery>;
+export const GroupListQuery = Type.Object({
+  ...PAGE_PARAMETERS,
+  search: Type.Optional(SearchText),
+  status: Type.Optional(createEnumSchema(GROUP_STATUSES)),
+  branchId: Type.Optional(Id),
+});
+
+/** The fields that every view of a group shows, a subscriber's included. */
+export const GROUP_PROPERTIES = {
+  id: Id,
+  code: Type.String(),
+  planName: Type.String(),
+  branchName: Type.String(),
+  status: createEnumSchema(GROUP_STATUSES),
+  startDate: BusinessDate,
+  settledMonthCount: Type.Integer(),
+  ...PLAN_TERMS_PROPERTIES,
+};
+
+export const GroupPage = createPageSchema(
+  Type.Object({
+    ...GROUP_PROPERTIES,
+    vacantTicketCount: Type.Integer(),
+    overdueTicketCount: Type.Integer(),
+  }),
+);
+
+export const GroupDetail = Type.Object({
+  ...GROUP_PROPERTIES,
+  ...NewGroupInput.properties,
+  endedAt: createNullableSchema(Instant),
+  hasPlanDocuments: Type.Boolean(),
+  requirements: Type.Array(
+    Type.Object({ type: createEnumSchema(GROUP_REQUIREMENT_TYPES), isMet: Type.Boolean() }),
+  ),
+  certificates: Type.Array(OperatorCertificate),
+  roster: Type.Array(RosterEntry),
+});
