@@ -11,6 +11,6 @@ if (!apiUrl) {
   throw new Error("EXPO_PUBLIC_API_URL must be set to the server's URL when the app is bundled");
 }
 
-const device = createNativeDevice({ sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN });
+const device = createNativeDevice();
 
 registerRootComponent(() => createElement(App, { device, apiUrl }));

@@ -1,30 +1,13 @@
-import { captureException, init, type ErrorEvent } from '@sentry/react-native';
-
 import type { CrashReporter } from '../device';
+import type * as SentryReporter from './sentry-reporter';
 
-/** Matches a word with an `@` or 4 consecutive digits: email, UPI, phone, account and ID numbers. */
-const PERSONAL_DATA_PATTERN = /[\w.+-]*(@|\d{4})[\w.@-]*/g;
-
-function redactEvent(event: ErrorEvent): ErrorEvent {
-  delete event.user;
-  delete event.request;
-  delete event.extra;
-  for (const exception of event.exception?.values ?? []) {
-    exception.value = exception.value?.replace(PERSONAL_DATA_PATTERN, '[redacted]');
+/** Without `EXPO_PUBLIC_SENTRY_DSN`, errors go only to the device log. */
+export function createCrashReporter(): CrashReporter {
+  // Expo inlines the variable, so a build without a DSN omits this branch and the Sentry SDK.
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import is always bundled.
+    const { createSentryReporter } = require('./sentry-reporter') as typeof SentryReporter;
+    return createSentryReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
   }
-  return event;
-}
-
-/** Without `dsn`, Sentry is not started and errors go only to the device log. */
-export function createCrashReporter(dsn: string | undefined): CrashReporter {
-  if (!dsn) return { reportError: (error) => console.error(error) };
-
-  init({
-    dsn,
-    sendDefaultPii: false,
-    // Breadcrumbs hold request URLs and console output, which can name a subscriber.
-    maxBreadcrumbs: 0,
-    beforeSend: redactEvent,
-  });
-  return { reportError: (error) => void captureException(error) };
+  return { reportError: (error) => console.error(error) };
 }

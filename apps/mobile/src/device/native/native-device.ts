@@ -16,10 +16,10 @@ import { secureStorage } from './secure-storage';
 import { createSystem } from './system';
 import { transfers } from './transfers';
 
-export function createNativeDevice({ sentryDsn }: { sentryDsn: string | undefined }): Device {
+export function createNativeDevice(): Device {
   return {
     // First, so that a crash while creating another adapter is reported.
-    crashReporter: createCrashReporter(sentryDsn),
+    crashReporter: createCrashReporter(),
     secureStorage,
     cache: createCache(secureStorage),
     network: createNetwork(),
