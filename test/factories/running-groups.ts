@@ -6,6 +6,7 @@ import {
   toInstant,
 } from '@chit/domain';
 import { getGroup, type Group } from '@chit/server/modules/groups/get-group.ts';
+import { selectAvailableTickets } from '@chit/server/modules/memberships/available-tickets.ts';
 
 import type { TestServer } from '../server/test-server.ts';
 import { createOpenGroup, listMemberships, type GroupOptions } from './groups.ts';
@@ -30,15 +31,18 @@ export interface RunningGroupOptions extends GroupOptions {
   pastMonths?: PastMonth[];
 }
 
-/** Sells the group's lowest vacant ticket to `user`, or to a new subscriber. */
+/** Sells the group's lowest available ticket to `user`, or to a new subscriber. */
 export async function addMember(
   server: TestServer,
   groupId: string,
   user?: TestUser,
 ): Promise<TestMember> {
   const subscriber = user ?? (await createSubscriber(server));
-  const memberships = await listMemberships(server, groupId);
-  const { id: membershipId, ticketNumber } = memberships.find(({ isVacant }) => isVacant);
+  const { id: membershipId, ticketNumber } = await selectAvailableTickets(server.context)
+    .select(['memberships.id', 'ticketNumber'])
+    .where('memberships.groupId', '=', groupId)
+    .orderBy('ticketNumber')
+    .executeTakeFirstOrThrow();
   await createConfirmedPayment(server, membershipId, { joiningUserId: subscriber.userId });
   return { ...subscriber, membershipId, ticketNumber };
 }

@@ -21,6 +21,7 @@ export * from './inputs/bank-identifiers.ts';
 export * from './inputs/identity-numbers.ts';
 export { normalizeDigits } from './inputs/normalize.ts';
 export * from './inputs/parse-date.ts';
+export * from './inputs/parse-percent.ts';
 export * from './inputs/parse-rupees.ts';
 export * from './inputs/phone-number.ts';
 export * from './money/discount-history.ts';

@@ -52,6 +52,7 @@ export * from './forms/FormattedFields';
 export {
   formatAmountInput,
   formatDateInput,
+  formatPercentInput,
   formatTimeInput,
   parseTime,
 } from './forms/input-formats';

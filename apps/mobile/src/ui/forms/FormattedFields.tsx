@@ -36,6 +36,12 @@ export function AmountField<Values extends FieldValues, Output>(
   );
 }
 
+export function PercentField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  return <TextField suffix="%" inputMode="decimal" maxLength={MAX_NUMBER_LENGTH} {...props} />;
+}
+
 export function PhoneField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ) {

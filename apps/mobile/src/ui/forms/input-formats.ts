@@ -1,4 +1,5 @@
 import { formatRupees, normalizeDigits } from '@chit/domain';
+import { formatPercent } from '@chit/locales';
 
 export const CODE_LENGTH = 6;
 export const DAY_PERIODS = ['am', 'pm'] as const;
@@ -8,6 +9,11 @@ const TIME_PATTERN = /^(\d{1,2})[:. ]?(\d{2})? ?(am|pm)$/;
 /** Returns the text of an `AmountField` for `amountPaise`. */
 export function formatAmountInput(amountPaise: number): string {
   return formatRupees(amountPaise).replace('₹', '');
+}
+
+/** Returns the text of a `PercentField` for `basisPoints`. */
+export function formatPercentInput(basisPoints: number): string {
+  return formatPercent(basisPoints).replace('%', '');
 }
 
 /** Returns the text of a `DateField` for a 'YYYY-MM-DD' date. */

@@ -1,4 +1,10 @@
-import { normalizeDigits, parseDate, parsePhoneNumber, parseRupees } from '@chit/domain';
+import {
+  normalizeDigits,
+  parseDate,
+  parsePercent,
+  parsePhoneNumber,
+  parseRupees,
+} from '@chit/domain';
 import type { Translator } from '@chit/locales';
 import type { ParseKeys } from 'i18next';
 import Joi from 'joi';
@@ -105,6 +111,8 @@ export function buildMultiChoiceRule<Value>(values: readonly Value[]): Joi.AnySc
 
 export const PHONE_RULE = buildParserRule(parsePhoneNumber, 'ui.validation.phone');
 export const DATE_RULE = buildParserRule(parseDate, 'ui.validation.date');
+/** The input is a typed percentage and the output is basis points. */
+export const PERCENT_RULE = buildParserRule(parsePercent, 'ui.validation.invalid');
 export const TIME_RULE = buildParserRule(parseTime, 'ui.validation.time');
 export const CODE_RULE = buildParserRule(
   (text) => (text.length === CODE_LENGTH ? text : null),

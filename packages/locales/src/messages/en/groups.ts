@@ -1,4 +1,6 @@
 export const groups = {
+  branch: 'Branch',
+  allBranches: 'All branches',
   errors: {
     GROUP_CODE_TAKEN: 'Another group has this code.',
     GROUP_CAP_OUT_OF_RANGE: 'The maximum discount must be above the commission, and at most 40%.',

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Row, Select, type Option } from '../../ui';
+import { useBranches } from './queries';
+
+interface BranchFilterProps {
+  /** Undefined selects every branch. */
+  branchId: string | undefined;
+  onChange: (branchId: string | undefined) => void;
+}
+
+/** Renders nothing until the company has more than one branch. */
+export function BranchFilter({ branchId, onChange }: BranchFilterProps) {
+  const { t } = useTranslation();
+  const branches = useBranches().data?.items ?? [];
+  if (branches.length < 2) return null;
+
+  const options: Option<string | undefined>[] = [
+    { value: undefined, label: t('groups.allBranches') },
+    ...branches.map(({ id, name, city }) => ({ value: id, label: name, description: city })),
+  ];
+  return (
+    <Row>
+      <Select
+        compact
+        label={t('groups.branch')}
+        options={options}
+        value={branchId}
+        onChange={onChange}
+      />
+    </Row>
+  );
+}

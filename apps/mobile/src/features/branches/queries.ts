@@ -1,0 +1,5 @@
+import { useApiQuery } from '../../api';
+
+export function useBranches() {
+  return useApiQuery('/branches');
+}

@@ -1,0 +1,80 @@
+import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { confirmAsOperator, createHold } from '@chit/test/factories/payments.ts';
+import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
+import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
+import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { expect, test } from 'vitest';
+
+import { getPayment } from '../payments/get-payment.ts';
+
+const server = await setUpTestServer();
+const { api } = await getDefaultOperator(server);
+
+function postCancellation(group) {
+  return api.post(`/operator/groups/${group.id}/cancel`, { reason: 'Too few subscribers' });
+}
+
+async function createGroupWithHold() {
+  const group = await createOpenGroup(server);
+  return { group, hold: await createHold(server, await createSubscriber(server), group.id) };
+}
+
+test("leaves a subscriber's whole payment as her balance", async () => {
+  const group = await createOpenGroup(server);
+  const { membershipId } = await addMember(server, group.id);
+
+  await postCancellation(group);
+
+  const { data } = await api.get(`/operator/memberships/${membershipId}`);
+  expect(data).toMatchObject({ group: { status: 'Cancelled' }, balancePaise: 1_00_000_00 });
+});
+
+test('cancels every unpaid instalment', async () => {
+  const group = await createOpenGroup(server, { memberCount: 2, foremanMonthNumber: 1 });
+
+  await postCancellation(group);
+
+  const { data } = await api.get(`/operator/groups/${group.id}`);
+  expect(data.roster.map(({ outstandingPaise }) => outstandingPaise)).toEqual([0, 0]);
+});
+
+test('releases a hold', async () => {
+  const { group, hold } = await createGroupWithHold();
+
+  await postCancellation(group);
+
+  expect(await getPayment(server.context, hold.id)).toMatchObject({ state: 'Failed' });
+});
+
+test('makes money that arrives afterwards refundable', async () => {
+  const { group, hold } = await createGroupWithHold();
+  await postCancellation(group);
+
+  const payment = await confirmAsOperator(server, hold);
+
+  expect(payment.isRefundable).toBe(true);
+});
+
+test('alerts subscribers and users with a hold', async () => {
+  const { group, hold } = await createGroupWithHold();
+  const member = await addMember(server, group.id);
+
+  await postCancellation(group);
+
+  const alerts = await server.database
+    .selectFrom('alerts')
+    .select('userId')
+    .where('type', '=', 'groupCancelled')
+    .execute();
+  expect(alerts).toEqual(
+    expect.arrayContaining([{ userId: hold.userId }, { userId: member.userId }]),
+  );
+});
+
+test('refuses a group that has started', async () => {
+  const group = await createRunningGroup(server, { memberCount: 2 });
+
+  const response = await postCancellation(group);
+
+  expect(response.error.code).toBe('GROUP_ALREADY_STARTED');
+});
