@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import type { ColorName } from '../theme/colors';
+import { SPACING } from '../theme/metrics';
 
 /** The columns' share of a row. The rest is for the gaps between them. */
-const COLUMNS_WIDTH_PERCENT = 90;
+const COLUMNS_WIDTH_PERCENT = 84;
 
 interface StatProps {
   label: string;
@@ -37,7 +38,7 @@ export function StatRow({ children }: { children: ReactNode }) {
   const minWidth = `${COLUMNS_WIDTH_PERCENT / stats.length}%` as const;
 
   return (
-    <Row align="start" wrap>
+    <Row align="start" wrap style={{ columnGap: SPACING.lg }}>
       {stats.map((stat) => (
         <View key={stat.key} style={{ minWidth, maxWidth: '100%' }}>
           {stat}

@@ -71,6 +71,7 @@ export function Button({
     requiresConnection && !isOnline ? t('ui.offline.actionDisabled') : undefined;
   const reason = disabledReason ?? offlineReason;
   const isDisabled = disabled || reason !== undefined;
+  const compactVariant = icon ? 'caption' : 'body';
   const buttonColors = getButtonColors(variant, isDisabled);
 
   return (
@@ -94,7 +95,7 @@ export function Button({
         {busy && <ActivityIndicator aria-hidden color={colors[buttonColors.label]} />}
         {!busy && icon && <Icon icon={icon} color={buttonColors.icon ?? buttonColors.label} />}
         <Text
-          variant={compact ? 'body' : 'button'}
+          variant={compact ? compactVariant : 'button'}
           weight="semibold"
           align="center"
           color={buttonColors.label}
@@ -125,6 +126,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
   },
   compact: { minHeight: TOUCH_TARGET_DP, paddingHorizontal: 20 },
-  compactWithIcon: { gap: 6, paddingHorizontal: 10 },
+  compactWithIcon: { gap: 6, paddingHorizontal: SPACING.sm },
   text: { minHeight: TOUCH_TARGET_DP, paddingHorizontal: 0 },
 });

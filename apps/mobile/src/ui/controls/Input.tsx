@@ -40,7 +40,7 @@ export function Input({
 }: InputProps) {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize } = getTextStyle(useTextLanguage(), 'heading', 'medium');
+  const { fontFamily, fontSize, transform } = getTextStyle(useTextLanguage(), 'heading', 'medium');
 
   return (
     <View
@@ -83,7 +83,7 @@ export function Input({
             styles.input,
             inputProps.multiline && styles.multiline,
             innerLabel !== undefined && styles.underInnerLabel,
-            { fontFamily, fontSize, color: colors.text },
+            { fontFamily, fontSize, transform, color: colors.text },
           ]}
         />
       </View>

@@ -10,6 +10,7 @@ const DATE_FORMAT = 'DD/MM/YYYY';
 /** Leaves room for the prefixes and separators of a pasted amount or phone number. */
 const MAX_NUMBER_LENGTH = 20;
 const LAKH_PAISE = 1_00_000_00;
+const CRORE_PAISE = 100 * LAKH_PAISE;
 const THOUSAND_RUPEES_PAISE = 1_000_00;
 
 /** Restates a large round amount in lakhs, so that a missing or extra zero is noticed. */
@@ -21,7 +22,7 @@ export function AmountField<Values extends FieldValues, Output>(
   const amountPaise = parseRupees(text) ?? 0;
   const isExactInLakhs =
     amountPaise >= LAKH_PAISE &&
-    amountPaise < 100 * LAKH_PAISE &&
+    amountPaise < CRORE_PAISE &&
     amountPaise % THOUSAND_RUPEES_PAISE === 0;
   const suffix = isExactInLakhs ? formatLakhs(amountPaise, language).replace('₹', '') : undefined;
 

@@ -1,4 +1,5 @@
 import type { Language } from '@chit/domain';
+import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -17,6 +18,11 @@ interface TextProps extends NativeTextProps {
   language?: Language;
 }
 
+/** Anek Devanagari's middle dot has no advance width, so it covers the space that follows it. */
+function padMiddleDots(content: ReactNode): ReactNode {
+  return typeof content === 'string' ? content.replaceAll('· ', '·  ') : content;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -25,22 +31,26 @@ export function Text({
   tabular = false,
   language,
   style,
+  children,
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
   const appLanguage = useTextLanguage();
+  const textLanguage = language ?? appLanguage;
 
   return (
     <NativeText
       {...textProps}
       style={[
         styles.text,
-        getTextStyle(language ?? appLanguage, variant, weight),
+        getTextStyle(textLanguage, variant, weight),
         { color: colors[color], textAlign: align },
         tabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {textLanguage === 'hi' ? padMiddleDots(children) : children}
+    </NativeText>
   );
 }
 

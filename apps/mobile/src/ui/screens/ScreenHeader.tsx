@@ -61,7 +61,11 @@ export function ScreenHeader({
             </Text>
           )}
         </View>
-        {headerRight ? <Row gap="none">{headerRight}</Row> : null}
+        {headerRight ? (
+          <Row gap="none" justify="between" style={styles.right}>
+            {headerRight}
+          </Row>
+        ) : null}
       </Row>
     </View>
   );
@@ -70,6 +74,8 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   back: { marginLeft: -SPACING.md },
-  titles: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_DP },
+  // `right` gains almost no width beside the title, and the whole line once it has wrapped.
+  right: { flexGrow: 1 },
+  titles: { flexGrow: 1000, flexShrink: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_DP },
   largeTitles: { flexDirection: 'column-reverse' },
 });

@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollIntoViewContext } from '../forms/FocusTarget';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { DURATIONS_MS, RADII, SPACING, TOUCH_TARGET_DP } from '../theme/metrics';
@@ -89,6 +90,7 @@ function SheetPanel({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           <Row justify="between">
@@ -97,7 +99,8 @@ function SheetPanel({
             </Text>
             <View>{headerRight}</View>
           </Row>
-          {children}
+          {/* A field in the sheet must not scroll the screen behind it. */}
+          <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
@@ -114,6 +117,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.xl,
     borderTopRightRadius: RADII.xl,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

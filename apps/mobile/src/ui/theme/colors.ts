@@ -3,7 +3,7 @@ const LIGHT_COLORS = {
   surface: '#FFFFFF',
   surfaceMuted: '#EDEAE1',
   border: '#E6E2D8',
-  controlBorder: '#85918C',
+  controlBorder: '#818D88',
   text: '#13211D',
   textMuted: '#56645F',
   primary: '#0C5446',

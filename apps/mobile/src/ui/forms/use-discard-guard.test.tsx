@@ -1,0 +1,62 @@
+import { renderComponent } from '@chit/test/native/render-component.tsx';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ExpoRoot, router, Stack } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+
+import { Button, navigateBack, Screen, useDiscardGuard } from '..';
+
+function DirtyForm() {
+  const { discardSheet, allowLeaving } = useDiscardGuard(true);
+
+  function saveForm() {
+    allowLeaving();
+    navigateBack();
+  }
+
+  return (
+    <Screen title="Form">
+      <Button label="Save" onPress={saveForm} />
+      {discardSheet}
+    </Screen>
+  );
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openDirtyForm() {
+  const context = getMockContext({
+    _layout: () => <Stack />,
+    index: () => <Button label="Open" onPress={() => router.push('/form')} />,
+    form: DirtyForm,
+  });
+  await renderComponent(<ExpoRoot context={context} location="/" />);
+  await pressButton('Open');
+}
+
+test('stays on a dirty form when the user keeps editing', async () => {
+  await openDirtyForm();
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByText('Form')).toBeOnTheScreen();
+});
+
+test('leaves a dirty form when the user confirms', async () => {
+  await openDirtyForm();
+
+  await pressButton('Back');
+  await pressButton('Leave');
+
+  expect(screen.queryByText('Form')).toBeNull();
+});
+
+test('leaves without asking after allowLeaving', async () => {
+  await openDirtyForm();
+
+  await pressButton('Save');
+
+  expect(screen.queryByText('Form')).toBeNull();
+});

@@ -1,0 +1,60 @@
+import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
+import { renderComponent } from '@chit/test/native/render-component.tsx';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { ConfirmSheet, ReasonSheet } from '..';
+
+function createSheetProps() {
+  return {
+    visible: true,
+    title: 'Reject this KYC?',
+    confirmLabel: 'Reject',
+    onConfirm: jest.fn(),
+    onClose: jest.fn(),
+  };
+}
+
+test('a busy ConfirmSheet cannot be confirmed again', async () => {
+  await renderComponent(<ConfirmSheet {...createSheetProps()} busy />);
+
+  expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
+});
+
+test('a busy ConfirmSheet cannot be dismissed', async () => {
+  const props = createSheetProps();
+  await renderComponent(<ConfirmSheet {...props} busy />);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+  expect(props.onClose).not.toHaveBeenCalled();
+});
+
+test('ConfirmSheet is disabled with a reason while offline', async () => {
+  await renderComponent(
+    <ConfirmSheet {...createSheetProps()} />,
+    createFakeDevice({ isOnline: false }),
+  );
+
+  expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
+  expect(screen.getByText('Needs an internet connection')).toBeOnTheScreen();
+});
+
+test('ReasonSheet confirms with the chosen preset', async () => {
+  const props = createSheetProps();
+  await renderComponent(<ReasonSheet {...props} reasons={['Photo is not clear']} />);
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Photo is not clear' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Reject' }));
+
+  expect(props.onConfirm).toHaveBeenCalledWith('Photo is not clear');
+});
+
+test('ReasonSheet requires a reason', async () => {
+  const props = createSheetProps();
+  await renderComponent(<ReasonSheet {...props} reasons={[]} />);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Reject' }));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Please fill this in');
+  expect(props.onConfirm).not.toHaveBeenCalled();
+});
