@@ -84,6 +84,10 @@ export const ALERT_KINDS = [
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
+/** Account alerts report security-relevant changes, so they are always pushed. */
+export const OPTIONAL_ALERT_KINDS = ALERT_KINDS.filter((kind) => kind !== 'Account');
+export type OptionalAlertKind = (typeof OPTIONAL_ALERT_KINDS)[number];
+
 /** Android hides a push message whose channel the app has not created. */
 export const NOTIFICATION_CHANNEL_IDS = ['payments', 'auctions', 'account'] as const;
 export type NotificationChannelId = (typeof NOTIFICATION_CHANNEL_IDS)[number];

@@ -4,7 +4,9 @@ create type kyc_state as enum ('None', 'Submitted', 'Verified', 'Rejected');
 
 create table users (
   id uuid primary key default gen_random_uuid(),
-  phone text not null check (phone ~ '^\+91[6-9][0-9]{9}$'),
+  -- Empty once a user without financial records has deleted her account.
+  phone text not null
+    check (phone ~ '^\+91[6-9][0-9]{9}$' or (phone = '' and deleted_at is not null)),
   name text,
   date_of_birth date,
   email text,
@@ -13,7 +15,7 @@ create table users (
   kyc_state kyc_state not null default 'None',
   kyc_reason text,
   upi_address text,
-  muted_alert_kinds text[] not null default '{}',
+  muted_alert_kinds text[] not null default '{}' check ('Account' <> all (muted_alert_kinds)),
   -- An imported user holds tickets from a spreadsheet. Nobody can sign in as her, so a mistyped
   -- number shows a stranger nothing. An operator merges her into the user who proves the identity.
   is_imported boolean not null default false,
@@ -24,6 +26,7 @@ create table users (
 );
 create unique index users_sign_in_phone on users (phone)
   where not is_imported and deleted_at is null;
+create index users_name on users (name, id);
 create index users_operators on users (id) where role = 'operator';
 
 create table sessions (

@@ -3,6 +3,9 @@ import { sql } from 'kysely';
 
 import { buildContainsPattern } from '../../database/search-pattern.ts';
 
+/** A group code followed by a ticket number, such as `SV-12 18`, `SV-12/18` or `SV-12 #18`. */
+const TICKET_PATTERN = /^(?<groupCode>.*[^\s/#])[\s/#]+(?<ticketNumber>\d{1,3})$/;
+
 /** Removes the spaces and dashes that people type inside a number or a reference. */
 function compactIdentifier(text: string): string {
   return normalizeDigits(text)
@@ -16,6 +19,17 @@ export function buildMatchingUserIds(search: string) {
   return sql<string[]>`array(
     select id from users
     where name ilike ${buildContainsPattern(search)} or phone like ${phonePattern}
+  )`;
+}
+
+/** A condition on `memberships`: `search` is its group's code, alone or with its ticket number. */
+export function buildTicketNumberCondition(search: string) {
+  const { groupCode = search, ticketNumber } = TICKET_PATTERN.exec(search.trim())?.groups ?? {};
+  return sql<boolean>`(
+    memberships.group_id = any(
+      array(select id from groups where code ilike ${buildContainsPattern(groupCode)})
+    )
+    and memberships.ticket_number = coalesce(${ticketNumber ?? null}, memberships.ticket_number)
   )`;
 }
 

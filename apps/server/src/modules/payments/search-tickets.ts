@@ -3,27 +3,17 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { buildPaiseSum } from '../../database/paise-sum.ts';
-import { buildContainsPattern } from '../../database/search-pattern.ts';
 import { readPage } from '../../http/pagination.ts';
 import { buildOverdueCondition } from '../instalments/queries.ts';
 import type { TicketSearchQuery } from './input-schemas.ts';
-import { buildMatchingUserIds } from './search-conditions.ts';
-
-/** A group code followed by a ticket number, such as `SV-12 18` or `SV-12/18`. */
-const TICKET_PATTERN = /^(?<groupCode>.*[^\s/])[\s/]+(?<ticketNumber>\d{1,3})$/;
+import { buildMatchingUserIds, buildTicketNumberCondition } from './search-conditions.ts';
 
 function buildTicketSearchCondition(search: string) {
-  const { groupCode = search, ticketNumber } = TICKET_PATTERN.exec(search.trim())?.groups ?? {};
   const userIds = buildMatchingUserIds(search);
   return sql<boolean>`(
     memberships.user_id = any(${userIds})
     or (memberships.is_vacant and holds.user_id = any(${userIds}))
-    or (
-      memberships.group_id = any(
-        array(select id from groups where code ilike ${buildContainsPattern(groupCode)})
-      )
-      and memberships.ticket_number = coalesce(${ticketNumber ?? null}, memberships.ticket_number)
-    )
+    or ${buildTicketNumberCondition(search)}
   )`;
 }
 

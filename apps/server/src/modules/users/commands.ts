@@ -1,7 +1,9 @@
 import { isAdult, toBusinessDate, type Language } from '@chit/domain';
+import type { Updateable } from 'kysely';
 
 import type { Context } from '../../context.ts';
-import { runInTransaction } from '../../database/transaction.ts';
+import type { Users } from '../../database/schema.generated.ts';
+import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import type { Caller } from '../../security/caller.ts';
 import { publishDataChange } from '../realtime/publish-event.ts';
@@ -23,6 +25,17 @@ export async function findOrCreateUser(
   return id;
 }
 
+/** Writes `changes`, makes her phone refetch, and returns the updated user. */
+export async function updateUser(
+  transaction: Transaction,
+  userId: string,
+  changes: Updateable<Users>,
+) {
+  await transaction.database.updateTable('users').set(changes).where('id', '=', userId).execute();
+  await publishDataChange(transaction, [userId]);
+  return getUser(transaction, userId);
+}
+
 export function updateProfile(context: Context, { userId }: Caller, input: ProfileInput) {
   return runInTransaction(context, async (transaction) => {
     const user = await lockUser(transaction, userId);
@@ -40,12 +53,6 @@ export function updateProfile(context: Context, { userId }: Caller, input: Profi
       );
     }
 
-    await transaction.database
-      .updateTable('users')
-      .set({ ...input, name })
-      .where('id', '=', userId)
-      .execute();
-    await publishDataChange(transaction, [userId]);
-    return getUser(transaction, userId);
+    return updateUser(transaction, userId, { ...input, name });
   });
 }

@@ -2,10 +2,15 @@ import type { Context } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
 
+/** A bank account that an operator has rejected does not count for `hasBankAccount`. */
 export async function getUser(context: Context, userId: string) {
   const user = await context.database
     .selectFrom('users')
-    .leftJoin('bankAccounts', 'bankAccounts.userId', 'users.id')
+    .leftJoin('bankAccounts', (join) =>
+      join
+        .onRef('bankAccounts.userId', '=', 'users.id')
+        .on('bankAccounts.rejectionReason', 'is', null),
+    )
     .selectAll('users')
     .select('bankAccounts.id as bankAccountId')
     .where('users.id', '=', userId)

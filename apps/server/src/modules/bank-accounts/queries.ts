@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+
+import type { Context } from '../../context.ts';
+import { readPage } from '../../http/pagination.ts';
+import { buildMatchingUserIds } from '../payments/search-conditions.ts';
+import type { BankAccountQueueQuery } from './schemas.ts';
+
+const HAS_UNPAID_PRIZE = sql<boolean>`exists (
+  select from memberships
+  where memberships.user_id = bank_accounts.user_id and memberships.status <> 'NPS'
+    and not exists (select from payouts where payouts.membership_id = memberships.id)
+)`;
+
+/** A user without a ticket belongs to no branch yet, so she matches every branch. */
+function buildBranchCondition(branchId: string) {
+  return sql<boolean>`(
+    select coalesce(bool_or(groups.branch_id = ${branchId}), true)
+    from memberships join groups on groups.id = memberships.group_id
+    where memberships.user_id = bank_accounts.user_id
+  )`;
+}
+
+/** Performs no access check. */
+export async function findBankAccount(context: Context, userId: string) {
+  const bankAccount = await context.database
+    .selectFrom('bankAccounts')
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return bankAccount ?? null;
+}
+
+/** The accounts that wait for verification: those that block a payout first, then the oldest. */
+export function listBankAccountQueue(
+  context: Context,
+  { search, branchId, ...page }: BankAccountQueueQuery,
+) {
+  let query = context.database
+    .selectFrom('bankAccounts')
+    .innerJoin('users', 'users.id', 'bankAccounts.userId')
+    .selectAll('bankAccounts')
+    .select(['users.name as userName', HAS_UNPAID_PRIZE.as('hasUnpaidPrize')])
+    .where('bankAccounts.verifiedAt', 'is', null)
+    .where('bankAccounts.rejectionReason', 'is', null)
+    .orderBy('hasUnpaidPrize', 'desc')
+    .orderBy('bankAccounts.createdAt')
+    .orderBy('bankAccounts.id');
+  if (branchId !== undefined) query = query.where(buildBranchCondition(branchId));
+  if (search !== undefined) {
+    query = query.where(sql<boolean>`users.id = any(${buildMatchingUserIds(search)})`);
+  }
+  return readPage(query, page);
+}
