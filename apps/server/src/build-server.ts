@@ -10,6 +10,7 @@ import type { App } from './http/app.ts';
 import { handleError } from './http/error-handler.ts';
 import { registerRateLimit } from './http/rate-limit.ts';
 import { compileValidator } from './http/validator.ts';
+import { registerAuctionWatchdog } from './modules/auctions/watchdog.ts';
 import { registerSocket } from './modules/realtime/register-socket.ts';
 import { registerRoutes } from './modules/routes.ts';
 
@@ -50,6 +51,7 @@ export function buildServer(context: Context, { trustedProxies = [] }: ServerOpt
     await registerRateLimit(api);
     await registerSocket(api, context);
     registerRoutes(api, context);
+    registerAuctionWatchdog(api, context);
   });
   return app;
 }

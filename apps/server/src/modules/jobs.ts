@@ -1,11 +1,15 @@
 import type { Job } from '../jobs/job.ts';
+import { AUCTION_JOBS } from './auctions/jobs.ts';
 import { AUTH_JOBS } from './auth/jobs.ts';
 import { KYC_JOBS } from './kyc/jobs.ts';
 import { PAYMENT_JOBS } from './payments/jobs.ts';
+import { SETTLEMENT_JOBS } from './settlements/jobs.ts';
 
 // prettier-ignore
 export const JOBS: Job[] = [
+  ...AUCTION_JOBS,
   ...AUTH_JOBS,
   ...KYC_JOBS,
   ...PAYMENT_JOBS,
+  ...SETTLEMENT_JOBS,
 ];

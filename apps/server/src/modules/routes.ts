@@ -1,8 +1,11 @@
 import type { Context } from '../context.ts';
 import type { App } from '../http/app.ts';
+import { registerOperatorAuctionRoutes } from './auctions/operator-routes.ts';
+import { registerAuctionRoutes } from './auctions/routes.ts';
 import { registerAuthRoutes } from './auth/routes.ts';
 import { registerOperatorBankAccountRoutes } from './bank-accounts/operator-routes.ts';
 import { registerBankAccountRoutes } from './bank-accounts/routes.ts';
+import { registerBidRoutes } from './bids/routes.ts';
 import { registerBranchRoutes } from './branches/routes.ts';
 import { registerCertificateRoutes } from './certificates/routes.ts';
 import { registerExploreRoutes } from './explore/routes.ts';
@@ -17,8 +20,10 @@ import { registerSubscriberRoutes } from './subscribers/routes.ts';
 import { registerUserRoutes } from './users/routes.ts';
 
 export function registerRoutes(app: App, context: Context): void {
+  registerAuctionRoutes(app, context);
   registerAuthRoutes(app, context);
   registerBankAccountRoutes(app, context);
+  registerBidRoutes(app, context);
   registerBranchRoutes(app, context);
   registerCertificateRoutes(app, context);
   registerExploreRoutes(app, context);
@@ -27,6 +32,7 @@ export function registerRoutes(app: App, context: Context): void {
   registerHealthRoutes(app, context);
   registerKycRoutes(app, context);
   registerOperatorBankAccountRoutes(app, context);
+  registerOperatorAuctionRoutes(app, context);
   registerOperatorPaymentRoutes(app, context);
   registerPaymentRoutes(app, context);
   registerPlanRoutes(app, context);

@@ -3,6 +3,7 @@ import { Type } from 'typebox';
 import { Compile } from 'typebox/compile';
 
 import { Id } from '../../http/schemas.ts';
+import { Sequence } from '../auctions/event-schemas.ts';
 
 const validator = Compile(
   Type.Union([
@@ -10,7 +11,7 @@ const validator = Compile(
     Type.Object({
       type: Type.Literal('joinRoom'),
       auctionId: Id,
-      afterSequence: Type.Integer({ minimum: 0, maximum: 1_000_000 }),
+      afterSequence: Sequence,
     }),
     Type.Object({ type: Type.Literal('leaveRoom'), auctionId: Id }),
   ]),

@@ -1,0 +1,149 @@
+import {
+  addDays,
+  getBidIneligibility,
+  listAuctionMonths,
+  toBusinessDate,
+  toInstant,
+} from '@chit/domain';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context.ts';
+import { readPage, type PageRequest } from '../../http/pagination.ts';
+import { getGroup } from '../groups/get-group.ts';
+import { listMonthResults } from '../settlements/queries.ts';
+import { getAuction } from './get-auction.ts';
+import { buildPresentCount } from './presence.ts';
+import { AUCTION_FILTERS, selectFilteredSummaries, selectSummaries } from './summaries.ts';
+import { isEligibleTicket, selectSubscriberTickets } from './tickets.ts';
+
+const MAXIMUM_TODAYS_AUCTION_COUNT = 10;
+
+export const MONITOR_FILTERS = [...AUCTION_FILTERS, 'suspended'] as const;
+type MonitorFilter = (typeof MONITOR_FILTERS)[number];
+
+async function addEligibleCounts<Item extends { groupId: string }>(
+  context: Context,
+  auctions: Item[],
+) {
+  if (auctions.length === 0) return [];
+  const groupIds = auctions.map(({ groupId }) => groupId);
+  const tickets = await selectSubscriberTickets(context).where('groupId', 'in', groupIds).execute();
+  const ticketsByGroupId = Map.groupBy(tickets.filter(isEligibleTicket), ({ groupId }) => groupId);
+  return auctions.map((auction) => ({
+    ...auction,
+    eligibleCount: ticketsByGroupId.get(auction.groupId)?.length ?? 0,
+  }));
+}
+
+/** A subscriber sees suspended auctions among the upcoming; an operator sees them separately. */
+function selectMonitoredAuctions(context: Context, filter: MonitorFilter) {
+  return filter === 'suspended'
+    ? selectFilteredSummaries(context, 'upcoming').where('suspensionCause', 'is not', null)
+    : selectFilteredSummaries(context, filter).where('suspensionCause', 'is', null);
+}
+
+export async function listMonitoredAuctions(
+  context: Context,
+  { filter, ...pageRequest }: PageRequest & { filter: MonitorFilter },
+) {
+  const { items, nextCursor } = await readPage(
+    selectMonitoredAuctions(context, filter).select(buildPresentCount(context).as('presentCount')),
+    pageRequest,
+  );
+  return { items: await addEligibleCounts(context, items), nextCursor };
+}
+
+/** Returns the first few of today's auctions, with the Closed ones last. */
+export async function listTodaysAuctions(context: Context) {
+  const today = toBusinessDate(context.clock.getTime());
+  const auctions = await selectSummaries(context)
+    .select(buildPresentCount(context).as('presentCount'))
+    .where('auctions.startsAt', '>=', toInstant(today, '00:00'))
+    .where('auctions.startsAt', '<', toInstant(addDays(today, 1), '00:00'))
+    .orderBy((builder) => builder('auctions.state', '=', 'Closed'))
+    .orderBy('auctions.startsAt')
+    .orderBy('auctions.id')
+    .limit(MAXIMUM_TODAYS_AUCTION_COUNT)
+    .execute();
+  return addEligibleCounts(context, auctions);
+}
+
+/** Running groups for which `listAuctionMonths` is not empty, and no auction is scheduled. */
+function selectUnscheduledGroups(context: Context) {
+  return context.database
+    .selectFrom('groups')
+    .where('groups.status', '=', 'Running')
+    .where(
+      sql<boolean>`settled_month_count < groups.member_count
+        - case when foreman_month_number = groups.member_count - 1 then 2 else 1 end`,
+    )
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('auctions')
+            .whereRef('auctions.groupId', '=', 'groups.id')
+            .whereRef('auctions.monthNumber', '>', 'groups.settledMonthCount'),
+        ),
+      ),
+    );
+}
+
+/** The group whose month fell due first comes first. */
+export async function listUnscheduledGroups(context: Context, pageRequest: PageRequest) {
+  const query = selectUnscheduledGroups(context)
+    .innerJoin('plans', 'plans.id', 'groups.planId')
+    .selectAll('groups')
+    .select('plans.name as planName')
+    .orderBy(sql`start_date + make_interval(months => settled_month_count)`)
+    .orderBy('groups.code');
+  const { items, nextCursor } = await readPage(query, pageRequest);
+  return {
+    items: items.map((group) => ({ ...group, monthNumber: Math.min(...listAuctionMonths(group)) })),
+    nextCursor,
+  };
+}
+
+export function getMonitorCounts(context: Context) {
+  const rowCount = context.database.fn.countAll<number>().as('count');
+  const auctionCount = context.database.selectFrom('auctions').select(rowCount);
+  return context.database
+    .selectNoFrom([
+      auctionCount.where('state', '=', 'Live').$asScalar().$notNull().as('liveCount'),
+      auctionCount
+        .where('suspensionCause', 'is not', null)
+        .$asScalar()
+        .$notNull()
+        .as('suspendedCount'),
+      selectUnscheduledGroups(context)
+        .select(rowCount)
+        .$asScalar()
+        .$notNull()
+        .as('unscheduledGroupCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function getGroupSchedule(context: Context, groupId: string) {
+  const [group, auctions, pastResults] = await Promise.all([
+    getGroup(context, groupId),
+    selectSummaries(context)
+      .where('auctions.groupId', '=', groupId)
+      .where('auctions.state', '<>', 'Closed')
+      .orderBy('auctions.monthNumber')
+      .execute(),
+    listMonthResults(context, groupId),
+  ]);
+  return { group, auctions, pastResults };
+}
+
+/** Lists the group's tickets with their holders. It must not reveal who has an advance bid. */
+export async function listAuctionTickets(context: Context, auctionId: string) {
+  const { groupId } = await getAuction(context, auctionId);
+  const tickets = await selectSubscriberTickets(context)
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select('users.name')
+    .where('groupId', '=', groupId)
+    .orderBy('ticketNumber')
+    .execute();
+  return tickets.map((ticket) => ({ ...ticket, ineligibility: getBidIneligibility(ticket) }));
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Context } from '../../context.ts';
+import { closeRevokedConnections } from './close-revoked-connections.ts';
+import { createConnectionRegistry } from './connection-registry.ts';
+import { broadcastMessage } from './connection.ts';
+import { startEventListener } from './event-listener.ts';
+import type { ServerEvent } from './publish-event.ts';
+import { removeFormerMembers } from './room-access.ts';
+import { deliverEvents, replayMissedEvents } from './room-delivery.ts';
+import { createRoomRegistry } from './room-registry.ts';
+import { synchronizeRooms } from './synchronize-rooms.ts';
+
+export type SocketHub = Awaited<ReturnType<typeof startSocketHub>>;
+
+/** Routes the events of all processes to the connections and rooms of this one. */
+export async function startSocketHub(context: Context) {
+  const processId = randomUUID();
+  const connections = createConnectionRegistry();
+  const rooms = createRoomRegistry();
+
+  async function routeEvent(event: ServerEvent): Promise<void> {
+    switch (event.type) {
+      case 'dataChanged': {
+        const userConnections = event.userIds.flatMap(connections.listUserConnections);
+        const recipients = new Set([...userConnections, ...connections.listOperatorConnections()]);
+        broadcastMessage(recipients, { type: 'invalidate' });
+        break;
+      }
+      case 'sessionsChanged':
+        await closeRevokedConnections(context, connections.listUserConnections(event.userId));
+        break;
+      case 'ticketChanged':
+        await removeFormerMembers(context, rooms, connections.listUserConnections(event.userId));
+        break;
+      case 'auctionChanged': {
+        const room = rooms.findRoom(event.auctionId);
+        if (room === undefined) break;
+        deliverEvents(room, event.events);
+        await replayMissedEvents(context, room, event.lastSequence);
+        break;
+      }
+    }
+  }
+
+  async function recoverMissedEvents(): Promise<void> {
+    await closeRevokedConnections(context, connections.listAllConnections());
+    await removeFormerMembers(context, rooms, connections.listAllConnections());
+    await synchronizeRooms(context, rooms, processId);
+    broadcastMessage(connections.listAllConnections(), { type: 'invalidate' });
+  }
+
+  const listener = await startEventListener(context, {
+    onEvent(event) {
+      // The next `synchronizeRooms` repeats a failed replay.
+      routeEvent(event).catch((error: unknown) => context.logger.warn(error, 'delivery failed'));
+    },
+    onListening: recoverMissedEvents,
+  });
+  return { processId, connections, rooms, listener };
+}
