@@ -7,7 +7,7 @@ const PAGE_START = `
   <body style="margin: 0; height: 100vh; overflow: hidden">`;
 
 const CASES = [
-  { text: 'ui.retry', style: '', defect: 'contains a message key' },
+  { text: 'ui.actions.retry', style: '', defect: 'contains a message key' },
   { text: 'Pay ₹NaN', style: '', defect: 'has an unformatted value' },
   { text: 'Dividend', style: 'margin-left: 370px', defect: 'overflows the viewport' },
   { text: 'Dividend', style: 'width: 20px; overflow: hidden', defect: 'is clipped' },

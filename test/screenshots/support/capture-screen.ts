@@ -28,7 +28,7 @@ const GENERIC_STATES = {
     prepareNetwork: (network) => network.failRequests('GET'),
     interact: ({ page, t }) =>
       page
-        .getByRole('button', { name: t('ui.retry') })
+        .getByRole('button', { name: t('ui.actions.retry') })
         .first()
         .waitFor(),
   }),
