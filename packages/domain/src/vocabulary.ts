@@ -63,6 +63,7 @@ export type CertificateType = (typeof CERTIFICATE_TYPES)[number];
 
 /** The types that are uploaded once for a whole group. */
 export const GROUP_CERTIFICATE_TYPES = ['PSO', 'FDR', 'CC'] as const;
+export type GroupCertificateType = (typeof GROUP_CERTIFICATE_TYPES)[number];
 
 export const SURETY_TYPES = ['Guarantors', 'Deposit', 'Gold', 'Property', 'Pledge'] as const;
 export type SuretyType = (typeof SURETY_TYPES)[number];

@@ -1,4 +1,9 @@
-import { GROUP_REQUIREMENT_TYPES, GROUP_STATUSES } from '@chit/domain';
+import {
+  GROUP_REQUIREMENT_TYPES,
+  GROUP_STATUSES,
+  MAXIMUM_GROUP_CODE_LENGTH,
+  MAXIMUM_REGISTRATION_NUMBER_LENGTH,
+} from '@chit/domain';
 import { Type, type Static } from 'typebox';
 
 import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
@@ -11,7 +16,6 @@ import {
   Instant,
   Reason,
   SearchText,
-  TypedIdentifier,
 } from '../../http/schemas.ts';
 import { OperatorCertificate } from '../certificates/schemas.ts';
 import { PLAN_TERMS_PROPERTIES } from '../plans/schemas.ts';
@@ -19,9 +23,9 @@ import { RosterEntry } from './ticket-schemas.ts';
 
 export type GroupInput = Static<typeof GroupInput>;
 export const GroupInput = Type.Object({
-  code: createTextSchema(20),
+  code: createTextSchema(MAXIMUM_GROUP_CODE_LENGTH),
   branchId: Id,
-  registrationNumber: createNullableSchema(TypedIdentifier),
+  registrationNumber: createNullableSchema(createTextSchema(MAXIMUM_REGISTRATION_NUMBER_LENGTH)),
   startDate: BusinessDate,
   capBasisPoints: Type.Integer(),
   foremanMonthNumber: createNullableSchema(Type.Integer()),

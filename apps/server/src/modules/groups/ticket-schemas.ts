@@ -23,7 +23,6 @@ export const RosterEntry = Type.Object({
 
 export const TicketDetail = Type.Object({
   ...RosterEntry.properties,
-  joinedAt: createNullableSchema(Instant),
   removalNoticeAt: createNullableSchema(Instant),
   excessPaise: Type.Integer(),
   group: Type.Object({
@@ -31,7 +30,6 @@ export const TicketDetail = Type.Object({
     code: Type.String(),
     planName: Type.String(),
     status: createEnumSchema(GROUP_STATUSES),
-    memberCount: Type.Integer(),
   }),
   prize: createNullableSchema(
     Type.Object({
@@ -44,7 +42,6 @@ export const TicketDetail = Type.Object({
     Type.Object({
       monthNumber: Type.Integer(),
       dueDate: Type.String(),
-      dividendPaise: Type.Integer(),
       netPaise: Type.Integer(),
       paidPaise: Type.Integer(),
       isCancelled: Type.Boolean(),

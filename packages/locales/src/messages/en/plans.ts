@@ -1,4 +1,33 @@
 export const plans = {
+  title: 'Plans',
+  plan: 'Plan',
+  newPlan: 'New plan',
+  editPlan: 'Edit plan',
+  groupCount_one: '{{count}} group',
+  groupCount_other: '{{count}} groups',
+  byeLaws: 'Bye-laws',
+  draftAgreement: 'Draft agreement',
+  terms: {
+    chitValue: 'Chit value',
+    monthlyUpTo: 'Monthly, up to',
+    months: 'Months',
+    members: 'Members',
+    commission: 'Commission',
+  },
+  empty: {
+    title: 'No plans yet',
+    message: 'A plan sets the chit value, members and commission for its groups.',
+  },
+  editor: {
+    name: 'Plan name',
+    membersHint: 'The chit runs for this many months.',
+    previewHint: 'Enter the value, members and commission to see the instalment.',
+    instalment: 'Monthly instalment, before dividend',
+    monthlyCommission: 'Commission a month',
+    tags: 'Show to subscribers under',
+    documentsHint: 'Subscribers read both documents before they join.',
+    saved: 'Plan saved',
+  },
   errors: {
     PLAN_VALUE_OUT_OF_RANGE: 'The chit value must be from ₹2 lakh to ₹1 crore.',
     PLAN_VALUE_NOT_WHOLE_THOUSANDS: 'The chit value must be a multiple of ₹1,000.',

@@ -1,12 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '../../../ui';
-
-export default function ExploreRoute() {
-  const { t } = useTranslation();
-  return (
-    <Screen large title={t('ui.tabs.explore')}>
-      {null}
-    </Screen>
-  );
-}
+export { ExploreScreen as default } from '../../../features/explore/ExploreScreen';

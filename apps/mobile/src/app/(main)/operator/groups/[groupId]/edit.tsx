@@ -1,0 +1,1 @@
+export { EditGroupScreen as default } from '../../../../../features/groups/EditGroupScreen';

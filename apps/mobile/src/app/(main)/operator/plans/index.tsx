@@ -1,0 +1,1 @@
+export { PlanListScreen as default } from '../../../../features/plans/PlanListScreen';

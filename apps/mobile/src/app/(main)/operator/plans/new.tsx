@@ -1,0 +1,1 @@
+export { PlanEditor as default } from '../../../../features/plans/PlanEditor';

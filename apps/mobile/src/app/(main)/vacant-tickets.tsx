@@ -1,0 +1,1 @@
+export { VacantTicketsScreen as default } from '../../features/explore/VacantTicketsScreen';

@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Notice, QueryScreen, Section, Stat, SummaryCard } from '../../ui';
+import { GroupTerms } from '../groups/GroupTerms';
+import { InstalmentStats } from '../plans/InstalmentStats';
+import { EstimateCard } from './EstimateCard';
+import { HowItWorks } from './HowItWorks';
+import { JoinButton } from './JoinButton';
+import { OfferHeading } from './OfferHeading';
+import { PlanDocuments } from './PlanDocuments';
+import { useOffer } from './queries';
+import { useJoinBlocker } from './use-join-blocker';
+import { VacancyDetails } from './VacancyDetails';
+
+export function PlanDetailScreen() {
+  const { t } = useTranslation();
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const query = useOffer(groupId);
+  const blocker = useJoinBlocker();
+
+  return (
+    <QueryScreen
+      query={query}
+      title={query.data?.planName ?? t('plans.plan')}
+      subtitle={query.data && `${query.data.code} · ${query.data.branchCity}`}
+      skeleton={['summary', 'card', 'details']}
+      footer={(offer) => (
+        <>
+          {blocker && offer.availableTicketCount > 0 && <Notice tone="warning" {...blocker} />}
+          <JoinButton offer={offer} />
+        </>
+      )}
+    >
+      {(offer) => (
+        <>
+          <SummaryCard>
+            <OfferHeading
+              caption={t('plans.terms.chitValue')}
+              offer={offer}
+              amountVariant="display"
+            />
+            <InstalmentStats terms={offer}>
+              <Stat label={t('plans.terms.members')} value={offer.memberCount} />
+            </InstalmentStats>
+          </SummaryCard>
+          {offer.status === 'Running' && offer.availableTicketCount > 0 && (
+            <Card>
+              <VacancyDetails vacancy={offer} />
+            </Card>
+          )}
+          <EstimateCard estimate={offer.estimate} monthCount={offer.memberCount} />
+          <Section title={t('groups.terms.title')}>
+            <GroupTerms group={offer} />
+          </Section>
+          <PlanDocuments offer={offer} />
+          <HowItWorks terms={offer} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, RowGroup, Section } from '../../ui';
+import { getStoredFilePath, useOpenDocument } from '../documents';
+import type { OfferDetail } from './queries';
+
+export function PlanDocuments({ offer }: { offer: OfferDetail }) {
+  const { t } = useTranslation();
+
+  return (
+    <Section title={t('explore.documents.title')}>
+      <RowGroup>
+        <DocumentRow title={t('plans.byeLaws')} fileId={offer.byeLawsFileId} />
+        <DocumentRow title={t('plans.draftAgreement')} fileId={offer.draftAgreementFileId} />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function DocumentRow({ title, fileId }: { title: string; fileId: string | null }) {
+  const { t } = useTranslation();
+  const openDocument = useOpenDocument();
+
+  if (fileId === null) {
+    return (
+      <ListRow
+        icon={FileText}
+        tone="neutral"
+        title={title}
+        subtitle={t('explore.documents.missing')}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon={FileText}
+      title={title}
+      subtitle={t('documents.upload.kinds.pdf')}
+      onPress={() => openDocument({ path: getStoredFilePath(fileId), title })}
+    />
+  );
+}

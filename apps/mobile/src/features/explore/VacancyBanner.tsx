@@ -1,0 +1,25 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Notice, TicketBadge } from '../../ui';
+import { useVacancyCount } from './queries';
+
+export function VacancyBanner() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const ticketCount = useVacancyCount().data?.ticketCount ?? 0;
+  if (ticketCount === 0) return null;
+
+  const countLabel = t('explore.ticketsLeft', { count: ticketCount });
+  return (
+    <Notice
+      tone="warning"
+      leading={
+        <TicketBadge highlighted ticketNumber={ticketCount} accessibilityLabel={countLabel} />
+      }
+      title={t('explore.vacancies.title')}
+      message={t('explore.vacancies.benefit')}
+      onPress={() => router.push('/vacant-tickets')}
+    />
+  );
+}

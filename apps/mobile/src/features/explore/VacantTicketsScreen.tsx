@@ -1,0 +1,53 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, Card, ListScreen, Notice } from '../../ui';
+import { JoinButton } from './JoinButton';
+import { OfferHeading } from './OfferHeading';
+import { useVacancies, type Vacancy } from './queries';
+import { useJoinBlocker } from './use-join-blocker';
+import { VacancyDetails } from './VacancyDetails';
+
+export function VacantTicketsScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const vacancies = useVacancies();
+  const blocker = useJoinBlocker();
+
+  return (
+    <ListScreen
+      title={t('explore.vacancies.title')}
+      subtitle={t('explore.vacancies.benefit')}
+      query={vacancies}
+      getItemKey={({ id }) => id}
+      renderItem={(vacancy) => <VacancyCard vacancy={vacancy} />}
+      header={blocker && <Notice tone="warning" {...blocker} />}
+      empty={{
+        illustration: 'coinCircle',
+        title: t('explore.vacancies.emptyTitle'),
+        message: t('explore.vacancies.emptyMessage'),
+        action: { label: t('ui.tabs.explore'), onPress: () => router.dismissTo('/explore') },
+      }}
+    />
+  );
+}
+
+function VacancyCard({ vacancy }: { vacancy: Vacancy }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  return (
+    <Card>
+      <OfferHeading caption={`${vacancy.planName} · ${vacancy.branchName}`} offer={vacancy} />
+      <VacancyDetails vacancy={vacancy} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('explore.vacancies.planDetails')}
+          onPress={() => router.push(`/plans/${vacancy.id}`)}
+        />
+        <JoinButton offer={vacancy} />
+      </ButtonRow>
+    </Card>
+  );
+}

@@ -1,0 +1,86 @@
+import { useRouter } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import { DateField, Notice, PercentField, QueryView, SelectField, TextField } from '../../ui';
+import { useBranches } from '../branches/queries';
+import type { GroupForm } from './use-group-form';
+
+type FormProps = Pick<GroupForm, 'control'>;
+
+export function GroupFields({ control, isFrozen }: FormProps & { isFrozen: boolean }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <TextField
+        control={control}
+        name="code"
+        label={t('groups.editor.code')}
+        hint={t('groups.editor.codeHint')}
+        autoCapitalize="characters"
+      />
+      <BranchField control={control} />
+      <TextField
+        control={control}
+        name="registrationNumber"
+        label={t('groups.terms.registrationNumber')}
+        hint={isFrozen ? undefined : t('groups.editor.registrationHint')}
+        autoCapitalize="characters"
+      />
+      {isFrozen && <Notice icon={Lock} message={t('errors.GROUP_TERMS_FROZEN')} />}
+      <DateField
+        control={control}
+        name="startDate"
+        label={t('groups.terms.startDate')}
+        hint={t('groups.editor.startDateHint')}
+        readOnly={isFrozen}
+      />
+      <PercentField
+        control={control}
+        name="capBasisPoints"
+        label={t('groups.terms.cap')}
+        readOnly={isFrozen}
+      />
+      <TextField
+        control={control}
+        name="foremanMonthNumber"
+        label={t('groups.terms.foremanMonth')}
+        hint={t('groups.editor.foremanMonthHint')}
+        inputMode="numeric"
+        readOnly={isFrozen}
+      />
+    </>
+  );
+}
+
+function BranchField({ control }: FormProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const branches = useBranches();
+
+  return (
+    <QueryView query={branches} skeleton={['field']}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <Notice
+            tone="warning"
+            message={t('groups.editor.noBranch')}
+            onPress={() => router.push('/operator/branches')}
+          />
+        ) : (
+          <SelectField
+            control={control}
+            name="branchId"
+            label={t('groups.branch')}
+            options={items.map(({ id, name, city }) => ({
+              value: id,
+              label: name,
+              description: city,
+            }))}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

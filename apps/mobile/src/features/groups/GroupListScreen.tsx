@@ -1,0 +1,88 @@
+import { GROUP_STATUSES, type GroupStatus } from '@chit/domain';
+import { useRouter } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ButtonRow,
+  ListScreen,
+  Row,
+  SearchField,
+  Select,
+  useDebouncedValue,
+  type Option,
+} from '../../ui';
+import { BranchFilter } from '../branches/BranchFilter';
+import { GroupCard } from './GroupCard';
+import { useGroups } from './queries';
+
+export function GroupListScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const [searchText, setSearchText] = useState('');
+  const [status, setStatus] = useState<GroupStatus>();
+  const [branchId, setBranchId] = useState<string>();
+  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const groups = useGroups({ search, status, branchId });
+  const isFiltered = (search ?? status ?? branchId) !== undefined;
+
+  const statusOptions: Option<GroupStatus | undefined>[] = [
+    { value: undefined, label: t('groups.allStatuses') },
+    ...GROUP_STATUSES.map((value) => ({ value, label: t(`ui.groupStatus.${value}`) })),
+  ];
+
+  return (
+    <ListScreen
+      title={t('groups.title')}
+      query={groups}
+      getItemKey={({ id }) => id}
+      renderItem={(group) => <GroupCard group={group} />}
+      header={
+        <>
+          <SearchField label={t('ui.actions.search')} value={searchText} onChange={setSearchText} />
+          <Row wrap>
+            <Select
+              compact
+              label={t('groups.status')}
+              options={statusOptions}
+              value={status}
+              onChange={setStatus}
+            />
+            <BranchFilter branchId={branchId} onChange={setBranchId} />
+          </Row>
+        </>
+      }
+      empty={
+        isFiltered
+          ? {
+              illustration: 'search',
+              title: t('ui.noResults.title'),
+              message: t('ui.noResults.message'),
+            }
+          : {
+              illustration: 'coinCircle',
+              title: t('groups.empty.title'),
+              message: t('groups.empty.message'),
+            }
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon={FileSpreadsheet}
+            label={t('groups.import')}
+            onPress={() => router.push('/operator/group-import')}
+          />
+          <Button
+            icon={Plus}
+            label={t('groups.newGroup')}
+            onPress={() => router.push('/operator/groups/new')}
+          />
+        </ButtonRow>
+      }
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { formatPhoneNumber, formatRupees, sumPaise } from '@chit/domain';
+import { useRouter } from 'expo-router';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { Amount, Card, ListRow, Notice, RowGroup, Stack, Stat, StatRow, Text } from '../../ui';
+import { describeHolder } from './describe-holder';
+import type { Ticket } from './queries';
+
+export function TicketOverview({ ticket }: { ticket: Ticket }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { removalNoticeAt, removedAt } = ticket;
+
+  return (
+    <>
+      {removalNoticeAt !== null && removedAt === null && (
+        <Notice
+          tone="warning"
+          message={t('groups.ticket.noticeSent', { removalNoticeAt })}
+          onPress={() => router.push('/operator/defaulters')}
+        />
+      )}
+      {ticket.isPledged && <Notice message={t('groups.ticket.pledged')} />}
+      <DuesCard ticket={ticket} />
+      <TicketLinks ticket={ticket} />
+    </>
+  );
+}
+
+function DuesCard({ ticket }: { ticket: Ticket }) {
+  const { t } = useTranslation();
+  const { isVacant, overduePaise, excessPaise } = ticket;
+  const paidPaise =
+    sumPaise(ticket.instalments.map((instalment) => instalment.paidPaise)) + excessPaise;
+
+  return (
+    <Card>
+      <Stack>
+        <Text variant="caption" color="textMuted">
+          {t(isVacant ? 'explore.arrears.total' : 'groups.toCollect')}
+        </Text>
+        <Amount variant="display" amountPaise={ticket.outstandingPaise} />
+      </Stack>
+      {!isVacant && (
+        <StatRow>
+          <Stat
+            label={t('ui.instalmentState.Overdue')}
+            value={formatRupees(overduePaise)}
+            color={overduePaise > 0 ? 'danger' : 'text'}
+          />
+          <Stat label={t('groups.ticket.totalPaid')} value={formatRupees(paidPaise)} />
+          {excessPaise > 0 && (
+            <Stat label={t('payments.months.none')} value={formatRupees(excessPaise)} />
+          )}
+        </StatRow>
+      )}
+    </Card>
+  );
+}
+
+function TicketLinks({ ticket }: { ticket: Ticket }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { userId, holderPhone, prize, group, balancePaise } = ticket;
+  const isRefundable =
+    balancePaise > 0 && (ticket.removedAt !== null || group.status === 'Cancelled');
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={User}
+        title={describeHolder(t, ticket)}
+        subtitle={holderPhone === null ? undefined : formatPhoneNumber(holderPhone)}
+        onPress={userId === null ? undefined : () => router.push(`/operator/subscribers/${userId}`)}
+      />
+      {prize && (
+        <ListRow
+          icon={Trophy}
+          tone="warning"
+          title={t('groups.ticket.prize', prize)}
+          subtitle={t(
+            prize.paidAt === null ? 'groups.ticket.prizeUnpaid' : 'groups.ticket.prizePaid',
+            prize,
+          )}
+          onPress={() => router.push(`/operator/prizes/${ticket.id}`)}
+        />
+      )}
+      {isRefundable && (
+        <ListRow
+          icon={Undo2}
+          tone="warning"
+          title={formatRupees(balancePaise)}
+          subtitle={t('groups.cancellation.refund')}
+          onPress={() => router.push('/operator/refunds')}
+        />
+      )}
+      <ListRow
+        icon={Users}
+        tone="info"
+        title={group.code}
+        subtitle={group.planName}
+        onPress={() => router.push(`/operator/groups/${group.id}`)}
+      />
+    </RowGroup>
+  );
+}

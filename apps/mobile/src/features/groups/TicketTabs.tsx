@@ -1,0 +1,102 @@
+import { CERTIFICATE_TYPES, formatRupees, type CertificateType } from '@chit/domain';
+import { formatDate } from '@chit/locales';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppLanguage } from '../../session';
+import {
+  Chip,
+  EmptyState,
+  InstalmentStateChip,
+  ListRow,
+  PaymentStateChip,
+  RowGroup,
+  Text,
+} from '../../ui';
+import { CertificateList } from './CertificateList';
+import { CertificateSheet } from './CertificateSheet';
+import { useIssueMembershipCertificate, type Ticket } from './queries';
+
+export function TicketInstalments({ ticket }: { ticket: Ticket }) {
+  const { t } = useTranslation();
+
+  return (
+    <RowGroup>
+      {ticket.instalments.map(
+        ({ monthNumber, dueDate, netPaise, paidPaise, state, isCancelled }) => (
+          <ListRow
+            key={monthNumber}
+            title={formatRupees(netPaise)}
+            subtitle={t('groups.ticket.instalment', { monthNumber, dueDate })}
+            trailing={
+              isCancelled && state !== 'Paid' ? (
+                <Chip label={t('ui.groupStatus.Cancelled')} />
+              ) : (
+                <InstalmentStateChip state={state} />
+              )
+            }
+          >
+            {paidPaise > 0 && state !== 'Paid' && (
+              <Text variant="caption" color="success">
+                {t('groups.ticket.partPaid', { paidPaise })}
+              </Text>
+            )}
+          </ListRow>
+        ),
+      )}
+    </RowGroup>
+  );
+}
+
+export function TicketPayments({ ticket }: { ticket: Ticket }) {
+  const { t } = useTranslation();
+  const { language } = useAppLanguage();
+  const router = useRouter();
+
+  if (ticket.payments.length === 0)
+    return <EmptyState illustration="ledger" title={t('groups.ticket.noPayments')} />;
+  return (
+    <RowGroup>
+      {ticket.payments.map(({ id, amountPaise, method, state, createdAt }) => (
+        <ListRow
+          key={id}
+          title={formatRupees(amountPaise)}
+          subtitle={`${t(`ui.paymentMethod.${method}`)} · ${formatDate(createdAt, language, 'date')}`}
+          trailing={<PaymentStateChip state={state} />}
+          chevron
+          onPress={() => router.push(`/operator/payments/${id}`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function TicketCertificates({ ticket }: { ticket: Ticket }) {
+  const { t } = useTranslation();
+  const issueCertificate = useIssueMembershipCertificate();
+  const [uploadType, setUploadType] = useState<CertificateType | null>(null);
+
+  return (
+    <>
+      <CertificateList
+        types={CERTIFICATE_TYPES}
+        certificates={ticket.certificates}
+        onUpload={setUploadType}
+      />
+      {uploadType && (
+        <CertificateSheet
+          type={uploadType}
+          message={t('groups.certificates.ticketAudience')}
+          issueCertificate={(fileId) =>
+            issueCertificate.mutateAsync({
+              path: { membershipId: ticket.id },
+              body: { type: uploadType, fileId },
+            })
+          }
+          onClose={() => setUploadType(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { calculateGrossInstalment, formatRupees, type PlanTerms } from '@chit/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Stat, StatRow } from '../../ui';
+
+/** The gross instalment and the month count, followed by any `Stat` in `children`. */
+export function InstalmentStats({ terms, children }: { terms: PlanTerms; children?: ReactNode }) {
+  const { t } = useTranslation();
+
+  return (
+    <StatRow>
+      <Stat
+        label={t('plans.terms.monthlyUpTo')}
+        value={formatRupees(calculateGrossInstalment(terms))}
+      />
+      <Stat label={t('plans.terms.months')} value={terms.memberCount} />
+      {children}
+    </StatRow>
+  );
+}

@@ -1,0 +1,113 @@
+import { PLAN_TAGS } from '@chit/domain';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AmountField,
+  Button,
+  ErrorNotice,
+  MultiChoiceField,
+  navigateBack,
+  Notice,
+  PercentField,
+  Screen,
+  TextField,
+  useDiscardGuard,
+  useToast,
+} from '../../ui';
+import { FileUploadField } from '../documents';
+import { InstalmentPreview } from './InstalmentPreview';
+import { useCreatePlan, useUpdatePlan, type Plan } from './queries';
+import { usePlanForm } from './use-plan-form';
+
+/** Edits `plan`, or creates a plan when it is omitted. */
+export function PlanEditor({ plan }: { plan?: Plan }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const createPlan = useCreatePlan();
+  const updatePlan = useUpdatePlan();
+  const { control, handleSubmit, formState } = usePlanForm(plan);
+  const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { error, isPending } = plan ? updatePlan : createPlan;
+  const isFrozen = plan !== undefined && plan.status !== 'Draft';
+
+  function leaveEditor() {
+    allowLeaving();
+    toast.showSuccess(t('plans.editor.saved'));
+    navigateBack();
+  }
+
+  const savePlan = handleSubmit((body) => {
+    if (plan) updatePlan.mutate({ path: { planId: plan.id }, body }, { onSuccess: leaveEditor });
+    else createPlan.mutate({ body }, { onSuccess: leaveEditor });
+  });
+
+  return (
+    <Screen
+      title={t(plan ? 'plans.editPlan' : 'plans.newPlan')}
+      gap="lg"
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            label={t('ui.actions.save')}
+            requiresConnection
+            busy={isPending}
+            onPress={savePlan}
+          />
+        </>
+      }
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('plans.editor.name')}
+        autoCapitalize="words"
+      />
+      {isFrozen && <Notice icon={Lock} message={t('errors.PLAN_TERMS_FROZEN')} />}
+      <AmountField
+        control={control}
+        name="chitValuePaise"
+        label={t('plans.terms.chitValue')}
+        readOnly={isFrozen}
+      />
+      <TextField
+        control={control}
+        name="memberCount"
+        label={t('plans.terms.members')}
+        hint={t('plans.editor.membersHint')}
+        inputMode="numeric"
+        readOnly={isFrozen}
+      />
+      <PercentField
+        control={control}
+        name="commissionBasisPoints"
+        label={t('plans.terms.commission')}
+        readOnly={isFrozen}
+      />
+      <InstalmentPreview control={control} plan={plan} isSubmitted={formState.isSubmitted} />
+      <MultiChoiceField
+        control={control}
+        name="tags"
+        label={t('plans.editor.tags')}
+        options={PLAN_TAGS.map((value) => ({ value, label: t(`ui.planTag.${value}`) }))}
+      />
+      <FileUploadField
+        control={control}
+        name="byeLawsFileId"
+        label={t('plans.byeLaws')}
+        purpose="PlanDocument"
+        kind="pdf"
+      />
+      <FileUploadField
+        control={control}
+        name="draftAgreementFileId"
+        label={t('plans.draftAgreement')}
+        hint={t('plans.editor.documentsHint')}
+        purpose="PlanDocument"
+        kind="pdf"
+      />
+      {discardSheet}
+    </Screen>
+  );
+}
