@@ -73,7 +73,7 @@ export function WheelFace({ ticketNumbers, highlightedTicketNumber, finalAngle }
               transform={`translate(0 ${-labelRadius}) rotate(${isUpright ? -angle - finalAngle : -90})`}
             >
               <SvgText
-                y={fontSize * BASELINE_OFFSET_EM}
+                dy={fontSize * BASELINE_OFFSET_EM}
                 textAnchor="middle"
                 fontFamily={getFontFamily('en', 'semibold')}
                 fontSize={fontSize}

@@ -10,9 +10,9 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import type { ColorName, Tone } from '../theme/colors';
 import { CONTROL_HEIGHT_DP, SPACING } from '../theme/metrics';
-import { useTextWidthScale } from '../theme/use-text-width-scale';
+import { useIsRowWidthLimited, useTextWidthScale } from '../theme/use-text-width-scale';
 
-/** With less width than this for the text, `trailing` wraps to the next line. */
+/** With less width than this for the text, `leading` and `trailing` get lines of their own. */
 const MIN_TEXT_WIDTH_DP = 104;
 
 interface ListRowProps {
@@ -44,23 +44,26 @@ export function ListRow({
   chevron = onPress !== undefined && !trailing,
   testID,
 }: ListRowProps) {
-  const textWidthScale = useTextWidthScale();
+  const flexBasis = MIN_TEXT_WIDTH_DP * useTextWidthScale();
+  const isWidthLimited = useIsRowWidthLimited();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
-      {leading}
-      <View style={styles.body}>
-        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH_DP * textWidthScale }]}>
-          <Text weight="semibold">{title}</Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color={subtitleColor}>
-              {subtitle}
-            </Text>
-          )}
-          {children ? <View style={styles.details}>{children}</View> : null}
+      {icon && !isWidthLimited && <IconTile icon={icon} tone={tone} />}
+      <Row flex wrap gap="md">
+        {leading}
+        <View style={[styles.body, { flexBasis }]}>
+          <View style={[styles.texts, { flexBasis }]}>
+            <Text weight="semibold">{title}</Text>
+            {subtitle !== undefined && (
+              <Text variant="caption" color={subtitleColor}>
+                {subtitle}
+              </Text>
+            )}
+            {children ? <View style={styles.details}>{children}</View> : null}
+          </View>
+          {trailing ? <Row>{trailing}</Row> : null}
         </View>
-        {trailing ? <Row>{trailing}</Row> : null}
-      </View>
+      </Row>
       {chevron && <Icon icon={ChevronRight} />}
     </>
   );
@@ -88,7 +91,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   body: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

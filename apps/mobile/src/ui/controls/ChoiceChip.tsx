@@ -49,7 +49,7 @@ export function ChoiceChip({
       <Row
         justify="center"
         gap="xs"
-        paddingX="md"
+
         paddingY="xs"
         radius="xl"
         background={fill}
@@ -66,6 +66,6 @@ export function ChoiceChip({
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_DP, maxWidth: '100%' },
-  chip: { minWidth: TOUCH_TARGET_DP, minHeight: 44, borderWidth: 1 },
+  chip: { minWidth: TOUCH_TARGET_DP, minHeight: 44, paddingHorizontal: 10, borderWidth: 1 },
   disabled: { opacity: 0.45 },
 });

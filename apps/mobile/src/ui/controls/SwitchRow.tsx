@@ -9,6 +9,7 @@ import { Touchable } from '../primitives/Touchable';
 import type { Tone } from '../theme/colors';
 import { DURATIONS_MS, RADII } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
+import { useIsRowWidthLimited } from '../theme/use-text-width-scale';
 
 const THUMB_TRAVEL_DP = 20;
 
@@ -33,6 +34,7 @@ export function SwitchRow({
   disabled = false,
 }: SwitchRowProps) {
   const { colors } = useTheme();
+  const isWidthLimited = useIsRowWidthLimited();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(value ? THUMB_TRAVEL_DP : 0, { duration: DURATIONS_MS.short }) },
@@ -49,7 +51,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
     >
       <Row gap="md" paddingX="lg" paddingY="md">
-        {icon && <IconTile icon={icon} tone={tone} />}
+        {icon && !isWidthLimited && <IconTile icon={icon} tone={tone} />}
         <Stack flex>
           <Text weight="semibold">{title}</Text>
           {subtitle !== undefined && (

@@ -14,6 +14,9 @@ export function useDiscardGuard(isDirty: boolean) {
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const disablePrevention = usePreventRemove(isDirty && !isLeavingAllowed, setBlockedNavigation);
 
+  // A form that stays on screen after a save and a reset is guarded again.
+  if (isLeavingAllowed && !isDirty) setIsLeavingAllowed(false);
+
   function allowLeaving() {
     setIsLeavingAllowed(true);
     disablePrevention();

@@ -25,12 +25,12 @@ export function AuctionDrawing({ colors }: DrawingProps) {
     <>
       <Backdrop colors={colors} />
       <G transform="rotate(35 68 68)">
-        <Rect x={78} y={63} width={58} height={10} rx={5} fill={colors.accent} />
-        <Rect x={54} y={46} width={28} height={44} rx={4} fill={colors.primary} />
+        <Rect transform="translate(78 63)" width={58} height={10} rx={5} fill={colors.accent} />
+        <Rect transform="translate(54 46)" width={28} height={44} rx={4} fill={colors.primary} />
         <Path d="M54 44H82M54 92H82" stroke={colors.primary} strokeWidth={10} />
-        <Rect x={54} y={64} width={28} height={8} fill={colors.primarySoft} />
+        <Rect transform="translate(54 64)" width={28} height={8} fill={colors.primarySoft} />
       </G>
-      <Rect x={42} y={108} width={40} height={14} rx={5} fill={colors.primarySoft} />
+      <Rect transform="translate(42 108)" width={40} height={14} rx={5} fill={colors.primarySoft} />
       <Path d="M38 121H86" stroke={colors.primary} strokeWidth={7} />
     </>
   );
@@ -112,7 +112,7 @@ export function ShieldDrawing({ colors }: DrawingProps) {
         fill={colors.primary}
       />
       <Path d="M70 76v-8a10 10 0 0 1 20 0v8" stroke={colors.onPrimary} strokeWidth={5} />
-      <Rect x={62} y={74} width={36} height={28} rx={7} fill={colors.accent} />
+      <Rect transform="translate(62 74)" width={36} height={28} rx={7} fill={colors.accent} />
       <Path d="M80 85v7" stroke={colors.onAccent} strokeWidth={5} />
     </>
   );

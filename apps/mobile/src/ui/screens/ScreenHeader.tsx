@@ -12,7 +12,7 @@ import { useTitleVariant } from '../theme/use-title-variant';
 import { navigateBack } from './navigate-back';
 
 /** With less width than this for the title, `headerRight` wraps to the next line. */
-const MIN_TITLE_WIDTH_DP = 124;
+const MIN_TITLE_WIDTH_DP = 112;
 
 export interface ScreenHeaderProps {
   title?: string;
