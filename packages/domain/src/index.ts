@@ -25,6 +25,7 @@ export * from './inputs/parse-percent.ts';
 export * from './inputs/parse-rupees.ts';
 export * from './inputs/phone-number.ts';
 export * from './money/discount-history.ts';
+export * from './kyc.ts';
 export * from './money/dividend-estimate.ts';
 export * from './money/format-rupees.ts';
 export * from './money/paise.ts';

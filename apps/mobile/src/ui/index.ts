@@ -6,6 +6,7 @@ export { MonthProgress } from './chit/MonthProgress';
 export * from './chit/StatusChips';
 export { TicketBadge } from './chit/TicketBadge';
 
+export { Avatar } from './content/Avatar';
 export { Card } from './content/Card';
 export { CardFooter } from './content/CardFooter';
 export { Chip } from './content/Chip';
@@ -87,3 +88,4 @@ export { type ColorName, type Tone } from './theme/colors';
 export { loadLanguageFonts, useLanguageFonts } from './theme/fonts';
 export { DURATIONS_MS, RADII, SPACING } from './theme/metrics';
 export { ThemeScope, useTheme } from './theme/ThemeScope';
+export { useTitleVariant } from './theme/use-title-variant';

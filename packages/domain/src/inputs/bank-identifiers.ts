@@ -23,3 +23,11 @@ export function parseUpiAddress(text: string): string | null {
   const address = normalizeDigits(text).replace(/\s/g, '').toLowerCase();
   return /^[a-z\d._-]{2,64}@[a-z][a-z\d.]{1,34}$/.test(address) ? address : null;
 }
+
+/** Formats an account as 'HDFC •••• 4821'. The first four letters of an IFSC identify the bank. */
+export function formatMaskedAccount(account: {
+  ifsc: string;
+  accountNumberLastFour: string;
+}): string {
+  return `${account.ifsc.slice(0, 4)} •••• ${account.accountNumberLastFour}`;
+}

@@ -1,4 +1,4 @@
-import { parseIdNumber, parsePan } from '@chit/domain';
+import { isIdentityLocked, parseIdNumber, parsePan } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
@@ -34,7 +34,7 @@ async function requireImages(context: Context, caller: Caller, input: KycInput):
 export function submitKyc(context: Context, caller: Caller, input: KycInput) {
   return runInTransaction(context, async (transaction) => {
     const user = await lockUser(transaction, caller.userId);
-    if (user.kycState === 'Submitted' || user.kycState === 'Verified') {
+    if (isIdentityLocked(user.kycState)) {
       throw new ApiError('KYC_ALREADY_SUBMITTED', `kycState is already ${user.kycState}`);
     }
     if (user.name === null || user.dateOfBirth === null) {

@@ -1,4 +1,4 @@
-import { isAdult, toBusinessDate, type Language } from '@chit/domain';
+import { isAdult, isIdentityLocked, toBusinessDate, type Language } from '@chit/domain';
 import type { Updateable } from 'kysely';
 
 import type { Context } from '../../context.ts';
@@ -46,7 +46,7 @@ export function updateProfile(context: Context, { userId }: Caller, input: Profi
       throw new ApiError('UNDER_AGE', 'dateOfBirth must be at least 18 years ago');
     }
     const isIdentityChanged = name !== user.name || dateOfBirth !== user.dateOfBirth;
-    if (isIdentityChanged && (user.kycState === 'Submitted' || user.kycState === 'Verified')) {
+    if (isIdentityChanged && isIdentityLocked(user.kycState)) {
       throw new ApiError(
         'IDENTITY_LOCKED',
         `name and dateOfBirth are fixed while kycState is ${user.kycState}`,

@@ -55,6 +55,7 @@ export const kyc = {
     title: 'Check and send',
     statement:
       'These details are mine. I agree that the company may store and use them to confirm who I am.',
+    editProfile: 'Correct name or date of birth',
     submit: 'Send for checking',
     uploading: 'Sending your photos: {{percent}}%',
   },
@@ -74,10 +75,9 @@ export const kyc = {
     reason: "The branch's reason",
     sent: 'You sent your details',
     checking: 'The branch checks them',
-    ready: 'Ready to join a chit',
+    ready: 'KYC complete',
     resubmit: 'Correct and send again',
     addBankAccount: 'Add your bank account',
-    explore: 'Explore chits',
   },
   queue: {
     title: 'KYC to review',

@@ -1,0 +1,1 @@
+export { ChangeBankAccountScreen as default } from '../../../features/bank-accounts/ChangeBankAccountScreen';

@@ -1,0 +1,1 @@
+export { EnterBankAccountScreen as default } from '../../../../../features/bank-accounts/EnterBankAccountScreen';

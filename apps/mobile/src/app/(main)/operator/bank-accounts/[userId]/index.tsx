@@ -1,0 +1,1 @@
+export { BankAccountReviewScreen as default } from '../../../../../features/bank-accounts/BankAccountReviewScreen';

@@ -1,0 +1,1 @@
+export { BankAccountQueueScreen as default } from '../../../../features/bank-accounts/BankAccountQueueScreen';

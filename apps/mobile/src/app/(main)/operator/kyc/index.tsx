@@ -1,0 +1,1 @@
+export { KycQueueScreen as default } from '../../../../features/kyc/operator/KycQueueScreen';

@@ -1,0 +1,1 @@
+export { SubscriberPaymentsScreen as default } from '../../../../../features/subscribers/SubscriberPayments';

@@ -1,0 +1,1 @@
+export { SubscriberSearchScreen as default } from '../../../../features/subscribers/SubscriberSearchScreen';

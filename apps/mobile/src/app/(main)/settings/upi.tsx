@@ -1,0 +1,1 @@
+export { UpiAddressScreen as default } from '../../../features/settings/UpiAddressScreen';

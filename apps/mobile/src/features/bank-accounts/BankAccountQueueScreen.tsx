@@ -1,0 +1,61 @@
+import { formatMaskedAccount } from '@chit/domain';
+import { router } from 'expo-router';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Chip, ListRow, ListScreen, Row, SearchField } from '../../ui';
+import { BranchFilter } from '../branches/BranchFilter';
+import { useSearch } from '../subscribers/use-search';
+import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
+import { useBankAccountQueue, type QueuedBankAccount } from './queries';
+
+export function BankAccountQueueScreen() {
+  const { t } = useTranslation();
+  const [branchId, setBranchId] = useState<string>();
+  const { search, fieldProps, empty } = useSearch({
+    illustration: 'inbox',
+    title: t('bankAccounts.queue.emptyTitle'),
+    message: t('bankAccounts.queue.emptyMessage'),
+  });
+  const query = useBankAccountQueue({ search, branchId });
+
+  return (
+    <ListScreen
+      title={t('bankAccounts.queue.title')}
+      subtitle={t('bankAccounts.queue.subtitle')}
+      query={query}
+      layout="joined"
+      header={
+        <>
+          <SearchField label={t('subscribers.searchPeople')} {...fieldProps} />
+          <BranchFilter branchId={branchId} onChange={setBranchId} />
+        </>
+      }
+      empty={empty}
+      getItemKey={({ id }) => id}
+      renderItem={(bankAccount) => <QueueRow bankAccount={bankAccount} />}
+    />
+  );
+}
+
+function QueueRow({ bankAccount }: { bankAccount: QueuedBankAccount }) {
+  const { t } = useTranslation();
+  const name = bankAccount.userName ?? bankAccount.holderName;
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={formatMaskedAccount(bankAccount)}
+      onPress={() => router.push(`/operator/bank-accounts/${bankAccount.userId}`)}
+    >
+      <Row wrap gap="xs">
+        {bankAccount.hasUnpaidPrize && (
+          <Chip tone="accent" icon={Trophy} label={t('bankAccounts.queue.prizeWaiting')} />
+        )}
+        <WaitingTimeChip since={bankAccount.createdAt} />
+      </Row>
+    </ListRow>
+  );
+}

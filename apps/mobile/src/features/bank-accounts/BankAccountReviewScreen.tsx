@@ -1,0 +1,106 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, EmptyState, Notice, QueryScreen, RowGroup } from '../../ui';
+import { useSubscriber, type Subscriber } from '../subscribers/queries';
+import { SubscriberLinkRow } from '../subscribers/SubscriberLinkRow';
+import { getBankAccountState } from './bank-account-state';
+import { BankAccountDetails } from './BankAccountDetails';
+import { BankAccountReviewActions } from './BankAccountReviewActions';
+import type { BankAccount } from './queries';
+
+export function BankAccountReviewScreen() {
+  const { t } = useTranslation();
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const query = useSubscriber(userId);
+
+  function renderActions(subscriber: Subscriber) {
+    const { bankAccount } = subscriber;
+    if (bankAccount === null || getBankAccountState(bankAccount) !== 'Waiting') return null;
+    return (
+      <BankAccountReviewActions
+        key={bankAccount.id}
+        subscriber={subscriber}
+        bankAccount={bankAccount}
+      />
+    );
+  }
+
+  return (
+    <QueryScreen
+      title={t('bankAccounts.title')}
+      query={query}
+      skeleton={['card', 'details']}
+      footer={renderActions}
+    >
+      {(subscriber) => (
+        <>
+          <RowGroup>
+            <SubscriberLinkRow user={subscriber} />
+          </RowGroup>
+          <ReviewContent subscriber={subscriber} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+function ReviewContent({ subscriber }: { subscriber: Subscriber }) {
+  const { t } = useTranslation();
+  const { bankAccount, name } = subscriber;
+  const canSignIn = !subscriber.isImported && subscriber.deletedAt === null;
+  const openEntryForm = () => router.push(`/operator/bank-accounts/${subscriber.id}/enter`);
+
+  if (bankAccount === null) {
+    return (
+      <EmptyState
+        illustration="branch"
+        title={t('bankAccounts.review.missingTitle')}
+        message={canSignIn ? t('bankAccounts.review.missingMessage', { name }) : undefined}
+        action={
+          canSignIn ? undefined : { label: t('bankAccounts.form.addTitle'), onPress: openEntryForm }
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <ReviewNotice bankAccount={bankAccount} userName={name ?? ''} />
+      <Card>
+        <BankAccountDetails bankAccount={bankAccount} />
+      </Card>
+      {!canSignIn && (
+        <Button
+          variant="secondary"
+          label={t('bankAccounts.form.changeTitle')}
+          onPress={openEntryForm}
+        />
+      )}
+    </>
+  );
+}
+
+function normalizeName(name: string): string {
+  return name.replace(/[\s.]/g, '').toLowerCase();
+}
+
+function ReviewNotice({ bankAccount, userName }: { bankAccount: BankAccount; userName: string }) {
+  const { t } = useTranslation();
+  const { verifiedAt, rejectionReason, holderName } = bankAccount;
+
+  if (verifiedAt !== null)
+    return <Notice tone="success" message={t('bankAccounts.review.verifiedAt', { verifiedAt })} />;
+  if (rejectionReason !== null)
+    return (
+      <Notice tone="danger" title={t('bankAccounts.states.Rejected')} message={rejectionReason} />
+    );
+  return (
+    <>
+      <Notice message={t('bankAccounts.review.guidance')} />
+      {normalizeName(holderName) !== normalizeName(userName) && (
+        <Notice tone="warning" message={t('bankAccounts.review.nameDiffers', { name: userName })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { formatMaskedAccount } from '@chit/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '../../session';
+import { navigateBack, Notice, Text, useToast } from '../../ui';
+import { FreshCodeSheet } from '../auth';
+import { BankAccountFormScreen } from './BankAccountFormScreen';
+import { useChangeBankAccount, type BankAccountInput } from './queries';
+import { useBankAccountForm } from './use-bank-account-form';
+
+function describeAccount({ ifsc, accountNumber }: BankAccountInput): string {
+  return formatMaskedAccount({ ifsc, accountNumberLastFour: accountNumber.slice(-4) });
+}
+
+export function ChangeBankAccountScreen() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const form = useBankAccountForm(useCurrentUser().name);
+  const changeAccount = useChangeBankAccount();
+  const [newAccount, setNewAccount] = useState<BankAccountInput | null>(null);
+
+  async function saveAccount(input: BankAccountInput, code: string) {
+    await changeAccount.mutateAsync({ body: { ...input, code } });
+    setNewAccount(null);
+    toast.showSuccess(t('bankAccounts.form.saved'));
+    form.allowLeaving();
+    navigateBack();
+  }
+
+  return (
+    <BankAccountFormScreen
+      title={t('bankAccounts.form.changeTitle')}
+      form={form}
+      submitLabel={t('ui.actions.continue')}
+      onSubmit={setNewAccount}
+    >
+      <Notice tone="warning" message={t('bankAccounts.form.changeWarning')} />
+      {newAccount !== null && (
+        <FreshCodeSheet
+          visible
+          title={t('bankAccounts.form.confirmTitle')}
+          confirmLabel={t('ui.actions.confirm')}
+          redeemCode={(code) => saveAccount(newAccount, code)}
+          onClose={() => setNewAccount(null)}
+        >
+          <Text>
+            {t('bankAccounts.form.confirmMessage', { account: describeAccount(newAccount) })}
+          </Text>
+        </FreshCodeSheet>
+      )}
+    </BankAccountFormScreen>
+  );
+}

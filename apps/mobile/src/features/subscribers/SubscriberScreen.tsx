@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { QueryScreen } from '../../ui';
+import { useSubscriber } from './queries';
+import { SubscriberChecks } from './SubscriberChecks';
+import { SubscriberPayments } from './SubscriberPayments';
+import { SubscriberProfile } from './SubscriberProfile';
+import { SubscriberRequests } from './SubscriberRequests';
+import { SubscriberTickets } from './SubscriberTickets';
+
+export function SubscriberScreen() {
+  const { t } = useTranslation();
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const query = useSubscriber(userId);
+
+  return (
+    <QueryScreen
+      title={t('subscribers.profile.title')}
+      query={query}
+      skeleton={['summary', 'tabs', 'details', 'rows']}
+    >
+      {(subscriber) => (
+        <>
+          <SubscriberProfile subscriber={subscriber} />
+          <SubscriberChecks subscriber={subscriber} />
+          <SubscriberTickets subscriber={subscriber} />
+          <SubscriberPayments subscriber={subscriber} />
+          <SubscriberRequests subscriber={subscriber} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}

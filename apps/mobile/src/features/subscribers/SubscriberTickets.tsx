@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, GroupStatusChip, ListRow, MembershipStatusChip, Row, TicketBadge } from '../../ui';
+import type { Subscriber } from './queries';
+import { RowSection } from './RowSection';
+
+type Ticket = Subscriber['tickets'][number];
+
+export function SubscriberTickets({ subscriber }: { subscriber: Subscriber }) {
+  const { t } = useTranslation();
+
+  return (
+    <RowSection title={t('subscribers.tickets.title')} emptyText={t('subscribers.tickets.empty')}>
+      {subscriber.tickets.map((ticket) => (
+        <TicketRow key={ticket.membershipId} ticket={ticket} />
+      ))}
+    </RowSection>
+  );
+}
+
+function TicketRow({ ticket }: { ticket: Ticket }) {
+  const { t } = useTranslation();
+  const { groupCode, chitValuePaise, isOverdue, outstandingPaise: amountPaise } = ticket;
+
+  return (
+    <ListRow
+      leading={<TicketBadge ticketNumber={ticket.ticketNumber} />}
+      title={ticket.planName}
+      subtitle={t('subscribers.tickets.summary', { groupCode, chitValuePaise })}
+      onPress={() => router.push(`/operator/memberships/${ticket.membershipId}`)}
+    >
+      <Row wrap gap="xs">
+        <TicketStatusChip ticket={ticket} />
+        {amountPaise > 0 && (
+          <Chip
+            tone={isOverdue ? 'danger' : 'warning'}
+            label={t(isOverdue ? 'subscribers.tickets.overdue' : 'subscribers.tickets.due', {
+              amountPaise,
+            })}
+          />
+        )}
+      </Row>
+    </ListRow>
+  );
+}
+
+function TicketStatusChip({ ticket }: { ticket: Ticket }) {
+  const { t } = useTranslation();
+
+  if (ticket.removedAt !== null)
+    return <Chip tone="danger" label={t('subscribers.tickets.removed')} />;
+  if (ticket.groupStatus !== 'Running') return <GroupStatusChip status={ticket.groupStatus} />;
+  return <MembershipStatusChip status={ticket.status} />;
+}

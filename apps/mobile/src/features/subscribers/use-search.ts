@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDebouncedValue, type EmptyStateProps } from '../../ui';
+
+/** The state of a list's search field. `search` is debounced, and undefined while it is blank. */
+export function useSearch(emptyList: EmptyStateProps) {
+  const { t } = useTranslation();
+  const [value, onChange] = useState('');
+  const debouncedText = useDebouncedValue(value.trim());
+  const search = debouncedText === '' ? undefined : debouncedText;
+  const noResults: EmptyStateProps = {
+    illustration: 'search',
+    title: t('ui.noResults.title'),
+    message: t('ui.noResults.message'),
+  };
+
+  return {
+    search,
+    fieldProps: { value, onChange },
+    empty: search === undefined ? emptyList : noResults,
+  };
+}

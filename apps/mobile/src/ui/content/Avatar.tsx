@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { TONE_COLORS, type Tone } from '../theme/colors';
+
+const MAXIMUM_INITIAL_COUNT = 2;
+
+interface AvatarProps {
+  name: string;
+  tone?: Tone;
+  large?: boolean;
+}
+
+function getInitials(name: string): string {
+  const words = name.trim().split(/[\s.]+/, MAXIMUM_INITIAL_COUNT);
+  return words.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
+}
+
+/** A person's initials. It is decorative: the name must be shown beside it. */
+export function Avatar({ name, tone = 'primary', large = false }: AvatarProps) {
+  const { foreground, background } = TONE_COLORS[tone];
+
+  return (
+    <Stack
+      aria-hidden
+      align="center"
+      justify="center"
+      radius="pill"
+      background={background}
+      style={large ? styles.large : styles.regular}
+    >
+      <Text
+        variant={large ? 'heading' : 'label'}
+        language="en"
+        color={foreground}
+        allowFontScaling={false}
+      >
+        {getInitials(name)}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  regular: { width: 42, height: 42, flexShrink: 0 },
+  large: { width: 56, height: 56, flexShrink: 0 },
+});
