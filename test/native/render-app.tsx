@@ -1,7 +1,9 @@
 import { getTranslator } from '@chit/locales';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import type { ReactElement } from 'react';
 
 import { AppProviders } from '../../apps/mobile/src/AppProviders.tsx';
 import { saveSession } from '../../apps/mobile/src/session/session-storage.ts';
@@ -15,17 +17,31 @@ interface RenderOptions {
   server: TestServer;
   /** Without `user`, the app starts with the session that `device` has stored, if any. */
   user?: TestUser;
+  /** Added as a route that needs a session, and opened, to test a hook or a shared component. */
+  TestScreen?: () => ReactElement;
   path?: string;
   device?: FakeDevice;
 }
 
-const routeContext = getMockContext('apps/mobile/src/app');
 const runningServers: TestServer[] = [];
+const queryTimers = [];
 
 export const t = getTranslator('en');
 
 // With a cold cache, a screen's modules are transformed while a query is waiting for it.
 configure({ asyncUtilTimeout: 30_000 });
+
+// A throttled cache write waits for a `Date`, and would poll forever once the next test resets it.
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    queryTimers.push(timer);
+    return timer;
+  },
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 beforeEach(() => {
   // Responses and socket messages update the app at any time, so they cannot be wrapped in `act`.
@@ -35,6 +51,7 @@ beforeEach(() => {
 afterEach(async () => {
   await cleanup();
   await Promise.all(runningServers.splice(0).map((server) => server.close()));
+  for (const timer of queryTimers.splice(0)) clearTimeout(timer);
 });
 
 /** Starts a server with an empty database, and closes it when the current test ends. */
@@ -48,12 +65,17 @@ export async function startTestServer(options?: Parameters<typeof createTestServ
 export async function renderApp({
   server,
   user,
-  path = '/',
+  TestScreen,
+  path = TestScreen ? '/test-screen' : '/',
   device = createFakeDevice(),
 }: RenderOptions) {
   await cleanup();
   setDeviceTime(server.clock.getTime());
   if (user !== undefined) await saveSession(device, await createDeviceSession(server, user));
+  const routeContext = getMockContext({
+    appDir: 'apps/mobile/src/app',
+    overrides: TestScreen ? { '(main)/test-screen': TestScreen } : {},
+  });
 
   await render(
     <AppProviders device={device} apiUrl={await server.listen()}>

@@ -18,7 +18,7 @@ export function createServices(device: Device, apiUrl: string) {
   const sendRequest = createHttpClient(apiUrl);
   const queryClient = createQueryClient();
   const persistOptions = createPersistOptions(queryClient, device.cache);
-  const revocationQueue = createRevocationQueue(device.secureStorage, sendRequest);
+  const revocationQueue = createRevocationQueue(device, sendRequest);
   const sessionStore = createSessionStore({ device, revocationQueue, clearQueries });
   const authenticator = createAuthenticator(sendRequest, sessionStore);
 
@@ -34,7 +34,7 @@ export function createServices(device: Device, apiUrl: string) {
   }
 
   function revokeEndedSessions(): void {
-    if (device.network.isOnline()) void revocationQueue.revokeSessions();
+    void revocationQueue.revokeSessions();
   }
 
   function startListeners(): Unsubscribe {

@@ -1,7 +1,7 @@
 import { ApiError, hasErrorCode } from '../api/api-error';
 import { coalesceCalls } from '../api/coalesce-calls';
 import { createAuthorizationHeader, type SendRequest } from '../api/http-client';
-import type { KeyValueStorage } from '../device';
+import type { Device } from '../device';
 
 const STORAGE_KEY = 'session.pendingRevocations';
 /** Keeps the stored value under the 2 KB limit of secure storage. */
@@ -17,7 +17,7 @@ export interface RevocationQueue {
 }
 
 export function createRevocationQueue(
-  secureStorage: KeyValueStorage,
+  { secureStorage, network }: Device,
   sendRequest: SendRequest,
 ): RevocationQueue {
   async function loadTokens(): Promise<string[]> {
@@ -50,6 +50,7 @@ export function createRevocationQueue(
       updateTokens((tokens) => [...tokens, refreshToken].slice(-MAXIMUM_TOKEN_COUNT)),
 
     revokeSessions: coalesceCalls(async () => {
+      if (!network.isOnline()) return;
       for (const refreshToken of await loadTokens()) {
         if (!(await revokeSession(refreshToken))) return;
         await updateTokens((tokens) => tokens.filter((token) => token !== refreshToken));

@@ -5,17 +5,19 @@ import { Illustration, Stack, SummaryCard, Text } from '../../ui';
 import { useTitleVariant } from '../../ui/theme/use-title-variant';
 
 /** In a shorter window, the large illustration would push the phone field out of view. */
-const TALL_WINDOW_HEIGHT_DP = 760;
+const TALL_WINDOW_HEIGHT_DP = 820;
 
 export function WelcomeCard() {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT_DP;
   const titleVariant = useTitleVariant();
 
   return (
-    <SummaryCard gap="sm">
-      <Illustration name="coinCircle" size={height >= TALL_WINDOW_HEIGHT_DP ? 'lg' : 'sm'} />
-      <Stack gap="xs">
+    <SummaryCard>
+      <Stack gap="xs" paddingY={isTall ? 'xl' : 'none'}>
+        <Stack paddingY={isTall ? 'xl' : 'xs'}>
+          <Illustration name="coinCircle" size={isTall ? 'lg' : 'sm'} />
+        </Stack>
         <Text variant={titleVariant} align="center">
           {t('auth.signIn.headline')}
         </Text>

@@ -1,0 +1,66 @@
+import { createUser } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer } from '@chit/test/native/render-app.tsx';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { QueryScreen, Text } from '../ui';
+import { useIsSocketConnected } from './ApiProvider';
+import { useApiQuery } from './use-api-query';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function EmailScreen() {
+  // `query` gives this query another key than the session's own, which is not persisted.
+  const query = useApiQuery('/me', { query: {} });
+  const title = useIsSocketConnected() ? 'Connected' : 'Disconnected';
+  return (
+    <QueryScreen query={query} title={title}>
+      {({ email }) => <Text>{email}</Text>}
+    </QueryScreen>
+  );
+}
+
+async function openEmailScreen() {
+  const server = await startTestServer();
+  const user = await createUser(server, { email: 'old@example.com' });
+  const { device } = await renderApp({ server, user, TestScreen: EmailScreen });
+  await screen.findByText('Connected');
+  await screen.findByText('old@example.com');
+  return { server, user, device };
+}
+
+function waitUntilPersisted(device, text: string) {
+  return waitFor(async () => expect(await device.cache.getItem('queries')).toContain(text));
+}
+
+test('refetches when the server announces a change', async () => {
+  const { user } = await openEmailScreen();
+
+  await user.api.patch('/me', { email: 'new@example.com' });
+
+  expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+});
+
+test('refetches with a refreshed token after a day in the background', async () => {
+  const { server, user, device } = await openEmailScreen();
+  device.setForeground(false);
+  await screen.findByText('Disconnected');
+  server.clock.advanceTime(DAY_MS);
+  await user.api.patch('/me', { email: 'new@example.com' });
+
+  device.setForeground(true);
+
+  expect(await screen.findByText('new@example.com')).toBeOnTheScreen();
+});
+
+test('shows cached data after an offline start 90 days later', async () => {
+  const { server, device } = await openEmailScreen();
+  await waitUntilPersisted(device, 'old@example.com');
+  device.setOnline(false);
+  await server.database.updateTable('users').set({ email: 'new@example.com' }).execute();
+  server.clock.advanceTime(90 * DAY_MS);
+
+  await renderApp({ server, device, TestScreen: EmailScreen });
+
+  expect(await screen.findByText('old@example.com')).toBeOnTheScreen();
+  expect(screen.getByText(/Last updated 9 Jan/)).toBeOnTheScreen();
+});

@@ -1,0 +1,76 @@
+import { getSamplePdf } from '@chit/test/factories/files.ts';
+import { createUser } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildOptionalRule, Button, Screen, useValidatedForm } from '../../ui';
+import { FILE_RULE } from './file-rule';
+import { FileUploadField } from './FileUploadField';
+
+function UploadForm({ onSubmit }) {
+  const form = useValidatedForm({ fileId: buildOptionalRule(FILE_RULE) }, { fileId: '' });
+  return (
+    <Screen
+      footer={<Button label="Submit" onPress={form.handleSubmit((values) => onSubmit(values))} />}
+    >
+      <FileUploadField control={form.control} name="fileId" label="Deed" purpose="SuretyDocument" />
+    </Screen>
+  );
+}
+
+async function pressText(text: string) {
+  await fireEvent.press(await screen.findByText(text));
+}
+
+async function pickPdf({ isOnline }: { isOnline: boolean }) {
+  const server = await startTestServer();
+  const onSubmit = jest.fn();
+  const TestScreen = () => <UploadForm onSubmit={onSubmit} />;
+  const { device } = await renderApp({ server, user: await createUser(server), TestScreen });
+  device.state.nextPickedFile = {
+    name: 'scan.pdf',
+    mimeType: 'application/pdf',
+    content: await getSamplePdf(),
+  };
+  device.setOnline(isOnline);
+  await pressText(t('documents.upload.choose'));
+  return { server, device, onSubmit };
+}
+
+test('submits the id of the uploaded file', async () => {
+  const { server, onSubmit } = await pickPdf({ isOnline: true });
+  await screen.findByText(t('documents.upload.done'));
+
+  await pressText('Submit');
+
+  const { id } = await server.database.selectFrom('files').select('id').executeTakeFirstOrThrow();
+  await waitFor(() => expect(onSubmit).toHaveBeenCalledWith({ fileId: id }));
+});
+
+test('opens the uploaded file', async () => {
+  await pickPdf({ isOnline: true });
+
+  await pressText(t('ui.actions.view'));
+
+  expect(await screen.findByTestId('pdf-view')).toHaveTextContent('Deed.pdf');
+});
+
+test('retries a failed upload without picking again', async () => {
+  const { device } = await pickPdf({ isOnline: false });
+  await screen.findByText(t('errors.NETWORK_ERROR'));
+
+  device.setOnline(true);
+  await pressText(t('ui.actions.retry'));
+
+  expect(await screen.findByText(t('documents.upload.done'))).toBeOnTheScreen();
+});
+
+test('blocks the form while the upload of an optional file is incomplete', async () => {
+  const { onSubmit } = await pickPdf({ isOnline: false });
+  await screen.findByText(t('errors.NETWORK_ERROR'));
+
+  await pressText('Submit');
+
+  expect(await screen.findByText(t('documents.upload.incomplete'))).toBeOnTheScreen();
+  expect(onSubmit).not.toHaveBeenCalled();
+});
