@@ -23,7 +23,7 @@ create table auctions (
   unique (group_id, month_number),
   check (suspension_cause is null or state = 'Scheduled')
 ) with (fillfactor = 70);
-create index auctions_state on auctions (state, starts_at, id);
+create index auctions_state on auctions (state desc, starts_at, id);
 create index auctions_start on auctions (starts_at);
 create index auctions_suspended on auctions (starts_at) where suspension_cause is not null;
 

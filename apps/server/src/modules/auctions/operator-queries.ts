@@ -13,12 +13,12 @@ import { getGroup } from '../groups/get-group.ts';
 import { listMonthResults } from '../settlements/queries.ts';
 import { getAuction } from './get-auction.ts';
 import { buildPresentCount } from './presence.ts';
-import { AUCTION_FILTERS, selectFilteredSummaries, selectSummaries } from './summaries.ts';
+import { selectFilteredSummaries, selectSummaries, selectUnsettledSummaries } from './summaries.ts';
 import { isEligibleTicket, selectSubscriberTickets } from './tickets.ts';
 
 const MAXIMUM_TODAYS_AUCTION_COUNT = 10;
 
-export const MONITOR_FILTERS = [...AUCTION_FILTERS, 'suspended'] as const;
+export const MONITOR_FILTERS = ['unsettled', 'closed'] as const;
 type MonitorFilter = (typeof MONITOR_FILTERS)[number];
 
 async function addEligibleCounts<Item extends { groupId: string }>(
@@ -35,19 +35,16 @@ async function addEligibleCounts<Item extends { groupId: string }>(
   }));
 }
 
-/** A subscriber sees suspended auctions among the upcoming; an operator sees them separately. */
-function selectMonitoredAuctions(context: Context, filter: MonitorFilter) {
-  return filter === 'suspended'
-    ? selectFilteredSummaries(context, 'upcoming').where('suspensionCause', 'is not', null)
-    : selectFilteredSummaries(context, filter).where('suspensionCause', 'is', null);
-}
-
 export async function listMonitoredAuctions(
   context: Context,
   { filter, ...pageRequest }: PageRequest & { filter: MonitorFilter },
 ) {
+  const query =
+    filter === 'closed'
+      ? selectFilteredSummaries(context, filter)
+      : selectUnsettledSummaries(context);
   const { items, nextCursor } = await readPage(
-    selectMonitoredAuctions(context, filter).select(buildPresentCount(context).as('presentCount')),
+    query.select(buildPresentCount(context)),
     pageRequest,
   );
   return { items: await addEligibleCounts(context, items), nextCursor };
@@ -57,7 +54,7 @@ export async function listMonitoredAuctions(
 export async function listTodaysAuctions(context: Context) {
   const today = toBusinessDate(context.clock.getTime());
   const auctions = await selectSummaries(context)
-    .select(buildPresentCount(context).as('presentCount'))
+    .select(buildPresentCount(context))
     .where('auctions.startsAt', '>=', toInstant(today, '00:00'))
     .where('auctions.startsAt', '<', toInstant(addDays(today, 1), '00:00'))
     .orderBy((builder) => builder('auctions.state', '=', 'Closed'))
@@ -127,13 +124,14 @@ export async function getGroupSchedule(context: Context, groupId: string) {
   const [group, auctions, pastResults] = await Promise.all([
     getGroup(context, groupId),
     selectSummaries(context)
+      .select(buildPresentCount(context))
       .where('auctions.groupId', '=', groupId)
       .where('auctions.state', '<>', 'Closed')
       .orderBy('auctions.monthNumber')
       .execute(),
     listMonthResults(context, groupId),
   ]);
-  return { group, auctions, pastResults };
+  return { group, auctions: await addEligibleCounts(context, auctions), pastResults };
 }
 
 /** Lists the group's tickets with their holders. It must not reveal who has an advance bid. */

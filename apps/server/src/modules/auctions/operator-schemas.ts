@@ -73,7 +73,7 @@ export const UnscheduledGroupPage = createPageSchema(
 
 export const GroupSchedule = Type.Object({
   group: ScheduledGroup,
-  auctions: Type.Array(AuctionSummary),
+  auctions: Type.Array(MonitoredAuction),
   pastResults: Type.Array(PastResult),
 });
 

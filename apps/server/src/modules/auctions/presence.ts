@@ -40,18 +40,18 @@ export async function recordPresence(
   `.execute(context.database);
 }
 
-/** An expression for a query on `auctions`: the number of members who have the room open. */
+/** A column for a query on `auctions`: the number of members who have the room open. */
 export function buildPresentCount(context: Context) {
   return sql<number>`(
     select count(distinct user_id) from room_presence, unnest(user_ids) as user_id
     where auction_id = auctions.id and recorded_at > ${getExpiryCutoff(context)}
-  )`;
+  )`.as('presentCount');
 }
 
 export function listRoomStatuses(context: Context, auctionIds: string[]) {
   return context.database
     .selectFrom('auctions')
-    .select(['id', 'state', 'lastSequence', buildPresentCount(context).as('presentCount')])
+    .select(['id', 'state', 'lastSequence', buildPresentCount(context)])
     .where('id', '=', sql<string>`any(${auctionIds})`)
     .execute();
 }

@@ -53,14 +53,20 @@ export function selectFilteredSummaries(context: Context, filter: AuctionFilter)
     .orderBy('auctions.id', direction);
 }
 
+/** Live auctions come first, as `auction_state` sorts Live after Scheduled. */
+export function selectUnsettledSummaries(context: Context) {
+  return selectSummaries(context)
+    .where('auctions.state', '<>', 'Closed')
+    .orderBy('auctions.state', 'desc')
+    .orderBy('auctions.startsAt')
+    .orderBy('auctions.id');
+}
+
 /** Returns a Live auction of one of her groups, or else the next to start. */
 export async function findNextUserAuction(context: Context, userId: string) {
-  const auction = await selectSummaries(context)
+  const auction = await selectUnsettledSummaries(context)
     .where(buildMemberCondition(userId))
-    .where('auctions.state', '<>', 'Closed')
     .where('auctions.suspensionCause', 'is', null)
-    .orderBy((builder) => builder('auctions.state', '=', 'Live'), 'desc')
-    .orderBy('auctions.startsAt')
     .limit(1)
     .executeTakeFirst();
   return auction ?? null;

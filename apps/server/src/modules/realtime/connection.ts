@@ -4,7 +4,7 @@ import type { WebSocket } from 'ws';
 import type { AccessToken } from '../../security/access-tokens.ts';
 
 /** A client this far behind is disconnected. It catches up by sequence number on reconnecting. */
-export const MAXIMUM_BUFFERED_BYTES = 512 * 1024;
+const MAXIMUM_BUFFERED_BYTES = 512 * 1024;
 
 /** A socket whose client has presented a valid access token. */
 export interface Connection extends AccessToken {

@@ -1,0 +1,1 @@
+export { AuthorizedBidScreen as default } from '../../../../../features/operator-auctions/AuthorizedBidScreen';

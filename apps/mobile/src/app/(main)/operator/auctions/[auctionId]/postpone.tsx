@@ -1,0 +1,1 @@
+export { PostponeScreen as default } from '../../../../../features/operator-auctions/PostponeScreen';

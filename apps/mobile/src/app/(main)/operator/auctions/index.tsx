@@ -1,0 +1,1 @@
+export { AuctionMonitorScreen as default } from '../../../../features/operator-auctions/AuctionMonitorScreen';

@@ -1,0 +1,1 @@
+export { SchedulerScreen as default } from '../../../../../features/operator-auctions/SchedulerScreen';

@@ -1,0 +1,1 @@
+export { GroupCalendarScreen as default } from '../../../../../features/operator-auctions/GroupCalendarScreen';

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../ui';
+import { useOpenDocument } from '../documents';
+
+interface AuctionButtonProps {
+  auctionId: string;
+  variant?: 'secondary' | 'text';
+}
+
+export function ViewRoomButton({ auctionId, variant = 'secondary' }: AuctionButtonProps) {
+  const { t } = useTranslation();
+  const openRoom = () => router.push(`/auctions/${auctionId}`);
+  return <Button compact variant={variant} label={t('ui.actions.view')} onPress={openRoom} />;
+}
+
+export function PostponeButton({ auctionId, variant = 'secondary' }: AuctionButtonProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      compact
+      variant={variant}
+      label={t('operatorAuctions.actions.postpone')}
+      onPress={() => router.push(`/operator/auctions/${auctionId}/postpone`)}
+    />
+  );
+}
+
+export function MinutesButton({
+  auctionId,
+  variant = 'secondary',
+  groupCode,
+  monthNumber,
+}: AuctionButtonProps & { groupCode: string; monthNumber: number }) {
+  const { t } = useTranslation();
+  const openDocument = useOpenDocument();
+  const minutes = {
+    path: `/auctions/${auctionId}/minutes`,
+    title: t('settlements.minutes.title'),
+    fileName: `minutes-${groupCode}-month-${monthNumber}`,
+  };
+
+  return (
+    <Button
+      compact
+      variant={variant}
+      icon={variant === 'text' ? undefined : FileText}
+      label={t('operatorAuctions.actions.minutes')}
+      onPress={() => openDocument(minutes)}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FilterTabs, ListScreen, Notice } from '../../ui';
+import { AuctionCard } from './AuctionCard';
+import {
+  useMonitorCounts,
+  useMonitoredAuctions,
+  useUnscheduledGroups,
+  type MonitoredAuction,
+  type UnscheduledGroup,
+} from './queries';
+import { UnscheduledGroupRow } from './UnscheduledGroupRow';
+
+const TABS = ['unsettled', 'unscheduled', 'closed'] as const;
+
+export function AuctionMonitorScreen() {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('unsettled');
+  const showsGroups = tab === 'unscheduled';
+  const auctions = useMonitoredAuctions(showsGroups ? 'unsettled' : tab, !showsGroups);
+  const groups = useUnscheduledGroups(showsGroups);
+  const unscheduledGroupCount = useMonitorCounts().data?.unscheduledGroupCount ?? 0;
+
+  const header = (
+    <>
+      <FilterTabs
+        options={TABS.map((value) => ({ value, label: t(`operatorAuctions.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'unsettled' && unscheduledGroupCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('operatorAuctions.unscheduledGroups', { count: unscheduledGroupCount })}
+          onPress={() => setTab('unscheduled')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ListScreen<MonitoredAuction | UnscheduledGroup>
+      title={t('operatorAuctions.title')}
+      header={header}
+      query={showsGroups ? groups : auctions}
+      layout={showsGroups ? 'joined' : 'cards'}
+      getItemKey={({ id }) => id}
+      renderItem={(item) =>
+        'state' in item ? <AuctionCard auction={item} /> : <UnscheduledGroupRow group={item} />
+      }
+      empty={{
+        illustration: showsGroups ? 'success' : 'auction',
+        title: t(`operatorAuctions.empty.${tab}.title`),
+        message: t(`operatorAuctions.empty.${tab}.message`),
+      }}
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { calculateDueDate, listAuctionMonths } from '@chit/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Flag from 'lucide-react-native/icons/flag';
+import Gavel from 'lucide-react-native/icons/gavel';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ListRow, LiveBadge, TicketBadge } from '../../ui';
+import { MinutesButton, PostponeButton } from './AuctionButtons';
+import type { GroupSchedule, MonitoredAuction } from './queries';
+
+interface SettledMonthRowProps {
+  groupCode: string;
+  result: GroupSchedule['pastResults'][number];
+}
+
+function SettledMonthRow({ groupCode, result }: SettledMonthRowProps) {
+  const { t } = useTranslation();
+  const { auctionId, monthNumber, prizePaise, settledAt } = result;
+  const method = t(`ui.settlementMethod.${result.method}`);
+
+  return (
+    <ListRow
+      leading={<TicketBadge ticketNumber={result.winnerTicketNumber} />}
+      title={t('operatorAuctions.calendar.monthPrize', { monthNumber, prizePaise })}
+      subtitle={t('operatorAuctions.calendar.datedMethod', { date: settledAt, method })}
+      trailing={
+        auctionId !== null && (
+          <MinutesButton
+            variant="text"
+            auctionId={auctionId}
+            groupCode={groupCode}
+            monthNumber={monthNumber}
+          />
+        )
+      }
+    />
+  );
+}
+
+function AuctionMonthRow({ title, auction }: { title: string; auction: MonitoredAuction }) {
+  const { t } = useTranslation();
+  if (auction.suspensionCause !== null) {
+    const subtitle = t('operatorAuctions.card.suspended');
+    return (
+      <ListRow
+        icon={CalendarClock}
+        tone="danger"
+        title={title}
+        subtitle={subtitle}
+        subtitleColor="danger"
+      />
+    );
+  }
+
+  return (
+    <ListRow
+      icon={Gavel}
+      title={title}
+      subtitle={t('operatorAuctions.startTime', { startsAt: auction.startsAt })}
+      trailing={
+        auction.state === 'Live' ? (
+          <LiveBadge />
+        ) : (
+          <PostponeButton variant="text" auctionId={auction.id} />
+        )
+      }
+    />
+  );
+}
+
+export function MonthRow({
+  schedule,
+  monthNumber,
+}: {
+  schedule: GroupSchedule;
+  monthNumber: number;
+}) {
+  const { t } = useTranslation();
+  const { group, auctions, pastResults } = schedule;
+  const title = t('operatorAuctions.month', { monthNumber });
+  const dueDate = calculateDueDate(group.startDate, monthNumber);
+
+  const result = pastResults.find((month) => month.monthNumber === monthNumber);
+  if (result) return <SettledMonthRow groupCode={group.code} result={result} />;
+
+  const auction = auctions.find((month) => month.monthNumber === monthNumber);
+  if (auction) return <AuctionMonthRow title={title} auction={auction} />;
+
+  if (listAuctionMonths(group).includes(monthNumber)) {
+    return (
+      <ListRow
+        icon={CalendarOff}
+        tone="neutral"
+        title={title}
+        subtitle={t('operatorAuctions.calendar.dueOn', { dueDate })}
+        trailing={<Chip label={t('operatorAuctions.calendar.noDate')} />}
+      />
+    );
+  }
+
+  const isForemanMonth = monthNumber === group.foremanMonthNumber;
+  const method = t(`ui.settlementMethod.${isForemanMonth ? 'ForemanMonth' : 'LastMonth'}`);
+  return (
+    <ListRow
+      icon={isForemanMonth ? Landmark : Flag}
+      tone="info"
+      title={title}
+      subtitle={t('operatorAuctions.calendar.datedMethod', { date: dueDate, method })}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { SuspensionCause } from '@chit/domain';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, Card, Chip, IconTile, Row, Stack, Text } from '../../ui';
+import { PostponeButton, ViewRoomButton } from './AuctionButtons';
+import { AuctionHeading } from './AuctionHeading';
+import type { MonitoredAuction } from './queries';
+
+export function UpcomingAuctionCard({ auction }: { auction: MonitoredAuction }) {
+  const { t } = useTranslation();
+  const { id, startsAt, eligibleCount } = auction;
+
+  return (
+    <Card>
+      <AuctionHeading
+        auction={auction}
+        badge={<Chip tone="info" label={t('ui.auctionState.Scheduled')} />}
+      />
+      <Row gap="md">
+        <IconTile icon={CalendarClock} />
+        <Stack flex>
+          <Text variant="heading">{t('operatorAuctions.card.startsAt', { startsAt })}</Text>
+          <Text variant="caption" color={eligibleCount === 0 ? 'danger' : 'textMuted'}>
+            {t('operatorAuctions.card.eligibleTickets', { count: eligibleCount })}
+          </Text>
+        </Stack>
+      </Row>
+      <ButtonRow>
+        <ViewRoomButton auctionId={id} />
+        <PostponeButton auctionId={id} />
+        <Button
+          compact
+          variant="secondary"
+          label={t('operatorAuctions.advanceBid.title')}
+          onPress={() => router.push(`/operator/auctions/${id}/advance-bid`)}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+export function SuspendedAuctionCard({
+  auction,
+  cause,
+}: {
+  auction: MonitoredAuction;
+  cause: SuspensionCause;
+}) {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <AuctionHeading
+        auction={auction}
+        badge={<Chip tone="danger" label={t('operatorAuctions.card.suspended')} />}
+      />
+      <Text>{t(`operatorAuctions.suspensionCauses.${cause}`)}</Text>
+      <Button
+        compact
+        icon={CalendarClock}
+        label={t('operatorAuctions.actions.setNewDate')}
+        onPress={() => router.push(`/operator/auctions/${auction.id}/postpone`)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, navigateBack, QueryBoundary, Screen } from '../../ui';
+import { listUnscheduledMonths } from './calendar';
+import { useGroupSchedule, type GroupSchedule } from './queries';
+import { SchedulerForm } from './SchedulerForm';
+
+export function SchedulerScreen() {
+  const { t } = useTranslation();
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const query = useGroupSchedule(groupId);
+  const title = t('operatorAuctions.scheduler.title');
+
+  function renderScheduler(schedule: GroupSchedule) {
+    const [monthNumber] = listUnscheduledMonths(schedule);
+    if (monthNumber !== undefined) {
+      // The key restarts the form when another operator schedules this month.
+      return <SchedulerForm key={monthNumber} schedule={schedule} monthNumber={monthNumber} />;
+    }
+    return (
+      <Screen title={title}>
+        <EmptyState
+          illustration="success"
+          title={t('operatorAuctions.scheduler.complete')}
+          action={{ label: t('ui.actions.done'), onPress: navigateBack }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <QueryBoundary query={query} title={title} skeleton={['rows', 'field', 'field']}>
+      {renderScheduler}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  createLiveAuction,
+  readRoom,
+  scheduleAuction,
+  submitBid,
+} from '@chit/test/factories/auctions.ts';
+import { getSamplePdf } from '@chit/test/factories/files.ts';
+import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
+import { getDefaultOperator } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function setUpGroup() {
+  const server = await startTestServer();
+  const group = await createRunningGroup(server, { code: 'SV-12', vacantCount: 3 });
+  const user = await getDefaultOperator(server);
+  return {
+    server,
+    group,
+    openMonitor: () => renderApp({ server, user, path: '/operator/auctions' }),
+  };
+}
+
+async function pressText(text) {
+  await fireEvent.press(await screen.findByText(text));
+}
+
+async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function submitAndConfirm() {
+  await pressText(t('ui.actions.continue'));
+  await fireEvent.press(await screen.findByTestId('confirm-sheet-button'));
+}
+
+test('shows a room that opens, and its bids, without a refresh', async () => {
+  const { server, group, openMonitor } = await setUpGroup();
+  await openMonitor();
+  await screen.findByText('No auctions coming up');
+
+  const auction = await createLiveAuction(server, group);
+  await screen.findByText('No bids yet');
+  await submitBid(group.members[0], auction, 74_500_00);
+
+  expect(await screen.findByText('₹74,500')).toBeOnTheScreen();
+});
+
+test("schedules a group's whole calendar", async () => {
+  const { openMonitor } = await setUpGroup();
+  await openMonitor();
+
+  await pressText('1 running group has no auction date');
+  await pressText('SV-12 · Suvarna');
+  await pressText('All 4 remaining auctions');
+  await submitAndConfirm();
+
+  expect(await screen.findByText('4 auctions scheduled')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing to schedule')).toBeOnTheScreen();
+});
+
+test('postpones an auction with a reason', async () => {
+  const { server, group, openMonitor } = await setUpGroup();
+  await scheduleAuction(server, group);
+  await openMonitor();
+
+  await pressText('Postpone');
+  await fillField('New date', '16012027');
+  await pressText('Public holiday');
+  await submitAndConfirm();
+
+  expect(await screen.findByText(/^Saturday 16.Jan, 6:00.pm$/)).toBeOnTheScreen();
+});
+
+test('enters an advance bid on written authority', async () => {
+  const { server, group, openMonitor } = await setUpGroup();
+  const auction = await scheduleAuction(server, group);
+  const { device } = await openMonitor();
+  const content = await getSamplePdf();
+  device.state.nextPickedFile = { name: 'authority.pdf', mimeType: 'application/pdf', content };
+
+  await pressText('Advance bid');
+  await pressText(t('ui.actions.choose'));
+  await pressText(`02 · ${group.members[1].name}`);
+  await fillField('Maximum discount', '60,000');
+  await pressText(t('documents.upload.choose'));
+  await screen.findByText(t('documents.upload.done'));
+  await submitAndConfirm();
+
+  await screen.findByText('Advance bid entered');
+  const { advanceBid } = await readRoom(group.members[1], auction);
+  expect(advanceBid).toMatchObject({ maximumDiscountPaise: 60_000_00, isEnteredByOperator: true });
+});

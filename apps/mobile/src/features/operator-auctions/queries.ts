@@ -1,0 +1,64 @@
+import {
+  useApiQuery,
+  useCommand,
+  usePagedQuery,
+  type ResponseBody,
+  type ResponseItem,
+} from '../../api';
+
+/** A bid reaches only its own room's sockets, so a screen that summarizes Live rooms polls. */
+const LIVE_REFETCH_INTERVAL_MS = 3000;
+
+export type MonitoredAuction = ResponseItem<'/operator/auctions'>;
+export type UnscheduledGroup = ResponseItem<'/operator/unscheduled-groups'>;
+export type GroupSchedule = ResponseBody<'get', '/operator/groups/{groupId}/auctions'>;
+export type AuctionTerms = ResponseBody<'get', '/auctions/{auctionId}'>;
+export type AuctionTicket = ResponseItem<'/operator/auctions/{auctionId}/tickets'>;
+
+export function useMonitorCounts() {
+  return useApiQuery('/operator/auction-counts');
+}
+
+function useLiveRefetchInterval() {
+  const liveCount = useMonitorCounts().data?.liveCount ?? 0;
+  return liveCount > 0 && LIVE_REFETCH_INTERVAL_MS;
+}
+
+export function useMonitoredAuctions(filter: 'unsettled' | 'closed', enabled: boolean) {
+  const liveRefetchInterval = useLiveRefetchInterval();
+  const refetchInterval = filter === 'unsettled' && liveRefetchInterval;
+  return usePagedQuery('/operator/auctions', { query: { filter } }, { enabled, refetchInterval });
+}
+
+export function useUnscheduledGroups(enabled: boolean) {
+  return usePagedQuery('/operator/unscheduled-groups', {}, { enabled });
+}
+
+export function useGroupSchedule(groupId: string) {
+  const refetchInterval = useLiveRefetchInterval();
+  return useApiQuery(
+    '/operator/groups/{groupId}/auctions',
+    { path: { groupId } },
+    { refetchInterval },
+  );
+}
+
+export function useAuctionTerms(auctionId: string) {
+  return useApiQuery('/auctions/{auctionId}', { path: { auctionId } });
+}
+
+export function useAuctionTickets(auctionId: string) {
+  return useApiQuery('/operator/auctions/{auctionId}/tickets', { path: { auctionId } });
+}
+
+export function useScheduleAuctions() {
+  return useCommand('post', '/operator/groups/{groupId}/auctions');
+}
+
+export function usePostponeAuction() {
+  return useCommand('post', '/operator/auctions/{auctionId}/postponement');
+}
+
+export function useEnterAdvanceBid() {
+  return useCommand('post', '/operator/auctions/{auctionId}/advance-bids');
+}
