@@ -94,3 +94,24 @@ export async function confirmAsOperator(
   });
   return getPayment(server.context, payment.id);
 }
+
+/** The types of a user's alerts, oldest first. */
+export async function listAlertTypes(server: TestServer, { userId }: Caller) {
+  const alerts = await server.database
+    .selectFrom('alerts')
+    .select('type')
+    .where('userId', '=', userId)
+    .orderBy('id')
+    .execute();
+  return alerts.map(({ type }) => type);
+}
+
+export function listPaymentEntries(server: TestServer, paymentId: string) {
+  return server.database
+    .selectFrom('ledgerEntries')
+    .innerJoin('ledgerTransactions', 'ledgerTransactions.id', 'transactionId')
+    .select(['accountType', 'type', 'amountPaise'])
+    .where('sourceId', '=', paymentId)
+    .orderBy('ledgerEntries.id')
+    .execute();
+}

@@ -64,7 +64,10 @@ export function createFakeDevice({
       canOpenUrl: async () => state.canOpenUrls,
       findUpiApps: async () => state.upiAvailability,
     },
-    clipboard: { copyText: async (text) => void (state.clipboardText = text) },
+    clipboard: {
+      copyText: async (text) => void (state.clipboardText = text),
+      readText: async () => state.clipboardText ?? '',
+    },
     haptics: { playFeedback: (kind) => void state.playedHaptics.push(kind) },
     screen: {
       keepAwake() {

@@ -96,7 +96,10 @@ export function createPreviewDevice(): Device {
     files,
     transfers,
     links,
-    clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
+    clipboard: {
+      copyText: (text) => navigator.clipboard.writeText(text),
+      readText: () => navigator.clipboard.readText(),
+    },
     haptics: { playFeedback: () => undefined },
     screen: { keepAwake: () => () => undefined, hideSplash: () => undefined },
     location: createLocation(),

@@ -149,6 +149,8 @@ export interface Links {
 
 export interface Clipboard {
   copyText: (text: string) => Promise<void>;
+  /** Returns '' when the clipboard has no text, or when the user refuses iOS's paste prompt. */
+  readText: () => Promise<string>;
 }
 
 export type HapticKind = 'selection' | 'success' | 'warning' | 'error';

@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { useState } from 'react';
 
+import { PaymentRestorer } from '../features/payments';
 import { useOptionalUser } from '../session';
 import { hasProfile } from '../session/has-profile';
 import { DeferredLinkOpener, DeferringRedirect } from './DeferredLink';
@@ -22,6 +23,7 @@ export function MainLayout() {
     <>
       <Stack screenOptions={stackOptions} />
       <DeferredLinkOpener />
+      <PaymentRestorer />
     </>
   );
 }

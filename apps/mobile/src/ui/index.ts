@@ -75,7 +75,7 @@ export { Touchable } from './primitives/Touchable';
 export { ListScreen } from './screens/ListScreen';
 export { navigateBack } from './screens/navigate-back';
 export { QueryBoundary, QueryScreen } from './screens/QueryScreen';
-export { QueryView, StaleDataNotice } from './screens/QueryView';
+export { QueryView, StaleDataNotice, type QueryState } from './screens/QueryView';
 export { Screen } from './screens/Screen';
 export { TabBar } from './screens/TabBar';
 

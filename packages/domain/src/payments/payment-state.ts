@@ -13,3 +13,8 @@ export type CounterPaymentMethod = (typeof COUNTER_PAYMENT_METHODS)[number];
 export function isUnconfirmed(payment: { state: PaymentState }): boolean {
   return UNCONFIRMED_PAYMENT_STATES.includes(payment.state);
 }
+
+/** Whether money sent by `method` reaches the company's statement with a UTR. */
+export function hasBankReference(method: CounterPaymentMethod): boolean {
+  return method === 'Upi' || method === 'BankTransfer';
+}

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 import type { Clipboard } from '../device';
 
@@ -6,4 +6,5 @@ export const clipboard: Clipboard = {
   async copyText(text) {
     await setStringAsync(text);
   },
+  readText: () => getStringAsync(),
 };

@@ -1,4 +1,4 @@
-import { parseChequeNumber } from '@chit/domain';
+import { hasBankReference, parseChequeNumber } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
@@ -46,8 +46,9 @@ async function confirmReceivedPayment(
   if (payment.confirmedAt !== null) throw createAlreadyHandledError(payment);
   // No ticket ever owes more than the chit value, so a larger amount is a typing error.
   enforceMaximumAmount(amountPaise, group.chitValuePaise);
-  const isTransfer = method === 'Upi' || method === 'BankTransfer';
-  const bankReference = isTransfer ? requireBankReference(input.bankReference ?? '') : null;
+  const bankReference = hasBankReference(method)
+    ? requireBankReference(input.bankReference ?? '')
+    : null;
 
   await transaction.database
     .updateTable('payments')

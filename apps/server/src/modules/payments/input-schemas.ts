@@ -13,8 +13,6 @@ import {
 } from '../../http/schemas.ts';
 
 export const PaymentParameters = Type.Object({ paymentId: Id });
-export const GroupParameters = Type.Object({ groupId: Id });
-export const MembershipParameters = Type.Object({ membershipId: Id });
 
 export const AttemptInput = Type.Object({ method: createEnumSchema(ONLINE_PAYMENT_METHODS) });
 export const BankReferenceInput = Type.Object({ bankReference: TypedIdentifier });

@@ -3,13 +3,11 @@ import { readSnapshot } from '../../database/transaction.ts';
 import type { App } from '../../http/app.ts';
 import { FileResponse, prepareDownload } from '../../http/file-response.ts';
 import { IdempotencyHeaders, runIdempotentCommand } from '../../http/idempotency.ts';
-import { IdResponse } from '../../http/schemas.ts';
+import { GroupParameters, IdResponse, MembershipParameters } from '../../http/schemas.ts';
 import { cancelPayment } from './fail-payment.ts';
 import {
   AttemptInput,
   BankReferenceInput,
-  GroupParameters,
-  MembershipParameters,
   PaymentInput,
   PaymentListQuery,
   PaymentParameters,

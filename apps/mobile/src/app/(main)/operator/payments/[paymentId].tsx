@@ -1,0 +1,1 @@
+export { OperatorPaymentScreen as default } from '../../../../features/operator-payments/OperatorPaymentScreen';

@@ -1,0 +1,1 @@
+export { PaymentQueueScreen as default } from '../../../../features/operator-payments/PaymentQueueScreen';

@@ -1,0 +1,55 @@
+import { formatPhoneNumber } from '@chit/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Amount, Card, Chip, Row, Section, Stack, SummaryCard, Text, TicketBadge } from '../../ui';
+import { PaymentBreakdown, PaymentRows, type InstalmentQuote } from '../payments';
+
+/** Whose ticket it is, what it owes, and what she has already started to pay. */
+export function CounterDues({ quote }: { quote: InstalmentQuote }) {
+  const { t } = useTranslation();
+  const { holder, instalments, outstandingPaise, overduePaise } = quote;
+
+  return (
+    <Stack gap="md">
+      <SummaryCard>
+        <Row gap="md">
+          <TicketBadge ticketNumber={quote.ticketNumber} highlighted />
+          <Stack flex>
+            <Text weight="semibold">{holder?.name ?? t('payments.foreman')}</Text>
+            {holder !== null && (
+              <Text variant="caption" color="textMuted">
+                {formatPhoneNumber(holder.phone)}
+              </Text>
+            )}
+          </Stack>
+        </Row>
+        <Stack>
+          <Text variant="caption" color="textMuted">
+            {t('operatorPayments.counter.outstanding')}
+          </Text>
+          <Amount variant="display" amountPaise={outstandingPaise} />
+          {overduePaise > 0 && (
+            <Chip tone="danger" label={t('operatorPayments.counter.overdue', { overduePaise })} />
+          )}
+        </Stack>
+      </SummaryCard>
+      {instalments.length > 0 && (
+        <Card gap="sm">
+          <PaymentBreakdown
+            instalments={instalments}
+            amountPaise={outstandingPaise}
+            paidEarlierPaise={instalments[0]?.paidPaise}
+          />
+        </Card>
+      )}
+      {quote.unconfirmedPayments.length > 0 && (
+        <Section
+          title={t('operatorPayments.counter.unconfirmedTitle')}
+          description={t('operatorPayments.counter.unconfirmedHint')}
+        >
+          <PaymentRows payments={quote.unconfirmedPayments} basePath="/operator/payments" />
+        </Section>
+      )}
+    </Stack>
+  );
+}

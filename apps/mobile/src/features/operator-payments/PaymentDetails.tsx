@@ -1,0 +1,75 @@
+import { formatPhoneNumber, formatRupees } from '@chit/domain';
+import { describePaymentMonths } from '@chit/locales';
+import { router } from 'expo-router';
+import Ticket from 'lucide-react-native/icons/ticket';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+
+import { Card, CopyRow, DetailRow, Divider, ListRow, RowGroup } from '../../ui';
+import { PaymentFields } from '../payments';
+import type { OperatorPayment } from './queries';
+
+export function PaymentDetails({ payment }: { payment: OperatorPayment }) {
+  const { t } = useTranslation();
+  const { claimedBankReference, quotedPaise, confirmedByName, reversedAt } = payment;
+  const { userId, phone, ticketNumber } = payment;
+
+  return (
+    <>
+      <Card gap="sm">
+        {claimedBankReference !== null && claimedBankReference !== payment.bankReference && (
+          <>
+            <CopyRow
+              label={t('operatorPayments.detail.claimedReference')}
+              value={claimedBankReference}
+            />
+            <Divider dashed />
+          </>
+        )}
+        <PaymentFields payment={payment} />
+        <Divider dashed />
+        {quotedPaise !== payment.amountPaise && (
+          <DetailRow
+            label={t('operatorPayments.detail.quotedAmount')}
+            value={formatRupees(quotedPaise)}
+          />
+        )}
+        <DetailRow
+          label={t('operatorPayments.detail.startedAt')}
+          value={t('payments.instant', { instant: payment.createdAt })}
+        />
+        {confirmedByName !== null && (
+          <DetailRow label={t('operatorPayments.detail.confirmedBy')} value={confirmedByName} />
+        )}
+        {reversedAt !== null && (
+          <DetailRow
+            label={t('operatorPayments.detail.reversedAt')}
+            value={t('payments.instant', { instant: reversedAt })}
+          />
+        )}
+      </Card>
+      <RowGroup>
+        {userId !== null && phone !== null && (
+          <ListRow
+            icon={UserRound}
+            title={payment.userName ?? t('payments.fields.subscriber')}
+            subtitle={formatPhoneNumber(phone)}
+            onPress={() => router.push(`/operator/subscribers/${userId}`)}
+          />
+        )}
+        {!payment.isRefundable && (
+          <ListRow
+            icon={Ticket}
+            title={`${payment.groupCode} · ${t('ui.ticket', { ticketNumber })}`}
+            subtitle={
+              payment.isJoining
+                ? t('operatorPayments.queue.joining')
+                : describePaymentMonths(t, payment)
+            }
+            onPress={() => router.push(`/operator/memberships/${payment.membershipId}`)}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

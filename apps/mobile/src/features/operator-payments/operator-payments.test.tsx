@@ -1,0 +1,70 @@
+import {
+  confirmAsOperator,
+  createGroupWithDues,
+  createPendingPayment,
+} from '@chit/test/factories/payments.ts';
+import { createOperator } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function setUpDues() {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDues(server);
+  return { server, member, user: await createOperator(server) };
+}
+
+async function getOutstandingPaise({ api, membershipId }) {
+  return (await api.get(`/memberships/${membershipId}/payment-quote`)).data.outstandingPaise;
+}
+
+test('reverses a payment with a reason, and its instalment reopens', async () => {
+  const { server, member, user } = await setUpDues();
+  const payment = await confirmAsOperator(server, await createPendingPayment(server, member));
+  const reason = t('operatorPayments.reverse.wrongConfirmation');
+  await renderApp({ server, user, path: `/operator/payments/${payment.id}` });
+
+  await fireEvent.press(await screen.findByText(t('operatorPayments.reverse.action')));
+  await fireEvent.press(screen.getByRole('radio', { name: reason }));
+  await fireEvent.press(screen.getByTestId('confirm-sheet-button'));
+
+  expect(await screen.findByText(t('payments.failed.reason', { reason }))).toBeOnTheScreen();
+  expect(await getOutstandingPaise(member)).toBe(8_500_00);
+});
+
+test('tells the second operator that the payment was just confirmed', async () => {
+  const { server, member, user } = await setUpDues();
+  const payment = await createPendingPayment(server, member);
+  await renderApp({ server, user, path: `/operator/payments/${payment.id}` });
+  await fireEvent.press(
+    await screen.findByRole('button', { name: t('operatorPayments.confirm.action') }),
+  );
+
+  await confirmAsOperator(server, payment);
+
+  expect(await screen.findByText(t('errors.ALREADY_HANDLED'))).toBeOnTheScreen();
+});
+
+test('records a cheque for a ticket found by phone number', async () => {
+  const { server, member, user } = await setUpDues();
+  await renderApp({ server, user, path: '/operator/record-payment' });
+
+  await fireEvent.changeText(
+    await screen.findByLabelText(t('operatorPayments.counter.search')),
+    member.phone,
+  );
+  await fireEvent.press(await screen.findByText(member.name));
+  await fireEvent.press(await screen.findByRole('radio', { name: t('ui.paymentMethod.Cheque') }));
+  await fireEvent.changeText(
+    screen.getByLabelText(t('operatorPayments.form.chequeNumber')),
+    '004512',
+  );
+  await fireEvent.changeText(
+    screen.getByLabelText(t('operatorPayments.form.chequeBankName')),
+    'Canara Bank',
+  );
+  await fireEvent.press(screen.getByRole('button', { name: t('operatorPayments.counter.title') }));
+  await fireEvent.press(await screen.findByTestId('confirm-sheet-button'));
+
+  expect(await screen.findByText('004512 · Canara Bank')).toBeOnTheScreen();
+  expect(await getOutstandingPaise(member)).toBe(0);
+});

@@ -1,0 +1,60 @@
+import {
+  COUNTER_PAYMENT_METHODS,
+  hasBankReference,
+  parseChequeNumber,
+  PAYER_TYPES,
+  type CounterPaymentMethod,
+} from '@chit/domain';
+import Joi from 'joi';
+
+import {
+  buildAmountRule,
+  buildChoiceRule,
+  buildParserRule,
+  buildTextRule,
+  useValidatedForm,
+} from '../../ui';
+import { BANK_REFERENCE_RULE } from '../payments';
+
+export const MAXIMUM_NAME_LENGTH = 100;
+const NAME_RULE = buildTextRule({ maxLength: MAXIMUM_NAME_LENGTH });
+const CHEQUE_NUMBER_RULE = buildParserRule(
+  parseChequeNumber,
+  'operatorPayments.form.chequeNumberInvalid',
+);
+
+const BLANK_INPUT = {
+  amountPaise: '',
+  method: 'Cash' as CounterPaymentMethod,
+  bankReference: '',
+  chequeNumber: '',
+  chequeBankName: '',
+  payerType: 'Subscriber',
+  guarantorName: '',
+};
+
+export type ReceivedPaymentControl = ReturnType<typeof useReceivedPaymentForm>['control'];
+
+/** A hidden field is neither checked nor sent. */
+function requireWhenShown<Value>(
+  isShown: boolean,
+  rule: Joi.AnySchema<Value>,
+): Joi.AnySchema<Value | undefined> {
+  return isShown ? rule : Joi.any<undefined>().strip();
+}
+
+/** The form for money that arrived: its output is the body of a confirmation or a counter payment. */
+export function useReceivedPaymentForm(defaultValues: Partial<typeof BLANK_INPUT>) {
+  return useValidatedForm(
+    ({ method, payerType }) => ({
+      amountPaise: buildAmountRule(),
+      method: buildChoiceRule(COUNTER_PAYMENT_METHODS),
+      bankReference: requireWhenShown(hasBankReference(method), BANK_REFERENCE_RULE),
+      chequeNumber: requireWhenShown(method === 'Cheque', CHEQUE_NUMBER_RULE),
+      chequeBankName: requireWhenShown(method === 'Cheque', NAME_RULE),
+      payerType: buildChoiceRule(PAYER_TYPES),
+      guarantorName: requireWhenShown(payerType === 'Guarantor', NAME_RULE),
+    }),
+    { ...BLANK_INPUT, ...defaultValues },
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../ui';
+import type { OperatorPayment } from './queries';
+
+/** An action's sheet is mounted only while it is open. */
+export interface ActionSheetProps {
+  payment: OperatorPayment;
+  onClose: () => void;
+}
+
+interface CommandState {
+  isIdle: boolean;
+  isPending: boolean;
+  error: unknown;
+}
+
+/** Connects an action's sheet to its command, and says so if someone else changes the payment first. */
+export function useActionSheet(
+  { payment, onClose }: ActionSheetProps,
+  command: CommandState,
+  action: 'confirm' | 'reject' | 'reverse',
+) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [stateAtOpening] = useState(payment.state);
+  const isAlreadyHandled = command.isIdle && payment.state !== stateAtOpening;
+  const label = t(`operatorPayments.${action}.action`);
+
+  return {
+    path: { paymentId: payment.id },
+    sheetProps: {
+      visible: true,
+      title: label,
+      confirmLabel: label,
+      busy: command.isPending,
+      error: command.error,
+      disabledReason: isAlreadyHandled ? t('errors.ALREADY_HANDLED') : null,
+      onClose,
+    },
+    onSuccess: () => {
+      onClose();
+      toast.showSuccess(t(`operatorPayments.${action}.done`));
+    },
+  };
+}

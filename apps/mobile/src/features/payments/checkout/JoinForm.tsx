@@ -1,0 +1,125 @@
+import {
+  formatRupees,
+  PAYMENT_EXPIRY_HOURS,
+  sumPaise,
+  type OnlinePaymentMethod,
+} from '@chit/domain';
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useTranslation } from 'react-i18next';
+
+import { useActionBlocker } from '../../../session';
+import {
+  Amount,
+  Button,
+  Card,
+  ErrorNotice,
+  Notice,
+  Screen,
+  Stack,
+  StaleDataNotice,
+  Stat,
+  StatRow,
+  SummaryCard,
+  Text,
+  type QueryState,
+} from '../../../ui';
+import { PaymentBreakdown } from '../PaymentBreakdown';
+import type { JoinQuote, useJoinGroup } from '../queries';
+import { RootedNotice } from '../RootedNotice';
+import { CheckoutSheet } from './CheckoutSheet';
+import { HeldTickets } from './HeldTickets';
+import { MethodPicker } from './MethodPicker';
+import { useCheckout } from './use-checkout';
+
+interface JoinFormProps {
+  groupId: string;
+  quote: JoinQuote;
+  query: QueryState<JoinQuote>;
+  joinGroup: ReturnType<typeof useJoinGroup>;
+}
+
+export function JoinForm({ groupId, quote, query, joinGroup }: JoinFormProps) {
+  const { t } = useTranslation();
+  const { payablePaise: amountPaise, upiLimitPaise, instalments } = quote;
+  const blocker = useActionBlocker('pay');
+  const checkout = useCheckout({ amountPaise, upiLimitPaise });
+  const isRooted = blocker?.reason === 'rooted';
+  const dividendPaise = sumPaise(instalments.map((instalment) => instalment.dividendPaise));
+  const holdNotice = (
+    <Notice
+      icon={Ticket}
+      message={t('payments.join.holdEffect', { hourCount: PAYMENT_EXPIRY_HOURS })}
+    />
+  );
+
+  function submitJoin(method: OnlinePaymentMethod, onSuccess: (payment: { id: string }) => void) {
+    joinGroup.mutate({ path: { groupId }, body: { method, amountPaise } }, { onSuccess });
+  }
+
+  // A rooted phone cannot pay, but the counter needs her hold to take the money.
+  const footer = isRooted ? (
+    <>
+      <ErrorNotice error={joinGroup.error} />
+      <Button
+        label={t('payments.join.holdTicket')}
+        busy={joinGroup.isPending}
+        requiresConnection
+        onPress={() => submitJoin('BankTransfer', ({ id }) => router.replace(`/payments/${id}`))}
+      />
+    </>
+  ) : (
+    <Button
+      label={checkout.payLabel}
+      disabledReason={blocker?.message}
+      onPress={() => checkout.setIsSheetOpen(true)}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('payments.join.title')}
+      subtitle={`${quote.planName} · ${quote.groupCode}`}
+      onRefresh={query.refetch}
+      footer={footer}
+    >
+      <StaleDataNotice query={query} />
+      <SummaryCard>
+        <Stack>
+          <Text variant="caption" color="textMuted">
+            {t('payments.checkout.amount')}
+          </Text>
+          <Amount variant="display" amountPaise={amountPaise} />
+        </Stack>
+        <StatRow>
+          <Stat label={t('payments.join.chitValue')} value={formatRupees(quote.chitValuePaise)} />
+          <Stat label={t('payments.join.monthCount')} value={String(quote.memberCount)} />
+        </StatRow>
+      </SummaryCard>
+      {dividendPaise > 0 && (
+        <Notice
+          tone="success"
+          icon={Sparkles}
+          message={t('payments.join.pastDividends', {
+            dividendPaise,
+            savingsPaise: amountPaise + dividendPaise,
+          })}
+        />
+      )}
+      <Card gap="sm">
+        <PaymentBreakdown instalments={instalments} amountPaise={amountPaise} />
+      </Card>
+      <HeldTickets holds={quote.holds.filter((hold) => hold.groupId === groupId)} />
+      {isRooted ? <RootedNotice message={blocker.message} /> : <MethodPicker checkout={checkout} />}
+      {holdNotice}
+      <CheckoutSheet
+        checkout={checkout}
+        command={joinGroup}
+        onConfirm={() => submitJoin(checkout.method, checkout.openPayment)}
+      >
+        {holdNotice}
+      </CheckoutSheet>
+    </Screen>
+  );
+}

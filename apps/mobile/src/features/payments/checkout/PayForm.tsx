@@ -1,0 +1,123 @@
+import { parseRupees } from '@chit/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useActionBlocker } from '../../../session';
+import {
+  Amount,
+  AmountField,
+  buildAmountRule,
+  Button,
+  Card,
+  CheckboxField,
+  Divider,
+  formatAmountInput,
+  Notice,
+  Screen,
+  Section,
+  StaleDataNotice,
+  SummaryCard,
+  Text,
+  useValidatedForm,
+  type QueryState,
+} from '../../../ui';
+import { PaymentBreakdown } from '../PaymentBreakdown';
+import { PaymentRows } from '../PaymentRows';
+import type { InstalmentQuote, useStartPayment } from '../queries';
+import { RootedNotice } from '../RootedNotice';
+import { CheckoutSheet } from './CheckoutSheet';
+import { MethodPicker } from './MethodPicker';
+import { useCheckout } from './use-checkout';
+
+/** UPI apps and banks refuse to send less than ₹1. */
+const MINIMUM_PART_PAISE = 1_00;
+
+interface PayFormProps {
+  membershipId: string;
+  quote: InstalmentQuote;
+  query: QueryState<InstalmentQuote>;
+  startPayment: ReturnType<typeof useStartPayment>;
+}
+
+export function PayForm({ membershipId, quote, query, startPayment }: PayFormProps) {
+  const { t } = useTranslation();
+  const { payablePaise, upiLimitPaise, overduePaise, ticketNumber, instalments } = quote;
+  const blocker = useActionBlocker('pay');
+  const partRule = buildAmountRule({ minPaise: MINIMUM_PART_PAISE, maxPaise: payablePaise });
+  const { control, handleSubmit, reset } = useValidatedForm(
+    ({ isPart }) => ({ ...(isPart && { partPaise: partRule }) }),
+    { isPart: false, partPaise: '' },
+  );
+  const [isPart, partText] = useWatch({ control, name: ['isPart', 'partPaise'] });
+  const partPaise = isPart ? parseRupees(partText) : null;
+  const amountPaise = Math.min(partPaise ?? payablePaise, payablePaise);
+  const checkout = useCheckout({ amountPaise, upiLimitPaise });
+
+  function submitPayment() {
+    const body = { method: checkout.method, amountPaise };
+    startPayment.mutate({ path: { membershipId }, body }, { onSuccess: checkout.openPayment });
+  }
+
+  return (
+    <Screen
+      title={t('payments.pay.title')}
+      subtitle={`${quote.planName} · ${t('ui.ticket', { ticketNumber })}`}
+      onRefresh={query.refetch}
+      footer={
+        <Button
+          label={checkout.payLabel}
+          disabled={blocker !== null}
+          disabledReason={blocker?.reason === 'offline' ? blocker.message : null}
+          onPress={handleSubmit(() => checkout.setIsSheetOpen(true))}
+        />
+      }
+    >
+      <StaleDataNotice query={query} />
+      <SummaryCard gap="none">
+        <Text variant="caption" color="textMuted">
+          {t('payments.checkout.amount')}
+        </Text>
+        <Amount variant="display" amountPaise={amountPaise} />
+        <Text variant="caption" color="textMuted">
+          {t('payments.pay.dueOn', { dueDate: instalments[0]?.dueDate })}
+        </Text>
+      </SummaryCard>
+      {overduePaise > 0 && (
+        <Notice tone="danger" message={t('payments.pay.overdue', { overduePaise })} />
+      )}
+      <Card gap="sm">
+        <PaymentBreakdown
+          instalments={instalments}
+          amountPaise={amountPaise}
+          paidEarlierPaise={instalments[0]?.paidPaise}
+          unconfirmedPaise={quote.unconfirmedPaise}
+        />
+        <Divider dashed />
+        <CheckboxField control={control} name="isPart" label={t('payments.pay.payPart')} />
+        {isPart && (
+          <AmountField control={control} name="partPaise" label={t('payments.pay.partAmount')} />
+        )}
+      </Card>
+      {amountPaise > upiLimitPaise && checkout.hasUpiApp && (
+        <Notice
+          message={t('payments.pay.overLimit', { upiLimitPaise })}
+          action={{
+            label: t('payments.pay.payLimit', { upiLimitPaise }),
+            onPress: () => reset({ isPart: true, partPaise: formatAmountInput(upiLimitPaise) }),
+          }}
+        />
+      )}
+      {blocker?.reason === 'rooted' ? (
+        <RootedNotice message={blocker.message} />
+      ) : (
+        <MethodPicker checkout={checkout} />
+      )}
+      {quote.unconfirmedPayments.length > 0 && (
+        <Section title={t('payments.pay.unconfirmedTitle')}>
+          <PaymentRows payments={quote.unconfirmedPayments} />
+        </Section>
+      )}
+      <CheckoutSheet checkout={checkout} command={startPayment} onConfirm={submitPayment} />
+    </Screen>
+  );
+}

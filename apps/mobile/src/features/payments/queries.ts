@@ -1,0 +1,42 @@
+import { useApiQuery, useCommand, type ResponseBody, type ResponseItem } from '../../api';
+
+export type Payment = ResponseBody<'get', '/payments/{paymentId}'>;
+export type PaymentSummary = ResponseItem<'/payments'>;
+export type JoinQuote = ResponseBody<'get', '/groups/{groupId}/join-quote'>;
+export type InstalmentQuote = ResponseBody<'get', '/memberships/{membershipId}/payment-quote'>;
+
+export function usePayment(paymentId: string) {
+  return useApiQuery('/payments/{paymentId}', { path: { paymentId } });
+}
+
+export function useJoinQuote(groupId: string) {
+  return useApiQuery('/groups/{groupId}/join-quote', { path: { groupId } });
+}
+
+export function useInstalmentQuote(membershipId: string, options?: { isPersisted: boolean }) {
+  return useApiQuery(
+    '/memberships/{membershipId}/payment-quote',
+    { path: { membershipId } },
+    options,
+  );
+}
+
+export function useJoinGroup() {
+  return useCommand('post', '/groups/{groupId}/join');
+}
+
+export function useStartPayment() {
+  return useCommand('post', '/memberships/{membershipId}/payments');
+}
+
+export function useReportAttempt() {
+  return useCommand('post', '/payments/{paymentId}/attempts');
+}
+
+export function useClaimBankReference() {
+  return useCommand('put', '/payments/{paymentId}/bank-reference');
+}
+
+export function useCancelPayment() {
+  return useCommand('post', '/payments/{paymentId}/cancel');
+}

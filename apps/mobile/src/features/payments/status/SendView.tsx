@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { useActionBlocker } from '../../../session';
+import { Button, Card, CopyRow, ErrorNotice, navigateBack, Notice } from '../../../ui';
+import { PaymentHeading } from '../PaymentHeading';
+import { useReportAttempt } from '../queries';
+import { RootedNotice } from '../RootedNotice';
+import { CancelPaymentButton } from './CancelPaymentButton';
+import { DeadlineNotice } from './DeadlineNotice';
+import { PaymentLayout, type PaymentViewProps } from './PaymentLayout';
+import { TransferDetails } from './TransferDetails';
+import { UpiAppButtons } from './UpiAppButtons';
+
+/** Every way to send an Initiated payment, or to retry a Pending one. */
+export function SendView({ payment, query }: PaymentViewProps) {
+  const { t } = useTranslation();
+  const blocker = useActionBlocker('pay');
+  const reportAttempt = useReportAttempt();
+  const isRetry = payment.state === 'Pending';
+  const isRooted = blocker?.reason === 'rooted';
+
+  // A retry is a screen above the Pending one. A first attempt changes view with the payment's state.
+  function closeRetry() {
+    if (isRetry) navigateBack();
+  }
+
+  function reportTransfer() {
+    reportAttempt.mutate(
+      { path: { paymentId: payment.id }, body: { method: 'BankTransfer' } },
+      { onSuccess: closeRetry },
+    );
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={reportAttempt.error} />
+      <Button
+        label={t('payments.send.sent')}
+        busy={reportAttempt.isPending}
+        requiresConnection
+        onPress={reportTransfer}
+      />
+    </>
+  );
+
+  return (
+    <PaymentLayout payment={payment} query={query} footer={!isRooted && footer}>
+      {isRetry ? (
+        <Notice tone="warning" message={t('payments.send.checkFirst')} />
+      ) : (
+        <PaymentHeading payment={payment} status={t('payments.send.status')} />
+      )}
+      <DeadlineNotice payment={payment} />
+      {isRooted ? (
+        <>
+          <RootedNotice message={blocker.message} />
+          <Card>
+            <CopyRow label={t('payments.fields.reference')} value={payment.reference} />
+          </Card>
+        </>
+      ) : (
+        <>
+          <UpiAppButtons payment={payment} onOpened={closeRetry} />
+          <TransferDetails payment={payment} />
+        </>
+      )}
+      <CancelPaymentButton payment={payment} onCancelled={closeRetry} />
+    </PaymentLayout>
+  );
+}

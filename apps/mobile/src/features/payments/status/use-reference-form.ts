@@ -1,0 +1,64 @@
+import { parseBankReference } from '@chit/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '../../../device';
+import { buildParserRule, useValidatedForm } from '../../../ui';
+import { useClaimBankReference, type Payment } from '../queries';
+
+export const BANK_REFERENCE_RULE = buildParserRule(
+  parseBankReference,
+  'errors.BANK_REFERENCE_INVALID',
+);
+const RULES = { bankReference: BANK_REFERENCE_RULE };
+
+export type ReferenceForm = ReturnType<typeof useReferenceForm>;
+
+/** People often copy the bank's whole message, so this also looks at each word that has a digit. */
+function findBankReference(text: string): string | undefined {
+  const words = text.split(/\W+/).filter((word) => /\d/.test(word));
+  return [text, ...words].map(parseBankReference).find((reference) => reference !== null);
+}
+
+/** The form in which the payer gives, or corrects, the UTR of `payment`. */
+export function useReferenceForm(payment: Payment) {
+  const { t } = useTranslation();
+  const { clipboard, haptics } = useDevice();
+  const claim = useClaimBankReference();
+  const { control, formState, handleSubmit, reset, setError, setValue } = useValidatedForm(RULES, {
+    bankReference: payment.claimedBankReference ?? '',
+  });
+
+  async function pasteReference() {
+    const bankReference = findBankReference(await clipboard.readText());
+    if (bankReference === undefined) {
+      setError('bankReference', { message: t('payments.reference.nothingToPaste') });
+    } else {
+      setValue('bankReference', bankReference, { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
+  const sendReference = handleSubmit((body) =>
+    claim.mutate(
+      { path: { paymentId: payment.id }, body },
+      {
+        onSuccess() {
+          haptics.playFeedback('success');
+          reset(body);
+        },
+      },
+    ),
+  );
+
+  return {
+    control,
+    claim,
+    hint: t(
+      payment.method === 'Upi' ? 'payments.reference.upiHint' : 'payments.reference.transferHint',
+    ),
+    inputMode: payment.method === 'Upi' ? 'numeric' : 'text',
+    isEdited: formState.isDirty,
+    isSent: !formState.isDirty && (claim.isSuccess || payment.claimedBankReference !== null),
+    pasteReference,
+    sendReference,
+  } as const;
+}

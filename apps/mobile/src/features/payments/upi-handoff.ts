@@ -1,0 +1,78 @@
+import { buildUpiLink } from '@chit/domain';
+import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useApi } from '../../api';
+import { useDevice, type Cache, type UpiAvailability } from '../../device';
+import { useReportAttempt } from './queries';
+
+/** Holds a payment's id while its payer is in the UPI app. */
+const CACHE_KEY = 'payments.handedOffPaymentId';
+const MUTATION_KEY = ['upi-handoff'];
+
+interface Handoff {
+  paymentId: string;
+  /** Selects one app on iOS. Without it, Android shows its own chooser. */
+  linkPrefix?: string;
+}
+
+/** Assumes the system's chooser until the phone has answered. */
+export function useUpiAvailability(): UpiAvailability {
+  const { links } = useDevice();
+  const [availability, setAvailability] = useState<UpiAvailability>({ status: 'systemChooser' });
+  useEffect(() => {
+    void links.findUpiApps().then(setAvailability);
+  }, [links]);
+  return availability;
+}
+
+/** Opens a payment in a UPI app, and makes it Pending. It continues after its caller unmounts. */
+export function useUpiHandoff() {
+  const api = useApi();
+  const { cache, links } = useDevice();
+  const reportAttempt = useReportAttempt();
+
+  async function handOffPayment({ paymentId, linkPrefix }: Handoff) {
+    // Never from the cache: the payee may have changed, or the payment may have ended.
+    const payment = await api.sendRequest('get', '/payments/{paymentId}', { path: { paymentId } });
+    const { payee, amountPaise, reference } = payment;
+    if (payee === null) throw new Error(`payment ${paymentId} is ${payment.state}`);
+    const link = buildUpiLink({
+      payeeAddress: payee.upiAddress,
+      payeeName: payee.payeeName,
+      merchantCode: payee.upiMerchantCode,
+      amountPaise,
+      reference,
+      // Bank statements keep only the first few characters of the note.
+      note: `${reference} ${payment.groupCode}`,
+      linkPrefix,
+    });
+
+    await cache.setItem(CACHE_KEY, paymentId);
+    try {
+      await links.openUrl(link);
+    } catch (error) {
+      await cache.removeItem(CACHE_KEY);
+      throw error;
+    }
+    reportAttempt.mutate({ path: { paymentId }, body: { method: 'Upi' } });
+  }
+
+  return useMutation({ mutationKey: MUTATION_KEY, mutationFn: handOffPayment });
+}
+
+/** Whether the payment's latest handoff failed, whichever screen began it. */
+export function useHasHandoffFailed(paymentId: string): boolean {
+  const states = useMutationState({ filters: { mutationKey: MUTATION_KEY } });
+  const ownStates = states.filter(
+    ({ variables }) => (variables as Handoff | undefined)?.paymentId === paymentId,
+  );
+  return ownStates.at(-1)?.status === 'error';
+}
+
+/** Returns the id of the payment that was open in a UPI app, once. */
+export async function takeHandedOffPaymentId(cache: Cache): Promise<string | null> {
+  const paymentId = await cache.getItem(CACHE_KEY);
+  if (paymentId !== null) await cache.removeItem(CACHE_KEY);
+  return paymentId;
+}

@@ -1,0 +1,242 @@
+import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { createBankReference } from '@chit/test/factories/money.ts';
+import {
+  confirmAsOperator,
+  createGroupWithDues,
+  createHold,
+  createPendingPayment,
+  listAlertTypes,
+} from '@chit/test/factories/payments.ts';
+import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
+import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { afterEach, expect, test } from 'vitest';
+
+import { runInTransaction } from '../../database/transaction.ts';
+import { cancelGroup } from '../groups/cancel-group.ts';
+import { getDues } from '../instalments/queries.ts';
+import { getBalance } from '../ledger/balances.ts';
+import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
+import { verifyLedger } from '../ledger/verify-ledger.ts';
+import { getMembership } from '../memberships/get-membership.ts';
+import { getReversalRefusal } from './reversal-refusal.ts';
+
+const server = await setUpTestServer();
+const operator = await createOperator(server);
+afterEach(async () => expect(await verifyLedger(server.context)).toEqual([]));
+
+/** She has paid ₹18,500 in all, of which `payment` is ₹8,500. */
+async function setUpInstalmentPayment() {
+  const { group, member } = await createGroupWithDues(server);
+  const payment = await confirmAsOperator(server, await createPendingPayment(server, member));
+  return { group, member, payment };
+}
+
+async function setUpJoiningPayment(input = {}) {
+  const group = await createOpenGroup(server);
+  const hold = await createHold(server, await createSubscriber(server), group.id);
+  return confirmAsOperator(server, hold, input);
+}
+
+function submitReversal(payment) {
+  return operator.api.post(`/operator/payments/${payment.id}/reverse`, {
+    reason: 'Cheque bounced',
+  });
+}
+
+function getCreditedAccount({ isRefundable, userId, membershipId }) {
+  return isRefundable
+    ? ({ accountType: 'User', ownerId: userId } as const)
+    : ({ accountType: 'Membership', ownerId: membershipId } as const);
+}
+
+async function getOutstandingPaise({ membershipId }) {
+  return (await getDues(server.context, membershipId)).outstandingPaise;
+}
+
+/** Posts the removed membership's side of a removal, which takes back her dividend of ₹1,500. */
+function removePayer(payment, feePaise) {
+  const { groupId, membershipId } = payment;
+  return runInTransaction(server.context, async (transaction) => {
+    await transaction.database
+      .updateTable('memberships')
+      .set({ removedAt: server.clock.getTime() })
+      .where('id', '=', membershipId)
+      .execute();
+    await postLedgerTransaction(transaction, {
+      groupId,
+      sourceType: 'Removal',
+      sourceId: membershipId,
+      entries: [
+        { ...getCreditedAccount(payment), type: 'Dividend', amountPaise: -1_500_00 },
+        { ...getCreditedAccount(payment), type: 'Fee', amountPaise: -feePaise },
+        {
+          accountType: 'Commission',
+          ownerId: groupId,
+          type: 'Fee',
+          amountPaise: feePaise + 1_500_00,
+        },
+      ],
+    });
+  });
+}
+
+async function refundBalance(payment) {
+  const { groupId, membershipId } = payment;
+  const amountPaise = await getBalance(server.context, getCreditedAccount(payment));
+  await runInTransaction(server.context, async (transaction) => {
+    const refund = await transaction.database
+      .insertInto('refunds')
+      .values({
+        ...(payment.isRefundable ? { paymentId: payment.id } : { membershipId }),
+        groupId,
+        amountPaise,
+        bankReference: createBankReference(),
+        paidBy: operator.userId,
+        paidAt: server.clock.getTime(),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await postLedgerTransaction(transaction, {
+      groupId,
+      sourceType: 'Refund',
+      sourceId: refund.id,
+      entries: [
+        { ...getCreditedAccount(payment), type: 'Refund', amountPaise: -amountPaise },
+        { accountType: 'Cash', ownerId: groupId, type: 'Refund', amountPaise },
+      ],
+    });
+  });
+}
+
+test('reopens the instalment', async () => {
+  const { payment } = await setUpInstalmentPayment();
+
+  await submitReversal(payment);
+
+  expect(await getOutstandingPaise(payment)).toBe(8_500_00);
+});
+
+test('frees the bank reference', async () => {
+  const { member, payment } = await setUpInstalmentPayment();
+  await submitReversal(payment);
+  const nextPayment = await createPendingPayment(server, member);
+
+  const { state } = await confirmAsOperator(server, nextPayment, {
+    bankReference: payment.bankReference,
+  });
+
+  expect(state).toBe('Confirmed');
+});
+
+test('never confirms a reversed payment again', async () => {
+  const { payment } = await setUpInstalmentPayment();
+
+  await submitReversal(payment);
+
+  await expect(confirmAsOperator(server, payment)).rejects.toMatchObject({
+    code: 'ALREADY_HANDLED',
+  });
+});
+
+test('posts two simultaneous reversals once', async () => {
+  const { payment } = await setUpInstalmentPayment();
+
+  const responses = await Promise.all([submitReversal(payment), submitReversal(payment)]);
+
+  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+});
+
+test('leaves her the ticket, in arrears, when her joining payment is reversed', async () => {
+  const payment = await setUpJoiningPayment();
+
+  await submitReversal(payment);
+
+  expect((await getMembership(server.context, payment.membershipId)).userId).toBe(payment.userId);
+  expect(await getOutstandingPaise(payment)).toBe(payment.amountPaise);
+});
+
+test('alerts the new holder of a transferred ticket', async () => {
+  const { payment } = await setUpInstalmentPayment();
+  const newHolder = await createSubscriber(server);
+  await server.database
+    .updateTable('memberships')
+    .set({ userId: newHolder.userId })
+    .where('id', '=', payment.membershipId)
+    .execute();
+
+  await submitReversal(payment);
+
+  expect(await listAlertTypes(server, newHolder)).toEqual(['instalmentReopened']);
+});
+
+test("takes a refundable payment back out of the user's account", async () => {
+  const payment = await setUpJoiningPayment({ amountPaise: 500_00 });
+
+  await submitReversal(payment);
+
+  expect(await getBalance(server.context, getCreditedAccount(payment))).toBe(0);
+});
+
+test('leaves nothing to refund and nothing due in a Cancelled group', async () => {
+  const payment = await setUpJoiningPayment();
+  await cancelGroup(server.context, operator, payment.groupId, { reason: 'Too few subscribers' });
+
+  await submitReversal(payment);
+
+  expect(await getBalance(server.context, getCreditedAccount(payment))).toBe(0);
+  expect(await getOutstandingPaise(payment)).toBe(0);
+});
+
+test("reduces a removed subscriber's refund, and reopens no instalment", async () => {
+  const { payment } = await setUpInstalmentPayment();
+  await removePayer(payment, 2_000_00);
+
+  await submitReversal(payment);
+
+  expect(await getBalance(server.context, getCreditedAccount(payment))).toBe(10_000_00 - 2_000_00);
+  expect(await getOutstandingPaise(payment)).toBe(0);
+});
+
+test('lowers a removal fee to the cash that remains paid', async () => {
+  const { payment } = await setUpInstalmentPayment();
+  await removePayer(payment, 15_000_00);
+
+  await submitReversal(payment);
+
+  expect(await getBalance(server.context, getCreditedAccount(payment))).toBe(0);
+});
+
+test("refuses once a removed subscriber's refund is paid", async () => {
+  const { payment } = await setUpInstalmentPayment();
+  await removePayer(payment, 2_000_00);
+  await refundBalance(payment);
+
+  const response = await submitReversal(payment);
+
+  expect(response.error.code).toBe('REVERSAL_AFTER_REFUND');
+});
+
+test('refuses once a refundable payment is refunded', async () => {
+  const payment = await setUpJoiningPayment({ amountPaise: 500_00 });
+  await refundBalance(payment);
+
+  const response = await submitReversal(payment);
+
+  expect(response.error.code).toBe('REVERSAL_AFTER_REFUND');
+});
+
+test('refuses a deduction from a prize', async () => {
+  const { group, payment } = await setUpInstalmentPayment();
+
+  const refusal = await getReversalRefusal(server.context, group, { ...payment, method: 'SetOff' });
+
+  expect(refusal).toBe('REVERSAL_OF_SET_OFF');
+});
+
+test("refuses a ticket's payment in a Closed group", async () => {
+  const { group, payment } = await setUpInstalmentPayment();
+
+  const refusal = await getReversalRefusal(server.context, { ...group, status: 'Closed' }, payment);
+
+  expect(refusal).toBe('REVERSAL_AFTER_CLOSURE');
+});
