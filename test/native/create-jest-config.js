@@ -1,3 +1,7 @@
+import { availableParallelism } from 'node:os';
+
+/** Each worker's server opens up to 13 of PostgreSQL's default 100 connections. */
+const MAXIMUM_WORKER_COUNT = 4;
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
   '@formatjs',
@@ -23,6 +27,7 @@ export function createJestConfig(platform, testDirectories) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/test'],
     testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
+    maxWorkers: Math.min(availableParallelism(), MAXIMUM_WORKER_COUNT),
     testTimeout: 180_000,
     resolver: 'react-native-reanimated/jest/resolver',
     testEnvironment: '<rootDir>/test/native/environment.cjs',

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+/** In order of preference. The headless shell has no browser UI to render. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 export function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
