@@ -9,7 +9,7 @@ export function applySimulatedFontScale(): void {
 
   // react-native-web always reports a `fontScale` of 1, and its `Dimensions.set` throws.
   Dimensions.get('window').fontScale = fontScale;
-  Dimensions.addEventListener('change', ({ window }) => {
-    window.fontScale = fontScale;
+  Dimensions.addEventListener('change', () => {
+    Dimensions.get('window').fontScale = fontScale;
   });
 }

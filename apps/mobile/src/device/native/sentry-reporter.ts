@@ -18,7 +18,6 @@ function redactEvent(event: ErrorEvent): ErrorEvent {
 export function createSentryReporter(dsn: string): CrashReporter {
   init({
     dsn,
-    sendDefaultPii: false,
     // Breadcrumbs hold request URLs and console output, which can name a subscriber.
     maxBreadcrumbs: 0,
     beforeSend: redactEvent,
