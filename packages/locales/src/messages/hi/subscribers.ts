@@ -1,1 +1,46 @@
-export const subscribers = {};
+export const subscribers = {
+  title: 'सदस्य',
+  search: 'नाम, फ़ोन या टिकट',
+  searchHint: 'टिकट के लिए ग्रुप और नंबर लिखें, जैसे SV-12 18।',
+  searchPeople: 'नाम या फ़ोन',
+  emptyTitle: 'अभी कोई सदस्य नहीं',
+  emptyMessage: 'साइन इन करने पर या ग्रुप इंपोर्ट होने पर लोग यहाँ दिखेंगे।',
+  waiting: {
+    now: 'अभी आया',
+    minutes_one: '{{count}} मिनट से बाकी',
+    minutes_other: '{{count}} मिनट से बाकी',
+    hours_one: '{{count}} घंटे से बाकी',
+    hours_other: '{{count}} घंटे से बाकी',
+    days_one: '{{count}} दिन से बाकी',
+    days_other: '{{count}} दिन से बाकी',
+  },
+  contactFailed: 'इस फ़ोन का कोई ऐप इसे नहीं खोल सकता। नंबर {{phone}} है।',
+  profile: {
+    title: 'सदस्य',
+    registeredAt: 'रजिस्टर किया',
+    email: 'ईमेल',
+    upiAddress: 'UPI ID',
+    imported: 'ऐप पर नहीं',
+    importedMessage: 'स्प्रेडशीट से जोड़े गए। इनके भुगतान और बैंक की जानकारी शाखा भरती है।',
+    deleted: 'खाता मिटाया गया',
+    deletedMessage: 'यह खाता {{deletedAt, date}} को मिटाया गया। लेन-देन के रिकॉर्ड 8 साल तक रखे जाते हैं।',
+  },
+  checks: 'KYC और बैंक खाता',
+  tickets: {
+    title: 'टिकट',
+    empty: 'अभी कोई टिकट नहीं',
+    summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
+    due: '{{amountPaise, rupees}} देय',
+    overdue: 'बकाया · {{amountPaise, rupees}} देय',
+    removed: 'हटाया गया',
+  },
+  payments: {
+    title: 'भुगतान',
+    empty: 'अभी कोई भुगतान नहीं',
+    summary: '{{groupCode}} · टिकट {{ticketNumber}} · {{createdAt, date}}',
+  },
+  requests: {
+    title: 'सेवा अनुरोध',
+    empty: 'अभी कोई अनुरोध नहीं',
+  },
+};

@@ -1,1 +1,46 @@
-export const subscribers = {};
+export const subscribers = {
+  title: 'ಸದಸ್ಯರು',
+  search: 'ಹೆಸರು, ಫೋನ್, ಟಿಕೆಟ್',
+  searchHint: 'ಟಿಕೆಟ್‌ಗೆ ಗುಂಪು ಮತ್ತು ಸಂಖ್ಯೆ ಬರೆಯಿರಿ, ಉದಾ. SV-12 18.',
+  searchPeople: 'ಹೆಸರು ಅಥವಾ ಫೋನ್',
+  emptyTitle: 'ಇನ್ನೂ ಸದಸ್ಯರಿಲ್ಲ',
+  emptyMessage: 'ಸೈನ್ ಇನ್ ಮಾಡಿದವರು ಮತ್ತು ಆಮದು ಮಾಡಿದ ಗುಂಪಿನವರು ಇಲ್ಲಿ ಕಾಣುತ್ತಾರೆ.',
+  waiting: {
+    now: 'ಈಗಷ್ಟೇ ಬಂದಿದೆ',
+    minutes_one: '{{count}} ನಿಮಿಷದಿಂದ ಬಾಕಿ',
+    minutes_other: '{{count}} ನಿಮಿಷಗಳಿಂದ ಬಾಕಿ',
+    hours_one: '{{count}} ಗಂಟೆಯಿಂದ ಬಾಕಿ',
+    hours_other: '{{count}} ಗಂಟೆಗಳಿಂದ ಬಾಕಿ',
+    days_one: '{{count}} ದಿನದಿಂದ ಬಾಕಿ',
+    days_other: '{{count}} ದಿನಗಳಿಂದ ಬಾಕಿ',
+  },
+  contactFailed: 'ಇದನ್ನು ತೆರೆಯುವ ಆ್ಯಪ್ ಈ ಫೋನ್‌ನಲ್ಲಿಲ್ಲ. ಸಂಖ್ಯೆ: {{phone}}.',
+  profile: {
+    title: 'ಸದಸ್ಯರ ವಿವರ',
+    registeredAt: 'ನೋಂದಣಿ ದಿನಾಂಕ',
+    email: 'ಇಮೇಲ್',
+    upiAddress: 'UPI ID',
+    imported: 'ಆ್ಯಪ್‌ನಲ್ಲಿ ಇಲ್ಲ',
+    importedMessage: 'ಸ್ಪ್ರೆಡ್‌ಶೀಟ್‌ನಿಂದ ಸೇರಿಸಲಾಗಿದೆ. ಇವರ ಪಾವತಿ ಮತ್ತು ಬ್ಯಾಂಕ್ ವಿವರವನ್ನು ಶಾಖೆ ನಮೂದಿಸುತ್ತದೆ.',
+    deleted: 'ಖಾತೆ ಅಳಿಸಲಾಗಿದೆ',
+    deletedMessage: 'ಈ ಖಾತೆಯನ್ನು {{deletedAt, date}}ರಂದು ಅಳಿಸಲಾಗಿದೆ. ಹಣಕಾಸಿನ ದಾಖಲೆಗಳನ್ನು 8 ವರ್ಷ ಇಡಲಾಗುತ್ತದೆ.',
+  },
+  checks: 'KYC ಮತ್ತು ಬ್ಯಾಂಕ್ ಖಾತೆ',
+  tickets: {
+    title: 'ಟಿಕೆಟ್‌ಗಳು',
+    empty: 'ಇನ್ನೂ ಟಿಕೆಟ್ ಇಲ್ಲ',
+    summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
+    due: '{{amountPaise, rupees}} ಪಾವತಿಸಬೇಕು',
+    overdue: 'ಅವಧಿ ಮೀರಿದೆ · {{amountPaise, rupees}} ಪಾವತಿಸಬೇಕು',
+    removed: 'ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
+  },
+  payments: {
+    title: 'ಪಾವತಿಗಳು',
+    empty: 'ಇನ್ನೂ ಪಾವತಿ ಇಲ್ಲ',
+    summary: '{{groupCode}} · ಟಿಕೆಟ್ {{ticketNumber}} · {{createdAt, date}}',
+  },
+  requests: {
+    title: 'ಸೇವಾ ವಿನಂತಿಗಳು',
+    empty: 'ಇನ್ನೂ ವಿನಂತಿ ಇಲ್ಲ',
+  },
+};

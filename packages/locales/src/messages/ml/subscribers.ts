@@ -1,1 +1,46 @@
-export const subscribers = {};
+export const subscribers = {
+  title: 'അംഗങ്ങൾ',
+  search: 'പേര്, ഫോൺ, ടിക്കറ്റ്',
+  searchHint: 'ടിക്കറ്റിന് ഗ്രൂപ്പും നമ്പറും നൽകുക, ഉദാ. SV-12 18.',
+  searchPeople: 'പേര്, ഫോൺ',
+  emptyTitle: 'അംഗങ്ങൾ ആരുമില്ല',
+  emptyMessage: 'സൈൻ ഇൻ ചെയ്തവരെയും ഇംപോർട്ട് ചെയ്ത ഗ്രൂപ്പിലുള്ളവരെയും ഇവിടെ കാണാം.',
+  waiting: {
+    now: 'ഇപ്പോൾ വന്നു',
+    minutes_one: '{{count}} മിനിറ്റായി',
+    minutes_other: '{{count}} മിനിറ്റായി',
+    hours_one: '{{count}} മണിക്കൂറായി',
+    hours_other: '{{count}} മണിക്കൂറായി',
+    days_one: '{{count}} ദിവസമായി',
+    days_other: '{{count}} ദിവസമായി',
+  },
+  contactFailed: 'ഇത് തുറക്കാനുള്ള ആപ്പ് ഈ ഫോണിലില്ല. നമ്പർ: {{phone}}.',
+  profile: {
+    title: 'അംഗം',
+    registeredAt: 'രജിസ്റ്റർ ചെയ്തത്',
+    email: 'ഇമെയിൽ',
+    upiAddress: 'UPI ID',
+    imported: 'ആപ്പിൽ ഇല്ല',
+    importedMessage: 'സ്പ്രെഡ്ഷീറ്റിൽ നിന്ന് ചേർത്തതാണ്. ഇവരുടെ പേയ്മെന്റും ബാങ്ക് വിവരങ്ങളും ശാഖ ചേർക്കും.',
+    deleted: 'അക്കൗണ്ട് നീക്കി',
+    deletedMessage: 'ഈ അക്കൗണ്ട് {{deletedAt, date}}-ന് നീക്കി. പണമിടപാട് രേഖകൾ 8 വർഷം സൂക്ഷിക്കും.',
+  },
+  checks: 'KYC, ബാങ്ക് അക്കൗണ്ട്',
+  tickets: {
+    title: 'ടിക്കറ്റുകൾ',
+    empty: 'ടിക്കറ്റുകളില്ല',
+    summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
+    due: '{{amountPaise, rupees}} അടയ്ക്കാനുണ്ട്',
+    overdue: 'മുടങ്ങി · {{amountPaise, rupees}} അടയ്ക്കാനുണ്ട്',
+    removed: 'ഒഴിവാക്കി',
+  },
+  payments: {
+    title: 'പേയ്മെന്റുകൾ',
+    empty: 'പേയ്മെന്റുകളില്ല',
+    summary: '{{groupCode}} · ടിക്കറ്റ് {{ticketNumber}} · {{createdAt, date}}',
+  },
+  requests: {
+    title: 'സേവന അപേക്ഷകൾ',
+    empty: 'അപേക്ഷകളില്ല',
+  },
+};

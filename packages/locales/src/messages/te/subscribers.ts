@@ -1,1 +1,46 @@
-export const subscribers = {};
+export const subscribers = {
+  title: 'సభ్యులు',
+  search: 'పేరు, ఫోన్, టికెట్',
+  searchHint: 'టికెట్ కోసం గ్రూప్, నంబర్ రాయండి, ఉదా. SV-12 18.',
+  searchPeople: 'పేరు లేదా ఫోన్',
+  emptyTitle: 'ఇంకా సభ్యులు లేరు',
+  emptyMessage: 'సైన్ ఇన్ చేసినవారు, ఇంపోర్ట్ చేసిన గ్రూప్ సభ్యులు ఇక్కడ కనిపిస్తారు.',
+  waiting: {
+    now: 'ఇప్పుడే వచ్చింది',
+    minutes_one: '{{count}} నిమిషంగా వేచి ఉంది',
+    minutes_other: '{{count}} నిమిషాలుగా వేచి ఉంది',
+    hours_one: '{{count}} గంటగా వేచి ఉంది',
+    hours_other: '{{count}} గంటలుగా వేచి ఉంది',
+    days_one: '{{count}} రోజుగా వేచి ఉంది',
+    days_other: '{{count}} రోజులుగా వేచి ఉంది',
+  },
+  contactFailed: 'దీన్ని తెరిచే యాప్ ఈ ఫోన్‌లో లేదు. నంబర్: {{phone}}.',
+  profile: {
+    title: 'సభ్యుల వివరాలు',
+    registeredAt: 'నమోదు తేదీ',
+    email: 'ఈమెయిల్',
+    upiAddress: 'UPI ID',
+    imported: 'యాప్‌లో లేరు',
+    importedMessage: 'స్ప్రెడ్‌షీట్ నుంచి చేర్చారు. వీరి చెల్లింపులు, బ్యాంక్ వివరాలు బ్రాంచ్ నమోదు చేస్తుంది.',
+    deleted: 'ఖాతా తొలగించారు',
+    deletedMessage: 'ఈ ఖాతాను {{deletedAt, date}}న తొలగించారు. ఆర్థిక రికార్డులు 8 ఏళ్లు ఉంచుతాం.',
+  },
+  checks: 'KYC, బ్యాంక్ ఖాతా',
+  tickets: {
+    title: 'టికెట్లు',
+    empty: 'ఇంకా టికెట్లు లేవు',
+    summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
+    due: '{{amountPaise, rupees}} చెల్లించాలి',
+    overdue: 'గడువు దాటింది · {{amountPaise, rupees}} చెల్లించాలి',
+    removed: 'తొలగించారు',
+  },
+  payments: {
+    title: 'చెల్లింపులు',
+    empty: 'ఇంకా చెల్లింపులు లేవు',
+    summary: '{{groupCode}} · టికెట్ {{ticketNumber}} · {{createdAt, date}}',
+  },
+  requests: {
+    title: 'సేవా అభ్యర్థనలు',
+    empty: 'ఇంకా అభ్యర్థనలు లేవు',
+  },
+};
