@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../primitives/Icon';
@@ -17,7 +17,8 @@ const MIN_TEXT_WIDTH_DP = 104;
 
 interface ListRowProps {
   title: string;
-  subtitle?: string;
+  /** An element updates without re-rendering the row, as a countdown must. */
+  subtitle?: string | ReactElement;
   subtitleColor?: ColorName;
   icon?: LucideIcon;
   tone?: Tone;
@@ -54,10 +55,12 @@ export function ListRow({
         <View style={[styles.body, { flexBasis }]}>
           <View style={[styles.texts, { flexBasis }]}>
             <Text weight="semibold">{title}</Text>
-            {subtitle !== undefined && (
+            {typeof subtitle === 'string' ? (
               <Text variant="caption" color={subtitleColor}>
                 {subtitle}
               </Text>
+            ) : (
+              subtitle
             )}
             {children ? <View style={styles.details}>{children}</View> : null}
           </View>

@@ -1,1 +1,43 @@
-export const auctions = {};
+export const auctions = {
+  bannerTitle: '{{planName}} auction',
+  enter: 'Enter',
+  groupMonth: '{{groupCode}} · Month {{monthNumber}}',
+  timing: {
+    start: { countdown: 'Starts in {{countdown}}', reached: 'Opening now' },
+    end: { countdown: 'Ends in {{countdown}}', reached: 'Closing now' },
+    date: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
+    suspended: 'Waiting for a new date',
+    ended: 'Ended {{endsAt, dateTime}}',
+  },
+  empty: {
+    live: {
+      title: 'No auction is live now',
+      message: 'We will alert you when one of your auctions starts.',
+    },
+    upcoming: {
+      title: 'No auctions coming up',
+      message: 'Each chit that you join has one auction a month.',
+    },
+    closed: {
+      title: 'No results yet',
+      message: 'The winner and dividend of each auction will be here.',
+    },
+  },
+  seeUpcoming: 'See upcoming auctions',
+  topDiscount: 'Highest discount',
+  noBids: 'No bids yet',
+  bidCount: 'Bids',
+  chitValue: 'Chit value',
+  winner: 'Winner',
+  prize: 'Prize',
+  dividendEach: 'Dividend each',
+  youWon: 'You won',
+  advanceBidUpTo: 'Advance bid up to {{maximumDiscountPaise, rupees}}',
+  eligibility: {
+    eligible: 'Ticket {{ticketNumber}} can bid',
+    willBeOverdue: 'Ticket {{ticketNumber}}: pay before the auction',
+    TICKET_OVERDUE: 'Ticket {{ticketNumber}}: pay to bid',
+    TICKET_PLEDGED: 'Ticket {{ticketNumber}} is pledged',
+    TICKET_PRIZED: 'Ticket {{ticketNumber}} has already won',
+  },
+};

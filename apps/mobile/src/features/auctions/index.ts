@@ -1,0 +1,1 @@
+export { AuctionBanner } from './AuctionBanner';
