@@ -1,3 +1,4 @@
+import { createLiveAuction, submitBid } from '@chit/test/factories/auctions.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { createHold } from '@chit/test/factories/payments.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
@@ -39,6 +40,15 @@ test('reports the last discount and the subscriber count', async () => {
     currentDiscountPaise: null,
     subscriberCount: 2,
   });
+});
+
+test('reports the top bid of a Live auction', async () => {
+  const group = await createRunningGroup(server, { vacantCount: 3 });
+  const auction = await createLiveAuction(server, group);
+
+  await submitBid(group.members[0], auction, 40_000_00);
+
+  expect(await findVacancy(group)).toMatchObject({ currentDiscountPaise: 40_000_00 });
 });
 
 test('omits a group whose only vacant ticket is held', async () => {

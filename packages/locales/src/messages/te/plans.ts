@@ -1,1 +1,45 @@
-export const plans = {};
+export const plans = {
+  title: 'ప్లాన్లు',
+  plan: 'ప్లాన్',
+  newPlan: 'కొత్త ప్లాన్',
+  editPlan: 'ప్లాన్ సవరణ',
+  groupCount_one: '{{count}} గ్రూప్',
+  groupCount_other: '{{count}} గ్రూపులు',
+  byeLaws: 'నిబంధనలు',
+  draftAgreement: 'ముసాయిదా ఒప్పందం',
+  terms: {
+    chitValue: 'చిట్టీ విలువ',
+    monthlyUpTo: 'గరిష్ఠ వాయిదా',
+    months: 'నెలలు',
+    members: 'సభ్యులు',
+    commission: 'కమీషన్',
+  },
+  empty: {
+    title: 'ఇంకా ప్లాన్లు లేవు',
+    message: 'గ్రూపుల చిట్టీ విలువ, సభ్యులు, కమీషన్‌ను ప్లాన్ నిర్ణయిస్తుంది.',
+  },
+  editor: {
+    name: 'ప్లాన్ పేరు',
+    membersHint: 'చిట్టీ ఇన్ని నెలలు నడుస్తుంది.',
+    previewHint: 'వాయిదా చూడటానికి విలువ, సభ్యులు, కమీషన్ నమోదు చేయండి.',
+    instalment: 'నెల వాయిదా, డివిడెండ్‌కు ముందు',
+    monthlyCommission: 'నెలకు కమీషన్',
+    tags: 'ఏ విభాగాల్లో చూపించాలి',
+    documentsHint: 'చేరే ముందు సభ్యులు రెండు పత్రాలూ చదువుతారు.',
+    saved: 'ప్లాన్ సేవ్ అయింది',
+  },
+  errors: {
+    PLAN_VALUE_OUT_OF_RANGE: 'చిట్టీ విలువ ₹2 లక్షల నుంచి ₹1 కోటి వరకు ఉండాలి.',
+    PLAN_VALUE_NOT_WHOLE_THOUSANDS: 'చిట్టీ విలువ ₹1,000 గుణిజంగా ఉండాలి.',
+    PLAN_MEMBER_COUNT_OUT_OF_RANGE: 'ప్లాన్‌లో 2 నుంచి 120 మంది సభ్యులు ఉండవచ్చు.',
+    PLAN_VALUE_NOT_DIVISIBLE: 'చిట్టీ విలువ ఇంతమందికి సమానంగా విభజించలేం.',
+    PLAN_COMMISSION_OUT_OF_RANGE: 'కమీషన్ గరిష్ఠంగా 5% ఉండవచ్చు.',
+    PLAN_TERMS_FROZEN: 'ఈ ప్లాన్‌లో ఒక గ్రూప్ తెరిచినందున షరతులు మారవు. వేరే షరతులకు కొత్త ప్లాన్ చేయండి.',
+    PLAN_CONFLICTS_WITH_GROUP:
+      'ఈ షరతులు {{groupCode}} గరిష్ఠ డిస్కౌంట్ లేదా కంపెనీ నెలకు సరిపోవు. ముందు ఆ గ్రూప్‌ను సవరించండి.',
+  },
+  auditMessages: {
+    planCreated: '{{planName}} ప్లాన్ సృష్టించారు',
+    planUpdated: '{{planName}} ప్లాన్ సవరించారు',
+  },
+};

@@ -1,0 +1,77 @@
+import { setUpCompany } from '@chit/test/factories/company.ts';
+import { createTestPlan } from '@chit/test/factories/draft-groups.ts';
+import { getSamplePdf } from '@chit/test/factories/files.ts';
+import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { addMember } from '@chit/test/factories/running-groups.ts';
+import { getDefaultOperator } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function renderAsOperator(server, path) {
+  return renderApp({ server, user: await getDefaultOperator(server), path });
+}
+
+async function saveNewGroup() {
+  await fireEvent.press(await screen.findByText('Suvarna'));
+  await fireEvent.changeText(await screen.findByLabelText(t('groups.editor.code')), 'sv-21');
+  await fireEvent.press(await screen.findByLabelText(t('groups.branch')));
+  await fireEvent.press(await screen.findByText('T. Nagar'));
+  await fireEvent.changeText(screen.getByLabelText(t('groups.terms.registrationNumber')), 'TN/21');
+  await fireEvent.changeText(screen.getByLabelText(t('groups.terms.startDate')), '05022090');
+  await fireEvent.press(screen.getByRole('button', { name: t('ui.actions.save') }));
+}
+
+async function uploadPso(device) {
+  device.state.nextPickedFile = {
+    name: 'pso.pdf',
+    mimeType: 'application/pdf',
+    content: await getSamplePdf(),
+  };
+  await fireEvent.press(await screen.findByText(t('groups.requirements.PSO')));
+  await fireEvent.press(await screen.findByText(t('documents.upload.choose')));
+  await screen.findByText(t('documents.upload.done'));
+  await fireEvent.press(screen.getByTestId('confirm-sheet-button'));
+  await screen.findByText(t('groups.certificates.saved'));
+}
+
+async function confirmTransition(transition) {
+  const name = t(`groups.transitions.${transition}.action`);
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await fireEvent.press(await screen.findByTestId('confirm-sheet-button'));
+}
+
+test('takes a new group from its plan to Open', async () => {
+  const server = await startTestServer();
+  await setUpCompany(server);
+  await createTestPlan(server);
+  const { device } = await renderAsOperator(server, '/operator/groups/new');
+
+  await saveNewGroup();
+  await uploadPso(device);
+  await confirmTransition('open');
+
+  expect(await screen.findByText('0 of 5 tickets taken')).toBeOnTheScreen();
+});
+
+test('starts a Full group', async () => {
+  const server = await startTestServer();
+  const group = await createOpenGroup(server, { memberCount: 2, foremanMonthNumber: 1 });
+  await addMember(server, group.id);
+  await renderAsOperator(server, `/operator/groups/${group.id}`);
+
+  await confirmTransition('start');
+
+  expect(await screen.findByText(t('ui.groupStatus.Running'))).toBeOnTheScreen();
+});
+
+test('cancels an Open group with a reason', async () => {
+  const server = await startTestServer();
+  const group = await createOpenGroup(server);
+  await renderAsOperator(server, `/operator/groups/${group.id}`);
+
+  await fireEvent.press(await screen.findByText(t('groups.cancellation.action')));
+  await fireEvent.press(await screen.findByText(t('groups.cancellation.tooFewSubscribers')));
+  await fireEvent.press(screen.getByTestId('confirm-sheet-button'));
+
+  expect(await screen.findByText(t('ui.groupStatus.Cancelled'))).toBeOnTheScreen();
+});
