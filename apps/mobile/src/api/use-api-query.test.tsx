@@ -1,10 +1,10 @@
-import { createUser } from '@chit/test/factories/users.ts';
+import { createOperator, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer } from '@chit/test/native/render-app.tsx';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { QueryScreen, Text } from '../ui';
+import { Button, QueryScreen, Text } from '../ui';
 import { useIsSocketConnected } from './ApiProvider';
-import { useApiQuery } from './use-api-query';
+import { useApiQuery, usePagedQuery } from './use-api-query';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -63,4 +63,26 @@ test('shows cached data after an offline start 90 days later', async () => {
 
   expect(await screen.findByText('old@example.com')).toBeOnTheScreen();
   expect(screen.getByText(/Last updated 9 Jan/)).toBeOnTheScreen();
+});
+
+function SubscriberCountScreen() {
+  const { data = [], fetchNextPage } = usePagedQuery('/operator/subscribers', {
+    query: { limit: 1 },
+  });
+  const phoneCount = new Set(data.map(({ phone }) => phone)).size;
+  return <Button label={`${phoneCount} loaded`} onPress={fetchNextPage} />;
+}
+
+test('appends the items of the next page', async () => {
+  const server = await startTestServer();
+  await Promise.all([createUser(server), createUser(server)]);
+  await renderApp({
+    server,
+    user: await createOperator(server),
+    TestScreen: SubscriberCountScreen,
+  });
+
+  await fireEvent.press(await screen.findByText('1 loaded'));
+
+  expect(await screen.findByText('2 loaded')).toBeOnTheScreen();
 });

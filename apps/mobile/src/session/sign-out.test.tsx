@@ -5,13 +5,15 @@ import { useQueryClient } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '../ui';
-import { useSignOut } from './SessionProvider';
+import { useCurrentUser, useSignOut } from './SessionProvider';
 
 const recordQueryClient = jest.fn();
 
 function SignOutScreen() {
   recordQueryClient(useQueryClient());
-  return <Button label="Sign out" onPress={useSignOut()} />;
+  return (
+    <Button label="Sign out" accessibilityLabel={useCurrentUser().name} onPress={useSignOut()} />
+  );
 }
 
 async function openSignOutScreen() {
