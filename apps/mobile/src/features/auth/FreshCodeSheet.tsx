@@ -8,6 +8,8 @@ import { CodeEntry } from './CodeEntry';
 import { useSendFreshCode } from './queries';
 import { useCodeEntry, type CodeEntryOptions } from './use-code-entry';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface FreshCodeSheetProps extends Pick<CodeEntryOptions, 'redeemCode'> {
   visible: boolean;
   title: string;
@@ -76,7 +78,9 @@ function OpenFreshCodeSheet({
     >
       {children}
       <Text color="textMuted">
-        {t('auth.code.confirmWithCode', { phone: formatPhoneNumber(phone) })}
+        {t('auth.code.confirmWithCode', {
+          phone: formatPhoneNumber(phone).replaceAll(' ', NO_BREAK_SPACE),
+        })}
       </Text>
       <CodeEntry entry={entry} />
     </Sheet>
