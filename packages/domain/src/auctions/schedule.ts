@@ -13,7 +13,7 @@ type GroupMonths = {
 
 export type AuctionStart = { monthNumber: number; startsAt: Date };
 
-export type AuctionStartRefusal =
+type AuctionStartRefusal =
   | 'MONTH_HAS_NO_AUCTION'
   | 'AUCTION_START_IN_PAST'
   | 'AUCTION_START_TOO_LATE'

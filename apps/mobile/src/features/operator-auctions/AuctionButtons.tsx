@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui';
@@ -8,12 +7,6 @@ import { useOpenDocument } from '../documents';
 interface AuctionButtonProps {
   auctionId: string;
   variant?: 'secondary' | 'text';
-}
-
-export function ViewRoomButton({ auctionId, variant = 'secondary' }: AuctionButtonProps) {
-  const { t } = useTranslation();
-  const openRoom = () => router.push(`/auctions/${auctionId}`);
-  return <Button compact variant={variant} label={t('ui.actions.view')} onPress={openRoom} />;
 }
 
 export function PostponeButton({ auctionId, variant = 'secondary' }: AuctionButtonProps) {
@@ -47,7 +40,6 @@ export function MinutesButton({
     <Button
       compact
       variant={variant}
-      icon={variant === 'text' ? undefined : FileText}
       label={t('operatorAuctions.actions.minutes')}
       onPress={() => openDocument(minutes)}
     />

@@ -1,8 +1,10 @@
 import { formatRupees } from '@chit/domain';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
   Amount,
+  Button,
   ButtonRow,
   Card,
   Chip,
@@ -14,7 +16,7 @@ import {
   Text,
   TicketBadge,
 } from '../../ui';
-import { MinutesButton, ViewRoomButton } from './AuctionButtons';
+import { MinutesButton } from './AuctionButtons';
 import { AuctionHeading } from './AuctionHeading';
 import type { MonitoredAuction } from './queries';
 
@@ -53,7 +55,12 @@ export function ClosedAuctionCard({ auction, result }: ClosedAuctionCardProps) {
         <Stat label={t('operatorAuctions.card.bids')} value={auction.bidCount} />
       </StatRow>
       <ButtonRow>
-        <ViewRoomButton auctionId={id} />
+        <Button
+          compact
+          variant="secondary"
+          label={t('ui.actions.view')}
+          onPress={() => router.push(`/auctions/${id}`)}
+        />
         <MinutesButton auctionId={id} groupCode={groupCode} monthNumber={monthNumber} />
       </ButtonRow>
     </Card>

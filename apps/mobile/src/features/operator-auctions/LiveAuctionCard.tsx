@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
-import Eye from 'lucide-react-native/icons/eye';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServerClock } from '../../api';
 import {
   Amount,
   Button,
@@ -19,26 +16,18 @@ import {
   Text,
   ThemeScope,
 } from '../../ui';
-import { AuctionHeading } from './AuctionHeading';
+import { useRemainingMs } from '../auctions/use-countdown';
 import { PostponeButton } from './AuctionButtons';
+import { AuctionHeading } from './AuctionHeading';
 import type { MonitoredAuction } from './queries';
 
 const COUNTDOWN_WIDTH_DP = 92;
 
-function LiveCountdown({ auction }: { auction: MonitoredAuction }) {
-  const serverClock = useServerClock();
-  const [nowMs, setNowMs] = useState(serverClock.getTimeMs);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(serverClock.getTimeMs()), 250);
-    return () => clearInterval(timer);
-  }, [serverClock]);
-  const endsAtMs = Date.parse(auction.endsAt);
-  return (
-    <CountdownRing
-      remainingMs={endsAtMs - nowMs}
-      totalMs={endsAtMs - Date.parse(auction.startsAt)}
-    />
-  );
+/** A component of its own, so that each tick re-renders only the ring. */
+function LiveCountdown({ startsAt, endsAt }: Pick<MonitoredAuction, 'startsAt' | 'endsAt'>) {
+  const remainingMs = useRemainingMs(endsAt);
+  const totalMs = Date.parse(endsAt) - Date.parse(startsAt);
+  return <CountdownRing remainingMs={remainingMs} totalMs={totalMs} />;
 }
 
 export function LiveAuctionCard({ auction }: { auction: MonitoredAuction }) {
@@ -65,7 +54,7 @@ export function LiveAuctionCard({ auction }: { auction: MonitoredAuction }) {
               />
             )}
           </Stack>
-          <LiveCountdown auction={auction} />
+          <LiveCountdown startsAt={auction.startsAt} endsAt={auction.endsAt} />
         </Row>
         <Divider dashed />
         <StatRow>
@@ -78,7 +67,6 @@ export function LiveAuctionCard({ auction }: { auction: MonitoredAuction }) {
           <Button
             compact
             variant="accent"
-            icon={Eye}
             label={t('operatorAuctions.actions.watch')}
             onPress={() => router.push(`/auctions/${auction.id}`)}
           />

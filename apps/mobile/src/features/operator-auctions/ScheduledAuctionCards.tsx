@@ -1,10 +1,22 @@
 import type { SuspensionCause } from '@chit/domain';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Card, Chip, IconTile, Row, Stack, Text } from '../../ui';
-import { PostponeButton, ViewRoomButton } from './AuctionButtons';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Chip,
+  Icon,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../ui';
+import { PostponeButton } from './AuctionButtons';
 import { AuctionHeading } from './AuctionHeading';
 import type { MonitoredAuction } from './queries';
 
@@ -18,17 +30,19 @@ export function UpcomingAuctionCard({ auction }: { auction: MonitoredAuction }) 
         auction={auction}
         badge={<Chip tone="info" label={t('ui.auctionState.Scheduled')} />}
       />
-      <Row gap="md">
-        <IconTile icon={CalendarClock} />
-        <Stack flex>
-          <Text variant="heading">{t('operatorAuctions.card.startsAt', { startsAt })}</Text>
-          <Text variant="caption" color={eligibleCount === 0 ? 'danger' : 'textMuted'}>
-            {t('operatorAuctions.card.eligibleTickets', { count: eligibleCount })}
-          </Text>
-        </Stack>
-      </Row>
+      <Touchable onPress={() => router.push(`/auctions/${id}`)}>
+        <Row gap="md">
+          <IconTile icon={CalendarClock} />
+          <Stack flex>
+            <Text variant="heading">{t('operatorAuctions.card.startsAt', { startsAt })}</Text>
+            <Text variant="caption" color={eligibleCount === 0 ? 'danger' : 'textMuted'}>
+              {t('operatorAuctions.card.eligibleTickets', { count: eligibleCount })}
+            </Text>
+          </Stack>
+          <Icon icon={ChevronRight} />
+        </Row>
+      </Touchable>
       <ButtonRow>
-        <ViewRoomButton auctionId={id} />
         <PostponeButton auctionId={id} />
         <Button
           compact

@@ -17,7 +17,7 @@ export const EVENT_PAGE_SIZE = 1000;
 /** Keeps a notification under PostgreSQL's limit of 8,000 bytes. */
 const MAXIMUM_EVENTS_PER_NOTIFICATION = 30;
 
-export interface AcceptedBid extends Bid {
+interface AcceptedBid extends Bid {
   membershipId: string;
   userId: string;
   /** Null when the server bids for an advance bid. */

@@ -34,7 +34,7 @@ export async function recordPresence(
     insert into room_presence (auction_id, reporter_id, user_ids, recorded_at)
     select auction_id, ${reporterId}, array_agg(user_id), ${context.clock.getTime()}
     from ${buildVisitTable(visits)}
-    group by auction_id
+    group by auction_id order by auction_id
     on conflict (auction_id, reporter_id) do update
       set user_ids = excluded.user_ids, recorded_at = excluded.recorded_at
   `.execute(context.database);

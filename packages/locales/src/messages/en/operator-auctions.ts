@@ -102,7 +102,7 @@ export const operatorAuctions = {
   },
   advanceBid: {
     title: 'Advance bid',
-    subtitle: 'For a member who cannot bid in the app',
+    subtitle: 'On a member’s behalf',
     ticket: 'Ticket',
     ticketNotes: {
       TICKET_OVERDUE: 'Overdue: bids only if paid before the auction',

@@ -1,1 +1,183 @@
-export const operatorAuctions = {};
+export const operatorAuctions = {
+  title: 'వేలం గదులు',
+  month: 'నెల {{monthNumber}}',
+  time: 'ప్రారంభ సమయం (భారత్)',
+  startTime: '{{startsAt, dateTime}}',
+  startDay: '{{startsAt, weekdayDate}}',
+  startTimeOfDay: '{{startsAt, time}}',
+  tabs: {
+    unsettled: 'లైవ్, రాబోయేవి',
+    unscheduled: 'తేదీ కావాలి',
+    closed: 'ముగిసినవి',
+  },
+  unscheduledGroups_one: 'నడుస్తున్న {{count}} గ్రూప్‌కు వేలం తేదీ లేదు',
+  unscheduledGroups_other: 'నడుస్తున్న {{count}} గ్రూప్‌లకు వేలం తేదీ లేదు',
+  unscheduledMonth: '{{chitValuePaise, lakhs}} · నెల {{monthNumber}}, గడువు {{dueDate, shortDate}}',
+  empty: {
+    unsettled: {
+      title: 'రాబోయే వేలాలు లేవు',
+      message: 'నడుస్తున్న గ్రూప్‌కు వేలం తేదీ పెడితే అది ఇక్కడ కనిపిస్తుంది.',
+    },
+    unscheduled: {
+      title: 'తేదీ పెట్టాల్సినవి లేవు',
+      message: 'నడుస్తున్న ప్రతి గ్రూప్‌కు తదుపరి వేలం తేదీ ఉంది.',
+    },
+    closed: {
+      title: 'ఇంకా ఫలితాలు లేవు',
+      message: 'ప్రతి ఫలితం దాని మినిట్స్‌తో ఇక్కడ కనిపిస్తుంది.',
+    },
+  },
+  card: {
+    terms: '{{chitValuePaise, lakhs}} · నెల {{monthNumber}} / {{memberCount}}',
+    startsAt: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
+    scheduledFor: 'నిర్ణయించిన సమయం',
+    closedOn: '{{endsAt, date}}',
+    topDiscount: 'అత్యధిక డిస్కౌంట్',
+    noBids: 'ఇంకా పాటలు లేవు',
+    present: 'గదిలో',
+    eligible: 'అర్హులు',
+    bids: 'పాటలు',
+    eligibleTickets_one: 'నేటికి {{count}} టికెట్‌కు పాడే అర్హత ఉంది',
+    eligibleTickets_other: 'నేటికి {{count}} టికెట్లకు పాడే అర్హత ఉంది',
+    suspended: 'కొత్త తేదీ కావాలి',
+  },
+  suspensionCauses: {
+    NoEligibleTicket: 'గెలవగల టికెట్లన్నీ బకాయిలో లేదా తాకట్టులో ఉన్నాయి. కొత్త తేదీలోగా బకాయి వసూలు చేయండి.',
+    EarlierMonthUnsettled: 'ముందు నెల ఫలితం రానందున వేలం మొదలు కాలేదు.',
+  },
+  actions: {
+    watch: 'చూడండి',
+    postpone: 'తేదీ మార్చండి',
+    minutes: 'మినిట్స్',
+    setNewDate: 'కొత్త తేదీ పెట్టండి',
+  },
+  calendar: {
+    title: 'వేలం క్యాలెండర్',
+    tabs: {
+      upcoming: 'రాబోయే నెలలు',
+      settled: 'ఫలితాలు',
+    },
+    monthPrize: 'నెల {{monthNumber}} · {{prizePaise, rupees}}',
+    datedMethod: '{{date, date}} · {{method}}',
+    dueOn: 'గడువు {{dueDate, date}}',
+    noDate: 'తేదీ లేదు',
+    rescheduleFirst: 'ముందు నెల {{monthNumber}}కు కొత్త తేదీ పెట్టండి',
+    empty: {
+      upcoming: {
+        title: 'రాబోయే నెలలు లేవు',
+        message: 'గ్రూప్ నడుస్తున్నప్పుడే వేలం జరుగుతుంది.',
+      },
+      settled: {
+        title: 'ఇంకా ఫలితాలు లేవు',
+        message: 'విజేత తేలిన ప్రతి నెల ఇక్కడ కనిపిస్తుంది.',
+      },
+    },
+  },
+  scheduler: {
+    title: 'వేలం తేదీలు పెట్టండి',
+    scope: 'ఏ నెలలు?',
+    oneMonth: 'నెల {{monthNumber}} మాత్రమే',
+    allMonths: 'మిగిలిన {{auctionCount}} వేలాలూ',
+    allMonthsHint: 'ప్రతి నెలా అదే తేదీ, అదే సమయం',
+    date: 'నెల {{monthNumber}} తేదీ',
+    dateHint: 'వాయిదా గడువు తేదీ {{dueDate, date}}.',
+    duration: 'వేలం వ్యవధి',
+    durationHint: 'చివరి క్షణాల పాటలతో 5 నిమిషాల వరకు పెరగవచ్చు.',
+    minuteCount: '{{minuteCount}} నిమి.',
+    confirmTitle_one: '{{count}} వేలానికి తేదీ పెట్టాలా?',
+    confirmTitle_other: '{{count}} వేలాలకు తేదీ పెట్టాలా?',
+    confirm: 'ఖరారు చేయండి',
+    beforeDueDate: 'ఇది వాయిదా గడువు తేదీ {{dueDate, date}} కంటే ముందు ఉంది.',
+    afterGracePeriod: '{{dueDate, date}} వాయిదాకు అప్పటికి గడువు దాటుతుంది. అది చెల్లించని సభ్యులు పాడలేరు.',
+    effect: 'సభ్యులకు ఇప్పుడే నోటిఫికేషన్ వెళ్తుంది. వేలాన్ని తర్వాతి తేదీకి మాత్రమే మార్చగలరు.',
+    done_one: '{{count}} వేలానికి తేదీ ఖరారైంది',
+    done_other: '{{count}} వేలాలకు తేదీలు ఖరారయ్యాయి',
+    complete: 'ఈ గ్రూప్‌లో ప్రతి వేలానికీ తేదీ ఉంది',
+  },
+  postpone: {
+    title: 'వేలం తేదీ మార్చండి',
+    date: 'కొత్త తేదీ',
+    reasonHint: 'ఇది సభ్యులకు కనిపిస్తుంది, మినిట్స్‌లో నమోదవుతుంది.',
+    reasons: {
+      holiday: 'ప్రభుత్వ సెలవు',
+      network: 'నెట్‌వర్క్ సమస్య',
+      request: 'సభ్యులు మరింత సమయం కోరారు',
+    },
+    confirmTitle: '{{groupCode}} వేలం తేదీ మార్చాలా?',
+    liveEffect: 'ఈ వేలం ఇప్పుడు జరుగుతోంది. పాట వెంటనే ఆగిపోతుంది.',
+    effect: 'సభ్యులకు ఇప్పుడే నోటిఫికేషన్ వెళ్తుంది. ఇప్పటి వరకు పాడిన పాటలు, ముందస్తు పాటలు చెల్లుతాయి.',
+    done: 'వేలం తేదీ మారింది',
+  },
+  advanceBid: {
+    title: 'ముందస్తు పాట',
+    subtitle: 'సభ్యుల తరఫున',
+    ticket: 'టికెట్',
+    ticketNotes: {
+      TICKET_OVERDUE: 'గడువు దాటింది: వేలానికి ముందు చెల్లిస్తేనే పాట చెల్లుతుంది',
+      TICKET_PLEDGED: 'తాకట్టు: పాడలేరు',
+    },
+    maximum: 'గరిష్ఠ డిస్కౌంట్',
+    maximumHint: '{{minimumBidPaise, rupees}} నుంచి {{capPaise, rupees}} వరకు, ₹500 గుణిజాల్లో.',
+    authority: 'లిఖిత అనుమతి',
+    authorityHint: 'టికెట్, మొత్తం రాసి సభ్యులు సంతకం చేసిన లేఖ.',
+    confirmTitle: 'ఈ ముందస్తు పాట నమోదు చేయాలా?',
+    lowestPrize: 'ఈ డిస్కౌంట్‌కు ప్రైజ్ మొత్తం',
+    effect:
+      'ఇది ఈ సభ్యుల మునుపటి ముందస్తు పాట స్థానంలో ఉంటుంది. వారికి నోటిఫికేషన్ వెళ్తుంది, వారు మార్చుకోవచ్చు. ఆపరేటర్లు దీన్ని తర్వాత చూడలేరు.',
+    done: 'ముందస్తు పాట నమోదైంది',
+  },
+  errors: {
+    AUCTION_GROUP_NOT_RUNNING: 'నడుస్తున్న గ్రూప్‌కు మాత్రమే వేలం తేదీ పెట్టగలరు.',
+    MONTH_HAS_NO_AUCTION: 'నెల {{monthNumber}} ఫలితం ఇప్పటికే వచ్చింది, లేదా దానికి వేలం లేదు.',
+    AUCTION_START_IN_PAST: 'ఈ సమయం గడిచిపోయింది. తర్వాతి సమయం ఎంచుకోండి.',
+    AUCTION_START_TOO_LATE: 'ఆ నెల గడువు తేదీ నుంచి {{dayCount}} రోజుల్లోపు తేదీ ఎంచుకోండి.',
+    AUCTION_BEFORE_EARLIER_MONTH: 'నెల {{monthNumber}} వేలం ముందు నెలల తర్వాతే ఉండాలి.',
+    AUCTION_AFTER_LATER_MONTH: 'ఇది తదుపరి నెల వేలం తర్వాత ఉంది. ముందు తేదీ ఎంచుకోండి, లేదా మొదట దాని తేదీ మార్చండి.',
+    POSTPONEMENT_NOT_LATER: '{{startsAt, dateTime}} తర్వాతి సమయం ఎంచుకోండి.',
+  },
+  alertMessages: {
+    auctionScheduled: {
+      title: '{{startsAt, shortDate}}న {{groupCode}} వేలం',
+      body: 'నెల {{monthNumber}} వేలం {{startsAt, weekdayDate}}న {{startsAt, time}}కు మొదలవుతుంది.',
+    },
+    auctionReminder: {
+      title: '{{groupCode}} వేలం రేపు',
+      body: 'వేలం {{startsAt, weekdayDate}}న {{startsAt, time}}కు మొదలవుతుంది.',
+    },
+    auctionTicketOverdue: {
+      title: '{{groupCode}}లో పాడటానికి ఇప్పుడే చెల్లించండి',
+      body: '{{startsAt, dateTime}} లోపు {{amountPaise, rupees}} చెల్లించి నిర్ధారణ కాకపోతే టికెట్ {{ticketNumber, ticket}}పై పాడలేరు.',
+    },
+    auctionPaymentPending: {
+      title: 'మీ {{groupCode}} చెల్లింపు ఇంకా నిర్ధారణ కాలేదు',
+      body: 'నిర్ధారణ అయ్యే వరకు టికెట్ {{ticketNumber, ticket}}పై పాడలేరు. వేలం {{startsAt, dateTime}}కు ఉంది. మీ బ్రాంచ్‌కు ఫోన్ చేయండి.',
+    },
+    auctionStarted: {
+      title: '{{groupCode}} వేలం మొదలైంది',
+      body: 'నెల {{monthNumber}} పాట జరుగుతోంది. పాల్గొనడానికి నొక్కండి.',
+    },
+    auctionPostponed: {
+      title: '{{groupCode}} వేలం తేదీ మారింది',
+      body: 'కొత్త సమయం {{startsAt, dateTime}}. ఇప్పటి వరకు పాడిన పాటలు చెల్లుతాయి. కారణం: {{reason}}',
+    },
+    auctionInterrupted: {
+      title: '{{groupCode}} వేలానికి కొత్త తేదీ',
+      body: 'మా సేవలో అంతరాయం వల్ల కొత్త సమయం {{startsAt, dateTime}}. ఇప్పటి వరకు పాడిన పాటలు చెల్లుతాయి.',
+    },
+    auctionSuspended: {
+      title: '{{groupCode}} వేలానికి కొత్త తేదీ రావాల్సి ఉంది',
+      body: 'నెల {{monthNumber}} ఫలితం తేలలేదు. బ్రాంచ్ తేదీ పెట్టగానే తెలియజేస్తాం.',
+    },
+    auctionNeedsDate: {
+      title: '{{groupCode}} వేలానికి కొత్త తేదీ పెట్టండి',
+      body: 'నెల {{monthNumber}} ఫలితం తేలలేదు. సభ్యులు ఎదురుచూస్తున్నారు.',
+    },
+  },
+  auditMessages: {
+    auctionScheduled: '{{groupCode}}, నెల {{monthNumber}} వేలాన్ని {{startsAt, dateTime}}కు ఖరారు చేశారు',
+    auctionCalendarScheduled:
+      '{{groupCode}} గ్రూప్‌లో {{auctionCount}} వేలాలను నెల {{monthNumber}} ({{startsAt, dateTime}}) నుంచి ఖరారు చేశారు',
+    auctionPostponed:
+      '{{groupCode}}, నెల {{monthNumber}} వేలం తేదీని {{startsAt, dateTime}}కు మార్చారు: {{reason}}',
+  },
+};
