@@ -7,10 +7,16 @@ import type { ApiPath, CommandMethod, RequestInput, ResponseBody } from './api-t
 import { useApi } from './ApiProvider';
 import { createIdempotentRunner } from './idempotency';
 
+interface CommandOptions {
+  /** False for a frequent command whose effect arrives as an event. Default: true. */
+  refetchesOnSuccess?: boolean;
+}
+
 /** Returns a mutation for a writing endpoint: `command.mutate({ path, body }, { onSuccess })`. */
 export function useCommand<Method extends CommandMethod, Path extends ApiPath<Method>>(
   method: Method,
   path: Path,
+  { refetchesOnSuccess = true }: CommandOptions = {},
 ): UseMutationResult<ResponseBody<Method, Path>, Error, RequestInput<Method, Path>> {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -25,7 +31,8 @@ export function useCommand<Method extends CommandMethod, Path extends ApiPath<Me
     onSettled(_data, error) {
       // A rejection often means that the screen showed stale data. The refetch is not awaited: it
       // can unmount the caller, and React Query then skips the caller's `onSuccess`.
-      if (error === null || isRejection(error)) void queryClient.invalidateQueries();
+      const shouldRefetch = error === null ? refetchesOnSuccess : isRejection(error);
+      if (shouldRefetch) void queryClient.invalidateQueries();
     },
   });
 }

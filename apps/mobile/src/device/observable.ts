@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './device';
 
-interface Observable<Value> {
+export interface Observable<Value> {
   getValue: () => Value;
   /** Calls the listeners only when `value` differs from the current value. */
   setValue: (value: Value) => void;

@@ -89,3 +89,4 @@ export { loadLanguageFonts, useLanguageFonts } from './theme/fonts';
 export { DURATIONS_MS, RADII, SPACING } from './theme/metrics';
 export { ThemeScope, useTheme } from './theme/ThemeScope';
 export { useTitleVariant } from './theme/use-title-variant';
+export { useIsRowWidthLimited } from './theme/use-text-width-scale';

@@ -1,10 +1,13 @@
 import {
   useApiQuery,
   useCommand,
+  useIsSocketConnected,
   usePagedQuery,
   type ResponseBody,
   type ResponseItem,
 } from '../../api';
+
+const DISCONNECTED_REFETCH_INTERVAL_MS = 10_000;
 
 export const AUCTION_FILTERS = ['live', 'upcoming', 'closed'] as const;
 export type AuctionFilter = (typeof AUCTION_FILTERS)[number];
@@ -18,8 +21,14 @@ export function useAuctions(filter: AuctionFilter) {
   return usePagedQuery('/auctions', { query: { filter } });
 }
 
+/** Without the socket no `invalidate` reports a ticket's changed eligibility, so this polls. */
 export function useAuction(auctionId: string) {
-  return useApiQuery('/auctions/{auctionId}', { path: { auctionId } });
+  const refetchInterval = useIsSocketConnected() ? false : DISCONNECTED_REFETCH_INTERVAL_MS;
+  return useApiQuery('/auctions/{auctionId}', { path: { auctionId } }, { refetchInterval });
+}
+
+export function usePlaceBid() {
+  return useCommand('post', '/auctions/{auctionId}/bids', { refetchesOnSuccess: false });
 }
 
 export function useSetAdvanceBid() {

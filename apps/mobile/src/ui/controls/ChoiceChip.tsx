@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../primitives/Icon';
-import { Row } from '../primitives/Stack';
+import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { TOUCH_TARGET_DP } from '../theme/metrics';
@@ -16,7 +16,10 @@ const SELECTED_COLORS = {
 
 interface ChoiceChipProps {
   label: string;
+  /** A second line, above the label. */
+  caption?: string;
   onPress: () => void;
+  onPressIn?: () => void;
   selected?: boolean;
   disabled?: boolean;
   variant?: keyof typeof SELECTED_COLORS;
@@ -26,7 +29,9 @@ interface ChoiceChipProps {
 /** A pressable pill that grows to share its row. */
 export function ChoiceChip({
   label,
+  caption,
   onPress,
+  onPressIn,
   selected = false,
   disabled = false,
   variant = 'solid',
@@ -39,11 +44,12 @@ export function ChoiceChip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={caption === undefined ? label : `${caption}, ${label}`}
       aria-checked={isCheckable ? selected : undefined}
       aria-selected={isCheckable ? undefined : selected}
       disabled={disabled}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={[styles.target, disabled && styles.disabled]}
     >
       <Row
@@ -56,9 +62,21 @@ export function ChoiceChip({
         style={[styles.chip, { borderColor: colors[border] }]}
       >
         {role === 'checkbox' && selected && <Icon icon={Check} size="sm" color={text} />}
-        <Text variant="caption" weight="semibold" align="center" color={text}>
-          {label}
-        </Text>
+        <Stack>
+          {caption !== undefined && (
+            <Text
+              variant="label"
+              weight="regular"
+              align="center"
+              color={selected ? text : 'textMuted'}
+            >
+              {caption}
+            </Text>
+          )}
+          <Text variant="caption" weight="semibold" align="center" color={text}>
+            {label}
+          </Text>
+        </Stack>
       </Row>
     </Touchable>
   );

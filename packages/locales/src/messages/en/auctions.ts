@@ -1,6 +1,7 @@
 export const auctions = {
   bannerTitle: '{{planName}} auction',
   enter: 'Enter',
+  planTitle: '{{planName}} {{chitValuePaise, lakhs}}',
   groupMonth: '{{groupCode}} · Month {{monthNumber}}',
   timing: {
     start: { countdown: 'Starts in {{countdown}}', reached: 'Opening now' },
@@ -26,9 +27,7 @@ export const auctions = {
   seeUpcoming: 'See upcoming auctions',
   topDiscount: 'Highest discount',
   noBids: 'No bids yet',
-  bidCount: 'Bids',
   chitValue: 'Chit value',
-  winner: 'Winner',
   prize: 'Prize',
   dividendEach: 'Dividend each',
   youWon: 'You won',
@@ -36,6 +35,7 @@ export const auctions = {
   eligibility: {
     eligible: 'Ticket {{ticketNumber}} can bid',
     willBeOverdue: 'Ticket {{ticketNumber}}: pay before the auction',
+    paymentPending: 'Ticket {{ticketNumber}}: payment not confirmed',
     TICKET_OVERDUE: 'Ticket {{ticketNumber}}: pay to bid',
     TICKET_PLEDGED: 'Ticket {{ticketNumber}} is pledged',
     TICKET_PRIZED: 'Ticket {{ticketNumber}} has already won',

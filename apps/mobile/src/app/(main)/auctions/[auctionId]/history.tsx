@@ -1,0 +1,1 @@
+export { BidHistoryScreen as default } from '../../../../features/auctions/BidHistoryScreen';

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { LiveRoom } from './live/LiveRoom';
+import { ResultRoom } from './result/ResultRoom';
+import { useCommittedSeedHash } from './result/use-committed-seed-hash';
+import { RoomBoundary, type RoomContentProps } from './room/RoomBoundary';
+import { useRoom } from './room/use-room';
+import { WaitingRoom } from './waiting/WaitingRoom';
+
+function AuctionRoom({ snapshot, query }: RoomContentProps) {
+  const room = useRoom(snapshot);
+  const committedSeedHash = useCommittedSeedHash(snapshot);
+  const [hasEnteredBeforeClose] = useState(snapshot.result === null);
+  const { state, result } = room.auction;
+
+  if (state === 'Scheduled') return <WaitingRoom room={room} query={query} />;
+  if (result === null) return <LiveRoom room={room} query={query} />;
+  return (
+    <ResultRoom
+      room={room}
+      query={query}
+      result={result}
+      committedSeedHash={committedSeedHash}
+      animated={hasEnteredBeforeClose}
+    />
+  );
+}
+
+export function AuctionRoomScreen() {
+  return <RoomBoundary Content={AuctionRoom} />;
+}

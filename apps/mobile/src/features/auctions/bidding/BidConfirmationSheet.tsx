@@ -1,0 +1,96 @@
+import { calculateMinimumBid, formatCountdown } from '@chit/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, Chip, Notice, Sheet, Text } from '../../../ui';
+import { getStanding } from '../live/standing';
+import type { RoomState } from '../room/room-state';
+import { useRemainingMs } from '../use-countdown';
+import type { DraftBid } from './use-bidding';
+import { WinBreakdown } from './WinBreakdown';
+
+interface BidConfirmationSheetProps {
+  room: RoomState;
+  draft: DraftBid;
+  blockedReason: string | null;
+  /** Null closes the sheet. */
+  onChange: (draft: DraftBid | null) => void;
+  onConfirm: (draft: DraftBid) => void;
+}
+
+function CountdownChip({ endsAt }: { endsAt: string }) {
+  return <Chip tone="warning" label={formatCountdown(useRemainingMs(endsAt))} />;
+}
+
+/** Only the user changes the amount: when it is outbid meanwhile, the sheet offers a new one. */
+export function BidConfirmationSheet({
+  room,
+  draft,
+  blockedReason,
+  onChange,
+  onConfirm,
+}: BidConfirmationSheetProps) {
+  const { t } = useTranslation();
+  const { auction } = room;
+  const { ticket, discountPaise } = draft;
+  const minimumBidPaise = calculateMinimumBid(auction.limits, auction.topDiscountPaise);
+  const isOutbid = discountPaise < minimumBidPaise;
+
+  function closeSheet() {
+    onChange(null);
+  }
+
+  // Notices go above the buttons, so that the buttons never move while the user reaches for them.
+  const footer = (
+    <>
+      {blockedReason !== null && <Notice tone="warning" message={blockedReason} />}
+      {blockedReason === null && isOutbid && (
+        <Notice
+          tone="warning"
+          message={t('auctionRoom.confirm.outbid')}
+          action={{
+            label: t('auctionRoom.confirm.raise', { minimumBidPaise }),
+            onPress: () => onChange({ ticket, discountPaise: minimumBidPaise }),
+          }}
+        />
+      )}
+      <ButtonRow>
+        <Button variant="secondary" label={t('ui.actions.cancel')} onPress={closeSheet} />
+        <Button
+          variant="accent"
+          label={t('auctionRoom.confirm.submit')}
+          disabled={isOutbid || blockedReason !== null}
+          onPress={() => onConfirm(draft)}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Sheet
+      visible
+      title={t('auctionRoom.confirm.title', { discountPaise })}
+      headerRight={<CountdownChip endsAt={auction.endsAt} />}
+      footer={footer}
+      onClose={closeSheet}
+    >
+      {auction.tickets.length > 1 && (
+        <Text color="textMuted">
+          {t('auctionRoom.bid.withTicket', { ticketNumber: ticket.ticketNumber })}
+        </Text>
+      )}
+      {getStanding(room) === 'leading' && (
+        <Notice tone="warning" message={t('auctionRoom.confirm.alreadyLeading')} />
+      )}
+      <WinBreakdown
+        auction={auction}
+        discountPaise={discountPaise}
+        payoutLabel={t('auctionRoom.confirm.payout')}
+      />
+      {discountPaise === auction.limits.capPaise && (
+        <Text variant="caption" color="textMuted">
+          {t('auctionRoom.rules.tie')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { useActionBlocker } from '../../../session';
+import { Notice, Select } from '../../../ui';
+import type { Ticket } from '../queries';
+import type { RoomState } from '../room/room-state';
+import { canBid } from '../tickets';
+import { useHasReached } from '../use-countdown';
+import { BidConfirmationSheet } from './BidConfirmationSheet';
+import { BidForm } from './BidForm';
+import { BidStatus } from './BidStatus';
+import { QuickSteps } from './QuickSteps';
+import { useBidding } from './use-bidding';
+
+/** Returns why no bid can be sent now, or null. */
+function useBlockedReason({ auction, connection }: RoomState): string | null {
+  const { t } = useTranslation();
+  const blocker = useActionBlocker('bid');
+  const hasEnded = useHasReached(auction.endsAt);
+
+  if (blocker) return blocker.message;
+  if (connection !== 'current') return t('auctionRoom.bid.awaitingState');
+  return hasEnded || auction.state !== 'Live' ? t('auctionRoom.bid.awaitingResult') : null;
+}
+
+export function BidPanel({ room, defaultTicket }: { room: RoomState; defaultTicket: Ticket }) {
+  const { t } = useTranslation();
+  const { auction } = room;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const [selectedTicketNumber, setSelectedTicketNumber] = useState<number | null>(null);
+  const eligibleTickets = auction.tickets.filter(canBid);
+  const ticket =
+    eligibleTickets.find(({ ticketNumber }) => ticketNumber === selectedTicketNumber) ??
+    defaultTicket;
+  const bidding = useBidding(room, ticket);
+  const blockedReason = useBlockedReason(room);
+  const isBlocked = blockedReason !== null;
+  const hasBidCap =
+    auction.topDiscountPaise === auction.limits.capPaise &&
+    auction.topTicketNumbers.includes(ticket.ticketNumber);
+
+  return (
+    <>
+      <BidStatus room={room} bidding={bidding} blockedReason={blockedReason} />
+      {eligibleTickets.length > 1 && !isKeyboardVisible && (
+        <Select
+          compact
+          label={t('auctionRoom.bid.chooseTicket')}
+          options={eligibleTickets.map(({ ticketNumber }) => ({
+            value: ticketNumber,
+            label: t('auctionRoom.bid.withTicket', { ticketNumber }),
+          }))}
+          value={ticket.ticketNumber}
+          onChange={setSelectedTicketNumber}
+        />
+      )}
+      {hasBidCap ? (
+        <Notice title={t('auctionRoom.bid.capPlaced')} message={t('auctionRoom.rules.tie')} />
+      ) : (
+        <>
+          {!isKeyboardVisible && (
+            <QuickSteps
+              auction={auction}
+              disabled={isBlocked || bidding.delivery.status === 'sending'}
+              onBid={bidding.requestBid}
+            />
+          )}
+          <BidForm auction={auction} bidding={bidding} disabled={isBlocked} />
+        </>
+      )}
+      {bidding.draft && (
+        <BidConfirmationSheet
+          room={room}
+          draft={bidding.draft}
+          blockedReason={blockedReason}
+          onChange={bidding.setDraft}
+          onConfirm={bidding.confirmDraft}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { LiveBadge, Screen, Stack, StaleDataNotice, type QueryState } from '../../../ui';
+import { useActionBlocker } from '../../../session';
+import { BidPanel } from '../bidding/BidPanel';
+import type { Auction } from '../queries';
+import { ReconnectingChip } from '../room/ReconnectingChip';
+import type { RoomState } from '../room/room-state';
+import { useKeepAwake } from '../room/use-keep-awake';
+import { EventStream } from '../stream/EventStream';
+import { selectDefaultTicket } from './standing';
+import { TopBidCard } from './TopBidCard';
+import { useOutbidHaptic } from './use-outbid-haptic';
+import { RootedNotice, WatchingNotice } from './WatchingNotice';
+
+interface LiveRoomProps {
+  room: RoomState;
+  query: QueryState<Auction>;
+}
+
+function LiveFooter({ room, query }: LiveRoomProps) {
+  const blocker = useActionBlocker('bid');
+  const defaultTicket = selectDefaultTicket(room);
+
+  if (defaultTicket === undefined) {
+    return (
+      <>
+        <StaleDataNotice query={query} />
+        <WatchingNotice tickets={room.auction.tickets} />
+      </>
+    );
+  }
+  if (blocker?.reason === 'rooted') return <RootedNotice message={blocker.message} />;
+  return <BidPanel room={room} defaultTicket={defaultTicket} />;
+}
+
+export function LiveRoom({ room, query }: LiveRoomProps) {
+  const { t } = useTranslation();
+  const { auction, events, presentCount, connection } = room;
+  const { planName, chitValuePaise, groupCode, monthNumber } = auction;
+  useKeepAwake();
+  useOutbidHaptic(room);
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('auctions.planTitle', { planName, chitValuePaise })}
+      subtitle={
+        connection === 'current'
+          ? t('auctionRoom.monthPresence', { monthNumber, presentCount })
+          : t('auctions.groupMonth', { groupCode, monthNumber })
+      }
+      headerRight={connection === 'reconnecting' ? <ReconnectingChip /> : <LiveBadge />}
+      footer={<LiveFooter room={room} query={query} />}
+    >
+      <Stack paddingX="lg" style={{ flexShrink: 0 }}>
+        <TopBidCard auction={auction} />
+      </Stack>
+      <EventStream events={events} tickets={auction.tickets} />
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import type { AuctionResult } from '@chit/domain';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '../../../device';
+import {
+  Button,
+  DrawWheel,
+  Illustration,
+  Notice,
+  Screen,
+  Stack,
+  StaleDataNotice,
+  Text,
+  type QueryState,
+} from '../../../ui';
+import type { Auction, Ticket } from '../queries';
+import { hasFinalEvent, type RoomState } from '../room/room-state';
+import { useKeepAwake } from '../room/use-keep-awake';
+import { findTicket } from '../tickets';
+import { checkDraw } from './check-draw';
+import { DrawCheckRow } from './DrawCheckRow';
+import { RecordRows } from './RecordRows';
+import { ResultSummary } from './ResultSummary';
+
+interface ResultRoomProps {
+  room: RoomState;
+  query: QueryState<Auction>;
+  result: AuctionResult;
+  committedSeedHash: string | null | undefined;
+  /** True when the result is new to the user: the wheel spins before the winner is named. */
+  animated: boolean;
+}
+
+function ChitButton({ ticket, isWinner }: { ticket: Ticket; isWinner: boolean }) {
+  const { t } = useTranslation();
+  const needsSurety = isWinner && ticket.status !== 'PS';
+
+  return (
+    <Button
+      variant="accent"
+      label={t(needsSurety ? 'auctionRoom.result.claimPrize' : 'auctionRoom.result.viewChit')}
+      onPress={() => router.push(`/chits/${ticket.membershipId}`)}
+    />
+  );
+}
+
+export function ResultRoom({ room, query, result, committedSeedHash, animated }: ResultRoomProps) {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const { auction } = room;
+  const { planName, chitValuePaise, monthNumber, tickets } = auction;
+  const { candidateTicketNumbers, winnerTicketNumber } = result;
+  // A winner outside the candidates has no segment; the failed check reports that result.
+  const hasWheel =
+    candidateTicketNumbers.length > 1 && candidateTicketNumbers.includes(winnerTicketNumber);
+  const [isSpinning, setIsSpinning] = useState(hasWheel && animated);
+  const winningTicket = findTicket(tickets, winnerTicketNumber);
+  const isWinner = winningTicket !== undefined;
+  const ticket = winningTicket ?? tickets[0];
+  const check =
+    hasFinalEvent(room) && committedSeedHash !== undefined
+      ? checkDraw(room, result, committedSeedHash)
+      : null;
+  const hasCheckFailed = check?.verdict === 'failed';
+  const method =
+    result.method === 'TieDraw'
+      ? t('auctionRoom.tiedCount', { ticketCount: candidateTicketNumbers.length })
+      : t(`ui.settlementMethod.${result.method}`);
+  useKeepAwake(isSpinning);
+
+  useEffect(() => {
+    if (animated && isWinner && !isSpinning) haptics.playFeedback('success');
+  }, [haptics, animated, isWinner, isSpinning]);
+
+  return (
+    <Screen
+      title={t('auctions.planTitle', { planName, chitValuePaise })}
+      subtitle={t('auctionRoom.result.subtitle', { monthNumber, method })}
+      footer={ticket && !isSpinning && <ChitButton ticket={ticket} isWinner={isWinner} />}
+    >
+      <StaleDataNotice query={query} />
+      {hasCheckFailed && <DrawCheckRow check={check} result={result} />}
+      {hasWheel ? (
+        <DrawWheel
+          ticketNumbers={candidateTicketNumbers}
+          winnerTicketNumber={winnerTicketNumber}
+          animated={animated}
+          onSettled={() => setIsSpinning(false)}
+        />
+      ) : (
+        <Stack align="center">
+          <Illustration name={isWinner ? 'success' : 'auction'} size="md" />
+        </Stack>
+      )}
+      {isSpinning ? (
+        <Text variant="heading" align="center">
+          {t('auctionRoom.result.drawing')}
+        </Text>
+      ) : (
+        <>
+          <ResultSummary auction={auction} result={result} />
+          {hasWheel && check === null && <Notice message={t('auctionRoom.draw.pending')} />}
+          {hasWheel && check !== null && !hasCheckFailed && (
+            <DrawCheckRow check={check} result={result} />
+          )}
+          <RecordRows auction={auction} />
+        </>
+      )}
+    </Screen>
+  );
+}

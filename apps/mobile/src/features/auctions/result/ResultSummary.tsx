@@ -1,0 +1,81 @@
+import { formatRupees, type AuctionResult } from '@chit/domain';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Amount,
+  Card,
+  Stack,
+  Stat,
+  StatRow,
+  SummaryCard,
+  Text,
+  useIsRowWidthLimited,
+} from '../../../ui';
+import { previewWin } from '../bidding/preview-win';
+import type { Auction } from '../queries';
+import { findTicket } from '../tickets';
+
+interface ResultSummaryProps {
+  auction: Auction;
+  result: AuctionResult;
+}
+
+function PayoutCard({ auction, result }: ResultSummaryProps) {
+  const { t } = useTranslation();
+  const { gstPaise, payoutPaise } = previewWin(auction, result.discountPaise);
+
+  return (
+    <SummaryCard gap="none">
+      <Text variant="caption" color="textMuted">
+        {t('auctionRoom.result.payout', { gstPaise })}
+      </Text>
+      <Amount variant="display" amountPaise={payoutPaise} />
+      <Text variant="caption" color="textMuted">
+        {t('auctionRoom.confirm.surety')}
+      </Text>
+    </SummaryCard>
+  );
+}
+
+export function ResultSummary({ auction, result }: ResultSummaryProps) {
+  const { t } = useTranslation();
+  const isWidthLimited = useIsRowWidthLimited();
+  const { winnerTicketNumber: ticketNumber, nextInstalmentPaise } = result;
+  const winningTicket = findTicket(auction.tickets, ticketNumber);
+  // The amounts are per ticket, so they are the user's own only if she holds exactly one.
+  const audience = auction.tickets.length === 1 ? 'own' : 'perTicket';
+
+  return (
+    <>
+      <Stack aria-live="polite">
+        <Text role="heading" variant={isWidthLimited ? 'heading' : 'headline'} align="center">
+          {t(winningTicket ? 'auctionRoom.result.ownWin' : 'auctionRoom.result.winner', {
+            ticketNumber,
+          })}
+        </Text>
+        <Text color="textMuted" align="center">
+          {t(`auctionRoom.result.nextInstalment.${audience}`, { nextInstalmentPaise })}
+        </Text>
+      </Stack>
+      {winningTicket && winningTicket.status !== 'PS' && (
+        <PayoutCard auction={auction} result={result} />
+      )}
+      <Card>
+        <StatRow>
+          <Stat label={t('auctions.prize')} value={formatRupees(result.prizePaise)} />
+          <Stat
+            label={t('ui.ledgerEntryType.Discount')}
+            value={formatRupees(result.discountPaise)}
+          />
+          <Stat
+            label={t(
+              audience === 'own' ? 'auctionRoom.result.ownDividend' : 'auctions.dividendEach',
+            )}
+            value={formatRupees(result.dividendPaise)}
+            color="earnings"
+          />
+        </StatRow>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '../../../api';
+import { BlockedState, QueryBoundary, Screen, ThemeScope, type QueryState } from '../../../ui';
+import { useAuction, type Auction } from '../queries';
+
+export interface RoomContentProps {
+  snapshot: Auction;
+  query: QueryState<Auction>;
+}
+
+/** Loads the route's auction, and renders `Content` in the dark scheme once it has a snapshot. */
+export function RoomBoundary({ Content }: { Content: ComponentType<RoomContentProps> }) {
+  const { t } = useTranslation();
+  const { auctionId } = useLocalSearchParams<{ auctionId: string }>();
+  const query = useAuction(auctionId);
+
+  return (
+    <ThemeScope scheme="dark">
+      {hasErrorCode(query.error, 'NOT_FOUND') ? (
+        <Screen title={t('auctionRoom.title')}>
+          <BlockedState
+            title={t('auctionRoom.membersOnly.title')}
+            message={t('auctionRoom.membersOnly.message')}
+            action={{
+              label: t('auctions.seeUpcoming'),
+              onPress: () => router.dismissTo('/auctions'),
+            }}
+          />
+        </Screen>
+      ) : (
+        <QueryBoundary query={query} title={t('auctionRoom.title')} skeleton={['summary', 'rows']}>
+          {(snapshot) => <Content key={snapshot.id} snapshot={snapshot} query={query} />}
+        </QueryBoundary>
+      )}
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { Amount, Row, SPACING, Text, TicketBadge } from '../../../ui';
+import type { BidEvent } from '../room/room-state';
+
+const TAIL_RADIUS_DP = 4;
+const OWN_STYLE = { columnGap: SPACING.md, borderBottomRightRadius: TAIL_RADIUS_DP };
+const OTHER_STYLE = { columnGap: SPACING.md, borderBottomLeftRadius: TAIL_RADIUS_DP };
+
+export function BidBubble({ bid, isOwn }: { bid: BidEvent; isOwn: boolean }) {
+  const { t } = useTranslation();
+  const { ticketNumber, discountPaise, createdAt, isAdvance } = bid;
+  const badge = <TicketBadge ticketNumber={ticketNumber} highlighted={isOwn} />;
+  const details = [
+    isOwn && t('auctionRoom.you'),
+    isAdvance && t('auctionRoom.stream.advance'),
+    t('auctionRoom.stream.time', { createdAt }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Row
+      accessible
+      aria-label={t('auctionRoom.stream.bid', { ticketNumber, discountPaise })}
+      accessibilityHint={details}
+      testID={`bid-${bid.sequence}`}
+      justify={isOwn ? 'end' : 'start'}
+      paddingY="xs"
+    >
+      {!isOwn && badge}
+      <Row
+        wrap
+        gap="none"
+        paddingX="lg"
+        paddingY="sm"
+        radius="md"
+        background={isOwn ? 'warningSubtle' : 'surface'}
+        style={isOwn ? OWN_STYLE : OTHER_STYLE}
+      >
+        <Amount variant="heading" amountPaise={discountPaise} />
+        <Text variant="caption" color="textMuted">
+          {details}
+        </Text>
+      </Row>
+      {isOwn && badge}
+    </Row>
+  );
+}

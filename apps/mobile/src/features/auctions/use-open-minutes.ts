@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenDocument } from '../documents';
+import type { AuctionSummary } from './queries';
+
+export function useOpenMinutes() {
+  const { t } = useTranslation();
+  const openDocument = useOpenDocument();
+
+  return ({
+    id,
+    groupCode,
+    monthNumber,
+  }: Pick<AuctionSummary, 'id' | 'groupCode' | 'monthNumber'>) =>
+    openDocument({
+      path: `/auctions/${id}/minutes`,
+      title: t('settlements.minutes.title'),
+      fileName: `minutes-${groupCode}-month-${monthNumber}`,
+    });
+}

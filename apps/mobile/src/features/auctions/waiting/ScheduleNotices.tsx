@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Gavel from 'lucide-react-native/icons/gavel';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../ui';
+import type { RoomState } from '../room/room-state';
+
+/** Explains a suspension or a new start time, and the bids that were placed before it. */
+export function ScheduleNotices({ room: { auction, events } }: { room: RoomState }) {
+  const { t } = useTranslation();
+  const { suspensionCause, startsAt, topDiscountPaise } = auction;
+  const rescheduling = events.filter((event) => event.type === 'rescheduled').at(-1);
+
+  return (
+    <>
+      {suspensionCause !== null && (
+        <Notice
+          tone="warning"
+          icon={CirclePause}
+          title={t('auctions.timing.suspended')}
+          message={t(`auctionRoom.waiting.suspension.${suspensionCause}`)}
+        />
+      )}
+      {suspensionCause === null && rescheduling && (
+        <Notice
+          tone="warning"
+          icon={CalendarClock}
+          title={t('auctionRoom.movedTo', { startsAt })}
+          message={rescheduling.reason ?? t('auctionRoom.waiting.outage')}
+        />
+      )}
+      {topDiscountPaise !== null && (
+        <Notice
+          icon={Gavel}
+          message={t('auctionRoom.waiting.bidsStand', { topDiscountPaise })}
+          onPress={() => router.push(`/auctions/${auction.id}/history`)}
+        />
+      )}
+    </>
+  );
+}
