@@ -7,7 +7,7 @@ const [babelJestPath, babelOptions] = require('jest-expo/jest-preset').transform
 const toolchainKey = hash(
   'sha1',
   [
-    readFileSync(__filename),
+    readFileSync(module.filename),
     require('@babel/core').version,
     require('babel-preset-expo/package.json').version,
     require('jest-expo/package.json').version,

@@ -2,32 +2,12 @@ import { hash, randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getDatabaseUrl, runAsAdministrator } from '@chit/dev-server/database-server.ts';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '@chit/server/database/migrate-database.ts';
 import { JOBS } from '@chit/server/modules/jobs.ts';
-import pg from 'pg';
+import type pg from 'pg';
 import { getConstructionPlans } from 'pg-boss';
 import { pino } from 'pino';
-
-const SERVER_URL =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/chit_dev';
-
-function getDatabaseUrl(databaseName: string) {
-  const url = new URL(SERVER_URL);
-  url.pathname = databaseName;
-  return url.href;
-}
-
-async function runAsAdministrator<Result>(callback: (client: pg.Client) => Promise<Result>) {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect().catch((cause) => {
-    throw new Error('cannot connect to PostgreSQL; start it, or set DATABASE_URL', { cause });
-  });
-  try {
-    return await callback(client);
-  } finally {
-    await client.end();
-  }
-}
 
 /** The name changes with the schema, so a template is reused until a migration or queue changes. */
 function getTemplateName() {

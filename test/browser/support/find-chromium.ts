@@ -5,10 +5,10 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
-    CHROMIUM_PATH ??
-    PATH.split(path.delimiter)
+    process.env.CHROMIUM_PATH ??
+    directories
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));
 

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its pattern. */
 import { test as baseTest, expect } from '@playwright/test';
 
 import { createTestServer, type TestServer } from '../../server/test-server.ts';
