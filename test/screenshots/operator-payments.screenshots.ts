@@ -21,6 +21,7 @@ test('payment queue', async ({ server, captureScreen }) => {
     planName: 'Vyapar',
     chitValuePaise: 10_00_000_00,
   });
+  await scheduleAuction(server, group);
   await createPendingPayment(server, trader, { method: 'BankTransfer' });
   await createPendingPayment(server, group.members[3], { claimedBankReference: '700944182635' });
   await createHold(server, await createSubscriber(server), group.id);

@@ -119,7 +119,7 @@ function PayerFields({ control }: { control: ReceivedPaymentControl }) {
   const options = [
     { value: 'Subscriber', label: t('payments.fields.subscriber') },
     { value: 'Guarantor', label: t('operatorPayments.counter.guarantor') },
-    { value: 'Foreman', label: t('payments.foreman') },
+    { value: 'Foreman', label: t('operatorPayments.counter.foreman') },
   ];
 
   return (

@@ -4,6 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../device';
 import { useCurrentUser } from '../../session';
 import { Button, ButtonRow, ListRow, Notice, QueryScreen, RowGroup } from '../../ui';
 import { PaymentHeading, ReceiptButtons } from '../payments';
@@ -17,6 +18,7 @@ export function OperatorPaymentScreen() {
   const { t } = useTranslation();
   const { paymentId } = useLocalSearchParams<{ paymentId: string }>();
   const operator = useCurrentUser();
+  const isOnline = useIsOnline();
   const query = useOperatorPayment(paymentId);
   const [openSheet, setOpenSheet] = useState<'confirm' | 'reject' | 'reverse' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -30,7 +32,7 @@ export function OperatorPaymentScreen() {
           <Button
             variant="secondary"
             label={t('ui.actions.reject')}
-            requiresConnection
+            disabled={!isOnline}
             onPress={() => setOpenSheet('reject')}
           />
         )}
@@ -62,6 +64,7 @@ export function OperatorPaymentScreen() {
     <QueryScreen
       query={query}
       title={t('payments.title')}
+      subtitle={query.data?.userName ?? undefined}
       skeleton={['card', 'details', 'rows']}
       footer={renderFooter}
     >

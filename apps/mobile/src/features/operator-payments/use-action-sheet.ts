@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../ui';
@@ -28,6 +28,14 @@ export function useActionSheet(
   const isAlreadyHandled = command.isIdle && payment.state !== stateAtOpening;
   const label = t(`operatorPayments.${action}.action`);
 
+  const closeAsAlreadyHandled = useEffectEvent(() => {
+    onClose();
+    toast.showErrorMessage(t('errors.ALREADY_HANDLED'));
+  });
+  useEffect(() => {
+    if (isAlreadyHandled) closeAsAlreadyHandled();
+  }, [isAlreadyHandled]);
+
   return {
     path: { paymentId: payment.id },
     sheetProps: {
@@ -36,7 +44,6 @@ export function useActionSheet(
       confirmLabel: label,
       busy: command.isPending,
       error: command.error,
-      disabledReason: isAlreadyHandled ? t('errors.ALREADY_HANDLED') : null,
       onClose,
     },
     onSuccess: () => {

@@ -135,7 +135,7 @@ test("sends the UTR pasted from the bank's whole message", async () => {
     'Rs 8500.00 debited from A/c XX4821. UPI Ref:700944182635. Call 18002586161.';
 
   await pressButton(t('payments.reference.paste'));
-  await screen.findByDisplayValue('700944182635');
+  await screen.findByDisplayValue('7009 4418 2635');
   await pressButton(t('payments.reference.send'));
 
   await screen.findByText(t('payments.reference.sent'));

@@ -1,9 +1,11 @@
 import { buildUpiLink } from '@chit/domain';
-import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../api';
 import { useDevice, type Cache, type UpiAvailability } from '../../device';
+import { useToast } from '../../ui';
 import { useReportAttempt } from './queries';
 
 /** Holds a payment's id while its payer is in the UPI app. */
@@ -28,7 +30,9 @@ export function useUpiAvailability(): UpiAvailability {
 
 /** Opens a payment in a UPI app, and makes it Pending. It continues after its caller unmounts. */
 export function useUpiHandoff() {
+  const { t } = useTranslation();
   const api = useApi();
+  const toast = useToast();
   const { cache, links } = useDevice();
   const reportAttempt = useReportAttempt();
 
@@ -58,16 +62,16 @@ export function useUpiHandoff() {
     reportAttempt.mutate({ path: { paymentId }, body: { method: 'Upi' } });
   }
 
-  return useMutation({ mutationKey: MUTATION_KEY, mutationFn: handOffPayment });
+  return useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: handOffPayment,
+    onError: () => toast.showErrorMessage(t('payments.checkout.upiFailed')),
+  });
 }
 
-/** Whether the payment's latest handoff failed, whichever screen began it. */
-export function useHasHandoffFailed(paymentId: string): boolean {
-  const states = useMutationState({ filters: { mutationKey: MUTATION_KEY } });
-  const ownStates = states.filter(
-    ({ variables }) => (variables as Handoff | undefined)?.paymentId === paymentId,
-  );
-  return ownStates.at(-1)?.status === 'error';
+/** Whether a UPI app is being opened, from this screen or from the previous one. */
+export function useIsHandoffRunning(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 }
 
 /** Returns the id of the payment that was open in a UPI app, once. */

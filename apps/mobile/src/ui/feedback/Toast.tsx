@@ -52,6 +52,7 @@ export function useToast() {
 
   return {
     showSuccess: (message: string) => setToast({ kind: 'success', message }),
+    showErrorMessage: (message: string) => setToast({ kind: 'error', message }),
     showError: (error: unknown) => setToast({ kind: 'error', message: getErrorMessage(error) }),
   };
 }

@@ -237,3 +237,25 @@ describe('recording at the counter', () => {
     expect(response.error).toBeUndefined();
   });
 });
+
+test('leaves an audit entry for a rejection, a confirmation, a reversal and a counter payment', async () => {
+  const { member, payment } = await setUpPendingPayment();
+
+  await operator.api.post(`/operator/payments/${payment.id}/reject`, { reason: 'Not received' });
+  await submitConfirmation(payment);
+  await operator.api.post(`/operator/payments/${payment.id}/reverse`, { reason: 'Wrong payer' });
+  await submitCounterPayment(member, {});
+
+  const entries = await server.database
+    .selectFrom('auditEntries')
+    .select('action')
+    .where('userId', '=', member.userId)
+    .orderBy('id')
+    .execute();
+  expect(entries.map(({ action }) => action)).toEqual([
+    'paymentRejected',
+    'paymentConfirmed',
+    'paymentReversed',
+    'paymentRecorded',
+  ]);
+});

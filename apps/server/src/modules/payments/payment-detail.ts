@@ -62,10 +62,13 @@ async function findConflictingPayment(context: Context, { id, claimedBankReferen
   if (claimedBankReference === null) return undefined;
   return selectPaymentSummaries(context)
     .where('payments.id', '<>', id)
-    .where(({ or, and }) =>
-      or([
-        and({ 'payments.state': 'Confirmed', 'payments.bankReference': claimedBankReference }),
-        and({
+    .where((builder) =>
+      builder.or([
+        builder.and({
+          'payments.state': 'Confirmed',
+          'payments.bankReference': claimedBankReference,
+        }),
+        builder.and({
           'payments.confirmedAt': null,
           'payments.claimedBankReference': claimedBankReference,
         }),

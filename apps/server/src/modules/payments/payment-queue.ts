@@ -5,7 +5,7 @@ import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
 import type { PaymentQueueQuery } from './input-schemas.ts';
 import { selectPaymentSummaries } from './list-payments.ts';
-import { buildPaymentSearchCondition } from './search-conditions.ts';
+import { buildPaymentSearchCondition, listMatchingUserIds } from './search-conditions.ts';
 
 /**
  * For a query that joins `payments` and `memberships`: the start of the auction in which the ticket
@@ -23,13 +23,16 @@ export const BLOCKED_AUCTION_START = sql<Date | null>`(
 )`;
 
 /** Unconfirmed payments come in the order in which to handle them; all others come newest first. */
-export function listPaymentQueue(context: Context, filter: PaymentQueueQuery) {
+export async function listPaymentQueue(context: Context, filter: PaymentQueueQuery) {
   const { state = 'Unconfirmed', branchId, search } = filter;
   let query = selectPaymentSummaries(context).select(
     BLOCKED_AUCTION_START.as('blockedAuctionStartsAt'),
   );
   if (branchId !== undefined) query = query.where('groups.branchId', '=', branchId);
-  if (search !== undefined) query = query.where(buildPaymentSearchCondition(search));
+  if (search !== undefined) {
+    const userIds = await listMatchingUserIds(context, search);
+    query = query.where(buildPaymentSearchCondition(search, userIds));
+  }
 
   query =
     state === 'Unconfirmed'

@@ -1,6 +1,7 @@
 import { normalizeDigits, parsePhoneNumber } from '@chit/domain';
 import { sql } from 'kysely';
 
+import type { Context } from '../../context.ts';
 import { buildContainsPattern } from '../../database/search-pattern.ts';
 
 /** A group code followed by a ticket number, such as `SV-12 18`, `SV-12/18` or `SV-12 #18`. */
@@ -33,12 +34,20 @@ export function buildTicketNumberCondition(search: string) {
   )`;
 }
 
-/** Every branch of the condition has an index, so a part of a reference finds only unconfirmed payments. */
-export function buildPaymentSearchCondition(search: string) {
+/** With the ids as a parameter, the planner sees how many there are: a short text matches thousands. */
+export async function listMatchingUserIds(context: Context, search: string): Promise<string[]> {
+  const { userIds } = await context.database
+    .selectNoFrom(buildMatchingUserIds(search).as('userIds'))
+    .executeTakeFirstOrThrow();
+  return userIds;
+}
+
+/** A part of a reference matches only unconfirmed payments, so that each branch has an index. */
+export function buildPaymentSearchCondition(search: string, userIds: string[]) {
   const identifier = compactIdentifier(search);
   const pattern = buildContainsPattern(identifier);
   return sql<boolean>`(
-    payments.user_id = any(${buildMatchingUserIds(search)})
+    payments.user_id = any(${userIds})
     or payments.reference = ${identifier}
     or payments.claimed_bank_reference = ${identifier}
     or payments.receipt_number = ${search.trim()}

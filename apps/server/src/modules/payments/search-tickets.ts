@@ -6,19 +6,22 @@ import { buildPaiseSum } from '../../database/paise-sum.ts';
 import { readPage } from '../../http/pagination.ts';
 import { buildOverdueCondition } from '../instalments/queries.ts';
 import type { TicketSearchQuery } from './input-schemas.ts';
-import { buildMatchingUserIds, buildTicketNumberCondition } from './search-conditions.ts';
+import { buildTicketNumberCondition, listMatchingUserIds } from './search-conditions.ts';
 
-function buildTicketSearchCondition(search: string) {
-  const userIds = buildMatchingUserIds(search);
+function buildTicketSearchCondition(search: string, userIds: string[]) {
   return sql<boolean>`(
     memberships.user_id = any(${userIds})
-    or (memberships.is_vacant and holds.user_id = any(${userIds}))
+    or memberships.id = any(array(
+      select membership_id from payments
+      where is_joining and state in ('Initiated', 'Pending') and user_id = any(${userIds})
+    ))
     or ${buildTicketNumberCondition(search)}
   )`;
 }
 
 /** Finds the tickets that the counter can take money for: those with a holder, and those on hold. */
-export function searchPayableTickets(context: Context, request: TicketSearchQuery) {
+export async function searchPayableTickets(context: Context, request: TicketSearchQuery) {
+  const userIds = await listMatchingUserIds(context, request.search);
   const query = context.database
     .selectFrom('memberships')
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
@@ -51,7 +54,7 @@ export function searchPayableTickets(context: Context, request: TicketSearchQuer
         .$notNull()
         .as('outstandingPaise'),
     ])
-    .where(buildTicketSearchCondition(request.search))
+    .where(buildTicketSearchCondition(request.search, userIds))
     .where('groups.endedAt', 'is', null)
     .where('memberships.removedAt', 'is', null)
     .where((builder) => builder('memberships.isVacant', '=', false).or('holds.id', 'is not', null))

@@ -66,11 +66,14 @@ export const payments = {
     title: 'Join this chit',
     chitValue: 'Chit value',
     monthCount: 'Months',
+    laterInstalments: 'Instalments after this',
+    laterInstalmentAmount: 'Up to {{grossPaise, rupees}} a month',
     pastDividends:
       'You get {{dividendPaise, rupees}} of past dividends, so your savings start at {{savingsPaise, rupees}}.',
     holdEffect:
       'We hold a ticket for you for {{hourCount}} hours. It is yours when your payment is confirmed.',
-    heldUntil: 'Ticket {{ticketNumber}} is held for you until {{expiresAt, dateTime}}.',
+    heldUntil:
+      'Ticket {{ticketNumber}} is held for you until {{expiresAt, shortDate}}, {{expiresAt, time}}.',
     holdsTitle: 'Tickets held for you',
     holdTicket: 'Hold a ticket',
     blockedTitle: 'One step before you join',

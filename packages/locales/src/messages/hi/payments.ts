@@ -64,10 +64,13 @@ export const payments = {
     title: 'इस चिट से जुड़ें',
     chitValue: 'चिट राशि',
     monthCount: 'महीने',
+    laterInstalments: 'इसके बाद की किस्तें',
+    laterInstalmentAmount: 'हर महीने {{grossPaise, rupees}} तक',
     pastDividends:
       'आपको पिछले {{dividendPaise, rupees}} के डिविडेंड मिलते हैं, इसलिए आपकी बचत {{savingsPaise, rupees}} से शुरू होगी।',
     holdEffect: 'हम आपके लिए एक टिकट {{hourCount}} घंटे रोककर रखते हैं। भुगतान की पुष्टि होते ही वह आपका है।',
-    heldUntil: 'टिकट {{ticketNumber}} आपके लिए {{expiresAt, dateTime}} तक रोका गया है।',
+    heldUntil:
+      'टिकट {{ticketNumber}} आपके लिए {{expiresAt, shortDate}}, {{expiresAt, time}} तक रोका गया है।',
     holdsTitle: 'आपके लिए रोके गए टिकट',
     holdTicket: 'एक टिकट रोकें',
     blockedTitle: 'जुड़ने से पहले एक कदम',

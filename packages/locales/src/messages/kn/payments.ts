@@ -64,10 +64,13 @@ export const payments = {
     title: 'ಈ ಚೀಟಿಗೆ ಸೇರಿ',
     chitValue: 'ಚೀಟಿ ಮೊತ್ತ',
     monthCount: 'ತಿಂಗಳುಗಳು',
+    laterInstalments: 'ಇದರ ನಂತರದ ಕಂತುಗಳು',
+    laterInstalmentAmount: 'ತಿಂಗಳಿಗೆ {{grossPaise, rupees}} ವರೆಗೆ',
     pastDividends:
       'ಹಿಂದಿನ ಡಿವಿಡೆಂಡ್ {{dividendPaise, rupees}} ನಿಮಗೆ ಸಿಗುತ್ತದೆ. ನಿಮ್ಮ ಉಳಿತಾಯ {{savingsPaise, rupees}} ರಿಂದ ಆರಂಭವಾಗುತ್ತದೆ.',
     holdEffect: 'ನಿಮಗಾಗಿ ಒಂದು ಟಿಕೆಟ್ ಅನ್ನು {{hourCount}} ಗಂಟೆ ಕಾಯ್ದಿರಿಸುತ್ತೇವೆ. ಪಾವತಿ ಖಚಿತವಾದ ಮೇಲೆ ಅದು ನಿಮ್ಮದು.',
-    heldUntil: 'ಟಿಕೆಟ್ {{ticketNumber}} ನಿಮಗಾಗಿ {{expiresAt, dateTime}} ವರೆಗೆ ಕಾಯ್ದಿರಿಸಲಾಗಿದೆ.',
+    heldUntil:
+      'ಟಿಕೆಟ್ {{ticketNumber}} ನಿಮಗಾಗಿ {{expiresAt, shortDate}}, {{expiresAt, time}} ವರೆಗೆ ಕಾಯ್ದಿರಿಸಲಾಗಿದೆ.',
     holdsTitle: 'ನಿಮಗೆ ಕಾಯ್ದಿರಿಸಿದ ಟಿಕೆಟ್‌ಗಳು',
     holdTicket: 'ಟಿಕೆಟ್ ಕಾಯ್ದಿರಿಸಿ',
     blockedTitle: 'ಸೇರುವ ಮೊದಲು ಒಂದು ಹೆಜ್ಜೆ',

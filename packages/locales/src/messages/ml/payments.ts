@@ -64,10 +64,13 @@ export const payments = {
     title: 'ചിട്ടിയിൽ ചേരുക',
     chitValue: 'സല',
     monthCount: 'മാസങ്ങൾ',
+    laterInstalments: 'ഇനിയുള്ള തവണകൾ',
+    laterInstalmentAmount: 'മാസം {{grossPaise, rupees}} വരെ',
     pastDividends:
       'മുൻ വീതപ്പലിശ {{dividendPaise, rupees}} നിങ്ങൾക്ക് കിട്ടും. സമ്പാദ്യം {{savingsPaise, rupees}} ൽ തുടങ്ങും.',
     holdEffect: 'ഒരു ടിക്കറ്റ് {{hourCount}} മണിക്കൂർ മാറ്റിവയ്ക്കും. പേയ്മെന്റ് സ്ഥിരീകരിച്ചാൽ അത് നിങ്ങളുടേതാണ്.',
-    heldUntil: 'ടിക്കറ്റ് {{ticketNumber}} നിങ്ങൾക്കായി {{expiresAt, dateTime}} വരെ മാറ്റിവച്ചു.',
+    heldUntil:
+      'ടിക്കറ്റ് {{ticketNumber}} നിങ്ങൾക്കായി {{expiresAt, shortDate}}, {{expiresAt, time}} വരെ മാറ്റിവച്ചു.',
     holdsTitle: 'മാറ്റിവച്ച ടിക്കറ്റുകൾ',
     holdTicket: 'ടിക്കറ്റ് മാറ്റിവയ്ക്കുക',
     blockedTitle: 'ചേരും മുമ്പ് ഒരു പടി കൂടി',

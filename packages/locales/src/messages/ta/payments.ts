@@ -67,11 +67,14 @@ export const payments = {
     title: 'சீட்டில் சேருங்கள்',
     chitValue: 'சீட்டுத் தொகை',
     monthCount: 'மாதங்கள்',
+    laterInstalments: 'இனி வரும் தவணைகள்',
+    laterInstalmentAmount: 'மாதம் {{grossPaise, rupees}} வரை',
     pastDividends:
       'முந்தைய கசர் {{dividendPaise, rupees}} உங்களுக்குக் கிடைக்கும். உங்கள் சேமிப்பு {{savingsPaise, rupees}} இல் தொடங்கும்.',
     holdEffect:
       'உங்களுக்காக ஒரு டிக்கெட்டை {{hourCount}} மணி நேரம் ஒதுக்கி வைப்போம். பணம் உறுதியானதும் அது உங்களுடையது.',
-    heldUntil: 'டிக்கெட் {{ticketNumber}} உங்களுக்காக {{expiresAt, dateTime}} வரை ஒதுக்கப்பட்டுள்ளது.',
+    heldUntil:
+      'டிக்கெட் {{ticketNumber}} உங்களுக்காக {{expiresAt, shortDate}}, {{expiresAt, time}} வரை ஒதுக்கப்பட்டுள்ளது.',
     holdsTitle: 'உங்களுக்கு ஒதுக்கிய டிக்கெட்டுகள்',
     holdTicket: 'டிக்கெட்டை ஒதுக்கு',
     blockedTitle: 'சேரும் முன் ஒரு படி',

@@ -64,10 +64,13 @@ export const payments = {
     title: 'ఈ చిట్టీలో చేరండి',
     chitValue: 'చిట్టీ విలువ',
     monthCount: 'నెలలు',
+    laterInstalments: 'దీని తర్వాతి వాయిదాలు',
+    laterInstalmentAmount: 'నెలకు {{grossPaise, rupees}} వరకు',
     pastDividends:
       'గత డివిడెండ్ {{dividendPaise, rupees}} మీకు వస్తుంది. మీ పొదుపు {{savingsPaise, rupees}} తో మొదలవుతుంది.',
     holdEffect: 'మీ కోసం ఒక టికెట్‌ను {{hourCount}} గంటలు ఉంచుతాము. చెల్లింపు నిర్ధారణ అయ్యాక అది మీదే.',
-    heldUntil: 'టికెట్ {{ticketNumber}} మీ కోసం {{expiresAt, dateTime}} వరకు ఉంచాము.',
+    heldUntil:
+      'టికెట్ {{ticketNumber}} మీ కోసం {{expiresAt, shortDate}}, {{expiresAt, time}} వరకు ఉంచాము.',
     holdsTitle: 'మీ కోసం ఉంచిన టికెట్లు',
     holdTicket: 'ఒక టికెట్ ఉంచండి',
     blockedTitle: 'చేరే ముందు ఒక అడుగు',

@@ -14,6 +14,8 @@ import {
   Amount,
   Button,
   Card,
+  DetailRow,
+  Divider,
   ErrorNotice,
   Notice,
   Screen,
@@ -109,6 +111,7 @@ export function JoinForm({ groupId, quote, query, joinGroup }: JoinFormProps) {
       )}
       <Card gap="sm">
         <PaymentBreakdown instalments={instalments} amountPaise={amountPaise} />
+        <LaterInstalments quote={quote} />
       </Card>
       <HeldTickets holds={quote.holds.filter((hold) => hold.groupId === groupId)} />
       {isRooted ? <RootedNotice message={blocker.message} /> : <MethodPicker checkout={checkout} />}
@@ -121,5 +124,25 @@ export function JoinForm({ groupId, quote, query, joinGroup }: JoinFormProps) {
         {holdNotice}
       </CheckoutSheet>
     </Screen>
+  );
+}
+
+/** What joining commits her to pay in the remaining months. */
+function LaterInstalments({ quote }: { quote: JoinQuote }) {
+  const { t } = useTranslation();
+  const monthCount = quote.memberCount - quote.instalments.length;
+  if (monthCount === 0) return null;
+
+  return (
+    <>
+      <Divider dashed />
+      <DetailRow
+        label={t('payments.join.laterInstalments')}
+        hint={t('payments.join.laterInstalmentAmount', {
+          grossPaise: quote.instalments[0]?.grossPaise,
+        })}
+        value={monthCount}
+      />
+    </>
   );
 }

@@ -9,7 +9,7 @@ import { CancelPaymentButton } from './CancelPaymentButton';
 import { DeadlineNotice } from './DeadlineNotice';
 import { PaymentLayout, type PaymentViewProps } from './PaymentLayout';
 import { TransferDetails } from './TransferDetails';
-import { UpiAppButtons } from './UpiAppButtons';
+import { UpiAppRows } from './UpiAppRows';
 
 /** Every way to send an Initiated payment, or to retry a Pending one. */
 export function SendView({ payment, query }: PaymentViewProps) {
@@ -31,6 +31,7 @@ export function SendView({ payment, query }: PaymentViewProps) {
     );
   }
 
+  const upiAppRows = <UpiAppRows payment={payment} onOpened={closeRetry} />;
   const footer = (
     <>
       <ErrorNotice error={reportAttempt.error} />
@@ -60,8 +61,9 @@ export function SendView({ payment, query }: PaymentViewProps) {
         </>
       ) : (
         <>
-          <UpiAppButtons payment={payment} onOpened={closeRetry} />
+          {payment.method === 'Upi' && upiAppRows}
           <TransferDetails payment={payment} />
+          {payment.method !== 'Upi' && upiAppRows}
         </>
       )}
       <CancelPaymentButton payment={payment} onCancelled={closeRetry} />

@@ -19,13 +19,18 @@ function findBankReference(text: string): string | undefined {
   return [text, ...words].map(parseBankReference).find((reference) => reference !== null);
 }
 
+/** Groups a 12-digit reference in fours, so that she can compare it with her UPI app. */
+function formatBankReference(bankReference: string): string {
+  return bankReference.replace(/^(\d{4})(\d{4})(\d{4})$/, '$1 $2 $3');
+}
+
 /** The form in which the payer gives, or corrects, the UTR of `payment`. */
 export function useReferenceForm(payment: Payment) {
   const { t } = useTranslation();
   const { clipboard, haptics } = useDevice();
   const claim = useClaimBankReference();
   const { control, formState, handleSubmit, reset, setError, setValue } = useValidatedForm(RULES, {
-    bankReference: payment.claimedBankReference ?? '',
+    bankReference: formatBankReference(payment.claimedBankReference ?? ''),
   });
 
   async function pasteReference() {
@@ -33,7 +38,10 @@ export function useReferenceForm(payment: Payment) {
     if (bankReference === undefined) {
       setError('bankReference', { message: t('payments.reference.nothingToPaste') });
     } else {
-      setValue('bankReference', bankReference, { shouldDirty: true, shouldValidate: true });
+      setValue('bankReference', formatBankReference(bankReference), {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     }
   }
 
@@ -43,11 +51,15 @@ export function useReferenceForm(payment: Payment) {
       {
         onSuccess() {
           haptics.playFeedback('success');
-          reset(body);
+          reset({ bankReference: formatBankReference(body.bankReference) });
         },
       },
     ),
   );
+
+  // An operator who rejected the payment has already looked for the reference that it had then.
+  const isAwaitingMatch =
+    payment.claimedBankReference !== null && payment.failureCause !== 'Rejected';
 
   return {
     control,
@@ -57,7 +69,7 @@ export function useReferenceForm(payment: Payment) {
     ),
     inputMode: payment.method === 'Upi' ? 'numeric' : 'text',
     isEdited: formState.isDirty,
-    isSent: !formState.isDirty && (claim.isSuccess || payment.claimedBankReference !== null),
+    isSent: !formState.isDirty && (claim.isSuccess || isAwaitingMatch),
     pasteReference,
     sendReference,
   } as const;
