@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import helmet from '@fastify/helmet';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 
 import type { Context } from './context.ts';
 import { ApiError } from './errors/api-error.ts';
@@ -9,6 +9,7 @@ import { registerAccessControl } from './http/access-control.ts';
 import type { App } from './http/app.ts';
 import { handleError } from './http/error-handler.ts';
 import { registerRateLimit } from './http/rate-limit.ts';
+import { registerRequestLog } from './http/request-log.ts';
 import { compileValidator } from './http/validator.ts';
 import { registerAuctionWatchdog } from './modules/auctions/watchdog.ts';
 import { registerSocket } from './modules/realtime/register-socket.ts';
@@ -28,6 +29,8 @@ export function buildServer(context: Context, { trustedProxies = [] }: ServerOpt
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app: App = Fastify({
     loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: handleError,
     genReqId: () => randomUUID(),
     bodyLimit: MAXIMUM_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -45,6 +48,7 @@ export function buildServer(context: Context, { trustedProxies = [] }: ServerOpt
     done();
   });
 
+  registerRequestLog(app);
   app.register(helmet);
   app.register(async (api: App) => {
     registerAccessControl(api, context);

@@ -51,11 +51,21 @@ export function parseConfiguration(environment: Environment): Configuration {
     smtp: readSmtpOptions(reader),
     fileStorage: readFileStorage(reader),
   };
-
-  if (reader.errors.length > 0) {
-    throw new Error(['Invalid configuration (see .env.example):', ...reader.errors].join('\n- '));
-  }
+  throwIfInvalid(reader);
   return configuration;
+}
+
+export function parseDatabaseUrl(environment: Environment): string {
+  const reader = createEnvironmentReader(environment);
+  const databaseUrl = reader.readRequired('DATABASE_URL', RULES.databaseUrl);
+  throwIfInvalid(reader);
+  return databaseUrl;
+}
+
+function throwIfInvalid({ errors }: EnvironmentReader): void {
+  if (errors.length > 0) {
+    throw new Error(['Invalid configuration (see .env.example):', ...errors].join('\n- '));
+  }
 }
 
 function readTrustedProxies(reader: EnvironmentReader): string[] {

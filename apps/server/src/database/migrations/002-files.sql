@@ -12,3 +12,9 @@ create table files (
   created_at timestamptz not null
 );
 create index files_creator on files (created_by, created_at);
+
+create table encryption_key (
+  is_singleton boolean primary key default true check (is_singleton),
+  -- An HMAC under the key, from which the key cannot be recovered.
+  fingerprint text not null
+);
