@@ -1,5 +1,7 @@
 import { normalizeDigits, parseIdentifier } from './normalize.ts';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Checks the format only, because offline IFSC lists omit thousands of real branches. */
 export function parseIfsc(text: string): string | null {
   return parseIdentifier(text, /^[A-Z]{4}0[A-Z\d]{6}$/);
@@ -29,5 +31,5 @@ export function formatMaskedAccount(account: {
   ifsc: string;
   accountNumberLastFour: string;
 }): string {
-  return `${account.ifsc.slice(0, 4)} •••• ${account.accountNumberLastFour}`;
+  return [account.ifsc.slice(0, 4), '••••', account.accountNumberLastFour].join(NO_BREAK_SPACE);
 }

@@ -24,7 +24,7 @@ export function BankAccountReviewActions({
 
   return (
     <ReviewActions
-      ownerId={subscriber.id}
+      owner={subscriber}
       approval={{
         label: t('bankAccounts.review.verify'),
         title: t('bankAccounts.review.verifyTitle'),
@@ -38,7 +38,7 @@ export function BankAccountReviewActions({
       rejection={{
         title: t('bankAccounts.review.rejectTitle'),
         message: t('bankAccounts.review.rejectMessage', { name }),
-        reasons: REASON_KEYS.map((key) => t(`bankAccounts.review.reasons.${key}`)),
+        reasonKeys: REASON_KEYS.map((key) => `bankAccounts.review.reasons.${key}` as const),
         successMessage: t('bankAccounts.review.rejected'),
         sendDecision: (reason) => rejectAccount.mutateAsync({ path, body: { reason } }),
       }}

@@ -13,7 +13,7 @@ export function BankAccountRow() {
     <ListRow
       icon={Landmark}
       title={t('bankAccounts.title')}
-      subtitle={t(hasBankAccount ? 'settings.more.bankAccountHint' : 'settings.notAdded')}
+      subtitle={t(hasBankAccount ? 'settings.more.bankAccountHint' : 'kyc.status.addBankAccount')}
       subtitleColor={hasBankAccount ? 'textMuted' : 'warning'}
       onPress={() => router.push('/bank-account')}
     />

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import type { ParseKeys } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api';
-import { useCurrentUser } from '../../session';
+import { useCurrentUser, type User } from '../../session';
 import {
   Button,
   ButtonRow,
@@ -22,14 +23,17 @@ interface Decision {
 
 interface ReviewActionsProps {
   /** Whose item it is. An operator cannot review her own. */
-  ownerId: string;
+  owner: Pick<User, 'id' | 'language'>;
   approval: Decision & { label: string; sendDecision: () => Promise<unknown> };
-  rejection: Decision & { reasons: string[]; sendDecision: (reason: string) => Promise<unknown> };
+  rejection: Decision & {
+    reasonKeys: ParseKeys[];
+    sendDecision: (reason: string) => Promise<unknown>;
+  };
 }
 
 /** Approve and Reject, with their sheets. Key it by the item's id, so a replaced item closes them. */
-export function ReviewActions({ ownerId, approval, rejection }: ReviewActionsProps) {
-  const { t } = useTranslation();
+export function ReviewActions({ owner, approval, rejection }: ReviewActionsProps) {
+  const { t, i18n } = useTranslation();
   const toast = useToast();
   const operator = useCurrentUser();
   const [visibleSheet, setVisibleSheet] = useState<'approval' | 'rejection' | null>(null);
@@ -53,7 +57,15 @@ export function ReviewActions({ ownerId, approval, rejection }: ReviewActionsPro
     review.reset();
   }
 
-  if (ownerId === operator.id) return <Notice tone="warning" message={t('errors.SELF_APPROVAL')} />;
+  /** A preset reason is sent in the owner's language; other text is sent as typed. */
+  function rejectItem(reason: string) {
+    const presetKey = rejection.reasonKeys.find((key) => t(key) === reason);
+    const sentReason = presetKey === undefined ? reason : i18n.getFixedT(owner.language)(presetKey);
+    review.mutate({ ...rejection, sendDecision: () => rejection.sendDecision(sentReason) });
+  }
+
+  if (owner.id === operator.id)
+    return <Notice tone="warning" message={t('errors.SELF_APPROVAL')} />;
 
   const sheetProps = { busy: review.isPending, error: review.error, onClose: closeSheet };
   return (
@@ -84,11 +96,9 @@ export function ReviewActions({ ownerId, approval, rejection }: ReviewActionsPro
         visible={visibleSheet === 'rejection'}
         title={rejection.title}
         message={rejection.message}
-        reasons={rejection.reasons}
+        reasons={rejection.reasonKeys.map((key) => t(key))}
         confirmLabel={t('ui.actions.reject')}
-        onConfirm={(reason) =>
-          review.mutate({ ...rejection, sendDecision: () => rejection.sendDecision(reason) })
-        }
+        onConfirm={rejectItem}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { TONE_COLORS, type Tone } from '../theme/colors';
+import { useIsRowWidthLimited } from '../theme/use-text-width-scale';
 
 const MAXIMUM_INITIAL_COUNT = 2;
 
@@ -17,9 +18,11 @@ function getInitials(name: string): string {
   return words.map(([firstCharacter = '']) => firstCharacter.toUpperCase()).join('');
 }
 
-/** A person's initials. It is decorative: the name must be shown beside it. */
+/** A person's initials. It is decorative, so a row omits it when its text needs the width. */
 export function Avatar({ name, tone = 'primary', large = false }: AvatarProps) {
   const { foreground, background } = TONE_COLORS[tone];
+  const isWidthLimited = useIsRowWidthLimited();
+  if (isWidthLimited && !large) return null;
 
   return (
     <Stack

@@ -11,6 +11,12 @@ export async function deleteExpiredCredentials({ clock, database }: Context): Pr
     .deleteFrom('oneTimeCodes')
     .where('createdAt', '<', new Date(nowMs - CODE_COUNT_WINDOW_MS))
     .execute();
+  // Without a code there is nothing to guess, and the row would retain a deleted user's number.
+  await database
+    .deleteFrom('codeAttempts')
+    .where('phone', 'not in', database.selectFrom('oneTimeCodes').select('phone'))
+    .where((builder) => builder('lockedUntil', 'is', null).or('lockedUntil', '<', new Date(nowMs)))
+    .execute();
   await database
     .deleteFrom('sessions')
     .where('refreshedAt', '<', new Date(nowMs - SESSION_IDLE_TIMEOUT_MS))

@@ -18,6 +18,7 @@ import { findTablesContaining } from '@chit/test/server/find-tables-containing.t
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { describe, expect, test } from 'vitest';
 
+import { deleteExpiredCredentials } from '../auth/jobs.ts';
 import { getUser } from './queries.ts';
 
 const server = await setUpTestServer();
@@ -138,6 +139,16 @@ describe('deletion', () => {
       phone: '',
       dateOfBirth: null,
     });
+  });
+
+  test('leaves her number in no table once her last code has been purged', async () => {
+    const user = await createUser(server);
+    await deleteAccount(user);
+    server.clock.advanceTime(25 * 3_600_000);
+
+    await deleteExpiredCredentials(server.context);
+
+    expect(await findTablesContaining(server, user.phone)).toEqual([]);
   });
 
   test('erases the KYC images of a user without financial records', async () => {

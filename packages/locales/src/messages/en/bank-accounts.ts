@@ -27,9 +27,9 @@ export const bankAccounts = {
   },
   status: {
     added: 'You added this account',
-    checking: 'The branch checks it',
+    checking: 'Check by the branch',
     ready: 'Ready for prize money and refunds',
-    rejected: 'The branch could not accept this account',
+    rejected: 'The branch could not accept it',
   },
   queue: {
     title: 'Bank accounts to verify',

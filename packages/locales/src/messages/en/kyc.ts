@@ -55,7 +55,7 @@ export const kyc = {
     title: 'Check and send',
     statement:
       'These details are mine. I agree that the company may store and use them to confirm who I am.',
-    editProfile: 'Correct name or date of birth',
+    editProfile: 'Edit name or date of birth',
     submit: 'Send for checking',
     uploading: 'Sending your photos: {{percent}}%',
   },
@@ -74,7 +74,7 @@ export const kyc = {
     },
     reason: "The branch's reason",
     sent: 'You sent your details',
-    checking: 'The branch checks them',
+    checking: 'Check by the branch',
     ready: 'KYC complete',
     resubmit: 'Correct and send again',
     addBankAccount: 'Add your bank account',
@@ -87,7 +87,7 @@ export const kyc = {
   },
   review: {
     title: 'KYC review',
-    zoomHint: 'Tap a photo to zoom. Each view is recorded in the audit log.',
+    zoomHint: 'Tap a photo to zoom. Each view is logged.',
     compare: 'Compare with the ID',
     consentedAt: 'Consent given',
     approvedBy: 'Approved by {{name}}, {{reviewedAt, dateTime}}',

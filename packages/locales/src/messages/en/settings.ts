@@ -9,7 +9,7 @@ export const settings = {
     kycHint: 'ID, PAN and a selfie',
     bankAccountHint: 'Your prize is paid here',
     serviceRequests: 'Service requests',
-    serviceRequestsHint: 'Transfer, pledge release, new number',
+    serviceRequestsHint: 'Transfer, pledge or new number',
     settingsHint: 'Account, language and notifications',
     support: 'Support',
     supportHint: 'Questions, WhatsApp and phone',

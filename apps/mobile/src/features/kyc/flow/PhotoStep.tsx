@@ -41,11 +41,17 @@ export function PhotoStep({
       return result.status;
     },
   });
+  const isDenied = capture.data === 'denied';
   const cameraAction = { busy: capture.isPending, onPress: capture.mutate };
 
   const footer =
     photo === null ? (
-      <Button icon={Camera} label={t('kyc.camera.open')} {...cameraAction} />
+      <Button
+        variant={isDenied ? 'secondary' : 'primary'}
+        icon={Camera}
+        label={t('kyc.camera.open')}
+        {...cameraAction}
+      />
     ) : (
       <ButtonRow>
         <Button
@@ -65,7 +71,7 @@ export function PhotoStep({
   return (
     <StepScreen step={subject} onBack={onBack} footer={footer}>
       {capture.isError && <Notice tone="danger" message={t('kyc.camera.failed')} />}
-      {capture.data === 'denied' ? (
+      {isDenied ? (
         <BlockedState
           title={t('kyc.camera.deniedTitle')}
           message={t('kyc.camera.deniedMessage')}
@@ -85,7 +91,7 @@ export function PhotoStep({
           <Text align="center">{t(`kyc.${subject}.${photo === null ? 'guidance' : 'check'}`)}</Text>
         </Card>
       )}
-      {needsMasking && (
+      {needsMasking && !isDenied && (
         <Notice
           tone="warning"
           icon={EyeOff}

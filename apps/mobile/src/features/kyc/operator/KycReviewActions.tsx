@@ -21,7 +21,7 @@ export function KycReviewActions({ review }: { review: KycReview }) {
 
   return (
     <ReviewActions
-      ownerId={review.user.id}
+      owner={review.user}
       approval={{
         label: t('ui.actions.approve'),
         title: t('kyc.review.approveTitle'),
@@ -32,7 +32,7 @@ export function KycReviewActions({ review }: { review: KycReview }) {
       rejection={{
         title: t('kyc.review.rejectTitle'),
         message: t('kyc.review.rejectMessage', { name }),
-        reasons: reasonKeys.map((key) => t(`kyc.review.reasons.${key}`)),
+        reasonKeys: reasonKeys.map((key) => `kyc.review.reasons.${key}` as const),
         successMessage: t('kyc.review.rejected'),
         sendDecision: (reason) => rejectKyc.mutateAsync({ path, body: { reason } }),
       }}

@@ -1,3 +1,4 @@
+import { getTranslator } from '@chit/locales';
 import { createKycSubmission } from '@chit/test/factories/identity.ts';
 import { createOperator, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
@@ -6,7 +7,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openReview() {
   const server = await startTestServer();
-  const applicant = await createUser(server, { name: 'Zubaida Menon' });
+  const applicant = await createUser(server, { name: 'Zubaida Menon', language: 'ta' });
   const submission = await createKycSubmission(server, applicant);
   await renderApp({ server, user: await createOperator(server), path: '/operator/kyc' });
   await pressButton(/Zubaida Menon/);
@@ -22,16 +23,16 @@ test('returns to the emptied queue after an approval', async () => {
   expect(await screen.findByText(t('kyc.queue.emptyTitle'))).toBeOnTheScreen();
 });
 
-test('sends a preset reason with a rejection', async () => {
+test("sends a preset reason in the applicant's language", async () => {
   const { applicant } = await openReview();
-  const reason = t('kyc.review.reasons.unmasked');
+  const reasonKey = 'kyc.review.reasons.unmasked';
 
   await pressButton(t('ui.actions.reject'));
-  await fireEvent.press(await screen.findByRole('radio', { name: reason }));
+  await fireEvent.press(await screen.findByRole('radio', { name: t(reasonKey) }));
   await confirmSheet();
 
   await screen.findByText(t('kyc.queue.emptyTitle'));
-  expect((await applicant.api.get('/me')).data.kycReason).toBe(reason);
+  expect((await applicant.api.get('/me')).data.kycReason).toBe(getTranslator('ta')(reasonKey));
 });
 
 test('closes the open sheet and names the other operator who reviewed first', async () => {
