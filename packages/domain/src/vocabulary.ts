@@ -68,6 +68,13 @@ export type GroupCertificateType = (typeof GROUP_CERTIFICATE_TYPES)[number];
 export const SURETY_TYPES = ['Guarantors', 'Deposit', 'Gold', 'Property', 'Pledge'] as const;
 export type SuretyType = (typeof SURETY_TYPES)[number];
 
+export const REFUND_CAUSES = ['UnappliedPayment', 'CancelledGroup', 'Removal', 'Excess'] as const;
+export type RefundCause = (typeof REFUND_CAUSES)[number];
+
+/** A removed subscriber's refund is Deferred until her ticket is taken again. */
+export const REFUND_STATES = ['Due', 'Deferred', 'Paid'] as const;
+export type RefundState = (typeof REFUND_STATES)[number];
+
 export const SERVICE_REQUEST_TYPES = ['Transfer', 'PledgeRelease', 'NumberChange'] as const;
 export type ServiceRequestType = (typeof SERVICE_REQUEST_TYPES)[number];
 

@@ -4,3 +4,4 @@ export { formatLakhs, formatPercent } from './format-number.ts';
 export { createI18n, getTranslator, type Translator } from './i18n.ts';
 export { LANGUAGE_NAMES, resolveLanguage } from './language.ts';
 export * from './describe-payment.ts';
+export * from './describe-payout.ts';

@@ -8,6 +8,7 @@ import { registerBankAccountRoutes } from './bank-accounts/routes.ts';
 import { registerBidRoutes } from './bids/routes.ts';
 import { registerBranchRoutes } from './branches/routes.ts';
 import { registerCertificateRoutes } from './certificates/routes.ts';
+import { registerDefaulterRoutes } from './defaulters/routes.ts';
 import { registerExploreRoutes } from './explore/routes.ts';
 import { registerFileRoutes } from './files/routes.ts';
 import { registerGroupRoutes } from './groups/routes.ts';
@@ -16,6 +17,9 @@ import { registerKycRoutes } from './kyc/routes.ts';
 import { registerOperatorPaymentRoutes } from './payments/operator-routes.ts';
 import { registerPaymentRoutes } from './payments/routes.ts';
 import { registerPlanRoutes } from './plans/routes.ts';
+import { registerOperatorPrizeRoutes } from './prizes/operator-routes.ts';
+import { registerPrizeRoutes } from './prizes/routes.ts';
+import { registerRefundRoutes } from './refunds/routes.ts';
 import { registerSubscriberRoutes } from './subscribers/routes.ts';
 import { registerUserRoutes } from './users/routes.ts';
 
@@ -26,6 +30,7 @@ export function registerRoutes(app: App, context: Context): void {
   registerBidRoutes(app, context);
   registerBranchRoutes(app, context);
   registerCertificateRoutes(app, context);
+  registerDefaulterRoutes(app, context);
   registerExploreRoutes(app, context);
   registerFileRoutes(app, context);
   registerGroupRoutes(app, context);
@@ -34,8 +39,11 @@ export function registerRoutes(app: App, context: Context): void {
   registerOperatorBankAccountRoutes(app, context);
   registerOperatorAuctionRoutes(app, context);
   registerOperatorPaymentRoutes(app, context);
+  registerOperatorPrizeRoutes(app, context);
   registerPaymentRoutes(app, context);
   registerPlanRoutes(app, context);
+  registerPrizeRoutes(app, context);
+  registerRefundRoutes(app, context);
   registerSubscriberRoutes(app, context);
   registerUserRoutes(app, context);
 }

@@ -15,5 +15,8 @@ create table settlements (
   dividend_paise bigint not null check (dividend_paise >= 0),
   remainder_paise bigint not null check (remainder_paise >= 0),
   settled_at timestamptz not null,
+  -- Mirrors the existence of a payouts row, so that the prize queue reads no paid history.
+  is_paid_out boolean not null default false,
   unique (group_id, month_number)
 );
+create index settlements_unpaid on settlements (settled_at) where not is_paid_out;

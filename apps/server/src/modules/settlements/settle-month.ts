@@ -11,6 +11,7 @@ import { recordDiscount } from '../explore/discount-totals.ts';
 import type { Group } from '../groups/get-group.ts';
 import { createInstalments } from '../instalments/create-instalments.ts';
 import { postLedgerTransaction, type LedgerEntry } from '../ledger/post-ledger-transaction.ts';
+import { releaseGroupPledges } from '../prizes/pledges.ts';
 
 export interface MonthOutcome {
   method: SettlementMethod;
@@ -50,6 +51,7 @@ async function releaseSureties(transaction: Transaction, groupId: string): Promi
     .where('groupId', '=', groupId)
     .where('status', '=', 'SB')
     .execute();
+  await releaseGroupPledges(transaction, groupId);
 }
 
 /**

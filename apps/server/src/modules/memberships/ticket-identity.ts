@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import { Type } from 'typebox';
+
+import { PAGE_PARAMETERS } from '../../http/pagination.ts';
+import { createNullableSchema, Id, SearchText } from '../../http/schemas.ts';
+import { buildMatchingUserIds, buildTicketNumberCondition } from '../payments/search-conditions.ts';
+
+/** Names a ticket and its holder in a response. The holder's fields are null for the foreman. */
+export const TICKET_IDENTITY_PROPERTIES = {
+  membershipId: Id,
+  ticketNumber: Type.Integer(),
+  groupId: Id,
+  groupCode: Type.String(),
+  userId: createNullableSchema(Id),
+  userName: createNullableSchema(Type.String()),
+  phone: createNullableSchema(Type.String()),
+};
+
+/** For a query that joins `memberships`, `groups` and `users`. */
+export const TICKET_IDENTITY_COLUMNS = [
+  'memberships.id as membershipId',
+  'memberships.ticketNumber',
+  'memberships.groupId',
+  'groups.code as groupCode',
+  'users.id as userId',
+  'users.name as userName',
+  'users.phone',
+  'users.language',
+] as const;
+
+/** Spread into the `querystring` schema of a queue of tickets. */
+export const TICKET_FILTER_PARAMETERS = {
+  ...PAGE_PARAMETERS,
+  search: Type.Optional(SearchText),
+  branchId: Type.Optional(Id),
+};
+
+export interface TicketFilter {
+  search?: string;
+  branchId?: string;
+}
+
+/** A condition for a query that joins `memberships`, `groups` and `users`. */
+export function buildTicketFilterCondition({ search, branchId }: TicketFilter) {
+  const branchCondition = branchId === undefined ? sql`true` : sql`groups.branch_id = ${branchId}`;
+  const searchCondition =
+    search === undefined
+      ? sql`true`
+      : sql`users.id = any(${buildMatchingUserIds(search)}) or ${buildTicketNumberCondition(search)}`;
+  return sql<boolean>`${branchCondition} and (${searchCondition})`;
+}

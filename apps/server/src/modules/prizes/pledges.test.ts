@@ -1,0 +1,121 @@
+import { settleNextMonth } from '@chit/test/factories/money.ts';
+import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/payments.ts';
+import {
+  createAcceptedSurety,
+  createGroupWithWinner,
+  createSubmittedSurety,
+} from '@chit/test/factories/prizes.ts';
+import { createOperator } from '@chit/test/factories/users.ts';
+import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { expect, test } from 'vitest';
+
+import { runInTransaction } from '../../database/transaction.ts';
+import { getMembership } from '../memberships/get-membership.ts';
+import { releasePledge } from './pledges.ts';
+import { acceptSurety, rejectSurety } from './review-surety.ts';
+import { submitSurety } from './submit-surety.ts';
+
+const server = await setUpTestServer();
+const operator = await createOperator(server);
+
+function buildPledge({ membershipId }) {
+  return { type: 'Pledge', pledgedMembershipId: membershipId, documentFileIds: [] };
+}
+
+/** `winner` has won month 1 of a two-month group, and holds `otherTicket` in another group. */
+async function setUpTickets() {
+  const { group, winner } = await createGroupWithWinner(server, { memberCount: 2, vacantCount: 0 });
+  const { member: otherTicket } = await createGroupWithDues(server, { subscribers: [winner] });
+  return { group, winner, otherTicket, pledge: buildPledge(otherTicket) };
+}
+
+async function isPledged({ membershipId }) {
+  return (await getMembership(server.context, membershipId)).isPledged;
+}
+
+function releaseTicket({ membershipId }) {
+  return runInTransaction(server.context, (transaction) =>
+    releasePledge(transaction, membershipId),
+  );
+}
+
+test('pledges the ticket on submission', async () => {
+  const { winner, otherTicket, pledge } = await setUpTickets();
+
+  await createSubmittedSurety(server, winner, pledge);
+
+  expect(await isPledged(otherTicket)).toBe(true);
+});
+
+test("refuses another subscriber's ticket, also from an operator", async () => {
+  const { group, winner } = await createGroupWithWinner(server);
+
+  const submission = submitSurety(
+    server.context,
+    operator,
+    winner.membershipId,
+    buildPledge(group.members[1]),
+  );
+
+  await expect(submission).rejects.toMatchObject({ code: 'TICKET_NOT_PLEDGEABLE' });
+});
+
+test('refuses a ticket with a Pending payment', async () => {
+  const { winner, otherTicket, pledge } = await setUpTickets();
+  await createPendingPayment(server, otherTicket);
+
+  const submission = createSubmittedSurety(server, winner, pledge);
+
+  await expect(submission).rejects.toMatchObject({ code: 'TICKET_HAS_PENDING_PAYMENT' });
+});
+
+test('pledges a ticket for only one of two simultaneous sureties', async () => {
+  const { winner, pledge } = await setUpTickets();
+  const { winner: secondWin } = await createGroupWithWinner(server, { subscribers: [winner] });
+
+  const results = await Promise.allSettled(
+    [winner, secondWin].map((ticket) => createSubmittedSurety(server, ticket, pledge)),
+  );
+
+  expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['TICKET_NOT_PLEDGEABLE']);
+});
+
+test('releases a rejected pledge', async () => {
+  const { winner, otherTicket, pledge } = await setUpTickets();
+  const { id } = await createSubmittedSurety(server, winner, pledge);
+
+  await rejectSurety(server.context, operator, id, 'Too little is paid');
+
+  expect(await isPledged(otherTicket)).toBe(false);
+});
+
+test('refuses to accept a pledge that was released during its review', async () => {
+  const { winner, otherTicket, pledge } = await setUpTickets();
+  const { id } = await createSubmittedSurety(server, winner, pledge);
+  await releaseTicket(otherTicket);
+
+  const acceptance = acceptSurety(server.context, operator, id);
+
+  await expect(acceptance).rejects.toMatchObject({ code: 'SURETY_PLEDGE_ENDED' });
+});
+
+test("ends a pledge when the secured group's last month is settled", async () => {
+  const { group, winner, otherTicket, pledge } = await setUpTickets();
+  await createAcceptedSurety(server, winner, pledge);
+
+  await settleNextMonth(server, group.id, { method: 'LastMonth', winnerTicketNumber: 2 });
+
+  expect(await isPledged(otherTicket)).toBe(false);
+});
+
+test('keeps a later pledge of the ticket when the first secured group ends', async () => {
+  const { group, winner, otherTicket, pledge } = await setUpTickets();
+  await createAcceptedSurety(server, winner, pledge);
+  await releaseTicket(otherTicket);
+  const { winner: secondWin } = await createGroupWithWinner(server, { subscribers: [winner] });
+  await createAcceptedSurety(server, secondWin, pledge);
+
+  await settleNextMonth(server, group.id, { method: 'LastMonth', winnerTicketNumber: 2 });
+
+  expect(await isPledged(otherTicket)).toBe(true);
+});

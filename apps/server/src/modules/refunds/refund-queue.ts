@@ -1,0 +1,56 @@
+import type { RefundState } from '@chit/domain';
+import { sql, type RawBuilder } from 'kysely';
+
+import type { Context } from '../../context.ts';
+import { readPage } from '../../http/pagination.ts';
+import {
+  buildTicketFilterCondition,
+  TICKET_IDENTITY_COLUMNS,
+  type TicketFilter,
+} from '../memberships/ticket-identity.ts';
+import type { RefundQueueQuery } from './schemas.ts';
+import { UNPAID_REFUNDS, type UnpaidRefund } from './unpaid-refunds.ts';
+
+type QueueRow = UnpaidRefund & { refundId: string | null; paidAt: Date | null };
+
+const UNPAID_ROWS = sql`select *, null as refund_id, null as paid_at from ${UNPAID_REFUNDS} as unpaid`;
+
+const ROWS_BY_STATE: Record<RefundState, RawBuilder<QueueRow>> = {
+  Due: sql`(${UNPAID_ROWS} where due_at is not null)`,
+  Deferred: sql`(${UNPAID_ROWS} where due_at is null)`,
+  Paid: sql`(
+    select source_id, coalesce(payments.membership_id, memberships.id) as membership_id,
+      coalesce(payments.user_id, memberships.user_id) as user_id,
+      cause, refunds.amount_paise, null as due_at, refunds.id as refund_id, paid_at
+    from refunds
+    left join payments on payments.id = refunds.payment_id
+    left join memberships on memberships.id = refunds.membership_id
+  )`,
+};
+
+function selectRefunds(context: Context, state: RefundState, filter: TicketFilter) {
+  return context.database
+    .selectFrom(ROWS_BY_STATE[state].as('queue'))
+    .innerJoin('memberships', 'memberships.id', 'queue.membershipId')
+    .innerJoin('groups', 'groups.id', 'memberships.groupId')
+    .leftJoin('users', 'users.id', 'queue.userId')
+    .where(buildTicketFilterCondition(filter));
+}
+
+/** Due refunds come oldest first, and Paid ones newest first. */
+export function listRefundQueue(context: Context, { state = 'Due', ...query }: RefundQueueQuery) {
+  const refunds = selectRefunds(context, state, query)
+    .select(TICKET_IDENTITY_COLUMNS)
+    .select(['sourceId', 'refundId', 'cause', 'amountPaise', 'dueAt', 'paidAt'])
+    .orderBy('paidAt', 'desc')
+    .orderBy('dueAt')
+    .orderBy('sourceId')
+    .orderBy('refundId');
+  return readPage(refunds, query);
+}
+
+export function getRefundQueueSummary(context: Context, filter: TicketFilter = {}) {
+  return selectRefunds(context, 'Due', filter)
+    .select(({ fn }) => [fn.countAll<number>().as('count'), fn.min('dueAt').as('oldestAt')])
+    .executeTakeFirstOrThrow();
+}

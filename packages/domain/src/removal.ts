@@ -1,0 +1,37 @@
+import { addDays, toBusinessDate } from './dates/business-date.ts';
+import { REMOVAL_NOTICE_DAYS } from './money/removal-refund.ts';
+import type { MembershipStatus } from './vocabulary.ts';
+
+export const REMOVAL_STAGES = [
+  'NotOverdue',
+  'Prized',
+  'Pledged',
+  'NoticeNeeded',
+  'NoticeRunning',
+  'Removable',
+  'Removed',
+] as const;
+export type RemovalStage = (typeof REMOVAL_STAGES)[number];
+
+interface RemovalFacts {
+  status: MembershipStatus;
+  isPledged: boolean;
+  overduePaise: number;
+  removalNoticeAt: Date | null;
+  removedAt: Date | null;
+}
+
+/** The last day on which the ticket cannot yet be removed. */
+export function calculateNoticeDeadline(removalNoticeAt: Date): string {
+  return addDays(toBusinessDate(removalNoticeAt), REMOVAL_NOTICE_DAYS);
+}
+
+/** A prized ticket is never removed. Nor is a pledged one, whose refund would empty the surety. */
+export function getRemovalStage(ticket: RemovalFacts, today: string): RemovalStage {
+  if (ticket.removedAt !== null) return 'Removed';
+  if (ticket.overduePaise === 0) return 'NotOverdue';
+  if (ticket.status !== 'NPS') return 'Prized';
+  if (ticket.isPledged) return 'Pledged';
+  if (ticket.removalNoticeAt === null) return 'NoticeNeeded';
+  return today > calculateNoticeDeadline(ticket.removalNoticeAt) ? 'Removable' : 'NoticeRunning';
+}
