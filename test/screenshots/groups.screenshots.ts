@@ -1,7 +1,9 @@
 import { addDays, addMonths, toBusinessDate } from '@chit/domain';
 import { createBranch } from '@chit/server/modules/branches/commands.ts';
 import { cancelGroup } from '@chit/server/modules/groups/cancel-group.ts';
+import { closeGroup } from '@chit/server/modules/groups/lifecycle.ts';
 
+import { createCompletedGroup } from '../factories/completed-groups.ts';
 import {
   createDraftGroup,
   createTestPlan,
@@ -157,4 +159,25 @@ test('running group, roster and ticket', async ({ server, captureScreen }) => {
     user,
     path: `/operator/memberships/${vacantTicket.id}`,
   });
+});
+
+test('group closure', async ({ server, captureScreen }) => {
+  const user = await getDefaultOperator(server);
+  const unpaidGroup = await createRunningGroup(server, {
+    memberCount: 2,
+    pastMonths: [{ discountPaise: 75_000_00 }, {}],
+  });
+  await captureScreen('operator-roster', 'uncleared', {
+    user,
+    path: `/operator/groups/${unpaidGroup.id}/roster?filter=uncleared`,
+  });
+
+  const group = await createCompletedGroup(server);
+  const scene = { user, path: `/operator/groups/${group.id}`, isViewportOnly: true };
+  await captureScreen('operator-group', 'confirm-close', {
+    ...scene,
+    interact: createPress('groups.transitions.close.action'),
+  });
+  await closeGroup(server.context, user, group.id);
+  await captureScreen('operator-group', 'closed', scene);
 });

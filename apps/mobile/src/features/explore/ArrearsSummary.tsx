@@ -1,4 +1,5 @@
 import { formatRupees, sumPaise } from '@chit/domain';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,6 +36,7 @@ export function ArrearsSummary({ arrears }: Pick<Vacancy, 'arrears'>) {
         <Button
           variant="text"
           compact
+          icon={CalendarDays}
           label={t('explore.arrears.byMonth')}
           onPress={() => setIsSheetOpen(true)}
         />
@@ -42,7 +44,16 @@ export function ArrearsSummary({ arrears }: Pick<Vacancy, 'arrears'>) {
       <Sheet
         visible={isSheetOpen}
         title={t('explore.arrears.byMonth')}
-        footer={totalRow}
+        footer={
+          <>
+            {totalRow}
+            <Button
+              variant="secondary"
+              label={t('ui.actions.close')}
+              onPress={() => setIsSheetOpen(false)}
+            />
+          </>
+        }
         onClose={() => setIsSheetOpen(false)}
       >
         {arrears.map((instalment) => (
@@ -51,7 +62,7 @@ export function ArrearsSummary({ arrears }: Pick<Vacancy, 'arrears'>) {
             label={t('payments.months.single', instalment)}
             hint={
               instalment.dividendPaise > 0
-                ? t('explore.arrears.netOfDividend', instalment)
+                ? t('payments.breakdown.afterDividend', instalment)
                 : undefined
             }
             value={formatRupees(instalment.netPaise)}

@@ -15,7 +15,12 @@ export function VacancyBanner() {
     <Notice
       tone="warning"
       leading={
-        <TicketBadge highlighted ticketNumber={ticketCount} accessibilityLabel={countLabel} />
+        <TicketBadge
+          highlighted
+          ticketNumber={ticketCount}
+          text={String(ticketCount)}
+          accessibilityLabel={countLabel}
+        />
       }
       title={t('explore.vacancies.title')}
       message={t('explore.vacancies.benefit')}

@@ -1,4 +1,6 @@
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { confirmAsOperator } from '@chit/test/factories/payments.ts';
+import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -24,4 +26,25 @@ test('opens the bye-laws in the app before joining', async () => {
   await fireEvent.press(await screen.findByText(t('plans.byeLaws')));
 
   expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+});
+
+test('joins a running group by paying its arrears net of past dividends', async () => {
+  const server = await startTestServer();
+  const pastMonths = [{ discountPaise: 75_000_00 }, { discountPaise: 65_000_00 }];
+  await createRunningGroup(server, { memberCount: 50, vacantCount: 48, pastMonths });
+  const user = await createSubscriber(server);
+  await renderApp({ server, user, path: '/explore' });
+
+  await fireEvent.press(await screen.findByText(t('explore.vacancies.title')));
+  await screen.findByText('₹28,200');
+  await fireEvent.press(screen.getByRole('button', { name: t('explore.join') }));
+  await fireEvent.press(
+    await screen.findByRole('button', { name: t('payments.checkout.payByUpi') }),
+  );
+  await fireEvent.press(await screen.findByTestId('confirm-sheet-button'));
+  await screen.findByText(t('payments.pending.status'));
+  const [payment] = (await user.api.get('/payments')).data.items;
+  await confirmAsOperator(server, payment, { amountPaise: 28_200_00 });
+
+  expect(await screen.findByText(/Ticket 3 is yours/)).toBeOnTheScreen();
 });

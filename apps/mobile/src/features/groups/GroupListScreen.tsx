@@ -5,29 +5,28 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ButtonRow,
-  ListScreen,
-  Row,
-  SearchField,
-  Select,
-  useDebouncedValue,
-  type Option,
-} from '../../ui';
+import { Button, ButtonRow, ListScreen, Row, SearchField, Select, type Option } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
+import { useSearch } from '../subscribers/use-search';
 import { GroupCard } from './GroupCard';
 import { useGroups } from './queries';
 
 export function GroupListScreen() {
   const { t } = useTranslation();
   const router = useRouter();
-  const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<GroupStatus>();
   const [branchId, setBranchId] = useState<string>();
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const isFiltered = status !== undefined || branchId !== undefined;
+  const { search, fieldProps, empty } = useSearch(
+    isFiltered
+      ? { illustration: 'search', title: t('ui.noResults.title') }
+      : {
+          illustration: 'coinCircle',
+          title: t('groups.empty.title'),
+          message: t('groups.empty.message'),
+        },
+  );
   const groups = useGroups({ search, status, branchId });
-  const isFiltered = (search ?? status ?? branchId) !== undefined;
 
   const statusOptions: Option<GroupStatus | undefined>[] = [
     { value: undefined, label: t('groups.allStatuses') },
@@ -42,7 +41,7 @@ export function GroupListScreen() {
       renderItem={(group) => <GroupCard group={group} />}
       header={
         <>
-          <SearchField label={t('ui.actions.search')} value={searchText} onChange={setSearchText} />
+          <SearchField label={t('ui.actions.search')} {...fieldProps} />
           <Row wrap>
             <Select
               compact
@@ -55,19 +54,7 @@ export function GroupListScreen() {
           </Row>
         </>
       }
-      empty={
-        isFiltered
-          ? {
-              illustration: 'search',
-              title: t('ui.noResults.title'),
-              message: t('ui.noResults.message'),
-            }
-          : {
-              illustration: 'coinCircle',
-              title: t('groups.empty.title'),
-              message: t('groups.empty.message'),
-            }
-      }
+      empty={empty}
       footer={
         <ButtonRow>
           <Button

@@ -19,33 +19,47 @@ import { CertificateSheet } from './CertificateSheet';
 import { useIssueMembershipCertificate, type Ticket } from './queries';
 
 export function TicketInstalments({ ticket }: { ticket: Ticket }) {
-  const { t } = useTranslation();
-
   return (
     <RowGroup>
-      {ticket.instalments.map(
-        ({ monthNumber, dueDate, netPaise, paidPaise, state, isCancelled }) => (
-          <ListRow
-            key={monthNumber}
-            title={formatRupees(netPaise)}
-            subtitle={t('groups.ticket.instalment', { monthNumber, dueDate })}
-            trailing={
-              isCancelled && state !== 'Paid' ? (
-                <Chip label={t('ui.groupStatus.Cancelled')} />
-              ) : (
-                <InstalmentStateChip state={state} />
-              )
-            }
-          >
-            {paidPaise > 0 && state !== 'Paid' && (
-              <Text variant="caption" color="success">
-                {t('groups.ticket.partPaid', { paidPaise })}
-              </Text>
-            )}
-          </ListRow>
-        ),
-      )}
+      {ticket.instalments.map((instalment) => (
+        <InstalmentRow
+          key={instalment.monthNumber}
+          instalment={instalment}
+          isVacant={ticket.isVacant}
+        />
+      ))}
     </RowGroup>
+  );
+}
+
+interface InstalmentRowProps {
+  instalment: Ticket['instalments'][number];
+  /** Nobody owes a vacant ticket's instalment, so it shows no state. */
+  isVacant: boolean;
+}
+
+function InstalmentRow({ instalment, isVacant }: InstalmentRowProps) {
+  const { t } = useTranslation();
+  const { monthNumber, dueDate, netPaise, paidPaise, state, isCancelled } = instalment;
+  const stateChip =
+    isCancelled && state !== 'Paid' ? (
+      <Chip label={t('ui.groupStatus.Cancelled')} />
+    ) : (
+      <InstalmentStateChip state={state} />
+    );
+
+  return (
+    <ListRow
+      title={formatRupees(netPaise)}
+      subtitle={t('groups.ticket.instalment', { monthNumber, dueDate })}
+      trailing={!isVacant && stateChip}
+    >
+      {paidPaise > 0 && state !== 'Paid' && (
+        <Text variant="caption" color="success">
+          {t('groups.ticket.partPaid', { paidPaise })}
+        </Text>
+      )}
+    </ListRow>
   );
 }
 

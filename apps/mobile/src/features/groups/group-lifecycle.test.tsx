@@ -1,8 +1,9 @@
 import { setUpCompany } from '@chit/test/factories/company.ts';
+import { createCompletedGroup } from '@chit/test/factories/completed-groups.ts';
 import { createTestPlan } from '@chit/test/factories/draft-groups.ts';
 import { getSamplePdf } from '@chit/test/factories/files.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
-import { addMember } from '@chit/test/factories/running-groups.ts';
+import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -62,6 +63,27 @@ test('starts a Full group', async () => {
   await confirmTransition('start');
 
   expect(await screen.findByText(t('ui.groupStatus.Running'))).toBeOnTheScreen();
+});
+
+test('leads from the closure checklist to an unpaid prize', async () => {
+  const server = await startTestServer();
+  const pastMonths = [{ discountPaise: 75_000_00 }, {}];
+  const group = await createRunningGroup(server, { memberCount: 2, pastMonths });
+  await renderAsOperator(server, `/operator/groups/${group.id}`);
+
+  await fireEvent.press(await screen.findByText(t('groups.requirements.AccountsCleared')));
+
+  expect(await screen.findByText('₹4,25,000 to pay out')).toBeOnTheScreen();
+});
+
+test('closes a group whose accounts are all cleared', async () => {
+  const server = await startTestServer();
+  const group = await createCompletedGroup(server);
+  await renderAsOperator(server, `/operator/groups/${group.id}`);
+
+  await confirmTransition('close');
+
+  expect(await screen.findByText(t('ui.groupStatus.Closed'))).toBeOnTheScreen();
 });
 
 test('cancels an Open group with a reason', async () => {

@@ -1,18 +1,10 @@
 import { formatPercent } from '@chit/locales';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  CardFooter,
-  ListScreen,
-  SearchField,
-  Stat,
-  useDebouncedValue,
-} from '../../ui';
+import { Button, Card, CardFooter, ListScreen, SearchField, Stat } from '../../ui';
+import { useSearch } from '../subscribers/use-search';
 import { InstalmentStats } from './InstalmentStats';
 import { usePlans, type Plan } from './queries';
 import { StatusHeading } from './StatusHeading';
@@ -26,8 +18,11 @@ interface PlanListProps {
 export function PlanList({ onSelect, ...headerProps }: PlanListProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { search, fieldProps, empty } = useSearch({
+    illustration: 'coinCircle',
+    title: t('plans.empty.title'),
+    message: t('plans.empty.message'),
+  });
   const plans = usePlans(search);
 
   return (
@@ -36,22 +31,8 @@ export function PlanList({ onSelect, ...headerProps }: PlanListProps) {
       query={plans}
       getItemKey={({ id }) => id}
       renderItem={(plan) => <PlanCard plan={plan} onPress={() => onSelect(plan)} />}
-      header={
-        <SearchField label={t('ui.actions.search')} value={searchText} onChange={setSearchText} />
-      }
-      empty={
-        search === undefined
-          ? {
-              illustration: 'coinCircle',
-              title: t('plans.empty.title'),
-              message: t('plans.empty.message'),
-            }
-          : {
-              illustration: 'search',
-              title: t('ui.noResults.title'),
-              message: t('ui.noResults.message'),
-            }
-      }
+      header={<SearchField label={t('ui.actions.search')} {...fieldProps} />}
+      empty={empty}
       footer={
         <Button
           icon={Plus}

@@ -15,12 +15,15 @@ interface TicketBadgeProps {
   ticketNumber: number;
   /** Marks the user's own ticket, or the winner's. */
   highlighted?: boolean;
+  /** Replaces the zero-padded number, for a badge that shows a count of tickets. */
+  text?: string;
   accessibilityLabel?: string;
 }
 
 export function TicketBadge({
   ticketNumber,
   highlighted = false,
+  text = formatTicketNumber(ticketNumber),
   accessibilityLabel,
 }: TicketBadgeProps) {
   const { t } = useTranslation();
@@ -37,7 +40,7 @@ export function TicketBadge({
         <Path d={NOTCHED_OUTLINE} fill={highlighted ? colors.accent : colors.ticket} />
       </Svg>
       <Text language="en" weight="semibold" color={highlighted ? 'onAccent' : 'white'}>
-        {formatTicketNumber(ticketNumber)}
+        {text}
       </Text>
     </View>
   );

@@ -1,3 +1,4 @@
+import { createCompletedGroup } from '@chit/test/factories/completed-groups.ts';
 import { createDraftGroup, uploadGroupCertificate } from '@chit/test/factories/draft-groups.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
@@ -115,6 +116,17 @@ describe('start', () => {
 });
 
 describe('close', () => {
+  test('closes a group whose balances are all zero', async () => {
+    const group = await createCompletedGroup(server);
+
+    await postTransition(group, 'close');
+
+    expect(await readGroup(group)).toMatchObject({
+      status: 'Closed',
+      endedAt: server.clock.getTime().toISOString(),
+    });
+  });
+
   test('requires every month to be settled', async () => {
     const group = await createRunningGroup(server, { memberCount: 2, pastMonths: [{}] });
 

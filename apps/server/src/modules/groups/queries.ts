@@ -1,4 +1,5 @@
 import { listGroupRequirements, toBusinessDate } from '@chit/domain';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { buildContainsPattern } from '../../database/search-pattern.ts';
@@ -8,6 +9,9 @@ import { listGroupCertificates } from '../certificates/queries.ts';
 import { buildOverdueCondition } from '../instalments/queries.ts';
 import { listRoster } from './roster.ts';
 import type { GroupListQuery } from './schemas.ts';
+
+/** A group has no tickets until it opens. */
+const ZERO_TICKET_COUNTS = { vacantTicketCount: 0, overdueTicketCount: 0 };
 
 /** Groups with the names of their plan and branch. */
 export function selectGroups(context: Context) {
@@ -19,27 +23,8 @@ export function selectGroups(context: Context) {
     .select(['plans.name as planName', 'branches.name as branchName']);
 }
 
-export function listGroups(
-  context: Context,
-  { search, status, branchId, ...page }: GroupListQuery,
-) {
-  let query = selectGroups(context)
-    .select((builder) => {
-      const ticketCount = builder
-        .selectFrom('memberships')
-        .select(builder.fn.countAll<number>().as('count'))
-        .whereRef('memberships.groupId', '=', 'groups.id');
-      const vacantCount = ticketCount.where('isVacant', '=', true);
-      const overdueCount = ticketCount
-        .where('isVacant', '=', false)
-        .where(buildOverdueCondition(context.clock.getTime()));
-      return [
-        vacantCount.$asScalar().$notNull().as('vacantTicketCount'),
-        overdueCount.$asScalar().$notNull().as('overdueTicketCount'),
-      ];
-    })
-    .orderBy('groups.status')
-    .orderBy('groups.code');
+function selectMatchingGroups(context: Context, { search, status, branchId }: GroupListQuery) {
+  let query = selectGroups(context).orderBy('groups.status').orderBy('groups.code');
 
   if (status !== undefined) query = query.where('groups.status', '=', status);
   if (branchId !== undefined) query = query.where('groups.branchId', '=', branchId);
@@ -53,7 +38,38 @@ export function listGroups(
       ]),
     );
   }
-  return readPage(query, page);
+  return query;
+}
+
+function countTickets(context: Context, groupIds: string[]) {
+  const isOverdue = buildOverdueCondition(context.clock.getTime());
+  return context.database
+    .selectFrom('memberships')
+    .select(({ fn }) => [
+      'groupId',
+      fn.countAll<number>().filterWhere('isVacant', '=', true).as('vacantTicketCount'),
+      fn
+        .countAll<number>()
+        .filterWhere('isVacant', '=', false)
+        .filterWhere(isOverdue)
+        .as('overdueTicketCount'),
+    ])
+    .where(sql<boolean>`group_id = any(${groupIds})`)
+    .groupBy('groupId')
+    .execute();
+}
+
+export async function listGroups(context: Context, query: GroupListQuery) {
+  const page = await readPage(selectMatchingGroups(context, query), query);
+  const counts = await countTickets(
+    context,
+    page.items.map(({ id }) => id),
+  );
+  const items = page.items.map((group) => ({
+    ...group,
+    ...(counts.find(({ groupId }) => groupId === group.id) ?? ZERO_TICKET_COUNTS),
+  }));
+  return { ...page, items };
 }
 
 export async function getGroupDetail(context: Context, groupId: string) {

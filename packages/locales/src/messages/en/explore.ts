@@ -72,6 +72,5 @@ export const explore = {
     dividends: 'Past dividends',
     total: 'Pay to join',
     byMonth: 'Month by month',
-    netOfDividend: '{{grossPaise, rupees}} less {{dividendPaise, rupees}} dividend',
   },
 };

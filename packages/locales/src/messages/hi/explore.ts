@@ -71,6 +71,5 @@ export const explore = {
     dividends: 'पिछले डिविडेंड',
     total: 'जुड़ने की राशि',
     byMonth: 'महीनेवार हिसाब',
-    netOfDividend: '{{grossPaise, rupees}} में से {{dividendPaise, rupees}} डिविडेंड घटाकर',
   },
 };

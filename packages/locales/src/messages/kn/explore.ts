@@ -71,6 +71,5 @@ export const explore = {
     dividends: 'ಹಿಂದಿನ ಡಿವಿಡೆಂಡ್',
     total: 'ಸೇರಲು ಪಾವತಿಸಬೇಕು',
     byMonth: 'ತಿಂಗಳವಾರು ಲೆಕ್ಕ',
-    netOfDividend: '{{grossPaise, rupees}} ರಲ್ಲಿ {{dividendPaise, rupees}} ಡಿವಿಡೆಂಡ್ ಕಳೆದು',
   },
 };

@@ -71,6 +71,5 @@ export const explore = {
     dividends: 'മുൻ വീതപ്പലിശ',
     total: 'ചേരാൻ അടയ്ക്കേണ്ടത്',
     byMonth: 'മാസക്കണക്ക്',
-    netOfDividend: '{{grossPaise, rupees}} തവണയിൽ {{dividendPaise, rupees}} വീതപ്പലിശ കഴിച്ച്',
   },
 };

@@ -71,6 +71,5 @@ export const explore = {
     dividends: 'பழைய கசர்',
     total: 'சேரச் செலுத்த வேண்டியது',
     byMonth: 'மாதவாரிக் கணக்கு',
-    netOfDividend: '{{grossPaise, rupees}} தவணையில் {{dividendPaise, rupees}} கசர் போக',
   },
 };

@@ -69,6 +69,5 @@ export const explore = {
     dividends: 'గత డివిడెండ్లు',
     total: 'చేరడానికి చెల్లించాలి',
     byMonth: 'నెలవారీ లెక్క',
-    netOfDividend: '{{grossPaise, rupees}}లో {{dividendPaise, rupees}} డివిడెండ్ పోగా',
   },
 };
