@@ -5,6 +5,9 @@ import type { Job } from './job.ts';
 
 const POOL_SIZE = 3;
 const DEFAULT_TIMEOUT_SECONDS = 300;
+/** A running job reports this often. When its process dies, another retries it within twice this. */
+const HEARTBEAT_SECONDS = 15;
+const COMPLETED_JOB_RETENTION_SECONDS = 24 * 3600;
 /** With backoff up to 5 minutes, this outlasts an outage of about two days. */
 const RETRY_OPTIONS = { retryLimit: 600, retryDelay: 1, retryBackoff: true, retryDelayMax: 300 };
 
@@ -20,9 +23,14 @@ export async function installJobQueue(databaseUrl: string, jobs: Job[]): Promise
   await jobQueue.start();
   try {
     for (const { queue } of jobs) {
-      const expireInSeconds = queue.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS;
       await jobQueue.createQueue(queue.name);
-      await jobQueue.updateQueue(queue.name, { ...RETRY_OPTIONS, expireInSeconds, notify: true });
+      await jobQueue.updateQueue(queue.name, {
+        ...RETRY_OPTIONS,
+        expireInSeconds: queue.timeoutSeconds ?? DEFAULT_TIMEOUT_SECONDS,
+        heartbeatSeconds: HEARTBEAT_SECONDS,
+        deleteAfterSeconds: COMPLETED_JOB_RETENTION_SECONDS,
+        notify: true,
+      });
     }
   } finally {
     await jobQueue.stop();
@@ -37,6 +45,8 @@ export async function startJobQueue(options: JobQueueOptions): Promise<PgBoss> {
     registerInstance: false,
     schedule: options.hasWorkers,
     supervise: options.hasWorkers,
+    superviseIntervalSeconds: HEARTBEAT_SECONDS,
+    monitorIntervalSeconds: HEARTBEAT_SECONDS,
     useListenNotify: options.hasWorkers,
   });
   jobQueue.on('error', (error) => options.logger.error(error, 'job queue error'));

@@ -8,7 +8,7 @@ export interface Queue<Payload extends object = object> {
   name: string;
   /** Bounds how late a job with `startAfter` starts. Other jobs start on a notification. */
   pollingIntervalSeconds?: number;
-  /** A job still running after this long is retried, as its process may have died. */
+  /** A job still running after this long is considered stuck, and is retried. */
   timeoutSeconds?: number;
   /** Never set. It ties the payload type of `enqueueJob` to that of the handler. */
   payloadType?: Payload;

@@ -51,6 +51,8 @@ create table one_time_codes (
   phone text not null references code_attempts,
   code_hmac text not null,
   created_at timestamptz not null,
+  -- False until the SMS gateway has accepted the message.
+  is_sent boolean not null default false,
   used_at timestamptz
 );
 create index one_time_codes_phone on one_time_codes (phone, created_at);

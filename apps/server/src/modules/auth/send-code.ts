@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 
+import type { CodeMessage } from '../../adapters/code-sender.ts';
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
@@ -14,13 +15,13 @@ async function storeCode(transaction: Transaction, phone: string, code: string) 
   const now = transaction.clock.getTime();
   const recentCodes = await transaction.database
     .selectFrom('oneTimeCodes')
-    .select(['createdAt', 'usedAt'])
+    .select(['createdAt', 'isSent', 'usedAt'])
     .where('phone', '=', phone)
     .where('createdAt', '>', new Date(now.getTime() - CODE_COUNT_WINDOW_MS))
     .orderBy('createdAt', 'desc')
     .execute();
 
-  const unusedCode = recentCodes.find(({ usedAt }) => usedAt === null);
+  const unusedCode = recentCodes.find(({ isSent, usedAt }) => isSent && usedAt === null);
   if (unusedCode !== undefined) {
     const resendAfterMs = unusedCode.createdAt.getTime() + RESEND_INTERVAL_MS - now.getTime();
     if (resendAfterMs > 0) return { codeId: null, resendAfterMs };
@@ -37,6 +38,21 @@ async function storeCode(transaction: Transaction, phone: string, code: string) 
   return { codeId: id, resendAfterMs: RESEND_INTERVAL_MS };
 }
 
+async function deliverCode(context: Context, codeId: string, message: CodeMessage): Promise<void> {
+  try {
+    await context.codeSender.sendCode(message);
+  } catch (error) {
+    context.logger.error(error, 'the SMS gateway did not accept a code');
+    await context.database.deleteFrom('oneTimeCodes').where('id', '=', codeId).execute();
+    throw new ApiError('SERVICE_UNAVAILABLE', 'the SMS gateway did not accept the code');
+  }
+  await context.database
+    .updateTable('oneTimeCodes')
+    .set({ isSent: true })
+    .where('id', '=', codeId)
+    .execute();
+}
+
 /** Sends a new code, unless an unused one was sent within the resend interval. */
 export async function sendCode(context: Context, phone: string) {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -45,14 +61,6 @@ export async function sendCode(context: Context, phone: string) {
   );
 
   // Sent after the commit, so that a slow gateway holds no database connection.
-  if (codeId !== null) {
-    try {
-      await context.codeSender.sendCode({ phone, code });
-    } catch (error) {
-      context.logger.error(error, 'the SMS gateway did not accept a code');
-      await context.database.deleteFrom('oneTimeCodes').where('id', '=', codeId).execute();
-      throw new ApiError('SERVICE_UNAVAILABLE', 'the SMS gateway did not accept the code');
-    }
-  }
+  if (codeId !== null) await deliverCode(context, codeId, { phone, code });
   return { resendAfterSeconds: Math.ceil(resendAfterMs / 1000) };
 }
