@@ -1,3 +1,4 @@
+export * from './agreement.ts';
 export * from './auctions/advance-bid.ts';
 export * from './auctions/bid.ts';
 export * from './auctions/draw.ts';
@@ -36,6 +37,7 @@ export * from './money/settlement.ts';
 export * from './payments/arrears-age.ts';
 export * from './payments/coverage.ts';
 export * from './payments/instalment.ts';
+export * from './payments/next-instalment.ts';
 export * from './payments/payment-state.ts';
 export * from './payments/payment-limits.ts';
 export * from './payments/upi-link.ts';

@@ -5,8 +5,12 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
   keepPreviousData,
+  noop,
+  useQueryClient,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
+import type { ApiClient } from './api-client';
 import type { ApiPath, RequestInput, ResponseBody, ResponseItem } from './api-types';
 import { useApi } from './ApiProvider';
 import type { UntypedInput } from './http-client';
@@ -45,42 +49,76 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
-/** Reads a GET endpoint. The query key is `[path, input]`. */
-export function useApiQuery<Path extends ApiPath<'get'>>(
+function buildQueryOptions<Path extends ApiPath<'get'>>(
+  api: ApiClient,
   path: Path,
-  ...[optionalInput, options]: QueryArguments<RequestInput<'get', Path>>
-): UseQueryResult<ResponseBody<'get', Path>> {
-  const api = useApi();
-  const input = (optionalInput ?? {}) as RequestInput<'get', Path>;
-
-  return useQuery<unknown, Error, ResponseBody<'get', Path>>({
+  input: UntypedInput = {},
+  options?: QueryOptions,
+) {
+  return {
     ...resolveOptions(path, options),
     queryKey: [path, input],
-    queryFn: () => api.sendRequest('get', path, input),
-  });
+    queryFn: () => api.sendRequest('get', path, input as RequestInput<'get', Path>),
+  };
 }
 
-/** Reads a cursor-paginated GET endpoint. `data` holds the items of all loaded pages. */
-export function usePagedQuery<Path extends ApiPath<'get'>>(
+function buildPagedQueryOptions<Path extends ApiPath<'get'>>(
+  api: ApiClient,
   path: Path,
-  ...[optionalInput, options]: QueryArguments<RequestInput<'get', Path>>
-): UseInfiniteQueryResult<ResponseItem<Path>[]> {
-  const api = useApi();
-  const input: UntypedInput = optionalInput ?? {};
-
-  async function fetchPage(cursor: string | null) {
+  input: UntypedInput = {},
+  options?: QueryOptions,
+) {
+  async function fetchPage({ pageParam: cursor }: { pageParam: string | null }) {
     // openapi-fetch omits a null query parameter.
     const pageInput: UntypedInput = { ...input, query: { ...input.query, cursor } };
     const page = await api.sendRequest('get', path, pageInput as RequestInput<'get', Path>);
     return page as unknown as Page<ResponseItem<Path>>;
   }
 
-  return useInfiniteQuery({
+  return {
     ...resolveOptions(path, options),
     queryKey: [path, input, 'pages'],
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    queryFn: fetchPage,
     initialPageParam: null as string | null,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    getNextPageParam: (lastPage: Page<ResponseItem<Path>>) => lastPage.nextCursor,
+  };
+}
+
+/** Reads a GET endpoint. The query key is `[path, input]`. */
+export function useApiQuery<Path extends ApiPath<'get'>>(
+  path: Path,
+  ...[input, options]: QueryArguments<RequestInput<'get', Path>>
+): UseQueryResult<ResponseBody<'get', Path>> {
+  const api = useApi();
+  return useQuery<unknown, Error, ResponseBody<'get', Path>>(
+    buildQueryOptions(api, path, input, options),
+  );
+}
+
+/** Reads a cursor-paginated GET endpoint. `data` holds the items of all loaded pages. */
+export function usePagedQuery<Path extends ApiPath<'get'>>(
+  path: Path,
+  ...[input, options]: QueryArguments<RequestInput<'get', Path>>
+): UseInfiniteQueryResult<ResponseItem<Path>[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...buildPagedQueryOptions(api, path, input, options),
     select: flattenPages<ResponseItem<Path>>,
   });
+}
+
+/** Fills the cache for a later `useApiQuery` or `usePagedQuery`. A failed request is ignored. */
+export function usePrefetcher() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return useMemo(
+    () => ({
+      prefetchQuery: <Path extends ApiPath<'get'>>(path: Path, input: RequestInput<'get', Path>) =>
+        queryClient.query(buildQueryOptions(api, path, input)).catch(noop),
+      prefetchPages: <Path extends ApiPath<'get'>>(path: Path, input: RequestInput<'get', Path>) =>
+        queryClient.infiniteQuery(buildPagedQueryOptions(api, path, input)).catch(noop),
+    }),
+    [api, queryClient],
+  );
 }

@@ -1,5 +1,6 @@
 import type { Context } from '../context.ts';
 import type { App } from '../http/app.ts';
+import { registerAgreementRoutes } from './agreements/routes.ts';
 import { registerOperatorAuctionRoutes } from './auctions/operator-routes.ts';
 import { registerAuctionRoutes } from './auctions/routes.ts';
 import { registerAuthRoutes } from './auth/routes.ts';
@@ -9,11 +10,14 @@ import { registerBidRoutes } from './bids/routes.ts';
 import { registerBranchRoutes } from './branches/routes.ts';
 import { registerCertificateRoutes } from './certificates/routes.ts';
 import { registerDefaulterRoutes } from './defaulters/routes.ts';
+import { registerChitRoutes } from './chits/routes.ts';
+import { registerDashboardRoutes } from './dashboard/routes.ts';
 import { registerExploreRoutes } from './explore/routes.ts';
 import { registerFileRoutes } from './files/routes.ts';
 import { registerGroupRoutes } from './groups/routes.ts';
 import { registerHealthRoutes } from './health/routes.ts';
 import { registerKycRoutes } from './kyc/routes.ts';
+import { registerLedgerRoutes } from './ledger/routes.ts';
 import { registerOperatorPaymentRoutes } from './payments/operator-routes.ts';
 import { registerPaymentRoutes } from './payments/routes.ts';
 import { registerPlanRoutes } from './plans/routes.ts';
@@ -24,6 +28,7 @@ import { registerSubscriberRoutes } from './subscribers/routes.ts';
 import { registerUserRoutes } from './users/routes.ts';
 
 export function registerRoutes(app: App, context: Context): void {
+  registerAgreementRoutes(app, context);
   registerAuctionRoutes(app, context);
   registerAuthRoutes(app, context);
   registerBankAccountRoutes(app, context);
@@ -31,11 +36,14 @@ export function registerRoutes(app: App, context: Context): void {
   registerBranchRoutes(app, context);
   registerCertificateRoutes(app, context);
   registerDefaulterRoutes(app, context);
+  registerChitRoutes(app, context);
+  registerDashboardRoutes(app, context);
   registerExploreRoutes(app, context);
   registerFileRoutes(app, context);
   registerGroupRoutes(app, context);
   registerHealthRoutes(app, context);
   registerKycRoutes(app, context);
+  registerLedgerRoutes(app, context);
   registerOperatorBankAccountRoutes(app, context);
   registerOperatorAuctionRoutes(app, context);
   registerOperatorPaymentRoutes(app, context);

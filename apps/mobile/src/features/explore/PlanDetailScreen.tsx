@@ -53,7 +53,7 @@ export function PlanDetailScreen() {
           <Section title={t('groups.terms.title')}>
             <GroupTerms group={offer} />
           </Section>
-          <PlanDocuments offer={offer} />
+          <PlanDocuments plan={offer} />
           <HowItWorks terms={offer} />
         </>
       )}

@@ -5,14 +5,16 @@ import { ListRow, RowGroup, Section } from '../../ui';
 import { getStoredFilePath, useOpenDocument } from '../documents';
 import type { OfferDetail } from './queries';
 
-export function PlanDocuments({ offer }: { offer: OfferDetail }) {
+type DocumentIds = Pick<OfferDetail, 'byeLawsFileId' | 'draftAgreementFileId'>;
+
+export function PlanDocuments({ plan }: { plan: DocumentIds }) {
   const { t } = useTranslation();
 
   return (
     <Section title={t('explore.documents.title')}>
       <RowGroup>
-        <DocumentRow title={t('plans.byeLaws')} fileId={offer.byeLawsFileId} />
-        <DocumentRow title={t('plans.draftAgreement')} fileId={offer.draftAgreementFileId} />
+        <DocumentRow title={t('plans.byeLaws')} fileId={plan.byeLawsFileId} />
+        <DocumentRow title={t('plans.draftAgreement')} fileId={plan.draftAgreementFileId} />
       </RowGroup>
     </Section>
   );

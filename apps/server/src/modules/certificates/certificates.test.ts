@@ -32,6 +32,7 @@ async function insertSignedAgreement({ membershipId, userId }, content) {
       address: '4, Car Street, Salem',
       nomineeName: 'Arun Raman',
       nomineeRelationship: 'Spouse',
+      signedText: content,
       textHash: 'hash',
       fileId: await storeContent(content),
       signedAt: server.clock.getTime(),

@@ -43,3 +43,11 @@ export async function readFileBytes(context: Context, fileId: string): Promise<B
     .catch((error: unknown) => throwStorageError(context, error));
   return decryptBytes(context.secrets.encryptionKey, encrypted);
 }
+
+/** Deletes the row first: a foreign key then stops the deletion of a file that is in use. */
+export async function deleteUnusedFile(context: Context, fileId: string): Promise<void> {
+  await context.database.deleteFrom('files').where('id', '=', fileId).execute();
+  await context.fileStore
+    .deleteFile(fileId)
+    .catch((error: unknown) => throwStorageError(context, error));
+}

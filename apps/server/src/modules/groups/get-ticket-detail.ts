@@ -4,12 +4,9 @@ import type { Context } from '../../context.ts';
 import { readSnapshot } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
 import { listMembershipCertificates } from '../certificates/queries.ts';
-import { listPayments } from '../payments/list-payments.ts';
+import { listPayments, MAXIMUM_TICKET_PAYMENT_COUNT } from '../payments/list-payments.ts';
 import { getGroup } from './get-group.ts';
 import { selectRosterEntries } from './roster.ts';
-
-/** Three payments for each month of the longest term. */
-const MAXIMUM_PAYMENT_COUNT = 360;
 
 async function listInstalments(context: Context, membershipId: string, hasPendingPayment: boolean) {
   const instalments = await context.database
@@ -42,7 +39,7 @@ export function getTicketDetail(context: Context, membershipId: string) {
       .executeTakeFirstOrThrow(() => createNotFoundError('membership', membershipId));
     const { items: payments } = await listPayments(snapshot, {
       membershipId,
-      limit: MAXIMUM_PAYMENT_COUNT,
+      limit: MAXIMUM_TICKET_PAYMENT_COUNT,
     });
     const hasPendingPayment = payments.some(({ state }) => state === 'Pending');
     return {

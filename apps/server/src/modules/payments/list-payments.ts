@@ -1,6 +1,9 @@
 import type { Context } from '../../context.ts';
 import { readPage, type PageRequest } from '../../http/pagination.ts';
 
+/** Three payments for each month of the longest term. */
+export const MAXIMUM_TICKET_PAYMENT_COUNT = 360;
+
 /** Selects whole payments, with the names that `PaymentSummary` adds. */
 export function selectPaymentSummaries(context: Context) {
   return context.database

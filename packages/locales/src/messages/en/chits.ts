@@ -1,1 +1,72 @@
-export const chits = {};
+export const chits = {
+  title: 'My Chits',
+  name: '{{planName}} {{chitValuePaise, lakhs}}',
+  groupTicket: '{{groupCode}} · Ticket {{ticketNumber}}',
+  empty: {
+    title: 'No chits yet',
+    message: 'Save every month with a group, and take the lump sum when you need it.',
+  },
+  phase: {
+    NotStarted: 'Waiting to start',
+    Closed: 'Completed',
+    Cancelled: 'Group cancelled',
+    Removed: 'Removed from group',
+  },
+  held: {
+    status: 'Held for you',
+    Initiated: 'Pay {{amountPaise, rupees}} by {{expiresAt, dateTime}} to keep this ticket',
+    Pending: 'The ticket is yours once the branch confirms your {{amountPaise, rupees}}',
+  },
+  unconfirmed: {
+    Initiated: 'Finish paying {{amountPaise, rupees}}',
+    Pending: '{{amountPaise, rupees}} sent',
+  },
+  pastChits: 'Past chits',
+  pledged: 'Pledged',
+  instalmentOf: 'Instalment {{monthNumber}} of {{memberCount}}',
+  nextUpTo: 'Next, up to',
+  dueDate: 'Due date',
+  paidOf: '{{paidCount}} of {{memberCount}} paid',
+  starts: 'Starts {{startDate, date}}',
+  ends: 'Ends {{lastDueDate, monthYear}}',
+  ended: 'Ended {{endedAt, date}}',
+  totalPaid: 'Total paid',
+  dividendEarned: 'Dividend earned',
+  refundToCome: 'Refund to come',
+  payAmount: 'Pay {{amountPaise, rupees}}',
+  notices: {
+    NotStarted: 'The group starts once every ticket is taken and the Registrar permits it.',
+    overdue: 'You cannot bid until the overdue amount is paid and confirmed.',
+    overduePrized: 'Please pay now. Missed instalments can be recovered from your prize or surety.',
+    removalTitle: 'Removal notice',
+    removal: 'Pay all that is overdue by {{deadline, date}} to keep this ticket.',
+    pledged:
+      'This ticket is surety for another prize, so it cannot bid. You can ask for its release.',
+    Closed: 'This chit is complete and nothing is owed. Your records stay here.',
+    Cancelled: 'The group did not start. Everything you paid is refundable.',
+    Removed:
+      'This ticket was taken back for missed instalments. What you paid is refundable, less a fee.',
+  },
+  tabs: {
+    payments: 'Payments',
+    certificates: 'Certificates',
+    plan: 'Plan',
+  },
+  noPayments: 'Payments that you make on this ticket will be here, with their receipts.',
+  ledgerHint: 'Every entry of this chit, and its statement',
+  allInstalments: 'All instalments',
+  certificates: {
+    issued: 'Added {{issuedAt, date}}',
+    missing: 'Not added yet',
+    unsigned: 'Not signed yet',
+    offline: 'Connect to the internet to open a certificate',
+  },
+  chart: {
+    title: 'Discount and dividend by month',
+    empty: 'The chart starts after the first auction.',
+    shared: 'Shared as dividend',
+    winner: 'Ticket {{winnerTicketNumber}} won {{prizePaise, rupees}}',
+    previous: 'Previous month',
+    next: 'Next month',
+  },
+};

@@ -1,1 +1,50 @@
-export const ledger = {};
+export const ledger = {
+  title: 'Ledger',
+  allChits: 'All chits',
+  allTypes: 'All types',
+  type: 'Type',
+  date: 'Date',
+  balance: 'Balance',
+  balanceAfter: 'Balance after this',
+  balanceExplanation:
+    'A balance is what you paid and earned on a ticket, less what you took. It goes below zero after a prize, and ends at zero.',
+  correction: 'Correction',
+  correctionExplanation: 'Entries are never erased. This one corrects an earlier entry.',
+  reversedExplanation: 'This payment was reversed later. A correction cancels this entry.',
+  viewPayment: 'View payment',
+  empty: {
+    title: 'No entries yet',
+    message: 'Every instalment, dividend and prize will be recorded here.',
+  },
+  noMatches: 'No entries match these filters',
+  clearFilters: 'Show all entries',
+  entries: {
+    paymentReversed: 'Payment reversed',
+    unappliedPayment: 'Not applied to a ticket',
+    dividend: 'From month {{monthNumber}}',
+    dividendsWithdrawn: 'Taken back on removal',
+    earlierDividends: 'From earlier months',
+    discount: 'Won month {{monthNumber}}',
+    gst: 'GST on the commission',
+    removalFee: 'For removal from the group',
+    paidOut: 'Paid to you',
+  },
+  explanations: {
+    Instalment: 'Money paid in for your chit.',
+    Dividend: "Your share of the winner's discount. It lowers your next instalment.",
+    Discount: 'The part of the chit value that you gave up to take the prize.',
+    Prize: 'The lump sum that you won, after GST.',
+    Refund: 'Money returned to your bank account.',
+    Fee: 'GST on a prize, or the charge for a removed ticket.',
+  },
+  statement: {
+    action: 'Statement',
+    title: 'Ledger statement',
+    particulars: 'Particulars',
+    amount: 'Amount',
+    total: 'Total',
+  },
+  errors: {
+    LEDGER_STATEMENT_TOO_LONG: 'This is too long for one statement. Choose one chit at a time.',
+  },
+};

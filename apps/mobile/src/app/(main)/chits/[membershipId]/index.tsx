@@ -1,0 +1,1 @@
+export { ChitDetailScreen as default } from '../../../../features/chits/detail/ChitDetailScreen';

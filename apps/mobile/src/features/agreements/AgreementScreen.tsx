@@ -1,0 +1,56 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, navigateBack, QueryBoundary, Screen, SuccessView } from '../../ui';
+import { buildCertificateSource } from '../chits';
+import { useOpenDocument } from '../documents';
+import { useAgreement, type Agreement } from './queries';
+import { SigningScreen } from './SigningScreen';
+
+export function AgreementScreen() {
+  const { t } = useTranslation();
+  const { membershipId } = useLocalSearchParams<{ membershipId: string }>();
+  const query = useAgreement(membershipId);
+
+  return (
+    <QueryBoundary query={query} title={t('agreements.title')} skeleton={['details', 'details']}>
+      {(agreement) =>
+        agreement.isAgreementDue ? (
+          <SigningScreen latestAgreement={agreement} onSigned={query.refetch} />
+        ) : (
+          <OutcomeScreen agreement={agreement} />
+        )
+      }
+    </QueryBoundary>
+  );
+}
+
+/** The agreement is signed, or its chit ended before she signed. */
+function OutcomeScreen({ agreement }: { agreement: Agreement }) {
+  const { t } = useTranslation();
+  const openDocument = useOpenDocument();
+
+  return (
+    <Screen
+      title={t('agreements.title')}
+      subtitle={t('chits.groupTicket', agreement)}
+      footer={<Button label={t('ui.actions.done')} onPress={navigateBack} />}
+    >
+      {agreement.signedAt === null ? (
+        <EmptyState illustration="ledger" title={t('agreements.ended')} />
+      ) : (
+        <>
+          <SuccessView
+            title={t('agreements.signed.title')}
+            message={t('agreements.signed.message', agreement)}
+          />
+          <Button
+            variant="secondary"
+            label={t('agreements.signed.view')}
+            onPress={() => openDocument(buildCertificateSource(t, agreement, 'Agreement'))}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

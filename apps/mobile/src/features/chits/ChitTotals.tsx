@@ -1,0 +1,26 @@
+import { formatRupees } from '@chit/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Stat, StatRow } from '../../ui';
+import type { ChitSummary } from './queries';
+
+export function ChitTotals({ chit }: { chit: ChitSummary }) {
+  const { t } = useTranslation();
+  const isRefundable = chit.phase === 'Removed' || chit.phase === 'Cancelled';
+
+  return (
+    <StatRow>
+      <Stat label={t('chits.totalPaid')} value={formatRupees(chit.totalPaidPaise)} />
+      {!isRefundable && (
+        <Stat
+          label={t('chits.dividendEarned')}
+          value={formatRupees(chit.dividendEarnedPaise)}
+          color="earnings"
+        />
+      )}
+      {isRefundable && chit.balancePaise > 0 && (
+        <Stat label={t('chits.refundToCome')} value={formatRupees(chit.balancePaise)} />
+      )}
+    </StatRow>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../ui';
+import type { Chit } from '../queries';
+import { RemovalNotice } from '../RemovalNotice';
+
+export function ChitNotices({ chit }: { chit: Chit }) {
+  const { t } = useTranslation();
+  const { phase } = chit;
+
+  return (
+    <>
+      {phase !== 'Running' && (
+        <Notice
+          tone={phase === 'Closed' ? 'success' : 'info'}
+          message={t(`chits.notices.${phase}`)}
+        />
+      )}
+      <ArrearsNotice chit={chit} />
+      {chit.isPledged && (
+        <Notice
+          icon={Lock}
+          title={t('chits.pledged')}
+          message={t('chits.notices.pledged')}
+          onPress={() => router.push('/service-requests')}
+        />
+      )}
+    </>
+  );
+}
+
+function ArrearsNotice({ chit: { removalNoticeAt, nextInstalment, status } }: { chit: Chit }) {
+  const { t } = useTranslation();
+  if (removalNoticeAt !== null) return <RemovalNotice sentAt={removalNoticeAt} />;
+  if (nextInstalment?.state !== 'Overdue') return null;
+
+  return (
+    <Notice
+      tone="danger"
+      title={t('dashboard.payments.overdue', nextInstalment)}
+      message={t(status === 'NPS' ? 'chits.notices.overdue' : 'chits.notices.overduePrized')}
+    />
+  );
+}

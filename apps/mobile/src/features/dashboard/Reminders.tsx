@@ -1,0 +1,57 @@
+import type { AlertType } from '@chit/locales';
+import { router } from 'expo-router';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, RowGroup } from '../../ui';
+import { AgreementReminder } from '../chits';
+import type { Dashboard } from './queries';
+
+export function Reminders({ dashboard }: { dashboard: Dashboard }) {
+  const { t } = useTranslation();
+
+  function describeChit(chit: Dashboard['chitsAwaitingAgreement'][number]): string {
+    return `${t('chits.name', chit)} · ${t('ui.ticket', chit)}`;
+  }
+
+  return (
+    <RowGroup>
+      {dashboard.chitsAwaitingSurety.map((chit) => (
+        <ListRow
+          key={chit.membershipId}
+          icon={Trophy}
+          tone="warning"
+          title={t('dashboard.suretyPending')}
+          subtitle={describeChit(chit)}
+          onPress={() => router.push(`/chits/${chit.membershipId}`)}
+        />
+      ))}
+      {dashboard.chitsAwaitingAgreement.map((chit) => (
+        <AgreementReminder
+          key={chit.membershipId}
+          membershipId={chit.membershipId}
+          subtitle={describeChit(chit)}
+        />
+      ))}
+      {dashboard.enrolmentAlerts.map((alert) => (
+        <EnrolmentAlertRow key={alert.id} alert={alert} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function EnrolmentAlertRow({ alert }: { alert: Dashboard['enrolmentAlerts'][number] }) {
+  const { t } = useTranslation();
+  const type = alert.type as AlertType;
+
+  return (
+    <ListRow
+      icon={Ticket}
+      tone="info"
+      title={t(`alertMessages.${type}.title`, { replace: alert.parameters })}
+      subtitle={t(`alertMessages.${type}.body`, { replace: alert.parameters })}
+      onPress={() => router.navigate(alert.path)}
+    />
+  );
+}

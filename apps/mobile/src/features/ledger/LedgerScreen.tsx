@@ -1,0 +1,67 @@
+import { useLocalSearchParams } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListScreen, type EmptyStateProps } from '../../ui';
+import { useNoChitsState } from '../chits';
+import { useOpenDocument } from '../documents';
+import { EntryRow } from './EntryRow';
+import { EntrySheet } from './EntrySheet';
+import { LedgerFilters } from './LedgerFilters';
+import { buildStatementPath, useLedger, type LedgerEntry, type LedgerFilter } from './queries';
+
+export function LedgerScreen() {
+  const { t } = useTranslation();
+  const { membershipId } = useLocalSearchParams<{ membershipId?: string }>();
+  const [filter, setFilter] = useState<LedgerFilter>({ membershipId });
+  const [selectedEntry, setSelectedEntry] = useState<LedgerEntry | null>(null);
+  const query = useLedger(filter);
+  const isFiltered = filter.membershipId !== undefined || filter.type !== undefined;
+  const isEmpty = query.data?.length === 0;
+
+  const noEntriesState: EmptyStateProps = {
+    illustration: 'ledger',
+    title: t('ledger.empty.title'),
+    message: t('ledger.empty.message'),
+    action: useNoChitsState().action,
+  };
+  const noMatchesState: EmptyStateProps = {
+    illustration: 'search',
+    title: t('ledger.noMatches'),
+    action: { label: t('ledger.clearFilters'), onPress: () => setFilter({}) },
+  };
+
+  return (
+    <>
+      <ListScreen
+        title={t('ledger.title')}
+        headerRight={query.data && !isEmpty && <StatementButton filter={filter} />}
+        header={(isFiltered || !isEmpty) && <LedgerFilters filter={filter} onChange={setFilter} />}
+        query={query}
+        layout="joined"
+        getItemKey={({ id }) => String(id)}
+        renderItem={(entry) => <EntryRow entry={entry} onPress={() => setSelectedEntry(entry)} />}
+        empty={isFiltered ? noMatchesState : noEntriesState}
+      />
+      {selectedEntry && <EntrySheet entry={selectedEntry} onClose={() => setSelectedEntry(null)} />}
+    </>
+  );
+}
+
+function StatementButton({ filter }: { filter: LedgerFilter }) {
+  const { t } = useTranslation();
+  const openDocument = useOpenDocument();
+
+  return (
+    <Button
+      compact
+      variant="text"
+      icon={FileText}
+      label={t('ledger.statement.action')}
+      onPress={() =>
+        openDocument({ path: buildStatementPath(filter), title: t('ledger.statement.title') })
+      }
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { createCancelledChit, createThirdMonthGroup } from '@chit/test/factories/chits.ts';
+import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
+import {
+  createGroupWithDues,
+  createHold,
+  createPendingPayment,
+} from '@chit/test/factories/payments.ts';
+import { addMember } from '@chit/test/factories/running-groups.ts';
+import { createSubscriber } from '@chit/test/factories/users.ts';
+import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { expect, test } from 'vitest';
+
+const server = await setUpTestServer();
+
+async function readChit({ api, membershipId }) {
+  return (await api.get(`/chits/${membershipId}`)).data;
+}
+
+test('lists a held ticket apart from her chits', async () => {
+  const user = await createSubscriber(server);
+  const { id } = await createHold(server, user, (await createOpenGroup(server)).id);
+
+  const response = await user.api.get('/chits');
+
+  expect(response.data).toMatchObject({ heldTickets: [{ id, ticketNumber: 1 }], chits: [] });
+});
+
+test('lists ended chits last', async () => {
+  const member = await createCancelledChit(server);
+  await addMember(server, (await createOpenGroup(server)).id, member);
+
+  const { chits } = (await member.api.get('/chits')).data;
+
+  expect(chits.map(({ phase }) => phase)).toEqual(['NotStarted', 'Cancelled']);
+});
+
+test('shows the refund of a cancelled chit, with nothing to pay or sign', async () => {
+  const chit = await readChit(await createCancelledChit(server));
+
+  expect(chit).toMatchObject({
+    balancePaise: 1_00_000_00,
+    nextInstalment: null,
+    isAgreementDue: false,
+  });
+});
+
+test('has the progress, totals and results of a running chit', async () => {
+  const { member } = await createThirdMonthGroup(server);
+
+  expect(await readChit(member)).toMatchObject({
+    currentMonthNumber: 3,
+    paidCount: 2,
+    totalPaidPaise: 19_000_00,
+    dividendEarnedPaise: 1_800_00,
+    monthResults: [{ dividendPaise: 800_00 }, { dividendPaise: 1_000_00 }],
+  });
+});
+
+test('counts money paid ahead in the total paid', async () => {
+  const { member } = await createGroupWithDues(server);
+
+  await createConfirmedPayment(server, member.membershipId, { amountPaise: 10_000_00 });
+
+  expect(await readChit(member)).toMatchObject({
+    totalPaidPaise: 20_000_00,
+    excessPaise: 1_500_00,
+  });
+});
+
+test('shows as Pending only the instalments that the payment reaches', async () => {
+  const { group, member } = await createGroupWithDues(server);
+  await settleNextMonth(server, group.id, { winnerTicketNumber: 3 });
+
+  await createPendingPayment(server, member, { amountPaise: 8_500_00 });
+
+  const { instalments } = await readChit(member);
+  expect(instalments.map(({ state }) => state)).toEqual(['Paid', 'Pending', 'Due']);
+});
+
+test("shows a new holder none of the previous holder's payments", async () => {
+  const { membershipId } = (await createGroupWithDues(server)).member;
+  const { api, userId } = await createSubscriber(server);
+
+  await server.database
+    .updateTable('memberships')
+    .set({ userId })
+    .where('id', '=', membershipId)
+    .execute();
+
+  expect(await readChit({ api, membershipId })).toMatchObject({ paidCount: 1, payments: [] });
+});

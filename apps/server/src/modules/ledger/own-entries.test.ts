@@ -1,0 +1,102 @@
+import { createThirdMonthGroup } from '@chit/test/factories/chits.ts';
+import { createConfirmedPayment } from '@chit/test/factories/money.ts';
+import {
+  confirmAsOperator,
+  createGroupWithDues,
+  createHold,
+} from '@chit/test/factories/payments.ts';
+import { addMember } from '@chit/test/factories/running-groups.ts';
+import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
+import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { readPdfText } from '@chit/test/support/read-pdf-text.ts';
+import { expect, test } from 'vitest';
+
+import { reversePayment } from '../payments/reverse-payment.ts';
+
+const server = await setUpTestServer();
+
+async function readEntries(user, query = '') {
+  return (await user.api.get(`/ledger${query}`)).data.items;
+}
+
+test('lists only her own entries, newest first, with running balances', async () => {
+  const { member } = await createGroupWithDues(server);
+
+  expect(await readEntries(member)).toMatchObject([
+    { type: 'Dividend', amountPaise: 1_500_00, balancePaise: 11_500_00, settledMonthNumber: 1 },
+    { type: 'Instalment', amountPaise: 10_000_00, balancePaise: 10_000_00, firstMonthNumber: 1 },
+  ]);
+});
+
+test('includes money that belongs to no ticket', async () => {
+  const { group } = await createGroupWithDues(server);
+  const user = await createSubscriber(server);
+  const hold = await createHold(server, user, group.id);
+
+  await confirmAsOperator(server, hold, { amountPaise: 500_00 });
+
+  expect(await readEntries(user)).toMatchObject([
+    { membershipId: null, amountPaise: 500_00, paymentId: hold.id },
+  ]);
+});
+
+test('filters by chit and type together', async () => {
+  const { group, member } = await createGroupWithDues(server);
+  const { membershipId } = await addMember(server, group.id, member);
+
+  const entries = await readEntries(member, `?membershipId=${membershipId}&type=Instalment`);
+
+  expect(entries).toMatchObject([{ membershipId, amountPaise: 18_500_00 }]);
+});
+
+test.each(['/ledger', '/ledger/statement'])("%s refuses another member's chit", async (path) => {
+  const { group, member } = await createGroupWithDues(server);
+
+  const response = await member.api.get(`${path}?membershipId=${group.members[1].membershipId}`);
+
+  expect(response.error.code).toBe('NOT_FOUND');
+});
+
+test('repeats no entry when one is posted between two pages', async () => {
+  const { member } = await createThirdMonthGroup(server);
+  const { nextCursor } = (await member.api.get('/ledger?limit=2')).data;
+  await createConfirmedPayment(server, member.membershipId);
+
+  const entries = await readEntries(member, `?cursor=${nextCursor}`);
+
+  expect(entries.map(({ amountPaise }) => amountPaise)).toEqual([1_000_00, 10_000_00]);
+});
+
+test('marks a correction and the entry that it cancels', async () => {
+  const { member } = await createGroupWithDues(server);
+  const payment = await createConfirmedPayment(server, member.membershipId);
+
+  await reversePayment(server.context, await getDefaultOperator(server), payment.id, 'Duplicate');
+
+  expect(await readEntries(member, '?limit=2')).toMatchObject([
+    { amountPaise: -8_500_00, isCorrection: true, isReversed: false },
+    { amountPaise: 8_500_00, isCorrection: false, isReversed: true },
+  ]);
+});
+
+test("gives a new holder the ticket's entries without their receipts", async () => {
+  const { member } = await createGroupWithDues(server);
+  const newHolder = await createSubscriber(server);
+
+  await server.database
+    .updateTable('memberships')
+    .set({ userId: newHolder.userId })
+    .where('id', '=', member.membershipId)
+    .execute();
+
+  expect(await readEntries(newHolder, '?type=Instalment')).toMatchObject([{ paymentId: null }]);
+});
+
+test('prints the filtered entries and their total in the statement', async () => {
+  const { member } = await createThirdMonthGroup(server);
+
+  const text = await readPdfText((await member.api.get('/ledger/statement?type=Dividend')).data);
+
+  expect(text).toMatch(/From month 1.*₹1,000.*From month 2.*₹800.*Total.*₹1,800/s);
+  expect(text).not.toContain('Instalment');
+});

@@ -1,0 +1,84 @@
+import { addDays } from '../dates/business-date.ts';
+import { calculateNextDueDate, DUE_NOTICE_DAYS, isOverdue } from '../dates/due-date.ts';
+import { sumPaise } from '../money/paise.ts';
+import { allocatePayments } from './instalment.ts';
+
+/** An Upcoming instalment does not exist yet: the next auction will set its dividend. */
+export const NEXT_INSTALMENT_STATES = ['Overdue', 'Due', 'Pending', 'Upcoming'] as const;
+
+export type NextInstalment = {
+  state: (typeof NEXT_INSTALMENT_STATES)[number];
+  firstMonthNumber: number;
+  lastMonthNumber: number;
+  dueDate: string;
+  /** For an Upcoming instalment this is the gross, which is its upper limit. */
+  amountPaise: number;
+};
+
+type Instalment = {
+  monthNumber: number;
+  dueDate: string;
+  grossPaise: number;
+  outstandingPaise: number;
+};
+
+interface Ticket {
+  startDate: string;
+  memberCount: number;
+  /** Every instalment created so far, oldest first. */
+  instalments: readonly Instalment[];
+  unconfirmedPaise: number;
+}
+
+function mergeOpenInstalments(instalments: readonly Instalment[]) {
+  const openInstalments = instalments.filter(({ outstandingPaise }) => outstandingPaise > 0);
+  const first = openInstalments[0];
+  const last = openInstalments.at(-1);
+  if (first === undefined || last === undefined) return null;
+  return {
+    firstMonthNumber: first.monthNumber,
+    lastMonthNumber: last.monthNumber,
+    dueDate: first.dueDate,
+    amountPaise: sumPaise(openInstalments.map(({ outstandingPaise }) => outstandingPaise)),
+  };
+}
+
+function deductUnconfirmedPayments({ instalments, unconfirmedPaise }: Ticket): Instalment[] {
+  const allocationsPaise = allocatePayments(
+    unconfirmedPaise,
+    instalments.map(({ outstandingPaise }) => outstandingPaise),
+  );
+  return instalments.map((instalment, index) => ({
+    ...instalment,
+    outstandingPaise: instalment.outstandingPaise - (allocationsPaise[index] ?? 0),
+  }));
+}
+
+/** Returns what a ticket pays next, with all arrears as one amount. Null once the term is paid. */
+export function getNextInstalment(ticket: Ticket, today: string): NextInstalment | null {
+  const payable = mergeOpenInstalments(deductUnconfirmedPayments(ticket));
+  if (payable) return { ...payable, state: isOverdue(payable.dueDate, today) ? 'Overdue' : 'Due' };
+
+  const unconfirmed = mergeOpenInstalments(ticket.instalments);
+  if (unconfirmed) return { ...unconfirmed, state: 'Pending' };
+
+  const latest = ticket.instalments.at(-1);
+  if (latest === undefined || latest.monthNumber === ticket.memberCount) return null;
+  const monthNumber = latest.monthNumber + 1;
+  return {
+    state: 'Upcoming',
+    firstMonthNumber: monthNumber,
+    lastMonthNumber: monthNumber,
+    dueDate: calculateNextDueDate({ startDate: ticket.startDate, monthNumber, settledDate: today }),
+    amountPaise: latest.grossPaise,
+  };
+}
+
+export function isPayable({ state }: NextInstalment): boolean {
+  return state === 'Overdue' || state === 'Due';
+}
+
+/** Whether it is payable, and its due date is past or within `DUE_NOTICE_DAYS`. */
+export function isDueSoon(instalment: NextInstalment, today: string): boolean {
+  return isPayable(instalment) && instalment.dueDate <= addDays(today, DUE_NOTICE_DAYS);
+}
