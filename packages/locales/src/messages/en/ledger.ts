@@ -35,7 +35,7 @@ export const ledger = {
     Discount: 'The part of the chit value that you gave up to take the prize.',
     Prize: 'The lump sum that you won, after GST.',
     Refund: 'Money returned to your bank account.',
-    Fee: 'GST on a prize, or the charge for a removed ticket.',
+    Fee: 'GST taken from a prize, or the charge for a removed ticket.',
   },
   statement: {
     action: 'Statement',

@@ -1,1 +1,50 @@
-export const ledger = {};
+export const ledger = {
+  title: 'पासबुक',
+  allChits: 'सभी चिट',
+  allTypes: 'सभी प्रकार',
+  type: 'प्रकार',
+  date: 'तारीख',
+  balance: 'शेष',
+  balanceAfter: 'इसके बाद शेष',
+  balanceExplanation:
+    'टिकट पर जमा और कमाई में से ली गई रकम घटाने पर शेष बचता है। इनामी राशि के बाद यह शून्य से नीचे जाता है और अंत में शून्य होता है।',
+  correction: 'सुधार',
+  correctionExplanation: 'एंट्री कभी मिटाई नहीं जाती। यह पिछली एंट्री को सुधारती है।',
+  reversedExplanation: 'यह भुगतान बाद में पलट दिया गया। एक सुधार इस एंट्री को रद्द करता है।',
+  viewPayment: 'भुगतान देखें',
+  empty: {
+    title: 'अभी कोई एंट्री नहीं',
+    message: 'हर किस्त, डिविडेंड और इनामी राशि यहाँ दर्ज होगी।',
+  },
+  noMatches: 'इन फ़िल्टर में कोई एंट्री नहीं',
+  clearFilters: 'सभी एंट्री दिखाएँ',
+  entries: {
+    paymentReversed: 'भुगतान पलटा गया',
+    unappliedPayment: 'किसी टिकट में नहीं लगा',
+    dividend: 'महीना {{monthNumber}} से',
+    dividendsWithdrawn: 'हटाने पर वापस लिया',
+    earlierDividends: 'पिछले महीनों से',
+    discount: 'महीना {{monthNumber}} जीता',
+    gst: 'कमीशन पर GST',
+    removalFee: 'ग्रुप से हटाने का',
+    paidOut: 'आपको दिया गया',
+  },
+  explanations: {
+    Instalment: 'आपकी चिट में जमा हुआ पैसा।',
+    Dividend: 'विजेता की छूट में आपका हिस्सा। इससे अगली किस्त घटती है।',
+    Discount: 'चिट उठाने के लिए आपने चिट राशि का जो हिस्सा छोड़ा।',
+    Prize: 'GST के बाद आपकी जीती एकमुश्त रकम।',
+    Refund: 'आपके बैंक खाते में लौटाया गया पैसा।',
+    Fee: 'चिट उठाने पर GST, या हटाए गए टिकट का शुल्क।',
+  },
+  statement: {
+    action: 'स्टेटमेंट',
+    title: 'पासबुक स्टेटमेंट',
+    particulars: 'विवरण',
+    amount: 'राशि',
+    total: 'कुल',
+  },
+  errors: {
+    LEDGER_STATEMENT_TOO_LONG: 'यह एक स्टेटमेंट के लिए बहुत लंबा है। एक बार में एक चिट चुनें।',
+  },
+};
