@@ -8,6 +8,19 @@ const PAST_MONTHS = [
   1_50_000_00, 1_32_000_00, 1_10_500_00, 92_000_00, 74_500_00, 51_000_00, 38_000_00,
 ].map((discountPaise) => ({ discountPaise }));
 
+/** Drags the upper thumb of the value slider to a third of its track. */
+async function narrowValueRange({ page, t }) {
+  await page.getByText('Samruddhi').waitFor();
+  const slider = page.getByRole('group', { name: t('plans.terms.chitValue') });
+  const { x, y, width, height } = await slider.boundingBox();
+  const trackY = y + height - 24;
+  await page.mouse.move(x + width - 14, trackY);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 3, trackY, { steps: 5 });
+  await page.mouse.up();
+  await page.getByText('Samruddhi').waitFor({ state: 'hidden' });
+}
+
 test('explore without auction history', async ({ server, captureScreen }) => {
   const user = await createUser(server, { kycState: 'Submitted' });
   await captureScreen('explore', 'empty', { user, path: '/explore' });
@@ -72,6 +85,11 @@ test('explore with auction history', async ({ server, captureScreen }) => {
     path: '/explore',
     variants: 'all',
     states: GENERIC_STATES,
+  });
+  await captureScreen('explore', 'filtered', {
+    user,
+    path: '/explore',
+    interact: narrowValueRange,
   });
   await captureScreen('plan-detail', 'default', {
     user,

@@ -49,6 +49,7 @@ export function RosterRow(props: RosterRowProps) {
       subtitle={account.text}
       subtitleColor={account.color}
       trailing={!entry.isVacant && <TicketStatusChip entry={entry} />}
+      chevron={false}
       onPress={() => router.push(`/operator/memberships/${entry.id}`)}
     />
   );

@@ -1,5 +1,6 @@
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { confirmAsOperator, createHold } from '@chit/test/factories/payments.ts';
+import { createRefundInput } from '@chit/test/factories/prizes.ts';
 import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -27,6 +28,30 @@ test("leaves a subscriber's whole payment as her balance", async () => {
 
   const { data } = await api.get(`/operator/memberships/${membershipId}`);
   expect(data).toMatchObject({ group: { status: 'Cancelled' }, balancePaise: 1_00_000_00 });
+});
+
+test('makes a confirmed payment refundable in full', async () => {
+  const group = await createOpenGroup(server);
+  const { membershipId } = await addMember(server, group.id);
+
+  await postCancellation(group);
+
+  expect(await createRefundInput(server, membershipId)).toMatchObject({ amountPaise: 1_00_000_00 });
+});
+
+test('records the reason in the audit log', async () => {
+  const group = await createOpenGroup(server);
+
+  await postCancellation(group);
+
+  const entries = await server.database
+    .selectFrom('auditEntries')
+    .selectAll()
+    .where('groupId', '=', group.id)
+    .execute();
+  expect(entries).toMatchObject([
+    { action: 'groupCancelled', parameters: { reason: 'Too few subscribers' } },
+  ]);
 });
 
 test('cancels every unpaid instalment', async () => {

@@ -1,6 +1,13 @@
 import { createCompletedGroup } from '@chit/test/factories/completed-groups.ts';
 import { createDraftGroup, uploadGroupCertificate } from '@chit/test/factories/draft-groups.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
+import {
+  createGroupWithDefaulter,
+  createPayout,
+  createRefund,
+  createRemoval,
+} from '@chit/test/factories/prizes.ts';
 import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -133,6 +140,25 @@ describe('close', () => {
     const response = await postTransition(group, 'close');
 
     expect(response.error.code).toBe('GROUP_MONTHS_UNSETTLED');
+  });
+
+  test("is refused until a removed subscriber's refund is paid", async () => {
+    const { group, member } = await createGroupWithDefaulter(server, {
+      memberCount: 2,
+      vacantCount: 0,
+    });
+    const vacancy = await createRemoval(server, member.membershipId);
+    await settleNextMonth(server, group.id, { winnerTicketNumber: member.ticketNumber });
+    await createConfirmedPayment(server, vacancy.id);
+    await createPayout(server, vacancy.id);
+    await createPayout(server, group.members[1].membershipId);
+
+    const responseBeforeRefund = await postTransition(group, 'close');
+    await createRefund(server, member.membershipId);
+    const responseAfterRefund = await postTransition(group, 'close');
+
+    expect(responseBeforeRefund.error.code).toBe('GROUP_ACCOUNTS_UNCLEARED');
+    expect(responseAfterRefund.status).toBe(200);
   });
 
   test('requires every prize to be paid', async () => {
