@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui';
-import { useOpenDocument } from '../documents';
+import { useOpenMinutes } from '../auctions/use-open-minutes';
 
 interface AuctionButtonProps {
   auctionId: string;
@@ -29,19 +29,14 @@ export function MinutesButton({
   monthNumber,
 }: AuctionButtonProps & { groupCode: string; monthNumber: number }) {
   const { t } = useTranslation();
-  const openDocument = useOpenDocument();
-  const minutes = {
-    path: `/auctions/${auctionId}/minutes`,
-    title: t('settlements.minutes.title'),
-    fileName: `minutes-${groupCode}-month-${monthNumber}`,
-  };
+  const openMinutes = useOpenMinutes();
 
   return (
     <Button
       compact
       variant={variant}
       label={t('operatorAuctions.actions.minutes')}
-      onPress={() => openDocument(minutes)}
+      onPress={() => openMinutes({ id: auctionId, groupCode, monthNumber })}
     />
   );
 }

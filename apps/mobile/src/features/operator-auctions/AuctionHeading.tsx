@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, Stack, Text } from '../../ui';
-import type { AuctionTerms, MonitoredAuction } from './queries';
+import type { Auction } from '../auctions/queries';
+import type { MonitoredAuction } from './queries';
 
 interface AuctionHeadingProps {
-  auction: MonitoredAuction | AuctionTerms;
+  auction: MonitoredAuction | Auction;
   badge?: ReactNode;
 }
 

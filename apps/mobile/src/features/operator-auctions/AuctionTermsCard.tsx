@@ -2,11 +2,11 @@ import { formatRupees } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Card, DetailRow, Divider, LiveBadge } from '../../ui';
+import type { Auction } from '../auctions/queries';
 import { AuctionHeading } from './AuctionHeading';
-import type { AuctionTerms } from './queries';
 
 /** Identifies the auction that a form is about. */
-export function AuctionTermsCard({ auction }: { auction: AuctionTerms }) {
+export function AuctionTermsCard({ auction }: { auction: Auction }) {
   const { t } = useTranslation();
   const { state, startsAt, topDiscountPaise } = auction;
 

@@ -21,14 +21,15 @@ import {
   Stack,
   useValidatedForm,
 } from '../../ui';
+import type { Auction } from '../auctions/queries';
 import { FILE_RULE, FileUploadField } from '../documents';
 import { AuctionTermsCard } from './AuctionTermsCard';
-import { useEnterAdvanceBid, type AuctionTerms, type AuctionTicket } from './queries';
+import { useEnterAdvanceBid, type AuctionTicket } from './queries';
 import { useConfirmedSubmission } from './use-confirmed-submission';
 
 const EMPTY_INPUT = { membershipId: '', maximumDiscountPaise: '', authorityFileId: '' };
 
-function buildRules({ limits }: AuctionTerms, minimumBidPaise: number) {
+function buildRules({ limits }: Auction, minimumBidPaise: number) {
   const { capPaise } = limits;
   return {
     membershipId: buildChoiceRule(),
@@ -49,7 +50,7 @@ export function AuthorizedBidForm({
   auction,
   tickets,
 }: {
-  auction: AuctionTerms;
+  auction: Auction;
   tickets: AuctionTicket[];
 }) {
   const { t } = useTranslation();

@@ -2,15 +2,16 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../ui';
+import { useAuction } from '../auctions/queries';
 import { AuthorizedBidForm } from './AuthorizedBidForm';
-import { useAuctionTerms, useAuctionTickets } from './queries';
+import { useAuctionTickets } from './queries';
 
 const SKELETON = ['card', 'field', 'field'] as const;
 
 export function AuthorizedBidScreen() {
   const { t } = useTranslation();
   const { auctionId } = useLocalSearchParams<{ auctionId: string }>();
-  const auctionQuery = useAuctionTerms(auctionId);
+  const auctionQuery = useAuction(auctionId);
   const ticketsQuery = useAuctionTickets(auctionId);
   const title = t('operatorAuctions.advanceBid.title');
 

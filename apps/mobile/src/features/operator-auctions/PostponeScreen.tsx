@@ -26,8 +26,9 @@ import {
   useValidatedForm,
   type FormOutput,
 } from '../../ui';
+import { useAuction, type Auction } from '../auctions/queries';
 import { AuctionTermsCard } from './AuctionTermsCard';
-import { useAuctionTerms, usePostponeAuction, type AuctionTerms } from './queries';
+import { usePostponeAuction } from './queries';
 import { StartTimeCard } from './StartTimeCard';
 import { useConfirmedSubmission } from './use-confirmed-submission';
 
@@ -39,7 +40,7 @@ const RULES = {
   reason: buildTextRule({ minLength: 3, maxLength: MAXIMUM_REASON_LENGTH }),
 };
 
-function PostponeForm({ auction }: { auction: AuctionTerms }) {
+function PostponeForm({ auction }: { auction: Auction }) {
   const { t } = useTranslation();
   const serverClock = useServerClock();
   const currentStart = new Date(auction.startsAt);
@@ -136,7 +137,7 @@ function PostponeForm({ auction }: { auction: AuctionTerms }) {
 export function PostponeScreen() {
   const { t } = useTranslation();
   const { auctionId } = useLocalSearchParams<{ auctionId: string }>();
-  const query = useAuctionTerms(auctionId);
+  const query = useAuction(auctionId);
 
   return (
     <QueryBoundary

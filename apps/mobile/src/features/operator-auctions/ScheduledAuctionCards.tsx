@@ -4,18 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ButtonRow,
-  Card,
-  Chip,
-  Icon,
-  IconTile,
-  Row,
-  Stack,
-  Text,
-  Touchable,
-} from '../../ui';
+import { Button, ButtonRow, Card, Chip, Icon, Row, Stack, Text, Touchable } from '../../ui';
 import { PostponeButton } from './AuctionButtons';
 import { AuctionHeading } from './AuctionHeading';
 import type { MonitoredAuction } from './queries';
@@ -32,7 +21,6 @@ export function UpcomingAuctionCard({ auction }: { auction: MonitoredAuction }) 
       />
       <Touchable onPress={() => router.push(`/auctions/${id}`)}>
         <Row gap="md">
-          <IconTile icon={CalendarClock} />
           <Stack flex>
             <Text variant="heading">{t('operatorAuctions.card.startsAt', { startsAt })}</Text>
             <Text variant="caption" color={eligibleCount === 0 ? 'danger' : 'textMuted'}>

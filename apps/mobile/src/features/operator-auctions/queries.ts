@@ -12,7 +12,6 @@ const LIVE_REFETCH_INTERVAL_MS = 3000;
 export type MonitoredAuction = ResponseItem<'/operator/auctions'>;
 export type UnscheduledGroup = ResponseItem<'/operator/unscheduled-groups'>;
 export type GroupSchedule = ResponseBody<'get', '/operator/groups/{groupId}/auctions'>;
-export type AuctionTerms = ResponseBody<'get', '/auctions/{auctionId}'>;
 export type AuctionTicket = ResponseItem<'/operator/auctions/{auctionId}/tickets'>;
 
 export function useMonitorCounts() {
@@ -41,10 +40,6 @@ export function useGroupSchedule(groupId: string) {
     { path: { groupId } },
     { refetchInterval },
   );
-}
-
-export function useAuctionTerms(auctionId: string) {
-  return useApiQuery('/auctions/{auctionId}', { path: { auctionId } });
 }
 
 export function useAuctionTickets(auctionId: string) {
