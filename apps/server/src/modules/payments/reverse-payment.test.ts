@@ -1,3 +1,4 @@
+import { createCompletedGroup } from '@chit/test/factories/completed-groups.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { settleNextMonth } from '@chit/test/factories/money.ts';
 import {
@@ -14,11 +15,11 @@ import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { afterEach, expect, test } from 'vitest';
 
 import { cancelGroup } from '../groups/cancel-group.ts';
+import { closeGroup } from '../groups/lifecycle.ts';
 import { getDues } from '../instalments/queries.ts';
 import { getBalance } from '../ledger/balances.ts';
 import { verifyLedger } from '../ledger/verify-ledger.ts';
 import { getMembership } from '../memberships/get-membership.ts';
-import { getReversalRefusal } from './reversal-refusal.ts';
 
 const server = await setUpTestServer();
 const operator = await createOperator(server);
@@ -183,17 +184,24 @@ test('refuses once a refundable payment is refunded', async () => {
 });
 
 test('refuses a deduction from a prize', async () => {
-  const { group, payment } = await setUpInstalmentPayment();
+  const { payment } = await setUpInstalmentPayment();
+  await server.database
+    .updateTable('payments')
+    .set({ method: 'SetOff' })
+    .where('id', '=', payment.id)
+    .execute();
 
-  const refusal = await getReversalRefusal(server.context, group, { ...payment, method: 'SetOff' });
+  const response = await submitReversal(payment);
 
-  expect(refusal).toBe('REVERSAL_OF_SET_OFF');
+  expect(response.error.code).toBe('REVERSAL_OF_SET_OFF');
 });
 
 test("refuses a ticket's payment in a Closed group", async () => {
-  const { group, payment } = await setUpInstalmentPayment();
+  const group = await createCompletedGroup(server);
+  await closeGroup(server.context, operator, group.id);
+  const [payment] = (await group.members[0].api.get('/payments')).data.items;
 
-  const refusal = await getReversalRefusal(server.context, { ...group, status: 'Closed' }, payment);
+  const response = await submitReversal(payment);
 
-  expect(refusal).toBe('REVERSAL_AFTER_CLOSURE');
+  expect(response.error.code).toBe('REVERSAL_AFTER_CLOSURE');
 });
