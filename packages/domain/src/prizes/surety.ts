@@ -1,3 +1,5 @@
+import { getCurrentMonthNumber } from '../group.ts';
+import { calculateGrossInstalment } from '../money/plan-terms.ts';
 import type { SuretyType } from '../vocabulary.ts';
 
 export const MAXIMUM_GUARANTOR_COUNT = 3;
@@ -12,4 +14,13 @@ export function isAssetSurety(type: string): type is Exclude<SuretyType, 'Guaran
 /** The company's own records are the evidence of a pledged ticket. */
 export function requiresSuretyDocument(type: string): boolean {
   return type !== 'Pledge';
+}
+
+/** The most that a ticket has yet to pay, which is what its surety secures. */
+export function calculateRemainingLiability(
+  group: { chitValuePaise: number; memberCount: number; settledMonthCount: number },
+  outstandingPaise: number,
+): number {
+  const laterMonthCount = group.memberCount - getCurrentMonthNumber(group);
+  return outstandingPaise + laterMonthCount * calculateGrossInstalment(group);
 }

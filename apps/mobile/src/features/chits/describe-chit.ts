@@ -1,4 +1,4 @@
-import { addDays, calculateDueDate, REMOVAL_NOTICE_DAYS, toBusinessDate } from '@chit/domain';
+import { calculateDueDate, calculateNoticeDeadline } from '@chit/domain';
 import type { Translator } from '@chit/locales';
 
 import type { PaymentSummary } from '../payments';
@@ -9,7 +9,7 @@ export function describeUnconfirmedPayment(t: Translator, payment: PaymentSummar
 }
 
 export function describeRemovalNotice(t: Translator, removalNoticeAt: string): string {
-  const deadline = addDays(toBusinessDate(new Date(removalNoticeAt)), REMOVAL_NOTICE_DAYS);
+  const deadline = calculateNoticeDeadline(new Date(removalNoticeAt));
   return t('chits.notices.removal', { deadline });
 }
 

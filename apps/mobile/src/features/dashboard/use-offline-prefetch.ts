@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { usePrefetcher } from '../../api';
+import { canHaveRefund } from '../refunds/can-have-refund';
 import type { useDashboard } from './queries';
 
 /**
@@ -14,12 +15,21 @@ export function useOfflinePrefetch(query: ReturnType<typeof useDashboard>): void
 
   useEffect(() => {
     if (dashboard === undefined) return;
+
+    async function prefetchChitDetail(membershipId: string) {
+      const path = { membershipId };
+      const chit = await prefetchQuery('/chits/{membershipId}', { path });
+      if (!chit) return;
+      if (chit.status !== 'NPS') await prefetchQuery('/memberships/{membershipId}/prize', { path });
+      if (canHaveRefund(chit)) {
+        await prefetchQuery('/refund-sources/{sourceId}', { path: { sourceId: membershipId } });
+      }
+    }
+
     const requests = [
       () => prefetchQuery('/chits', {}),
       () => prefetchPages('/ledger', { query: {} }),
-      ...dashboard.membershipIds.map(
-        (membershipId) => () => prefetchQuery('/chits/{membershipId}', { path: { membershipId } }),
-      ),
+      ...dashboard.membershipIds.map((membershipId) => () => prefetchChitDetail(membershipId)),
     ];
     let isCancelled = false;
 

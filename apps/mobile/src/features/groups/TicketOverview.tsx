@@ -21,7 +21,7 @@ export function TicketOverview({ ticket }: { ticket: Ticket }) {
         <Notice
           tone="warning"
           message={t('groups.ticket.noticeSent', { removalNoticeAt })}
-          onPress={() => router.push('/operator/defaulters')}
+          onPress={() => router.push(`/operator/defaulters/${ticket.id}`)}
         />
       )}
       {ticket.isPledged && <Notice message={t('groups.ticket.pledged')} />}
@@ -95,7 +95,7 @@ function TicketLinks({ ticket }: { ticket: Ticket }) {
           tone="warning"
           title={formatRupees(balancePaise)}
           subtitle={t('groups.cancellation.refund')}
-          onPress={() => router.push('/operator/refunds')}
+          onPress={() => router.push(`/operator/refunds/${ticket.id}`)}
         />
       )}
       <ListRow

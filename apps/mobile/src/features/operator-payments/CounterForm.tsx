@@ -1,5 +1,5 @@
 import { parseRupees } from '@chit/domain';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -38,12 +38,14 @@ interface CounterFormProps {
 export function CounterForm({ membershipId, quote, query }: CounterFormProps) {
   const { t } = useTranslation();
   const { holder, outstandingPaise, ticketNumber } = quote;
+  const { guarantorName } = useLocalSearchParams<{ guarantorName?: string }>();
   const operator = useCurrentUser();
   const toast = useToast();
   const record = useRecordPayment();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { control, formState, handleSubmit } = useReceivedPaymentForm({
     amountPaise: outstandingPaise > 0 ? formatAmountInput(outstandingPaise) : '',
+    ...(guarantorName !== undefined && { payerType: 'Guarantor', guarantorName }),
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
   const [amountText, method] = useWatch({ control, name: ['amountPaise', 'method'] });

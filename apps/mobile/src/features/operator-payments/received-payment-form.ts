@@ -5,13 +5,13 @@ import {
   PAYER_TYPES,
   type CounterPaymentMethod,
 } from '@chit/domain';
-import Joi from 'joi';
 
 import {
   buildAmountRule,
   buildChoiceRule,
   buildParserRule,
   buildTextRule,
+  requireWhenShown,
   useValidatedForm,
 } from '../../ui';
 import { BANK_REFERENCE_RULE } from '../payments';
@@ -34,14 +34,6 @@ const BLANK_INPUT = {
 };
 
 export type ReceivedPaymentControl = ReturnType<typeof useReceivedPaymentForm>['control'];
-
-/** A hidden field is neither checked nor sent. */
-function requireWhenShown<Value>(
-  isShown: boolean,
-  rule: Joi.AnySchema<Value>,
-): Joi.AnySchema<Value | undefined> {
-  return isShown ? rule : Joi.any<undefined>().strip();
-}
 
 /** The form for money that arrived: its output is the body of a confirmation or a counter payment. */
 export function useReceivedPaymentForm(defaultValues: Partial<typeof BLANK_INPUT>) {

@@ -29,10 +29,12 @@ interface ReviewActionsProps {
     reasonKeys: ParseKeys[];
     sendDecision: (reason: string) => Promise<unknown>;
   };
+  /** True where the item's next step is on the same screen. */
+  staysOnScreen?: boolean;
 }
 
 /** Approve and Reject, with their sheets. Key it by the item's id, so a replaced item closes them. */
-export function ReviewActions({ owner, approval, rejection }: ReviewActionsProps) {
+export function ReviewActions({ owner, approval, rejection, staysOnScreen }: ReviewActionsProps) {
   const { t, i18n } = useTranslation();
   const toast = useToast();
   const operator = useCurrentUser();
@@ -45,7 +47,7 @@ export function ReviewActions({ owner, approval, rejection }: ReviewActionsProps
     onSuccess(_result, { successMessage }) {
       setVisibleSheet(null);
       toast.showSuccess(successMessage);
-      navigateBack();
+      if (!staysOnScreen) navigateBack();
     },
     onError(error) {
       if (hasErrorCode(error, 'ALREADY_HANDLED', 'BANK_ACCOUNT_REPLACED')) toast.showError(error);

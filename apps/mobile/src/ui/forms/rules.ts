@@ -51,6 +51,14 @@ export function buildOptionalRule<Value>(rule: Joi.AnySchema<Value>): Joi.AnySch
   return rule.optional().empty(Joi.string().trim().valid('', null)).default(null);
 }
 
+/** A hidden field is neither checked nor sent. */
+export function requireWhenShown<Value>(
+  isShown: boolean,
+  rule: Joi.AnySchema<Value>,
+): Joi.AnySchema<Value | undefined> {
+  return isShown ? rule : Joi.any<undefined>().strip();
+}
+
 export function buildTextRule({
   minLength = 1,
   maxLength,

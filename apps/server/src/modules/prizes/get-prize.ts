@@ -1,4 +1,9 @@
-import { calculatePayout, isPrizeLate, toBusinessDate } from '@chit/domain';
+import {
+  calculatePayout,
+  calculateRemainingLiability,
+  isPrizeLate,
+  toBusinessDate,
+} from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
@@ -25,7 +30,8 @@ async function findPayout(context: Context, membershipId: string) {
 /** The prize of a ticket that the caller holds, or of any ticket for an operator. */
 export async function getPrize(context: Context, caller: Caller, membershipId: string) {
   const prize = await selectPrizes(context)
-    .select(['groups.chitValuePaise', 'settlements.discountPaise', 'settlements.commissionPaise'])
+    .select(['groups.chitValuePaise', 'groups.memberCount', 'groups.settledMonthCount'])
+    .select(['settlements.discountPaise', 'settlements.commissionPaise'])
     .where('memberships.id', '=', membershipId)
     .executeTakeFirst();
   if (prize === undefined || !isOwnerOrOperator(caller, prize.userId)) {
@@ -33,7 +39,7 @@ export async function getPrize(context: Context, caller: Caller, membershipId: s
   }
 
   const { gstBasisPoints, payoutPeriodDays } = await getCompanySettings(context);
-  const { overduePaise } = await getDues(context, membershipId);
+  const { overduePaise, outstandingPaise } = await getDues(context, membershipId);
   const payout = await findPayout(context, membershipId);
   const { gstPaise, payoutPaise, setOffPaise, transferPaise } =
     payout ?? calculatePayout({ ...prize, gstBasisPoints, overduePaise });
@@ -47,6 +53,7 @@ export async function getPrize(context: Context, caller: Caller, membershipId: s
     transferPaise,
     payout,
     payoutPeriodDays,
+    remainingLiabilityPaise: calculateRemainingLiability(prize, outstandingPaise),
     isLate: isPrizeLate(prize, payoutPeriodDays, toBusinessDate(context.clock.getTime())),
     payee: await getPayee(context, userId),
     surety: await findLatestSurety(context, membershipId),

@@ -1,4 +1,5 @@
 import {
+  LANGUAGES,
   MAXIMUM_GUARANTOR_COUNT,
   MAXIMUM_SURETY_DESCRIPTION_LENGTH,
   MAXIMUM_SURETY_DOCUMENT_COUNT,
@@ -103,7 +104,9 @@ export const Prize = Type.Object({
   gstPaise: Type.Integer(),
   setOffPaise: Type.Integer(),
   transferPaise: Type.Integer(),
+  remainingLiabilityPaise: Type.Integer(),
   payoutPeriodDays: Type.Integer(),
+  language: createNullableSchema(createEnumSchema(LANGUAGES)),
   payee: Payee,
   surety: createNullableSchema(Surety),
   pledgeableTickets: Type.Array(PledgeTicket),

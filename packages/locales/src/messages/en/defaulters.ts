@@ -1,4 +1,49 @@
 export const defaulters = {
+  title: 'Defaulters',
+  arrears: 'Arrears',
+  emptyTitle: 'No defaulters here',
+  emptyMessage: 'A ticket appears here when an instalment is more than 5 days late.',
+  total_one: 'Overdue on {{count}} ticket',
+  total_other: 'Overdue on {{count}} tickets',
+  ageBand: {
+    UpTo30: 'Up to 30 days',
+    UpTo60: '31–60 days',
+    UpTo90: '61–90 days',
+    Over90: 'Over 90 days',
+  },
+  age: '{{ageDays}} days late',
+  month: 'Month {{monthNumber}}',
+  dueOn: 'Due {{dueDate, date}}',
+  stage: {
+    NotOverdue: 'Nothing is overdue',
+    Prized: 'Has won, so cannot be removed',
+    Pledged: 'Pledged, so cannot be removed',
+    NoticeNeeded: 'No notice sent yet',
+    NoticeRunning: 'Notice sent',
+    Removable: 'Notice has ended: can be removed',
+    Removed: 'Subscriber removed',
+  },
+  reminder:
+    'Dear {{userName}}, ticket {{ticketNumber, ticket}} of your chit {{groupCode}} has {{overduePaise, rupees}} overdue. Please pay in the app or at the branch.',
+  pendingPayment: 'A payment for this ticket is waiting to be confirmed. Check it first.',
+  guarantorPayment: "Record this guarantor's payment",
+  notice: {
+    send: 'Send notice',
+    effect: 'The subscriber gets 7 days to pay the arrears and keep the ticket.',
+    delivery:
+      'The notice arrives in the app. Give a written copy to a subscriber who does not use it.',
+    sentOn: 'Notice sent {{removalNoticeAt, date}}',
+    deadline: 'Last day to pay: {{deadlineDate, date}}',
+  },
+  removal: {
+    title: 'Removal',
+    confirmTitle: 'Remove {{userName}}?',
+    effect:
+      'The ticket becomes vacant and its dividends go to the next holder. The refund falls due when it is taken again. This cannot be undone.',
+    feeHint: 'At most {{maxPaise, rupees}}. You may lower it.',
+    vacated: 'The ticket was vacated on {{removedAt, date}}, for a new subscriber to join.',
+    viewRefund: 'View refund',
+  },
   errors: {
     REMOVAL_WITHOUT_ARREARS: 'This ticket has nothing overdue.',
     REMOVAL_OF_PRIZED_TICKET:

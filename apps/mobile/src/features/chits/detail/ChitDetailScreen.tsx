@@ -4,6 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterTabs, QueryScreen, RowGroup } from '../../../ui';
+import { PrizeCard } from '../../prizes/PrizeCard';
+import { canHaveRefund } from '../../refunds/can-have-refund';
+import { RefundCard } from '../../refunds/RefundCard';
 import { AgreementReminder } from '../AgreementReminder';
 import { ChitStatusChip } from '../ChitStatusChip';
 import { NextAuction } from '../NextAuction';
@@ -49,6 +52,8 @@ function ChitDetail({ chit }: { chit: Chit }) {
   return (
     <>
       <ChitNotices chit={chit} />
+      {canHaveRefund(chit) && <RefundCard sourceId={chit.membershipId} />}
+      {chit.status !== 'NPS' && <PrizeCard membershipId={chit.membershipId} />}
       <ProgressCard chit={chit} />
       {chit.nextAuction && <NextAuction auction={chit.nextAuction} />}
       {chit.isAgreementDue && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, StatusTimeline, Text } from '../../../ui';
+import { RefundCard } from '../../refunds/RefundCard';
 import { PaymentFields } from '../PaymentFields';
 import { PaymentHeading } from '../PaymentHeading';
 import { ReceiptButtons } from '../ReceiptButtons';
@@ -44,6 +45,7 @@ export function RefundableView({ payment, query }: PaymentViewProps) {
         <PaymentFields payment={payment} />
       </Card>
       <ReceiptButtons payment={payment} />
+      {isRefunded && <RefundCard sourceId={payment.id} />}
       <HelpRow />
     </PaymentLayout>
   );

@@ -1,0 +1,1 @@
+export { SuretyScreen as default } from '../../../../features/prizes/surety/SuretyScreen';

@@ -1,0 +1,1 @@
+export { DefaulterScreen as default } from '../../../../features/defaulters/DefaulterScreen';

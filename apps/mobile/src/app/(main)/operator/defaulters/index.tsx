@@ -1,0 +1,1 @@
+export { DefaulterListScreen as default } from '../../../../features/defaulters/DefaulterListScreen';

@@ -1,0 +1,1 @@
+export { PrizeScreen as default } from '../../../../../features/prizes/operator/PrizeScreen';

@@ -1,0 +1,1 @@
+export { EnterSuretyScreen as default } from '../../../../../features/prizes/surety/SuretyScreen';

@@ -1,0 +1,1 @@
+export { PrizeQueueScreen as default } from '../../../../features/prizes/operator/PrizeQueueScreen';

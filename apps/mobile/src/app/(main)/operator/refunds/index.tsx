@@ -1,0 +1,1 @@
+export { RefundQueueScreen as default } from '../../../../features/refunds/RefundQueueScreen';

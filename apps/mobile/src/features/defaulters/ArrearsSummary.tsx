@@ -1,0 +1,33 @@
+import { formatRupees, sumPaise } from '@chit/domain';
+import { useTranslation } from 'react-i18next';
+
+import { DetailRow, Divider, Skeleton, SummaryCard } from '../../ui';
+import { AmountHeading } from '../payouts/AmountHeading';
+import { useArrearsTotals } from './queries';
+
+/** Heads the list of defaulters, which reports any failure to load. */
+export function ArrearsSummary({ branchId }: { branchId: string | undefined }) {
+  const { t } = useTranslation();
+  const { data, isLoading } = useArrearsTotals(branchId);
+  if (isLoading) return <Skeleton shapes={['summary']} />;
+  const bands = data?.bands.filter(({ ticketCount }) => ticketCount > 0) ?? [];
+  if (bands.length === 0) return null;
+  const count = bands.reduce((total, { ticketCount }) => total + ticketCount, 0);
+
+  return (
+    <SummaryCard gap="sm">
+      <AmountHeading
+        label={t('defaulters.total', { count })}
+        amountPaise={sumPaise(bands.map(({ overduePaise }) => overduePaise))}
+      />
+      <Divider dashed />
+      {bands.map(({ ageBand, overduePaise }) => (
+        <DetailRow
+          key={ageBand}
+          label={t(`defaulters.ageBand.${ageBand}`)}
+          value={formatRupees(overduePaise)}
+        />
+      ))}
+    </SummaryCard>
+  );
+}

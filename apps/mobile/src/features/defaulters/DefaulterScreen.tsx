@@ -1,0 +1,100 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '../../session';
+import { Button, ButtonRow, EmptyState, navigateBack, Notice, QueryScreen } from '../../ui';
+import { ArrearsDetails } from './ArrearsDetails';
+import { NoticeSheet } from './NoticeSheet';
+import { useDefaulter, type Defaulter } from './queries';
+import { RemovalSheet } from './RemovalSheet';
+
+export function DefaulterScreen() {
+  const { t } = useTranslation();
+  const { membershipId } = useLocalSearchParams<{ membershipId: string }>();
+  const operator = useCurrentUser();
+  const query = useDefaulter(membershipId);
+  const [openSheet, setOpenSheet] = useState<'notice' | 'removal' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  function renderFooter({ stage, userId }: Defaulter) {
+    if (stage === 'Removed' || stage === 'NotOverdue') return null;
+    if (userId === operator.id) return <Notice message={t('errors.SELF_APPROVAL')} />;
+    const hasRemovalStep = stage === 'NoticeNeeded' || stage === 'Removable';
+    return (
+      <ButtonRow>
+        <Button
+          variant={hasRemovalStep ? 'secondary' : 'primary'}
+          label={t('operatorPayments.counter.title')}
+          onPress={() => router.push(`/operator/record-payment?membershipId=${membershipId}`)}
+        />
+        {stage === 'NoticeNeeded' && (
+          <Button
+            label={t('defaulters.notice.send')}
+            requiresConnection
+            onPress={() => setOpenSheet('notice')}
+          />
+        )}
+        {stage === 'Removable' && (
+          <Button
+            variant="danger"
+            label={t('ui.actions.remove')}
+            requiresConnection
+            onPress={() => setOpenSheet('removal')}
+          />
+        )}
+      </ButtonRow>
+    );
+  }
+
+  return (
+    <QueryScreen
+      title={t('defaulters.arrears')}
+      subtitle={query.data && t('chits.groupTicket', query.data)}
+      query={query}
+      skeleton={['summary', 'rows', 'details']}
+      footer={renderFooter}
+    >
+      {(defaulter) => (
+        <>
+          <DefaulterStatus defaulter={defaulter} />
+          {openSheet === 'notice' && <NoticeSheet defaulter={defaulter} onClose={closeSheet} />}
+          {openSheet === 'removal' && <RemovalSheet defaulter={defaulter} onClose={closeSheet} />}
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+function DefaulterStatus({ defaulter }: { defaulter: Defaulter }) {
+  const { t } = useTranslation();
+  const { stage, membershipId, removedAt } = defaulter;
+
+  if (stage === 'NotOverdue') {
+    return (
+      <EmptyState
+        illustration="success"
+        title={t('defaulters.stage.NotOverdue')}
+        action={{ label: t('ui.actions.done'), onPress: navigateBack }}
+      />
+    );
+  }
+  if (stage === 'Removed') {
+    return (
+      <EmptyState
+        illustration="coinCircle"
+        title={t('defaulters.stage.Removed')}
+        message={t('defaulters.removal.vacated', { removedAt })}
+        action={{
+          label: t('explore.vacancies.title'),
+          onPress: () => router.push('/vacant-tickets'),
+        }}
+        secondaryAction={{
+          label: t('defaulters.removal.viewRefund'),
+          onPress: () => router.push(`/operator/refunds/${membershipId}`),
+        }}
+      />
+    );
+  }
+  return <ArrearsDetails defaulter={defaulter} />;
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet, Notice, useToast } from '../../ui';
+import { useSendRemovalNotice, type Defaulter } from './queries';
+
+export function NoticeSheet({ defaulter, onClose }: { defaulter: Defaulter; onClose: () => void }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const command = useSendRemovalNotice();
+  const { membershipId, overduePaise } = defaulter;
+
+  function onSuccess() {
+    onClose();
+    toast.showSuccess(t('defaulters.stage.NoticeRunning'));
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t('chits.notices.removalTitle')}
+      amount={{ label: t('ui.instalmentState.Overdue'), amountPaise: overduePaise }}
+      message={t('defaulters.notice.effect')}
+      confirmLabel={t('defaulters.notice.send')}
+      busy={command.isPending}
+      error={command.error}
+      onConfirm={() => command.mutate({ path: { membershipId } }, { onSuccess })}
+      onClose={onClose}
+    >
+      <Notice message={t('defaulters.notice.delivery')} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { getTranslator } from '@chit/locales';
+import {
+  createAcceptedSurety,
+  createExpiredNotice,
+  createGroupWithDefaulter,
+  GUARANTORS,
+} from '@chit/test/factories/prizes.ts';
+import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+async function renderDefaulter(server, { membershipId }) {
+  const path = `/operator/defaulters/${membershipId}`;
+  return renderApp({ server, user: await createOperator(server), path });
+}
+
+test('sends a notice to a defaulter from the list', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDefaulter(server);
+  await renderApp({ server, user: await createOperator(server), path: '/operator/defaulters' });
+
+  await fireEvent.press(await screen.findByText(member.name));
+  await pressButton(t('defaulters.notice.send'));
+  await confirmSheet();
+
+  const removalNoticeAt = server.clock.getTime().toISOString();
+  expect(
+    await screen.findByText(t('defaulters.notice.sentOn', { removalNoticeAt })),
+  ).toBeOnTheScreen();
+});
+
+test('removes a defaulter with a lowered fee, and her ticket is offered as vacant', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDefaulter(server, { memberCount: 4, vacantCount: 0 });
+  await createExpiredNotice(server, member.membershipId);
+  await renderDefaulter(server, member);
+
+  await pressButton(t('ui.actions.remove'));
+  await fillField(t('refunds.removalFee'), '1,000');
+  await confirmSheet();
+  await pressButton(t('explore.vacancies.title'));
+
+  expect(await screen.findByText(t('explore.ticketsLeft', { count: 1 }))).toBeOnTheScreen();
+  expect((await member.api.get(`/refund-sources/${member.membershipId}`)).data.feePaise).toBe(
+    1_000_00,
+  );
+});
+
+test("writes the WhatsApp reminder in the subscriber's language", async () => {
+  const server = await startTestServer();
+  const subscribers = [await createSubscriber(server, { name: 'Meena', language: 'ta' })];
+  const { member } = await createGroupWithDefaulter(server, { code: 'SV-12', subscribers });
+  const { device } = await renderDefaulter(server, member);
+
+  await pressButton('WhatsApp');
+
+  const details = {
+    userName: 'Meena',
+    groupCode: 'SV-12',
+    ticketNumber: 1,
+    overduePaise: 8_500_00,
+  };
+  const message = getTranslator('ta')('defaulters.reminder', details);
+  await waitFor(() => expect(device.state.openedUrls[0]).toContain(encodeURIComponent(message)));
+});
+
+test("opens the counter for a prized defaulter's guarantor", async () => {
+  const server = await startTestServer();
+  const { group } = await createGroupWithDefaulter(server);
+  await createAcceptedSurety(server, group.members[1]);
+  await renderDefaulter(server, group.members[1]);
+
+  await fireEvent.press((await screen.findAllByText(t('defaulters.guarantorPayment')))[0]);
+
+  expect(await screen.findByDisplayValue(GUARANTORS[0].name)).toBeOnTheScreen();
+});

@@ -1,0 +1,19 @@
+import FileText from 'lucide-react-native/icons/file-text';
+
+import { Button } from '../../ui';
+import { useOpenDocument, type DocumentSource } from '../documents';
+
+export function VoucherButton(source: DocumentSource) {
+  const openDocument = useOpenDocument();
+
+  return (
+    <Button
+      variant="secondary"
+      compact
+      icon={FileText}
+      label={source.title}
+      requiresConnection
+      onPress={() => openDocument(source)}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { formatPhoneNumber } from '@chit/domain';
+import type { PropsWithChildren } from 'react';
+
+import { Avatar, ListRow, Stack } from '../../../ui';
+import { ContactButtons } from '../../subscribers/ContactButtons';
+import type { Surety } from '../queries';
+
+export function GuarantorRow({
+  name,
+  phone,
+  children,
+}: PropsWithChildren<Surety['guarantors'][number]>) {
+  return (
+    <Stack paddingY="xs">
+      <ListRow leading={<Avatar name={name} />} title={name} subtitle={formatPhoneNumber(phone)} />
+      <Stack gap="sm" paddingX="lg" paddingY="sm">
+        <ContactButtons phone={phone} />
+        {children}
+      </Stack>
+    </Stack>
+  );
+}

@@ -1,0 +1,85 @@
+import type { PrizeStage } from '@chit/domain';
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  CardFooter,
+  Chip,
+  FilterTabs,
+  ListScreen,
+  Row,
+  SearchField,
+  type Option,
+} from '../../../ui';
+import { BranchFilter } from '../../branches/BranchFilter';
+import { TicketAmountHeading } from '../../payouts/TicketAmountHeading';
+import { useSearch } from '../../subscribers/use-search';
+import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
+import { usePrizeQueue, type QueuedPrize } from '../queries';
+import { PrizeStageChip } from './PrizeStageChip';
+
+const TAB_STAGES = ['Payable', 'SuretyReview', 'SuretyNeeded', 'Paid'] as const;
+
+export function PrizeQueueScreen() {
+  const { t } = useTranslation();
+  const [stage, setStage] = useState<PrizeStage>();
+  const [branchId, setBranchId] = useState<string>();
+  const { search, fieldProps, empty } = useSearch({
+    illustration: 'inbox',
+    title: t('prizes.queue.emptyTitle'),
+    message: t('prizes.queue.emptyMessage'),
+  });
+  const query = usePrizeQueue({ stage, search, branchId });
+  const tabs: Option<PrizeStage | undefined>[] = [
+    { value: undefined, label: t('operatorPayments.queue.waiting') },
+    ...TAB_STAGES.map((value) => ({ value, label: t(`prizes.stage.${value}`) })),
+  ];
+
+  return (
+    <ListScreen
+      title={t('prizes.queue.title')}
+      query={query}
+      header={
+        <>
+          <SearchField label={t('subscribers.search')} {...fieldProps} />
+          <FilterTabs options={tabs} value={stage} onChange={setStage} />
+          <BranchFilter branchId={branchId} onChange={setBranchId} />
+        </>
+      }
+      empty={empty}
+      getItemKey={({ membershipId }) => membershipId}
+      renderItem={(prize) => <QueuedPrizeCard prize={prize} />}
+    />
+  );
+}
+
+function QueuedPrizeCard({ prize }: { prize: QueuedPrize }) {
+  const { t } = useTranslation();
+  const { stage, stageStartedAt, wonAt } = prize;
+  const isPaid = stage === 'Paid';
+
+  return (
+    <Card gap="sm" onPress={() => router.push(`/operator/prizes/${prize.membershipId}`)}>
+      <TicketAmountHeading
+        ticket={prize}
+        amountPaise={prize.prizePaise}
+        caption={t('auctions.groupMonth', prize)}
+      />
+      <Row wrap gap="xs">
+        <PrizeStageChip stage={stage} />
+        {!isPaid && <WaitingTimeChip since={stageStartedAt} />}
+        {prize.isLate && <Chip tone="danger" icon={TriangleAlert} label={t('prizes.queue.late')} />}
+      </Row>
+      <CardFooter
+        text={
+          isPaid
+            ? t('prizes.timeline.paid', { paidAt: stageStartedAt })
+            : t('prizes.queue.won', { wonAt })
+        }
+      />
+    </Card>
+  );
+}

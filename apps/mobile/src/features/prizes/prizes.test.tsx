@@ -1,0 +1,106 @@
+import { getSamplePdf } from '@chit/test/factories/files.ts';
+import { createConfirmedPayment } from '@chit/test/factories/money.ts';
+import { createGroupWithDues } from '@chit/test/factories/payments.ts';
+import {
+  createAcceptedSurety,
+  createGroupWithWinner,
+  createPayout,
+  createSubmittedSurety,
+} from '@chit/test/factories/prizes.ts';
+import { createOperator } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function selectOption(text) {
+  await fireEvent.press(await screen.findByRole('radio', { name: new RegExp(text) }));
+}
+
+async function renderPayablePrize(options = {}) {
+  const server = await startTestServer();
+  const { winner } = await createGroupWithWinner(server, options);
+  await createAcceptedSurety(server, winner);
+  const path = `/operator/prizes/${winner.membershipId}`;
+  await renderApp({ server, user: await createOperator(server), path });
+  await screen.findByText(t('prizes.payout.record'));
+  return { server, winner };
+}
+
+test('takes a guarantor and a document, and shows that the branch is checking them', async () => {
+  const server = await startTestServer();
+  const { winner } = await createGroupWithWinner(server);
+  const { device } = await renderApp({
+    server,
+    user: winner,
+    path: `/chits/${winner.membershipId}`,
+  });
+  device.state.nextPickedFile = {
+    name: 'letter.pdf',
+    mimeType: 'application/pdf',
+    content: await getSamplePdf(),
+  };
+
+  await pressButton(t('prizes.surety.give'));
+  await selectOption(t('ui.suretyType.Guarantors'));
+  await fillField(t('operatorPayments.counter.guarantorName'), 'Gopal Iyer');
+  await fillField(t('auth.signIn.phone'), '94440 12345');
+  await fireEvent.press(screen.getByText(t('documents.upload.choose')));
+  await screen.findByText(t('documents.upload.done'));
+  await pressButton(t('prizes.surety.send'));
+  await confirmSheet();
+
+  expect(await screen.findByText(t('prizes.card.won', { monthNumber: 1 }))).toBeOnTheScreen();
+  expect(await screen.findByText(t('prizes.timeline.inReview'))).toBeOnTheScreen();
+});
+
+test('lets an operator enter the pledge of another ticket for her', async () => {
+  const server = await startTestServer();
+  const { winner } = await createGroupWithWinner(server);
+  await createGroupWithDues(server, { code: 'VY-04', subscribers: [winner] });
+  const path = `/operator/prizes/${winner.membershipId}`;
+  await renderApp({ server, user: await createOperator(server), path });
+
+  await pressButton(t('prizes.surety.enter'));
+  await selectOption(t('ui.suretyType.Pledge'));
+  await selectOption('VY-04');
+  await pressButton(t('prizes.surety.send'));
+  await confirmSheet();
+
+  expect(await screen.findByRole('button', { name: /VY-04/ })).toBeOnTheScreen();
+});
+
+test('accepts a surety from the queue and records the payout', async () => {
+  const server = await startTestServer();
+  const { winner } = await createGroupWithWinner(server);
+  await createSubmittedSurety(server, winner);
+  await renderApp({ server, user: await createOperator(server), path: '/operator/prizes' });
+
+  await fireEvent.press(await screen.findByText(winner.name));
+  await pressButton(t('prizes.review.accept'));
+  await confirmSheet();
+  await pressButton(t('prizes.payout.record'));
+  await fillField(t('payments.fields.bankReference'), '7009 4418 2635');
+  await confirmSheet();
+
+  expect(await screen.findByRole('button', { name: t('prizes.voucher.title') })).toBeOnTheScreen();
+  expect(screen.getByText('₹4,20,500')).toBeOnTheScreen();
+  expect(screen.getByText('700944182635')).toBeOnTheScreen();
+});
+
+test('warns the operator when the amount to send changes on her screen', async () => {
+  const { server, winner } = await renderPayablePrize({ startDate: '2026-11-20' });
+
+  await createConfirmedPayment(server, winner.membershipId);
+
+  const warning = t('errors.PAYOUT_AMOUNT_CHANGED', { amountPaise: 4_20_500_00 });
+  expect(await screen.findByText(warning)).toBeOnTheScreen();
+});
+
+test('tells the second operator that the prize was just paid', async () => {
+  const { server, winner } = await renderPayablePrize();
+  await pressButton(t('prizes.payout.record'));
+
+  await createPayout(server, winner.membershipId);
+
+  expect(await screen.findByText(t('errors.ALREADY_HANDLED'))).toBeOnTheScreen();
+});

@@ -1,0 +1,65 @@
+import { isAssetSurety, MAXIMUM_SURETY_DESCRIPTION_LENGTH, SURETY_TYPES } from '@chit/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField, TextField } from '../../../ui';
+import type { Prize } from '../queries';
+import { DocumentFields } from './DocumentFields';
+import { GuarantorFields } from './GuarantorFields';
+import type { SuretyControl } from './use-surety-form';
+
+interface SuretyFieldsProps extends Pick<Prize, 'pledgeableTickets'> {
+  control: SuretyControl;
+}
+
+export function SuretyFields({ control, pledgeableTickets }: SuretyFieldsProps) {
+  const { t } = useTranslation();
+  const type = useWatch({ control, name: 'type' });
+
+  const typeOptions = SURETY_TYPES.map((value) => {
+    const disabled = value === 'Pledge' && pledgeableTickets.length === 0;
+    const description = t(disabled ? 'prizes.surety.noTicket' : `prizes.surety.about.${value}`);
+    return { value, label: t(`ui.suretyType.${value}`), description, disabled };
+  });
+  const ticketOptions = pledgeableTickets.map((ticket) => ({
+    value: ticket.membershipId,
+    label: t('chits.groupTicket', ticket),
+    description: t('prizes.surety.ticketValue', ticket),
+  }));
+
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="type"
+        layout="rows"
+        label={t('prizes.surety.type')}
+        options={typeOptions}
+      />
+      {type === 'Guarantors' && <GuarantorFields control={control} />}
+      {isAssetSurety(type) && (
+        <TextField
+          control={control}
+          name="description"
+          label={t('prizes.surety.description')}
+          hint={t(`prizes.surety.descriptionHints.${type}`)}
+          multiline
+          maxLength={MAXIMUM_SURETY_DESCRIPTION_LENGTH}
+        />
+      )}
+      {type === 'Pledge' && (
+        <ChoiceField
+          control={control}
+          name="pledgedMembershipId"
+          layout="rows"
+          label={t('prizes.surety.ticket')}
+          hint={t('prizes.surety.pledgeEffect')}
+          options={ticketOptions}
+        />
+      )}
+      {type !== '' && type !== 'Pledge' && (
+        <DocumentFields control={control} hint={t(`prizes.surety.documentHints.${type}`)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  createGroupWithDefaulter,
+  createRefund,
+  createRemoval,
+} from '@chit/test/factories/prizes.ts';
+import { addMember } from '@chit/test/factories/running-groups.ts';
+import { createOperator } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** She was removed with a refund of ₹8,000, and her ticket has been taken again. */
+async function setUpDueRefund() {
+  const server = await startTestServer();
+  const { group, member } = await createGroupWithDefaulter(server);
+  await createRemoval(server, member.membershipId, { feePaise: 2_000_00 });
+  await addMember(server, group.id);
+  return { server, member };
+}
+
+test('records a refund from the queue', async () => {
+  const { server } = await setUpDueRefund();
+  await renderApp({ server, user: await createOperator(server), path: '/operator/refunds' });
+
+  await fireEvent.press(await screen.findByText('₹8,000'));
+  await pressButton(t('refunds.record'));
+  await fillField(t('payments.fields.bankReference'), '7009 4418 2635');
+  await confirmSheet();
+
+  expect(await screen.findByText('700944182635')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: t('refunds.voucher') })).toBeOnTheScreen();
+});
+
+test('opens the voucher of her refund from Chit detail', async () => {
+  const { server, member } = await setUpDueRefund();
+  await createRefund(server, member.membershipId);
+  await renderApp({ server, user: member, path: `/chits/${member.membershipId}` });
+
+  await pressButton(t('refunds.voucher'));
+
+  expect(await screen.findByTestId('pdf-view')).toHaveTextContent(/refund-voucher/);
+});
