@@ -10,6 +10,7 @@ export * from './auctions/schedule.ts';
 export * from './auctions/ticket-number.ts';
 export * from './auctions/timer.ts';
 export * from './auctions/wheel.ts';
+export * from './company.ts';
 export * from './dates/age.ts';
 export * from './dates/business-date.ts';
 export * from './dates/countdown.ts';

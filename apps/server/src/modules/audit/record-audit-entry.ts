@@ -14,7 +14,7 @@ interface AuditEntry {
 
 /** `operator` is null when a server command makes the change. */
 export async function recordAuditEntry(
-  context: Context,
+  context: Pick<Context, 'database' | 'clock'>,
   operator: Caller | null,
   { parameters = {}, ...entry }: AuditEntry,
 ): Promise<void> {

@@ -20,7 +20,10 @@ export function buildPublishStatement(event: ServerEvent) {
   return sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`;
 }
 
-export async function publishEvent(transaction: Transaction, event: ServerEvent): Promise<void> {
+export async function publishEvent(
+  transaction: Pick<Transaction, 'database'>,
+  event: ServerEvent,
+): Promise<void> {
   await buildPublishStatement(event).execute(transaction.database);
 }
 
@@ -29,7 +32,7 @@ export async function publishEvent(transaction: Transaction, event: ServerEvent)
  * a vacant ticket or the foreman, and is skipped.
  */
 export async function publishDataChange(
-  transaction: Transaction,
+  transaction: Pick<Transaction, 'database'>,
   userIds: (string | null)[] = [],
 ): Promise<void> {
   const remainingIds = [...new Set(userIds)].filter((userId) => userId !== null);
