@@ -1,4 +1,5 @@
 import type { Job } from '../jobs/job.ts';
+import { ALERT_JOBS } from './alerts/jobs.ts';
 import { AUCTION_JOBS } from './auctions/jobs.ts';
 import { AUTH_JOBS } from './auth/jobs.ts';
 import { KYC_JOBS } from './kyc/jobs.ts';
@@ -7,6 +8,7 @@ import { SETTLEMENT_JOBS } from './settlements/jobs.ts';
 
 // prettier-ignore
 export const JOBS: Job[] = [
+  ...ALERT_JOBS,
   ...AUCTION_JOBS,
   ...AUTH_JOBS,
   ...KYC_JOBS,

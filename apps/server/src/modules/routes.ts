@@ -1,6 +1,7 @@
 import type { Context } from '../context.ts';
 import type { App } from '../http/app.ts';
 import { registerAgreementRoutes } from './agreements/routes.ts';
+import { registerAlertRoutes } from './alerts/routes.ts';
 import { registerOperatorAuctionRoutes } from './auctions/operator-routes.ts';
 import { registerAuctionRoutes } from './auctions/routes.ts';
 import { registerAuthRoutes } from './auth/routes.ts';
@@ -26,11 +27,15 @@ import { registerPlanRoutes } from './plans/routes.ts';
 import { registerOperatorPrizeRoutes } from './prizes/operator-routes.ts';
 import { registerPrizeRoutes } from './prizes/routes.ts';
 import { registerRefundRoutes } from './refunds/routes.ts';
+import { registerOperatorRequestRoutes } from './service-requests/operator-routes.ts';
+import { registerServiceRequestRoutes } from './service-requests/routes.ts';
 import { registerSubscriberRoutes } from './subscribers/routes.ts';
+import { registerSupportRoutes } from './support/routes.ts';
 import { registerUserRoutes } from './users/routes.ts';
 
 export function registerRoutes(app: App, context: Context): void {
   registerAgreementRoutes(app, context);
+  registerAlertRoutes(app, context);
   registerAuctionRoutes(app, context);
   registerAuthRoutes(app, context);
   registerBankAccountRoutes(app, context);
@@ -52,10 +57,13 @@ export function registerRoutes(app: App, context: Context): void {
   registerOperatorPaymentRoutes(app, context);
   registerOperatorPrizeRoutes(app, context);
   registerOperatorRoutes(app, context);
+  registerOperatorRequestRoutes(app, context);
   registerPaymentRoutes(app, context);
   registerPlanRoutes(app, context);
   registerPrizeRoutes(app, context);
   registerRefundRoutes(app, context);
+  registerServiceRequestRoutes(app, context);
   registerSubscriberRoutes(app, context);
+  registerSupportRoutes(app, context);
   registerUserRoutes(app, context);
 }

@@ -18,3 +18,4 @@ create table alerts (
 create index alerts_user on alerts (user_id, id);
 create unique index alerts_sent_once on alerts (user_id, deduplication_key)
   where deduplication_key is not null;
+create index alerts_unread on alerts (user_id) where read_at is null;

@@ -3,7 +3,12 @@ import type { AlertType } from '@chit/locales';
 import { sql } from 'kysely';
 
 import type { Transaction } from '../../database/transaction.ts';
+import { enqueueJob } from '../../jobs/job.ts';
 import { publishDataChange } from '../realtime/publish-event.ts';
+import { PUSH_ALERTS_QUEUE } from './queues.ts';
+
+/** With two phones a user, a job still fits in one request to the push service (100 messages). */
+const MAXIMUM_ALERTS_PER_JOB = 50;
 
 export interface NewAlert {
   userId: string;
@@ -17,11 +22,11 @@ export interface NewAlert {
   deduplicationKey?: string;
 }
 
-/** Stores the alerts, and makes their users' phones refetch. */
+/** Stores the alerts, queues their push messages, and makes their users' phones refetch. */
 export async function createAlerts(transaction: Transaction, alerts: NewAlert[]): Promise<void> {
   if (alerts.length === 0) return;
   // One JSON parameter carries any number of alerts; a statement has at most 65,535 parameters.
-  const { rows } = await sql<{ id: number; userId: string }>`
+  const { rows } = await sql<{ id: number; userId: string; hasPushToken: boolean }>`
     insert into alerts (user_id, kind, type, parameters, path, deduplication_key, created_at)
     select alert.*, ${transaction.clock.getTime()}
     from jsonb_to_recordset(${JSON.stringify(alerts)}) as alert (
@@ -29,9 +34,16 @@ export async function createAlerts(transaction: Transaction, alerts: NewAlert[])
       "deduplicationKey" text
     )
     on conflict do nothing
-    returning id, user_id
+    returning id, user_id, exists (
+      select from sessions where sessions.user_id = alerts.user_id and push_token is not null
+    ) as has_push_token
   `.execute(transaction.database);
 
+  const pushableIds = rows.filter(({ hasPushToken }) => hasPushToken).map(({ id }) => id);
+  while (pushableIds.length > 0) {
+    const alertIds = pushableIds.splice(0, MAXIMUM_ALERTS_PER_JOB);
+    await enqueueJob(transaction, PUSH_ALERTS_QUEUE, { alertIds, attemptNumber: 1 });
+  }
   await publishDataChange(
     transaction,
     rows.map(({ userId }) => userId),

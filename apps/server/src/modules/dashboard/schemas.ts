@@ -1,6 +1,7 @@
 import { Type } from 'typebox';
 
 import { createNullableSchema, Id, Instant } from '../../http/schemas.ts';
+import { Alert } from '../alerts/schemas.ts';
 import { AuctionSummary } from '../auctions/schemas.ts';
 import { ChitReference, NextInstalment } from '../chits/schemas.ts';
 import { PaymentSummary } from '../payments/schemas.ts';
@@ -9,13 +10,6 @@ const ChitInstalment = Type.Object({
   ...ChitReference.properties,
   ...NextInstalment.properties,
   removalNoticeAt: createNullableSchema(Instant),
-});
-
-const EnrolmentAlert = Type.Object({
-  id: Type.Integer(),
-  type: Type.String(),
-  parameters: Type.Unsafe<unknown>({ type: 'object', additionalProperties: true }),
-  path: Type.String(),
 });
 
 export const Dashboard = Type.Object({
@@ -30,7 +24,7 @@ export const Dashboard = Type.Object({
   activePayments: Type.Array(ChitInstalment),
   chitsAwaitingAgreement: Type.Array(ChitReference),
   chitsAwaitingSurety: Type.Array(ChitReference),
-  enrolmentAlerts: Type.Array(EnrolmentAlert),
+  enrolmentAlerts: Type.Array(Alert),
   unreadAlertCount: Type.Integer(),
   nextAuction: createNullableSchema(AuctionSummary),
 });

@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+
+import type { Context } from '../../context.ts';
+import { readPage } from '../../http/pagination.ts';
+import { buildTicketFilterCondition, type TicketFilter } from '../memberships/ticket-identity.ts';
+import { selectRequests } from './get-request.ts';
+import type { RequestQueueQuery } from './schemas.ts';
+
+/** A number change concerns no group, so it is in the queue of every branch. */
+function selectFilteredRequests(context: Context, { search, branchId }: TicketFilter) {
+  const branchCondition = buildTicketFilterCondition({ branchId });
+  return selectRequests(context)
+    .where(buildTicketFilterCondition({ search }))
+    .where(sql<boolean>`(requests.type = 'NumberChange' or (${branchCondition}))`);
+}
+
+/** Waiting requests are listed oldest first, and closed ones latest first. */
+export function listRequestQueue(context: Context, query: RequestQueueQuery) {
+  const { filter = 'Waiting' } = query;
+  const requests = selectFilteredRequests(context, query);
+  const orderedRequests =
+    filter === 'Waiting'
+      ? requests.where('requests.closedAt', 'is', null).orderBy('requests.createdAt')
+      : requests.where('requests.state', '=', filter).orderBy('requests.closedAt', 'desc');
+  return readPage(orderedRequests.orderBy('requests.id'), query);
+}
+
+export function getRequestQueueSummary(context: Context, filter: TicketFilter = {}) {
+  return selectFilteredRequests(context, filter)
+    .where('requests.closedAt', 'is', null)
+    .clearSelect()
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      fn.min<Date | null>('requests.createdAt').as('oldestAt'),
+    ])
+    .executeTakeFirstOrThrow();
+}
