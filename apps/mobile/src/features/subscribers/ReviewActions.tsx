@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api';
+import { useIsOnline } from '../../device';
 import { useCurrentUser, type User } from '../../session';
 import {
   Button,
@@ -37,6 +38,7 @@ interface ReviewActionsProps {
 export function ReviewActions({ owner, approval, rejection, staysOnScreen }: ReviewActionsProps) {
   const { t, i18n } = useTranslation();
   const toast = useToast();
+  const isOnline = useIsOnline();
   const operator = useCurrentUser();
   const [visibleSheet, setVisibleSheet] = useState<'approval' | 'rejection' | null>(null);
 
@@ -76,7 +78,7 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
         <Button
           variant="secondary"
           label={t('ui.actions.reject')}
-          requiresConnection
+          disabled={!isOnline}
           onPress={() => setVisibleSheet('rejection')}
         />
         <Button

@@ -40,9 +40,9 @@ export const settings = {
     offMessage: 'You could miss a due date or an auction.',
     allow: 'Allow notifications',
     kinds: {
-      Due: 'Before the due date, and when overdue',
-      Payment: 'When a payment is confirmed or fails',
-      Enrolment: 'When a ticket is held or becomes yours',
+      Due: 'Coming up, or overdue',
+      Payment: 'Confirmed, or failed',
+      Enrolment: 'Ticket held or confirmed',
       Agreement: 'Reminders to sign',
       Auction: 'When one starts, and its result',
       Prize: 'Surety and payout',
