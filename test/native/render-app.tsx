@@ -21,6 +21,8 @@ interface RenderOptions {
   TestScreen?: () => ReactElement;
   path?: string;
   device?: FakeDevice;
+  /** The default is the address of `server`. */
+  apiUrl?: string;
 }
 
 const runningServers: TestServer[] = [];
@@ -68,6 +70,7 @@ export async function renderApp({
   TestScreen,
   path = TestScreen ? '/test-screen' : '/',
   device = createFakeDevice(),
+  apiUrl,
 }: RenderOptions) {
   await cleanup();
   setDeviceTime(server.clock.getTime());
@@ -78,7 +81,7 @@ export async function renderApp({
   });
 
   await render(
-    <AppProviders device={device} apiUrl={await server.listen()}>
+    <AppProviders device={device} apiUrl={apiUrl ?? (await server.listen())}>
       <ExpoRoot context={routeContext} location={path} />
     </AppProviders>,
   );

@@ -79,19 +79,19 @@ function LiveSummary({ auction }: CardProps) {
   return (
     <>
       <Heading auction={auction} badge={<LiveBadge />} />
-      <Stack>
-        <Row justify="between" wrap>
+      <Row justify="between" align="start" wrap>
+        <Stack>
           <Text variant="caption" color="textMuted">
             {t('auctions.topDiscount')}
           </Text>
-          <AuctionTiming auction={auction} />
-        </Row>
-        {auction.topDiscountPaise === null ? (
-          <Text variant="heading">{t('auctions.noBids')}</Text>
-        ) : (
-          <Amount variant="display" color="accent" amountPaise={auction.topDiscountPaise} />
-        )}
-      </Stack>
+          {auction.topDiscountPaise === null ? (
+            <Text variant="heading">{t('auctions.noBids')}</Text>
+          ) : (
+            <Amount variant="display" color="accent" amountPaise={auction.topDiscountPaise} />
+          )}
+        </Stack>
+        <AuctionTiming auction={auction} />
+      </Row>
       <TicketChips auction={auction} />
     </>
   );

@@ -13,7 +13,7 @@ export function AuctionListScreen() {
   const [selectedFilter, setSelectedFilter] = useState<AuctionFilter | null>(null);
   const liveCount = useAuctions('live').data?.length ?? 0;
   const filter = selectedFilter ?? (liveCount > 0 ? 'live' : 'upcoming');
-  const query = useAuctions(filter);
+  const query = useAuctions(filter, { followsBids: filter === 'live' && liveCount > 0 });
 
   const options = AUCTION_FILTERS.map((value) => {
     const label = t(`ui.auctionState.${STATES_BY_FILTER[value]}`);

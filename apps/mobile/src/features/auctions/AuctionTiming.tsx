@@ -24,7 +24,10 @@ function Countdown({ target, instant }: { target: 'start' | 'end'; instant: stri
     <Caption>
       {remainingMs === 0
         ? t(`auctions.timing.${target}.reached`)
-        : t(`auctions.timing.${target}.countdown`, { countdown: formatCountdown(remainingMs) })}
+        : t(`auctions.timing.${target}.countdown`, {
+            countdown: formatCountdown(remainingMs),
+            instant,
+          })}
     </Caption>
   );
 }

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+
 import {
   useApiQuery,
   useCommand,
@@ -7,6 +9,7 @@ import {
   type ResponseItem,
 } from '../../api';
 
+const LIVE_LIST_REFETCH_INTERVAL_MS = 5000;
 const DISCONNECTED_REFETCH_INTERVAL_MS = 10_000;
 
 export const AUCTION_FILTERS = ['live', 'upcoming', 'closed'] as const;
@@ -17,8 +20,10 @@ export type AuctionSummary = Omit<ListedAuction, 'tickets' | 'advanceBid'>;
 export type Auction = ResponseBody<'get', '/auctions/{auctionId}'>;
 export type Ticket = Auction['tickets'][number];
 
-export function useAuctions(filter: AuctionFilter) {
-  return usePagedQuery('/auctions', { query: { filter } });
+/** Bids reach only an open room, so `followsBids` polls for them while the screen is focused. */
+export function useAuctions(filter: AuctionFilter, { followsBids = false } = {}) {
+  const refetchInterval = useIsFocused() && followsBids ? LIVE_LIST_REFETCH_INTERVAL_MS : false;
+  return usePagedQuery('/auctions', { query: { filter } }, { refetchInterval });
 }
 
 /** Without the socket no `invalidate` reports a ticket's changed eligibility, so this polls. */

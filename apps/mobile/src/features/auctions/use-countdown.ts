@@ -5,9 +5,21 @@ import { useServerClock } from '../../api';
 const TICK_INTERVAL_MS = 200;
 const SECOND_MS = 1000;
 
+// One timer serves every countdown, so that two on the same screen never disagree.
+const tickListeners = new Set<() => void>();
+let tickTimer: ReturnType<typeof setInterval> | undefined;
+
+function emitTick(): void {
+  for (const listener of tickListeners) listener();
+}
+
 function subscribeToTicks(listener: () => void) {
-  const timer = setInterval(listener, TICK_INTERVAL_MS);
-  return () => clearInterval(timer);
+  if (tickListeners.size === 0) tickTimer = setInterval(emitTick, TICK_INTERVAL_MS);
+  tickListeners.add(listener);
+  return () => {
+    tickListeners.delete(listener);
+    if (tickListeners.size === 0) clearInterval(tickTimer);
+  };
 }
 
 /** Returns the server time left until `instant`. Re-renders the caller every second. */

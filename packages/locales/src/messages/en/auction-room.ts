@@ -10,7 +10,7 @@ export const auctionRoom = {
   contactBranch: 'Contact us',
   requestRelease: 'Ask for release',
   watching: 'You are watching',
-  operatorCannotBid: 'Branch staff can watch the room, but cannot bid.',
+  operatorCannotBid: 'Branch staff can watch, but cannot bid.',
   membersOnly: {
     title: 'You cannot open this auction',
     message: 'Only the members of its group can enter the room.',
@@ -18,7 +18,7 @@ export const auctionRoom = {
   advice: {
     eligible: 'Not won yet, and nothing is overdue.',
     willBeOverdue: 'An instalment will be overdue by then, and that stops you from bidding.',
-    paymentPending: 'You can bid once the branch confirms your payment.',
+    paymentPending: 'You can bid once the branch confirms that the full amount is paid.',
     TICKET_OVERDUE:
       '{{overduePaise, rupees}} is overdue. You can bid once your payment is confirmed.',
     TICKET_PLEDGED: 'It is the surety for a prize. It can bid once the pledge is released.',
@@ -32,6 +32,7 @@ export const auctionRoom = {
       'The discount, less the commission, is shared by all tickets and lowers the next instalment.',
     timer:
       'The timer starts at {{countdown}}. A bid in the last 30 seconds resets it to 00:30, up to 10 times.',
+    noBids: 'If nobody bids, a draw among the eligible tickets picks the winner.',
     tie: 'If more than one ticket bids the cap, a draw picks the winner.',
   },
   waiting: {
@@ -41,7 +42,7 @@ export const auctionRoom = {
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',
     lowestBid: 'Lowest bid',
-    cap: 'Highest bid (cap)',
+    cap: 'Maximum bid (cap)',
     tickets: 'Your tickets',
     pastResults: 'Past results',
     pastResult: 'Month {{monthNumber}} · {{discountPaise, rupees}} discount',
@@ -67,7 +68,8 @@ export const auctionRoom = {
     saved: 'Advance bid saved',
     enteredByBranch: 'The branch entered this from your signed letter.',
     needsPayment: 'It will bid only if nothing is overdue when the room opens.',
-    withdraw: 'Withdraw',
+    change: 'Change bid',
+    withdraw: 'Withdraw bid',
     withdrawTitle: 'Withdraw your advance bid?',
     withdrawMessage: 'We will not bid for you. You can still bid yourself when the room opens.',
     withdrawn: 'Advance bid withdrawn',
@@ -106,6 +108,7 @@ export const auctionRoom = {
     unconfirmed:
       'Your bid of {{discountPaise, rupees}} may not have reached us. Sending it again is safe: it counts only once.',
     resend: 'Send again',
+    joinDraw: 'Bid {{capPaise, rupees}} to join the draw',
     capPlaced: 'You have bid the cap',
     awaitingState: 'Getting the latest bids',
     awaitingResult: 'Time is up. Waiting for the result',
@@ -119,7 +122,7 @@ export const auctionRoom = {
     laterInstalments_other: '{{count}} later instalments, at most',
     surety: 'You must give surety for the later instalments before the prize is paid.',
     alreadyLeading: 'Your bid is already the highest. A higher one lowers your prize.',
-    outbid: 'Someone bid first, so this amount is now too low.',
+    outbid: 'Someone bid first. This is now too low.',
     raise: 'Change to {{minimumBidPaise, rupees}}',
     submit: 'Confirm bid',
   },

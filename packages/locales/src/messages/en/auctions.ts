@@ -4,8 +4,8 @@ export const auctions = {
   planTitle: '{{planName}} {{chitValuePaise, lakhs}}',
   groupMonth: '{{groupCode}} · Month {{monthNumber}}',
   timing: {
-    start: { countdown: 'Starts in {{countdown}}', reached: 'Opening now' },
-    end: { countdown: 'Ends in {{countdown}}', reached: 'Closing now' },
+    start: { countdown: 'Starts in {{countdown}}, at {{instant, time}}', reached: 'Opening now' },
+    end: { countdown: 'Ends in {{countdown}}', reached: 'Taking final bids' },
     date: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
     suspended: 'Waiting for a new date',
     ended: 'Ended {{endsAt, dateTime}}',

@@ -1,4 +1,5 @@
 import { calculateMinimumBid, formatCountdown } from '@chit/domain';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, Chip, Notice, Sheet, Text } from '../../../ui';
@@ -7,6 +8,9 @@ import type { RoomState } from '../room/room-state';
 import { useRemainingMs } from '../use-countdown';
 import type { DraftBid } from './use-bidding';
 import { WinBreakdown } from './WinBreakdown';
+
+/** Confirm appears where the bid button was, so the second tap of a double tap must miss it. */
+const CONFIRM_DELAY_MS = 400;
 
 interface BidConfirmationSheetProps {
   room: RoomState;
@@ -34,6 +38,12 @@ export function BidConfirmationSheet({
   const { ticket, discountPaise } = draft;
   const minimumBidPaise = calculateMinimumBid(auction.limits, auction.topDiscountPaise);
   const isOutbid = discountPaise < minimumBidPaise;
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), CONFIRM_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function closeSheet() {
     onChange(null);
@@ -58,7 +68,7 @@ export function BidConfirmationSheet({
         <Button
           variant="accent"
           label={t('auctionRoom.confirm.submit')}
-          disabled={isOutbid || blockedReason !== null}
+          disabled={!hasDelayElapsed || isOutbid || blockedReason !== null}
           onPress={() => onConfirm(draft)}
         />
       </ButtonRow>

@@ -41,7 +41,7 @@ export function BidForm({ auction, bidding, disabled }: BidFormProps) {
   const minimumBidPaise = calculateMinimumBid(auction.limits, auction.topDiscountPaise);
 
   useEffect(() => {
-    if (status === 'accepted') reset();
+    if (status === 'sending' || status === 'accepted') reset();
   }, [status, reset]);
 
   const submitForm = handleSubmit(({ discountPaise }) =>

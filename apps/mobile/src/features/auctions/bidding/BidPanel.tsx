@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useActionBlocker } from '../../../session';
-import { Notice, Select } from '../../../ui';
+import { Select } from '../../../ui';
 import type { Ticket } from '../queries';
 import type { RoomState } from '../room/room-state';
 import { canBid } from '../tickets';
@@ -11,6 +11,7 @@ import { useHasReached } from '../use-countdown';
 import { BidConfirmationSheet } from './BidConfirmationSheet';
 import { BidForm } from './BidForm';
 import { BidStatus } from './BidStatus';
+import { CapBid } from './CapBid';
 import { QuickSteps } from './QuickSteps';
 import { useBidding } from './use-bidding';
 
@@ -37,9 +38,7 @@ export function BidPanel({ room, defaultTicket }: { room: RoomState; defaultTick
   const bidding = useBidding(room, ticket);
   const blockedReason = useBlockedReason(room);
   const isBlocked = blockedReason !== null;
-  const hasBidCap =
-    auction.topDiscountPaise === auction.limits.capPaise &&
-    auction.topTicketNumbers.includes(ticket.ticketNumber);
+  const isCapReached = auction.topDiscountPaise === auction.limits.capPaise;
 
   return (
     <>
@@ -56,8 +55,8 @@ export function BidPanel({ room, defaultTicket }: { room: RoomState; defaultTick
           onChange={setSelectedTicketNumber}
         />
       )}
-      {hasBidCap ? (
-        <Notice title={t('auctionRoom.bid.capPlaced')} message={t('auctionRoom.rules.tie')} />
+      {isCapReached ? (
+        <CapBid auction={auction} ticket={ticket} bidding={bidding} disabled={isBlocked} />
       ) : (
         <>
           {!isKeyboardVisible && (

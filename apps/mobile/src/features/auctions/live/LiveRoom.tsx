@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { LiveBadge, Screen, Stack, StaleDataNotice, type QueryState } from '../../../ui';
+import {
+  Illustration,
+  LiveBadge,
+  Screen,
+  Stack,
+  StaleDataNotice,
+  Text,
+  useIsRowWidthLimited,
+  type QueryState,
+} from '../../../ui';
 import { useActionBlocker } from '../../../session';
 import { BidPanel } from '../bidding/BidPanel';
 import type { Auction } from '../queries';
@@ -16,6 +25,20 @@ import { RootedNotice, WatchingNotice } from './WatchingNotice';
 interface LiveRoomProps {
   room: RoomState;
   query: QueryState<Auction>;
+}
+
+function NoBidsHint() {
+  const { t } = useTranslation();
+
+  return (
+    <Stack align="center" gap="sm" padding="lg">
+      <Illustration name="auction" size="sm" />
+      <Text align="center">{t('auctionRoom.rules.discount')}</Text>
+      <Text variant="caption" color="textMuted" align="center">
+        {t('auctionRoom.rules.noBids')}
+      </Text>
+    </Stack>
+  );
 }
 
 function LiveFooter({ room, query }: LiveRoomProps) {
@@ -38,6 +61,8 @@ export function LiveRoom({ room, query }: LiveRoomProps) {
   const { t } = useTranslation();
   const { auction, events, presentCount, connection } = room;
   const { planName, chitValuePaise, groupCode, monthNumber } = auction;
+  // In a narrow header the badge would wrap, and take a line from the bids.
+  const liveBadge = useIsRowWidthLimited() ? null : <LiveBadge />;
   useKeepAwake();
   useOutbidHaptic(room);
 
@@ -50,13 +75,17 @@ export function LiveRoom({ room, query }: LiveRoomProps) {
           ? t('auctionRoom.monthPresence', { monthNumber, presentCount })
           : t('auctions.groupMonth', { groupCode, monthNumber })
       }
-      headerRight={connection === 'reconnecting' ? <ReconnectingChip /> : <LiveBadge />}
+      headerRight={connection === 'reconnecting' ? <ReconnectingChip /> : liveBadge}
       footer={<LiveFooter room={room} query={query} />}
     >
       <Stack paddingX="lg" style={{ flexShrink: 0 }}>
         <TopBidCard auction={auction} />
       </Stack>
-      <EventStream events={events} tickets={auction.tickets} />
+      <EventStream
+        events={events}
+        tickets={auction.tickets}
+        footer={auction.bidCount === 0 ? <NoBidsHint /> : null}
+      />
     </Screen>
   );
 }

@@ -9,7 +9,18 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Amount, Card, CountdownRing, Divider, Row, Stack, Stat, StatRow, Text } from '../../../ui';
+import {
+  Amount,
+  Card,
+  CountdownRing,
+  Divider,
+  Row,
+  Stack,
+  Stat,
+  StatRow,
+  Text,
+  useIsRowWidthLimited,
+} from '../../../ui';
 import type { Auction } from '../queries';
 import { findTicket } from '../tickets';
 import { useRemainingMs } from '../use-countdown';
@@ -62,6 +73,7 @@ function Outcome({ auction, discountPaise }: { auction: Auction; discountPaise: 
 export function TopBidCard({ auction }: { auction: Auction }) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isWidthLimited = useIsRowWidthLimited();
   const { topDiscountPaise, limits } = auction;
   const discountPaise = topDiscountPaise ?? calculateMinimumBid(limits, null);
 
@@ -69,7 +81,7 @@ export function TopBidCard({ auction }: { auction: Auction }) {
     <Card gap="sm">
       <Row>
         <Stack flex accessible aria-live="polite" testID="top-bid">
-          <Text variant="caption" color="textMuted">
+          <Text variant={isWidthLimited ? 'label' : 'caption'} weight="regular" color="textMuted">
             {describeTopBid(t, auction)}
           </Text>
           <Amount

@@ -58,6 +58,9 @@ export function ResultRoom({ room, query, result, committedSeedHash, animated }:
   const [isSpinning, setIsSpinning] = useState(hasWheel && animated);
   const winningTicket = findTicket(tickets, winnerTicketNumber);
   const isWinner = winningTicket !== undefined;
+  const isCandidate = tickets.some(({ ticketNumber }) =>
+    candidateTicketNumbers.includes(ticketNumber),
+  );
   const ticket = winningTicket ?? tickets[0];
   const check =
     hasFinalEvent(room) && committedSeedHash !== undefined
@@ -95,9 +98,10 @@ export function ResultRoom({ room, query, result, committedSeedHash, animated }:
         </Stack>
       )}
       {isSpinning ? (
-        <Text variant="heading" align="center">
-          {t('auctionRoom.result.drawing')}
-        </Text>
+        <Stack align="center">
+          <Text variant="heading">{t('auctionRoom.result.drawing')}</Text>
+          {isCandidate && <Text color="accent">{t('auctionRoom.standing.tied')}</Text>}
+        </Stack>
       ) : (
         <>
           <ResultSummary auction={auction} result={result} />

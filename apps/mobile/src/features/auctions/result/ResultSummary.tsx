@@ -42,6 +42,9 @@ export function ResultSummary({ auction, result }: ResultSummaryProps) {
   const isWidthLimited = useIsRowWidthLimited();
   const { winnerTicketNumber: ticketNumber, nextInstalmentPaise } = result;
   const winningTicket = findTicket(auction.tickets, ticketNumber);
+  // The ticket is still NPS until the snapshot is refetched.
+  const awaitsSurety = winningTicket !== undefined && winningTicket.status !== 'PS';
+  const isPrizeFeatured = !awaitsSurety && result.candidateTicketNumbers.length === 1;
   // The amounts are per ticket, so they are the user's own only if she holds exactly one.
   const audience = auction.tickets.length === 1 ? 'own' : 'perTicket';
 
@@ -57,12 +60,20 @@ export function ResultSummary({ auction, result }: ResultSummaryProps) {
           {t(`auctionRoom.result.nextInstalment.${audience}`, { nextInstalmentPaise })}
         </Text>
       </Stack>
-      {winningTicket && winningTicket.status !== 'PS' && (
-        <PayoutCard auction={auction} result={result} />
+      {awaitsSurety && <PayoutCard auction={auction} result={result} />}
+      {isPrizeFeatured && (
+        <SummaryCard>
+          <Stat
+            label={t('auctions.prize')}
+            value={<Amount variant="display" amountPaise={result.prizePaise} />}
+          />
+        </SummaryCard>
       )}
       <Card>
         <StatRow>
-          <Stat label={t('auctions.prize')} value={formatRupees(result.prizePaise)} />
+          {!isPrizeFeatured && (
+            <Stat label={t('auctions.prize')} value={formatRupees(result.prizePaise)} />
+          )}
           <Stat
             label={t('ui.ledgerEntryType.Discount')}
             value={formatRupees(result.discountPaise)}

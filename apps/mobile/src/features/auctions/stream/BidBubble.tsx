@@ -24,7 +24,6 @@ export function BidBubble({ bid, isOwn }: { bid: BidEvent; isOwn: boolean }) {
       accessible
       aria-label={t('auctionRoom.stream.bid', { ticketNumber, discountPaise })}
       accessibilityHint={details}
-      testID={`bid-${bid.sequence}`}
       justify={isOwn ? 'end' : 'start'}
       paddingY="xs"
     >

@@ -1,6 +1,6 @@
 import type { AuctionEvent } from '@chit/domain';
 import { LegendList } from '@legendapp/list/react-native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Skeleton, SPACING, Stack } from '../../../ui';
@@ -16,6 +16,8 @@ const ESTIMATED_ROW_HEIGHT_DP = 50;
 interface EventStreamProps {
   events: readonly AuctionEvent[];
   tickets: readonly Ticket[];
+  /** Follows the last event. */
+  footer?: ReactElement | null;
   bottomInsetDp?: number;
 }
 
@@ -24,7 +26,7 @@ function getEventKey(event: AuctionEvent): string {
 }
 
 /** The auction's events as a chat, which follows the newest until the user scrolls up. */
-export function EventStream({ events, tickets, bottomInsetDp = 0 }: EventStreamProps) {
+export function EventStream({ events, tickets, footer, bottomInsetDp = 0 }: EventStreamProps) {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleEvents = useMemo(() => events.slice(-visibleCount), [events, visibleCount]);
@@ -65,6 +67,7 @@ export function EventStream({ events, tickets, bottomInsetDp = 0 }: EventStreamP
           />
         ) : null
       }
+      ListFooterComponent={footer}
       style={{ flex: 1 }}
       contentContainerStyle={{
         paddingLeft: SPACING.lg,

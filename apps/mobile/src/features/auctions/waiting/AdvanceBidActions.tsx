@@ -55,7 +55,7 @@ export function AdvanceBidActions({ auction }: { auction: Auction }) {
         )}
         <Button
           variant="accent"
-          label={t(hasAdvanceBid ? 'ui.actions.change' : 'auctionRoom.advance.set')}
+          label={t(hasAdvanceBid ? 'auctionRoom.advance.change' : 'auctionRoom.advance.set')}
           disabled={blocker !== null}
           onPress={() => setOpenSheet('edit')}
         />

@@ -40,7 +40,7 @@ function TicketRow({ ticket }: { ticket: Ticket }) {
       subtitleColor={action ? 'warning' : 'textMuted'}
     >
       {action && (
-        <Stack align="start">
+        <Stack paddingY="xs">
           <Button compact {...action} />
         </Stack>
       )}

@@ -1,0 +1,58 @@
+import { CAP_PAISE, replaceDrawSeed } from '@chit/test/factories/auction-rooms.ts';
+import { closeAuction, submitBid } from '@chit/test/factories/auctions.ts';
+import { setUpLiveAuction } from '@chit/test/native/auction-steps.ts';
+import { t } from '@chit/test/native/render-app.tsx';
+import { pressButton } from '@chit/test/native/user-actions.ts';
+import { cleanup, screen } from '@testing-library/react-native';
+
+async function setUpTie() {
+  const room = await setUpLiveAuction();
+  await submitBid(room.rival, room.auction, CAP_PAISE);
+  await submitBid(room.observer, room.auction, CAP_PAISE);
+  return room;
+}
+
+test('reports a seed that was replaced after the phone saw its hash, also after a restart', async () => {
+  const { server, auction, renderRoom } = await setUpTie();
+  const { device } = await renderRoom();
+  await screen.findByLabelText('Ticket 3 bid ₹2,00,000');
+  await cleanup();
+  await device.cache.removeItem('queries');
+  await replaceDrawSeed(server, auction);
+  await closeAuction(server, auction);
+
+  await renderRoom({ user: undefined, device });
+
+  expect(await screen.findByText(t('auctionRoom.draw.verdict.failed'))).toBeOnTheScreen();
+});
+
+test('tells a late visitor what her phone could not check', async () => {
+  const { server, auction, renderRoom } = await setUpTie();
+  await closeAuction(server, auction);
+  await renderRoom();
+
+  await pressButton(/Draw repeated on this phone/);
+
+  expect(await screen.findByText(t('auctionRoom.draw.seenAfterClose'))).toBeOnTheScreen();
+});
+
+test('shows a late visitor the whole history', async () => {
+  const { server, auction, renderRoom } = await setUpTie();
+  await closeAuction(server, auction);
+  await renderRoom();
+
+  await pressButton(/Bid history/);
+
+  expect(await screen.findByLabelText('Ticket 2 bid ₹40,000')).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/bid ₹2,00,000$/)).toHaveLength(2);
+});
+
+test('opens the minutes', async () => {
+  const { server, auction, renderRoom } = await setUpLiveAuction();
+  await closeAuction(server, auction);
+  await renderRoom();
+
+  await pressButton(new RegExp(t('settlements.minutes.title')));
+
+  expect(await screen.findByTestId('pdf-view')).toHaveTextContent(/minutes-.+-month-1\.pdf/);
+});

@@ -1,0 +1,81 @@
+import { createAuctionGroup } from '@chit/test/factories/auction-rooms.ts';
+import {
+  openAuction,
+  readRoom,
+  scheduleAuction,
+  submitAdvanceBid,
+} from '@chit/test/factories/auctions.ts';
+import { findBidButton } from '@chit/test/native/auction-steps.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
+
+const MINUTE_MS = 60_000;
+const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+
+/** Month 2's instalment is unpaid, and was due `timeSinceDueMs` ago. */
+async function setUpScheduledAuction({ timeSinceDueMs = 0 } = {}) {
+  const server = await startTestServer();
+  const group = await createAuctionGroup(server, { pastMonths: [{}] });
+  server.clock.advanceTime(timeSinceDueMs);
+  const startsAt = new Date(server.clock.getTime().getTime() + 5 * MINUTE_MS);
+  const auction = await scheduleAuction(server, group, { startsAt });
+  return { server, auction, user: group.members[0], path: `/auctions/${auction.id}` };
+}
+
+test('leads from the list to a waiting room that opens by itself', async () => {
+  const { server, auction, user } = await setUpScheduledAuction();
+  await renderApp({ server, user, path: '/auctions' });
+  await pressButton(/Ticket 1 can bid/);
+  await screen.findByText(t('auctionRoom.waiting.tickets'));
+
+  await openAuction(server, auction);
+
+  expect(await findBidButton({ disabled: false })).toBeOnTheScreen();
+});
+
+test('gives the overdue amount and a Pay button for an Overdue ticket', async () => {
+  const scene = await setUpScheduledAuction({ timeSinceDueMs: WEEK_MS });
+
+  await renderApp(scene);
+
+  expect(await screen.findByText(/^₹10,000 is overdue/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pay' })).toBeEnabled();
+});
+
+test('saves an advance bid', async () => {
+  const scene = await setUpScheduledAuction();
+  await renderApp(scene);
+
+  await pressButton('Set an advance bid');
+  await fillField('Maximum discount', '90,000');
+  await confirmSheet();
+
+  await screen.findByText('Advance bid saved');
+  const { advanceBid } = await readRoom(scene.user, scene.auction);
+  expect(advanceBid.maximumDiscountPaise).toBe(90_000_00);
+});
+
+test('refuses to change an advance bid to an amount between steps', async () => {
+  const scene = await setUpScheduledAuction();
+  await submitAdvanceBid(scene.user, scene.auction, 90_000_00);
+  await renderApp(scene);
+
+  await pressButton('Change bid');
+  await fillField('Maximum discount', '90,200');
+  await confirmSheet();
+
+  expect(await screen.findByText(/^Choose a multiple of ₹500/)).toBeOnTheScreen();
+});
+
+test('withdraws an advance bid', async () => {
+  const scene = await setUpScheduledAuction();
+  await submitAdvanceBid(scene.user, scene.auction, 90_000_00);
+  await renderApp(scene);
+
+  await pressButton('Withdraw bid');
+  await confirmSheet();
+
+  await screen.findByText('Advance bid withdrawn');
+  expect((await readRoom(scene.user, scene.auction)).advanceBid).toBeNull();
+});
