@@ -1,6 +1,7 @@
 import { createOperator, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer } from '@chit/test/native/render-app.tsx';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Button, QueryScreen, Text } from '../ui';
 import { useIsSocketConnected } from './ApiProvider';
@@ -26,10 +27,6 @@ async function openEmailScreen() {
   await screen.findByText('Connected');
   await screen.findByText('old@example.com');
   return { server, user, device };
-}
-
-function waitUntilPersisted(device, text: string) {
-  return waitFor(async () => expect(await device.cache.getItem('queries')).toContain(text));
 }
 
 test('refetches when the server announces a change', async () => {

@@ -6,6 +6,7 @@ import {
   createHold,
   createPendingPayment,
 } from '@chit/test/factories/payments.ts';
+import { createGroupWithDefaulter, createRemoval } from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -89,4 +90,18 @@ test("shows a new holder none of the previous holder's payments", async () => {
     .execute();
 
   expect(await readChit({ api, membershipId })).toMatchObject({ paidCount: 1, payments: [] });
+});
+
+test('shows the refund of a removed ticket, without its notice or dues', async () => {
+  const { member } = await createGroupWithDefaulter(server);
+
+  await createRemoval(server, member.membershipId, { feePaise: 1_000_00 });
+
+  expect(await readChit(member)).toMatchObject({
+    phase: 'Removed',
+    balancePaise: 9_000_00,
+    removalNoticeAt: null,
+    overdueCount: 0,
+    nextInstalment: null,
+  });
 });

@@ -1,3 +1,4 @@
+import { describeLedgerEntry, getTranslator } from '@chit/locales';
 import { createThirdMonthGroup } from '@chit/test/factories/chits.ts';
 import { createConfirmedPayment } from '@chit/test/factories/money.ts';
 import {
@@ -5,6 +6,13 @@ import {
   createGroupWithDues,
   createHold,
 } from '@chit/test/factories/payments.ts';
+import {
+  createAcceptedSurety,
+  createGroupWithDefaulter,
+  createGroupWithWinner,
+  createPayout,
+  createRemoval,
+} from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -17,6 +25,10 @@ const server = await setUpTestServer();
 
 async function readEntries(user, query = '') {
   return (await user.api.get(`/ledger${query}`)).data.items;
+}
+
+async function readDescriptions(user) {
+  return (await readEntries(user)).map((entry) => describeLedgerEntry(getTranslator('en'), entry));
 }
 
 test('lists only her own entries, newest first, with running balances', async () => {
@@ -99,4 +111,25 @@ test('prints the filtered entries and their total in the statement', async () =>
 
   expect(text).toMatch(/From month 1.*₹1,000.*From month 2.*₹800.*Total.*₹1,800/s);
   expect(text).not.toContain('Instalment');
+});
+
+test('explains the entries of a prize', async () => {
+  const { winner } = await createGroupWithWinner(server);
+  await createAcceptedSurety(server, winner);
+
+  await createPayout(server, winner.membershipId);
+
+  expect(await readDescriptions(winner)).toEqual(
+    expect.arrayContaining(['Won month 1', 'Paid to you', 'GST on the commission']),
+  );
+});
+
+test('explains the entries of a removal', async () => {
+  const { member } = await createGroupWithDefaulter(server);
+
+  await createRemoval(server, member.membershipId);
+
+  expect(await readDescriptions(member)).toEqual(
+    expect.arrayContaining(['Taken back on removal', 'For removal from the group']),
+  );
 });

@@ -1,0 +1,45 @@
+import {
+  confirmAsOperator,
+  createGroupWithDues,
+  createPendingPayment,
+} from '@chit/test/factories/payments.ts';
+import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { pressButton } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
+
+test('leads from a due instalment to its payment', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDues(server);
+  await renderApp({ server, user: member });
+  await screen.findByText('₹8,500 due today');
+
+  await pressButton('Pay');
+
+  expect(await screen.findByText(t('payments.checkout.payByUpi'))).toBeOnTheScreen();
+});
+
+test('updates her totals when a pending payment is confirmed', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDues(server);
+  const payment = await createPendingPayment(server, member);
+  await renderApp({ server, user: member });
+  await screen.findByText('₹8,500 sent');
+
+  await confirmAsOperator(server, payment);
+
+  expect(await screen.findByText('₹20,000')).toBeOnTheScreen();
+  expect(screen.getByText('₹18,500')).toBeOnTheScreen();
+});
+
+test('on a rooted phone, disables Pay and says how to pay and bid through the branch', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDues(server);
+
+  await renderApp({ server, user: member, device: createFakeDevice({ isRooted: true }) });
+
+  expect(await screen.findByRole('button', { name: 'Pay' })).toBeDisabled();
+  expect(
+    screen.getByText(/rooted\. Pay at your branch\. To bid, give the branch/),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,38 @@
+import { createGroupWithDues } from '@chit/test/factories/payments.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { pressButton } from '@chit/test/native/user-actions.ts';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function openLedger() {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDues(server);
+  await renderApp({ server, user: member, path: '/ledger' });
+  await screen.findByText('Suvarna · Month 1');
+}
+
+test('filters by type', async () => {
+  await openLedger();
+
+  await pressButton(t('ledger.type'));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Dividend' }));
+
+  expect(await screen.findByText('Suvarna · From month 1')).toBeOnTheScreen();
+  expect(screen.queryByText('Suvarna · Month 1')).toBeNull();
+});
+
+test('leads from an entry to its receipt', async () => {
+  await openLedger();
+
+  await fireEvent.press(screen.getByText('Suvarna · Month 1'));
+  await pressButton(t('payments.receipt.view'));
+
+  expect(await screen.findByText(t('payments.receipt.share'))).toBeOnTheScreen();
+});
+
+test('opens the statement as a PDF', async () => {
+  await openLedger();
+
+  await pressButton(t('ledger.statement.action'));
+
+  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+});
