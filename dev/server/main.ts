@@ -13,6 +13,7 @@ import { openDevContext } from './open-dev-context.ts';
 import { prepareDatabase } from './prepare-database.ts';
 import { DEMO_USERS } from './seed/demo-users.ts';
 import { DATABASE_URL, HOST, PORT, PREVIEW_PORT } from './settings.ts';
+import { simulateMembers } from './simulator/simulate-members.ts';
 
 const logger = pino(createPrettyStream({ ignore: 'pid,hostname', sync: true }));
 
@@ -37,8 +38,11 @@ app.register(cors, { methods: '*', exposedHeaders: '*' });
 
 await app.listen({ host: HOST, port: PORT });
 await startWorkers(context);
+const simulation = new AbortController();
+void simulateMembers(context, simulation.signal);
 closeWithGrace(async ({ err: error }) => {
   if (error !== undefined) logger.fatal(error);
+  simulation.abort();
   await app.close();
   await closeContext(context);
 });
