@@ -24,6 +24,8 @@ export default defineConfig(
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      // A TypeBox schema and its static type share one name.
+      '@typescript-eslint/no-redeclare': 'off',
       // TypeScript reports these faults, and the rules parse every dependency to find them.
       'import/default': 'off',
       'import/namespace': 'off',

@@ -7,7 +7,10 @@ import { openGroup } from '@chit/server/modules/groups/lifecycle.ts';
 import { createGroup } from '@chit/server/modules/groups/save-group.ts';
 import type { NewGroupInput } from '@chit/server/modules/groups/schemas.ts';
 import { getDues } from '@chit/server/modules/instalments/queries.ts';
-import { confirmPaymentManually, recordPayment } from '@chit/server/modules/payments/confirm-manually.ts';
+import {
+  confirmPaymentManually,
+  recordPayment,
+} from '@chit/server/modules/payments/confirm-manually.ts';
 import { joinGroup } from '@chit/server/modules/payments/join-group.ts';
 import { getJoinQuote } from '@chit/server/modules/payments/join-quote.ts';
 import { getPrize } from '@chit/server/modules/prizes/get-prize.ts';
@@ -30,7 +33,10 @@ function generateBankReference(): string {
 }
 
 function buildTransfer(amountPaise: number) {
-  return { amountPaise, method: amountPaise > COMPANY.upiLimitPaise ? 'BankTransfer' : 'Upi' } as const;
+  return {
+    amountPaise,
+    method: amountPaise > COMPANY.upiLimitPaise ? 'BankTransfer' : 'Upi',
+  } as const;
 }
 
 export async function openNewGroup(context: Context, operator: Caller, input: NewGroupInput) {
@@ -69,7 +75,12 @@ export async function collectDues(context: Context, operator: Caller, membership
 }
 
 export async function enterSurety(context: Context, operator: Caller, membershipId: string) {
-  const fileId = await uploadSpecimenPdf(context, operator, 'SuretyDocument', 'Letter of guarantee');
+  const fileId = await uploadSpecimenPdf(
+    context,
+    operator,
+    'SuretyDocument',
+    'Letter of guarantee',
+  );
   return submitSurety(context, operator, membershipId, {
     type: 'Guarantors',
     guarantors: [{ name: 'Gopal Iyer', phone: '+919000000009' }],
@@ -78,7 +89,11 @@ export async function enterSurety(context: Context, operator: Caller, membership
 }
 
 export async function payWinner(context: Context, operator: Caller, membershipId: string) {
-  const { stage, transferPaise, setOffPaise, payee } = await getPrize(context, operator, membershipId);
+  const { stage, transferPaise, setOffPaise, payee } = await getPrize(
+    context,
+    operator,
+    membershipId,
+  );
   if (stage !== 'Payable') {
     const surety = await enterSurety(context, operator, membershipId);
     await acceptSurety(context, operator, surety.id);

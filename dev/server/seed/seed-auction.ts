@@ -4,7 +4,10 @@ import { applyBasisPoints } from '@chit/domain';
 import { getAuction } from '@chit/server/modules/auctions/get-auction.ts';
 import { recordHeartbeat } from '@chit/server/modules/auctions/heartbeats.ts';
 import { scheduleAuctions } from '@chit/server/modules/auctions/schedule-auctions.ts';
-import { isEligibleTicket, selectSubscriberTickets } from '@chit/server/modules/auctions/tickets.ts';
+import {
+  isEligibleTicket,
+  selectSubscriberTickets,
+} from '@chit/server/modules/auctions/tickets.ts';
 import { transitionAuction } from '@chit/server/modules/auctions/transition-auction.ts';
 import { placeBid } from '@chit/server/modules/bids/place-bid.ts';
 import type { Group } from '@chit/server/modules/groups/get-group.ts';

@@ -1,4 +1,10 @@
-import { addDays, addMonths, calculateDueDate, MAXIMUM_CAP_BASIS_POINTS, toInstant } from '@chit/domain';
+import {
+  addDays,
+  addMonths,
+  calculateDueDate,
+  MAXIMUM_CAP_BASIS_POINTS,
+  toInstant,
+} from '@chit/domain';
 import { removeSubscriber } from '@chit/server/modules/defaulters/remove-subscriber.ts';
 import { sendRemovalNotice } from '@chit/server/modules/defaulters/send-removal-notice.ts';
 import { getGroup, type Group } from '@chit/server/modules/groups/get-group.ts';
@@ -29,7 +35,9 @@ function selectHeldTickets({ context }: Seeder, group: Group) {
 
 async function enrolMembers(seeder: Seeder, group: SeededGroup): Promise<void> {
   const { context, operator, members, demoSubscriber } = seeder;
-  const buyers = group.demoTicket ? members.toSpliced(DEMO_TICKET_INDEX, 0, demoSubscriber) : members;
+  const buyers = group.demoTicket
+    ? members.toSpliced(DEMO_TICKET_INDEX, 0, demoSubscriber)
+    : members;
   const ticketCount = group.memberCount - (group.foremanMonthNumber === null ? 0 : 1);
   await sellTickets(context, operator, group.id, buyers.slice(0, group.soldCount ?? ticketCount));
   if (group.soldCount === undefined) await startGroup(context, operator, group.id);
@@ -75,11 +83,17 @@ function buildStep(group: Group, monthNumber: number, dayOffset: number, run: Se
 
 function listRemovalSteps(seeder: Seeder, group: Group): SeedStep[] {
   const { context, operator, defaulterIds } = seeder;
-  const ticketQuery = selectHeldTickets(seeder, group).where('userId', 'in', defaulterIds.slice(0, 1));
+  const ticketQuery = selectHeldTickets(seeder, group).where(
+    'userId',
+    'in',
+    defaulterIds.slice(0, 1),
+  );
   const getTicketId = async () => (await ticketQuery.executeTakeFirstOrThrow()).id;
   return [
     buildStep(group, 4, 10, async () => sendRemovalNotice(context, operator, await getTicketId())),
-    buildStep(group, 4, 20, async () => removeSubscriber(context, operator, await getTicketId(), {})),
+    buildStep(group, 4, 20, async () =>
+      removeSubscriber(context, operator, await getTicketId(), {}),
+    ),
   ];
 }
 
@@ -102,7 +116,8 @@ export async function prepareGroup(
   });
   const group = { ...demoGroup, ...(await getGroup(context, groupId)) };
   const runEnrolment = () => enrolMembers(seeder, group);
-  if (startDate > today) return [{ time: toInstant(addDays(today, -6), '11:00'), run: runEnrolment }];
+  if (startDate > today)
+    return [{ time: toInstant(addDays(today, -6), '11:00'), run: runEnrolment }];
 
   const monthNumbers = Array.from({ length: group.memberCount }, (_, index) => index + 1);
   return [

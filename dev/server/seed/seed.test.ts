@@ -37,6 +37,8 @@ test.each([0, 90])('lets her bid against simulated members %i days later', async
   await server.runDueJobs();
   await runSimulationStep(server.context, 1);
 
-  const response = await createApiClient(server.app, () => accessToken).get('/auctions?filter=live');
+  const response = await createApiClient(server.app, () => accessToken).get(
+    '/auctions?filter=live',
+  );
   expect(response.data.items).toMatchObject([{ bidCount: 1, tickets: [{ ineligibility: null }] }]);
 });

@@ -12,10 +12,21 @@ import { createPlan } from '@chit/server/modules/plans/commands.ts';
 import type { Caller } from '@chit/server/security/caller.ts';
 
 import type { ManualClock } from '../manual-clock.ts';
-import { BRANCHES, COMMISSION_BASIS_POINTS, COMPANY, PLANS, type DemoPlan } from './demo-catalogue.ts';
+import {
+  BRANCHES,
+  COMMISSION_BASIS_POINTS,
+  COMPANY,
+  PLANS,
+  type DemoPlan,
+} from './demo-catalogue.ts';
 import { DEMO_OPERATOR, DEMO_SUBSCRIBER } from './demo-users.ts';
 import { prepareGroup } from './seed-group.ts';
-import { registerApplicant, registerSubscriber, registerUser, SIMULATED_PEOPLE } from './seed-users.ts';
+import {
+  registerApplicant,
+  registerSubscriber,
+  registerUser,
+  SIMULATED_PEOPLE,
+} from './seed-users.ts';
 import type { Seeder, SeedStep } from './seeder.ts';
 import { uploadSpecimenPdf } from './specimens.ts';
 
@@ -30,7 +41,9 @@ async function seedCompany(context: Context): Promise<Caller> {
     name: DEMO_OPERATOR.name,
     email: 'ravi@example.com',
   });
-  await runInTransaction(context, (transaction) => grantOperatorRole(transaction, null, DEMO_OPERATOR.phone));
+  await runInTransaction(context, (transaction) =>
+    grantOperatorRole(transaction, null, DEMO_OPERATOR.phone),
+  );
 
   const operator: Caller = { userId, role: 'operator' };
   await registerUser(context, SECOND_OPERATOR);
@@ -59,7 +72,12 @@ async function preparePlan(seeder: Seeder, { groups, ...plan }: DemoPlan): Promi
     ...plan,
     commissionBasisPoints: COMMISSION_BASIS_POINTS,
     byeLawsFileId: await uploadSpecimenPdf(context, operator, 'PlanDocument', 'Bye-laws'),
-    draftAgreementFileId: await uploadSpecimenPdf(context, operator, 'PlanDocument', 'Draft agreement'),
+    draftAgreementFileId: await uploadSpecimenPdf(
+      context,
+      operator,
+      'PlanDocument',
+      'Draft agreement',
+    ),
   });
   const steps: SeedStep[] = [];
   for (const group of groups) {

@@ -9,7 +9,11 @@ import type { Caller } from '@chit/server/security/caller.ts';
 
 export async function uploadKycImage(context: Context, user: Caller, name: 'document' | 'selfie') {
   const bytes = await readFile(new URL(`../../../test/fixtures/kyc/${name}.jpg`, import.meta.url));
-  const { id } = await storeFile(context, user, { purpose: 'KycImage', contentType: 'image/jpeg', bytes });
+  const { id } = await storeFile(context, user, {
+    purpose: 'KycImage',
+    contentType: 'image/jpeg',
+    bytes,
+  });
   return id;
 }
 

@@ -3,7 +3,10 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { applyBasisPoints, calculateBidLimits, calculateMinimumBid } from '@chit/domain';
 import type { Context } from '@chit/server/context.ts';
 import { getAuction } from '@chit/server/modules/auctions/get-auction.ts';
-import { isEligibleTicket, selectSubscriberTickets } from '@chit/server/modules/auctions/tickets.ts';
+import {
+  isEligibleTicket,
+  selectSubscriberTickets,
+} from '@chit/server/modules/auctions/tickets.ts';
 import { placeBid } from '@chit/server/modules/bids/place-bid.ts';
 
 import { SIMULATED_PHONE_PREFIX } from '../seed/demo-users.ts';
