@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createElement } from 'react';
 import { Text } from 'react-native';
 
-import type { Cache, Device } from '../../apps/mobile/src/device/device.ts';
+import type { Cache, Device, TapListener } from '../../apps/mobile/src/device/device.ts';
 import { createObservable } from '../../apps/mobile/src/device/observable.ts';
 import { createFakeFileCapabilities } from './fake-device-files.ts';
 import { createFakeDeviceState, type FakeDeviceState } from './fake-device-state.ts';
@@ -12,7 +12,7 @@ export interface FakeDevice extends Device {
   setOnline: (isOnline: boolean) => void;
   setForeground: (isForeground: boolean) => void;
   /** Before the app subscribes, this simulates the tap that launches it. */
-  tapNotification: (path: string) => void;
+  tapNotification: TapListener;
 }
 
 function createMemoryStorage(): Cache {
@@ -33,16 +33,16 @@ export function createFakeDevice({
   const state = { ...createFakeDeviceState(`ExponentPushToken[${randomUUID()}]`), ...overrides };
   const online = createObservable(isOnline);
   const foreground = createObservable(true);
-  const tapListeners = new Set<(path: string) => void>();
-  let launchPath: string | null = null;
+  const tapListeners = new Set<TapListener>();
+  let launchTap: Parameters<TapListener> | null = null;
 
   return {
     state,
     setOnline: online.setValue,
     setForeground: foreground.setValue,
-    tapNotification(path) {
-      if (tapListeners.size === 0) launchPath = path;
-      for (const listener of tapListeners) listener(path);
+    tapNotification(...tap) {
+      if (tapListeners.size === 0) launchTap = tap;
+      for (const listener of tapListeners) listener(...tap);
     },
 
     ...createFakeFileCapabilities(state, online.getValue),
@@ -98,8 +98,8 @@ export function createFakeDevice({
       dismissAll: async () => void (state.dismissAllCount += 1),
       subscribeToTaps(listener) {
         tapListeners.add(listener);
-        if (launchPath !== null) listener(launchPath);
-        launchPath = null;
+        if (launchTap !== null) listener(...launchTap);
+        launchTap = null;
         return () => void tapListeners.delete(listener);
       },
     },

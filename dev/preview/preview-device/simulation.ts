@@ -8,7 +8,7 @@ export interface Simulation {
   isRooted?: boolean;
   camera?: 'denied' | 'cancelled';
   location?: 'denied' | 'unavailable';
-  notifications?: 'denied';
+  notifications?: 'denied' | 'undetermined';
   /** `appList` is the iOS list of installed apps. The default is Android's system chooser. */
   upi?: 'none' | 'appList';
   /** An ISO 639 code. The default is the browser's language list. */

@@ -48,4 +48,5 @@ export * from './prizes/surety.ts';
 export * from './removal.ts';
 export * from './service-request.ts';
 export * from './vocabulary.ts';
+export * from './whatsapp-link.ts';
 export * from './socket-protocol.ts';

@@ -190,6 +190,9 @@ export interface Reminder {
   channelId: NotificationChannelId;
 }
 
+/** `alertId` is undefined for a local reminder. */
+export type TapListener = (path: string, alertId?: number) => void;
+
 export interface Notifications {
   /** Creates or renames the Android channels. Android 13 shows no permission prompt before this. */
   configureChannels: (channelNames: Record<NotificationChannelId, string>) => Promise<void>;
@@ -202,8 +205,8 @@ export interface Notifications {
   replaceReminders: (reminders: Reminder[]) => Promise<void>;
   /** Removes delivered notifications from the notification tray. */
   dismissAll: () => Promise<void>;
-  /** Calls `listener` with `data.path` once for each tap, including one that launched the app. */
-  subscribeToTaps: (listener: (path: string) => void) => Unsubscribe;
+  /** Calls `listener` once for each tap, including one that launched the app. */
+  subscribeToTaps: (listener: TapListener) => Unsubscribe;
 }
 
 export interface CrashReporter {

@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { useState } from 'react';
 
+import { NotificationSync } from '../features/alerts';
 import { PaymentRestorer } from '../features/payments';
 import { useOptionalUser } from '../session';
 import { hasProfile } from '../session/has-profile';
@@ -24,6 +25,7 @@ export function MainLayout() {
       <Stack screenOptions={stackOptions} />
       <DeferredLinkOpener />
       <PaymentRestorer />
+      <NotificationSync />
     </>
   );
 }

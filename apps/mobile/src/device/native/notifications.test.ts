@@ -144,8 +144,10 @@ describe('subscribeToTaps', () => {
   const listener = jest.fn();
   let lastResponse;
 
-  function createResponse(path) {
-    return { notification: { request: { identifier: 'request-1', content: { data: { path } } } } };
+  function createResponse(path, alertId = undefined) {
+    return {
+      notification: { request: { identifier: 'request-1', content: { data: { path, alertId } } } },
+    };
   }
 
   function emitResponse(response) {
@@ -169,7 +171,15 @@ describe('subscribeToTaps', () => {
 
     emitResponse(createResponse('/auctions/7'));
 
-    expect(listener.mock.calls).toEqual([['/auctions/7']]);
+    expect(listener.mock.calls).toEqual([['/auctions/7', undefined]]);
+  });
+
+  test('delivers the alert id of a push message', () => {
+    notifications.subscribeToTaps(listener);
+
+    emitResponse(createResponse('/kyc', '42'));
+
+    expect(listener.mock.calls).toEqual([['/kyc', 42]]);
   });
 
   test('delivers the tap that launched the app', () => {
@@ -177,7 +187,7 @@ describe('subscribeToTaps', () => {
 
     notifications.subscribeToTaps(listener);
 
-    expect(listener.mock.calls).toEqual([['/kyc']]);
+    expect(listener.mock.calls).toEqual([['/kyc', undefined]]);
   });
 
   test('delivers the launch tap once when it also arrives as an event', () => {

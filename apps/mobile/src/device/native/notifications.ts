@@ -2,7 +2,13 @@ import { NOTIFICATION_CHANNEL_IDS, type NotificationChannelId } from '@chit/doma
 import Constants from 'expo-constants';
 import * as ExpoNotifications from 'expo-notifications';
 
-import type { Notifications, PermissionStatus, Reminder, Unsubscribe } from '../device';
+import type {
+  Notifications,
+  PermissionStatus,
+  Reminder,
+  TapListener,
+  Unsubscribe,
+} from '../device';
 import { getPermissionStatus } from './permission-status';
 
 /** iOS discards scheduled notifications beyond this count. */
@@ -63,7 +69,7 @@ function isRoutePath(value: unknown): value is string {
   return typeof value === 'string' && value.startsWith('/') && !value.startsWith('//');
 }
 
-function subscribeToTaps(listener: (path: string) => void): Unsubscribe {
+function subscribeToTaps(listener: TapListener): Unsubscribe {
   let lastIdentifier: string | undefined;
 
   function handleResponse({ notification }: ExpoNotifications.NotificationResponse) {
@@ -75,8 +81,9 @@ function subscribeToTaps(listener: (path: string) => void): Unsubscribe {
     if (identifier === lastIdentifier) return;
     lastIdentifier = identifier;
 
-    const path = content.data?.path;
-    if (isRoutePath(path)) listener(path);
+    const { path, alertId } = content.data ?? {};
+    if (!isRoutePath(path)) return;
+    listener(path, typeof alertId === 'string' ? Number(alertId) : undefined);
   }
 
   const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../session';
 import { EmptyState, QueryScreen } from '../../ui';
+import { NotificationPrompt } from '../alerts';
 import { NextAuction, useNoChitsState } from '../chits';
 import { HeaderActions } from './HeaderActions';
 import { JoiningSteps } from './JoiningSteps';
@@ -54,6 +55,7 @@ function FirstRun({ dashboard }: { dashboard: Dashboard }) {
       <PaymentList dashboard={dashboard} />
       <EmptyState {...noChitsState} />
       <JoiningSteps />
+      <NotificationPrompt />
       <Shortcuts />
     </>
   );
@@ -66,6 +68,7 @@ function Overview({ dashboard }: { dashboard: Dashboard }) {
       {dashboard.nextAuction && <NextAuction auction={dashboard.nextAuction} />}
       <Shortcuts />
       <PaymentList dashboard={dashboard} />
+      <NotificationPrompt />
       <Reminders dashboard={dashboard} />
     </>
   );

@@ -1,10 +1,11 @@
-import type { AlertType } from '@chit/locales';
+import { describeAlert } from '@chit/locales';
 import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup } from '../../ui';
+import { useOpenAlert } from '../alerts';
 import { AgreementReminder } from '../chits';
 import type { Dashboard } from './queries';
 
@@ -43,15 +44,16 @@ export function Reminders({ dashboard }: { dashboard: Dashboard }) {
 
 function EnrolmentAlertRow({ alert }: { alert: Dashboard['enrolmentAlerts'][number] }) {
   const { t } = useTranslation();
-  const type = alert.type as AlertType;
+  const openAlert = useOpenAlert();
+  const { title, body } = describeAlert(t, alert);
 
   return (
     <ListRow
       icon={Ticket}
       tone="info"
-      title={t(`alertMessages.${type}.title`, { replace: alert.parameters })}
-      subtitle={t(`alertMessages.${type}.body`, { replace: alert.parameters })}
-      onPress={() => router.navigate(alert.path)}
+      title={title}
+      subtitle={body}
+      onPress={() => openAlert(alert.path, alert.id)}
     />
   );
 }

@@ -1,27 +1,11 @@
 import { OPTIONAL_ALERT_KINDS, type OptionalAlertKind } from '@chit/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import FilePen from 'lucide-react-native/icons/file-pen';
-import Gavel from 'lucide-react-native/icons/gavel';
-import IndianRupee from 'lucide-react-native/icons/indian-rupee';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Ticket from 'lucide-react-native/icons/ticket';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../device';
 import { useCurrentUser, useSessionStore } from '../../session';
 import { ListRow, OfflineBanner, RowGroup, Screen, SwitchRow, Text, useToast } from '../../ui';
-import { NotificationPermissionNotice } from './NotificationPermissionNotice';
+import { ALERT_APPEARANCES, NotificationPermissionNotice } from '../alerts';
 import { useSaveNotificationSetting } from './queries';
-
-const ICONS_BY_KIND = {
-  Due: CalendarClock,
-  Payment: IndianRupee,
-  Enrolment: Ticket,
-  Agreement: FilePen,
-  Auction: Gavel,
-  Prize: Trophy,
-};
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
@@ -36,7 +20,7 @@ export function NotificationsScreen() {
           <AlertKindSwitch key={kind} kind={kind} disabled={!isOnline} />
         ))}
         <ListRow
-          icon={ShieldCheck}
+          icon={ALERT_APPEARANCES.Account.icon}
           tone="neutral"
           title={t('ui.alertKind.Account')}
           subtitle={t('settings.notifications.kinds.Account')}
@@ -68,7 +52,7 @@ function AlertKindSwitch({ kind, disabled }: { kind: OptionalAlertKind; disabled
 
   return (
     <SwitchRow
-      icon={ICONS_BY_KIND[kind]}
+      icon={ALERT_APPEARANCES[kind].icon}
       title={t(`ui.alertKind.${kind}`)}
       subtitle={t(`settings.notifications.kinds.${kind}`)}
       value={!isMuted}

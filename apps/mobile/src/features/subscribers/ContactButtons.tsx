@@ -1,4 +1,4 @@
-import { formatPhoneNumber } from '@chit/domain';
+import { buildWhatsAppLink, formatPhoneNumber } from '@chit/domain';
 import { useMutation } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
@@ -12,11 +12,6 @@ interface ContactButtonsProps {
   phone: string;
   /** Prefills the WhatsApp chat. */
   message?: string;
-}
-
-function buildWhatsAppUrl({ phone, message }: ContactButtonsProps): string {
-  const chatUrl = `https://wa.me/${phone.replace('+', '')}`;
-  return message === undefined ? chatUrl : `${chatUrl}?text=${encodeURIComponent(message)}`;
 }
 
 export function ContactButtons({ phone, message }: ContactButtonsProps) {
@@ -39,7 +34,7 @@ export function ContactButtons({ phone, message }: ContactButtonsProps) {
           compact
           icon={MessageCircle}
           label="WhatsApp"
-          onPress={() => openUrl.mutate(buildWhatsAppUrl({ phone, message }))}
+          onPress={() => openUrl.mutate(buildWhatsAppLink(phone, message))}
         />
       </ButtonRow>
       {openUrl.isError && (

@@ -25,7 +25,7 @@ interface Decision {
 interface ReviewActionsProps {
   /** Whose item it is. An operator cannot review her own. */
   owner: Pick<User, 'id' | 'language'>;
-  approval: Decision & { label: string; sendDecision: () => Promise<unknown> };
+  approval: Decision & { label: string; disabled?: boolean; sendDecision: () => Promise<unknown> };
   rejection: Decision & {
     reasonKeys: ParseKeys[];
     sendDecision: (reason: string) => Promise<unknown>;
@@ -83,6 +83,7 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
         />
         <Button
           label={approval.label}
+          disabled={approval.disabled}
           requiresConnection
           onPress={() => setVisibleSheet('approval')}
         />

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '../../ui';
+import { LostSimRow } from '../service-requests/operator/LostSimRow';
 import { useSubscriber } from './queries';
 import { SubscriberChecks } from './SubscriberChecks';
 import { SubscriberPayments } from './SubscriberPayments';
@@ -27,6 +28,7 @@ export function SubscriberScreen() {
           <SubscriberTickets subscriber={subscriber} />
           <SubscriberPayments subscriber={subscriber} />
           <SubscriberRequests subscriber={subscriber} />
+          <LostSimRow subscriber={subscriber} />
         </>
       )}
     </QueryScreen>

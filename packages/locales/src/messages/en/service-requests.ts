@@ -26,7 +26,6 @@ export const serviceRequests = {
     recipient: 'New holder',
   },
   ticket: {
-    chitValue: 'Chit value',
     paid: 'Paid so far',
     monthly: 'Monthly, up to',
     remaining: 'Left to pay, at most',
@@ -36,7 +35,10 @@ export const serviceRequests = {
     Transfer: 'You have no ticket to transfer',
     PledgeRelease: 'None of your tickets is pledged',
   },
-  noEligibleTicket: 'This is not possible on any of your tickets now.',
+  blocked: {
+    title: 'Not possible yet',
+    message: 'Each ticket below says why.',
+  },
   effects: {
     Transfer:
       'The ticket moves with all the money paid into it. The company gives no refund, so settle that between yourselves.',
@@ -46,16 +48,15 @@ export const serviceRequests = {
       'Once the branch approves, the account is signed out on every phone. Only the new number can then sign in.',
   },
   transfer: {
-    confirmTitle: 'Offer this ticket to {{phone}}?',
-    accept: 'Accept ticket',
-    acceptTitle: 'Accept this ticket?',
+    confirmTitle: 'Transfer {{planName}}, ticket {{ticketNumber}}?',
     acceptMessage: 'Once the branch approves, you must pay its remaining instalments.',
-    decline: 'Decline',
-    declineTitle: 'Decline this ticket?',
-    tellRecipient: 'Ask them to open Service requests in this app, and accept.',
+    tellRecipient: 'Ask the new holder to open Service requests in this app, and accept.',
   },
-  withdraw: 'Withdraw request',
-  withdrawTitle: 'Withdraw this request?',
+  answers: {
+    accept: { label: 'Accept ticket', title: 'Accept this ticket?' },
+    decline: { label: 'Decline', title: 'Decline this ticket?' },
+    withdraw: { label: 'Withdraw request', title: 'Withdraw this request?' },
+  },
   closingMessage: 'The request will close, and nothing will change.',
   steps: {
     startedByBranch: 'Started at the branch',
@@ -82,7 +83,7 @@ export const serviceRequests = {
     confirmTitles: {
       Transfer: 'Transfer the ticket to {{recipientName}}?',
       PledgeRelease: 'Release this pledge?',
-      NumberChange: 'Change the number to {{phone}}?',
+      NumberChange: 'Change this subscriber’s number?',
     },
     confirmMessages: {
       Transfer: 'The ticket and its ledger move at once. Speak to both people first.',

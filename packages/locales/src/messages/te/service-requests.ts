@@ -1,1 +1,178 @@
-export const serviceRequests = {};
+export const serviceRequests = {
+  title: 'సేవా అభ్యర్థనలు',
+  yourRequests: 'మీ అభ్యర్థనలు',
+  hints: {
+    Transfer: 'మీ టికెట్‌ను మరొకరికి ఇవ్వండి',
+    PledgeRelease: 'తాకట్టు టికెట్ విడిపించి మళ్లీ పాడండి',
+    NumberChange: 'కొత్త నంబర్‌తో సైన్ ఇన్ అవ్వండి',
+  },
+  empty: {
+    title: 'ఇంకా అభ్యర్థనలు లేవు',
+    message: 'పైన ఒకటి ఎంచుకోండి. దాని స్థితి ఇక్కడ కనిపిస్తుంది.',
+  },
+  offerFrom: '{{userName}} నుంచి టికెట్',
+  answerNeeded: 'మీ జవాబు కావాలి',
+  send: 'అభ్యర్థన పంపండి',
+  sent: 'అభ్యర్థన పంపారు',
+  fields: {
+    ticket: 'ఏ టికెట్?',
+    recipientPhone: 'తీసుకునేవారి మొబైల్ నంబర్',
+    recipientHint: 'వారు ఈ యాప్‌లో అంగీకరించాలి. ధృవీకరించిన KYC, బ్యాంక్ ఖాతా ఉండాలి.',
+    optionalNote: 'బ్రాంచ్‌కు గమనిక (ఐచ్ఛికం)',
+    note: 'గమనిక',
+    currentPhone: 'ప్రస్తుత నంబర్',
+    newPhone: 'కొత్త మొబైల్ నంబర్',
+    newPhoneHint: 'ఈ నంబర్‌కు కోడ్ పంపుతాం.',
+    recipient: 'తీసుకునేవారు',
+  },
+  ticket: {
+    paid: 'ఇప్పటివరకు చెల్లించినది',
+    monthly: 'నెలకు, గరిష్ఠంగా',
+    remaining: 'మిగిలినది, గరిష్ఠంగా',
+    open: 'నా చిట్టీ చూడండి',
+  },
+  noTickets: {
+    Transfer: 'బదిలీ చేయడానికి మీకు టికెట్ లేదు',
+    PledgeRelease: 'మీ టికెట్ ఏదీ తాకట్టులో లేదు',
+  },
+  blocked: {
+    title: 'ఇప్పుడు కుదరదు',
+    message: 'కారణం కింద ప్రతి టికెట్ దగ్గర ఉంది.',
+  },
+  effects: {
+    Transfer: 'చెల్లించిన డబ్బంతా టికెట్‌తో పాటే బదిలీ అవుతుంది. కంపెనీ రీఫండ్ ఇవ్వదు, ఆ లెక్క మీరే చూసుకోండి.',
+    PledgeRelease: 'బ్రాంచ్ ముందుగా వేరే ష్యూరిటీ అడగవచ్చు. విడుదలయ్యాక మళ్లీ పాట పాడవచ్చు.',
+    NumberChange: 'బ్రాంచ్ ఆమోదించగానే అన్ని ఫోన్లలో ఖాతా సైన్ అవుట్ అవుతుంది. తర్వాత కొత్త నంబర్‌తోనే సైన్ ఇన్ అవ్వాలి.',
+  },
+  transfer: {
+    confirmTitle: '{{planName}}, టికెట్ {{ticketNumber}} బదిలీ చేయాలా?',
+    acceptMessage: 'బ్రాంచ్ ఆమోదించాక మిగిలిన వాయిదాలు మీరే చెల్లించాలి.',
+    tellRecipient: 'ఈ యాప్‌లో సేవా అభ్యర్థనలు తెరిచి అంగీకరించమని తీసుకునేవారికి చెప్పండి.',
+  },
+  answers: {
+    accept: {
+      label: 'అంగీకరించండి',
+      title: 'ఈ టికెట్ తీసుకుంటారా?',
+    },
+    decline: {
+      label: 'నిరాకరించండి',
+      title: 'ఈ టికెట్‌ను నిరాకరించాలా?',
+    },
+    withdraw: {
+      label: 'వెనక్కి తీసుకోండి',
+      title: 'అభ్యర్థన వెనక్కి తీసుకోవాలా?',
+    },
+  },
+  closingMessage: 'అభ్యర్థన ముగుస్తుంది, ఏదీ మారదు.',
+  steps: {
+    startedByBranch: 'బ్రాంచ్‌లో మొదలైంది',
+    awaitingRecipient: 'తీసుకునేవారి జవాబు రావాలి',
+    accepted: '{{recipientName}} అంగీకరించారు',
+    review: 'బ్రాంచ్ పరిశీలన',
+    inReview: 'బ్రాంచ్ పరిశీలిస్తోంది',
+  },
+  outcomes: {
+    Transfer: 'టికెట్ బదిలీ అయింది',
+    PledgeRelease: 'తాకట్టు విడుదలైంది',
+    NumberChange: 'నంబర్ మారింది',
+    Refused: 'బ్రాంచ్ తిరస్కరించింది',
+    Withdrawn: 'వెనక్కి తీసుకున్నారు',
+    Declined: 'నిరాకరించారు',
+  },
+  operator: {
+    waiting: 'వేచి ఉన్నవి',
+    emptyTitle: 'ఇక్కడ అభ్యర్థనలు లేవు',
+    emptyMessage: 'బదిలీలు, తాకట్టు విడుదలలు, నంబర్ మార్పులు ఇక్కడ కనిపిస్తాయి.',
+    securedTicket: 'ఈ పాడుకున్న చిట్టీకి ష్యూరిటీ',
+    startReview: 'పరిశీలన మొదలుపెట్టండి',
+    complete: 'పూర్తి చేయండి',
+    confirmTitles: {
+      Transfer: 'టికెట్‌ను {{recipientName}} పేరుకు బదిలీ చేయాలా?',
+      PledgeRelease: 'ఈ తాకట్టు విడుదల చేయాలా?',
+      NumberChange: 'వీరి నంబర్ మార్చాలా?',
+    },
+    confirmMessages: {
+      Transfer: 'టికెట్, పాస్‌బుక్ వెంటనే బదిలీ అవుతాయి. ముందు ఇద్దరితోనూ మాట్లాడండి.',
+      PledgeRelease: 'టికెట్ ఇకపై ప్రైజ్ మొత్తానికి ష్యూరిటీ కాదు, మళ్లీ పాట పాడవచ్చు.',
+      NumberChange: 'సభ్యులు అన్ని ఫోన్లలో వెంటనే సైన్ అవుట్ అవుతారు.',
+    },
+    rejectTitle: 'అభ్యర్థనను తిరస్కరించాలా?',
+    reasons: {
+      dues: 'వాయిదాలు చెల్లించలేదు',
+      unconfirmed: 'మీతో నిర్ధారించుకోలేకపోయాం',
+      surety: 'ముందు వేరే ష్యూరిటీ కావాలి',
+      visit: 'గుర్తింపు కార్డుతో బ్రాంచ్‌కు రండి',
+    },
+  },
+  lostSim: {
+    title: 'SIM పోయింది',
+    hint: 'గుర్తింపు చూసి నంబర్ మార్చండి',
+    instructions: 'అసలు గుర్తింపు కార్డు, కొత్త ఫోన్‌తో సభ్యులను నేరుగా కలవండి. తర్వాత మరో ఆపరేటర్ మార్పును ఆమోదించాలి.',
+    compareKyc: 'KYC ఫోటోలతో పోల్చండి',
+    check: 'గుర్తింపు తనిఖీ',
+    checkHint: 'ఏ గుర్తింపు కార్డు చూశారు? దాని నంబర్ రాయకండి.',
+    declaration: 'వీరి గుర్తింపును నేనే తనిఖీ చేశాను',
+  },
+  errors: {
+    REQUEST_ALREADY_OPEN: 'దీనికి ఇప్పటికే అభ్యర్థన ఉంది.',
+    REQUEST_TICKET_ENDED: 'ఈ టికెట్ ముగిసింది లేదా చేతులు మారింది.',
+    TICKET_NOT_PLEDGED: 'ఈ టికెట్ ఇప్పుడు తాకట్టులో లేదు.',
+    TRANSFER_OF_PRIZED_TICKET: 'పాడుకున్న టికెట్‌ను బదిలీ చేయలేరు.',
+    TRANSFER_OF_PLEDGED_TICKET: 'ముందు ఈ టికెట్ తాకట్టు విడుదల కావాలి.',
+    TRANSFER_WITH_DUES: 'ముందు ఈ టికెట్ బాకీ వాయిదాలు చెల్లించాలి.',
+    TRANSFER_NOT_ACCEPTED: 'తీసుకునేవారు ఇంకా అంగీకరించలేదు.',
+    TRANSFER_RECIPIENT_INELIGIBLE: 'తీసుకునేవారికి ధృవీకరించిన KYC, బ్యాంక్ ఖాతా ఉండాలి.',
+    PHONE_UNCHANGED: 'ఇది ఇదే ఖాతా నంబర్. వేరేది ఇవ్వండి.',
+    PHONE_TAKEN: 'ఈ నంబర్‌కు మరో ఖాతా ఉంది. దాని సెట్టింగ్స్‌లో దాన్ని తొలగించండి, లేదా వేరే నంబర్ ఇవ్వండి.',
+  },
+  alertMessages: {
+    transferOffered: {
+      title: '{{userName}} మీకు టికెట్ ఇస్తున్నారు',
+      body: '{{planName}}, టికెట్ {{ticketNumber}}: అంగీకరించండి లేదా నిరాకరించండి.',
+    },
+    transferCancelled: {
+      title: 'బదిలీ రద్దయింది',
+      body: '{{planName}}, టికెట్ {{ticketNumber}} మీకు బదిలీ కాదు.',
+    },
+    ticketReceived: {
+      title: 'టికెట్ {{ticketNumber}} ఇక మీదే',
+      body: '{{userName}} ఈ {{planName}} టికెట్‌ను మీకు బదిలీ చేశారు.',
+    },
+    transferAccepted: {
+      title: '{{recipientName}} మీ టికెట్‌ను అంగీకరించారు',
+      body: 'ఇప్పుడు బ్రాంచ్ పరిశీలిస్తుంది. వీరు సరైన వ్యక్తి కాకపోతే అభ్యర్థన వెనక్కి తీసుకోండి.',
+    },
+    transferDeclined: {
+      title: 'బదిలీని నిరాకరించారు',
+      body: '{{planName}}, టికెట్ {{ticketNumber}} మీ దగ్గరే ఉంటుంది.',
+    },
+    ticketTransferred: {
+      title: 'టికెట్ బదిలీ అయింది',
+      body: '{{planName}}, టికెట్ {{ticketNumber}} ఇప్పుడు {{recipientName}} పేరున ఉంది.',
+    },
+    pledgeReleased: {
+      title: 'తాకట్టు విడుదలైంది',
+      body: '{{planName}}, టికెట్ {{ticketNumber}} మళ్లీ పాట పాడవచ్చు.',
+    },
+    numberChangeRequested: {
+      title: 'నంబర్ మార్పు అభ్యర్థన వచ్చింది',
+      body: 'కొత్త నంబర్ చివర {{phoneLastFour}} ఉంది. మీరు అడగకపోతే వెంటనే మాకు కాల్ చేయండి.',
+    },
+    numberChanged: {
+      title: 'నంబర్ మారింది',
+      body: 'ఇకపై చివర {{phoneLastFour}} ఉన్న నంబర్‌తో సైన్ ఇన్ అవ్వండి.',
+    },
+    serviceRequestRejected: {
+      title: 'మీ అభ్యర్థనను తిరస్కరించారు',
+      body: 'కారణం: {{reason}}',
+    },
+  },
+  auditMessages: {
+    serviceRequestReviewStarted: 'సేవా అభ్యర్థన పరిశీలన మొదలుపెట్టారు',
+    serviceRequestRejected: 'సేవా అభ్యర్థనను తిరస్కరించారు: {{reason}}',
+    ticketTransferred: '{{groupCode}} టికెట్ {{ticketNumber}}ను {{recipientName}} పేరుకు బదిలీ చేశారు',
+    pledgeReleased: '{{groupCode}} టికెట్ {{ticketNumber}} తాకట్టు విడుదల చేశారు',
+    numberChangeRequested: 'SIM పోయినందున చివర {{phoneLastFour}} ఉన్న నంబర్‌కు మార్పు మొదలుపెట్టారు',
+    numberChanged: 'మొబైల్ నంబర్‌ను చివర {{phoneLastFour}} ఉన్న నంబర్‌కు మార్చారు',
+  },
+};

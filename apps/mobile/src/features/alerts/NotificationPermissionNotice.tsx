@@ -1,24 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../device';
 import { Notice } from '../../ui';
+import { useNotificationPermission } from './use-notification-permission';
 
 export function NotificationPermissionNotice() {
   const { t } = useTranslation();
-  const { notifications, system } = useDevice();
-  // A query refetches on return to the foreground, and so notices a change made in Settings.
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: notifications.getPermission,
-    networkMode: 'always',
-  });
-
-  async function requestPermission() {
-    await notifications.requestPermission();
-    await refetch();
-  }
+  const { system } = useDevice();
+  const { permission, requestPermission } = useNotificationPermission();
 
   if (permission === undefined || permission === 'granted') return null;
   return (

@@ -1,0 +1,1 @@
+export { BranchLocatorScreen as default } from '../../features/support/BranchLocatorScreen';

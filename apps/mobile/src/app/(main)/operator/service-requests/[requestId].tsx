@@ -1,0 +1,1 @@
+export { RequestReviewScreen as default } from '../../../../features/service-requests/operator/RequestReviewScreen';

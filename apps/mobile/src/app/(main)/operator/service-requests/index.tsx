@@ -1,0 +1,1 @@
+export { RequestQueueScreen as default } from '../../../../features/service-requests/operator/RequestQueueScreen';

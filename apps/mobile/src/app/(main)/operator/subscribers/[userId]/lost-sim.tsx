@@ -1,0 +1,1 @@
+export { LostSimScreen as default } from '../../../../../features/service-requests/operator/LostSimScreen';

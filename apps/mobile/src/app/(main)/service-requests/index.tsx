@@ -1,0 +1,1 @@
+export { RequestListScreen as default } from '../../../features/service-requests/RequestListScreen';

@@ -1,0 +1,1 @@
+export { NumberChangeScreen as default } from '../../../features/service-requests/NumberChangeScreen';

@@ -1,0 +1,1 @@
+export { PledgeReleaseScreen as default } from '../../../features/service-requests/TicketRequestScreens';

@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '../../device';
+import { useCurrentUser } from '../../session';
+import { Button, ButtonRow, ListRow, RowGroup, Stack } from '../../ui';
+import { useNotificationPermission } from './use-notification-permission';
+
+const DISMISSAL_KEY = 'notificationPromptDismissed';
+
+/**
+ * Gives the reason for the permission before the system asks, which iOS does only once. It first
+ * appears when she has submitted KYC, and so has a result to wait for.
+ */
+export function NotificationPrompt() {
+  const { t } = useTranslation();
+  const { cache } = useDevice();
+  const { kycState } = useCurrentUser();
+  const { permission, requestPermission } = useNotificationPermission();
+  const { data: isDismissed = true, refetch } = useQuery({
+    queryKey: [DISMISSAL_KEY],
+    queryFn: async () => (await cache.getItem(DISMISSAL_KEY)) !== null,
+    networkMode: 'always',
+  });
+
+  async function dismissPrompt() {
+    await cache.setItem(DISMISSAL_KEY, 'true');
+    await refetch();
+  }
+
+  if (permission !== 'undetermined' || kycState === 'None' || isDismissed) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={BellRing}
+        tone="accent"
+        title={t('alerts.prompt.title')}
+        subtitle={t('alerts.prompt.message')}
+      >
+        <Stack paddingY="xs">
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              compact
+              label={t('alerts.prompt.postpone')}
+              onPress={dismissPrompt}
+            />
+            <Button compact label={t('alerts.prompt.allow')} onPress={requestPermission} />
+          </ButtonRow>
+        </Stack>
+      </ListRow>
+    </RowGroup>
+  );
+}

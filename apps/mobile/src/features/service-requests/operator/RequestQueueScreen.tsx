@@ -1,0 +1,78 @@
+import type { RequestQueueFilter } from '@chit/domain';
+import { formatDate } from '@chit/locales';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppLanguage } from '../../../session';
+import { Chip, FilterTabs, ListRow, ListScreen, Row, SearchField, type Option } from '../../../ui';
+import { BranchFilter } from '../../branches/BranchFilter';
+import { useSearch } from '../../subscribers/use-search';
+import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
+import { describeSubject, isAwaitingRecipient } from '../describe-request';
+import type { RequestSummary } from '../queries';
+import { REQUEST_TYPES } from '../request-types';
+import { RequestStateChip } from '../RequestStateChip';
+import { useRequestQueue } from './queries';
+
+export function RequestQueueScreen() {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<RequestQueueFilter>('Waiting');
+  const [branchId, setBranchId] = useState<string>();
+  const { search, fieldProps, empty } = useSearch({
+    illustration: 'inbox',
+    title: t('serviceRequests.operator.emptyTitle'),
+    message: t('serviceRequests.operator.emptyMessage'),
+  });
+  const query = useRequestQueue({ filter, search, branchId });
+  const tabs: Option<RequestQueueFilter>[] = [
+    { value: 'Waiting', label: t('serviceRequests.operator.waiting') },
+    { value: 'Done', label: t('ui.serviceRequestState.Done') },
+    { value: 'Rejected', label: t('ui.serviceRequestState.Rejected') },
+  ];
+
+  return (
+    <ListScreen
+      title={t('serviceRequests.title')}
+      query={query}
+      layout="joined"
+      header={
+        <>
+          <SearchField label={t('subscribers.search')} {...fieldProps} />
+          <FilterTabs options={tabs} value={filter} onChange={setFilter} />
+          <BranchFilter branchId={branchId} onChange={setBranchId} />
+        </>
+      }
+      getItemKey={({ id }) => id}
+      renderItem={(request) => <QueuedRequestRow request={request} />}
+      empty={empty}
+    />
+  );
+}
+
+function QueuedRequestRow({ request }: { request: RequestSummary }) {
+  const { t } = useTranslation();
+  const { language } = useAppLanguage();
+
+  return (
+    <ListRow
+      icon={REQUEST_TYPES[request.type].icon}
+      title={request.userName ?? ''}
+      subtitle={`${t(`ui.serviceRequestType.${request.type}`)}\n${describeSubject(t, request)}`}
+      onPress={() => router.push(`/operator/service-requests/${request.id}`)}
+    >
+      <Row wrap>
+        {isAwaitingRecipient(request) ? (
+          <Chip label={t('serviceRequests.steps.awaitingRecipient')} />
+        ) : (
+          <RequestStateChip request={request} />
+        )}
+        {request.closedAt === null ? (
+          <WaitingTimeChip since={request.createdAt} />
+        ) : (
+          <Chip label={formatDate(request.closedAt, language)} />
+        )}
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import Inbox from 'lucide-react-native/icons/inbox';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Notice, QueryView, RowGroup, Screen } from '../../ui';
+import { ContactCard } from './ContactCard';
+import { useSupportContact } from './queries';
+import { QuestionList } from './QuestionList';
+
+/** The questions are in the app's bundle, so they are readable in every state of the query. */
+export function SupportScreen() {
+  const { t } = useTranslation();
+  const query = useSupportContact();
+
+  return (
+    <Screen title={t('settings.more.support')} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={['summary']}>
+        {({ company }) => company && <ContactCard company={company} />}
+      </QueryView>
+      <Notice icon={ShieldAlert} message={t('support.fraudWarning')} />
+      <QuestionList />
+      <RowGroup>
+        <ListRow
+          icon={MapPin}
+          title={t('settings.more.branches')}
+          subtitle={t('settings.more.branchesHint')}
+          onPress={() => router.push('/branches')}
+        />
+        <ListRow
+          icon={Inbox}
+          title={t('settings.more.serviceRequests')}
+          subtitle={t('settings.more.serviceRequestsHint')}
+          onPress={() => router.push('/service-requests')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}
