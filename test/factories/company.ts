@@ -41,3 +41,15 @@ export async function setUpCompany(server: TestServer) {
   });
   return { branchId: branch.id };
 }
+
+export async function createSecondBranch(server: TestServer) {
+  const { id } = await createBranch(server.context, await getDefaultOperator(server), {
+    name: 'Gandhipuram',
+    city: 'Coimbatore',
+    address: '214, Cross Cut Road, Gandhipuram',
+    hours: 'Mon to Sat, 9:30 am to 5:30 pm',
+    latitude: 11.0183,
+    longitude: 76.9674,
+  });
+  return { branchId: id };
+}

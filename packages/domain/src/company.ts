@@ -5,8 +5,6 @@ export const MAXIMUM_PAYOUT_PERIOD_DAYS = 90;
 export const MAXIMUM_GST_BASIS_POINTS = 4000;
 export const MINIMUM_UPI_LIMIT_PAISE = 1_000_00;
 export const MAXIMUM_UPI_LIMIT_PAISE = 10_00_000_00;
-/** The limit of the `pn` parameter of a UPI link. */
-export const MAXIMUM_PAYEE_NAME_LENGTH = 99;
 
 const PAYEE_FIELDS = [
   'upiAddress',

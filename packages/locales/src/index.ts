@@ -1,3 +1,4 @@
+export * from './audit-messages.ts';
 export type { AlertType, AuditAction, ErrorCode } from './catalog.ts';
 export { type DateStyle, formatDate } from './format-date.ts';
 export { formatLakhs, formatPercent } from './format-number.ts';
@@ -7,3 +8,4 @@ export { describeAlert } from './describe-alert.ts';
 export { describeLedgerEntry } from './describe-ledger-entry.ts';
 export * from './describe-payment.ts';
 export * from './describe-payout.ts';
+export * from './describe-work-queue.ts';

@@ -61,6 +61,7 @@ export * from './forms/rules';
 export { TextField } from './forms/TextField';
 export { TimeField } from './forms/TimeField';
 export { useDiscardGuard } from './forms/use-discard-guard';
+export { useEditorExit } from './forms/use-editor-exit';
 export { useValidatedForm, type FormOutput } from './forms/use-validated-form';
 
 export { Illustration } from './illustrations/Illustration';

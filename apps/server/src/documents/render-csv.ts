@@ -1,6 +1,9 @@
 import { formatDecimalRupees } from '@chit/domain';
 import { stringify } from 'csv-stringify/sync';
 
+/** Without it, Excel misreads Indic scripts. */
+const BYTE_ORDER_MARK = Buffer.from('\uFEFF');
+
 export type CsvCell = string | number | null | { amountPaise: number };
 
 /** An amount is passed as a number, because formula escaping turns the string '-500.00' into text. */
@@ -9,19 +12,22 @@ function toCsvValue(cell: CsvCell): string | number | null {
   return Number(formatDecimalRupees(cell.amountPaise));
 }
 
-/** Writes amounts in rupees. Without the byte order mark, Excel misreads Indic scripts. */
-export function renderCsv(
-  headers: readonly string[],
-  rows: readonly (readonly CsvCell[])[],
-): Buffer {
-  const records = [headers, ...rows.map((row) => row.map(toCsvValue))];
+/** Writes amounts in rupees. The result continues a file that `renderCsv` began. */
+export function renderCsvRows(rows: readonly (readonly CsvCell[])[]): Buffer {
+  const records = rows.map((row) => row.map(toCsvValue));
   return Buffer.from(
     stringify(records, {
-      bom: true,
       escape_formulas: true,
       record_delimiter: 'windows',
       // A spreadsheet also ends a row at a lone CR or LF, which would let text start a new cell.
       quoted_match: /[\r\n]/,
     }),
   );
+}
+
+export function renderCsv(
+  headers: readonly string[],
+  rows: readonly (readonly CsvCell[])[],
+): Buffer {
+  return Buffer.concat([BYTE_ORDER_MARK, renderCsvRows([headers, ...rows])]);
 }

@@ -10,6 +10,12 @@ dayjs.extend(utc);
 const INDIA_OFFSET_MINUTES = 330;
 const DATE_FORMAT = 'YYYY-MM-DD';
 
+/** Both dates are included. */
+export interface DateRange {
+  fromDate: string;
+  toDate: string;
+}
+
 /** Returns a UTC value whose fields equal the wall clock in India at `time`. */
 function toIndiaClock(time: Date): Dayjs {
   return dayjs.utc(time).add(INDIA_OFFSET_MINUTES, 'minute');
@@ -46,4 +52,12 @@ export function addMonths(date: string, monthCount: number): string {
 /** The result is negative when `toDate` precedes `fromDate`. */
 export function countDaysBetween(fromDate: string, toDate: string): number {
   return dayjs.utc(toDate).diff(dayjs.utc(fromDate), 'day');
+}
+
+/** Returns the first and the last day of the calendar month of `date`. */
+export function getMonthRange(date: string): DateRange {
+  return {
+    fromDate: dayjs.utc(date).startOf('month').format(DATE_FORMAT),
+    toDate: dayjs.utc(date).endOf('month').format(DATE_FORMAT),
+  };
 }

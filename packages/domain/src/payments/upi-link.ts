@@ -1,7 +1,7 @@
 import { formatDecimalRupees } from '../money/format-rupees.ts';
 
 const GENERIC_LINK_PREFIX = 'upi://pay';
-const MAXIMUM_PAYEE_NAME_LENGTH = 99;
+export const MAXIMUM_PAYEE_NAME_LENGTH = 99;
 const MAXIMUM_NOTE_LENGTH = 50;
 const REFERENCE_PATTERN = /^[A-Za-z0-9]{1,35}$/;
 

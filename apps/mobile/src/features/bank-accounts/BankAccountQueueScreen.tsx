@@ -1,18 +1,18 @@
 import { formatMaskedAccount } from '@chit/domain';
 import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Chip, ListRow, ListScreen, Row, SearchField } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
+import { useBranchFilter } from '../branches/use-branch-filter';
 import { useSearch } from '../subscribers/use-search';
 import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
 import { useBankAccountQueue, type QueuedBankAccount } from './queries';
 
 export function BankAccountQueueScreen() {
   const { t } = useTranslation();
-  const [branchId, setBranchId] = useState<string>();
+  const [branchId, setBranchId] = useBranchFilter();
   const { search, fieldProps, empty } = useSearch({
     illustration: 'inbox',
     title: t('bankAccounts.queue.emptyTitle'),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FilterTabs, ListScreen, SearchField, type Option } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
+import { useBranchFilter } from '../branches/use-branch-filter';
 import { useSearch } from '../subscribers/use-search';
 import { ArrearsSummary } from './ArrearsSummary';
 import { DefaulterCard } from './DefaulterCard';
@@ -12,7 +13,7 @@ import { useDefaulters } from './queries';
 export function DefaulterListScreen() {
   const { t } = useTranslation();
   const [ageBand, setAgeBand] = useState<ArrearsAgeBand>();
-  const [branchId, setBranchId] = useState<string>();
+  const [branchId, setBranchId] = useBranchFilter();
   const { search, fieldProps, empty } = useSearch({
     illustration: 'success',
     title: t('defaulters.emptyTitle'),

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, ListScreen, Row, SearchField, Select, type Option } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
+import { useBranchFilter } from '../branches/use-branch-filter';
 import { useSearch } from '../subscribers/use-search';
 import { GroupCard } from './GroupCard';
 import { useGroups } from './queries';
@@ -15,7 +16,7 @@ export function GroupListScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const [status, setStatus] = useState<GroupStatus>();
-  const [branchId, setBranchId] = useState<string>();
+  const [branchId, setBranchId] = useBranchFilter();
   const isFiltered = status !== undefined || branchId !== undefined;
   const { search, fieldProps, empty } = useSearch(
     isFiltered

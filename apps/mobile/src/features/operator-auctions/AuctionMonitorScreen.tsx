@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,8 @@ const TABS = ['unsettled', 'unscheduled', 'closed'] as const;
 
 export function AuctionMonitorScreen() {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('unsettled');
+  const parameters = useLocalSearchParams();
+  const [tab, setTab] = useState(TABS.find((name) => name === parameters.tab) ?? 'unsettled');
   const showsGroups = tab === 'unscheduled';
   const auctions = useMonitoredAuctions(showsGroups ? 'unsettled' : tab, !showsGroups);
   const groups = useUnscheduledGroups(showsGroups);

@@ -11,13 +11,14 @@ import {
   type Option,
 } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
+import { useBranchFilter } from '../branches/use-branch-filter';
 import { usePaymentQueue, type QueueState } from './queries';
 import { QueuedPaymentCard } from './QueuedPaymentCard';
 
 export function PaymentQueueScreen() {
   const { t } = useTranslation();
   const [state, setState] = useState<QueueState>('Unconfirmed');
-  const [branchId, setBranchId] = useState<string>();
+  const [branchId, setBranchId] = useBranchFilter();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const query = usePaymentQueue({ state, search, branchId });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CardFooter, Chip, FilterTabs, ListScreen, Row, SearchField } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
+import { useBranchFilter } from '../branches/use-branch-filter';
 import { TicketAmountHeading } from '../payouts/TicketAmountHeading';
 import { useSearch } from '../subscribers/use-search';
 import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
@@ -13,7 +14,7 @@ import { useRefundQueue, type QueuedRefund } from './queries';
 export function RefundQueueScreen() {
   const { t } = useTranslation();
   const [state, setState] = useState<RefundState>('Due');
-  const [branchId, setBranchId] = useState<string>();
+  const [branchId, setBranchId] = useBranchFilter();
   const { search, fieldProps, empty } = useSearch({
     illustration: 'inbox',
     title: t('refunds.emptyTitle'),

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -22,6 +22,8 @@ interface SelectProps<Value> {
   /** A pill, for a list's filter. */
   compact?: boolean;
   invalid?: boolean;
+  /** Shown in the sheet above the options, such as a search field. */
+  children?: ReactNode;
 }
 
 /** Shows the selected option and opens a sheet to change it. Forms use `SelectField`. */
@@ -32,6 +34,7 @@ export function Select<Value>({
   onChange,
   compact = false,
   invalid = false,
+  children,
 }: SelectProps<Value>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -75,10 +78,11 @@ export function Select<Value>({
         <Icon icon={ChevronDown} />
       </Touchable>
       <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
+        {children}
         <Stack role="radiogroup" gap="sm">
-          {options.map((option) => (
+          {options.map((option, index) => (
             <OptionRow
-              key={String(option.value)}
+              key={index}
               label={option.label}
               description={option.description}
               disabled={option.disabled}

@@ -23,3 +23,8 @@ create table branches (
   latitude double precision not null check (latitude between -90 and 90),
   longitude double precision not null check (longitude between -180 and 180)
 );
+
+-- One row for each mail queued to all operators, so that a job that runs twice mails them once.
+create table operator_mailings (
+  deduplication_key text primary key
+);

@@ -44,6 +44,7 @@ create table groups (
   check ((status in ('Closed', 'Cancelled')) = (ended_at is not null))
 );
 create index groups_plan on groups (plan_id);
+create index groups_branch on groups (branch_id, status);
 create index groups_status on groups (status, start_date);
 
 create function reject_change() returns trigger language plpgsql as $$

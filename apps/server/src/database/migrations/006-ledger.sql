@@ -35,6 +35,7 @@ create unique index ledger_transactions_posted_once on ledger_transactions (sour
   where corrected_transaction_id is null;
 create unique index ledger_transactions_reversed_once on ledger_transactions (source_id)
   where corrected_transaction_id is not null and source_type = 'Payment';
+create index ledger_transactions_group on ledger_transactions (group_id, posted_at);
 create index ledger_transactions_posted_at on ledger_transactions (posted_at);
 
 create table ledger_entries (

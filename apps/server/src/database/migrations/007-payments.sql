@@ -59,6 +59,8 @@ create unique index payments_cheque on payments (cheque_number, lower(cheque_ban
 create index payments_claimed_bank_reference on payments (claimed_bank_reference)
   where claimed_bank_reference is not null;
 create index payments_unconfirmed on payments (created_at) where state in ('Initiated', 'Pending');
+create index payments_group_unconfirmed on payments (group_id)
+  where state in ('Initiated', 'Pending');
 create index payments_refundable on payments (confirmed_at) where is_refundable;
 create index payments_cash on payments (confirmed_at) where method = 'Cash';
 create index payments_state on payments (state, created_at, id);

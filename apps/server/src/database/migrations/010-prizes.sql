@@ -53,3 +53,4 @@ create table payouts (
   paid_at timestamptz not null,
   check (num_nulls(account_number_last_four, ifsc, bank_reference) in (0, 3))
 );
+create index payouts_paid_at on payouts (paid_at);

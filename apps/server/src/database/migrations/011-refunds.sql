@@ -26,6 +26,7 @@ create table refunds (
   check ((cause = 'UnappliedPayment') = (payment_id is not null)),
   check ((account_number_last_four is null) = (ifsc is null))
 );
+create index refunds_group on refunds (group_id);
 create index refunds_source on refunds (source_id);
 -- Only an excess can arise again on one membership.
 create unique index refunds_paid_once on refunds (membership_id) where cause <> 'Excess';

@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { readPage, type PageRequest } from '../../http/pagination.ts';
 import { getGroup } from '../groups/get-group.ts';
+import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
 import { listMonthResults } from '../settlements/queries.ts';
 import { getAuction } from './get-auction.ts';
 import { buildPresentCount } from './presence.ts';
@@ -51,10 +52,11 @@ export async function listMonitoredAuctions(
 }
 
 /** Returns the first few of today's auctions, with the Closed ones last. */
-export async function listTodaysAuctions(context: Context) {
+export async function listTodaysAuctions(context: Context, filter: { branchId?: string } = {}) {
   const today = toBusinessDate(context.clock.getTime());
   const auctions = await selectSummaries(context)
     .select(buildPresentCount(context))
+    .where(buildTicketFilterCondition(filter))
     .where('auctions.startsAt', '>=', toInstant(today, '00:00'))
     .where('auctions.startsAt', '<', toInstant(addDays(today, 1), '00:00'))
     .orderBy((builder) => builder('auctions.state', '=', 'Closed'))
@@ -66,7 +68,7 @@ export async function listTodaysAuctions(context: Context) {
 }
 
 /** Running groups for which `listAuctionMonths` is not empty, and no auction is scheduled. */
-function selectUnscheduledGroups(context: Context) {
+export function selectUnscheduledGroups(context: Context) {
   return context.database
     .selectFrom('groups')
     .where('groups.status', '=', 'Running')

@@ -30,22 +30,26 @@ export async function findBankAccount(context: Context, userId: string) {
   return bankAccount ?? null;
 }
 
+export function selectWaitingBankAccounts(context: Context, branchId: string | undefined) {
+  const accounts = context.database
+    .selectFrom('bankAccounts')
+    .where('bankAccounts.verifiedAt', 'is', null)
+    .where('bankAccounts.rejectionReason', 'is', null);
+  return branchId === undefined ? accounts : accounts.where(buildBranchCondition(branchId));
+}
+
 /** The accounts that wait for verification: those that block a payout first, then the oldest. */
 export function listBankAccountQueue(
   context: Context,
   { search, branchId, ...page }: BankAccountQueueQuery,
 ) {
-  let query = context.database
-    .selectFrom('bankAccounts')
+  let query = selectWaitingBankAccounts(context, branchId)
     .innerJoin('users', 'users.id', 'bankAccounts.userId')
     .selectAll('bankAccounts')
     .select(['users.name as userName', HAS_UNPAID_PRIZE.as('hasUnpaidPrize')])
-    .where('bankAccounts.verifiedAt', 'is', null)
-    .where('bankAccounts.rejectionReason', 'is', null)
     .orderBy('hasUnpaidPrize', 'desc')
     .orderBy('bankAccounts.createdAt')
     .orderBy('bankAccounts.id');
-  if (branchId !== undefined) query = query.where(buildBranchCondition(branchId));
   if (search !== undefined) {
     query = query.where(sql<boolean>`users.id = any(${buildMatchingUserIds(search)})`);
   }

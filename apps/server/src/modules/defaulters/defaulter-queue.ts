@@ -22,7 +22,16 @@ const AGE_BAND = sql<ArrearsAgeBand>`case
   else 'Over90'
 end`;
 
-function selectDefaulters(context: Context, filter: TicketFilter) {
+/** Limits the aggregation itself, which a condition of the outer query cannot do. */
+function buildBranchCondition({ branchId }: TicketFilter) {
+  if (branchId === undefined) return sql<boolean>`true`;
+  return sql<boolean>`membership_id = any(array(
+    select memberships.id from memberships join groups on groups.id = memberships.group_id
+    where groups.branch_id = ${branchId} and groups.ended_at is null and not is_vacant
+  ))`;
+}
+
+export function selectDefaulters(context: Context, filter: TicketFilter) {
   const today = toBusinessDate(context.clock.getTime());
   const arrears = context.database
     .selectFrom('instalments')
@@ -34,6 +43,7 @@ function selectDefaulters(context: Context, filter: TicketFilter) {
     ])
     .where('outstandingPaise', '>', 0)
     .where('dueDate', '<=', getLatestOverdueDueDate(today))
+    .where(buildBranchCondition(filter))
     .groupBy('membershipId');
   return selectSubscriberTickets(context)
     .innerJoin(arrears.as('arrears'), 'arrears.membershipId', 'memberships.id')

@@ -2,6 +2,7 @@ import { listAlerts } from '@chit/test/factories/auctions.ts';
 import { createImportedUser } from '@chit/test/factories/identity.ts';
 import { createOperator, createPhoneNumber, createUser } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { connectSocket } from '@chit/test/server/socket-client.ts';
 import { beforeEach, expect, test } from 'vitest';
 
 import { listOperators } from '../users/queries.ts';
@@ -66,6 +67,16 @@ test('refuses the next request of a removed operator', async () => {
   await removeOperator(operator, otherOperator);
 
   expect((await otherOperator.api.get('/operator/operators')).error.code).toBe('FORBIDDEN');
+});
+
+test('closes the socket of a removed operator', async () => {
+  const otherOperator = await createOperator(server);
+  const { socket, closeCode } = await connectSocket(server, otherOperator);
+
+  await removeOperator(operator, otherOperator);
+  await closeCode;
+
+  expect(socket.readyState).toBe(socket.CLOSED);
 });
 
 test('reports a second removal as already handled', async () => {

@@ -15,9 +15,12 @@ interface VoucherTicket {
   language: Language | null;
 }
 
+/** PV marks a prize voucher, and RV a refund voucher. */
+type VoucherPrefix = 'PV' | 'RV';
+
 interface VoucherContent {
   title: string;
-  numberPrefix: string;
+  numberPrefix: VoucherPrefix;
   transfer: Transfer & { voucherNumber: number };
   transferPaise: number;
   note: string;
@@ -35,7 +38,7 @@ export async function renderVoucher(
   const t = getTranslator(language);
   const { title, numberPrefix, transfer, transferPaise, note, lines } = buildContent(t);
   const issuer = await getDocumentIssuer(context);
-  const voucherNumber = `${numberPrefix}-${String(transfer.voucherNumber).padStart(6, '0')}`;
+  const voucherNumber = formatVoucherNumber(numberPrefix, transfer.voucherNumber);
   const payeeName = ticket.userId === null ? issuer.name : ticket.userName;
 
   const blocks: PdfBlock[] = [
@@ -65,4 +68,8 @@ export async function renderVoucher(
     contentType: 'application/pdf',
     bytes: await renderPdf({ language, issuer, title, subtitle: voucherNumber, blocks }),
   };
+}
+
+export function formatVoucherNumber(prefix: VoucherPrefix, voucherNumber: number): string {
+  return `${prefix}-${String(voucherNumber).padStart(6, '0')}`;
 }

@@ -12,6 +12,7 @@ export const company = {
   nameHint: 'Printed on receipts and agreements',
   gstNumber: 'GST number',
   gstRate: 'GST on commission',
+  gstRateTooHigh: 'Enter at most {{maximumBasisPoints, percent}}',
   payeeName: 'Name on the bank account',
   upiAddress: 'UPI ID',
   upiAddressHint: 'Use a merchant UPI ID. UPI apps may refuse a personal one.',

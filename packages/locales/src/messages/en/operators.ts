@@ -9,7 +9,6 @@ export const operators = {
     phone: 'Mobile number',
     powers:
       "An operator can see every subscriber's details, confirm payments and pay prizes, at every branch.",
-    confirmTitle: 'Make this person an operator?',
     unknownNumber: 'Nobody has signed in with this number yet. Check every digit.',
     done: 'Operator added',
   },

@@ -1,1 +1,45 @@
-export const company = {};
+export const company = {
+  title: 'कंपनी की जानकारी',
+  saved: 'कंपनी की जानकारी सेव हो गई',
+  sections: {
+    company: 'कंपनी और GST',
+    payee: 'सदस्य कहाँ भुगतान करें',
+    limits: 'सीमाएँ',
+    support: 'सहायता नंबर',
+  },
+  payeeWarning: 'यहाँ बदलाव के लिए OTP चाहिए, और हर ऑपरेटर को सूचना जाती है।',
+  name: 'कंपनी का नाम',
+  nameHint: 'रसीद और एग्रीमेंट पर छपता है',
+  gstNumber: 'GST नंबर',
+  gstRate: 'कमीशन पर GST',
+  gstRateTooHigh: 'अधिकतम {{maximumBasisPoints, percent}} लिखें',
+  payeeName: 'बैंक खाते पर दर्ज नाम',
+  upiAddress: 'UPI ID',
+  upiAddressHint: 'मर्चेंट UPI ID दें। UPI ऐप निजी ID पर भुगतान रोक सकते हैं।',
+  merchantCode: 'मर्चेंट कोड (वैकल्पिक)',
+  upiLimit: 'UPI भुगतान की अधिकतम राशि',
+  payoutPeriod: 'इनामी राशि देने के दिन',
+  payoutPeriodHint: 'ज़मानत मंज़ूर होने के दिन से गिने जाते हैं',
+  helpline: 'टोल-फ़्री या दफ़्तर का नंबर',
+  whatsapp: 'WhatsApp नंबर',
+  confirmTitle: 'भुगतान पाने वाला खाता बदलें?',
+  errors: {
+    COMPANY_NOT_CONFIGURED: 'शाखा ने अभी कंपनी की जानकारी नहीं भरी है।',
+    COMPANY_CODE_REQUIRED: 'इससे भुगतान पाने वाला खाता बदलेगा। OTP पाने के लिए फिर से सेव करें।',
+    COMPANY_GST_NUMBER_INVALID: '15 अक्षरों का GST नंबर लिखें, जैसे 33AAACS1234A1ZS',
+    COMPANY_UPI_ADDRESS_INVALID: 'UPI ID लिखें, जैसे chits@okhdfcbank',
+    COMPANY_MERCHANT_CODE_INVALID: 'बैंक से मिले 4 अंक लिखें',
+    COMPANY_HELPLINE_INVALID: 'पूरा नंबर लिखें, जैसे 1800 425 1234',
+  },
+  alertMessages: {
+    payeeChanged: {
+      title: 'कंपनी की भुगतान जानकारी बदली गई',
+      body: '{{operatorName}} ने इसे {{payeeName}}, {{upiAddress}}, {{account}} कर दिया है। अगर आपको इसकी जानकारी नहीं थी, तो अभी जाँचें।',
+    },
+  },
+  auditMessages: {
+    companySaved:
+      '{{name}} की जानकारी सेव की: GST {{gstBasisPoints, percent}}, UPI सीमा {{upiLimitPaise, rupees}}, भुगतान अवधि {{payoutPeriodDays}} दिन',
+    payeeChanged: 'भुगतान पाने वाला खाता बदलकर {{payeeName}}, {{upiAddress}}, {{account}} किया',
+  },
+};

@@ -1,1 +1,83 @@
-export const operatorHome = {};
+export const operatorHome = {
+  today: '{{today, weekdayDate}}',
+  collection: {
+    title: '{{today, month}} की वसूली',
+    share: '{{duePaise, rupees}} का {{percent}}%',
+    nothingDue: 'इस महीने कोई किस्त देय नहीं',
+    overdue_one: '{{count}} टिकट बकाया',
+    overdue_other: '{{count}} टिकट बकाया',
+  },
+  waiting: 'आपके लिए बाकी काम',
+  nothingWaiting: 'कोई काम बाकी नहीं',
+  nothingWaitingHint: 'नया काम अपने आप यहाँ दिखेगा',
+  queues: {
+    Payments: 'पुष्टि के लिए भुगतान',
+    Prizes: 'इनामी राशि और ज़मानत',
+    Refunds: 'देने वाले रिफ़ंड',
+    SuspendedAuctions: 'नीलामी की नई तारीख दें',
+    UnscheduledGroups: 'नीलामी की तारीख तय करें',
+    Kyc: 'जाँच के लिए KYC',
+    BankAccounts: 'सत्यापन के लिए बैंक खाते',
+    ServiceRequests: 'सेवा अनुरोध',
+    Defaulters: 'बकायादार',
+  },
+  oldest: {
+    recent: 'सबसे पुराना एक घंटे से कम का',
+    hours_one: 'सबसे पुराना {{count}} घंटे से बाकी',
+    hours_other: 'सबसे पुराना {{count}} घंटे से बाकी',
+    days_one: 'सबसे पुराना {{count}} दिन से बाकी',
+    days_other: 'सबसे पुराना {{count}} दिन से बाकी',
+  },
+  blockingPayments_one: '{{count}} से आज की नीलामी में बोली रुकी है',
+  blockingPayments_other: '{{count}} से आज की नीलामी में बोली रुकी है',
+  latePrizes: '{{lateCount}} की भुगतान अवधि निकल गई',
+  emptyQueues: 'इनमें कुछ बाकी नहीं',
+  auctions: {
+    title: 'आज की नीलामी',
+    none: 'आज कोई नीलामी नहीं',
+    name: '{{groupCode}} · महीना {{monthNumber}}',
+    scheduled: '{{startsAt, time}} · {{eligibleCount}} बोली लगा सकते हैं',
+    live: 'रूम में {{presentCount}}',
+    liveWithBid: 'रूम में {{presentCount}} · सबसे ऊँची {{topDiscountPaise, rupees}}',
+    won: 'टिकट {{winnerTicketNumber, ticket}} ने {{prizePaise, rupees}} जीते',
+  },
+  manage: {
+    title: 'प्रबंधन',
+    groupImport: 'चालू ग्रुप इम्पोर्ट करें',
+    bankCredits: 'बैंक में आई रकम',
+  },
+  matchStatement: 'स्टेटमेंट मिलाएँ',
+  email: {
+    title: 'अपना ईमेल पता जोड़ें',
+    message: 'हर सुबह बाकी कामों की सूची और खातों से जुड़ी चेतावनी ईमेल पर पाएँ।',
+  },
+  setup: {
+    title: 'अपनी कंपनी सेट करें',
+    progress: '{{stepCount}} में से {{doneCount}} चरण पूरे',
+    continue: 'सेट-अप जारी रखें',
+    hasCompany: {
+      title: 'कंपनी की जानकारी भरें',
+      hint: 'नाम, GST, UPI और बैंक खाता',
+    },
+    hasBranch: {
+      title: 'शाखा जोड़ें',
+      hint: 'हर ग्रुप किसी एक शाखा का होता है',
+    },
+    hasSecondOperator: {
+      title: 'दूसरा ऑपरेटर जोड़ें',
+      hint: 'कोई अपना भुगतान खुद मंज़ूर नहीं करता',
+    },
+    hasPlan: {
+      title: 'पहला प्लान बनाएँ',
+      hint: 'चिट राशि, महीने और कमीशन',
+    },
+    hasGroup: {
+      title: 'पहला ग्रुप बनाएँ',
+      hint: 'फिर उसे सदस्यों के जुड़ने के लिए खोलें',
+    },
+  },
+  mail: {
+    heading: '{{today, weekdayDate}} के बाकी काम',
+    message: 'ये आँकड़े सभी शाखाओं के हैं। ऐप में “और” खोलें, फिर “शाखा डेस्क”।',
+  },
+};

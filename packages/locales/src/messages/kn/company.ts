@@ -1,1 +1,45 @@
-export const company = {};
+export const company = {
+  title: 'ಕಂಪನಿ ವಿವರಗಳು',
+  saved: 'ಕಂಪನಿ ವಿವರಗಳನ್ನು ಉಳಿಸಲಾಗಿದೆ',
+  sections: {
+    company: 'ಕಂಪನಿ ಮತ್ತು GST',
+    payee: 'ಸದಸ್ಯರು ಪಾವತಿಸುವ ಖಾತೆ',
+    limits: 'ಮಿತಿಗಳು',
+    support: 'ಸಹಾಯ ಸಂಖ್ಯೆಗಳು',
+  },
+  payeeWarning: 'ಇಲ್ಲಿ ಬದಲಿಸಲು OTP ಬೇಕು. ಎಲ್ಲ ಆಪರೇಟರ್‌ಗಳಿಗೂ ಸೂಚನೆ ಹೋಗುತ್ತದೆ.',
+  name: 'ಕಂಪನಿಯ ಹೆಸರು',
+  nameHint: 'ರಸೀದಿ ಮತ್ತು ಒಪ್ಪಂದದಲ್ಲಿ ಮುದ್ರಿತವಾಗುತ್ತದೆ',
+  gstNumber: 'GST ಸಂಖ್ಯೆ',
+  gstRate: 'ಕಮಿಷನ್ ಮೇಲಿನ GST',
+  gstRateTooHigh: 'ಗರಿಷ್ಠ {{maximumBasisPoints, percent}} ನಮೂದಿಸಿ',
+  payeeName: 'ಬ್ಯಾಂಕ್ ಖಾತೆಯಲ್ಲಿರುವ ಹೆಸರು',
+  upiAddress: 'UPI ID',
+  upiAddressHint: 'ಮರ್ಚೆಂಟ್ UPI ID ಬಳಸಿ. ವೈಯಕ್ತಿಕ ID ಯನ್ನು UPI ಆ್ಯಪ್‌ಗಳು ನಿರಾಕರಿಸಬಹುದು.',
+  merchantCode: 'ಮರ್ಚೆಂಟ್ ಕೋಡ್ (ಇದ್ದರೆ)',
+  upiLimit: 'ಗರಿಷ್ಠ UPI ಪಾವತಿ',
+  payoutPeriod: 'ಬಹುಮಾನದ ಮೊತ್ತ ನೀಡಲು ದಿನಗಳು',
+  payoutPeriodHint: 'ಜಾಮೀನು ಒಪ್ಪಿದ ದಿನದಿಂದ ಎಣಿಕೆ',
+  helpline: 'ಟೋಲ್-ಫ್ರೀ ಅಥವಾ ಕಚೇರಿ ಸಂಖ್ಯೆ',
+  whatsapp: 'WhatsApp ಸಂಖ್ಯೆ',
+  confirmTitle: 'ಸದಸ್ಯರು ಪಾವತಿಸುವ ಖಾತೆ ಬದಲಿಸಬೇಕೇ?',
+  errors: {
+    COMPANY_NOT_CONFIGURED: 'ಶಾಖೆ ಇನ್ನೂ ಕಂಪನಿ ವಿವರಗಳನ್ನು ನಮೂದಿಸಿಲ್ಲ.',
+    COMPANY_CODE_REQUIRED: 'ಇದರಿಂದ ಸದಸ್ಯರು ಪಾವತಿಸುವ ಖಾತೆ ಬದಲಾಗುತ್ತದೆ. OTP ಪಡೆಯಲು ಮತ್ತೆ ಉಳಿಸಿ.',
+    COMPANY_GST_NUMBER_INVALID: '15 ಅಕ್ಷರಗಳ GST ಸಂಖ್ಯೆ ನಮೂದಿಸಿ. ಉದಾ. 33AAACS1234A1ZS',
+    COMPANY_UPI_ADDRESS_INVALID: 'UPI ID ನಮೂದಿಸಿ. ಉದಾ. chits@okhdfcbank',
+    COMPANY_MERCHANT_CODE_INVALID: 'ಬ್ಯಾಂಕ್ ನೀಡಿದ 4 ಅಂಕಿಗಳನ್ನು ನಮೂದಿಸಿ',
+    COMPANY_HELPLINE_INVALID: 'ಪೂರ್ಣ ಸಂಖ್ಯೆ ನಮೂದಿಸಿ. ಉದಾ. 1800 425 1234',
+  },
+  alertMessages: {
+    payeeChanged: {
+      title: 'ಕಂಪನಿಯ ಪಾವತಿ ವಿವರಗಳು ಬದಲಾಗಿವೆ',
+      body: '{{operatorName}} ಅವುಗಳನ್ನು {{payeeName}}, {{upiAddress}}, {{account}} ಎಂದು ಬದಲಿಸಿದ್ದಾರೆ. ಇದು ನಿಮಗೆ ತಿಳಿದಿರದಿದ್ದರೆ ಈಗಲೇ ಪರಿಶೀಲಿಸಿ.',
+    },
+  },
+  auditMessages: {
+    companySaved:
+      '{{name}} ವಿವರಗಳನ್ನು ಉಳಿಸಿದರು: GST {{gstBasisPoints, percent}}, UPI ಮಿತಿ {{upiLimitPaise, rupees}}, ಪಾವತಿ ಅವಧಿ {{payoutPeriodDays}} ದಿನ',
+    payeeChanged: 'ಸದಸ್ಯರು ಪಾವತಿಸುವ ಖಾತೆಯನ್ನು {{payeeName}}, {{upiAddress}}, {{account}} ಎಂದು ಬದಲಿಸಿದರು',
+  },
+};

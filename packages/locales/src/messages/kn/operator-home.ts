@@ -1,1 +1,83 @@
-export const operatorHome = {};
+export const operatorHome = {
+  today: '{{today, weekdayDate}}',
+  collection: {
+    title: '{{today, month}} ತಿಂಗಳ ವಸೂಲಿ',
+    share: '{{duePaise, rupees}} ರಲ್ಲಿ {{percent}}%',
+    nothingDue: 'ಈ ತಿಂಗಳು ಯಾವ ಕಂತೂ ಇಲ್ಲ',
+    overdue_one: '{{count}} ಟಿಕೆಟ್ ಅವಧಿ ಮೀರಿದೆ',
+    overdue_other: '{{count}} ಟಿಕೆಟ್‌ಗಳ ಅವಧಿ ಮೀರಿದೆ',
+  },
+  waiting: 'ಬಾಕಿ ಕೆಲಸ',
+  nothingWaiting: 'ಯಾವ ಕೆಲಸವೂ ಬಾಕಿ ಇಲ್ಲ',
+  nothingWaitingHint: 'ಹೊಸ ಕೆಲಸ ತಾನಾಗಿಯೇ ಇಲ್ಲಿ ಕಾಣುತ್ತದೆ',
+  queues: {
+    Payments: 'ದೃಢೀಕರಿಸಬೇಕಾದ ಪಾವತಿಗಳು',
+    Prizes: 'ಬಹುಮಾನ ಮತ್ತು ಜಾಮೀನು',
+    Refunds: 'ನೀಡಬೇಕಾದ ಮರುಪಾವತಿ',
+    SuspendedAuctions: 'ಹೊಸ ದಿನಾಂಕ ಬೇಕಾದ ಹರಾಜು',
+    UnscheduledGroups: 'ನಿಗದಿಪಡಿಸಬೇಕಾದ ಹರಾಜು',
+    Kyc: 'ಪರಿಶೀಲಿಸಬೇಕಾದ KYC',
+    BankAccounts: 'ಪರಿಶೀಲಿಸಬೇಕಾದ ಬ್ಯಾಂಕ್ ಖಾತೆಗಳು',
+    ServiceRequests: 'ಸೇವಾ ವಿನಂತಿಗಳು',
+    Defaulters: 'ಸುಸ್ತಿದಾರರು',
+  },
+  oldest: {
+    recent: 'ಹಳೆಯದು: ಒಂದು ಗಂಟೆಯೊಳಗೆ',
+    hours_one: 'ಹಳೆಯದು: {{count}} ಗಂಟೆ',
+    hours_other: 'ಹಳೆಯದು: {{count}} ಗಂಟೆಗಳು',
+    days_one: 'ಹಳೆಯದು: {{count}} ದಿನ',
+    days_other: 'ಹಳೆಯದು: {{count}} ದಿನಗಳು',
+  },
+  blockingPayments_one: '{{count}} ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆಯುತ್ತಿದೆ',
+  blockingPayments_other: '{{count}} ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆಯುತ್ತಿವೆ',
+  latePrizes: 'ಪಾವತಿ ಅವಧಿ ಮೀರಿದವು: {{lateCount}}',
+  emptyQueues: 'ಬಾಕಿ ಇಲ್ಲದವು',
+  auctions: {
+    title: 'ಇಂದಿನ ಹರಾಜುಗಳು',
+    none: 'ಇಂದು ಹರಾಜು ಇಲ್ಲ',
+    name: '{{groupCode}} · ತಿಂಗಳು {{monthNumber}}',
+    scheduled: '{{startsAt, time}} · {{eligibleCount}} ಮಂದಿ ಬಿಡ್ ಮಾಡಬಹುದು',
+    live: 'ಕೊಠಡಿಯಲ್ಲಿ {{presentCount}} ಮಂದಿ',
+    liveWithBid: 'ಕೊಠಡಿಯಲ್ಲಿ {{presentCount}} ಮಂದಿ · ಗರಿಷ್ಠ {{topDiscountPaise, rupees}}',
+    won: 'ಟಿಕೆಟ್ {{winnerTicketNumber, ticket}} ಗೆದ್ದದ್ದು {{prizePaise, rupees}}',
+  },
+  manage: {
+    title: 'ನಿರ್ವಹಣೆ',
+    groupImport: 'ನಡೆಯುತ್ತಿರುವ ಗುಂಪು ಆಮದು',
+    bankCredits: 'ಬ್ಯಾಂಕ್ ಜಮೆಗಳು',
+  },
+  matchStatement: 'ಸ್ಟೇಟ್‌ಮೆಂಟ್ ಹೊಂದಿಸಿ',
+  email: {
+    title: 'ನಿಮ್ಮ ಇಮೇಲ್ ಸೇರಿಸಿ',
+    message: 'ಬಾಕಿ ಕೆಲಸ ಮತ್ತು ಲೆಕ್ಕದ ಎಚ್ಚರಿಕೆಗಳನ್ನು ಪ್ರತಿ ಬೆಳಿಗ್ಗೆ ಇಮೇಲ್‌ನಲ್ಲಿ ಪಡೆಯಿರಿ.',
+  },
+  setup: {
+    title: 'ನಿಮ್ಮ ಕಂಪನಿ ಸಿದ್ಧಪಡಿಸಿ',
+    progress: '{{stepCount}} ಹಂತಗಳಲ್ಲಿ {{doneCount}} ಮುಗಿದಿದೆ',
+    continue: 'ಸಿದ್ಧತೆ ಮುಂದುವರಿಸಿ',
+    hasCompany: {
+      title: 'ಕಂಪನಿ ವಿವರ ನಮೂದಿಸಿ',
+      hint: 'ಹೆಸರು, GST, UPI, ಬ್ಯಾಂಕ್ ಖಾತೆ',
+    },
+    hasBranch: {
+      title: 'ಶಾಖೆ ಸೇರಿಸಿ',
+      hint: 'ಪ್ರತಿ ಗುಂಪೂ ಒಂದು ಶಾಖೆಗೆ ಸೇರಿರುತ್ತದೆ',
+    },
+    hasSecondOperator: {
+      title: 'ಎರಡನೇ ಆಪರೇಟರ್ ಸೇರಿಸಿ',
+      hint: 'ಯಾರೂ ತಮ್ಮದೇ ಪಾವತಿ ಅನುಮೋದಿಸುವುದಿಲ್ಲ',
+    },
+    hasPlan: {
+      title: 'ಮೊದಲ ಯೋಜನೆ ರಚಿಸಿ',
+      hint: 'ಚೀಟಿ ಮೊತ್ತ, ತಿಂಗಳುಗಳು, ಕಮಿಷನ್',
+    },
+    hasGroup: {
+      title: 'ಮೊದಲ ಗುಂಪು ರಚಿಸಿ',
+      hint: 'ನಂತರ ಸದಸ್ಯರು ಸೇರಲು ತೆರೆಯಿರಿ',
+    },
+  },
+  mail: {
+    heading: '{{today, weekdayDate}}: ಬಾಕಿ ಕೆಲಸ',
+    message: 'ಇವು ಎಲ್ಲ ಶಾಖೆಗಳ ಅಂಕಿಗಳು. ಆ್ಯಪ್‌ನಲ್ಲಿ “ಇನ್ನಷ್ಟು”, ನಂತರ “ಶಾಖೆ ಡೆಸ್ಕ್” ತೆರೆಯಿರಿ.',
+  },
+};

@@ -1,1 +1,45 @@
-export const company = {};
+export const company = {
+  title: 'കമ്പനി വിവരങ്ങൾ',
+  saved: 'കമ്പനി വിവരങ്ങൾ സേവ് ചെയ്തു',
+  sections: {
+    company: 'കമ്പനി, GST',
+    payee: 'പണം വരുന്ന അക്കൗണ്ട്',
+    limits: 'പരിധികൾ',
+    support: 'സഹായ നമ്പറുകൾ',
+  },
+  payeeWarning: 'ഇവിടെ മാറ്റാൻ OTP വേണം. ഓരോ ഓപ്പറേറ്റർക്കും അറിയിപ്പ് പോകും.',
+  name: 'കമ്പനിയുടെ പേര്',
+  nameHint: 'രസീതിലും കരാറിലും അച്ചടിക്കും',
+  gstNumber: 'GST നമ്പർ',
+  gstRate: 'കമ്മീഷന്റെ GST',
+  gstRateTooHigh: 'പരമാവധി {{maximumBasisPoints, percent}} നൽകുക',
+  payeeName: 'ബാങ്ക് അക്കൗണ്ടിലെ പേര്',
+  upiAddress: 'UPI ID',
+  upiAddressHint: 'മർച്ചന്റ് UPI ID നൽകുക. വ്യക്തിഗത ID ആപ്പുകൾ നിരസിച്ചേക്കാം.',
+  merchantCode: 'മർച്ചന്റ് കോഡ് (ഉണ്ടെങ്കിൽ)',
+  upiLimit: 'പരമാവധി UPI തുക',
+  payoutPeriod: 'ചിട്ടിത്തുക നൽകാനുള്ള ദിവസങ്ങൾ',
+  payoutPeriodHint: 'ജാമ്യം സ്വീകരിച്ച ദിവസം മുതൽ',
+  helpline: 'ടോൾ ഫ്രീ / ഓഫീസ് നമ്പർ',
+  whatsapp: 'WhatsApp നമ്പർ',
+  confirmTitle: 'പണം വരുന്ന അക്കൗണ്ട് മാറ്റണോ?',
+  errors: {
+    COMPANY_NOT_CONFIGURED: 'ശാഖ ഇതുവരെ കമ്പനി വിവരങ്ങൾ നൽകിയിട്ടില്ല.',
+    COMPANY_CODE_REQUIRED: 'ഇത് പണം വരുന്ന അക്കൗണ്ട് മാറ്റും. OTP കിട്ടാൻ വീണ്ടും സേവ് ചെയ്യുക.',
+    COMPANY_GST_NUMBER_INVALID: '15 അക്ഷരമുള്ള GST നമ്പർ നൽകുക. ഉദാ. 33AAACS1234A1ZS',
+    COMPANY_UPI_ADDRESS_INVALID: 'UPI ID നൽകുക. ഉദാ. chits@okhdfcbank',
+    COMPANY_MERCHANT_CODE_INVALID: 'ബാങ്ക് തന്ന 4 അക്കങ്ങൾ നൽകുക',
+    COMPANY_HELPLINE_INVALID: 'മുഴുവൻ നമ്പറും നൽകുക. ഉദാ. 1800 425 1234',
+  },
+  alertMessages: {
+    payeeChanged: {
+      title: 'കമ്പനിയുടെ പേയ്മെന്റ് വിവരങ്ങൾ മാറി',
+      body: '{{operatorName}} അവ {{payeeName}}, {{upiAddress}}, {{account}} എന്നാക്കി. ഇത് പ്രതീക്ഷിച്ചതല്ലെങ്കിൽ ഉടൻ പരിശോധിക്കുക.',
+    },
+  },
+  auditMessages: {
+    companySaved:
+      '{{name}} വിവരങ്ങൾ സേവ് ചെയ്തു: GST {{gstBasisPoints, percent}}, UPI പരിധി {{upiLimitPaise, rupees}}, തുക നൽകാൻ {{payoutPeriodDays}} ദിവസം',
+    payeeChanged: 'പണം വരുന്ന അക്കൗണ്ട് {{payeeName}}, {{upiAddress}}, {{account}} എന്നാക്കി',
+  },
+};

@@ -1,1 +1,83 @@
-export const operatorHome = {};
+export const operatorHome = {
+  today: '{{today, weekdayDate}}',
+  collection: {
+    title: '{{today, month}} മാസത്തെ പിരിവ്',
+    share: '{{duePaise, rupees}} ന്റെ {{percent}}%',
+    nothingDue: 'ഈ മാസം തവണയൊന്നുമില്ല',
+    overdue_one: '{{count}} ടിക്കറ്റ് മുടങ്ങി',
+    overdue_other: '{{count}} ടിക്കറ്റുകൾ മുടങ്ങി',
+  },
+  waiting: 'ചെയ്യാനുള്ളവ',
+  nothingWaiting: 'ഒന്നും ബാക്കിയില്ല',
+  nothingWaitingHint: 'പുതിയ ജോലി താനേ ഇവിടെ വരും',
+  queues: {
+    Payments: 'ഉറപ്പാക്കേണ്ട പേയ്മെന്റുകൾ',
+    Prizes: 'ചിട്ടിത്തുക, ജാമ്യം',
+    Refunds: 'നൽകേണ്ട റീഫണ്ടുകൾ',
+    SuspendedAuctions: 'പുതിയ തീയതി വേണ്ട ലേലങ്ങൾ',
+    UnscheduledGroups: 'തീയതി വേണ്ട ലേലങ്ങൾ',
+    Kyc: 'നോക്കേണ്ട KYC',
+    BankAccounts: 'നോക്കേണ്ട ബാങ്ക് അക്കൗണ്ടുകൾ',
+    ServiceRequests: 'സേവന അപേക്ഷകൾ',
+    Defaulters: 'കുടിശ്ശികക്കാർ',
+  },
+  oldest: {
+    recent: 'പഴയത്: ഒരു മണിക്കൂറിൽ താഴെ',
+    hours_one: 'പഴയത്: {{count}} മണിക്കൂർ',
+    hours_other: 'പഴയത്: {{count}} മണിക്കൂർ',
+    days_one: 'പഴയത്: {{count}} ദിവസം',
+    days_other: 'പഴയത്: {{count}} ദിവസം',
+  },
+  blockingPayments_one: '{{count}} എണ്ണം ഇന്നത്തെ ലേലത്തിൽ വിളി തടയുന്നു',
+  blockingPayments_other: '{{count}} എണ്ണം ഇന്നത്തെ ലേലത്തിൽ വിളി തടയുന്നു',
+  latePrizes: '{{lateCount}} എണ്ണം നൽകേണ്ട സമയം കഴിഞ്ഞു',
+  emptyQueues: 'ബാക്കിയില്ലാത്തവ',
+  auctions: {
+    title: 'ഇന്നത്തെ ലേലങ്ങൾ',
+    none: 'ഇന്ന് ലേലമില്ല',
+    name: '{{groupCode}} · മാസം {{monthNumber}}',
+    scheduled: '{{startsAt, time}} · {{eligibleCount}} പേർക്ക് വിളിക്കാം',
+    live: 'മുറിയിൽ {{presentCount}} പേർ',
+    liveWithBid: 'മുറിയിൽ {{presentCount}} പേർ · ഉയർന്നത് {{topDiscountPaise, rupees}}',
+    won: 'ടിക്കറ്റ് {{winnerTicketNumber, ticket}} പിടിച്ചു: {{prizePaise, rupees}}',
+  },
+  manage: {
+    title: 'നടത്തിപ്പ്',
+    groupImport: 'നടക്കുന്ന ഗ്രൂപ്പ് ഇംപോർട്ട് ചെയ്യുക',
+    bankCredits: 'ബാങ്കിലെ വരവുകൾ',
+  },
+  matchStatement: 'സ്റ്റേറ്റ്മെന്റ് ഒത്തുനോക്കുക',
+  email: {
+    title: 'ഇമെയിൽ വിലാസം ചേർക്കുക',
+    message: 'ബാക്കി ജോലികളും കണക്കിലെ മുന്നറിയിപ്പുകളും രാവിലെ ഇമെയിലിൽ കിട്ടും.',
+  },
+  setup: {
+    title: 'കമ്പനി ഒരുക്കാം',
+    progress: '{{stepCount}} ഘട്ടങ്ങളിൽ {{doneCount}} കഴിഞ്ഞു',
+    continue: 'തുടരുക',
+    hasCompany: {
+      title: 'കമ്പനി വിവരങ്ങൾ നൽകുക',
+      hint: 'പേര്, GST, UPI, ബാങ്ക് അക്കൗണ്ട്',
+    },
+    hasBranch: {
+      title: 'ശാഖ ചേർക്കുക',
+      hint: 'ഓരോ ഗ്രൂപ്പും ഒരു ശാഖയുടേതാണ്',
+    },
+    hasSecondOperator: {
+      title: 'രണ്ടാമത്തെ ഓപ്പറേറ്ററെ ചേർക്കുക',
+      hint: 'സ്വന്തം പേയ്മെന്റ് ആരും അംഗീകരിക്കില്ല',
+    },
+    hasPlan: {
+      title: 'ആദ്യ പ്ലാൻ ഉണ്ടാക്കുക',
+      hint: 'സല, മാസങ്ങൾ, കമ്മീഷൻ',
+    },
+    hasGroup: {
+      title: 'ആദ്യ ഗ്രൂപ്പ് ഉണ്ടാക്കുക',
+      hint: 'പിന്നെ അംഗങ്ങൾക്ക് ചേരാൻ തുറക്കുക',
+    },
+  },
+  mail: {
+    heading: '{{today, weekdayDate}}: ചെയ്യാനുള്ളവ',
+    message: 'ഇത് എല്ലാ ശാഖകളുടെയും കണക്കാണ്. ആപ്പിൽ “കൂടുതൽ”, പിന്നെ “ശാഖാ ഡെസ്ക്” തുറക്കുക.',
+  },
+};

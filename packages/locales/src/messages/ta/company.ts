@@ -1,1 +1,45 @@
-export const company = {};
+export const company = {
+  title: 'நிறுவன விவரங்கள்',
+  saved: 'நிறுவன விவரங்கள் சேமிக்கப்பட்டன',
+  sections: {
+    company: 'நிறுவனம், GST',
+    payee: 'பணம் பெறும் கணக்கு',
+    limits: 'வரம்புகள்',
+    support: 'உதவி எண்கள்',
+  },
+  payeeWarning: 'இங்கே மாற்ற OTP தேவை. எல்லா அலுவலர்களுக்கும் அறிவிப்பு செல்லும்.',
+  name: 'நிறுவனத்தின் பெயர்',
+  nameHint: 'ரசீதிலும் ஒப்பந்தத்திலும் அச்சாகும்',
+  gstNumber: 'GST எண்',
+  gstRate: 'கமிஷன் மீதான GST',
+  gstRateTooHigh: 'அதிகபட்சம் {{maximumBasisPoints, percent}} உள்ளிடுங்கள்',
+  payeeName: 'வங்கிக் கணக்கில் உள்ள பெயர்',
+  upiAddress: 'UPI ID',
+  upiAddressHint: 'வணிகர் UPI ID கொடுங்கள். தனிநபர் ID-யை UPI செயலிகள் மறுக்கலாம்.',
+  merchantCode: 'வணிகர் குறியீடு (இருந்தால்)',
+  upiLimit: 'அதிகபட்ச UPI தொகை',
+  payoutPeriod: 'பரிசுத் தொகை வழங்க நாட்கள்',
+  payoutPeriodHint: 'ஜாமீன் ஏற்கப்பட்ட நாளிலிருந்து கணக்கு',
+  helpline: 'இலவச அல்லது அலுவலக எண்',
+  whatsapp: 'WhatsApp எண்',
+  confirmTitle: 'பணம் பெறும் கணக்கை மாற்றவா?',
+  errors: {
+    COMPANY_NOT_CONFIGURED: 'கிளை இன்னும் நிறுவன விவரங்களைப் பதியவில்லை.',
+    COMPANY_CODE_REQUIRED: 'இது பணம் பெறும் கணக்கை மாற்றும். OTP பெற மீண்டும் சேமியுங்கள்.',
+    COMPANY_GST_NUMBER_INVALID: '15 எழுத்து GST எண்ணை உள்ளிடுங்கள். எ.கா. 33AAACS1234A1ZS',
+    COMPANY_UPI_ADDRESS_INVALID: 'UPI ID உள்ளிடுங்கள். எ.கா. chits@okhdfcbank',
+    COMPANY_MERCHANT_CODE_INVALID: 'வங்கி தந்த 4 இலக்கங்களை உள்ளிடுங்கள்',
+    COMPANY_HELPLINE_INVALID: 'முழு எண்ணை உள்ளிடுங்கள். எ.கா. 1800 425 1234',
+  },
+  alertMessages: {
+    payeeChanged: {
+      title: 'நிறுவனம் பணம் பெறும் விவரங்கள் மாறின',
+      body: '{{operatorName}} அவற்றை {{payeeName}}, {{upiAddress}}, {{account}} என மாற்றினார். இதை எதிர்பார்க்கவில்லை என்றால் உடனே சரிபாருங்கள்.',
+    },
+  },
+  auditMessages: {
+    companySaved:
+      '{{name}} விவரங்களைச் சேமித்தார்: GST {{gstBasisPoints, percent}}, UPI வரம்பு {{upiLimitPaise, rupees}}, பட்டுவாடா காலம் {{payoutPeriodDays}} நாள்',
+    payeeChanged: 'பணம் பெறும் கணக்கை {{payeeName}}, {{upiAddress}}, {{account}} என மாற்றினார்',
+  },
+};

@@ -1,1 +1,83 @@
-export const operatorHome = {};
+export const operatorHome = {
+  today: '{{today, weekdayDate}}',
+  collection: {
+    title: '{{today, month}} மாத வசூல்',
+    share: '{{duePaise, rupees}}-இல் {{percent}}%',
+    nothingDue: 'இந்த மாதம் தவணை எதுவும் இல்லை',
+    overdue_one: '{{count}} டிக்கெட் கெடு தாண்டியது',
+    overdue_other: '{{count}} டிக்கெட்கள் கெடு தாண்டின',
+  },
+  waiting: 'காத்திருக்கும் வேலைகள்',
+  nothingWaiting: 'வேலை எதுவும் பாக்கி இல்லை',
+  nothingWaitingHint: 'புதிய வேலை தானாகவே இங்கே வரும்',
+  queues: {
+    Payments: 'உறுதி செய்ய வேண்டிய பணம்',
+    Prizes: 'பரிசுத் தொகை, ஜாமீன்',
+    Refunds: 'திருப்பித் தர வேண்டியவை',
+    SuspendedAuctions: 'புதிய தேதி வேண்டிய ஏலங்கள்',
+    UnscheduledGroups: 'தேதி குறிக்க வேண்டிய ஏலங்கள்',
+    Kyc: 'சரிபார்க்க வேண்டிய KYC',
+    BankAccounts: 'சரிபார்க்க வேண்டிய வங்கிக் கணக்குகள்',
+    ServiceRequests: 'சேவைக் கோரிக்கைகள்',
+    Defaulters: 'நிலுவைதாரர்கள்',
+  },
+  oldest: {
+    recent: 'பழையது: ஒரு மணி நேரத்துக்குள்',
+    hours_one: 'பழையது: {{count}} மணி நேரம்',
+    hours_other: 'பழையது: {{count}} மணி நேரம்',
+    days_one: 'பழையது: {{count}} நாள்',
+    days_other: 'பழையது: {{count}} நாட்கள்',
+  },
+  blockingPayments_one: '{{count}} இன்று ஏலம் கேட்பதைத் தடுக்கிறது',
+  blockingPayments_other: '{{count}} இன்று ஏலம் கேட்பதைத் தடுக்கின்றன',
+  latePrizes: 'பட்டுவாடா காலம் கடந்தவை: {{lateCount}}',
+  emptyQueues: 'பாக்கி இல்லாதவை',
+  auctions: {
+    title: 'இன்றைய ஏலங்கள்',
+    none: 'இன்று ஏலம் இல்லை',
+    name: '{{groupCode}} · மாதம் {{monthNumber}}',
+    scheduled: '{{startsAt, time}} · {{eligibleCount}} பேர் கேட்கலாம்',
+    live: 'அறையில் {{presentCount}} பேர்',
+    liveWithBid: 'அறையில் {{presentCount}} பேர் · உச்சம் {{topDiscountPaise, rupees}}',
+    won: 'டிக்கெட் {{winnerTicketNumber, ticket}} எடுத்தது: {{prizePaise, rupees}}',
+  },
+  manage: {
+    title: 'நிர்வாகம்',
+    groupImport: 'நடக்கும் குழுவை ஏற்று',
+    bankCredits: 'வங்கி வரவுகள்',
+  },
+  matchStatement: 'அறிக்கையைப் பொருத்து',
+  email: {
+    title: 'உங்கள் மின்னஞ்சலைச் சேருங்கள்',
+    message: 'பாக்கி வேலைகளையும் கணக்கு எச்சரிக்கைகளையும் காலையில் மின்னஞ்சலில் பெறுங்கள்.',
+  },
+  setup: {
+    title: 'நிறுவனத்தை அமையுங்கள்',
+    progress: '{{stepCount}} படிகளில் {{doneCount}} முடிந்தது',
+    continue: 'அமைப்பைத் தொடர்',
+    hasCompany: {
+      title: 'நிறுவன விவரங்களை உள்ளிடுங்கள்',
+      hint: 'பெயர், GST, UPI, வங்கிக் கணக்கு',
+    },
+    hasBranch: {
+      title: 'கிளையைச் சேருங்கள்',
+      hint: 'ஒவ்வொரு குழுவும் ஒரு கிளையைச் சேர்ந்தது',
+    },
+    hasSecondOperator: {
+      title: 'இரண்டாவது அலுவலரைச் சேருங்கள்',
+      hint: 'யாரும் தமது பணத்தைத் தாமே உறுதி செய்வதில்லை',
+    },
+    hasPlan: {
+      title: 'முதல் திட்டத்தை உருவாக்குங்கள்',
+      hint: 'சீட்டுத் தொகை, மாதங்கள், கமிஷன்',
+    },
+    hasGroup: {
+      title: 'முதல் குழுவை உருவாக்குங்கள்',
+      hint: 'பிறகு உறுப்பினர்கள் சேரத் திறந்து விடுங்கள்',
+    },
+  },
+  mail: {
+    heading: '{{today, weekdayDate}}: காத்திருக்கும் வேலைகள்',
+    message: 'இவை எல்லாக் கிளைகளுக்கும் சேர்த்த எண்ணிக்கை. செயலியில் “மேலும்”, பிறகு “கிளை மேசை” திறவுங்கள்.',
+  },
+};

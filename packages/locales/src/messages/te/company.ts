@@ -1,1 +1,45 @@
-export const company = {};
+export const company = {
+  title: 'కంపెనీ వివరాలు',
+  saved: 'కంపెనీ వివరాలు సేవ్ అయ్యాయి',
+  sections: {
+    company: 'కంపెనీ, GST',
+    payee: 'సభ్యులు చెల్లించే ఖాతా',
+    limits: 'పరిమితులు',
+    support: 'సహాయ నంబర్లు',
+  },
+  payeeWarning: 'ఇక్కడ మార్చడానికి OTP కావాలి. ఆపరేటర్లందరికీ నోటిఫికేషన్ వెళ్తుంది.',
+  name: 'కంపెనీ పేరు',
+  nameHint: 'రసీదులు, ఒప్పందాలపై ముద్రిస్తారు',
+  gstNumber: 'GST నంబర్',
+  gstRate: 'కమీషన్‌పై GST',
+  gstRateTooHigh: 'గరిష్ఠంగా {{maximumBasisPoints, percent}} ఇవ్వండి',
+  payeeName: 'బ్యాంక్ ఖాతాలోని పేరు',
+  upiAddress: 'UPI ID',
+  upiAddressHint: 'మర్చంట్ UPI ID వాడండి. వ్యక్తిగత ID ని UPI యాప్‌లు తిరస్కరించవచ్చు.',
+  merchantCode: 'మర్చంట్ కోడ్ (ఉంటే)',
+  upiLimit: 'గరిష్ఠ UPI చెల్లింపు',
+  payoutPeriod: 'ప్రైజ్ మొత్తం ఇవ్వడానికి రోజులు',
+  payoutPeriodHint: 'ష్యూరిటీ ఆమోదించిన రోజు నుంచి లెక్క',
+  helpline: 'టోల్-ఫ్రీ లేదా ఆఫీస్ నంబర్',
+  whatsapp: 'WhatsApp నంబర్',
+  confirmTitle: 'సభ్యులు చెల్లించే ఖాతా మార్చాలా?',
+  errors: {
+    COMPANY_NOT_CONFIGURED: 'బ్రాంచ్ ఇంకా కంపెనీ వివరాలు నమోదు చేయలేదు.',
+    COMPANY_CODE_REQUIRED: 'దీనితో సభ్యులు చెల్లించే ఖాతా మారుతుంది. OTP కోసం మళ్లీ సేవ్ చేయండి.',
+    COMPANY_GST_NUMBER_INVALID: '15 అక్షరాల GST నంబర్ ఇవ్వండి. ఉదా. 33AAACS1234A1ZS',
+    COMPANY_UPI_ADDRESS_INVALID: 'UPI ID ఇవ్వండి. ఉదా. chits@okhdfcbank',
+    COMPANY_MERCHANT_CODE_INVALID: 'బ్యాంక్ ఇచ్చిన 4 అంకెలు ఇవ్వండి',
+    COMPANY_HELPLINE_INVALID: 'పూర్తి నంబర్ ఇవ్వండి. ఉదా. 1800 425 1234',
+  },
+  alertMessages: {
+    payeeChanged: {
+      title: 'కంపెనీ చెల్లింపు వివరాలు మారాయి',
+      body: '{{operatorName}} వాటిని {{payeeName}}, {{upiAddress}}, {{account}} గా మార్చారు. ఇది మీకు తెలియకపోతే వెంటనే సరిచూడండి.',
+    },
+  },
+  auditMessages: {
+    companySaved:
+      '{{name}} వివరాలు సేవ్ చేశారు: GST {{gstBasisPoints, percent}}, UPI పరిమితి {{upiLimitPaise, rupees}}, చెల్లింపు గడువు {{payoutPeriodDays}} రోజులు',
+    payeeChanged: 'సభ్యులు చెల్లించే ఖాతాను {{payeeName}}, {{upiAddress}}, {{account}} గా మార్చారు',
+  },
+};

@@ -1,1 +1,83 @@
-export const operatorHome = {};
+export const operatorHome = {
+  today: '{{today, weekdayDate}}',
+  collection: {
+    title: '{{today, month}} వసూళ్లు',
+    share: '{{duePaise, rupees}} లో {{percent}}%',
+    nothingDue: 'ఈ నెల వాయిదాలు లేవు',
+    overdue_one: '{{count}} టికెట్ గడువు దాటింది',
+    overdue_other: '{{count}} టికెట్లు గడువు దాటాయి',
+  },
+  waiting: 'వేచి ఉన్న పనులు',
+  nothingWaiting: 'పనులేవీ మిగల్లేదు',
+  nothingWaitingHint: 'కొత్త పని దానంతట అదే ఇక్కడ కనిపిస్తుంది',
+  queues: {
+    Payments: 'నిర్ధారించాల్సిన చెల్లింపులు',
+    Prizes: 'ప్రైజ్ మొత్తాలు, ష్యూరిటీలు',
+    Refunds: 'ఇవ్వాల్సిన రీఫండ్‌లు',
+    SuspendedAuctions: 'కొత్త తేదీ కావాల్సిన వేలాలు',
+    UnscheduledGroups: 'తేదీ పెట్టాల్సిన వేలాలు',
+    Kyc: 'పరిశీలించాల్సిన KYC',
+    BankAccounts: 'ధృవీకరించాల్సిన బ్యాంక్ ఖాతాలు',
+    ServiceRequests: 'సేవా అభ్యర్థనలు',
+    Defaulters: 'బకాయిదారులు',
+  },
+  oldest: {
+    recent: 'పాతది: గంట లోపు',
+    hours_one: 'పాతది: {{count}} గంట',
+    hours_other: 'పాతది: {{count}} గంటలు',
+    days_one: 'పాతది: {{count}} రోజు',
+    days_other: 'పాతది: {{count}} రోజులు',
+  },
+  blockingPayments_one: '{{count}} నేటి వేలంలో పాటను ఆపుతోంది',
+  blockingPayments_other: '{{count}} నేటి వేలంలో పాటను ఆపుతున్నాయి',
+  latePrizes: 'చెల్లింపు గడువు దాటినవి: {{lateCount}}',
+  emptyQueues: 'పని మిగలనివి',
+  auctions: {
+    title: 'నేటి వేలాలు',
+    none: 'ఈరోజు వేలం లేదు',
+    name: '{{groupCode}} · నెల {{monthNumber}}',
+    scheduled: '{{startsAt, time}} · {{eligibleCount}} మంది పాడవచ్చు',
+    live: 'గదిలో {{presentCount}} మంది',
+    liveWithBid: 'గదిలో {{presentCount}} మంది · అత్యధికం {{topDiscountPaise, rupees}}',
+    won: 'టికెట్ {{winnerTicketNumber, ticket}} కు {{prizePaise, rupees}} వచ్చింది',
+  },
+  manage: {
+    title: 'నిర్వహణ',
+    groupImport: 'నడుస్తున్న గ్రూప్ ఇంపోర్ట్',
+    bankCredits: 'బ్యాంక్ జమలు',
+  },
+  matchStatement: 'స్టేట్‌మెంట్ సరిపోల్చండి',
+  email: {
+    title: 'మీ ఈమెయిల్ చేర్చండి',
+    message: 'వేచి ఉన్న పనులు, ఖాతాల హెచ్చరికలు ప్రతి ఉదయం ఈమెయిల్‌లో పొందండి.',
+  },
+  setup: {
+    title: 'మీ కంపెనీని సెటప్ చేయండి',
+    progress: '{{stepCount}} దశల్లో {{doneCount}} పూర్తి',
+    continue: 'సెటప్ కొనసాగించండి',
+    hasCompany: {
+      title: 'కంపెనీ వివరాలు ఇవ్వండి',
+      hint: 'పేరు, GST, UPI, బ్యాంక్ ఖాతా',
+    },
+    hasBranch: {
+      title: 'బ్రాంచ్ చేర్చండి',
+      hint: 'ప్రతి గ్రూప్ ఒక బ్రాంచ్‌కు చెందుతుంది',
+    },
+    hasSecondOperator: {
+      title: 'రెండో ఆపరేటర్‌ను చేర్చండి',
+      hint: 'ఎవరూ తమ సొంత చెల్లింపును ఆమోదించరు',
+    },
+    hasPlan: {
+      title: 'మొదటి ప్లాన్ తయారు చేయండి',
+      hint: 'చిట్టీ విలువ, నెలలు, కమీషన్',
+    },
+    hasGroup: {
+      title: 'మొదటి గ్రూప్ తయారు చేయండి',
+      hint: 'తర్వాత సభ్యులు చేరడానికి తెరవండి',
+    },
+  },
+  mail: {
+    heading: '{{today, weekdayDate}}: వేచి ఉన్న పనులు',
+    message: 'ఇవి అన్ని బ్రాంచ్‌ల లెక్కలు. యాప్‌లో “మరిన్ని”, తర్వాత “బ్రాంచ్ డెస్క్” తెరవండి.',
+  },
+};

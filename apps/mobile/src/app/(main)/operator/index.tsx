@@ -1,12 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '../../../ui';
-
-export default function OperatorHomeRoute() {
-  const { t } = useTranslation();
-  return (
-    <Screen large title={t('ui.role.operator')}>
-      {null}
-    </Screen>
-  );
-}
+export { OperatorHomeScreen as default } from '../../../features/operator-home/OperatorHomeScreen';

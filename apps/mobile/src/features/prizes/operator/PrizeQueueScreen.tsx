@@ -15,6 +15,7 @@ import {
   type Option,
 } from '../../../ui';
 import { BranchFilter } from '../../branches/BranchFilter';
+import { useBranchFilter } from '../../branches/use-branch-filter';
 import { TicketAmountHeading } from '../../payouts/TicketAmountHeading';
 import { useSearch } from '../../subscribers/use-search';
 import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
@@ -26,7 +27,7 @@ const TAB_STAGES = ['Payable', 'SuretyReview', 'SuretyNeeded', 'Paid'] as const;
 export function PrizeQueueScreen() {
   const { t } = useTranslation();
   const [stage, setStage] = useState<PrizeStage>();
-  const [branchId, setBranchId] = useState<string>();
+  const [branchId, setBranchId] = useBranchFilter();
   const { search, fieldProps, empty } = useSearch({
     illustration: 'inbox',
     title: t('prizes.queue.emptyTitle'),

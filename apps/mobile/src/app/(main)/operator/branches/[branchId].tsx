@@ -1,0 +1,1 @@
+export { EditBranchScreen as default } from '../../../../features/branches/EditBranchScreen';

@@ -1,0 +1,1 @@
+export { OperatorBranchListScreen as default } from '../../../../features/branches/OperatorBranchListScreen';

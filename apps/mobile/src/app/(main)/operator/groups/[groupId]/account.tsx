@@ -1,0 +1,1 @@
+export { GroupAccountScreen as default } from '../../../../../features/records/GroupAccountScreen';

@@ -1,0 +1,1 @@
+export { OperatorListScreen as default } from '../../../features/operators/OperatorListScreen';

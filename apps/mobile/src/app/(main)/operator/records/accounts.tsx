@@ -1,0 +1,1 @@
+export { AccountListScreen as default } from '../../../../features/records/AccountListScreen';

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { TextField, useEditorExit } from '../../ui';
+import { SettingsFormScreen } from '../settings/SettingsFormScreen';
+import { CoordinatesField } from './CoordinatesField';
+import { useCreateBranch, useUpdateBranch, type Branch } from './queries';
+import { useBranchForm } from './use-branch-form';
+
+/** Edits `branch`, or creates a branch when it is omitted. */
+export function BranchEditor({ branch }: { branch?: Branch }) {
+  const { t } = useTranslation();
+  const createBranch = useCreateBranch();
+  const updateBranch = useUpdateBranch();
+  const form = useBranchForm(branch);
+  const { control, handleSubmit, formState } = form;
+  const { discardSheet, closeEditor } = useEditorExit(formState.isDirty, t('branches.saved'));
+
+  const saveBranch = handleSubmit(({ coordinates, ...fields }) => {
+    const body = { ...fields, ...coordinates };
+    const callbacks = { onSuccess: closeEditor };
+    if (branch) updateBranch.mutate({ path: { branchId: branch.id }, body }, callbacks);
+    else createBranch.mutate({ body }, callbacks);
+  });
+
+  return (
+    <SettingsFormScreen
+      title={t(branch ? 'branches.editBranch' : 'branches.newBranch')}
+      command={branch ? updateBranch : createBranch}
+      onSave={saveBranch}
+    >
+      <TextField control={control} name="name" label={t('branches.name')} autoCapitalize="words" />
+      <TextField control={control} name="city" label={t('branches.city')} autoCapitalize="words" />
+      <TextField control={control} name="address" label={t('branches.address')} multiline />
+      <TextField
+        control={control}
+        name="hours"
+        label={t('branches.hours')}
+        hint={t('branches.hoursHint')}
+      />
+      <CoordinatesField form={form} />
+      {discardSheet}
+    </SettingsFormScreen>
+  );
+}

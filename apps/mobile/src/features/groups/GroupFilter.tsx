@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorNotice, SearchField, Select, useDebouncedValue, type Option } from '../../ui';
+import { useGroups } from './queries';
+
+export interface GroupChoice {
+  id: string;
+  code: string;
+}
+
+interface GroupFilterProps {
+  /** Undefined selects every group. */
+  group: GroupChoice | undefined;
+  /** Limits the options to one branch. */
+  branchId?: string;
+  onChange: (group: GroupChoice | undefined) => void;
+}
+
+/** Offers the first page of groups, with a search field for the rest. */
+export function GroupFilter({ group, branchId, onChange }: GroupFilterProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const query = useGroups({ branchId, search: search === '' ? undefined : search });
+  const otherGroups = query.data?.filter(({ id }) => id !== group?.id) ?? [];
+
+  const options: Option<GroupChoice | undefined>[] = [
+    { value: undefined, label: t('records.allGroups') },
+    ...(group ? [{ value: group, label: group.code }] : []),
+    ...otherGroups.map((other) => ({
+      value: other,
+      label: other.code,
+      description: `${other.planName} · ${other.branchName}`,
+    })),
+  ];
+  return (
+    <Select
+      compact
+      label={t('records.columns.group')}
+      options={options}
+      value={group}
+      onChange={onChange}
+    >
+      <SearchField label={t('ui.actions.search')} value={searchText} onChange={setSearchText} />
+      <ErrorNotice error={query.error} onRetry={query.refetch} />
+    </Select>
+  );
+}

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '../../session';
+import { Button, ButtonRow, IconButton, Notice, QueryScreen } from '../../ui';
+import { BranchFilter } from '../branches/BranchFilter';
+import { CollectionCard } from './CollectionCard';
+import { ManageSection } from './ManageSection';
+import { useOperatorHome, type OperatorHome } from './queries';
+import { NextStepButton, SetupChecklist } from './SetupChecklist';
+import { TodaysAuctions } from './TodaysAuctions';
+import { useStoredBranch } from './use-stored-branch';
+import { EmptyQueues, WaitingQueues } from './WorkQueues';
+
+export function OperatorHomeScreen() {
+  const { t } = useTranslation();
+  const { email } = useCurrentUser();
+  const { branch, selectBranch, isRestoring } = useStoredBranch();
+  const query = useOperatorHome(branch, { enabled: !isRestoring });
+
+  return (
+    <QueryScreen
+      query={query}
+      title={t('settings.more.branchDesk')}
+      subtitle={query.data && t('operatorHome.today', { today: query.data.today })}
+      headerRight={
+        <IconButton
+          icon={Search}
+          label={t('ui.actions.search')}
+          onPress={() => router.push('/operator/subscribers')}
+        />
+      }
+      skeleton={['summary', 'heading', 'rows', 'heading', 'card']}
+      footer={({ setup }) =>
+        isSetupComplete(setup) ? <PaymentButtons /> : <NextStepButton setup={setup} />
+      }
+    >
+      {(home) => (
+        <>
+          {isSetupComplete(home.setup) ? (
+            <>
+              <BranchFilter branchId={home.branchId ?? undefined} onChange={selectBranch} />
+              <CollectionCard home={home} />
+            </>
+          ) : (
+            <SetupChecklist setup={home.setup} />
+          )}
+          <WaitingQueues home={home} />
+          {home.setup.hasGroup && <TodaysAuctions auctions={home.auctions} />}
+          {isSetupComplete(home.setup) && !home.setup.hasSecondOperator && (
+            <Notice
+              tone="warning"
+              message={t('operators.secondNeeded')}
+              onPress={() => router.push('/operator/operators')}
+            />
+          )}
+          {email === null && (
+            <Notice
+              icon={Mail}
+              title={t('operatorHome.email.title')}
+              message={t('operatorHome.email.message')}
+              onPress={() => router.push('/settings/account')}
+            />
+          )}
+          <ManageSection branchId={home.branchId} />
+          <EmptyQueues home={home} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+/** A group implies a branch and a plan. A missing second operator only causes a reminder. */
+function isSetupComplete({ hasCompany, hasGroup }: OperatorHome['setup']): boolean {
+  return hasCompany && hasGroup;
+}
+
+function PaymentButtons() {
+  const { t } = useTranslation();
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('operatorPayments.counter.title')}
+        onPress={() => router.push('/operator/record-payment')}
+      />
+      <Button
+        label={t('operatorHome.matchStatement')}
+        onPress={() => router.push('/operator/statement-import')}
+      />
+    </ButtonRow>
+  );
+}

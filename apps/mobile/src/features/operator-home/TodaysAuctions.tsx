@@ -1,0 +1,60 @@
+import type { Translator } from '@chit/locales';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Gavel from 'lucide-react-native/icons/gavel';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, LiveBadge, RowGroup, Section } from '../../ui';
+import type { OperatorHome } from './queries';
+
+const ICONS_BY_STATE = { Scheduled: Clock, Live: Gavel, Tie: Gavel, Closed: Check };
+
+function describeAuction(t: Translator, auction: OperatorHome['auctions'][number]): string {
+  const { result, startsAt, eligibleCount, presentCount, topDiscountPaise } = auction;
+  if (result !== null) {
+    const { winnerTicketNumber, prizePaise } = result;
+    return t('operatorHome.auctions.won', { winnerTicketNumber, prizePaise });
+  }
+  if (auction.suspensionCause !== null) return t('operatorAuctions.card.suspended');
+  if (auction.state === 'Scheduled') {
+    return t('operatorHome.auctions.scheduled', { startsAt, eligibleCount });
+  }
+  if (topDiscountPaise === null) return t('operatorHome.auctions.live', { presentCount });
+  return t('operatorHome.auctions.liveWithBid', { presentCount, topDiscountPaise });
+}
+
+export function TodaysAuctions({ auctions }: Pick<OperatorHome, 'auctions'>) {
+  const { t } = useTranslation();
+  const openMonitor = () => router.push('/operator/auctions');
+
+  return (
+    <Section title={t('operatorHome.auctions.title')}>
+      <RowGroup>
+        {auctions.map((auction) => (
+          <ListRow
+            key={auction.id}
+            icon={ICONS_BY_STATE[auction.state]}
+            title={t('operatorHome.auctions.name', {
+              groupCode: auction.groupCode,
+              monthNumber: auction.monthNumber,
+            })}
+            subtitle={describeAuction(t, auction)}
+            trailing={auction.state === 'Live' && <LiveBadge />}
+            onPress={() => router.push(`/auctions/${auction.id}`)}
+          />
+        ))}
+        {auctions.length === 0 ? (
+          <ListRow
+            icon={Gavel}
+            tone="neutral"
+            title={t('operatorHome.auctions.none')}
+            onPress={openMonitor}
+          />
+        ) : (
+          <ListRow title={t('ui.actions.seeAll')} onPress={openMonitor} />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,64 @@
+import { createSecondBranch } from '@chit/test/factories/company.ts';
+import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/payments.ts';
+import { createOperator, getDefaultOperator } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import {
+  submitBranchForm,
+  submitCompanyForm,
+  submitGroupForm,
+  submitNewOperator,
+  submitPlanForm,
+} from '@chit/test/native/setup-steps.ts';
+import { pressButton } from '@chit/test/native/user-actions.ts';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function openNextStep({ doneCount }) {
+  await screen.findByText(t('operatorHome.setup.progress', { doneCount, stepCount: 5 }));
+  await pressButton(t('operatorHome.setup.continue'));
+}
+
+test('leads from an empty database to the first group', async () => {
+  const server = await startTestServer();
+  await renderApp({ server, user: await createOperator(server), path: '/operator' });
+
+  await openNextStep({ doneCount: 0 });
+  await submitCompanyForm();
+  await openNextStep({ doneCount: 1 });
+  await submitBranchForm();
+  await openNextStep({ doneCount: 2 });
+  await submitNewOperator('94440 55555');
+  await pressButton(t('ui.actions.back'));
+  await openNextStep({ doneCount: 3 });
+  await submitPlanForm();
+  await openNextStep({ doneCount: 4 });
+  await submitGroupForm();
+  await pressButton(t('ui.actions.back'));
+
+  expect(await screen.findByText(t('operatorHome.nothingWaiting'))).toBeOnTheScreen();
+});
+
+test('shows a new payment without a refresh', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDues(server);
+  await renderApp({ server, user: await getDefaultOperator(server), path: '/operator' });
+  await screen.findByRole('button', { name: /Payments to confirm\s*0/ });
+
+  await createPendingPayment(server, member);
+
+  expect(await screen.findByRole('button', { name: /Payments to confirm.*1$/ })).toBeOnTheScreen();
+});
+
+test('keeps the chosen branch after a restart', async () => {
+  const server = await startTestServer();
+  await createGroupWithDues(server);
+  await createSecondBranch(server);
+  const user = await getDefaultOperator(server);
+  const { device } = await renderApp({ server, user, path: '/operator' });
+  await pressButton(t('groups.branch'));
+  await fireEvent.press(await screen.findByText('Gandhipuram'));
+  await screen.findByText(t('operatorHome.collection.nothingDue'));
+
+  await renderApp({ server, device, path: '/operator' });
+
+  expect(await screen.findByText('Gandhipuram')).toBeOnTheScreen();
+});

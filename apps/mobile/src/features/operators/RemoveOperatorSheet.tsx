@@ -1,0 +1,38 @@
+import { formatPhoneNumber } from '@chit/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentUser } from '../../session';
+import { ConfirmSheet, useToast } from '../../ui';
+import { useRemoveOperator, type Operator } from './queries';
+
+interface RemoveOperatorSheetProps {
+  operator: Operator;
+  onClose: () => void;
+}
+
+export function RemoveOperatorSheet({ operator, onClose }: RemoveOperatorSheetProps) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const removeOperator = useRemoveOperator();
+  const { id: userId, name, phone } = operator;
+  const isOwnRole = useCurrentUser().id === userId;
+
+  function reportSuccess() {
+    onClose();
+    toast.showSuccess(t('operators.remove.done'));
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t('operators.remove.title', { name: name ?? formatPhoneNumber(phone) })}
+      message={t(isOwnRole ? 'operators.remove.ownMessage' : 'operators.remove.message')}
+      confirmLabel={t('ui.actions.remove')}
+      confirmVariant="danger"
+      busy={removeOperator.isPending}
+      error={removeOperator.error}
+      onConfirm={() => removeOperator.mutate({ path: { userId } }, { onSuccess: reportSuccess })}
+      onClose={onClose}
+    />
+  );
+}

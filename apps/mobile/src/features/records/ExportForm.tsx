@@ -1,0 +1,81 @@
+import { getMonthRange, hasDateRange, type ExportType } from '@chit/domain';
+import Download from 'lucide-react-native/icons/download';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, ErrorNotice, ListRow, Row, RowGroup, Screen, Section } from '../../ui';
+import { BranchFilter } from '../branches/BranchFilter';
+import { GroupFilter, type GroupChoice } from '../groups/GroupFilter';
+import { EXPORT_ICONS } from './export-icons';
+import { useExportRecords, type ExportDestination } from './queries';
+import { RangeFields } from './RangeFields';
+import { useRangeForm } from './use-range-form';
+import { useToday } from './use-today';
+
+interface ExportFormProps {
+  exportType: ExportType;
+  initialGroup: GroupChoice | undefined;
+}
+
+export function ExportForm({ exportType, initialGroup }: ExportFormProps) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exportRecords = useExportRecords();
+  const [branchId, setBranchId] = useState<string>();
+  const [group, setGroup] = useState(initialGroup);
+  const form = useRangeForm(
+    hasDateRange(exportType) ? getMonthRange(today) : { fromDate: today, toDate: today },
+  );
+
+  function selectBranch(selectedBranchId: string | undefined) {
+    setBranchId(selectedBranchId);
+    setGroup(undefined);
+  }
+
+  function getButtonProps(destination: ExportDestination) {
+    const isBusy = exportRecords.isPending && exportRecords.variables.destination === destination;
+    return {
+      requiresConnection: true,
+      busy: isBusy,
+      disabled: exportRecords.isPending && !isBusy,
+      onPress: form.handleSubmit((range) =>
+        exportRecords.mutate({ exportType, range, branchId, group, destination }),
+      ),
+    };
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={exportRecords.error} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={Download}
+          label={t('documents.saveToPhone')}
+          {...getButtonProps('directory')}
+        />
+        <Button icon={Share2} label={t('ui.actions.share')} {...getButtonProps('shareSheet')} />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen title={t(`records.exports.${exportType}.title`)} footer={footer}>
+      <RowGroup>
+        <ListRow
+          icon={EXPORT_ICONS[exportType]}
+          title={t(`records.exports.${exportType}.hint`)}
+          subtitle={t('records.exports.limits')}
+        />
+      </RowGroup>
+      <Section title={t('records.exports.scope')}>
+        <Row wrap>
+          <BranchFilter branchId={branchId} onChange={selectBranch} />
+          <GroupFilter branchId={branchId} group={group} onChange={setGroup} />
+        </Row>
+      </Section>
+      {hasDateRange(exportType) && <RangeFields form={form} today={today} />}
+    </Screen>
+  );
+}

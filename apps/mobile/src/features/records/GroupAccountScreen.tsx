@@ -1,0 +1,63 @@
+import { useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { Amount, Chip, Notice, QueryScreen, Row, Stack, SummaryCard, Text } from '../../ui';
+import { CashClaims, CashMovements } from './AccountTables';
+import { ExportLinks } from './ExportLinks';
+import { useGroupAccount, type GroupAccount } from './queries';
+
+export function GroupAccountScreen() {
+  const { t } = useTranslation();
+  const { groupId } = useLocalSearchParams<{ groupId: string }>();
+  const query = useGroupAccount(groupId);
+
+  return (
+    <QueryScreen
+      query={query}
+      title={t('groups.account.title')}
+      subtitle={query.data?.groupCode}
+      skeleton={['summary', 'heading', 'details', 'heading', 'details']}
+    >
+      {(account) => (
+        <>
+          <CashCard account={account} />
+          {account.cashHeldPaise < 0 && (
+            <Notice tone="warning" message={t('records.account.overdrawn')} />
+          )}
+          <CashMovements account={account} />
+          <CashClaims account={account} />
+          <ExportLinks groupId={groupId} groupCode={account.groupCode} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+function CashCard({ account: { cashHeldPaise, totalClaimsPaise } }: { account: GroupAccount }) {
+  const { t } = useTranslation();
+  const differencePaise = Math.abs(cashHeldPaise - totalClaimsPaise);
+
+  return (
+    <SummaryCard gap="sm">
+      <Stack>
+        <Text variant="caption" color="textMuted">
+          {t('records.account.cashHeld')}
+        </Text>
+        <Amount variant="display" amountPaise={cashHeldPaise} />
+      </Stack>
+      <Row>
+        {differencePaise === 0 ? (
+          <Chip tone="success" icon={Check} label={t('records.account.balanced')} />
+        ) : (
+          <Chip
+            tone="danger"
+            icon={TriangleAlert}
+            label={t('records.account.unbalanced', { differencePaise })}
+          />
+        )}
+      </Row>
+    </SummaryCard>
+  );
+}

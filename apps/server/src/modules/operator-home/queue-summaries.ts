@@ -1,0 +1,96 @@
+import { addDays, toBusinessDate, toInstant, UNCONFIRMED_PAYMENT_STATES } from '@chit/domain';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context.ts';
+import { selectUnscheduledGroups } from '../auctions/operator-queries.ts';
+import { selectWaitingBankAccounts } from '../bank-accounts/queries.ts';
+import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
+import { BLOCKED_AUCTION_START } from '../payments/payment-queue.ts';
+import { getPrizeQueueSummary } from '../prizes/prize-queue.ts';
+
+export interface BranchFilter {
+  /** Undefined selects every branch. */
+  branchId?: string;
+}
+
+export interface QueueSummary {
+  count: number;
+  oldestAt: Date | null;
+  /** Payments that keep a ticket from bidding in one of today's auctions. */
+  blockingCount?: number;
+  /** Prizes that have waited for longer than the payout period. */
+  lateCount?: number;
+}
+
+/** `timeColumn` holds the time since which a row has waited. */
+function buildSummaryColumns(timeColumn: string) {
+  return [
+    sql<number>`count(*)`.as('count'),
+    sql<Date | null>`min(${sql.ref(timeColumn)})`.as('oldestAt'),
+  ] as const;
+}
+
+export function summarizePayments(context: Context, filter: BranchFilter) {
+  const dayEndsAt = toInstant(addDays(toBusinessDate(context.clock.getTime()), 1), '00:00');
+  const blockingCount = sql<number>`count(*) filter (where ${BLOCKED_AUCTION_START} < ${dayEndsAt})`;
+  return context.database
+    .selectFrom('payments')
+    .innerJoin('memberships', 'memberships.id', 'payments.membershipId')
+    .innerJoin('groups', 'groups.id', 'payments.groupId')
+    .select([...buildSummaryColumns('payments.createdAt'), blockingCount.as('blockingCount')])
+    .where('payments.state', 'in', UNCONFIRMED_PAYMENT_STATES)
+    .where(buildTicketFilterCondition(filter))
+    .executeTakeFirstOrThrow();
+}
+
+/** A prize without a surety waits for its winner, not for an operator, so it is not counted. */
+export async function summarizePrizes(context: Context, filter: BranchFilter) {
+  const reviews = await getPrizeQueueSummary(context, 'SuretyReview', filter);
+  const payouts = await getPrizeQueueSummary(context, 'Payable', filter);
+  const [oldestAt = null] = [reviews.oldestAt, payouts.oldestAt]
+    .filter((time) => time !== null)
+    .sort((left, right) => left.getTime() - right.getTime());
+  return {
+    count: reviews.count + payouts.count,
+    lateCount: reviews.lateCount + payouts.lateCount,
+    oldestAt,
+  };
+}
+
+export function summarizeSuspendedAuctions(context: Context, filter: BranchFilter) {
+  return context.database
+    .selectFrom('auctions')
+    .innerJoin('groups', 'groups.id', 'auctions.groupId')
+    .select(buildSummaryColumns('auctions.startsAt'))
+    .where('suspensionCause', 'is not', null)
+    .where(buildTicketFilterCondition(filter))
+    .executeTakeFirstOrThrow();
+}
+
+/** A group has waited since its latest settlement, so one in month 1 has no waiting time. */
+export function summarizeUnscheduledGroups(context: Context, filter: BranchFilter) {
+  return selectUnscheduledGroups(context)
+    .leftJoin('settlements', (join) =>
+      join
+        .onRef('settlements.groupId', '=', 'groups.id')
+        .onRef('settlements.monthNumber', '=', 'groups.settledMonthCount'),
+    )
+    .select(buildSummaryColumns('settlements.settledAt'))
+    .where(buildTicketFilterCondition(filter))
+    .executeTakeFirstOrThrow();
+}
+
+/** KYC precedes a first ticket, so a submission belongs to no branch. */
+export function summarizeKycSubmissions(context: Context) {
+  return context.database
+    .selectFrom('kycRecords')
+    .select(buildSummaryColumns('submittedAt'))
+    .where('reviewedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+}
+
+export function summarizeBankAccounts(context: Context, { branchId }: BranchFilter) {
+  return selectWaitingBankAccounts(context, branchId)
+    .select(buildSummaryColumns('bankAccounts.createdAt'))
+    .executeTakeFirstOrThrow();
+}

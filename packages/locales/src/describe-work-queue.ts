@@ -1,0 +1,27 @@
+import type { Translator } from './i18n.ts';
+
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+
+/** Says how long the oldest item of a queue has waited at `nowMs`. */
+export function describeQueueAge(
+  t: Translator,
+  oldestAt: Date | string | null,
+  nowMs: number,
+): string | undefined {
+  if (oldestAt === null) return undefined;
+  const ageMs = nowMs - new Date(oldestAt).getTime();
+  if (ageMs < HOUR_MS) return t('operatorHome.oldest.recent');
+  if (ageMs < DAY_MS) return t('operatorHome.oldest.hours', { count: Math.floor(ageMs / HOUR_MS) });
+  return t('operatorHome.oldest.days', { count: Math.floor(ageMs / DAY_MS) });
+}
+
+/** Returns undefined when no item of the queue is urgent. */
+export function describeQueueUrgency(
+  t: Translator,
+  { blockingCount = 0, lateCount = 0 }: { blockingCount?: number; lateCount?: number },
+): string | undefined {
+  if (blockingCount > 0) return t('operatorHome.blockingPayments', { count: blockingCount });
+  if (lateCount > 0) return t('operatorHome.latePrizes', { lateCount });
+  return undefined;
+}
