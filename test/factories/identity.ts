@@ -1,13 +1,17 @@
 import { readFile } from 'node:fs/promises';
 
-import { addBankAccount } from '@chit/server/modules/bank-accounts/save-bank-account.ts';
+import { verifyBankAccount } from '@chit/server/modules/bank-accounts/review-bank-account.ts';
+import {
+  addBankAccount,
+  enterBankAccount,
+} from '@chit/server/modules/bank-accounts/save-bank-account.ts';
 import type { BankAccountInput } from '@chit/server/modules/bank-accounts/schemas.ts';
 import { storeFile } from '@chit/server/modules/files/file-storage.ts';
 import type { KycInput } from '@chit/server/modules/kyc/schemas.ts';
 import { submitKyc } from '@chit/server/modules/kyc/submit-kyc.ts';
 
 import type { TestServer } from '../server/test-server.ts';
-import { createPhoneNumber, type TestUser } from './users.ts';
+import { createPhoneNumber, getDefaultOperator, type TestUser } from './users.ts';
 
 export const BANK_ACCOUNT = {
   holderName: 'Lakshmi Raman',
@@ -63,6 +67,17 @@ export function createUnverifiedBankAccount(
     holderName: user.name,
     ...overrides,
   });
+}
+
+/** Enters and verifies the bank account of a user who cannot sign in. */
+export async function createEnteredBankAccount(
+  server: TestServer,
+  userId: string,
+  operator?: TestUser,
+) {
+  const caller = operator ?? (await getDefaultOperator(server));
+  const { id } = await enterBankAccount(server.context, caller, userId, BANK_ACCOUNT);
+  return verifyBankAccount(server.context, caller, id);
 }
 
 /** A ticket holder from a spreadsheet. She has no session. */

@@ -28,7 +28,14 @@ export type InstalmentState = (typeof INSTALMENT_STATES)[number];
 export const PAYMENT_STATES = ['Initiated', 'Pending', 'Confirmed', 'Failed', 'Reversed'] as const;
 export type PaymentState = (typeof PAYMENT_STATES)[number];
 
-export const PAYMENT_METHODS = ['Upi', 'BankTransfer', 'Cash', 'Cheque', 'SetOff'] as const;
+export const PAYMENT_METHODS = [
+  'Upi',
+  'BankTransfer',
+  'Cash',
+  'Cheque',
+  'SetOff',
+  'Imported',
+] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 export const PAYER_TYPES = ['Subscriber', 'Guarantor', 'Foreman'] as const;

@@ -1,9 +1,8 @@
-import { useRouter } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, Notice, PercentField, QueryView, SelectField, TextField } from '../../ui';
-import { useBranches } from '../branches/queries';
+import { DateField, Notice, PercentField, TextField } from '../../ui';
+import { BranchField } from './BranchField';
 import type { GroupForm } from './use-group-form';
 
 type FormProps = Pick<GroupForm, 'control'>;
@@ -20,7 +19,7 @@ export function GroupFields({ control, isFrozen }: FormProps & { isFrozen: boole
         hint={t('groups.editor.codeHint')}
         autoCapitalize="characters"
       />
-      <BranchField control={control} />
+      <BranchField control={control} name="branchId" />
       <TextField
         control={control}
         name="registrationNumber"
@@ -51,36 +50,5 @@ export function GroupFields({ control, isFrozen }: FormProps & { isFrozen: boole
         readOnly={isFrozen}
       />
     </>
-  );
-}
-
-function BranchField({ control }: FormProps) {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const branches = useBranches();
-
-  return (
-    <QueryView query={branches} skeleton={['field']}>
-      {({ items }) =>
-        items.length === 0 ? (
-          <Notice
-            tone="warning"
-            message={t('groups.editor.noBranch')}
-            onPress={() => router.push('/operator/branches')}
-          />
-        ) : (
-          <SelectField
-            control={control}
-            name="branchId"
-            label={t('groups.branch')}
-            options={items.map(({ id, name, city }) => ({
-              value: id,
-              label: name,
-              description: city,
-            }))}
-          />
-        )
-      }
-    </QueryView>
   );
 }

@@ -20,7 +20,10 @@ import {
 } from '../../ui';
 import type { Group } from './queries';
 
-function buildRules({ commissionBasisPoints, memberCount }: PlanTerms) {
+export function buildGroupRules({
+  commissionBasisPoints,
+  memberCount,
+}: Omit<PlanTerms, 'chitValuePaise'>) {
   return {
     code: buildTextRule({ maxLength: MAXIMUM_GROUP_CODE_LENGTH }),
     branchId: buildChoiceRule(),
@@ -40,7 +43,7 @@ function buildRules({ commissionBasisPoints, memberCount }: PlanTerms) {
 export type GroupForm = ReturnType<typeof useGroupForm>;
 
 export function useGroupForm(planTerms: PlanTerms, group: Group | undefined) {
-  return useValidatedForm(buildRules(planTerms), {
+  return useValidatedForm(buildGroupRules(planTerms), {
     code: group?.code ?? '',
     branchId: group?.branchId ?? '',
     registrationNumber: group?.registrationNumber ?? '',

@@ -52,7 +52,7 @@ export function parseTermsInput(input: TermsInput, storedPlan: Plan | undefined)
   return { terms, refusal: validatePlanTerms(terms, { isImported }) };
 }
 
-function buildRules(refusal: PlanTermsRefusal | null) {
+export function buildPlanRules(refusal: PlanTermsRefusal | null) {
   function addRefusal(field: TermField, rule: Joi.AnySchema<number>) {
     if (refusal === null || FIELDS_BY_REFUSAL[refusal] !== field) return rule;
     return refineRule(rule, () => false, `errors.${refusal}`);
@@ -87,7 +87,7 @@ export function usePlanForm(plan: Plan | undefined) {
     draftAgreementFileId: plan?.draftAgreementFileId ?? '',
   };
   return useValidatedForm(
-    (input: typeof defaultValues) => buildRules(parseTermsInput(input, plan)?.refusal ?? null),
+    (input: typeof defaultValues) => buildPlanRules(parseTermsInput(input, plan)?.refusal ?? null),
     defaultValues,
   );
 }

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '../../ui';
+import { HolderMatchRow } from '../group-imports/holders/HolderMatchRow';
 import { LostSimRow } from '../service-requests/operator/LostSimRow';
 import { useSubscriber } from './queries';
 import { SubscriberChecks } from './SubscriberChecks';
@@ -24,6 +25,7 @@ export function SubscriberScreen() {
       {(subscriber) => (
         <>
           <SubscriberProfile subscriber={subscriber} />
+          {subscriber.isImported && <HolderMatchRow holder={subscriber} />}
           <SubscriberChecks subscriber={subscriber} />
           <SubscriberTickets subscriber={subscriber} />
           <SubscriberPayments subscriber={subscriber} />

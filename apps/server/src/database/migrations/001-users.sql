@@ -19,6 +19,10 @@ create table users (
   -- An imported user holds tickets from a spreadsheet. Nobody can sign in as her, so a mistyped
   -- number shows a stranger nothing. An operator merges her into the user who proves the identity.
   is_imported boolean not null default false,
+  -- The user who took over her records. Her row remains, because append-only tables refer to it.
+  matched_user_id uuid references users check (matched_user_id is null or is_imported),
+  -- A user who signs in with her number, and whom an operator found to be another person.
+  dismissed_user_id uuid references users check (dismissed_user_id is null or is_imported),
   created_at timestamptz not null,
   deleted_at timestamptz,
   check ((kyc_state = 'Rejected') = (kyc_reason is not null)),
@@ -26,6 +30,7 @@ create table users (
 );
 create unique index users_sign_in_phone on users (phone)
   where not is_imported and deleted_at is null;
+create index users_unmatched_phone on users (phone) where is_imported and matched_user_id is null;
 create index users_name on users (name, id);
 create index users_operators on users (id) where role = 'operator';
 

@@ -1,5 +1,5 @@
 create type payment_state as enum ('Initiated', 'Pending', 'Confirmed', 'Failed', 'Reversed');
-create type payment_method as enum ('Upi', 'BankTransfer', 'Cash', 'Cheque', 'SetOff');
+create type payment_method as enum ('Upi', 'BankTransfer', 'Cash', 'Cheque', 'SetOff', 'Imported');
 create type payment_failure_cause as enum ('Expired', 'Cancelled', 'Rejected');
 create type payer_type as enum ('Subscriber', 'Guarantor', 'Foreman');
 

@@ -93,7 +93,8 @@ export function enterBankAccount(
 ) {
   return runInTransaction(context, async (transaction) => {
     const user = await lockUser(transaction, userId);
-    if (!user.isImported && user.deletedAt === null) {
+    const canSignIn = user.isImported ? user.matchedUserId !== null : user.deletedAt === null;
+    if (canSignIn) {
       throw new ApiError(
         'BANK_ACCOUNT_OWNER_ONLY',
         `user ${userId} can sign in, so only she can set her account`,

@@ -15,7 +15,7 @@ import type { GroupInput, NewGroupInput } from './schemas.ts';
 const FROZEN_FIELDS = ['startDate', 'capBasisPoints', 'foremanMonthNumber'] as const;
 
 /** Validates `input` against the plan's terms, and returns it as it is stored. */
-async function parseGroupInput(context: Context, planTerms: PlanTerms, input: GroupInput) {
+export async function parseGroupInput(context: Context, planTerms: PlanTerms, input: GroupInput) {
   const refusal = validateGroupTerms({ ...planTerms, ...input });
   if (refusal !== null) {
     throw new ApiError(
@@ -44,7 +44,7 @@ function refuseFrozenChange(group: Group, input: GroupInput): void {
   }
 }
 
-function rethrowDuplicateCode(error: unknown): never {
+export function rethrowDuplicateCode(error: unknown): never {
   if (!isUniqueViolation(error, 'groups_code_key')) throw error;
   throw new ApiError('GROUP_CODE_TAKEN', 'code belongs to another group');
 }

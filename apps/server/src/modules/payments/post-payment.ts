@@ -35,7 +35,7 @@ async function selectCreditedAccount(
 
 async function markConfirmed(
   transaction: Transaction,
-  paymentId: string,
+  payment: Payment,
   confirmation: Confirmation & Coverage & { isRefundable: boolean },
 ): Promise<Payment> {
   try {
@@ -46,10 +46,10 @@ async function markConfirmed(
         state: 'Confirmed',
         failureCause: null,
         reason: null,
-        receiptNumber: await allocateReceiptNumber(transaction),
+        receiptNumber: await allocateReceiptNumber(transaction, payment),
         confirmedAt: transaction.clock.getTime(),
       })
-      .where('id', '=', paymentId)
+      .where('id', '=', payment.id)
       .returningAll()
       .executeTakeFirstOrThrow();
   } catch (error) {
@@ -95,5 +95,5 @@ export async function postPayment(
     await allocateFunds(transaction, membershipId);
   }
   // Last, because the receipt counter stays locked for all groups until the commit.
-  return markConfirmed(transaction, payment.id, { ...confirmation, ...coverage, isRefundable });
+  return markConfirmed(transaction, payment, { ...confirmation, ...coverage, isRefundable });
 }

@@ -7,8 +7,8 @@ export function pickPlanTerms(source: PlanTerms): PlanTerms {
   return { chitValuePaise, memberCount, commissionBasisPoints };
 }
 
-export function requireValidPlanTerms(terms: PlanTerms): void {
-  const refusal = validatePlanTerms(terms);
+export function requireValidPlanTerms(terms: PlanTerms, options?: { isImported: boolean }): void {
+  const refusal = validatePlanTerms(terms, options);
   if (refusal !== null) {
     throw new ApiError(refusal, `plan terms ${JSON.stringify(pickPlanTerms(terms))} are invalid`);
   }

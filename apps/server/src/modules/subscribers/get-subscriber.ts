@@ -2,6 +2,7 @@ import type { Context } from '../../context.ts';
 import { buildPaiseSum } from '../../database/paise-sum.ts';
 import { readSnapshot } from '../../database/transaction.ts';
 import { findBankAccount } from '../bank-accounts/queries.ts';
+import { findMatchCandidate } from '../group-imports/holders/queries.ts';
 import { buildOverdueCondition } from '../instalments/queries.ts';
 import { findKycRecord } from '../kyc/queries.ts';
 import { listPayments } from '../payments/list-payments.ts';
@@ -54,14 +55,22 @@ function listRecentRequests(context: Context, userId: string) {
     .execute();
 }
 
-/** Everything that the operator's page of one subscriber shows. */
-export function getSubscriber(context: Context, userId: string) {
-  return readSnapshot(context, async (snapshot) => ({
-    ...(await getUser(snapshot, userId)),
-    kycSubmission: (await findKycRecord(snapshot, userId)) ?? null,
-    bankAccount: await findBankAccount(snapshot, userId),
-    tickets: await listTickets(snapshot, userId),
-    recentPayments: await listPayments(snapshot, { userId, limit: RECENT_PAYMENT_COUNT }),
-    serviceRequests: await listRecentRequests(snapshot, userId),
-  }));
+/**
+ * Everything that the operator's page of one subscriber shows. The id of an imported holder who has
+ * been matched resolves to the user who took over her records.
+ */
+export function getSubscriber(context: Context, requestedUserId: string) {
+  return readSnapshot(context, async (snapshot) => {
+    const { matchedUserId } = await getUser(snapshot, requestedUserId);
+    const userId = matchedUserId ?? requestedUserId;
+    return {
+      ...(await getUser(snapshot, userId)),
+      matchCandidate: (await findMatchCandidate(snapshot, userId)) ?? null,
+      kycSubmission: (await findKycRecord(snapshot, userId)) ?? null,
+      bankAccount: await findBankAccount(snapshot, userId),
+      tickets: await listTickets(snapshot, userId),
+      recentPayments: await listPayments(snapshot, { userId, limit: RECENT_PAYMENT_COUNT }),
+      serviceRequests: await listRecentRequests(snapshot, userId),
+    };
+  });
 }

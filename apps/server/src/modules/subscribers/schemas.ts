@@ -9,6 +9,7 @@ import { Type } from 'typebox';
 import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
 import { createEnumSchema, createNullableSchema, Id, Instant } from '../../http/schemas.ts';
 import { BankAccount } from '../bank-accounts/schemas.ts';
+import { MatchCandidate } from '../group-imports/holders/schemas.ts';
 import { SubmissionSummary } from '../kyc/schemas.ts';
 import { PaymentPage } from '../payments/schemas.ts';
 import { User } from '../users/schemas.ts';
@@ -52,6 +53,7 @@ export const Subscriber = Type.Object({
   isImported: Type.Boolean(),
   createdAt: Instant,
   deletedAt: createNullableSchema(Instant),
+  matchCandidate: createNullableSchema(MatchCandidate),
   kycSubmission: createNullableSchema(SubmissionSummary),
   bankAccount: createNullableSchema(BankAccount),
   tickets: Type.Array(SubscriberTicket),

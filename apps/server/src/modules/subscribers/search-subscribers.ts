@@ -32,6 +32,7 @@ export function searchSubscribers(context: Context, { search, ...page }: UserSea
       ).as('tickets'),
     )
     .where('name', 'is not', null)
+    .where('matchedUserId', 'is', null)
     .$narrowType<{ name: NotNull }>();
   if (search !== undefined) query = query.where(buildSearchCondition(search));
   return readPage(query.orderBy('name').orderBy('users.id'), page);

@@ -135,6 +135,7 @@ export const ui = {
     Cash: 'Cash',
     Cheque: 'Cheque',
     SetOff: 'Deducted from prize',
+    Imported: 'Brought forward',
   },
   auctionState: {
     Scheduled: 'Upcoming',

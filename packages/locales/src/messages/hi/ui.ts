@@ -135,6 +135,7 @@ export const ui = {
     Cash: 'नकद',
     Cheque: 'चेक',
     SetOff: 'इनामी राशि से कटा',
+    Imported: 'पिछले खाते से',
   },
   auctionState: {
     Scheduled: 'आने वाली',

@@ -135,6 +135,7 @@ export const ui = {
     Cash: 'ನಗದು',
     Cheque: 'ಚೆಕ್',
     SetOff: 'ಬಹುಮಾನದ ಮೊತ್ತದಿಂದ ಕಡಿತ',
+    Imported: 'ಹಳೆಯ ಲೆಕ್ಕದಿಂದ',
   },
   auctionState: {
     Scheduled: 'ಮುಂಬರುವ',

@@ -135,6 +135,7 @@ export const ui = {
     Cash: 'പണം',
     Cheque: 'ചെക്ക്',
     SetOff: 'ചിട്ടിത്തുകയിൽ നിന്ന് കുറച്ചു',
+    Imported: 'പഴയ കണക്കിൽ നിന്ന്',
   },
   auctionState: {
     Scheduled: 'വരാനുള്ളത്',

@@ -135,6 +135,7 @@ export const ui = {
     Cash: 'ரொக்கம்',
     Cheque: 'காசோலை',
     SetOff: 'பரிசுத் தொகையில் பிடித்தம்',
+    Imported: 'பழைய கணக்கிலிருந்து',
   },
   auctionState: {
     Scheduled: 'வரவிருப்பது',

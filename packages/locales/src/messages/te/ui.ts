@@ -135,6 +135,7 @@ export const ui = {
     Cash: 'నగదు',
     Cheque: 'చెక్కు',
     SetOff: 'ప్రైజ్ మొత్తంలో మినహాయింపు',
+    Imported: 'పాత ఖాతా నుంచి',
   },
   auctionState: {
     Scheduled: 'రాబోయేది',

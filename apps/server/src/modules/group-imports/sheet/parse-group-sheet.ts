@@ -5,12 +5,11 @@ import { isSummaryLabel } from '../../../spreadsheets/summary-label.ts';
 import {
   createCellProblem,
   type CellProblem,
-  type CellProblemCode,
   type Table,
   type TableRow,
 } from '../../../spreadsheets/table.ts';
 import { GROUP_SHEET_LAYOUT, type GroupSheetColumn } from './group-sheet-layout.ts';
-import { parseTicketRow, type SheetTicket } from './parse-ticket-row.ts';
+import { parseTicketRow, type ReportProblem, type SheetTicket } from './parse-ticket-row.ts';
 
 export interface GroupSheet {
   /** The rows that have no problem, in file order. */
@@ -18,15 +17,24 @@ export interface GroupSheet {
   problems: CellProblem[];
 }
 
+/** A further check of each row. It also receives rows with invalid cells, so none hides a problem. */
+export type CheckTicket = (ticket: SheetTicket, reportProblem: ReportProblem) => void;
+
 /**
- * Reads a running group's sheet, one ticket a row, without checking it against the group's terms.
+ * Reads a running group's sheet, one ticket a row, and lists the first problem of each cell.
  * Rejects with an `ApiError` if the file as a whole is unreadable or ambiguous.
  */
-export async function parseGroupSheet(bytes: Uint8Array): Promise<GroupSheet> {
-  return parseGroupTable(await readTable(bytes, GROUP_SHEET_LAYOUT));
+export async function parseGroupSheet(
+  bytes: Uint8Array,
+  checkTicket?: CheckTicket,
+): Promise<GroupSheet> {
+  return parseGroupTable(await readTable(bytes, GROUP_SHEET_LAYOUT), checkTicket);
 }
 
-export async function parseGroupTable(table: Table<GroupSheetColumn>): Promise<GroupSheet> {
+export async function parseGroupTable(
+  table: Table<GroupSheetColumn>,
+  checkTicket?: CheckTicket,
+): Promise<GroupSheet> {
   const tickets: SheetTicket[] = [];
   const problems: CellProblem[] = [];
   const usedValues = { ticketNumber: new Set<number>(), prizedMonth: new Set<number>() };
@@ -38,8 +46,10 @@ export async function parseGroupTable(table: Table<GroupSheetColumn>): Promise<G
       continue;
     }
 
-    const previousProblemCount = problems.length;
-    const reportProblem = (column: GroupSheetColumn, code: CellProblemCode) => {
+    const invalidColumns = new Set<GroupSheetColumn>();
+    const reportProblem: ReportProblem = (column, code) => {
+      if (invalidColumns.has(column)) return;
+      invalidColumns.add(column);
       const isEmpty = row.cells[column] === '';
       problems.push(createCellProblem(table.headings, row, column, isEmpty ? 'CELL_EMPTY' : code));
     };
@@ -50,7 +60,8 @@ export async function parseGroupTable(table: Table<GroupSheetColumn>): Promise<G
       if (usedValues[column].has(value)) reportProblem(column, 'CELL_DUPLICATE');
       usedValues[column].add(value);
     }
-    if (problems.length === previousProblemCount) tickets.push(ticket);
+    checkTicket?.(ticket, reportProblem);
+    if (invalidColumns.size === 0) tickets.push(ticket);
   }
 
   if (tickets.length === 0 && problems.length === 0) {

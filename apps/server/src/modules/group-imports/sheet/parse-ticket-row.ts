@@ -33,7 +33,7 @@ export interface SheetTicket {
 }
 
 type TicketCells = Cells<GroupSheetColumn>;
-type ReportProblem = (column: GroupSheetColumn, code: CellProblemCode) => void;
+export type ReportProblem = (column: GroupSheetColumn, code: CellProblemCode) => void;
 
 /** Reports every invalid cell of the row. The result is valid only if none was reported. */
 export function parseTicketRow(

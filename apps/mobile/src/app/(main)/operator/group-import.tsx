@@ -1,0 +1,1 @@
+export { GroupImportScreen as default } from '../../../features/group-imports/GroupImportScreen';

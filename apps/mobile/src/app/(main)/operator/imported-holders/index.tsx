@@ -1,0 +1,1 @@
+export { MatchQueueScreen as default } from '../../../../features/group-imports/holders/MatchQueueScreen';

@@ -1,0 +1,37 @@
+import { isOverdue, toBusinessDate } from '@chit/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useServerClock } from '../../../api';
+import { Amount, Notice, Stack, SummaryCard, Text } from '../../../ui';
+import { GroupProgress } from '../../groups/GroupProgress';
+import type { ImportTerms, PreviewGroup } from '../queries';
+
+export function PreviewSummary({ terms, group }: { terms: ImportTerms; group: PreviewGroup }) {
+  const { t } = useTranslation();
+  const today = toBusinessDate(new Date(useServerClock().getTimeMs()));
+  const { code: groupCode, months, nextInstalment } = group;
+
+  return (
+    <>
+      <SummaryCard>
+        <Text variant="heading">
+          {t('subscribers.tickets.summary', { groupCode, chitValuePaise: terms.chitValuePaise })}
+        </Text>
+        {nextInstalment !== null && (
+          <Stack>
+            <Text variant="caption" color="textMuted">
+              {t('groupImports.preview.nextInstalment', nextInstalment)}
+            </Text>
+            <Amount variant="display" amountPaise={nextInstalment.netPaise} />
+          </Stack>
+        )}
+        <GroupProgress group={{ ...terms, settledMonthCount: months.length }} />
+      </SummaryCard>
+      {nextInstalment !== null && isOverdue(nextInstalment.dueDate, today) ? (
+        <Notice tone="warning" message={t('groupImports.preview.overdue', nextInstalment)} />
+      ) : (
+        <Notice tone="success" message={t('groupImports.preview.ready')} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useRouter } from 'expo-router';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Notice, QueryView, SelectField } from '../../ui';
+import type { FieldProps } from '../../ui/forms/FieldLayout';
+import { useBranches } from '../branches/queries';
+
+export function BranchField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: Omit<FieldProps<Values, Output>, 'label' | 'hint'>) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const branches = useBranches();
+
+  return (
+    <QueryView query={branches} skeleton={['field']}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <Notice
+            tone="warning"
+            message={t('groups.editor.noBranch')}
+            onPress={() => router.push('/operator/branches')}
+          />
+        ) : (
+          <SelectField
+            control={control}
+            name={name}
+            label={t('groups.branch')}
+            options={items.map(({ id, name, city }) => ({
+              value: id,
+              label: name,
+              description: city,
+            }))}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
