@@ -106,3 +106,9 @@ export type OptionalAlertKind = (typeof OPTIONAL_ALERT_KINDS)[number];
 /** Android hides a push message whose channel the app has not created. */
 export const NOTIFICATION_CHANNEL_IDS = ['payments', 'auctions', 'account'] as const;
 export type NotificationChannelId = (typeof NOTIFICATION_CHANNEL_IDS)[number];
+
+export const BANK_CREDIT_STATES = ['Review', 'Matched', 'Ignored'] as const;
+export type BankCreditState = (typeof BANK_CREDIT_STATES)[number];
+
+export const STATEMENT_ROW_OUTCOMES = ['Matched', 'Review', 'Known'] as const;
+export type StatementRowOutcome = (typeof STATEMENT_ROW_OUTCOMES)[number];

@@ -5,6 +5,9 @@ import type { ApiPath, HttpMethod, RequestInput, ResponseBody } from './api-type
 import { runWithTimeout } from './run-with-timeout';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** The server may queue a spreadsheet behind others, and then parse it for up to 30 s. */
+const IMPORT_TIMEOUT_MS = 120_000;
+const IMPORT_PATH_PATTERN = /^\/operator\/(statement|group)-imports/;
 
 export type RequestHeaders = Record<string, string>;
 
@@ -45,7 +48,9 @@ export function createHttpClient(apiUrl: string): SendRequest {
     { body, ...params }: UntypedInput,
     headers?: RequestHeaders,
   ): Promise<unknown> {
-    const { data, error, response } = await runWithTimeout(REQUEST_TIMEOUT_MS, (signal) =>
+    const isImport = method === 'post' && IMPORT_PATH_PATTERN.test(path);
+    const timeoutMs = isImport ? IMPORT_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const { data, error, response } = await runWithTimeout(timeoutMs, (signal) =>
       client.request(method, path, { params, body, headers, signal }),
     );
     if (!response.ok) throw createResponseError(response.status, error);

@@ -2,6 +2,7 @@ import type { Job } from '../jobs/job.ts';
 import { ALERT_JOBS } from './alerts/jobs.ts';
 import { AUCTION_JOBS } from './auctions/jobs.ts';
 import { AUTH_JOBS } from './auth/jobs.ts';
+import { STATEMENT_IMPORT_JOBS } from './bank-credits/imports/jobs.ts';
 import { KYC_JOBS } from './kyc/jobs.ts';
 import { OPERATOR_HOME_JOBS } from './operator-home/jobs.ts';
 import { OPERATOR_JOBS } from './operators/jobs.ts';
@@ -20,4 +21,5 @@ export const JOBS: Job[] = [
   ...PAYMENT_JOBS,
   ...RECORD_JOBS,
   ...SETTLEMENT_JOBS,
+  ...STATEMENT_IMPORT_JOBS,
 ];

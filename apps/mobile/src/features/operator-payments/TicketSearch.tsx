@@ -1,18 +1,9 @@
-import { formatPhoneNumber } from '@chit/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Amount,
-  Chip,
-  ListRow,
-  ListScreen,
-  SearchField,
-  Stack,
-  TicketBadge,
-  useDebouncedValue,
-} from '../../ui';
+import { ListScreen, SearchField, useDebouncedValue } from '../../ui';
+import { PayableTicketRow } from './PayableTicketRow';
 import { usePayableTickets, type PayableTicket } from './queries';
 
 export function TicketSearch() {
@@ -35,7 +26,9 @@ export function TicketSearch() {
         />
       }
       getItemKey={(ticket) => ticket.membershipId}
-      renderItem={(ticket) => <TicketRow ticket={ticket} />}
+      renderItem={(ticket) => (
+        <PayableTicketRow ticket={ticket} onPress={() => router.push(getCounterPath(ticket))} />
+      )}
       empty={{
         illustration: 'search',
         title: t(isBlank ? 'operatorPayments.counter.promptTitle' : 'ui.noResults.title'),
@@ -45,39 +38,9 @@ export function TicketSearch() {
   );
 }
 
-function TicketRow({ ticket }: { ticket: PayableTicket }) {
-  const { t } = useTranslation();
-  const { holdPaymentId, membershipId, phone } = ticket;
+function getCounterPath({ holdPaymentId, membershipId }: PayableTicket): string {
   // Joining at the counter is the confirmation of her hold.
-  const path =
-    holdPaymentId === null
-      ? `/operator/record-payment?membershipId=${membershipId}`
-      : `/operator/payments/${holdPaymentId}`;
-
-  return (
-    <ListRow
-      leading={<TicketBadge ticketNumber={ticket.ticketNumber} />}
-      title={ticket.userName ?? t('payments.foreman')}
-      subtitle={`${ticket.groupCode} · ${phone === null ? ticket.planName : formatPhoneNumber(phone)}`}
-      trailing={<TicketDues ticket={ticket} />}
-      onPress={() => router.push(path)}
-    />
-  );
-}
-
-function TicketDues({ ticket }: { ticket: PayableTicket }) {
-  const { t } = useTranslation();
-  const isHeld = ticket.holdPaymentId !== null;
-  if (ticket.outstandingPaise === 0)
-    return <Chip tone="success" label={t('ui.instalmentState.Paid')} />;
-
-  return (
-    <Stack align="end">
-      <Amount amountPaise={ticket.outstandingPaise} />
-      {isHeld && <Chip tone="primary" label={t('operatorPayments.queue.joining')} />}
-      {!isHeld && ticket.isOverdue && (
-        <Chip tone="danger" label={t('ui.instalmentState.Overdue')} />
-      )}
-    </Stack>
-  );
+  return holdPaymentId === null
+    ? `/operator/record-payment?membershipId=${membershipId}`
+    : `/operator/payments/${holdPaymentId}`;
 }

@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import { linkReceivedCredit, reserveBankReference } from '../bank-credits/payment-hooks.ts';
 import type { Group } from '../groups/get-group.ts';
 import { lockMembership, type Membership } from '../memberships/get-membership.ts';
 import { auditPayment } from './audit-payment.ts';
@@ -50,6 +51,7 @@ async function confirmReceivedPayment(
     ? requireBankReference(input.bankReference ?? '')
     : null;
 
+  await reserveBankReference(transaction, bankReference);
   await transaction.database
     .updateTable('payments')
     .set({ method, ...(method === 'Cheque' && requireCheque(input)) })
@@ -58,6 +60,7 @@ async function confirmReceivedPayment(
   const confirmation = { amountPaise, bankReference, confirmedBy: operator.userId };
   const confirmedPayment = await confirmPayment(transaction, group, payment, confirmation);
   if (method === 'Cash') await enforceCashLimit(transaction, confirmedPayment);
+  else await linkReceivedCredit(transaction, confirmedPayment);
   return confirmedPayment;
 }
 

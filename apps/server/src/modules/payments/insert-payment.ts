@@ -1,15 +1,9 @@
-import { randomInt } from 'node:crypto';
-
 import { PAYMENT_EXPIRY_HOURS, type Coverage, type PaymentMethod } from '@chit/domain';
 
 import type { PayerType } from '../../database/schema.generated.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import type { Payment } from './get-payment.ts';
-
-/** Leaves out characters that people confuse, and vowels, so that no word or name is a reference. */
-const REFERENCE_LETTERS = 'BCDFGHJKMNPQRSTVWXZ';
-const REFERENCE_CHARACTERS = `${REFERENCE_LETTERS}23456789`;
-const REFERENCE_LENGTH = 8;
+import { generateReference } from './payment-reference.ts';
 
 export interface NewPayment extends Partial<Coverage> {
   groupId: string;
@@ -20,15 +14,6 @@ export interface NewPayment extends Partial<Coverage> {
   isJoining?: boolean;
   payerType?: PayerType;
   guarantorName?: string;
-}
-
-function generateReference(): string {
-  const characters = Array.from({ length: REFERENCE_LENGTH }, (_, index) => {
-    // A leading letter keeps a reference distinct from any number in a bank's narration.
-    const alphabet = index === 0 ? REFERENCE_LETTERS : REFERENCE_CHARACTERS;
-    return alphabet.charAt(randomInt(alphabet.length));
-  });
-  return characters.join('');
 }
 
 /** Inserts an Initiated payment with a new reference. The caller holds the group's lock. */

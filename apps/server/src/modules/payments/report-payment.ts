@@ -3,6 +3,7 @@ import { isUnconfirmed, type OnlinePaymentMethod } from '@chit/domain';
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import type { Caller } from '../../security/caller.ts';
+import { matchClaimedCredit } from '../bank-credits/payment-hooks.ts';
 import { publishDataChange } from '../realtime/publish-event.ts';
 import { requireBankReference } from './bank-reference.ts';
 import { createAlreadyHandledError, lockOwnPayment } from './get-payment.ts';
@@ -42,14 +43,13 @@ export function claimBankReference(
   return runInTransaction(context, async (transaction) => {
     const { payment } = await lockOwnPayment(transaction, caller, paymentId);
     if (payment.confirmedAt !== null) throw createAlreadyHandledError(payment);
+    const claimedBankReference = requireBankReference(typedBankReference);
     await transaction.database
       .updateTable('payments')
-      .set({
-        claimedBankReference: requireBankReference(typedBankReference),
-        state: payment.state === 'Failed' ? 'Failed' : 'Pending',
-      })
+      .set({ claimedBankReference, state: payment.state === 'Failed' ? 'Failed' : 'Pending' })
       .where('id', '=', paymentId)
       .execute();
+    await matchClaimedCredit(transaction, payment, claimedBankReference);
     await publishDataChange(transaction, [caller.userId]);
     return { id: paymentId };
   });

@@ -2,6 +2,7 @@ import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import { releaseCredit } from '../bank-credits/payment-hooks.ts';
 import type { Group } from '../groups/get-group.ts';
 import { allocateFunds } from '../instalments/allocate-funds.ts';
 import { getBalance } from '../ledger/balances.ts';
@@ -79,6 +80,7 @@ export function reversePayment(
     const refusal = await getReversalRefusal(transaction, group, payment);
     if (refusal !== null) throw new ApiError(refusal, `payment ${paymentId} cannot be reversed`);
 
+    await releaseCredit(transaction, paymentId);
     const reversedPayment = await transaction.database
       .updateTable('payments')
       .set({ state: 'Reversed', reason, reversedAt: transaction.clock.getTime() })

@@ -89,6 +89,7 @@ export const PayableTicketPage = createPageSchema(
     ticketNumber: Type.Integer(),
     groupCode: Type.String(),
     planName: Type.String(),
+    userId: createNullableSchema(Id),
     userName: NullableString,
     phone: NullableString,
     holdPaymentId: createNullableSchema(Id),

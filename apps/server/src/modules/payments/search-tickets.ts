@@ -8,21 +8,20 @@ import { buildOverdueCondition } from '../instalments/queries.ts';
 import type { TicketSearchQuery } from './input-schemas.ts';
 import { buildTicketNumberCondition, listMatchingUserIds } from './search-conditions.ts';
 
-function buildTicketSearchCondition(search: string, userIds: string[]) {
+/** A condition on `memberships`: one of `userIds` owns the ticket, or has it on hold. */
+export function buildTicketHolderCondition(userIds: string[]) {
   return sql<boolean>`(
     memberships.user_id = any(${userIds})
     or memberships.id = any(array(
       select membership_id from payments
       where is_joining and state in ('Initiated', 'Pending') and user_id = any(${userIds})
     ))
-    or ${buildTicketNumberCondition(search)}
   )`;
 }
 
-/** Finds the tickets that the counter can take money for: those with a holder, and those on hold. */
-export async function searchPayableTickets(context: Context, request: TicketSearchQuery) {
-  const userIds = await listMatchingUserIds(context, request.search);
-  const query = context.database
+/** Selects the tickets that the branch can take money for: those with a holder, and those on hold. */
+export function selectPayableTickets(context: Context) {
+  return context.database
     .selectFrom('memberships')
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
     .innerJoin('plans', 'plans.id', 'groups.planId')
@@ -41,6 +40,7 @@ export async function searchPayableTickets(context: Context, request: TicketSear
       'memberships.ticketNumber',
       'groups.code as groupCode',
       'plans.name as planName',
+      'users.id as userId',
       'users.name as userName',
       'users.phone',
       'holds.id as holdPaymentId',
@@ -54,11 +54,17 @@ export async function searchPayableTickets(context: Context, request: TicketSear
         .$notNull()
         .as('outstandingPaise'),
     ])
-    .where(buildTicketSearchCondition(request.search, userIds))
     .where('groups.endedAt', 'is', null)
     .where('memberships.removedAt', 'is', null)
     .where((builder) => builder('memberships.isVacant', '=', false).or('holds.id', 'is not', null))
     .orderBy('groups.code')
     .orderBy('memberships.ticketNumber');
+}
+
+export async function searchPayableTickets(context: Context, request: TicketSearchQuery) {
+  const userIds = await listMatchingUserIds(context, request.search);
+  const query = selectPayableTickets(context).where((builder) =>
+    builder.or([buildTicketHolderCondition(userIds), buildTicketNumberCondition(request.search)]),
+  );
   return readPage(query, request);
 }

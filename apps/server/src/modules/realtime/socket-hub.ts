@@ -5,6 +5,7 @@ import { closeRevokedConnections } from './close-revoked-connections.ts';
 import { createConnectionRegistry } from './connection-registry.ts';
 import { broadcastMessage } from './connection.ts';
 import { startEventListener } from './event-listener.ts';
+import { createInvalidationThrottle } from './invalidation-throttle.ts';
 import type { ServerEvent } from './publish-event.ts';
 import { removeFormerMembers } from './room-access.ts';
 import { deliverEvents, replayMissedEvents } from './room-delivery.ts';
@@ -18,13 +19,16 @@ export async function startSocketHub(context: Context) {
   const processId = randomUUID();
   const connections = createConnectionRegistry();
   const rooms = createRoomRegistry();
+  const sendThrottledInvalidation = createInvalidationThrottle();
 
   async function routeEvent(event: ServerEvent): Promise<void> {
     switch (event.type) {
       case 'dataChanged': {
         const userConnections = event.userIds.flatMap(connections.listUserConnections);
-        const recipients = new Set([...userConnections, ...connections.listOperatorConnections()]);
-        broadcastMessage(recipients, { type: 'invalidate' });
+        broadcastMessage(userConnections, { type: 'invalidate' });
+        for (const connection of connections.listOperatorConnections()) {
+          if (!userConnections.includes(connection)) sendThrottledInvalidation(connection);
+        }
         break;
       }
       case 'sessionsChanged':

@@ -1,0 +1,1 @@
+export { PayerSearchScreen as default } from '../../../../features/bank-credits/review/PayerSearchScreen';

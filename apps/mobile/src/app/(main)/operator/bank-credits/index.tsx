@@ -1,0 +1,1 @@
+export { CreditListScreen as default } from '../../../../features/bank-credits/review/CreditListScreen';

@@ -1,0 +1,1 @@
+export { StatementImportScreen as default } from '../../../../../features/bank-credits/import/StatementImportScreen';

@@ -1,0 +1,1 @@
+export { UnreadableRowsScreen as default } from '../../../../../features/bank-credits/import/UnreadableRowsScreen';

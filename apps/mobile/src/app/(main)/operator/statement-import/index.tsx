@@ -1,0 +1,1 @@
+export { StatementPickerScreen as default } from '../../../../features/bank-credits/import/StatementPickerScreen';

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, TicketBadge } from '../../ui';
+import type { BankCredit } from './queries';
+
+interface CreditPaymentRowProps {
+  payment: NonNullable<BankCredit['payment']>;
+}
+
+export function CreditPaymentRow({ payment }: CreditPaymentRowProps) {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow
+      leading={<TicketBadge ticketNumber={payment.ticketNumber} />}
+      title={payment.userName ?? t('payments.foreman')}
+      subtitle={`${payment.groupCode} · ${t(`ui.paymentState.${payment.state}`)}`}
+      onPress={() => router.push(`/operator/payments/${payment.id}`)}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import {
+  buildStatement,
+  createClaimedPayment,
+  importStatement,
+  searchCredits,
+} from '@chit/test/factories/bank-credits.ts';
+import { createGroupWithDues } from '@chit/test/factories/payments.ts';
+import { createOperator } from '@chit/test/factories/users.ts';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function pickStatement(server, content: string) {
+  const user = await createOperator(server);
+  const { device } = await renderApp({ server, user, path: '/operator/statement-import' });
+  device.state.nextPickedFile = { name: 'january.csv', mimeType: 'text/csv', content };
+  await pressButton(t('bankCredits.upload.choose'));
+}
+
+async function openReviewList(server, narration: string) {
+  await importStatement(server, [{ text: narration, amountPaise: 8_500_00 }]);
+  await renderApp({ server, user: await createOperator(server), path: '/operator/bank-credits' });
+}
+
+test('imports a picked statement through its preview and progress to the result', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDues(server);
+  const { payment, line } = await createClaimedPayment(server, member);
+
+  await pickStatement(server, buildStatement([line]));
+  await screen.findByText(member.name);
+  await pressButton(t('bankCredits.preview.action'));
+  await confirmSheet();
+  await screen.findByText(t('bankCredits.progress.count', { processedCount: 0, creditCount: 1 }));
+  await server.runDueJobs();
+
+  expect(await screen.findByText(t('bankCredits.result.title'))).toBeOnTheScreen();
+  expect((await member.api.get(`/payments/${payment.id}`)).data.state).toBe('Confirmed');
+});
+
+test('says that the picked file is a PDF', async () => {
+  await pickStatement(await startTestServer(), '%PDF-1.7');
+
+  expect(await screen.findByText(t('errors.SPREADSHEET_IS_PDF'))).toBeOnTheScreen();
+});
+
+test('assigns a credit to a ticket found by search', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDues(server);
+  await openReviewList(server, 'CASH DEPOSIT');
+
+  await pressButton(t('bankCredits.assign.title'));
+  await fillField(t('operatorPayments.counter.search'), member.phone);
+  await fireEvent.press(await screen.findByText(member.name));
+  await confirmSheet();
+
+  expect(await screen.findByText(t('bankCredits.list.emptyTitle'))).toBeOnTheScreen();
+  expect(await searchCredits(server, 'CASH', 'Matched')).toMatchObject([
+    { payment: { userName: member.name } },
+  ]);
+});
+
+test('undoes an ignore', async () => {
+  const server = await startTestServer();
+  await openReviewList(server, 'INTEREST');
+  await pressButton(t('bankCredits.list.ignore'));
+  await screen.findByText(t('bankCredits.list.emptyTitle'));
+
+  await fireEvent.press(screen.getByRole('tab', { name: t('bankCredits.outcome.Ignored') }));
+  await pressButton(t('bankCredits.list.restore'));
+
+  expect(await screen.findByText(t('bankCredits.list.restored'))).toBeOnTheScreen();
+  expect(await searchCredits(server, 'INTEREST')).toHaveLength(1);
+});

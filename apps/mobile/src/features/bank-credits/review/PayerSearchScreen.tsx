@@ -1,0 +1,78 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListScreen, Notice, QueryBoundary, RowGroup, Screen, SearchField } from '../../../ui';
+import { PayableTicketRow } from '../../operator-payments/PayableTicketRow';
+import { usePayableTickets, type PayableTicket } from '../../operator-payments/queries';
+import { useSearch } from '../../subscribers/use-search';
+import { CreditPaymentRow } from '../CreditPaymentRow';
+import { CreditSummary } from '../CreditSummary';
+import { useCredit, type BankCredit } from '../queries';
+import { useAssignment } from './use-assignment';
+
+export function PayerSearchScreen() {
+  const { t } = useTranslation();
+  const { creditId } = useLocalSearchParams<{ creditId: string }>();
+  const creditQuery = useCredit(creditId);
+  const { search, fieldProps, empty } = useSearch({
+    illustration: 'search',
+    title: t('operatorPayments.counter.promptTitle'),
+    message: t('operatorPayments.counter.promptMessage'),
+  });
+  const tickets = usePayableTickets(search ?? '');
+  const { openAssignment, assignmentSheet } = useAssignment(() =>
+    router.dismissTo('/operator/bank-credits'),
+  );
+  const title = t('bankCredits.assign.title');
+
+  function renderTicket(credit: BankCredit, ticket: PayableTicket) {
+    const payer = {
+      ...ticket,
+      paymentId: ticket.holdPaymentId,
+      expectedPaise: ticket.outstandingPaise,
+    };
+    return <PayableTicketRow ticket={ticket} onPress={() => openAssignment({ credit, payer })} />;
+  }
+
+  function renderCredit(credit: BankCredit) {
+    const summary = (
+      <RowGroup>
+        <CreditSummary credit={credit} />
+        {credit.payment && <CreditPaymentRow payment={credit.payment} />}
+      </RowGroup>
+    );
+    if (credit.state !== 'Review') {
+      return (
+        <Screen title={title}>
+          {summary}
+          <Notice message={t('errors.ALREADY_HANDLED')} />
+        </Screen>
+      );
+    }
+    return (
+      <ListScreen
+        title={title}
+        query={search === undefined ? { ...creditQuery, data: [] } : tickets}
+        layout="joined"
+        header={
+          <>
+            {summary}
+            <SearchField label={t('operatorPayments.counter.search')} {...fieldProps} />
+          </>
+        }
+        getItemKey={(ticket) => ticket.membershipId}
+        renderItem={(ticket) => renderTicket(credit, ticket)}
+        empty={empty}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QueryBoundary query={creditQuery} title={title} skeleton={['card', 'field']}>
+        {renderCredit}
+      </QueryBoundary>
+      {assignmentSheet}
+    </>
+  );
+}
