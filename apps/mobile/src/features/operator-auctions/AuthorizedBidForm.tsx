@@ -1,26 +1,19 @@
-import {
-  calculateMinimumBid,
-  formatRupees,
-  formatTicketNumber,
-  validateAdvanceBid,
-} from '@chit/domain';
+import { calculateMinimumBid, formatRupees, formatTicketNumber } from '@chit/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   AmountField,
-  buildAmountRule,
-  buildChoiceRule,
   Button,
   ConfirmSheet,
   DetailRow,
   Notice,
-  refineRule,
   Screen,
   SelectField,
   Stack,
   useValidatedForm,
 } from '../../ui';
+import { buildAdvanceBidRules } from '../auctions/advance-bid-rules';
 import type { Auction } from '../auctions/queries';
 import { FILE_RULE, FileUploadField } from '../documents';
 import { AuctionTermsCard } from './AuctionTermsCard';
@@ -28,19 +21,6 @@ import { useEnterAdvanceBid, type AuctionTicket } from './queries';
 import { useConfirmedSubmission } from './use-confirmed-submission';
 
 const EMPTY_INPUT = { membershipId: '', maximumDiscountPaise: '', authorityFileId: '' };
-
-function buildRules({ limits }: Auction, minimumBidPaise: number) {
-  const { capPaise } = limits;
-  return {
-    membershipId: buildChoiceRule(),
-    maximumDiscountPaise: refineRule(
-      buildAmountRule({ minPaise: minimumBidPaise, maxPaise: capPaise }),
-      (amountPaise) => validateAdvanceBid(limits, amountPaise) === null,
-      (t) => t('errors.ADVANCE_BID_NOT_STEP_MULTIPLE', { capPaise }),
-    ),
-    authorityFileId: FILE_RULE,
-  };
-}
 
 function formatTicket({ ticketNumber, name }: AuctionTicket): string {
   return [formatTicketNumber(ticketNumber), name].filter(Boolean).join(' · ');
@@ -57,7 +37,7 @@ export function AuthorizedBidForm({
   const { limits } = auction;
   const minimumBidPaise = calculateMinimumBid(limits, auction.topDiscountPaise);
   const { control, formState, handleSubmit } = useValidatedForm(
-    buildRules(auction, minimumBidPaise),
+    { ...buildAdvanceBidRules(auction), authorityFileId: FILE_RULE },
     EMPTY_INPUT,
   );
   const [advanceBid, setAdvanceBid] = useState({ ...EMPTY_INPUT, maximumDiscountPaise: 0 });

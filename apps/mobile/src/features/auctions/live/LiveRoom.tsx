@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../../device';
+import { useActionBlocker } from '../../../session';
 import {
   Illustration,
   LiveBadge,
@@ -10,7 +12,6 @@ import {
   useIsRowWidthLimited,
   type QueryState,
 } from '../../../ui';
-import { useActionBlocker } from '../../../session';
 import { BidPanel } from '../bidding/BidPanel';
 import type { Auction } from '../queries';
 import { ReconnectingChip } from '../room/ReconnectingChip';
@@ -61,6 +62,7 @@ export function LiveRoom({ room, query }: LiveRoomProps) {
   const { t } = useTranslation();
   const { auction, events, presentCount, connection } = room;
   const { planName, chitValuePaise, groupCode, monthNumber } = auction;
+  const isReconnecting = !useIsOnline() || connection === 'reconnecting';
   // In a narrow header the badge would wrap, and take a line from the bids.
   const liveBadge = useIsRowWidthLimited() ? null : <LiveBadge />;
   useKeepAwake();
@@ -75,7 +77,7 @@ export function LiveRoom({ room, query }: LiveRoomProps) {
           ? t('auctionRoom.monthPresence', { monthNumber, presentCount })
           : t('auctions.groupMonth', { groupCode, monthNumber })
       }
-      headerRight={connection === 'reconnecting' ? <ReconnectingChip /> : liveBadge}
+      headerRight={isReconnecting ? <ReconnectingChip /> : liveBadge}
       footer={<LiveFooter room={room} query={query} />}
     >
       <Stack paddingX="lg" style={{ flexShrink: 0 }}>

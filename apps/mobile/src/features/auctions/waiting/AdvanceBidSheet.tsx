@@ -4,30 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AmountField,
-  buildAmountRule,
-  buildChoiceRule,
   ChoiceField,
   ConfirmSheet,
   formatAmountInput,
-  refineRule,
   useToast,
   useValidatedForm,
 } from '../../../ui';
+import { buildAdvanceBidRules } from '../advance-bid-rules';
 import { WinBreakdown } from '../bidding/WinBreakdown';
 import { useSetAdvanceBid, type Auction } from '../queries';
 import { canBidInAdvance } from '../tickets';
-
-function buildRules({ limits }: Auction, minimumBidPaise: number) {
-  const { capPaise } = limits;
-  return {
-    membershipId: buildChoiceRule(),
-    maximumDiscountPaise: refineRule(
-      buildAmountRule({ minPaise: minimumBidPaise, maxPaise: capPaise }),
-      (amountPaise) => validateAdvanceBid(limits, amountPaise) === null,
-      (t) => t('errors.ADVANCE_BID_NOT_STEP_MULTIPLE', { capPaise }),
-    ),
-  };
-}
 
 export function AdvanceBidSheet({ auction, onClose }: { auction: Auction; onClose: () => void }) {
   const { t } = useTranslation();
@@ -37,13 +23,10 @@ export function AdvanceBidSheet({ auction, onClose }: { auction: Auction; onClos
   const { capPaise } = limits;
   const tickets = auction.tickets.filter(canBidInAdvance);
   const minimumBidPaise = calculateMinimumBid(limits, auction.topDiscountPaise);
-  const { control, handleSubmit, setValue } = useValidatedForm(
-    buildRules(auction, minimumBidPaise),
-    {
-      membershipId: (advanceBid ?? tickets[0])?.membershipId ?? '',
-      maximumDiscountPaise: advanceBid ? formatAmountInput(advanceBid.maximumDiscountPaise) : '',
-    },
-  );
+  const { control, handleSubmit, setValue } = useValidatedForm(buildAdvanceBidRules(auction), {
+    membershipId: (advanceBid ?? tickets[0])?.membershipId ?? '',
+    maximumDiscountPaise: advanceBid ? formatAmountInput(advanceBid.maximumDiscountPaise) : '',
+  });
   const typedPaise = parseRupees(useWatch({ control, name: 'maximumDiscountPaise' }));
 
   function handleSuccess() {
