@@ -1,4 +1,5 @@
 import { allocatePayments, isOverdue, sumPaise, toBusinessDate } from '@chit/domain';
+import { sql } from 'kysely';
 
 import type { Transaction } from '../../database/transaction.ts';
 import { sumMembershipEntries } from '../ledger/balances.ts';
@@ -24,21 +25,22 @@ export async function allocateFunds(transaction: Transaction, membershipId: stri
     instalments.map(({ netPaise }) => netPaise),
   );
 
-  const today = toBusinessDate(transaction.clock.getTime());
-  let hasOverdueInstalment = false;
-  for (const [index, instalment] of instalments.entries()) {
-    const paidPaise = allocationsPaise[index] ?? 0;
-    hasOverdueInstalment ||=
-      paidPaise < instalment.netPaise && isOverdue(instalment.dueDate, today);
-    if (paidPaise === instalment.paidPaise) continue;
-    await transaction.database
-      .updateTable('instalments')
-      .set({ paidPaise })
-      .where('membershipId', '=', membershipId)
-      .where('monthNumber', '=', instalment.monthNumber)
-      .execute();
-  }
+  // One statement, as one payment can settle every month of a ticket.
+  await sql`
+    update instalments set paid_paise = allocation.paid_paise
+    from unnest(
+      ${instalments.map(({ monthNumber }) => monthNumber)}::int[], ${allocationsPaise}::int8[]
+    ) as allocation (month_number, paid_paise)
+    where membership_id = ${membershipId}
+      and instalments.month_number = allocation.month_number
+      and instalments.paid_paise <> allocation.paid_paise
+  `.execute(transaction.database);
 
+  const today = toBusinessDate(transaction.clock.getTime());
+  const hasOverdueInstalment = instalments.some(
+    ({ netPaise, dueDate }, index) =>
+      allocationsPaise[index] !== netPaise && isOverdue(dueDate, today),
+  );
   await transaction.database
     .updateTable('memberships')
     .set({
