@@ -36,6 +36,13 @@ test('agreement', async ({ server, captureScreen }) => {
   server.clock.advanceTime(60_000);
   await signAgreement(server, user);
   await captureScreen('agreement', 'success', screen);
+  await captureScreen('agreement', 'document', {
+    ...screen,
+    async interact({ page, t }) {
+      await page.getByRole('button', { name: t('agreements.signed.view') }).click();
+      await page.getByAltText('Page 1').waitFor();
+    },
+  });
   const path = getAgreementPath(await createCancelledChit(server, user));
   await captureScreen('agreement', 'ended', { user, path });
 });

@@ -58,7 +58,7 @@ export function SigningScreen({ latestAgreement, onSigned }: SigningScreenProps)
     >
       <Notice message={t('agreements.introduction')} />
       <Clauses clauses={agreement.clauses} />
-      <PlanDocuments plan={agreement} />
+      <PlanDocuments title={t('chits.planDocuments')} plan={agreement} />
       <SignerFields control={control} />
       {discardSheet}
       {details !== null && (

@@ -15,12 +15,28 @@ import { useCurrentTime } from './use-current-time';
 
 type Instalment = Dashboard['duePayments'][number];
 
+interface InstalmentRowProps {
+  instalment: Instalment;
+  subtitle: string;
+}
+
 /** Due payments, then those that await confirmation, then the other running chits. */
 export function PaymentList({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
   const blocker = useActionBlocker('pay');
   const { duePayments, pendingPayments, activePayments } = dashboard;
-  if (duePayments.length + pendingPayments.length + activePayments.length === 0) return null;
+  const items = [...duePayments, ...pendingPayments, ...activePayments];
+  if (items.length === 0) return null;
+
+  /** Names the ticket only where the plan's name is ambiguous. */
+  function describeItem(item: Instalment | PaymentSummary): string {
+    const { planName, membershipId } = item;
+    const months = describePaymentMonths(t, item);
+    const isAmbiguous = items.some(
+      (other) => other.planName === planName && other.membershipId !== membershipId,
+    );
+    return `${isAmbiguous ? t('chits.groupTicket', item) : planName} · ${months}`;
+  }
 
   return (
     <Section title={t('chits.tabs.payments')}>
@@ -35,13 +51,22 @@ export function PaymentList({ dashboard }: { dashboard: Dashboard }) {
       )}
       <RowGroup>
         {duePayments.map((instalment) => (
-          <DueRow key={instalment.membershipId} instalment={instalment} canPay={blocker === null} />
+          <DueRow
+            key={instalment.membershipId}
+            instalment={instalment}
+            subtitle={describeItem(instalment)}
+            canPay={blocker === null}
+          />
         ))}
         {pendingPayments.map((payment) => (
-          <PendingRow key={payment.id} payment={payment} />
+          <PendingRow key={payment.id} payment={payment} subtitle={describeItem(payment)} />
         ))}
         {activePayments.map((instalment) => (
-          <ActiveRow key={instalment.membershipId} instalment={instalment} />
+          <ActiveRow
+            key={instalment.membershipId}
+            instalment={instalment}
+            subtitle={describeItem(instalment)}
+          />
         ))}
       </RowGroup>
       {blocker?.reason === 'offline' && duePayments.length > 0 && (
@@ -58,7 +83,7 @@ function getDueMessageName({ state, dueDate }: Instalment, today: string) {
   return dueDate === today ? 'dueToday' : 'dueOn';
 }
 
-function DueRow({ instalment, canPay }: { instalment: Instalment; canPay: boolean }) {
+function DueRow({ instalment, subtitle, canPay }: InstalmentRowProps & { canPay: boolean }) {
   const { t } = useTranslation();
   const today = toBusinessDate(useCurrentTime());
 
@@ -67,7 +92,7 @@ function DueRow({ instalment, canPay }: { instalment: Instalment; canPay: boolea
       icon={CalendarClock}
       tone={instalment.state === 'Overdue' ? 'danger' : 'warning'}
       title={t(`dashboard.payments.${getDueMessageName(instalment, today)}`, instalment)}
-      subtitle={`${instalment.planName} · ${describePaymentMonths(t, instalment)}`}
+      subtitle={subtitle}
       trailing={
         <Button
           compact
@@ -86,31 +111,30 @@ function DueRow({ instalment, canPay }: { instalment: Instalment; canPay: boolea
   );
 }
 
-function PendingRow({ payment }: { payment: PaymentSummary }) {
+function PendingRow({ payment, subtitle }: { payment: PaymentSummary; subtitle: string }) {
   const { t } = useTranslation();
-  const purpose = payment.isJoining
-    ? t('dashboard.payments.joining')
-    : describePaymentMonths(t, payment);
 
   return (
     <ListRow
       {...APPEARANCE_BY_STATE[payment.state]}
       title={describeUnconfirmedPayment(t, payment)}
-      subtitle={`${payment.planName} · ${purpose}`}
+      subtitle={
+        payment.isJoining ? `${payment.planName} · ${t('dashboard.payments.joining')}` : subtitle
+      }
       trailing={<PaymentStateChip state={payment.state} />}
       onPress={() => router.push(`/payments/${payment.id}`)}
     />
   );
 }
 
-function ActiveRow({ instalment }: { instalment: Instalment }) {
+function ActiveRow({ instalment, subtitle }: InstalmentRowProps) {
   const { t } = useTranslation();
 
   return (
     <ListRow
       icon={Calendar}
       title={t(`dashboard.payments.${isPayable(instalment) ? 'dueOn' : 'upcoming'}`, instalment)}
-      subtitle={`${instalment.planName} · ${describePaymentMonths(t, instalment)}`}
+      subtitle={subtitle}
       trailing={<Chip tone="primary" label={t('dashboard.payments.active')} />}
       onPress={() => router.push(`/chits/${instalment.membershipId}`)}
     />

@@ -13,7 +13,7 @@ export function Reminders({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
 
   function describeChit(chit: Dashboard['chitsAwaitingAgreement'][number]): string {
-    return `${t('chits.name', chit)} · ${t('ui.ticket', chit)}`;
+    return `${chit.planName} · ${t('chits.groupTicket', chit)}`;
   }
 
   return (

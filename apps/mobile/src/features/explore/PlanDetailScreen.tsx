@@ -53,7 +53,7 @@ export function PlanDetailScreen() {
           <Section title={t('groups.terms.title')}>
             <GroupTerms group={offer} />
           </Section>
-          <PlanDocuments plan={offer} />
+          <PlanDocuments title={t('explore.documents.title')} plan={offer} />
           <HowItWorks terms={offer} />
         </>
       )}

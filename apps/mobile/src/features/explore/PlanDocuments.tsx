@@ -7,11 +7,11 @@ import type { OfferDetail } from './queries';
 
 type DocumentIds = Pick<OfferDetail, 'byeLawsFileId' | 'draftAgreementFileId'>;
 
-export function PlanDocuments({ plan }: { plan: DocumentIds }) {
+export function PlanDocuments({ title, plan }: { title: string; plan: DocumentIds }) {
   const { t } = useTranslation();
 
   return (
-    <Section title={t('explore.documents.title')}>
+    <Section title={title}>
       <RowGroup>
         <DocumentRow title={t('plans.byeLaws')} fileId={plan.byeLawsFileId} />
         <DocumentRow title={t('plans.draftAgreement')} fileId={plan.draftAgreementFileId} />

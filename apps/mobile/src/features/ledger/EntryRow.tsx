@@ -9,7 +9,15 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../session';
-import { Amount, Chip, ListRow, PaymentStateChip, Stack, Text } from '../../ui';
+import {
+  Amount,
+  Chip,
+  ListRow,
+  PaymentStateChip,
+  Stack,
+  Text,
+  useIsRowWidthLimited,
+} from '../../ui';
 import type { LedgerEntry } from './queries';
 
 const APPEARANCE_BY_TYPE = {
@@ -25,6 +33,7 @@ const CORRECTION_APPEARANCE = { icon: Undo2, tone: 'danger' } as const;
 export function EntryRow({ entry, onPress }: { entry: LedgerEntry; onPress: () => void }) {
   const { t } = useTranslation();
   const { language } = useAppLanguage();
+  const isWidthLimited = useIsRowWidthLimited();
   const { type, amountPaise, isCorrection, isReversed } = entry;
 
   return (
@@ -33,7 +42,7 @@ export function EntryRow({ entry, onPress }: { entry: LedgerEntry; onPress: () =
       title={t(`ui.ledgerEntryType.${type}`)}
       subtitle={`${entry.planName} · ${describeLedgerEntry(t, entry)}`}
       trailing={
-        <Stack align="end">
+        <Stack align={isWidthLimited ? 'start' : 'end'}>
           <Amount
             signed
             amountPaise={amountPaise}

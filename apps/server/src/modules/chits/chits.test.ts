@@ -8,6 +8,7 @@ import {
 } from '@chit/test/factories/payments.ts';
 import { createGroupWithDefaulter, createRemoval } from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
+import { createTransferableTicket, transferTicket } from '@chit/test/factories/service-requests.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
@@ -80,16 +81,11 @@ test('shows as Pending only the instalments that the payment reaches', async () 
 });
 
 test("shows a new holder none of the previous holder's payments", async () => {
-  const { membershipId } = (await createGroupWithDues(server)).member;
-  const { api, userId } = await createSubscriber(server);
+  const { member } = await createTransferableTicket(server);
 
-  await server.database
-    .updateTable('memberships')
-    .set({ userId })
-    .where('id', '=', membershipId)
-    .execute();
+  const newHolder = await transferTicket(server, member, await createSubscriber(server));
 
-  expect(await readChit({ api, membershipId })).toMatchObject({ paidCount: 1, payments: [] });
+  expect(await readChit(newHolder)).toMatchObject({ paidCount: 2, payments: [] });
 });
 
 test('shows the refund of a removed ticket, without its notice or dues', async () => {

@@ -19,14 +19,26 @@ async function listOwnerIds(context: Context, userId: string, membershipId?: str
 }
 
 /** Materialized, so that the planner never scans the whole ledger backwards to fill a page. */
-function selectEntries(context: Context, ownerIds: string[]) {
-  return context.database
+function readEntryIdPage(context: Context, ownerIds: string[], request: LedgerQuery) {
+  let query = context.database
     .with(
-      (createTable) => createTable('entries').materialized(),
+      (createTable) => createTable('ownEntries').materialized(),
       (database) =>
-        database.selectFrom('ledgerEntries').selectAll().where('ownerId', 'in', ownerIds),
+        database
+          .selectFrom('ledgerEntries')
+          .select(['id', 'type'])
+          .where('ownerId', 'in', ownerIds),
     )
-    .selectFrom('entries')
+    .selectFrom('ownEntries')
+    .select('id');
+  if (request.type !== undefined) query = query.where('type', '=', request.type);
+  return readLogPage(query, 'id', request);
+}
+
+async function listEntries(context: Context, entryIds: number[]) {
+  if (entryIds.length === 0) return [];
+  return context.database
+    .selectFrom('ledgerEntries as entries')
     .innerJoin('ledgerTransactions as transactions', 'transactions.id', 'entries.transactionId')
     .innerJoin('groups', 'groups.id', 'transactions.groupId')
     .innerJoin('plans', 'plans.id', 'groups.planId')
@@ -51,18 +63,24 @@ function selectEntries(context: Context, ownerIds: string[]) {
       'payments.state as paymentState',
       'payments.firstMonthNumber',
       'payments.lastMonthNumber',
-    ]);
+    ])
+    .where('entries.id', 'in', entryIds)
+    .orderBy('entries.id', 'desc')
+    .execute();
 }
 
 /** One page of the entries of her own accounts, newest first. */
 export async function listOwnEntries(context: Context, userId: string, request: LedgerQuery) {
-  let query = selectEntries(context, await listOwnerIds(context, userId, request.membershipId));
-  if (request.type !== undefined) query = query.where('entries.type', '=', request.type);
-  const { items, nextCursor } = await readLogPage(query, 'entries.id', request);
+  const ownerIds = await listOwnerIds(context, userId, request.membershipId);
+  const { items, nextCursor } = await readEntryIdPage(context, ownerIds, request);
+  const entries = await listEntries(
+    context,
+    items.map(({ id }) => id),
+  );
 
   return {
     nextCursor,
-    items: items.map((entry) => ({
+    items: entries.map((entry) => ({
       ...entry,
       isCorrection: entry.correctedTransactionId !== null,
       isReversed: entry.paymentState === 'Reversed' && entry.correctedTransactionId === null,

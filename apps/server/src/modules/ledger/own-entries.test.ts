@@ -14,6 +14,7 @@ import {
   createRemoval,
 } from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
+import { createTransferableTicket, transferTicket } from '@chit/test/factories/service-requests.ts';
 import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { readPdfText } from '@chit/test/support/read-pdf-text.ts';
@@ -92,16 +93,14 @@ test('marks a correction and the entry that it cancels', async () => {
 });
 
 test("gives a new holder the ticket's entries without their receipts", async () => {
-  const { member } = await createGroupWithDues(server);
-  const newHolder = await createSubscriber(server);
+  const { member } = await createTransferableTicket(server);
 
-  await server.database
-    .updateTable('memberships')
-    .set({ userId: newHolder.userId })
-    .where('id', '=', member.membershipId)
-    .execute();
+  const newHolder = await transferTicket(server, member, await createSubscriber(server));
 
-  expect(await readEntries(newHolder, '?type=Instalment')).toMatchObject([{ paymentId: null }]);
+  expect(await readEntries(newHolder, '?type=Instalment')).toMatchObject([
+    { paymentId: null },
+    { paymentId: null },
+  ]);
 });
 
 test('prints the filtered entries and their total in the statement', async () => {

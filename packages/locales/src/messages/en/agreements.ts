@@ -5,7 +5,7 @@ export const agreements = {
   form: {
     title: 'Address and nominee',
     address: 'Postal address',
-    addressHint: 'House, street, town and PIN code. Notices are sent here.',
+    addressHint: 'House, street, town and PIN code.',
     nomineeName: "Nominee's name",
     nomineeHint: 'The person who receives your money if you die.',
     nomineeRelationship: "Nominee's relationship",
@@ -21,8 +21,7 @@ export const agreements = {
   },
   signed: {
     title: 'Agreement signed',
-    message:
-      'Your consent was recorded on {{signedAt, dateTime}}. Your copy is under Certificates.',
+    message: 'Your consent was recorded on {{signedAt, date}}. Your copy is under Certificates.',
     view: 'View agreement',
   },
   showNewText: 'Show the new text',

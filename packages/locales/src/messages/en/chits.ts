@@ -53,7 +53,8 @@ export const chits = {
     plan: 'Plan',
   },
   noPayments: 'Payments that you make on this ticket will be here, with their receipts.',
-  ledgerHint: 'Every entry of this chit, and its statement',
+  ledgerHint: 'Entries and statement of this chit',
+  planDocuments: 'Plan documents',
   allInstalments: 'All instalments',
   certificates: {
     issued: 'Added {{issuedAt, date}}',

@@ -16,7 +16,7 @@ export const ledger = {
     title: 'No entries yet',
     message: 'Every instalment, dividend and prize will be recorded here.',
   },
-  noMatches: 'No entries match these filters',
+  noMatches: 'No matching entries',
   clearFilters: 'Show all entries',
   entries: {
     paymentReversed: 'Payment reversed',

@@ -5,7 +5,7 @@ export const agreements = {
   form: {
     title: 'पता और नॉमिनी',
     address: 'डाक का पता',
-    addressHint: 'मकान, गली, शहर और PIN कोड। नोटिस यहीं भेजे जाते हैं।',
+    addressHint: 'मकान, गली, शहर और PIN कोड।',
     nomineeName: 'नॉमिनी का नाम',
     nomineeHint: 'आपके न रहने पर आपका पैसा इन्हें मिलेगा।',
     nomineeRelationship: 'नॉमिनी से रिश्ता',
@@ -21,7 +21,7 @@ export const agreements = {
   },
   signed: {
     title: 'एग्रीमेंट साइन हो गया',
-    message: 'आपकी सहमति {{signedAt, dateTime}} को दर्ज हुई। आपकी कॉपी प्रमाणपत्र में है।',
+    message: 'आपकी सहमति {{signedAt, date}} को दर्ज हुई। आपकी कॉपी प्रमाणपत्र में है।',
     view: 'एग्रीमेंट देखें',
   },
   showNewText: 'नया एग्रीमेंट दिखाएँ',

@@ -53,6 +53,7 @@ export const chits = {
   },
   noPayments: 'इस टिकट पर आपके भुगतान और उनकी रसीदें यहाँ दिखेंगी।',
   ledgerHint: 'इस चिट की हर एंट्री और स्टेटमेंट',
+  planDocuments: 'प्लान के दस्तावेज़',
   allInstalments: 'सभी किस्तें',
   certificates: {
     issued: '{{issuedAt, date}} को जोड़ा',

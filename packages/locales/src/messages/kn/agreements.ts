@@ -5,7 +5,7 @@ export const agreements = {
   form: {
     title: 'ವಿಳಾಸ ಮತ್ತು ನಾಮಿನಿ',
     address: 'ಅಂಚೆ ವಿಳಾಸ',
-    addressHint: 'ಮನೆ, ಬೀದಿ, ಊರು, PIN ಕೋಡ್. ನೋಟಿಸ್ ಇಲ್ಲಿಗೆ ಬರುತ್ತದೆ.',
+    addressHint: 'ಮನೆ, ಬೀದಿ, ಊರು, PIN ಕೋಡ್.',
     nomineeName: 'ನಾಮಿನಿಯ ಹೆಸರು',
     nomineeHint: 'ನಿಮ್ಮ ಕಾಲಾನಂತರ ನಿಮ್ಮ ಹಣ ಪಡೆಯುವವರು.',
     nomineeRelationship: 'ನಾಮಿನಿಯೊಂದಿಗೆ ಸಂಬಂಧ',
@@ -21,7 +21,7 @@ export const agreements = {
   },
   signed: {
     title: 'ಒಪ್ಪಂದಕ್ಕೆ ಸಹಿಯಾಗಿದೆ',
-    message: 'ನಿಮ್ಮ ಸಮ್ಮತಿ {{signedAt, dateTime}} ರಂದು ದಾಖಲಾಗಿದೆ. ಪ್ರತಿ ಪ್ರಮಾಣಪತ್ರ ವಿಭಾಗದಲ್ಲಿದೆ.',
+    message: 'ನಿಮ್ಮ ಸಮ್ಮತಿ {{signedAt, date}} ರಂದು ದಾಖಲಾಗಿದೆ. ಪ್ರತಿ ಪ್ರಮಾಣಪತ್ರ ವಿಭಾಗದಲ್ಲಿದೆ.',
     view: 'ಒಪ್ಪಂದ ನೋಡಿ',
   },
   showNewText: 'ಹೊಸದನ್ನು ತೋರಿಸಿ',

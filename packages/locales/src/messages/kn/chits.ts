@@ -52,6 +52,7 @@ export const chits = {
   },
   noPayments: 'ಈ ಟಿಕೆಟ್‌ಗೆ ನೀವು ಮಾಡುವ ಪಾವತಿಗಳು ರಸೀದಿಯೊಂದಿಗೆ ಇಲ್ಲಿರುತ್ತವೆ.',
   ledgerHint: 'ಈ ಚೀಟಿಯ ಎಲ್ಲ ನಮೂದುಗಳು ಮತ್ತು ಸ್ಟೇಟ್‌ಮೆಂಟ್',
+  planDocuments: 'ಯೋಜನೆಯ ದಾಖಲೆಗಳು',
   allInstalments: 'ಎಲ್ಲ ಕಂತುಗಳು',
   certificates: {
     issued: '{{issuedAt, date}} ರಂದು ಸೇರಿಸಿದೆ',

@@ -5,7 +5,7 @@ export const agreements = {
   form: {
     title: 'വിലാസവും നോമിനിയും',
     address: 'തപാൽ വിലാസം',
-    addressHint: 'വീട്, സ്ഥലം, പട്ടണം, PIN കോഡ്. നോട്ടീസ് ഇവിടേക്ക് അയയ്ക്കും.',
+    addressHint: 'വീട്, സ്ഥലം, പട്ടണം, PIN കോഡ്.',
     nomineeName: 'നോമിനിയുടെ പേര്',
     nomineeHint: 'നിങ്ങളുടെ കാലശേഷം പണം ലഭിക്കേണ്ട ആൾ.',
     nomineeRelationship: 'നോമിനിയുടെ ബന്ധം',
@@ -21,7 +21,7 @@ export const agreements = {
   },
   signed: {
     title: 'കരാറിൽ ഒപ്പിട്ടു',
-    message: 'സമ്മതം {{signedAt, dateTime}} ന് രേഖപ്പെടുത്തി. പകർപ്പ് രേഖകൾ എന്ന ഭാഗത്തുണ്ട്.',
+    message: 'സമ്മതം {{signedAt, date}} ന് രേഖപ്പെടുത്തി. പകർപ്പ് രേഖകൾ എന്ന ഭാഗത്തുണ്ട്.',
     view: 'കരാർ കാണുക',
   },
   showNewText: 'പുതിയത് കാണിക്കുക',

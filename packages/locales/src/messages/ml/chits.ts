@@ -52,6 +52,7 @@ export const chits = {
   },
   noPayments: 'ഈ ടിക്കറ്റിൽ നിങ്ങൾ അടയ്ക്കുന്ന തുകകളും രസീതുകളും ഇവിടെ കാണാം.',
   ledgerHint: 'ഈ ചിട്ടിയുടെ എല്ലാ എൻട്രികളും സ്റ്റേറ്റ്മെന്റും',
+  planDocuments: 'പ്ലാൻ രേഖകൾ',
   allInstalments: 'എല്ലാ തവണകളും',
   certificates: {
     issued: '{{issuedAt, date}} ന് ചേർത്തു',

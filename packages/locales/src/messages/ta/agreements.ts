@@ -5,7 +5,7 @@ export const agreements = {
   form: {
     title: 'முகவரியும் நாமினியும்',
     address: 'அஞ்சல் முகவரி',
-    addressHint: 'வீடு, தெரு, ஊர், PIN குறியீடு. நோட்டீஸ் இங்கே வரும்.',
+    addressHint: 'வீடு, தெரு, ஊர், PIN குறியீடு.',
     nomineeName: 'நாமினியின் பெயர்',
     nomineeHint: 'உங்கள் காலத்துக்குப் பின் உங்கள் பணத்தைப் பெறுபவர்.',
     nomineeRelationship: 'நாமினியுடன் உறவு',
@@ -21,7 +21,7 @@ export const agreements = {
   },
   signed: {
     title: 'ஒப்பந்தம் கையெழுத்தானது',
-    message: 'உங்கள் சம்மதம் {{signedAt, dateTime}} அன்று பதிவானது. நகல் சான்றிதழ்கள் பகுதியில் உள்ளது.',
+    message: 'உங்கள் சம்மதம் {{signedAt, date}} அன்று பதிவானது. நகல் சான்றிதழ்கள் பகுதியில் உள்ளது.',
     view: 'ஒப்பந்தத்தைப் பாருங்கள்',
   },
   showNewText: 'புதியதைக் காட்டு',

@@ -53,6 +53,7 @@ export const chits = {
   },
   noPayments: 'இந்த டிக்கெட்டுக்கு நீங்கள் செலுத்துபவை ரசீதுகளுடன் இங்கே இருக்கும்.',
   ledgerHint: 'இந்தச் சீட்டின் எல்லாப் பதிவுகளும் அறிக்கையும்',
+  planDocuments: 'திட்ட ஆவணங்கள்',
   allInstalments: 'எல்லாத் தவணைகளும்',
   certificates: {
     issued: '{{issuedAt, date}} அன்று சேர்த்தது',

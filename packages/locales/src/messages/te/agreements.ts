@@ -5,7 +5,7 @@ export const agreements = {
   form: {
     title: 'చిరునామా, నామినీ',
     address: 'పోస్టల్ చిరునామా',
-    addressHint: 'ఇల్లు, వీధి, ఊరు, PIN కోడ్. నోటీసులు ఇక్కడికి వస్తాయి.',
+    addressHint: 'ఇల్లు, వీధి, ఊరు, PIN కోడ్.',
     nomineeName: 'నామినీ పేరు',
     nomineeHint: 'మీ తదనంతరం మీ డబ్బు అందుకునే వ్యక్తి.',
     nomineeRelationship: 'నామినీతో సంబంధం',
@@ -20,7 +20,7 @@ export const agreements = {
   },
   signed: {
     title: 'ఒప్పందంపై సంతకం అయింది',
-    message: 'మీ సమ్మతి {{signedAt, dateTime}} న నమోదైంది. మీ కాపీ సర్టిఫికెట్లలో ఉంది.',
+    message: 'మీ సమ్మతి {{signedAt, date}} న నమోదైంది. మీ కాపీ సర్టిఫికెట్లలో ఉంది.',
     view: 'ఒప్పందం చూడండి',
   },
   showNewText: 'కొత్తది చూపించు',

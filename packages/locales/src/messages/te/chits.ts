@@ -52,6 +52,7 @@ export const chits = {
   },
   noPayments: 'ఈ టికెట్‌కు మీరు చేసే చెల్లింపులు రసీదులతో ఇక్కడ ఉంటాయి.',
   ledgerHint: 'ఈ చిట్టీ ఎంట్రీలన్నీ, స్టేట్‌మెంట్',
+  planDocuments: 'ప్లాన్ పత్రాలు',
   allInstalments: 'అన్ని వాయిదాలు',
   certificates: {
     issued: '{{issuedAt, date}} న చేర్చారు',

@@ -1,6 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Chip, Divider, InstalmentStateChip, Row, Sheet, Stack, Text } from '../../../ui';
+import {
+  Amount,
+  Button,
+  Chip,
+  Divider,
+  InstalmentStateChip,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+} from '../../../ui';
 import type { Chit } from '../queries';
 
 interface InstalmentSheetProps extends Pick<Chit, 'instalments'> {
@@ -12,7 +22,13 @@ export function InstalmentSheet({ instalments, ...sheetProps }: InstalmentSheetP
   const { t } = useTranslation();
 
   return (
-    <Sheet {...sheetProps} title={t('chits.allInstalments')}>
+    <Sheet
+      {...sheetProps}
+      title={t('chits.allInstalments')}
+      footer={
+        <Button variant="secondary" label={t('ui.actions.close')} onPress={sheetProps.onClose} />
+      }
+    >
       {[...instalments].reverse().map((instalment) => (
         <Stack key={instalment.monthNumber} gap="md">
           <Divider />

@@ -25,7 +25,7 @@ export function PlanTab({ chit }: { chit: Chit }) {
         </Card>
         <GroupTerms group={chit} />
       </Section>
-      <PlanDocuments plan={chit} />
+      <PlanDocuments title={t('chits.planDocuments')} plan={chit} />
     </>
   );
 }
