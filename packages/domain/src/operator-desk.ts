@@ -8,6 +8,7 @@ export const WORK_QUEUE_TYPES = [
   'SuspendedAuctions',
   'UnscheduledGroups',
   'Kyc',
+  'ImportedHolders',
   'BankAccounts',
   'ServiceRequests',
   'Defaulters',

@@ -10,6 +10,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 
 import { useServerClock } from '../../api';
@@ -28,6 +29,7 @@ const QUEUE_LINKS: Record<WorkQueueType, { icon: LucideIcon; tone: Tone; path: s
     path: '/operator/auctions?tab=unscheduled',
   },
   Kyc: { icon: ScanFace, tone: 'info', path: '/operator/kyc' },
+  ImportedHolders: { icon: UserCheck, tone: 'info', path: '/operator/imported-holders' },
   BankAccounts: { icon: Landmark, tone: 'info', path: '/operator/bank-accounts' },
   ServiceRequests: { icon: Inbox, tone: 'primary', path: '/operator/service-requests' },
   Defaulters: { icon: TriangleAlert, tone: 'danger', path: '/operator/defaulters' },

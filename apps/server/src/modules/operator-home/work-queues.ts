@@ -2,6 +2,7 @@ import { WORK_QUEUE_TYPES, type WorkQueueType } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { getDefaulterQueueSummary } from '../defaulters/defaulter-queue.ts';
+import { getMatchQueueSummary } from '../group-imports/holders/queries.ts';
 import { getRefundQueueSummary } from '../refunds/refund-queue.ts';
 import { getRequestQueueSummary } from '../service-requests/request-queue.ts';
 import {
@@ -24,6 +25,7 @@ const SUMMARIZERS: Record<WorkQueueType, Summarizer> = {
   SuspendedAuctions: summarizeSuspendedAuctions,
   UnscheduledGroups: summarizeUnscheduledGroups,
   Kyc: summarizeKycSubmissions,
+  ImportedHolders: getMatchQueueSummary,
   BankAccounts: summarizeBankAccounts,
   ServiceRequests: getRequestQueueSummary,
   Defaulters: getDefaulterQueueSummary,

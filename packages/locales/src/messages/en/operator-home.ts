@@ -17,6 +17,7 @@ export const operatorHome = {
     SuspendedAuctions: 'Auctions to reschedule',
     UnscheduledGroups: 'Auctions to schedule',
     Kyc: 'KYC to review',
+    ImportedHolders: 'Names to match',
     BankAccounts: 'Bank accounts to verify',
     ServiceRequests: 'Service requests',
     Defaulters: 'Defaulters',

@@ -17,6 +17,7 @@ export const operatorHome = {
     SuspendedAuctions: 'नीलामी की नई तारीख दें',
     UnscheduledGroups: 'नीलामी की तारीख तय करें',
     Kyc: 'जाँच के लिए KYC',
+    ImportedHolders: 'नामों का मिलान',
     BankAccounts: 'सत्यापन के लिए बैंक खाते',
     ServiceRequests: 'सेवा अनुरोध',
     Defaulters: 'बकायादार',

@@ -17,6 +17,7 @@ export const operatorHome = {
     SuspendedAuctions: 'ಹೊಸ ದಿನಾಂಕ ಬೇಕಾದ ಹರಾಜು',
     UnscheduledGroups: 'ನಿಗದಿಪಡಿಸಬೇಕಾದ ಹರಾಜು',
     Kyc: 'ಪರಿಶೀಲಿಸಬೇಕಾದ KYC',
+    ImportedHolders: 'ಜೋಡಿಸಬೇಕಾದ ಹೆಸರುಗಳು',
     BankAccounts: 'ಪರಿಶೀಲಿಸಬೇಕಾದ ಬ್ಯಾಂಕ್ ಖಾತೆಗಳು',
     ServiceRequests: 'ಸೇವಾ ವಿನಂತಿಗಳು',
     Defaulters: 'ಸುಸ್ತಿದಾರರು',

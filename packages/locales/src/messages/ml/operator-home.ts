@@ -17,6 +17,7 @@ export const operatorHome = {
     SuspendedAuctions: 'പുതിയ തീയതി വേണ്ട ലേലങ്ങൾ',
     UnscheduledGroups: 'തീയതി വേണ്ട ലേലങ്ങൾ',
     Kyc: 'നോക്കേണ്ട KYC',
+    ImportedHolders: 'പേര് ഒത്തുനോക്കൽ',
     BankAccounts: 'നോക്കേണ്ട ബാങ്ക് അക്കൗണ്ടുകൾ',
     ServiceRequests: 'സേവന അപേക്ഷകൾ',
     Defaulters: 'കുടിശ്ശികക്കാർ',

@@ -17,6 +17,7 @@ export const operatorHome = {
     SuspendedAuctions: 'కొత్త తేదీ కావాల్సిన వేలాలు',
     UnscheduledGroups: 'తేదీ పెట్టాల్సిన వేలాలు',
     Kyc: 'పరిశీలించాల్సిన KYC',
+    ImportedHolders: 'జత చేయాల్సిన పేర్లు',
     BankAccounts: 'ధృవీకరించాల్సిన బ్యాంక్ ఖాతాలు',
     ServiceRequests: 'సేవా అభ్యర్థనలు',
     Defaulters: 'బకాయిదారులు',

@@ -33,6 +33,19 @@ test('queues a holder whose number belongs to a verified user', async () => {
   ]);
 });
 
+test("counts the queue on the operator's home", async () => {
+  await createPair(await createSubscriber(server));
+  const { items } = (await operator.api.get('/operator/imported-holders')).data;
+
+  const { queues } = (await operator.api.get('/operator/home')).data;
+
+  expect(queues).toContainEqual({
+    type: 'ImportedHolders',
+    count: items.length,
+    oldestAt: items[0].waitingSince,
+  });
+});
+
 test('does not queue a holder before the KYC is verified', async () => {
   const { user } = await createPair(await createUser(server, { kycState: 'Submitted' }));
 
