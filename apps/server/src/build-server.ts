@@ -7,6 +7,7 @@ import type { Context } from './context.ts';
 import { ApiError } from './errors/api-error.ts';
 import { registerAccessControl } from './http/access-control.ts';
 import type { App } from './http/app.ts';
+import { registerConnectionDraining } from './http/connection-draining.ts';
 import { handleError } from './http/error-handler.ts';
 import { registerRateLimit } from './http/rate-limit.ts';
 import { registerRequestLog } from './http/request-log.ts';
@@ -49,6 +50,7 @@ export function buildServer(context: Context, { trustedProxies = [] }: ServerOpt
   });
 
   registerRequestLog(app);
+  registerConnectionDraining(app);
   app.register(helmet);
   app.register(async (api: App) => {
     registerAccessControl(api, context);

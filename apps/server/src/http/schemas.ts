@@ -32,6 +32,8 @@ export const TypedIdentifier = createTextSchema(60);
 export const OneTimeCode = Type.String({ pattern: '^[0-9]{6}$' });
 export const PositivePaise = Type.Integer({ minimum: 1, maximum: MAXIMUM_AMOUNT_PAISE });
 export const NonNegativePaise = Type.Integer({ minimum: 0, maximum: MAXIMUM_AMOUNT_PAISE });
+/** A number whose exact range a domain rule checks, so that a refusal can state its reason. */
+export const RuleCheckedInteger = Type.Integer({ minimum: 0, maximum: MAXIMUM_AMOUNT_PAISE });
 /** A day in India time, as YYYY-MM-DD. */
 export const BusinessDate = Type.String({ format: 'date', pattern: '^(19|20)' });
 /** For responses only: a handler returns a Date, and the client receives an ISO 8601 string. */

@@ -15,6 +15,7 @@ import {
   Id,
   Instant,
   Reason,
+  RuleCheckedInteger,
   SearchText,
 } from '../../http/schemas.ts';
 import { OperatorCertificate } from '../certificates/schemas.ts';
@@ -27,8 +28,8 @@ export const GroupInput = Type.Object({
   branchId: Id,
   registrationNumber: createNullableSchema(createTextSchema(MAXIMUM_REGISTRATION_NUMBER_LENGTH)),
   startDate: BusinessDate,
-  capBasisPoints: Type.Integer(),
-  foremanMonthNumber: createNullableSchema(Type.Integer()),
+  capBasisPoints: RuleCheckedInteger,
+  foremanMonthNumber: createNullableSchema(RuleCheckedInteger),
 });
 
 export type NewGroupInput = Static<typeof NewGroupInput>;

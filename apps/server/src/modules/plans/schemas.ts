@@ -7,14 +7,14 @@ import {
   createNullableSchema,
   Id,
   Name,
+  RuleCheckedInteger,
   SearchText,
 } from '../../http/schemas.ts';
 
-/** `validatePlanTerms` checks the ranges, so that a refusal states its reason. */
 export const PLAN_TERMS_PROPERTIES = {
-  chitValuePaise: Type.Integer(),
-  memberCount: Type.Integer(),
-  commissionBasisPoints: Type.Integer(),
+  chitValuePaise: RuleCheckedInteger,
+  memberCount: RuleCheckedInteger,
+  commissionBasisPoints: RuleCheckedInteger,
 };
 
 export const PLAN_DOCUMENT_PROPERTIES = {
