@@ -3,6 +3,7 @@ import { countDaysBetween, type DateRange } from './dates/business-date.ts';
 /** In the order in which the operator's home screen and the daily email list them. */
 export const WORK_QUEUE_TYPES = [
   'Payments',
+  'BankCredits',
   'Prizes',
   'Refunds',
   'SuspendedAuctions',

@@ -2,7 +2,6 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Building2 from 'lucide-react-native/icons/building-2';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Gavel from 'lucide-react-native/icons/gavel';
-import Landmark from 'lucide-react-native/icons/landmark';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -23,7 +22,6 @@ const LINK_GROUPS = [
     { titleKey: 'operatorHome.manage.groupImport', icon: FileSpreadsheet, page: 'group-import' },
   ],
   [
-    { titleKey: 'operatorHome.manage.bankCredits', icon: Landmark, page: 'bank-credits' },
     { titleKey: 'records.title', icon: BookOpen, page: 'records' },
     { titleKey: 'records.audit.title', icon: ScrollText, page: 'audit-log' },
   ],

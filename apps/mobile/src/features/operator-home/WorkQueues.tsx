@@ -1,6 +1,7 @@
 import type { WorkQueueType } from '@chit/domain';
 import { describeQueueAge, describeQueueUrgency } from '@chit/locales';
 import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -20,6 +21,7 @@ import type { OperatorHome } from './queries';
 
 const QUEUE_LINKS: Record<WorkQueueType, { icon: LucideIcon; tone: Tone; path: string }> = {
   Payments: { icon: IndianRupee, tone: 'danger', path: '/operator/payments' },
+  BankCredits: { icon: Banknote, tone: 'warning', path: '/operator/bank-credits' },
   Prizes: { icon: Trophy, tone: 'warning', path: '/operator/prizes' },
   Refunds: { icon: RotateCcw, tone: 'warning', path: '/operator/refunds' },
   SuspendedAuctions: { icon: CalendarX, tone: 'danger', path: '/operator/auctions' },

@@ -14,6 +14,7 @@ import {
   Id,
   Name,
 } from '../../http/schemas.ts';
+import { CellProblemResponse } from '../../spreadsheets/schemas.ts';
 import { GroupInput } from '../groups/schemas.ts';
 import { PLAN_TERMS_PROPERTIES } from '../plans/schemas.ts';
 
@@ -35,17 +36,10 @@ const ImportTerms = Type.Object({
 export type GroupImportInput = Static<typeof GroupImportInput>;
 export const GroupImportInput = Type.Object({ terms: ImportTerms, fileId: Id });
 
-const CellProblem = Type.Object({
-  rowNumber: Type.Integer(),
-  column: Type.String(),
-  value: Type.String(),
-  code: Type.String(),
-});
-
 const SheetProblems = Type.Object({
   /** Exceeds the number of listed problems when `cells` is truncated. */
   count: Type.Integer(),
-  cells: Type.Array(CellProblem),
+  cells: Type.Array(CellProblemResponse),
   missingTicketNumbers: Type.Array(Type.Integer()),
   missingMonthNumbers: Type.Array(Type.Integer()),
 });

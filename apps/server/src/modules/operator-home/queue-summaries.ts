@@ -43,6 +43,15 @@ export function summarizePayments(context: Context, filter: BranchFilter) {
     .executeTakeFirstOrThrow();
 }
 
+/** A credit under review has no payer yet, so it belongs to no branch. */
+export function summarizeBankCredits(context: Context) {
+  return context.database
+    .selectFrom('bankCredits')
+    .select(buildSummaryColumns('createdAt'))
+    .where('state', '=', 'Review')
+    .executeTakeFirstOrThrow();
+}
+
 /** A prize without a surety waits for its winner, not for an operator, so it is not counted. */
 export async function summarizePrizes(context: Context, filter: BranchFilter) {
   const reviews = await getPrizeQueueSummary(context, 'SuretyReview', filter);

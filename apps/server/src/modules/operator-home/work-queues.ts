@@ -7,6 +7,7 @@ import { getRefundQueueSummary } from '../refunds/refund-queue.ts';
 import { getRequestQueueSummary } from '../service-requests/request-queue.ts';
 import {
   summarizeBankAccounts,
+  summarizeBankCredits,
   summarizeKycSubmissions,
   summarizePayments,
   summarizePrizes,
@@ -20,6 +21,7 @@ type Summarizer = (context: Context, filter: BranchFilter) => Promise<QueueSumma
 
 const SUMMARIZERS: Record<WorkQueueType, Summarizer> = {
   Payments: summarizePayments,
+  BankCredits: summarizeBankCredits,
   Prizes: summarizePrizes,
   Refunds: getRefundQueueSummary,
   SuspendedAuctions: summarizeSuspendedAuctions,

@@ -12,6 +12,7 @@ export const operatorHome = {
   nothingWaitingHint: 'New work appears here by itself',
   queues: {
     Payments: 'Payments to confirm',
+    BankCredits: 'Bank credits to review',
     Prizes: 'Prizes and sureties',
     Refunds: 'Refunds to pay',
     SuspendedAuctions: 'Auctions to reschedule',
@@ -45,7 +46,6 @@ export const operatorHome = {
   manage: {
     title: 'Manage',
     groupImport: 'Import a running group',
-    bankCredits: 'Bank credits',
   },
   matchStatement: 'Match statement',
   email: {

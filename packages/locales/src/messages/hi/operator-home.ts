@@ -12,6 +12,7 @@ export const operatorHome = {
   nothingWaitingHint: 'नया काम अपने आप यहाँ दिखेगा',
   queues: {
     Payments: 'पुष्टि के लिए भुगतान',
+    BankCredits: 'जाँच के लिए बैंक जमा',
     Prizes: 'इनामी राशि और ज़मानत',
     Refunds: 'देने वाले रिफ़ंड',
     SuspendedAuctions: 'नीलामी की नई तारीख दें',
@@ -45,7 +46,6 @@ export const operatorHome = {
   manage: {
     title: 'प्रबंधन',
     groupImport: 'चालू ग्रुप इम्पोर्ट करें',
-    bankCredits: 'बैंक में आई रकम',
   },
   matchStatement: 'स्टेटमेंट मिलाएँ',
   email: {

@@ -12,6 +12,7 @@ export const operatorHome = {
   nothingWaitingHint: 'ಹೊಸ ಕೆಲಸ ತಾನಾಗಿಯೇ ಇಲ್ಲಿ ಕಾಣುತ್ತದೆ',
   queues: {
     Payments: 'ದೃಢೀಕರಿಸಬೇಕಾದ ಪಾವತಿಗಳು',
+    BankCredits: 'ಪರಿಶೀಲಿಸಬೇಕಾದ ಬ್ಯಾಂಕ್ ಜಮೆಗಳು',
     Prizes: 'ಬಹುಮಾನ ಮತ್ತು ಜಾಮೀನು',
     Refunds: 'ನೀಡಬೇಕಾದ ಮರುಪಾವತಿ',
     SuspendedAuctions: 'ಹೊಸ ದಿನಾಂಕ ಬೇಕಾದ ಹರಾಜು',
@@ -45,7 +46,6 @@ export const operatorHome = {
   manage: {
     title: 'ನಿರ್ವಹಣೆ',
     groupImport: 'ನಡೆಯುತ್ತಿರುವ ಗುಂಪು ಆಮದು',
-    bankCredits: 'ಬ್ಯಾಂಕ್ ಜಮೆಗಳು',
   },
   matchStatement: 'ಸ್ಟೇಟ್‌ಮೆಂಟ್ ಹೊಂದಿಸಿ',
   email: {

@@ -12,6 +12,7 @@ export const operatorHome = {
   nothingWaitingHint: 'പുതിയ ജോലി താനേ ഇവിടെ വരും',
   queues: {
     Payments: 'ഉറപ്പാക്കേണ്ട പേയ്മെന്റുകൾ',
+    BankCredits: 'നോക്കാനുള്ള ബാങ്ക് വരവുകൾ',
     Prizes: 'ചിട്ടിത്തുക, ജാമ്യം',
     Refunds: 'നൽകേണ്ട റീഫണ്ടുകൾ',
     SuspendedAuctions: 'പുതിയ തീയതി വേണ്ട ലേലങ്ങൾ',
@@ -45,7 +46,6 @@ export const operatorHome = {
   manage: {
     title: 'നടത്തിപ്പ്',
     groupImport: 'നടക്കുന്ന ഗ്രൂപ്പ് ഇംപോർട്ട് ചെയ്യുക',
-    bankCredits: 'ബാങ്കിലെ വരവുകൾ',
   },
   matchStatement: 'സ്റ്റേറ്റ്മെന്റ് ഒത്തുനോക്കുക',
   email: {

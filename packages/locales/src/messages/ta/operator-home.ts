@@ -12,6 +12,7 @@ export const operatorHome = {
   nothingWaitingHint: 'புதிய வேலை தானாகவே இங்கே வரும்',
   queues: {
     Payments: 'உறுதி செய்ய வேண்டிய பணம்',
+    BankCredits: 'சரிபார்க்க வேண்டிய வங்கி வரவுகள்',
     Prizes: 'பரிசுத் தொகை, ஜாமீன்',
     Refunds: 'திருப்பித் தர வேண்டியவை',
     SuspendedAuctions: 'புதிய தேதி வேண்டிய ஏலங்கள்',
@@ -45,7 +46,6 @@ export const operatorHome = {
   manage: {
     title: 'நிர்வாகம்',
     groupImport: 'நடக்கும் குழுவை ஏற்று',
-    bankCredits: 'வங்கி வரவுகள்',
   },
   matchStatement: 'அறிக்கையைப் பொருத்து',
   email: {

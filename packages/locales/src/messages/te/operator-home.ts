@@ -12,6 +12,7 @@ export const operatorHome = {
   nothingWaitingHint: 'కొత్త పని దానంతట అదే ఇక్కడ కనిపిస్తుంది',
   queues: {
     Payments: 'నిర్ధారించాల్సిన చెల్లింపులు',
+    BankCredits: 'పరిశీలించాల్సిన బ్యాంక్ జమలు',
     Prizes: 'ప్రైజ్ మొత్తాలు, ష్యూరిటీలు',
     Refunds: 'ఇవ్వాల్సిన రీఫండ్‌లు',
     SuspendedAuctions: 'కొత్త తేదీ కావాల్సిన వేలాలు',
@@ -45,7 +46,6 @@ export const operatorHome = {
   manage: {
     title: 'నిర్వహణ',
     groupImport: 'నడుస్తున్న గ్రూప్ ఇంపోర్ట్',
-    bankCredits: 'బ్యాంక్ జమలు',
   },
   matchStatement: 'స్టేట్‌మెంట్ సరిపోల్చండి',
   email: {

@@ -10,6 +10,7 @@ import {
   Id,
   Instant,
 } from '../../../http/schemas.ts';
+import { CellProblemResponse } from '../../../spreadsheets/schemas.ts';
 import { CREDIT_PROPERTIES } from '../schemas.ts';
 
 const MAXIMUM_FILE_NAME_LENGTH = 255;
@@ -50,11 +51,4 @@ export const StatementRowPage = createPageSchema(
   Type.Object({ ...CREDIT_PROPERTIES, rowNumber: Type.Integer() }),
 );
 
-export const UnreadableRowPage = createPageSchema(
-  Type.Object({
-    rowNumber: Type.Integer(),
-    column: Type.String(),
-    value: Type.String(),
-    code: Type.String(),
-  }),
-);
+export const UnreadableRowPage = createPageSchema(CellProblemResponse);

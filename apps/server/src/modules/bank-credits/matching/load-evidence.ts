@@ -1,9 +1,15 @@
 import { sql } from 'kysely';
 
 import type { Context } from '../../../context.ts';
+import type { Payment } from '../../payments/get-payment.ts';
 import { findPaymentReferences } from '../../payments/payment-reference.ts';
 import type { Transfer } from '../get-credit.ts';
-import type { Evidence } from './decide-match.ts';
+import type { Evidence, RelatedPayment } from './decide-match.ts';
+
+type PaymentIdentifiers = Pick<
+  Payment,
+  'reference' | 'claimedBankReference' | 'bankReference' | 'chequeNumber'
+>;
 
 /** A cleared cheque has no bank reference, and its narration can pad its number with zeros. */
 function findChequeNumbers({ bankReferences, narration }: Transfer): string[] {
@@ -20,46 +26,45 @@ function hasSameBankReference(first: Transfer, second: Transfer): boolean {
   return sharedCount > 0 && sharedCount === shorterLength;
 }
 
-function listRelatedPayments(context: Context, transfers: Transfer[]) {
-  const references = transfers.flatMap(({ narration }) => findPaymentReferences(narration));
-  const bankReferences = transfers.flatMap((transfer) => transfer.bankReferences);
-  return context.database
-    .selectFrom('payments')
-    .select(['id', 'userId', 'state', 'amountPaise'])
-    .select(['reference', 'claimedBankReference', 'bankReference', 'chequeNumber'])
-    .select((builder) =>
-      builder
-        .selectFrom('bankCredits')
-        .select('bankCredits.id')
-        .whereRef('bankCredits.paymentId', '=', 'payments.id')
-        .as('creditId'),
-    )
-    .where(
-      sql<boolean>`(
-        reference = any(${references})
-        or claimed_bank_reference = any(${bankReferences})
-        or (state = 'Confirmed' and bank_reference = any(${bankReferences}))
-        or (state = 'Confirmed' and cheque_number = any(${transfers.flatMap(findChequeNumbers)}))
-      )`,
-    )
-    .execute();
-}
-
-async function listPostedCredits(context: Context, transfers: Transfer[]): Promise<Transfer[]> {
-  const bankReferences = new Set(transfers.flatMap((transfer) => transfer.bankReferences));
-  // One index lookup per reference: for `&&` with a long array the planner scans the table.
-  const { rows } = await sql<Transfer>`
-    select credits.* from unnest(${[...bankReferences]}::text[]) as bank_reference,
+async function listRelatedPayments(context: Context, transfers: Transfer[]) {
+  const identifiers = transfers.flatMap((transfer) => [
+    ...transfer.bankReferences,
+    ...findPaymentReferences(transfer.narration),
+    ...findChequeNumbers(transfer),
+  ]);
+  const { rows } = await sql<RelatedPayment & PaymentIdentifiers>`
+    select distinct matches.* from unnest(${[...new Set(identifiers)]}::text[]) as identifier,
     lateral (
-      select * from bank_credits
-      where bank_references @> array[bank_reference] and state not in ('Review', 'Ignored')
+      select id, user_id, state, amount_paise,
+        reference, claimed_bank_reference, bank_reference, cheque_number,
+        (select id from bank_credits where payment_id = payments.id) as credit_id
+      from payments
+      where reference = identifier
+        or claimed_bank_reference = identifier
+        or (state = 'Confirmed' and bank_reference = identifier)
+        or (state = 'Confirmed' and cheque_number = identifier)
       offset 0
-    ) as credits
+    ) as matches
   `.execute(context.database);
   return rows;
 }
 
-/** Reads the evidence on a batch of transfers in two queries, and returns its lookup function. */
+async function listPostedCredits(context: Context, transfers: Transfer[]): Promise<Transfer[]> {
+  const bankReferences = new Set(transfers.flatMap((transfer) => transfer.bankReferences));
+  const { rows } = await sql<Transfer>`
+    select credits.* from unnest(${[...bankReferences]}::text[]) as bank_reference,
+    lateral (
+      select * from bank_credits where bank_references @> array[bank_reference] offset 0
+    ) as credits
+    where credits.state = 'Matched'
+  `.execute(context.database);
+  return rows;
+}
+
+/**
+ * Reads the evidence on a batch of transfers, and returns its lookup function. In both queries,
+ * `offset 0` keeps the subquery an index lookup; a join would scan the table once per batch.
+ */
 export async function loadEvidence(context: Context, transfers: Transfer[]) {
   const payments = await listRelatedPayments(context, transfers);
   const postedCredits = await listPostedCredits(context, transfers);

@@ -197,3 +197,14 @@ describe('an ignored credit', () => {
     expect(await searchCredits(server, bankReference)).toMatchObject([{ id }]);
   });
 });
+
+test("the operator's home counts the credits under review", async () => {
+  await receiveCredit(server, { amountPaise: 400_00 });
+
+  const home = await operator.api.get('/operator/home');
+
+  const { items } = (await operator.api.get('/operator/bank-credits')).data;
+  expect(home.data.queues).toContainEqual(
+    expect.objectContaining({ type: 'BankCredits', count: items.length }),
+  );
+});
