@@ -46,7 +46,7 @@ export function PaymentNotices({ payment }: { payment: OperatorPayment }) {
         <Notice
           tone="warning"
           message={t('operatorPayments.detail.refundable')}
-          onPress={() => router.push('/operator/refunds')}
+          onPress={() => router.push(`/operator/refunds/${payment.id}`)}
         />
       )}
       {refundedAt !== null && (

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Card, CardFooter, Chip, Row, Stack, Text, TicketBadge } from '../../ui';
+import { Card, CardFooter, Chip, Row } from '../../ui';
+import { TicketAmountHeading } from '../payouts/TicketAmountHeading';
 import type { QueuedPayment } from './queries';
 
 export function QueuedPaymentCard({ payment }: { payment: QueuedPayment }) {
@@ -19,18 +20,11 @@ export function QueuedPaymentCard({ payment }: { payment: QueuedPayment }) {
 
   return (
     <Card gap="sm" onPress={() => router.push(`/operator/payments/${payment.id}`)}>
-      <Row gap="md">
-        <TicketBadge ticketNumber={payment.ticketNumber} />
-        <Stack flex>
-          <Row justify="between" gap="xs" wrap>
-            <Text weight="semibold">{payment.userName ?? t('payments.foreman')}</Text>
-            <Amount amountPaise={payment.amountPaise} />
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {`${payment.groupCode} · ${t('payments.instant', { instant: payment.createdAt })}`}
-          </Text>
-        </Stack>
-      </Row>
+      <TicketAmountHeading
+        ticket={payment}
+        amountPaise={payment.amountPaise}
+        caption={`${payment.groupCode} · ${t('payments.instant', { instant: payment.createdAt })}`}
+      />
       {(startsAt !== null || isJoining || isRefundable || isInitiated) && (
         <Row wrap>
           {startsAt !== null && (

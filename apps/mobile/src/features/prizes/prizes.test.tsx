@@ -1,6 +1,9 @@
 import { getSamplePdf } from '@chit/test/factories/files.ts';
-import { createConfirmedPayment } from '@chit/test/factories/money.ts';
-import { createGroupWithDues } from '@chit/test/factories/payments.ts';
+import {
+  confirmAsOperator,
+  createGroupWithDues,
+  createPendingPayment,
+} from '@chit/test/factories/payments.ts';
 import {
   createAcceptedSurety,
   createGroupWithWinner,
@@ -10,6 +13,7 @@ import {
 import { createOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
+import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function selectOption(text) {
@@ -90,7 +94,7 @@ test('accepts a surety from the queue and records the payout', async () => {
 test('warns the operator when the amount to send changes on her screen', async () => {
   const { server, winner } = await renderPayablePrize({ startDate: '2026-11-20' });
 
-  await createConfirmedPayment(server, winner.membershipId);
+  await confirmAsOperator(server, await createPendingPayment(server, winner));
 
   const warning = t('errors.PAYOUT_AMOUNT_CHANGED', { amountPaise: 4_20_500_00 });
   expect(await screen.findByText(warning)).toBeOnTheScreen();
@@ -103,4 +107,16 @@ test('tells the second operator that the prize was just paid', async () => {
   await createPayout(server, winner.membershipId);
 
   expect(await screen.findByText(t('errors.ALREADY_HANDLED'))).toBeOnTheScreen();
+});
+
+test('shows her prize after an offline start, without a prior visit to the chit', async () => {
+  const server = await startTestServer();
+  const { winner } = await createGroupWithWinner(server);
+  const { device } = await renderApp({ server, user: winner });
+  await waitUntilPersisted(device, 'pledgeableTickets');
+
+  device.setOnline(false);
+  await renderApp({ server, device, path: `/chits/${winner.membershipId}` });
+
+  expect(await screen.findByText('₹4,20,500')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
+import { listTransferFields } from '@chit/locales';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider } from '../../ui';
-import { TransferFields } from '../payouts/TransferFields';
+import { Card, DetailRow, Divider, Stack } from '../../ui';
 import { VoucherButton } from '../payouts/VoucherButton';
 import type { RefundSource } from './queries';
 import { RefundAmount } from './RefundAmount';
@@ -17,7 +17,11 @@ export function PaidRefunds({ source }: { source: RefundSource }) {
         removalFeePaise={source.feePaise}
       />
       <Divider dashed />
-      <TransferFields transfer={refund} />
+      <Stack gap="sm">
+        {listTransferFields(t, refund).map((field) => (
+          <DetailRow key={field.label} {...field} />
+        ))}
+      </Stack>
       <VoucherButton
         path={`/refunds/${refund.id}/voucher`}
         title={t('refunds.voucher')}

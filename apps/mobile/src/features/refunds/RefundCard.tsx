@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, StatusTimeline, type TimelineStep } from '../../ui';
+import { Card, Divider, StatusTimeline, type TimelineStep } from '../../ui';
 import { OwnAccountNotice } from '../payouts/OwnAccountNotice';
 import { PaidRefunds } from './PaidRefunds';
 import { useOwnRefundSource, type UnpaidRefund } from './queries';
@@ -26,6 +26,7 @@ export function RefundCard({ sourceId }: { sourceId: string }) {
               refund={unpaidRefund}
               removalFeePaise={source.feePaise}
             />
+            <Divider dashed />
             <RefundTimeline dueAt={unpaidRefund.dueAt} />
           </Card>
           <OwnAccountNotice payee={source.payee} />

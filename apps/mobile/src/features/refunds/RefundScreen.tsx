@@ -64,7 +64,9 @@ function RefundDetails({ source }: { source: RefundSource }) {
       {unpaidRefund && (
         <SummaryCard>
           <RefundAmount
-            label={t('prizes.amounts.toTransfer')}
+            label={t(
+              unpaidRefund.dueAt === null ? 'refunds.state.Deferred' : 'prizes.amounts.toTransfer',
+            )}
             refund={unpaidRefund}
             removalFeePaise={source.feePaise}
           />

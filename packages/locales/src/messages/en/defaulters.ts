@@ -6,7 +6,7 @@ export const defaulters = {
   total_one: 'Overdue on {{count}} ticket',
   total_other: 'Overdue on {{count}} tickets',
   ageBand: {
-    UpTo30: 'Up to 30 days',
+    UpTo30: '6–30 days',
     UpTo60: '31–60 days',
     UpTo90: '61–90 days',
     Over90: 'Over 90 days',

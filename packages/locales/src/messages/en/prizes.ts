@@ -49,7 +49,7 @@ export const prizes = {
       'Surety covers the instalments still to be paid, at most {{remainingLiabilityPaise, rupees}}. The prize is paid once the branch accepts it.',
     type: 'Kind of surety',
     about: {
-      Guarantors: 'People who agree to pay any missed instalment',
+      Guarantors: 'People who will pay a missed instalment',
       Deposit: 'A fixed deposit or savings certificate',
       Gold: 'Jewellery or coins, kept by the branch',
       Property: 'Land or a building, with its title deed',
@@ -76,7 +76,7 @@ export const prizes = {
     ticketValue: '{{chitValuePaise, lakhs}} chit · {{paidPaise, rupees}} paid',
     pledgeEffect: 'A pledged ticket cannot bid until this chit ends or the branch releases it.',
     send: 'Send for review',
-    sendEffect: 'It cannot be changed while the branch is checking it.',
+    sendEffect: 'You cannot change it during the review.',
     sent: 'Surety sent for review',
   },
   queue: {

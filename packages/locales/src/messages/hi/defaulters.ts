@@ -6,7 +6,7 @@ export const defaulters = {
   total_one: '{{count}} टिकट पर बकाया',
   total_other: '{{count}} टिकटों पर बकाया',
   ageBand: {
-    UpTo30: '30 दिन तक',
+    UpTo30: '6–30 दिन',
     UpTo60: '31–60 दिन',
     UpTo90: '61–90 दिन',
     Over90: '90 दिन से ज़्यादा',

@@ -6,7 +6,7 @@ export const defaulters = {
   total_one: '{{count}} ಟಿಕೆಟ್‌ನ ಬಾಕಿ',
   total_other: '{{count}} ಟಿಕೆಟ್‌ಗಳ ಬಾಕಿ',
   ageBand: {
-    UpTo30: '30 ದಿನದವರೆಗೆ',
+    UpTo30: '6–30 ದಿನ',
     UpTo60: '31–60 ದಿನ',
     UpTo90: '61–90 ದಿನ',
     Over90: '90 ದಿನ ಮೀರಿದ್ದು',

@@ -6,7 +6,7 @@ export const defaulters = {
   total_one: '{{count}} ടിക്കറ്റിലെ കുടിശ്ശിക',
   total_other: '{{count}} ടിക്കറ്റുകളിലെ കുടിശ്ശിക',
   ageBand: {
-    UpTo30: '30 ദിവസം വരെ',
+    UpTo30: '6–30 ദിവസം',
     UpTo60: '31–60 ദിവസം',
     UpTo90: '61–90 ദിവസം',
     Over90: '90 ദിവസത്തിലേറെ',

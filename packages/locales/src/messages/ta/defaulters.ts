@@ -6,7 +6,7 @@ export const defaulters = {
   total_one: '{{count}} டிக்கெட்டில் நிலுவை',
   total_other: '{{count}} டிக்கெட்டுகளில் நிலுவை',
   ageBand: {
-    UpTo30: '30 நாள் வரை',
+    UpTo30: '6–30 நாட்கள்',
     UpTo60: '31–60 நாட்கள்',
     UpTo90: '61–90 நாட்கள்',
     Over90: '90 நாளுக்கு மேல்',

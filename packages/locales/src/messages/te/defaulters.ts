@@ -6,7 +6,7 @@ export const defaulters = {
   total_one: '{{count}} టికెట్‌పై బకాయి',
   total_other: '{{count}} టికెట్లపై బకాయి',
   ageBand: {
-    UpTo30: '30 రోజుల వరకు',
+    UpTo30: '6–30 రోజులు',
     UpTo60: '31–60 రోజులు',
     UpTo90: '61–90 రోజులు',
     Over90: '90 రోజులకు పైగా',

@@ -22,7 +22,7 @@ import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
 import { usePrizeQueue, type QueuedPrize } from '../queries';
 import { PrizeStageChip } from './PrizeStageChip';
 
-const TAB_STAGES = ['Payable', 'SuretyReview', 'SuretyNeeded', 'Paid'] as const;
+const TAB_STAGES = ['Payable', 'SuretyReview', 'Paid', 'SuretyNeeded'] as const;
 
 export function PrizeQueueScreen() {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  DetailRow,
   Divider,
   Notice,
   QueryScreen,
@@ -15,7 +16,6 @@ import { AmountHeading } from '../../payouts/AmountHeading';
 import { AmountLines } from '../../payouts/AmountLines';
 import { PayeeAccount } from '../../payouts/PayeeAccount';
 import { RecipientRow } from '../../payouts/RecipientRow';
-import { TransferFields } from '../../payouts/TransferFields';
 import { useTransferRecording } from '../../payouts/use-transfer-recording';
 import { buildPrizeTimeline } from '../prize-timeline';
 import { PrizeVoucherButton } from '../PrizeVoucherButton';
@@ -23,6 +23,13 @@ import { useOperatorPrize, usePayPrize, type Prize } from '../queries';
 import { PrizeStageChip } from './PrizeStageChip';
 import { SuretyDetails } from './SuretyDetails';
 import { SuretyReviewActions } from './SuretyReviewActions';
+
+const AMOUNT_LABEL_KEYS = {
+  SuretyNeeded: 'refunds.state.Deferred',
+  SuretyReview: 'refunds.state.Deferred',
+  Payable: 'prizes.amounts.toTransfer',
+  Paid: 'prizes.amounts.transferred',
+} as const;
 
 export function PrizeScreen() {
   const { t } = useTranslation();
@@ -92,10 +99,7 @@ function PrizeDetails({ prize }: { prize: Prize }) {
         />
       )}
       <SummaryCard>
-        <AmountHeading
-          label={t(payout ? 'prizes.amounts.transferred' : 'prizes.amounts.toTransfer')}
-          amountPaise={transferPaise}
-        />
+        <AmountHeading label={t(AMOUNT_LABEL_KEYS[prize.stage])} amountPaise={transferPaise} />
         <AmountLines lines={listPayoutLines(t, prize)} />
       </SummaryCard>
       <RecipientRow recipient={prize} />
@@ -104,12 +108,12 @@ function PrizeDetails({ prize }: { prize: Prize }) {
         <StatusTimeline
           steps={buildPrizeTimeline(t, prize, t('prizes.monthPrize', { monthNumber }))}
         />
-        {payout && (
+        {payout?.bankReference ? (
           <>
             <Divider dashed />
-            <TransferFields transfer={payout} />
+            <DetailRow label={t('payments.fields.bankReference')} value={payout.bankReference} />
           </>
-        )}
+        ) : null}
       </Card>
       {surety && (
         <SuretyDetails surety={surety} remainingLiabilityPaise={prize.remainingLiabilityPaise} />

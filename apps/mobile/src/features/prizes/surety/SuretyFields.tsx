@@ -2,7 +2,7 @@ import { isAssetSurety, MAXIMUM_SURETY_DESCRIPTION_LENGTH, SURETY_TYPES } from '
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, TextField } from '../../../ui';
+import { ChoiceField, SelectField, TextField } from '../../../ui';
 import type { Prize } from '../queries';
 import { DocumentFields } from './DocumentFields';
 import { GuarantorFields } from './GuarantorFields';
@@ -21,6 +21,12 @@ export function SuretyFields({ control, pledgeableTickets }: SuretyFieldsProps) 
     const description = t(disabled ? 'prizes.surety.noTicket' : `prizes.surety.about.${value}`);
     return { value, label: t(`ui.suretyType.${value}`), description, disabled };
   });
+  const typeField = {
+    control,
+    name: 'type',
+    label: t('prizes.surety.type'),
+    options: typeOptions,
+  } as const;
   const ticketOptions = pledgeableTickets.map((ticket) => ({
     value: ticket.membershipId,
     label: t('chits.groupTicket', ticket),
@@ -29,13 +35,8 @@ export function SuretyFields({ control, pledgeableTickets }: SuretyFieldsProps) 
 
   return (
     <>
-      <ChoiceField
-        control={control}
-        name="type"
-        layout="rows"
-        label={t('prizes.surety.type')}
-        options={typeOptions}
-      />
+      {/* The list collapses after a choice, so that the fields under it are on screen. */}
+      {type === '' ? <ChoiceField {...typeField} layout="rows" /> : <SelectField {...typeField} />}
       {type === 'Guarantors' && <GuarantorFields control={control} />}
       {isAssetSurety(type) && (
         <TextField

@@ -50,6 +50,11 @@ export function SuretyForm({ title, prize, query }: SuretyFormProps) {
           title={t(
             stage === 'SuretyReview' ? 'prizes.timeline.inReview' : 'prizes.timeline.notNeeded',
           )}
+          message={
+            stage === 'SuretyReview'
+              ? t('prizes.timeline.sent', { submittedAt: prize.stageStartedAt })
+              : undefined
+          }
           action={{ label: t('ui.actions.done'), onPress: navigateBack }}
         />
       </Screen>
