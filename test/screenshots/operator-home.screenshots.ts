@@ -4,6 +4,7 @@ import { createLiveAuction, scheduleAuction, submitBid } from '../factories/auct
 import { createSecondBranch, setUpCompany } from '../factories/company.ts';
 import { createOpenGroup } from '../factories/groups.ts';
 import { createKycSubmission, createUnverifiedBankAccount } from '../factories/identity.ts';
+import { createConfirmedPayment } from '../factories/money.ts';
 import { createPendingPayment } from '../factories/payments.ts';
 import {
   advanceDays,
@@ -11,6 +12,7 @@ import {
   createSubmittedSurety,
 } from '../factories/prizes.ts';
 import { createRunningGroup } from '../factories/running-groups.ts';
+import { createNumberChange } from '../factories/service-requests.ts';
 import { createOperator, createUser, getDefaultOperator } from '../factories/users.ts';
 import type { TestServer } from '../server/test-server.ts';
 import { test } from './support/fixtures.ts';
@@ -21,11 +23,15 @@ async function createWaitingWork(server: TestServer) {
   const { group, member } = await createGroupWithDefaulter(server, {
     code: 'SM-02',
     ageDays: 7,
-    vacantCount: 47,
+    vacantCount: 44,
   });
   advanceDays(server, -5);
-  await createSubmittedSurety(server, group.members[2]);
+  await createSubmittedSurety(server, group.members[5]);
   advanceDays(server, 5);
+  for (const { membershipId } of group.members.slice(2)) {
+    await createConfirmedPayment(server, membershipId);
+  }
+  await createNumberChange(server, group.members[2]);
   await scheduleAuction(server, group, { startsAt: toInstant('2027-01-09', '19:00') });
   await createPendingPayment(server, member);
   await createKycSubmission(server, await createUser(server));

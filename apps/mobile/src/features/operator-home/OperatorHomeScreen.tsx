@@ -65,7 +65,7 @@ export function OperatorHomeScreen() {
             />
           )}
           <ManageSection branchId={home.branchId} />
-          <EmptyQueues home={home} />
+          {home.setup.hasGroup && <EmptyQueues home={home} />}
         </>
       )}
     </QueryScreen>

@@ -1,12 +1,12 @@
 import type { Translator } from '@chit/locales';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, LiveBadge, RowGroup, Section } from '../../ui';
-import type { OperatorHome } from './queries';
+import { usePolledAuctions, type OperatorHome } from './queries';
 
 const ICONS_BY_STATE = { Scheduled: Clock, Live: Gavel, Tie: Gavel, Closed: Check };
 
@@ -24,8 +24,20 @@ function describeAuction(t: Translator, auction: OperatorHome['auctions'][number
   return t('operatorHome.auctions.liveWithBid', { presentCount, topDiscountPaise });
 }
 
-export function TodaysAuctions({ auctions }: Pick<OperatorHome, 'auctions'>) {
+/** A bid invalidates no query, so the figures of a Live auction are polled. */
+function useLiveFigures(auctions: OperatorHome['auctions']) {
+  const isFocused = useIsFocused();
+  const isPolling = isFocused && auctions.some(({ state }) => state === 'Live');
+  const polledAuctions = usePolledAuctions({ enabled: isPolling }).data ?? [];
+  return auctions.map((auction) => {
+    const polledAuction = polledAuctions.find(({ id }) => id === auction.id);
+    return auction.state === 'Live' && polledAuction?.state === 'Live' ? polledAuction : auction;
+  });
+}
+
+export function TodaysAuctions(props: Pick<OperatorHome, 'auctions'>) {
   const { t } = useTranslation();
+  const auctions = useLiveFigures(props.auctions);
   const openMonitor = () => router.push('/operator/auctions');
 
   return (

@@ -1,5 +1,5 @@
-import type { WorkQueueType } from '@chit/domain';
-import { describeQueueAge, describeQueueUrgency } from '@chit/locales';
+import { SERVICE_REQUEST_TYPES, type ServiceRequestType, type WorkQueueType } from '@chit/domain';
+import { describeQueueAge, describeQueueUrgency, type Translator } from '@chit/locales';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -42,10 +42,18 @@ interface QueueRowProps {
   branchId: string | null;
 }
 
+function describeRequests(t: Translator, counts: Record<ServiceRequestType, number>): string {
+  return SERVICE_REQUEST_TYPES.filter((type) => counts[type] > 0)
+    .map((type) => t(`operatorHome.requests.${type}`, { count: counts[type] }))
+    .join(', ');
+}
+
 function QueueRow({ queue, branchId }: QueueRowProps) {
   const { t } = useTranslation();
   const age = describeQueueAge(t, queue.oldestAt, useServerClock().getTimeMs());
   const urgency = describeQueueUrgency(t, queue);
+  const requests = queue.countsByRequestType && describeRequests(t, queue.countsByRequestType);
+  const details = [requests, age].filter(Boolean).join('\n');
   const { icon, tone, path } = QUEUE_LINKS[queue.type];
 
   return (
@@ -60,9 +68,9 @@ function QueueRow({ queue, branchId }: QueueRowProps) {
               {urgency}
             </Text>
           )}
-          {age !== undefined && (
+          {details !== '' && (
             <Text variant="caption" color="textMuted">
-              {age}
+              {details}
             </Text>
           )}
         </>

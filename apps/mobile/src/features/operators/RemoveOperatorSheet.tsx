@@ -1,4 +1,6 @@
 import { formatPhoneNumber } from '@chit/domain';
+import { noop } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
@@ -17,9 +19,11 @@ export function RemoveOperatorSheet({ operator, onClose }: RemoveOperatorSheetPr
   const { id: userId, name, phone } = operator;
   const isOwnRole = useCurrentUser().id === userId;
 
+  // Not a callback of `mutate`: losing her own role can unmount the sheet before the response.
   function reportSuccess() {
     onClose();
     toast.showSuccess(t('operators.remove.done'));
+    if (isOwnRole) router.dismissTo('/');
   }
 
   return (
@@ -31,7 +35,7 @@ export function RemoveOperatorSheet({ operator, onClose }: RemoveOperatorSheetPr
       confirmVariant="danger"
       busy={removeOperator.isPending}
       error={removeOperator.error}
-      onConfirm={() => removeOperator.mutate({ path: { userId } }, { onSuccess: reportSuccess })}
+      onConfirm={() => removeOperator.mutateAsync({ path: { userId } }).then(reportSuccess, noop)}
       onClose={onClose}
     />
   );

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Chip, Notice, QueryScreen, Row, Stack, SummaryCard, Text } from '../../ui';
+import { Amount, Chip, Icon, Notice, QueryScreen, Row, Stack, SummaryCard, Text } from '../../ui';
 import { CashClaims, CashMovements } from './AccountTables';
 import { ExportLinks } from './ExportLinks';
 import { useGroupAccount, type GroupAccount } from './queries';
@@ -49,7 +49,12 @@ function CashCard({ account: { cashHeldPaise, totalClaimsPaise } }: { account: G
       </Stack>
       <Row>
         {differencePaise === 0 ? (
-          <Chip tone="success" icon={Check} label={t('records.account.balanced')} />
+          <>
+            <Icon icon={CircleCheck} size="sm" color="success" />
+            <Text variant="caption" weight="semibold" color="success">
+              {t('records.account.balanced')}
+            </Text>
+          </>
         ) : (
           <Chip
             tone="danger"

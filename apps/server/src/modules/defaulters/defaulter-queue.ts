@@ -22,13 +22,13 @@ const AGE_BAND = sql<ArrearsAgeBand>`case
   else 'Over90'
 end`;
 
-/** Limits the aggregation itself, which a condition of the outer query cannot do. */
+/** Limits the aggregation itself. Unlike joins, the arrays drive indexes whatever the estimates. */
 function buildBranchCondition({ branchId }: TicketFilter) {
   if (branchId === undefined) return sql<boolean>`true`;
-  return sql<boolean>`membership_id = any(array(
-    select memberships.id from memberships join groups on groups.id = memberships.group_id
-    where groups.branch_id = ${branchId} and groups.ended_at is null and not is_vacant
-  ))`;
+  const groupIds = sql`array(select id from groups where branch_id = ${branchId} and ended_at is null)`;
+  return sql<boolean>`membership_id = any(
+    array(select id from memberships where group_id = any(${groupIds}) and not is_vacant)
+  )`;
 }
 
 export function selectDefaulters(context: Context, filter: TicketFilter) {

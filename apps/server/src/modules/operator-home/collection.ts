@@ -16,16 +16,15 @@ export function getMonthCollection(context: Context, date: string, filter: Branc
   // primary key find the others' instalments, without their history.
   const groupTotals = sql<{ paidPaise: number; netPaise: number }>`(
     select sum(paid_paise) as paid_paise, sum(net_paise) as net_paise
-    from instalments
-    where membership_id = any(array(
-        select id from memberships
-        where group_id = groups.id and removed_at is null and not is_vacant
-      ))
-      and month_number = any(array(
-        select month_number from memberships join instalments on membership_id = memberships.id
-        where group_id = groups.id and removed_at is null and ticket_number = 1
-          and due_date between ${fromDate} and ${toDate}
-      ))
+    from (
+      select distinct month_number
+      from memberships join instalments on membership_id = memberships.id
+      where group_id = groups.id and removed_at is null and ticket_number = 1
+        and due_date between ${fromDate} and ${toDate}
+    ) as due_months
+    join instalments using (month_number)
+    join memberships on memberships.id = membership_id
+    where group_id = groups.id and removed_at is null and not is_vacant
   )`;
   return context.database
     .selectFrom('groups')

@@ -11,6 +11,7 @@ import {
   createGroupWithWinner,
   createSubmittedSurety,
 } from '@chit/test/factories/prizes.ts';
+import { createNumberChange } from '@chit/test/factories/service-requests.ts';
 import { createUser, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { START_TIME } from '@chit/test/server/test-server.ts';
@@ -116,4 +117,13 @@ test.each([
   await createItem(server, await createUser(server));
 
   expect(await readQueue(type)).toMatchObject({ count: 1, oldestAt: START_TIME });
+});
+
+test('counts service requests by type', async () => {
+  await createNumberChange(server, await createUser(server));
+
+  expect(await readQueue('ServiceRequests')).toMatchObject({
+    count: 1,
+    countsByRequestType: { Transfer: 0, PledgeRelease: 0, NumberChange: 1 },
+  });
 });

@@ -1,4 +1,10 @@
-import { addDays, toBusinessDate, toInstant, UNCONFIRMED_PAYMENT_STATES } from '@chit/domain';
+import {
+  addDays,
+  toBusinessDate,
+  toInstant,
+  UNCONFIRMED_PAYMENT_STATES,
+  type ServiceRequestType,
+} from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
@@ -20,6 +26,7 @@ export interface QueueSummary {
   blockingCount?: number;
   /** Prizes that have waited for longer than the payout period. */
   lateCount?: number;
+  countsByRequestType?: Record<ServiceRequestType, number>;
 }
 
 /** `timeColumn` holds the time since which a row has waited. */

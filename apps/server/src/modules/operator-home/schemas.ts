@@ -22,6 +22,13 @@ const WorkQueue = Type.Object({
   oldestAt: createNullableSchema(Instant),
   blockingCount: Type.Optional(Type.Integer()),
   lateCount: Type.Optional(Type.Integer()),
+  countsByRequestType: Type.Optional(
+    Type.Object({
+      Transfer: Type.Integer(),
+      PledgeRelease: Type.Integer(),
+      NumberChange: Type.Integer(),
+    }),
+  ),
 });
 
 export const OperatorHome = Type.Object({

@@ -70,7 +70,11 @@ test('summarizes the count and the oldest request', async () => {
   const oldestAt = server.clock.getTime();
   await setUpQueue();
 
-  expect(await getRequestQueueSummary(server.context)).toEqual({ count: 2, oldestAt });
+  expect(await getRequestQueueSummary(server.context)).toEqual({
+    count: 2,
+    oldestAt,
+    countsByRequestType: { Transfer: 1, PledgeRelease: 0, NumberChange: 1 },
+  });
 });
 
 test('shows her that the review has started', async () => {

@@ -1,4 +1,6 @@
+import type { ServiceRequestType } from '@chit/domain';
 import { sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
@@ -25,6 +27,10 @@ export function listRequestQueue(context: Context, query: RequestQueueQuery) {
   return readPage(orderedRequests.orderBy('requests.id'), query);
 }
 
+function buildTypeCount(type: ServiceRequestType) {
+  return sql<number>`count(*) filter (where requests.type = ${type})`;
+}
+
 export function getRequestQueueSummary(context: Context, filter: TicketFilter = {}) {
   return selectFilteredRequests(context, filter)
     .where('requests.closedAt', 'is', null)
@@ -32,6 +38,11 @@ export function getRequestQueueSummary(context: Context, filter: TicketFilter = 
     .select(({ fn }) => [
       fn.countAll<number>().as('count'),
       fn.min<Date | null>('requests.createdAt').as('oldestAt'),
+      jsonBuildObject({
+        Transfer: buildTypeCount('Transfer'),
+        PledgeRelease: buildTypeCount('PledgeRelease'),
+        NumberChange: buildTypeCount('NumberChange'),
+      }).as('countsByRequestType'),
     ])
     .executeTakeFirstOrThrow();
 }

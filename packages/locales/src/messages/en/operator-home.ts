@@ -33,6 +33,14 @@ export const operatorHome = {
   blockingPayments_one: "{{count}} blocks a bid in today's auctions",
   blockingPayments_other: "{{count}} block a bid in today's auctions",
   latePrizes: '{{lateCount}} past the payout period',
+  requests: {
+    Transfer_one: '{{count}} transfer',
+    Transfer_other: '{{count}} transfers',
+    PledgeRelease_one: '{{count}} pledge release',
+    PledgeRelease_other: '{{count}} pledge releases',
+    NumberChange_one: '{{count}} number change',
+    NumberChange_other: '{{count}} number changes',
+  },
   emptyQueues: 'Up to date',
   auctions: {
     title: 'Auctions today',

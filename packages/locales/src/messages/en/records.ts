@@ -4,17 +4,17 @@ export const records = {
   ledgerCheck: {
     pending: 'The accounts are checked every night. The first check has not run yet.',
     passed: 'All accounts add up',
-    checkedAt: 'Checked every night, last on {{checkedAt, dateTime}}',
+    checkedAt: 'Checked every night, last on {{checkedAt, date}}',
   },
   exports: {
     title: 'Lists for Excel',
     register: {
       title: 'Subscriber register',
-      hint: 'Every ticket with its holder, nominee and prize',
+      hint: 'Holders, nominees and prizes',
     },
-    'day-book': { title: 'Day book', hint: 'All money received and paid, in date order' },
-    arrears: { title: 'Arrears list', hint: 'Who is overdue today, how much and since when' },
-    gst: { title: 'GST list', hint: 'Commission and GST of each prize paid' },
+    'day-book': { title: 'Day book', hint: 'All money in and out, by date' },
+    arrears: { title: 'Arrears list', hint: 'Who is overdue, and by how much' },
+    gst: { title: 'GST list', hint: 'Commission and GST on each prize' },
     scope: 'Which groups',
     period: 'Which days',
     periods: { today: 'Today', thisMonth: 'This month', lastMonth: 'Last month' },

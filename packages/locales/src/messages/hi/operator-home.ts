@@ -33,6 +33,14 @@ export const operatorHome = {
   blockingPayments_one: '{{count}} से आज की नीलामी में बोली रुकी है',
   blockingPayments_other: '{{count}} से आज की नीलामी में बोली रुकी है',
   latePrizes: '{{lateCount}} की भुगतान अवधि निकल गई',
+  requests: {
+    Transfer_one: '{{count}} ट्रांसफ़र',
+    Transfer_other: '{{count}} ट्रांसफ़र',
+    PledgeRelease_one: '{{count}} गिरवी छुड़ाना',
+    PledgeRelease_other: '{{count}} गिरवी छुड़ाना',
+    NumberChange_one: '{{count}} नंबर बदलाव',
+    NumberChange_other: '{{count}} नंबर बदलाव',
+  },
   emptyQueues: 'इनमें कुछ बाकी नहीं',
   auctions: {
     title: 'आज की नीलामी',

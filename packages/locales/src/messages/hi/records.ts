@@ -4,7 +4,7 @@ export const records = {
   ledgerCheck: {
     pending: 'खातों की जाँच हर रात होती है। पहली जाँच अभी नहीं हुई है।',
     passed: 'सभी खातों का हिसाब सही है',
-    checkedAt: 'हर रात जाँच होती है। पिछली जाँच: {{checkedAt, dateTime}}',
+    checkedAt: 'हर रात जाँच होती है। पिछली जाँच: {{checkedAt, date}}',
   },
   exports: {
     title: 'Excel के लिए सूचियाँ',

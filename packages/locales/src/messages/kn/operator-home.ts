@@ -33,6 +33,14 @@ export const operatorHome = {
   blockingPayments_one: '{{count}} ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆಯುತ್ತಿದೆ',
   blockingPayments_other: '{{count}} ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆಯುತ್ತಿವೆ',
   latePrizes: 'ಪಾವತಿ ಅವಧಿ ಮೀರಿದವು: {{lateCount}}',
+  requests: {
+    Transfer_one: '{{count}} ವರ್ಗಾವಣೆ',
+    Transfer_other: '{{count}} ವರ್ಗಾವಣೆಗಳು',
+    PledgeRelease_one: '{{count}} ಅಡಮಾನ ಬಿಡುಗಡೆ',
+    PledgeRelease_other: '{{count}} ಅಡಮಾನ ಬಿಡುಗಡೆಗಳು',
+    NumberChange_one: '{{count}} ಸಂಖ್ಯೆ ಬದಲಾವಣೆ',
+    NumberChange_other: '{{count}} ಸಂಖ್ಯೆ ಬದಲಾವಣೆಗಳು',
+  },
   emptyQueues: 'ಬಾಕಿ ಇಲ್ಲದವು',
   auctions: {
     title: 'ಇಂದಿನ ಹರಾಜುಗಳು',

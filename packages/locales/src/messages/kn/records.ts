@@ -4,7 +4,7 @@ export const records = {
   ledgerCheck: {
     pending: 'ಲೆಕ್ಕವನ್ನು ಪ್ರತಿ ರಾತ್ರಿ ಪರಿಶೀಲಿಸಲಾಗುತ್ತದೆ. ಮೊದಲ ಪರಿಶೀಲನೆ ಇನ್ನೂ ಆಗಿಲ್ಲ.',
     passed: 'ಎಲ್ಲ ಲೆಕ್ಕ ತಾಳೆಯಾಗಿದೆ',
-    checkedAt: 'ಪ್ರತಿ ರಾತ್ರಿ ಪರಿಶೀಲನೆ. ಕೊನೆಯದು: {{checkedAt, dateTime}}',
+    checkedAt: 'ಪ್ರತಿ ರಾತ್ರಿ ಪರಿಶೀಲನೆ. ಕೊನೆಯದು: {{checkedAt, date}}',
   },
   exports: {
     title: 'Excel ಪಟ್ಟಿಗಳು',

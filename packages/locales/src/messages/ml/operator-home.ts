@@ -33,6 +33,14 @@ export const operatorHome = {
   blockingPayments_one: '{{count}} എണ്ണം ഇന്നത്തെ ലേലത്തിൽ വിളി തടയുന്നു',
   blockingPayments_other: '{{count}} എണ്ണം ഇന്നത്തെ ലേലത്തിൽ വിളി തടയുന്നു',
   latePrizes: '{{lateCount}} എണ്ണം നൽകേണ്ട സമയം കഴിഞ്ഞു',
+  requests: {
+    Transfer_one: '{{count}} കൈമാറ്റം',
+    Transfer_other: '{{count}} കൈമാറ്റം',
+    PledgeRelease_one: '{{count}} ഈട് വിടുതൽ',
+    PledgeRelease_other: '{{count}} ഈട് വിടുതൽ',
+    NumberChange_one: '{{count}} നമ്പർ മാറ്റം',
+    NumberChange_other: '{{count}} നമ്പർ മാറ്റം',
+  },
   emptyQueues: 'ബാക്കിയില്ലാത്തവ',
   auctions: {
     title: 'ഇന്നത്തെ ലേലങ്ങൾ',
@@ -47,7 +55,7 @@ export const operatorHome = {
     title: 'നടത്തിപ്പ്',
     groupImport: 'നടക്കുന്ന ഗ്രൂപ്പ് ഇംപോർട്ട് ചെയ്യുക',
   },
-  matchStatement: 'സ്റ്റേറ്റ്മെന്റ് ഒത്തുനോക്കുക',
+  matchStatement: 'സ്റ്റേറ്റ്മെന്റ് നോക്കുക',
   email: {
     title: 'ഇമെയിൽ വിലാസം ചേർക്കുക',
     message: 'ബാക്കി ജോലികളും കണക്കിലെ മുന്നറിയിപ്പുകളും രാവിലെ ഇമെയിലിൽ കിട്ടും.',

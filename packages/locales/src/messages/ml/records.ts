@@ -4,7 +4,7 @@ export const records = {
   ledgerCheck: {
     pending: 'കണക്കുകൾ എല്ലാ രാത്രിയും പരിശോധിക്കും. ആദ്യ പരിശോധന ഇതുവരെ നടന്നിട്ടില്ല.',
     passed: 'എല്ലാ കണക്കും ശരിയാണ്',
-    checkedAt: 'എല്ലാ രാത്രിയും പരിശോധന. അവസാനം: {{checkedAt, dateTime}}',
+    checkedAt: 'എല്ലാ രാത്രിയും പരിശോധന. അവസാനം: {{checkedAt, date}}',
   },
   exports: {
     title: 'Excel പട്ടികകൾ',

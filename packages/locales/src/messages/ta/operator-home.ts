@@ -33,6 +33,14 @@ export const operatorHome = {
   blockingPayments_one: '{{count}} இன்று ஏலம் கேட்பதைத் தடுக்கிறது',
   blockingPayments_other: '{{count}} இன்று ஏலம் கேட்பதைத் தடுக்கின்றன',
   latePrizes: 'பட்டுவாடா காலம் கடந்தவை: {{lateCount}}',
+  requests: {
+    Transfer_one: '{{count}} பெயர் மாற்றம்',
+    Transfer_other: '{{count}} பெயர் மாற்றங்கள்',
+    PledgeRelease_one: '{{count}} அடமான விடுவிப்பு',
+    PledgeRelease_other: '{{count}} அடமான விடுவிப்புகள்',
+    NumberChange_one: '{{count}} எண் மாற்றம்',
+    NumberChange_other: '{{count}} எண் மாற்றங்கள்',
+  },
   emptyQueues: 'பாக்கி இல்லாதவை',
   auctions: {
     title: 'இன்றைய ஏலங்கள்',

@@ -4,7 +4,7 @@ export const records = {
   ledgerCheck: {
     pending: 'கணக்குகள் தினமும் இரவில் சரிபார்க்கப்படும். முதல் சோதனை இன்னும் நடக்கவில்லை.',
     passed: 'எல்லாக் கணக்குகளும் சரி',
-    checkedAt: 'தினமும் இரவில் சோதனை. கடைசியாக: {{checkedAt, dateTime}}',
+    checkedAt: 'தினமும் இரவில் சோதனை. கடைசியாக: {{checkedAt, date}}',
   },
   exports: {
     title: 'Excel பட்டியல்கள்',

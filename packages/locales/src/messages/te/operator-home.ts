@@ -33,6 +33,14 @@ export const operatorHome = {
   blockingPayments_one: '{{count}} నేటి వేలంలో పాటను ఆపుతోంది',
   blockingPayments_other: '{{count}} నేటి వేలంలో పాటను ఆపుతున్నాయి',
   latePrizes: 'చెల్లింపు గడువు దాటినవి: {{lateCount}}',
+  requests: {
+    Transfer_one: '{{count}} బదిలీ',
+    Transfer_other: '{{count}} బదిలీలు',
+    PledgeRelease_one: '{{count}} తాకట్టు విడుదల',
+    PledgeRelease_other: '{{count}} తాకట్టు విడుదలలు',
+    NumberChange_one: '{{count}} నంబర్ మార్పు',
+    NumberChange_other: '{{count}} నంబర్ మార్పులు',
+  },
   emptyQueues: 'పని మిగలనివి',
   auctions: {
     title: 'నేటి వేలాలు',

@@ -4,7 +4,7 @@ export const records = {
   ledgerCheck: {
     pending: 'ఖాతాల తనిఖీ ప్రతి రాత్రి జరుగుతుంది. మొదటి తనిఖీ ఇంకా జరగలేదు.',
     passed: 'అన్ని ఖాతాలు సరిపోయాయి',
-    checkedAt: 'ప్రతి రాత్రి తనిఖీ. చివరిసారి: {{checkedAt, dateTime}}',
+    checkedAt: 'ప్రతి రాత్రి తనిఖీ. చివరిసారి: {{checkedAt, date}}',
   },
   exports: {
     title: 'Excel జాబితాలు',

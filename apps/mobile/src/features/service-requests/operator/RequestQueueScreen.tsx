@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppLanguage } from '../../../session';
 import { Chip, FilterTabs, ListRow, ListScreen, Row, SearchField, type Option } from '../../../ui';
 import { BranchFilter } from '../../branches/BranchFilter';
+import { useBranchFilter } from '../../branches/use-branch-filter';
 import { useSearch } from '../../subscribers/use-search';
 import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
 import { describeSubject, isAwaitingRecipient } from '../describe-request';
@@ -18,7 +19,7 @@ import { useRequestQueue } from './queries';
 export function RequestQueueScreen() {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<RequestQueueFilter>('Waiting');
-  const [branchId, setBranchId] = useState<string>();
+  const [branchId, setBranchId] = useBranchFilter();
   const { search, fieldProps, empty } = useSearch({
     illustration: 'inbox',
     title: t('serviceRequests.operator.emptyTitle'),
