@@ -7,17 +7,15 @@ export const groupImports = {
   },
   terms: {
     introduction: 'For a group that is already running. Copy its terms from the chit agreement.',
-    planNameHint: 'If a plan with these terms exists, the group goes under it.',
+    planNameHint: 'An existing plan with the same terms is reused.',
     startDateHint: 'The date on which the first instalment was due.',
     edit: 'Change terms',
   },
   sheet: {
     title: 'One row for each ticket',
     message: 'Fill in the template, or use your own sheet with these headings.',
-    holderColumns:
-      'Write Foreman for a company ticket. Leave name and mobile empty for a vacant one.',
-    prizeColumns:
-      'Only for tickets that have won: the month’s number, the discount, and Yes or No.',
+    holderColumns: 'Write Foreman for a company ticket. A vacant one has no name or mobile.',
+    prizeColumns: 'For winners only: the month’s number, the discount, and Yes or No.',
     paidColumn: 'All the money received on the ticket so far, without dividends.',
     shareTemplate: 'Share the template',
     choose: 'Choose the sheet',

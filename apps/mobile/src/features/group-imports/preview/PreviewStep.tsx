@@ -45,7 +45,7 @@ export function PreviewStep({ input, group, onBack, onImported }: PreviewStepPro
       }
     >
       <PreviewSummary terms={input.terms} group={group} />
-      <PreviewTotals group={group} totalPaidPaise={totalPaidPaise} />
+      <PreviewTotals terms={input.terms} group={group} totalPaidPaise={totalPaidPaise} />
       <RowSection
         title={t('groupImports.preview.months')}
         emptyText={t('groupImports.preview.noMonths')}

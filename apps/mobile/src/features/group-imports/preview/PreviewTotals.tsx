@@ -1,15 +1,17 @@
 import { formatRupees, sumPaise } from '@chit/domain';
+import { formatPercent } from '@chit/locales';
 import { useTranslation } from 'react-i18next';
 
 import { Card, DetailRow, Divider } from '../../../ui';
-import type { PreviewGroup } from '../queries';
+import type { ImportTerms, PreviewGroup } from '../queries';
 
 interface PreviewTotalsProps {
+  terms: ImportTerms;
   group: PreviewGroup;
   totalPaidPaise: number;
 }
 
-export function PreviewTotals({ group, totalPaidPaise }: PreviewTotalsProps) {
+export function PreviewTotals({ terms, group, totalPaidPaise }: PreviewTotalsProps) {
   const { t } = useTranslation();
   const heldTickets = group.tickets.filter(({ isVacant }) => !isVacant);
   const arrearsPaise = sumPaise(heldTickets.map((ticket) => ticket.arrearsPaise));
@@ -35,6 +37,10 @@ export function PreviewTotals({ group, totalPaidPaise }: PreviewTotalsProps) {
       <DetailRow
         label={t(group.isNewPlan ? 'plans.newPlan' : 'groupImports.preview.existingPlan')}
         value={group.planName}
+      />
+      <DetailRow
+        label={t('plans.terms.commission')}
+        value={formatPercent(terms.commissionBasisPoints)}
       />
     </Card>
   );
