@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { TapListener } from '../../device';
@@ -6,6 +6,8 @@ import { useMarkAlertRead } from './queries';
 
 /** Opens an alert's screen and marks it read. Offline, the screen opens and it stays unread. */
 export function useOpenAlert(): TapListener {
+  // The module-level `router` throws during the first render, when a launch tap is delivered.
+  const router = useRouter();
   const { mutate: markRead } = useMarkAlertRead();
 
   return useCallback(
@@ -13,6 +15,6 @@ export function useOpenAlert(): TapListener {
       if (alertId !== undefined) markRead({ path: { alertId } });
       router.navigate(path);
     },
-    [markRead],
+    [markRead, router],
   );
 }

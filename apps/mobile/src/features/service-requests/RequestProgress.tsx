@@ -7,7 +7,12 @@ import { Card, Divider, Stack, StatusTimeline, Text, type TimelineStep } from '.
 import { isAwaitingRecipient } from './describe-request';
 import type { ServiceRequest } from './queries';
 
-function useSteps(request: ServiceRequest): TimelineStep[] {
+interface RequestProgressProps {
+  request: ServiceRequest;
+  isRecipient?: boolean;
+}
+
+function useSteps({ request, isRecipient }: RequestProgressProps): TimelineStep[] {
   const { t } = useTranslation();
   const { language } = useAppLanguage();
   const { acceptedAt, reviewStartedAt, closedAt, rejectionCause, targetPhone } = request;
@@ -30,28 +35,33 @@ function useSteps(request: ServiceRequest): TimelineStep[] {
     steps.push({ title, subtitle: formatInstant(acceptedAt), state: 'done' });
   }
   if (isAwaitingRecipient(request) && targetPhone !== null) {
-    const title = t('serviceRequests.steps.awaitingRecipient');
+    const title = t(
+      isRecipient ? 'serviceRequests.answerNeeded' : 'serviceRequests.steps.awaitingRecipient',
+    );
     steps.push({ title, subtitle: formatPhoneNumber(targetPhone), state: 'current' });
   }
   if (closedAt === null) {
+    steps.push(
+      {
+        title: t(`serviceRequests.steps.${reviewStartedAt === null ? 'review' : 'inReview'}`),
+        subtitle: formatInstant(reviewStartedAt),
+        state: isAwaitingRecipient(request) && reviewStartedAt === null ? 'upcoming' : 'current',
+      },
+      { title: t(`ui.serviceRequestType.${request.type}`), state: 'upcoming' },
+    );
+  } else {
     steps.push({
-      title: t(`serviceRequests.steps.${reviewStartedAt === null ? 'review' : 'inReview'}`),
-      subtitle: formatInstant(reviewStartedAt),
-      state: isAwaitingRecipient(request) && reviewStartedAt === null ? 'upcoming' : 'current',
+      title: t(`serviceRequests.outcomes.${rejectionCause ?? request.type}`),
+      subtitle: request.rejectionReason ?? formatInstant(closedAt),
+      state: rejectionCause === null ? 'done' : 'failed',
     });
   }
-  const closedState = rejectionCause === null ? 'done' : 'failed';
-  steps.push({
-    title: t(`serviceRequests.outcomes.${rejectionCause ?? request.type}`),
-    subtitle: request.rejectionReason ?? formatInstant(closedAt),
-    state: closedAt === null ? 'upcoming' : closedState,
-  });
   return steps;
 }
 
-export function RequestProgress({ request }: { request: ServiceRequest }) {
+export function RequestProgress({ request, isRecipient }: RequestProgressProps) {
   const { t } = useTranslation();
-  const steps = useSteps(request);
+  const steps = useSteps({ request, isRecipient });
 
   return (
     <Card>

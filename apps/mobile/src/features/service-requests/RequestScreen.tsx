@@ -44,7 +44,7 @@ export function RequestScreen() {
         <>
           <RequestCard request={request} />
           {isAwaitingRecipient(request) && <OfferNotice isRecipient={isRecipient} />}
-          <RequestProgress request={request} />
+          <RequestProgress request={request} isRecipient={isRecipient} />
           {request.closedAt === null && (
             <Notice message={t(`serviceRequests.effects.${request.type}`)} />
           )}

@@ -3,10 +3,13 @@ import type { Translator } from '@chit/locales';
 
 import type { RequestSummary } from './queries';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type TicketName = Pick<RequestSummary, 'planName' | 'groupCode' | 'ticketNumber'>;
 
 export function describeTicket(t: Translator, { planName, groupCode, ticketNumber }: TicketName) {
-  return `${planName} · ${groupCode} · ${t('ui.ticket', { ticketNumber })}`;
+  const ticketLabel = t('ui.ticket', { ticketNumber }).replaceAll(' ', NO_BREAK_SPACE);
+  return `${planName} · ${groupCode} · ${ticketLabel}`;
 }
 
 /** The request's ticket, or its new number. */

@@ -26,6 +26,8 @@ export function BranchLocatorScreen() {
 
   return (
     <ListScreen
+      // The list reorders rows only visually. Remounting gives screen readers the new order too.
+      key={coordinates ? 'byDistance' : 'byCity'}
       title={t('settings.more.branches')}
       query={{
         ...query,

@@ -50,7 +50,7 @@ export async function findSecuredTicket(context: Context, pledgedMembershipId: s
   return pledge === undefined ? null : getTicket(context, pledge.membershipId);
 }
 
-/** Her open tickets, each with what prevents a request of `type` on it, if anything. */
+/** Her open tickets, eligible ones first, each with what prevents a request of `type` on it. */
 export async function listTicketOptions(context: Context, userId: string, type: TicketRequestType) {
   const tickets = await selectTickets(context)
     .select(({ exists, selectFrom }) =>
@@ -69,10 +69,14 @@ export async function listTicketOptions(context: Context, userId: string, type: 
     .orderBy('groups.code')
     .orderBy('memberships.ticketNumber')
     .execute();
-  return tickets.map((ticket) => ({
+  const options = tickets.map((ticket) => ({
     ...ticket,
     refusal: ticket.hasWaitingRequest
       ? ('REQUEST_ALREADY_OPEN' as const)
       : getTicketRequestRefusal(type, ticket),
   }));
+  return [
+    ...options.filter(({ refusal }) => refusal === null),
+    ...options.filter(({ refusal }) => refusal !== null),
+  ];
 }

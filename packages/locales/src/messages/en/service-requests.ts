@@ -77,7 +77,7 @@ export const serviceRequests = {
     waiting: 'Waiting',
     emptyTitle: 'No requests here',
     emptyMessage: 'Transfers, pledge releases and number changes appear here.',
-    securedTicket: 'Surety for this prized ticket',
+    securedTicket: 'Pledged as surety for',
     startReview: 'Mark as in review',
     complete: 'Mark Done',
     confirmTitles: {
