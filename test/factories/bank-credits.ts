@@ -17,17 +17,21 @@ export interface StatementLine {
   text?: string;
   /** DD/MM/YYYY. */
   date?: string;
+  chequeNumber?: string;
   balancePaise?: number;
 }
 
 export function buildStatement(lines: StatementLine[]): string {
-  const rows = lines.map(({ date = '09/01/2027', bankReference, text = 'PAYER', ...amounts }) => [
+  const rows = lines.map(({ date = '09/01/2027', bankReference, text = 'PAYER', ...line }) => [
     date,
     bankReference === undefined ? text : `UPI/${bankReference}/${text}`,
-    amounts.amountPaise / 100,
-    amounts.balancePaise === undefined ? '' : amounts.balancePaise / 100,
+    line.chequeNumber ?? '',
+    line.amountPaise / 100,
+    line.balancePaise === undefined ? '' : line.balancePaise / 100,
   ]);
-  return ['Date,Narration,Credit,Balance', ...rows.map((row) => row.join(','))].join('\n');
+  return ['Date,Narration,Cheque No,Credit,Balance', ...rows.map((row) => row.join(','))].join(
+    '\n',
+  );
 }
 
 /** A Pending payment with a new UTR, and the statement line that matches it. */

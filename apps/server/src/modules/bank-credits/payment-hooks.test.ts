@@ -91,6 +91,17 @@ describe('a manual confirmation', () => {
     expect(await searchCredits(server, 'CANARA', 'Matched')).toMatchObject([{ payment: { id } }]);
   });
 
+  test('of a cheque makes the row with its number in the cheque column already known', async () => {
+    const cheque = { method: 'Cheque', chequeNumber: '000518', chequeBankName: 'Canara Bank' };
+    await confirmAsOperator(server, await createPayment(), cheque);
+
+    const result = await importStatement(server, [
+      { text: 'BY CLEARING', chequeNumber: '0000000000000518', amountPaise },
+    ]);
+
+    expect(result).toMatchObject({ knownCount: 1, reviewCount: 0 });
+  });
+
   test('refuses either number of a posted row that has two possible references', async () => {
     const { reference } = await createPayment();
     await importStatement(server, [

@@ -59,7 +59,7 @@ export async function linkReceivedCredit(transaction: Transaction, payment: Paym
   const condition =
     chequeNumber === null
       ? buildBankReferenceCondition(bankReference)
-      : sql<boolean>`narration like ${buildContainsPattern(chequeNumber)}`;
+      : sql<boolean>`coalesce(cheque_number, narration) like ${buildContainsPattern(chequeNumber)}`;
   const credits = await selectUnmatchedCredits(transaction, payment).where(condition).execute();
   for (const credit of credits) {
     const match = decideMatch(credit, await loadCreditEvidence(transaction, credit));

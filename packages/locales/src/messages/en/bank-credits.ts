@@ -73,7 +73,7 @@ export const bankCredits = {
   signal: { Reference: 'Reference', UpiAddress: 'UPI ID', Name: 'Name', Amount: 'Amount' },
   assign: {
     title: 'Find payer',
-    started: 'Started {{amountPaise, rupees}}',
+    started: 'Paying {{amountPaise, rupees}}',
     due: 'Owes {{amountPaise, rupees}}',
     action: 'Assign',
     sheetTitle: 'Assign this credit?',

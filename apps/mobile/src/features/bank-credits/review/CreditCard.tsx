@@ -29,7 +29,7 @@ export function CreditCard({ credit, onAssign }: CreditCardProps) {
           <LikelyPayerRow key={payer.membershipId} payer={payer} onAssign={() => onAssign(payer)} />
         ))}
       {credit.state !== 'Matched' && (
-        <Row justify="between" padding="xs" wrap>
+        <Row justify="between" gap="none" paddingX="lg" wrap>
           <IgnoreButton credit={credit} />
           {isAssignable && (
             <Button

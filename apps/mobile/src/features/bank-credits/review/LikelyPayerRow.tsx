@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ListRow, Row, TicketBadge } from '../../../ui';
+import { Button, Chip, ListRow, Row, SPACING, TicketBadge } from '../../../ui';
 import type { LikelyPayer } from '../queries';
 
 interface LikelyPayerRowProps {
@@ -19,15 +19,21 @@ export function LikelyPayerRow({ payer, onAssign }: LikelyPayerRowProps) {
   );
 
   return (
-    <ListRow
-      leading={<TicketBadge ticketNumber={payer.ticketNumber} />}
-      title={name}
-      subtitle={`${payer.groupCode} · ${expectation}`}
-      trailing={
-        <Button compact label={label} accessibilityLabel={`${label}: ${name}`} onPress={onAssign} />
-      }
-    >
-      <Row gap="xs" wrap>
+    <>
+      <ListRow
+        leading={<TicketBadge ticketNumber={payer.ticketNumber} />}
+        title={name}
+        subtitle={`${payer.groupCode} · ${expectation}`}
+        trailing={
+          <Button
+            compact
+            label={label}
+            accessibilityLabel={`${label}: ${name}`}
+            onPress={onAssign}
+          />
+        }
+      />
+      <Row gap="xs" paddingX="lg" wrap style={{ marginBottom: SPACING.md }}>
         {payer.signals.map((signal) => (
           <Chip
             key={signal}
@@ -37,6 +43,6 @@ export function LikelyPayerRow({ payer, onAssign }: LikelyPayerRowProps) {
           />
         ))}
       </Row>
-    </ListRow>
+    </>
   );
 }

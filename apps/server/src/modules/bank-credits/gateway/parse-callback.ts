@@ -88,6 +88,7 @@ export function parseCallback(body: Buffer): GatewayTransfer | null {
     bankReferences: bankReference === null ? [] : [bankReference],
     narration: buildNarration([payment.description, ...notes, payerUpiAddress]),
     payerUpiAddress,
+    chequeNumber: null,
     balancePaise: null,
   };
 }

@@ -75,7 +75,7 @@ async function storeNewCredits(transaction: Transaction, batch: ImportBatchPaylo
     .execute();
   const newRows = await filterNewRows(transaction, rows);
   const columns = sql`import_id, row_number, date, amount_paise, bank_references, narration,
-    payer_upi_address, balance_paise, transfer_key`;
+    cheque_number, payer_upi_address, balance_paise, transfer_key`;
   await sql`
     insert into bank_credits (${columns}, imported_by, created_at)
     select ${columns}, ${createdBy}, ${transaction.clock.getTime()} from statement_rows

@@ -11,9 +11,10 @@ type PaymentIdentifiers = Pick<
   'reference' | 'claimedBankReference' | 'bankReference' | 'chequeNumber'
 >;
 
-/** A cleared cheque has no bank reference, and its narration can pad its number with zeros. */
-function findChequeNumbers({ bankReferences, narration }: Transfer): string[] {
+/** A cleared cheque has no bank reference, and its number is in a column or in the narration. */
+function findChequeNumbers({ bankReferences, chequeNumber, narration }: Transfer): string[] {
   if (bankReferences.length > 0) return [];
+  if (chequeNumber !== null) return [chequeNumber];
   return Array.from(narration.matchAll(/(?<!\d)0*(\d{6})(?!\d)/g), ([, digits = '']) => digits);
 }
 

@@ -46,6 +46,11 @@ export function findBankReferences(
   ]);
 }
 
+/** Banks pad the six digits of a cheque number with zeros. */
+export function findChequeNumber({ cheque = '', reference = '' }: StatementCells): string | null {
+  return /^0*(?!0{6})(\d{6})$/.exec(cheque || reference)?.[1] ?? null;
+}
+
 function removeZeroPadding(text = ''): string {
   return text.replace(/^0+(?=\d{12}$|[a-z]\w{15}$)/i, '');
 }

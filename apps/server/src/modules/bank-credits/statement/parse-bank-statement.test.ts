@@ -47,6 +47,7 @@ test('parseBankStatement resolves to credits with every field', async () => {
       date: '2027-01-05',
       amountPaise: 6_500_00,
       bankReferences: ['700534340000'],
+      chequeNumber: null,
       narration: 'UPI/700534340000/P4W8N2RT/payerh@okaxis/Axis Bank',
       payerUpiAddress: 'payerh@okaxis',
       balancePaise: 1_06_500_00,

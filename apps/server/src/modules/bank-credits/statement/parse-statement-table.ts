@@ -7,7 +7,7 @@ import {
   parseSignedAmountCell,
 } from '../../../spreadsheets/number-cell.ts';
 import { createCellProblem, type CellProblem, type Table } from '../../../spreadsheets/table.ts';
-import { findBankReferences } from './bank-references.ts';
+import { findBankReferences, findChequeNumber } from './bank-references.ts';
 import { readCreditAmount, type InvalidCell } from './credit-amount.ts';
 import type { StatementCells, StatementColumn, StatementRow } from './statement-layout.ts';
 import { listTransactionRows, MAXIMUM_NARRATION_LENGTH } from './transaction-rows.ts';
@@ -20,6 +20,8 @@ export interface StatementCredit {
   amountPaise: number;
   /** In upper case, most trustworthy first. Empty for a credit such as a cash deposit. */
   bankReferences: string[];
+  /** From the cheque or reference column. */
+  chequeNumber: string | null;
   narration: string;
   payerUpiAddress: string | null;
   /** Negative when the account is overdrawn. */
@@ -107,6 +109,7 @@ function parseCreditRow(
     date,
     amountPaise,
     bankReferences,
+    chequeNumber: findChequeNumber(cells),
     narration,
     payerUpiAddress: findUpiAddress(cells.payerUpiAddress, narration),
     balancePaise: isBlankCell(cells.balance) ? null : balancePaise,

@@ -77,6 +77,7 @@ const COLUMN_NAMES = {
     'Reference',
     'Transaction Reference',
   ],
+  cheque: ['Cheque No', 'CHQNO', 'Cheque Details', 'Instrument No'],
   status: ['Transaction Status', 'Payment Status', 'Status'],
   payerName: ['Payer Name', 'Customer Name', 'Remitter Name', 'Payer'],
   payerUpiAddress: [
