@@ -16,12 +16,13 @@ async function createFileStore(options: Configuration['fileStorage']): Promise<F
 }
 
 export async function createProductionAdapters(configuration: Configuration): Promise<Adapters> {
+  const logger = createLogger(configuration.logLevel);
   return {
     clock: systemClock,
-    logger: createLogger(configuration.logLevel),
+    logger,
     codeSender: createMsg91CodeSender(configuration.msg91),
     pushSender: createExpoPushSender(configuration.expoPush),
-    mailSender: createSmtpMailSender(configuration.smtp),
+    mailSender: createSmtpMailSender(configuration.smtp, logger),
     fileStore: await createFileStore(configuration.fileStorage),
   };
 }

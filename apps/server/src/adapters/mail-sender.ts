@@ -13,5 +13,6 @@ export interface MailMessage {
 }
 
 export interface MailSender {
+  /** Rejects so that the calling job is retried, unless the recipient is refused permanently. */
   sendMail(message: MailMessage): Promise<void>;
 }

@@ -1,4 +1,7 @@
 import { createTransport } from 'nodemailer';
+import type { Logger } from 'pino';
+import Type from 'typebox';
+import Value from 'typebox/value';
 
 import { callService } from './call-service.ts';
 import type { MailSender } from './mail-sender.ts';
@@ -18,7 +21,13 @@ export interface SmtpOptions {
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
-export function createSmtpMailSender(options: SmtpOptions): MailSender {
+/** Nodemailer's error for a permanent (5xx) reply to the recipient's address. */
+const RecipientRefusal = Type.Object({
+  command: Type.Literal('RCPT TO'),
+  responseCode: Type.Integer({ minimum: 500 }),
+});
+
+export function createSmtpMailSender(options: SmtpOptions, logger: Logger): MailSender {
   const { host, port, security, credentials, from, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   const transport = createTransport({
     host,
@@ -38,9 +47,14 @@ export function createSmtpMailSender(options: SmtpOptions): MailSender {
     async sendMail({ to, subject, text, html, attachments }) {
       // Nodemailer parses a string as an address list; the object form is always one recipient.
       const recipient = { name: '', address: to };
-      await callService('SMTP delivery', () =>
-        transport.sendMail({ from, to: recipient, subject, text, html, attachments }),
-      );
+      await callService('SMTP delivery', async () => {
+        try {
+          await transport.sendMail({ from, to: recipient, subject, text, html, attachments });
+        } catch (error) {
+          if (!Value.Check(RecipientRefusal, error)) throw error;
+          logger.warn({ responseCode: error.responseCode }, 'SMTP server refused the recipient');
+        }
+      });
     },
   };
 }
