@@ -28,6 +28,7 @@ import { getBalance } from '../ledger/balances.ts';
 import { verifyLedger } from '../ledger/verify-ledger.ts';
 import { getMembership } from '../memberships/get-membership.ts';
 import { reversePayment } from '../payments/reverse-payment.ts';
+import { getDefaulter } from './get-defaulter.ts';
 
 const server = await setUpTestServer();
 const operator = await createOperator(server);
@@ -87,6 +88,18 @@ test('refuses a second notice', async () => {
   const response = await submitNotice(member);
 
   expect(response.error.code).toBe('ALREADY_HANDLED');
+});
+
+test('withdraws the notice when she pays its amount, though a later instalment is Overdue', async () => {
+  const { group, member } = await createGroupWithDefaulter(server, { ageDays: 35 });
+  await settleNextMonth(server, group.id, { method: 'VacantTicket', winnerTicketNumber: 3 });
+  advanceDays(server, 3);
+  await submitNotice(member);
+  advanceDays(server, 6);
+
+  await createConfirmedPayment(server, member.membershipId, { amountPaise: 8_500_00 });
+
+  expect((await getDefaulter(server.context, member.membershipId)).stage).toBe('NoticeNeeded');
 });
 
 test('withdraws the notice when she pays', async () => {

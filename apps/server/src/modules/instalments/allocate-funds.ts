@@ -16,7 +16,8 @@ export async function allocateFunds(transaction: Transaction, membershipId: stri
   ]);
   const instalments = await transaction.database
     .selectFrom('instalments')
-    .select(['monthNumber', 'dueDate', 'netPaise', 'paidPaise'])
+    .innerJoin('memberships', 'memberships.id', 'instalments.membershipId')
+    .select(['monthNumber', 'dueDate', 'netPaise', 'removalNoticeAt'])
     .where('membershipId', '=', membershipId)
     .orderBy('monthNumber')
     .execute();
@@ -36,17 +37,18 @@ export async function allocateFunds(transaction: Transaction, membershipId: stri
       and instalments.paid_paise <> allocation.paid_paise
   `.execute(transaction.database);
 
-  const today = toBusinessDate(transaction.clock.getTime());
-  const hasOverdueInstalment = instalments.some(
-    ({ netPaise, dueDate }, index) =>
-      allocationsPaise[index] !== netPaise && isOverdue(dueDate, today),
+  // A removal notice demands what was Overdue on its date. Later arrears need a new notice.
+  const isNoticeUnpaid = instalments.some(
+    ({ netPaise, dueDate, removalNoticeAt }, index) =>
+      removalNoticeAt !== null &&
+      allocationsPaise[index] !== netPaise &&
+      isOverdue(dueDate, toBusinessDate(removalNoticeAt)),
   );
   await transaction.database
     .updateTable('memberships')
     .set({
       excessPaise: fundsPaise - sumPaise(allocationsPaise),
-      // Clearing the arrears withdraws a removal notice.
-      ...(!hasOverdueInstalment && { removalNoticeAt: null }),
+      ...(!isNoticeUnpaid && { removalNoticeAt: null }),
     })
     .where('id', '=', membershipId)
     .execute();
