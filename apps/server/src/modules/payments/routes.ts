@@ -23,6 +23,9 @@ import { claimBankReference, reportPaymentAttempt } from './report-payment.ts';
 import { PaymentPage, PaymentResponse } from './schemas.ts';
 import { startPayment } from './start-payment.ts';
 
+/** A guessed UTR would confirm her payment with another person's unmatched bank credit. */
+const BANK_REFERENCE_RATE_LIMIT = { max: 30, timeWindow: '1 hour' };
+
 export function registerPaymentRoutes(app: App, context: Context): void {
   app.get(
     '/groups/:groupId/join-quote',
@@ -123,7 +126,7 @@ export function registerPaymentRoutes(app: App, context: Context): void {
   app.put(
     '/payments/:paymentId/bank-reference',
     {
-      config: { access: 'owner' },
+      config: { access: 'owner', rateLimit: BANK_REFERENCE_RATE_LIMIT },
       schema: {
         params: PaymentParameters,
         body: BankReferenceInput,

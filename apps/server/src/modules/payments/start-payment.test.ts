@@ -1,3 +1,4 @@
+import { createBankReference } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
@@ -182,4 +183,16 @@ test('refuses a UTR of 11 digits', async () => {
   });
 
   expect(response.error.code).toBe('BANK_REFERENCE_INVALID');
+});
+
+test('refuses her 31st UTR within an hour', async () => {
+  const { member } = await createGroupWithDues(server);
+  const path = `/payments/${(await createPendingPayment(server, member)).id}/bank-reference`;
+  for (let claimCount = 0; claimCount < 30; claimCount += 1) {
+    await member.api.put(path, { bankReference: createBankReference() });
+  }
+
+  const response = await member.api.put(path, { bankReference: createBankReference() });
+
+  expect(response.status).toBe(429);
 });
