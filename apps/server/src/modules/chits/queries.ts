@@ -3,6 +3,7 @@ import { isUnconfirmed, toBusinessDate, UNCONFIRMED_PAYMENT_STATES } from '@chit
 import type { Context } from '../../context.ts';
 import { findNextGroupAuction } from '../auctions/summaries.ts';
 import { listMembershipCertificates } from '../certificates/queries.ts';
+import { listInstalments } from '../instalments/queries.ts';
 import {
   listPayments,
   MAXIMUM_TICKET_PAYMENT_COUNT,
@@ -13,16 +14,6 @@ import { getOwnChit, selectChits } from './select-chits.ts';
 import { summarizeChit } from './summarize-chit.ts';
 
 export type Chit = Awaited<ReturnType<typeof listChits>>['chits'][number];
-
-async function listInstalments(context: Context, membershipIds: string[]) {
-  if (membershipIds.length === 0) return [];
-  return context.database
-    .selectFrom('instalments')
-    .selectAll()
-    .where('membershipId', 'in', membershipIds)
-    .orderBy('monthNumber')
-    .execute();
-}
 
 function listUnconfirmedPayments(context: Context, userId: string) {
   return selectPaymentSummaries(context)

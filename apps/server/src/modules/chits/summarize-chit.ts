@@ -1,19 +1,15 @@
 import {
-  allocatePayments,
   getCurrentMonthNumber,
-  getInstalmentState,
   getNextInstalment,
   sumPaise,
   type InstalmentState,
   type PaymentState,
 } from '@chit/domain';
-import type { Selectable } from 'kysely';
 
-import type { Instalments } from '../../database/schema.generated.ts';
+import { addInstalmentStates, type Instalment } from '../instalments/instalment-states.ts';
 import type { ChitPhase } from './schemas.ts';
 import type { ChitRow } from './select-chits.ts';
 
-type Instalment = Selectable<Instalments>;
 type UnconfirmedPayment = { state: PaymentState; amountPaise: number };
 
 function getPhase({ removedAt, groupStatus }: ChitRow): ChitPhase {
@@ -28,25 +24,8 @@ function getPhase({ removedAt, groupStatus }: ChitRow): ChitPhase {
   }
 }
 
-function sumPayments(payments: UnconfirmedPayment[]): number {
-  return sumPaise(payments.map(({ amountPaise }) => amountPaise));
-}
-
 function countInState(instalments: { state: InstalmentState }[], state: InstalmentState): number {
   return instalments.filter((instalment) => instalment.state === state).length;
-}
-
-/** Only the instalments that `pendingPaise` reaches, oldest first, are Pending. */
-function addInstalmentStates(instalments: Instalment[], pendingPaise: number, today: string) {
-  const allocationsPaise = allocatePayments(
-    pendingPaise,
-    instalments.map(({ outstandingPaise }) => outstandingPaise),
-  );
-  return instalments.map((instalment, index) => {
-    const hasPendingPayment = allocationsPaise[index] !== 0;
-    const state = getInstalmentState({ ...instalment, hasPendingPayment }, today);
-    return { ...instalment, state };
-  });
 }
 
 /** Adds what depends on the date and on unconfirmed payments. Instalments are oldest first. */
@@ -54,9 +33,8 @@ export function summarizeChit<Payment extends UnconfirmedPayment>(
   chit: ChitRow & { instalments: Instalment[]; unconfirmedPayments: Payment[] },
   today: string,
 ) {
-  const pendingPayments = chit.unconfirmedPayments.filter(({ state }) => state === 'Pending');
-  const instalments = addInstalmentStates(chit.instalments, sumPayments(pendingPayments), today);
-  const unconfirmedPaise = sumPayments(chit.unconfirmedPayments);
+  const instalments = addInstalmentStates(chit.instalments, chit.unconfirmedPayments, today);
+  const unconfirmedPaise = sumPaise(chit.unconfirmedPayments.map(({ amountPaise }) => amountPaise));
   const hasEnded = chit.endedAt !== null;
   const owedInstalments = instalments.filter(({ outstandingPaise }) => outstandingPaise > 0);
 

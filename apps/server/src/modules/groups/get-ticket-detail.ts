@@ -1,26 +1,14 @@
-import { getInstalmentState, toBusinessDate } from '@chit/domain';
+import { toBusinessDate } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { readSnapshot } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
 import { listMembershipCertificates } from '../certificates/queries.ts';
+import { addInstalmentStates } from '../instalments/instalment-states.ts';
+import { listInstalments } from '../instalments/queries.ts';
 import { listPayments, MAXIMUM_TICKET_PAYMENT_COUNT } from '../payments/list-payments.ts';
 import { getGroup } from './get-group.ts';
 import { selectRosterEntries } from './roster.ts';
-
-async function listInstalments(context: Context, membershipId: string, hasPendingPayment: boolean) {
-  const instalments = await context.database
-    .selectFrom('instalments')
-    .selectAll()
-    .where('membershipId', '=', membershipId)
-    .orderBy('monthNumber', 'desc')
-    .execute();
-  const today = toBusinessDate(context.clock.getTime());
-  return instalments.map((instalment) => ({
-    ...instalment,
-    state: getInstalmentState({ ...instalment, hasPendingPayment }, today),
-  }));
-}
 
 function findPrize(context: Context, membershipId: string) {
   return context.database
@@ -41,13 +29,14 @@ export function getTicketDetail(context: Context, membershipId: string) {
       membershipId,
       limit: MAXIMUM_TICKET_PAYMENT_COUNT,
     });
-    const hasPendingPayment = payments.some(({ state }) => state === 'Pending');
+    const instalments = await listInstalments(snapshot, [membershipId]);
+    const today = toBusinessDate(context.clock.getTime());
     return {
       ...ticket,
       payments,
       group: await getGroup(snapshot, ticket.groupId),
       prize: (await findPrize(snapshot, membershipId)) ?? null,
-      instalments: await listInstalments(snapshot, membershipId, hasPendingPayment),
+      instalments: addInstalmentStates(instalments, payments, today).toReversed(),
       certificates: await listMembershipCertificates(snapshot, ticket),
     };
   });

@@ -3,6 +3,17 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 
+/** Oldest first. */
+export async function listInstalments(context: Context, membershipIds: string[]) {
+  if (membershipIds.length === 0) return [];
+  return context.database
+    .selectFrom('instalments')
+    .selectAll()
+    .where('membershipId', 'in', membershipIds)
+    .orderBy('monthNumber')
+    .execute();
+}
+
 /** What a membership still owes, with its open instalments, oldest first. */
 export async function getDues(context: Context, membershipId: string) {
   const instalments = await context.database
