@@ -47,8 +47,8 @@ export function BankAccountReviewScreen() {
 
 function ReviewContent({ subscriber }: { subscriber: Subscriber }) {
   const { t } = useTranslation();
-  const { bankAccount, name } = subscriber;
-  const canSignIn = !subscriber.isImported && subscriber.deletedAt === null;
+  const { bankAccount, name, isImported } = subscriber;
+  const canSignIn = !isImported && subscriber.deletedAt === null;
   const openEntryForm = () => router.push(`/operator/bank-accounts/${subscriber.id}/enter`);
 
   if (bankAccount === null) {
@@ -58,7 +58,9 @@ function ReviewContent({ subscriber }: { subscriber: Subscriber }) {
         title={t('bankAccounts.review.missingTitle')}
         message={canSignIn ? t('bankAccounts.review.missingMessage', { name }) : undefined}
         action={
-          canSignIn ? undefined : { label: t('bankAccounts.form.addTitle'), onPress: openEntryForm }
+          isImported
+            ? { label: t('bankAccounts.form.addTitle'), onPress: openEntryForm }
+            : undefined
         }
       />
     );
@@ -70,7 +72,7 @@ function ReviewContent({ subscriber }: { subscriber: Subscriber }) {
       <Card>
         <BankAccountDetails bankAccount={bankAccount} />
       </Card>
-      {!canSignIn && (
+      {isImported && (
         <Button
           variant="secondary"
           label={t('bankAccounts.form.changeTitle')}

@@ -48,7 +48,8 @@ create index sessions_user on sessions (user_id);
 create table code_attempts (
   phone text primary key,
   failure_count integer not null default 0 check (failure_count >= 0),
-  locked_until timestamptz
+  -- From this time failure_count counts as zero, which also ends a lockout.
+  failures_expire_at timestamptz
 );
 
 create table one_time_codes (

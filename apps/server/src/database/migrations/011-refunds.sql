@@ -15,6 +15,8 @@ create table refunds (
   membership_id uuid references memberships,
   payment_id uuid unique references payments,
   source_id uuid not null generated always as (coalesce(payment_id, membership_id)) stored,
+  -- The payee, who keeps the voucher after a transfer of her ticket. Null for the foreman.
+  user_id uuid references users,
   amount_paise bigint not null check (amount_paise > 0),
   -- Null for a deleted user, whose money returns to the account that it came from.
   account_number_last_four text,

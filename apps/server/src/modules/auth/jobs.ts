@@ -15,7 +15,9 @@ export async function deleteExpiredCredentials({ clock, database }: Context): Pr
   await database
     .deleteFrom('codeAttempts')
     .where('phone', 'not in', database.selectFrom('oneTimeCodes').select('phone'))
-    .where((builder) => builder('lockedUntil', 'is', null).or('lockedUntil', '<', new Date(nowMs)))
+    .where((builder) =>
+      builder('failuresExpireAt', 'is', null).or('failuresExpireAt', '<', new Date(nowMs)),
+    )
     .execute();
   await database
     .deleteFrom('sessions')

@@ -1,11 +1,14 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
-import { calculateCodeHmac, createLockoutError, lockCodeAttempts } from './code-attempts.ts';
+import {
+  calculateCodeHmac,
+  clearFailures,
+  lockCodeAttempts,
+  recordFailure,
+} from './code-attempts.ts';
 
 const CODE_LIFETIME_MS = 5 * 60_000;
-const MAXIMUM_FAILURE_COUNT = 5;
-const LOCKOUT_DURATION_MS = 15 * 60_000;
 
 interface CodeProof {
   phone: string;
@@ -25,30 +28,6 @@ async function markCodeUsed(transaction: Transaction, { phone, code }: CodeProof
   return { isCorrect: numUpdatedRows > 0 };
 }
 
-async function updateAttempts(
-  transaction: Transaction,
-  phone: string,
-  attempts: { failureCount: number; lockedUntil?: Date },
-): Promise<void> {
-  await transaction.database
-    .updateTable('codeAttempts')
-    .set(attempts)
-    .where('phone', '=', phone)
-    .execute();
-}
-
-async function recordFailure(transaction: Transaction, phone: string, failureCount: number) {
-  if (failureCount < MAXIMUM_FAILURE_COUNT) {
-    await updateAttempts(transaction, phone, { failureCount });
-    return new ApiError('CODE_INCORRECT', 'code is wrong, used or expired', {
-      remainingAttemptCount: MAXIMUM_FAILURE_COUNT - failureCount,
-    });
-  }
-  const lockedUntil = new Date(transaction.clock.getTime().getTime() + LOCKOUT_DURATION_MS);
-  await updateAttempts(transaction, phone, { failureCount: 0, lockedUntil });
-  return createLockoutError(lockedUntil);
-}
-
 /**
  * Runs `command` if the code is correct, in the transaction that uses the code up. A refused
  * command therefore leaves the code valid.
@@ -66,7 +45,7 @@ export async function redeemCode<Result>(
     const { failureCount } = await lockCodeAttempts(transaction, proof.phone);
     const { isCorrect } = await markCodeUsed(transaction, proof);
     if (!isCorrect) return recordFailure(transaction, proof.phone, failureCount + 1);
-    await updateAttempts(transaction, proof.phone, { failureCount: 0 });
+    await clearFailures(transaction, proof.phone);
     return command(transaction);
   });
   if (outcome instanceof ApiError) throw outcome;

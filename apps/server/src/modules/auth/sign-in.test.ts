@@ -141,6 +141,16 @@ describe('lockout', () => {
     expect(response.status).toBe(200);
   });
 
+  test('does not count wrong codes from 15 minutes ago', async () => {
+    const phone = createPhoneNumber();
+    await submitWrongCodes(phone, 4);
+    server.clock.advanceTime(15 * 60_000);
+
+    const { errorCodes } = await submitWrongCodes(phone, 1);
+
+    expect(errorCodes).toEqual(['CODE_INCORRECT']);
+  });
+
   test('revokes no session', async () => {
     const user = await createUser(server);
     await submitWrongCodes(user.phone, 5);

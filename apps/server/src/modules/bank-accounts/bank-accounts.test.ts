@@ -182,6 +182,18 @@ describe('an operator', () => {
     expect(data.bankAccount).toMatchObject({ accountNumberLastFour: '7390', verifiedAt: null });
   });
 
+  test('cannot enter an account for a deleted user', async () => {
+    const user = await createUser(server);
+    await user.api.post('/me/deletion', { code: await requestFreshCode(server, user) });
+
+    const response = await operator.api.put(
+      `/operator/subscribers/${user.userId}/bank-account`,
+      BANK_ACCOUNT,
+    );
+
+    expect(response.status).toBe(409);
+  });
+
   test('cannot enter the account of a user who can sign in', async () => {
     const { userId } = await createUser(server);
 

@@ -1,10 +1,11 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import { decryptText } from '../../security/encryption.ts';
 import { createAlerts } from '../alerts/create-alerts.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { lockUser } from '../users/queries.ts';
 
 type ReviewResult = { verifiedBy: string; verifiedAt: Date } | { rejectionReason: string };
@@ -26,7 +27,7 @@ async function storeReviewResult(
   result: ReviewResult,
 ) {
   const { userId } = await getBankAccount(transaction, bankAccountId);
-  refuseSelfApproval(operator, userId);
+  await refuseSelfApproval(transaction, operator, userId);
   await lockUser(transaction, userId);
   const bankAccount = await getBankAccount(transaction, bankAccountId);
   if (bankAccount.verifiedAt !== null || bankAccount.rejectionReason !== null) {

@@ -84,7 +84,7 @@ export async function changeBankAccount(
   });
 }
 
-/** Enters the account of a user who cannot sign in: she was imported, or has deleted her account. */
+/** Enters the account of an imported holder, who cannot sign in to enter it herself. */
 export function enterBankAccount(
   context: Context,
   operator: Caller,
@@ -93,11 +93,10 @@ export function enterBankAccount(
 ) {
   return runInTransaction(context, async (transaction) => {
     const user = await lockUser(transaction, userId);
-    const canSignIn = user.isImported ? user.matchedUserId !== null : user.deletedAt === null;
-    if (canSignIn) {
+    if (!user.isImported || user.matchedUserId !== null) {
       throw new ApiError(
         'BANK_ACCOUNT_OWNER_ONLY',
-        `user ${userId} can sign in, so only she can set her account`,
+        `user ${userId} is not an unmatched imported holder`,
       );
     }
     const { id, accountNumberLastFour } = await replaceBankAccount(transaction, userId, input);

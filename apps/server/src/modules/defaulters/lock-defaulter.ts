@@ -3,8 +3,9 @@ import type { ErrorCode } from '@chit/locales';
 
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import { lockMembership } from '../memberships/get-membership.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { getDefaulter } from './get-defaulter.ts';
 
 const REFUSALS_BY_STAGE: Partial<Record<RemovalStage, ErrorCode>> = {
@@ -21,7 +22,7 @@ export async function lockDefaulter(
   membershipId: string,
 ) {
   const { group, membership } = await lockMembership(transaction, operator, membershipId);
-  refuseSelfApproval(operator, membership.userId);
+  await refuseSelfApproval(transaction, operator, membership.userId);
   const defaulter = await getDefaulter(transaction, membershipId);
   const refusal = REFUSALS_BY_STAGE[defaulter.stage];
   if (refusal !== undefined) {

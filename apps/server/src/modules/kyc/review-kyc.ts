@@ -1,9 +1,10 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import { createAlerts } from '../alerts/create-alerts.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { updateUser } from '../users/commands.ts';
 import { lockUser } from '../users/queries.ts';
 
@@ -16,7 +17,7 @@ async function markReviewed(transaction: Transaction, operator: Caller, submissi
     .select('userId')
     .where('id', '=', submissionId)
     .executeTakeFirstOrThrow(createStaleError);
-  refuseSelfApproval(operator, userId);
+  await refuseSelfApproval(transaction, operator, userId);
   await lockUser(transaction, userId);
   await transaction.database
     .updateTable('kycRecords')

@@ -3,10 +3,11 @@ import { hasBankReference, parseChequeNumber } from '@chit/domain';
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import { linkReceivedCredit, reserveBankReference } from '../bank-credits/payment-hooks.ts';
 import type { Group } from '../groups/get-group.ts';
 import { lockMembership, type Membership } from '../memberships/get-membership.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { auditPayment } from './audit-payment.ts';
 import { requireBankReference } from './bank-reference.ts';
 import { enforceCashLimit } from './cash-limit.ts';
@@ -43,7 +44,7 @@ async function confirmReceivedPayment(
   input: ReceivedPaymentInput,
 ): Promise<Payment> {
   const { method, amountPaise } = input;
-  refuseSelfApproval(operator, payment.userId);
+  await refuseSelfApproval(transaction, operator, payment.userId);
   if (payment.confirmedAt !== null) throw createAlreadyHandledError(payment);
   // No ticket ever owes more than the chit value, so a larger amount is a typing error.
   enforceMaximumAmount(amountPaise, group.chitValuePaise);

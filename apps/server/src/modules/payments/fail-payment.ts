@@ -3,8 +3,9 @@ import { isUnconfirmed } from '@chit/domain';
 import type { Context } from '../../context.ts';
 import type { PaymentFailureCause } from '../../database/schema.generated.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import type { Group } from '../groups/get-group.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { auditPayment } from './audit-payment.ts';
 import {
   createAlreadyHandledError,
@@ -60,7 +61,7 @@ export function rejectPayment(
 ) {
   return runInTransaction(context, async (transaction) => {
     const { group, payment } = await lockPayment(transaction, paymentId);
-    refuseSelfApproval(operator, payment.userId);
+    await refuseSelfApproval(transaction, operator, payment.userId);
     const failedPayment = await failPayment(transaction, group, payment, {
       failureCause: 'Rejected',
       reason,

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import { releaseCredit } from '../bank-credits/payment-hooks.ts';
 import type { Group } from '../groups/get-group.ts';
 import { allocateFunds } from '../instalments/allocate-funds.ts';
@@ -9,6 +9,7 @@ import { getBalance } from '../ledger/balances.ts';
 import { postLedgerTransaction } from '../ledger/post-ledger-transaction.ts';
 import { reverseLedgerTransaction } from '../ledger/reverse-ledger-transaction.ts';
 import { getMembership, type Membership } from '../memberships/get-membership.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { auditPayment } from './audit-payment.ts';
 import { isTicketPayable } from './can-credit-ticket.ts';
 import { createAlreadyHandledError, lockPayment, type Payment } from './get-payment.ts';
@@ -58,8 +59,8 @@ async function reopenInstalments(transaction: Transaction, group: Group, payment
       .execute();
   } else if (membership.userId !== payment.userId) {
     // The ticket was transferred with its ledger, so its new holder owes the amount.
-    const { userId } = membership;
-    await createPaymentAlerts(transaction, group, { ...payment, userId }, ['instalmentReopened']);
+    const redactedPayment = { ...payment, userId: membership.userId, reason: null };
+    await createPaymentAlerts(transaction, group, redactedPayment, ['instalmentReopened']);
   }
 }
 
@@ -75,7 +76,7 @@ export function reversePayment(
 ) {
   return runInTransaction(context, async (transaction) => {
     const { group, payment } = await lockPayment(transaction, paymentId);
-    refuseSelfApproval(operator, payment.userId);
+    await refuseSelfApproval(transaction, operator, payment.userId);
     if (payment.state !== 'Confirmed') throw createAlreadyHandledError(payment);
     const refusal = await getReversalRefusal(transaction, group, payment);
     if (refusal !== null) throw new ApiError(refusal, `payment ${paymentId} cannot be reversed`);

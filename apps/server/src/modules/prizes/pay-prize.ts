@@ -1,10 +1,11 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import type { Group } from '../groups/get-group.ts';
 import { lockMembership } from '../memberships/get-membership.ts';
 import { reportTicketAction } from '../memberships/report-ticket-action.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { requirePayeeAccount } from '../payees/get-payee.ts';
 import { requireBankReference } from '../payments/bank-reference.ts';
 import { insertPayment } from '../payments/insert-payment.ts';
@@ -62,7 +63,7 @@ export function payPrize(
 ) {
   return runInTransaction(context, async (transaction) => {
     const { group, membership } = await lockMembership(transaction, operator, membershipId);
-    refuseSelfApproval(operator, membership.userId);
+    await refuseSelfApproval(transaction, operator, membership.userId);
     const prize = await getPrize(transaction, operator, membershipId);
     requirePayablePrize(prize, input);
     const transfer = requireTransfer(prize, input);

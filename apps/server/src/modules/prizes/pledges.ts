@@ -26,10 +26,19 @@ function selectPledgeTickets(context: Context) {
     ]);
 }
 
-export function getPledgedTicket(context: Context, membershipId: string) {
-  return selectPledgeTickets(context)
-    .where('memberships.id', '=', membershipId)
-    .executeTakeFirstOrThrow();
+/** Returns null once the ticket is transferred, because its figures are then another person's. */
+export async function findPledgedTicket(
+  context: Context,
+  surety: { membershipId: string; pledgedMembershipId: string | null },
+) {
+  if (surety.pledgedMembershipId === null) return null;
+
+  const ticket = await selectPledgeTickets(context)
+    .innerJoin('memberships as secured', 'secured.userId', 'memberships.userId')
+    .where('memberships.id', '=', surety.pledgedMembershipId)
+    .where('secured.id', '=', surety.membershipId)
+    .executeTakeFirst();
+  return ticket ?? null;
 }
 
 /** A ticket of a group that has not started is left out, because a cancellation would refund it. */

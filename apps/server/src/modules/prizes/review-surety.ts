@@ -3,10 +3,11 @@ import { calculatePayoutDeadline } from '@chit/domain';
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import { getCompanySettings } from '../company/get-company-settings.ts';
 import { lockMembership } from '../memberships/get-membership.ts';
 import { reportTicketAction } from '../memberships/report-ticket-action.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { releasePledge, selectActivePledges } from './pledges.ts';
 
 type ReviewResult = { state: 'Accepted' } | { state: 'Rejected'; rejectionReason: string };
@@ -23,7 +24,7 @@ async function storeReviewResult(
     .where('id', '=', suretyId)
     .executeTakeFirstOrThrow(() => createNotFoundError('surety', suretyId));
   const ticket = await lockMembership(transaction, operator, membershipId);
-  refuseSelfApproval(operator, ticket.membership.userId);
+  await refuseSelfApproval(transaction, operator, ticket.membership.userId);
 
   const reviewedSurety = await transaction.database
     .updateTable('sureties')

@@ -1,5 +1,5 @@
 import type { Context } from '../../context.ts';
-import { getPledgedTicket } from './pledges.ts';
+import { findPledgedTicket } from './pledges.ts';
 
 /** The ticket's most recent surety, in any state. Performs no access check. */
 export async function findLatestSurety(context: Context, membershipId: string) {
@@ -26,8 +26,6 @@ export async function findLatestSurety(context: Context, membershipId: string) {
     .orderBy('files.createdAt')
     .orderBy('fileId')
     .execute();
-  const { pledgedMembershipId } = surety;
-  const pledgedTicket =
-    pledgedMembershipId === null ? null : await getPledgedTicket(context, pledgedMembershipId);
+  const pledgedTicket = await findPledgedTicket(context, surety);
   return { ...surety, guarantors, documents, pledgedTicket };
 }

@@ -21,8 +21,8 @@ const SOURCES = sql<SourceRow>`(
   union all select id, id, user_id, removed_at is not null from memberships
 )`;
 
-/** What is refundable, and what was refunded, on the payment or the membership `sourceId`. */
-export async function getRefundSource(context: Context, caller: Caller, sourceId: string) {
+/** The ticket, the owner and any removal fee of `sourceId`. Performs no access check. */
+export async function getSourceTicket(context: Context, sourceId: string) {
   const source = await context.database
     .selectFrom(SOURCES.as('sources'))
     .innerJoin('memberships', 'memberships.id', 'sources.membershipId')
@@ -30,8 +30,17 @@ export async function getRefundSource(context: Context, caller: Caller, sourceId
     .leftJoin('users', 'users.id', 'sources.userId')
     .select([...TICKET_IDENTITY_COLUMNS, 'sourceId', 'isRemoval'])
     .where('sourceId', '=', sourceId)
-    .executeTakeFirst();
-  if (source === undefined || !isOwnerOrOperator(caller, source.userId)) {
+    .executeTakeFirstOrThrow(() => createNotFoundError('refund source', sourceId));
+  const feePaise = source.isRemoval
+    ? Math.abs(await sumMembershipEntries(context, sourceId, ['Fee']))
+    : 0;
+  return { ...source, feePaise };
+}
+
+/** What is refundable, and what was refunded, on the payment or the membership `sourceId`. */
+export async function getRefundSource(context: Context, caller: Caller, sourceId: string) {
+  const source = await getSourceTicket(context, sourceId);
+  if (!isOwnerOrOperator(caller, source.userId)) {
     throw createNotFoundError('refund source', sourceId);
   }
 
@@ -48,11 +57,8 @@ export async function getRefundSource(context: Context, caller: Caller, sourceId
     .execute();
   return {
     ...source,
-    feePaise: source.isRemoval
-      ? Math.abs(await sumMembershipEntries(context, sourceId, ['Fee']))
-      : 0,
     payee: await getPayee(context, source.userId),
     unpaidRefund: unpaidRefund ?? null,
-    paidRefunds,
+    paidRefunds: paidRefunds.filter(({ userId }) => isOwnerOrOperator(caller, userId)),
   };
 }

@@ -1,11 +1,12 @@
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import { lockGroup } from '../groups/get-group.ts';
 import { allocateFunds } from '../instalments/allocate-funds.ts';
 import { postLedgerTransaction, type LedgerAccount } from '../ledger/post-ledger-transaction.ts';
 import { reportTicketAction } from '../memberships/report-ticket-action.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { requirePayeeAccount } from '../payees/get-payee.ts';
 import { requireBankReference } from '../payments/bank-reference.ts';
 import { getRefundSource } from './get-refund-source.ts';
@@ -45,11 +46,12 @@ async function postRefund(
   unpaid: UnpaidRefund,
   transfer: RefundTransfer,
 ) {
-  const { sourceId, membershipId, cause, amountPaise } = unpaid;
+  const { sourceId, membershipId, userId, cause, amountPaise } = unpaid;
+  const paidAt = transaction.clock.getTime();
   const source = cause === 'UnappliedPayment' ? { paymentId: sourceId } : { membershipId };
   const refund = await transaction.database
     .insertInto('refunds')
-    .values({ ...source, ...transfer, cause, amountPaise, paidAt: transaction.clock.getTime() })
+    .values({ ...source, ...transfer, userId, cause, amountPaise, paidAt })
     .returning('id')
     .executeTakeFirstOrThrow();
   await postLedgerTransaction(transaction, {
@@ -78,7 +80,7 @@ export function payRefund(
     const { groupId } = await getRefundSource(transaction, operator, sourceId);
     const group = await lockGroup(transaction, groupId);
     const { payee, ...source } = await getRefundSource(transaction, operator, sourceId);
-    refuseSelfApproval(operator, source.userId);
+    await refuseSelfApproval(transaction, operator, source.userId);
     const unpaid = requireDueRefund(source.unpaidRefund, input.amountPaise);
 
     const refund = await postRefund(transaction, unpaid, {

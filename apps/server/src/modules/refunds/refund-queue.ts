@@ -19,12 +19,9 @@ const ROWS_BY_STATE: Record<RefundState, RawBuilder<QueueRow>> = {
   Due: sql`(${UNPAID_ROWS} where due_at is not null)`,
   Deferred: sql`(${UNPAID_ROWS} where due_at is null)`,
   Paid: sql`(
-    select source_id, coalesce(payments.membership_id, memberships.id) as membership_id,
-      coalesce(payments.user_id, memberships.user_id) as user_id,
-      cause, refunds.amount_paise, null as due_at, refunds.id as refund_id, paid_at
-    from refunds
-    left join payments on payments.id = refunds.payment_id
-    left join memberships on memberships.id = refunds.membership_id
+    select source_id, coalesce(refunds.membership_id, payments.membership_id) as membership_id,
+      refunds.user_id, cause, refunds.amount_paise, null as due_at, refunds.id as refund_id, paid_at
+    from refunds left join payments on payments.id = refunds.payment_id
   )`,
 };
 

@@ -2,21 +2,25 @@ import { listRefundLines } from '@chit/locales';
 
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
-import type { Caller } from '../../security/caller.ts';
+import { isOwnerOrOperator, type Caller } from '../../security/caller.ts';
 import { renderVoucher } from '../payees/render-voucher.ts';
-import { getRefundSource } from './get-refund-source.ts';
+import { getSourceTicket } from './get-refund-source.ts';
 
 export async function renderRefundVoucher(context: Context, caller: Caller, refundId: string) {
   const refund = await context.database
     .selectFrom('refunds')
-    .selectAll()
-    .where('id', '=', refundId)
+    .leftJoin('users', 'users.id', 'refunds.userId')
+    .selectAll('refunds')
+    .select(['users.name as userName', 'users.language'])
+    .where('refunds.id', '=', refundId)
     .executeTakeFirstOrThrow(() => createNotFoundError('refund', refundId));
-  const source = await getRefundSource(context, caller, refund.sourceId);
-  const { amountPaise, cause } = refund;
+  if (!isOwnerOrOperator(caller, refund.userId)) throw createNotFoundError('refund', refundId);
+
+  const source = await getSourceTicket(context, refund.sourceId);
+  const { amountPaise, cause, userId, userName, language } = refund;
   const feePaise = cause === 'Removal' ? source.feePaise : 0;
 
-  return renderVoucher(context, source, (t) => ({
+  return renderVoucher(context, { ...source, userId, userName, language }, (t) => ({
     title: t('refunds.voucher'),
     numberPrefix: 'RV',
     transfer: refund,

@@ -1,8 +1,9 @@
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../security/caller.ts';
+import type { Caller } from '../../security/caller.ts';
 import { redeemCode } from '../auth/redeem-code.ts';
+import { refuseSelfApproval } from '../operators/self-approval.ts';
 import { requirePhoneNumber } from '../users/phone-number.ts';
 import { findUserByPhone, lockUser } from '../users/queries.ts';
 import { auditRequest } from './audit-request.ts';
@@ -47,13 +48,13 @@ export function requestNumberChange(
 }
 
 /** A second operator completes it, because one alone could otherwise take over any account. */
-export function startLostSimRequest(
+export async function startLostSimRequest(
   context: Context,
   operator: Caller,
   userId: string,
   input: LostSimInput,
 ) {
-  refuseSelfApproval(operator, userId);
+  await refuseSelfApproval(context, operator, userId);
   const phone = requirePhoneNumber(input.phone);
   return redeemCode(context, { phone, code: input.code }, async (transaction) => {
     const request = await openNumberChange(transaction, {

@@ -18,8 +18,11 @@ function buildPartyCondition(userId: string) {
   return sql<boolean>`(${buildOwnerCondition(userId)} or ${buildRecipientCondition(userId)})`;
 }
 
-async function findWaitingTicket(context: Context, { membershipId, closedAt }: ServiceRequest) {
-  return membershipId === null || closedAt !== null ? null : getTicket(context, membershipId);
+/** Returns null once the request is closed, or its owner no longer holds the ticket. */
+async function findWaitingTicket(context: Context, request: ServiceRequest) {
+  if (request.membershipId === null || request.closedAt !== null) return null;
+  const ticket = await getTicket(context, request.membershipId);
+  return ticket.userId === request.userId ? ticket : null;
 }
 
 /** Her requests and the transfers offered to her: waiting ones first, then the latest closed. */

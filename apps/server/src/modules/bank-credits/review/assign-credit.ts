@@ -3,8 +3,9 @@ import { UNCONFIRMED_PAYMENT_STATES } from '@chit/domain';
 import type { Context } from '../../../context.ts';
 import { runInTransaction, type Transaction } from '../../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../../security/caller.ts';
+import type { Caller } from '../../../security/caller.ts';
 import { lockMembership } from '../../memberships/get-membership.ts';
+import { refuseSelfApproval } from '../../operators/self-approval.ts';
 import { auditPayment } from '../../payments/audit-payment.ts';
 import { createAlreadyHandledError, lockPayment } from '../../payments/get-payment.ts';
 import { insertPayment } from '../../payments/insert-payment.ts';
@@ -26,7 +27,7 @@ async function lockStartedPayment(
   return { group, payment };
 }
 
-/** Prefers the ticket's unconfirmed payment of the same amount, which would otherwise expire. */
+/** Prefers the holder's unconfirmed payment of the same amount, which would otherwise expire. */
 async function prepareTicketPayment(
   transaction: Transaction,
   operator: Caller,
@@ -39,6 +40,7 @@ async function prepareTicketPayment(
     .selectFrom('payments')
     .selectAll()
     .where('membershipId', '=', membershipId)
+    .where('userId', '=', membership.userId)
     .where('state', 'in', UNCONFIRMED_PAYMENT_STATES)
     .where('amountPaise', '=', amountPaise)
     .orderBy('createdAt')
@@ -73,7 +75,7 @@ export function assignCredit(
       paymentId === undefined
         ? await prepareTicketPayment(transaction, operator, membershipId, transfer)
         : await lockStartedPayment(transaction, membershipId, paymentId);
-    refuseSelfApproval(operator, payment.userId);
+    await refuseSelfApproval(transaction, operator, payment.userId);
     enforceMaximumAmount(transfer.amountPaise, group.chitValuePaise);
 
     const credit = await lockCredit(transaction, creditId);

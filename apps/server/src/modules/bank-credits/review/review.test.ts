@@ -5,7 +5,13 @@ import {
   receiveCredit,
   searchCredits,
 } from '@chit/test/factories/bank-credits.ts';
-import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/payments.ts';
+import { createConfirmedPayment } from '@chit/test/factories/money.ts';
+import {
+  createGroupWithDues,
+  createInitiatedPayment,
+  createPendingPayment,
+} from '@chit/test/factories/payments.ts';
+import { transferTicket } from '@chit/test/factories/service-requests.ts';
 import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { describe, expect, test } from 'vitest';
@@ -137,6 +143,18 @@ describe('assignment', () => {
     const { data } = await assignCredit(credit, member);
 
     expect(data.id).toBe(payment.id);
+  });
+
+  test("credits the holder, not a previous holder's unconfirmed payment", async () => {
+    const { member: previousHolder } = await createGroupWithDues(server);
+    await createInitiatedPayment(server, previousHolder, { amountPaise: 225_00 });
+    await createConfirmedPayment(server, previousHolder.membershipId);
+    const holder = await transferTicket(server, previousHolder, await createSubscriber(server));
+    const credit = await receiveCredit(server, { amountPaise: 225_00 });
+
+    const { data } = await assignCredit(credit, holder);
+
+    expect((await getPayment(server.context, data.id)).userId).toBe(holder.userId);
   });
 
   test('gives a credit to one of two concurrent requests', async () => {

@@ -5,7 +5,7 @@ import { createEnteredBankAccount } from '@chit/test/factories/identity.ts';
 import { createPayout, createSuretyInput } from '@chit/test/factories/prizes.ts';
 import { createPhoneNumber, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const server = await setUpTestServer();
 const operator = await getDefaultOperator(server);
@@ -53,4 +53,24 @@ test('lets her win with an advance bid that the branch entered', async () => {
 
   const { result } = (await api.get(`/auctions/${auction.id}`)).data;
   expect(result).toMatchObject({ method: 'HighestBid', winnerTicketNumber: 2 });
+});
+
+describe("a holder who has the operator's own number", async () => {
+  const ownHolder = await createImportedHolder(server, operator);
+
+  test('gets no payment recorded by that operator', async () => {
+    const path = `/operator/memberships/${ownHolder.unprizedTicket.id}/payments`;
+
+    const response = await api.post(path, { method: 'Cash', amountPaise: 90_000_00 });
+
+    expect(response.error.code).toBe('SELF_APPROVAL');
+  });
+
+  test('gets no other number from that operator', async () => {
+    const path = `/operator/imported-holders/${ownHolder.userId}/phone`;
+
+    const response = await api.put(path, { phone: createPhoneNumber() });
+
+    expect(response.error.code).toBe('SELF_APPROVAL');
+  });
 });

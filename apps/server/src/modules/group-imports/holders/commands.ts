@@ -3,9 +3,10 @@ import { formatPhoneNumber } from '@chit/domain';
 import type { Context } from '../../../context.ts';
 import { runInTransaction, type Transaction } from '../../../database/transaction.ts';
 import { ApiError, createNotFoundError } from '../../../errors/api-error.ts';
-import { refuseSelfApproval, type Caller } from '../../../security/caller.ts';
+import type { Caller } from '../../../security/caller.ts';
 import { createAlerts } from '../../alerts/create-alerts.ts';
 import { recordAuditEntry } from '../../audit/record-audit-entry.ts';
+import { refuseSelfApproval } from '../../operators/self-approval.ts';
 import { updateUser } from '../../users/commands.ts';
 import { requirePhoneNumber } from '../../users/phone-number.ts';
 import { findUserByPhone, lockUser } from '../../users/queries.ts';
@@ -28,7 +29,7 @@ async function lockPair(
   holderId: string,
   candidateId: string,
 ) {
-  refuseSelfApproval(operator, candidateId);
+  await refuseSelfApproval(transaction, operator, candidateId);
   const holder = await lockUnmatchedHolder(transaction, holderId);
   await lockUser(transaction, candidateId);
   const candidate = await findMatchCandidate(transaction, holderId);
@@ -118,9 +119,10 @@ export function correctHolderPhone(
 ) {
   return runInTransaction(context, async (transaction) => {
     const holder = await lockUnmatchedHolder(transaction, holderId);
+    await refuseSelfApproval(transaction, operator, holderId);
     const phone = requirePhoneNumber(typedPhone);
     const phoneOwner = await findUserByPhone(transaction, phone);
-    refuseSelfApproval(operator, phoneOwner?.id ?? null);
+    await refuseSelfApproval(transaction, operator, phoneOwner?.id ?? null);
 
     await updateUser(transaction, holderId, { phone });
     await recordAuditEntry(transaction, operator, {

@@ -5,6 +5,7 @@ import { createEnteredBankAccount, createImportedUser } from '@chit/test/factori
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import {
   createOperator,
+  createPhoneNumber,
   createSubscriber,
   createUser,
   getDefaultOperator,
@@ -18,7 +19,7 @@ import { createAlerts } from '../../alerts/create-alerts.ts';
 import { findBankAccount } from '../../bank-accounts/queries.ts';
 import { enterAuthorizedAdvanceBid, listOwnAdvanceBids } from '../../bids/advance-bids.ts';
 import { issueMembershipCertificate } from '../../certificates/commands.ts';
-import { matchHolder } from './commands.ts';
+import { correctHolderPhone, matchHolder } from './commands.ts';
 
 const server = await setUpTestServer();
 const operator = await getDefaultOperator(server);
@@ -92,8 +93,9 @@ test('keeps a bank account that she entered herself', async () => {
 
 test('needs a new verification of an account that she verified as an operator', async () => {
   const user = await createOperator(server, { kycState: 'Verified' });
-  const holder = await createImportedUser(server, user);
+  const holder = await createImportedUser(server);
   await createEnteredBankAccount(server, holder.userId, user);
+  await correctHolderPhone(server.context, operator, holder.userId, user.phone);
 
   await matchPair(holder, user);
 
@@ -102,11 +104,12 @@ test('needs a new verification of an account that she verified as an operator', 
 
 test('moves a payment that she recorded as an operator', async () => {
   const user = await createOperator(server, { kycState: 'Verified' });
-  const holder = await createImportedHolder(server, user);
+  const holder = await createImportedHolder(server, { phone: createPhoneNumber() });
   await user.api.post(`/operator/memberships/${holder.prizedTicket.id}/payments`, {
     method: 'Cash',
     amountPaise: 500_00,
   });
+  await correctHolderPhone(server.context, operator, holder.userId, user.phone);
 
   await matchPair(holder, user);
 

@@ -11,6 +11,7 @@ interface Match {
 /** The tables whose rows move unchanged but for `user_id`. */
 const PLAIN_TABLES = [
   'memberships',
+  'refunds',
   'certificates',
   'agreements',
   'serviceRequests',

@@ -21,7 +21,7 @@ const PAYMENT_ID = sql<string>`coalesce(refunds.payment_id, transactions.source_
 const MEMBERSHIP_ID = sql<string>`coalesce(
   payments.membership_id, payouts.membership_id, refunds.membership_id
 )`;
-const USER_ID = sql<string>`coalesce(payments.user_id, memberships.user_id)`;
+const USER_ID = sql<string>`coalesce(refunds.user_id, payments.user_id, memberships.user_id)`;
 const BANK_REFERENCE = sql<string | null>`coalesce(
   refunds.bank_reference, payouts.bank_reference, payments.bank_reference, payments.cheque_number
 )`;
