@@ -1,5 +1,5 @@
 import { toInstant } from '@chit/domain';
-import { postponeAuction } from '@chit/server/modules/auctions/reschedule-auction.ts';
+import { rescheduleAuction } from '@chit/server/modules/auctions/reschedule-auction.ts';
 
 import { createAuctionGroup } from '../factories/auction-rooms.ts';
 import {
@@ -110,7 +110,7 @@ test('waiting room', async ({ server, captureScreen }) => {
       page.getByRole('button', { name: t('auctionRoom.advance.withdraw') }).click(),
   });
 
-  await postponeAuction(server.context, await getDefaultOperator(server), auction.id, {
+  await rescheduleAuction(server.context, await getDefaultOperator(server), auction.id, {
     startsAt: toInstant('2027-01-12', '18:00'),
     reason: 'The branch is closed because of heavy rain.',
   });

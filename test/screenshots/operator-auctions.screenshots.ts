@@ -145,7 +145,7 @@ test('auction calendar and scheduler', async ({ server, captureScreen }) => {
   });
 });
 
-test('postponing an auction', async ({ server, captureScreen }) => {
+test('rescheduling an auction', async ({ server, captureScreen }) => {
   const auction = await createAuctionWithBids(
     server,
     await createRunningGroup(server, SUVARNA),
@@ -153,19 +153,19 @@ test('postponing an auction', async ({ server, captureScreen }) => {
   );
   const scene = {
     user: await getDefaultOperator(server),
-    path: `/operator/auctions/${auction.id}/postpone`,
+    path: `/operator/auctions/${auction.id}/reschedule`,
   };
 
-  await captureScreen('postpone-auction', 'default', { ...scene, variants: 'narrow' });
-  await captureScreen('postpone-auction', 'confirm', {
+  await captureScreen('reschedule-auction', 'default', { ...scene, variants: 'narrow' });
+  await captureScreen('reschedule-auction', 'confirm', {
     ...scene,
     async interact(app) {
-      await app.page.getByText(app.t('operatorAuctions.postpone.reasons.network')).click();
+      await app.page.getByText(app.t('operatorAuctions.reschedule.reasons.network')).click();
       await pressContinue(app);
     },
   });
   await closeAuction(server, auction);
-  await captureScreen('postpone-auction', 'blocked', scene);
+  await captureScreen('reschedule-auction', 'blocked', scene);
 });
 
 test('advance bid on written authority', async ({ server, captureScreen }) => {

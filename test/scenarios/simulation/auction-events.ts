@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { calculateBidLimits, calculateMinimumBid, getBidIneligibility } from '@chit/domain';
 import { findResult } from '@chit/server/modules/auctions/event-log.ts';
 import { getAuction } from '@chit/server/modules/auctions/get-auction.ts';
-import { postponeAuction } from '@chit/server/modules/auctions/reschedule-auction.ts';
+import { rescheduleAuction } from '@chit/server/modules/auctions/reschedule-auction.ts';
 import { placeBid } from '@chit/server/modules/bids/place-bid.ts';
 
 import { closeAuction, createLiveAuction, openAuction } from '../../factories/auctions.ts';
@@ -42,7 +42,7 @@ export async function runRandomAuction(term: Term) {
     eventNames.push(auction.suspensionCause);
     await collectAllDues(term);
     const startsAt = new Date(server.clock.getTime().getTime() + 3_600_000);
-    await postponeAuction(server.context, operator, auction.id, { startsAt, reason: 'Arrears' });
+    await rescheduleAuction(server.context, operator, auction.id, { startsAt, reason: 'Arrears' });
     auction = await closeAuction(server, await openAuction(server, auction));
   }
   eventNames.push((await findResult(server.context, auction)).method);

@@ -20,7 +20,7 @@ export type AuctionChange =
   | { type: 'opened'; endsAt: string }
   | { type: 'bid'; ticketNumber: number; discountPaise: number; isAdvance: boolean }
   | { type: 'timerReset'; endsAt: string; resetCount: number }
-  /** `reason` is the operator's for a postponement, and null after an outage. */
+  /** `reason` is the operator's, or null after an outage. */
   | { type: 'rescheduled'; startsAt: string; endsAt: string; reason: string | null }
   | { type: 'suspended'; cause: SuspensionCause }
   | { type: 'tied'; ticketNumbers: number[] }

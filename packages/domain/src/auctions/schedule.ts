@@ -4,6 +4,9 @@ import { calculateDueDate } from '../dates/due-date.ts';
 /** Days after a month's due date, or after today if that is later. It catches a mistyped year. */
 export const MAXIMUM_AUCTION_DELAY_DAYS = 90;
 
+/** The least notice that members get of an auction that is moved to an earlier time. */
+export const EARLIER_START_NOTICE_HOURS = 24;
+
 type GroupMonths = {
   startDate: string;
   memberCount: number;
@@ -82,4 +85,14 @@ export function validateAuctionStart(
     (other) => other.monthNumber > monthNumber && other.startsAt <= startsAt,
   );
   return isAfterLaterMonth ? 'AUCTION_AFTER_LATER_MONTH' : null;
+}
+
+/** Returns the earliest time to which an auction can move. Once opened, it moves only later. */
+export function calculateEarliestStart(
+  { startsAt, hasOpened }: { startsAt: Date; hasOpened: boolean },
+  now: Date,
+): Date {
+  if (startsAt <= now) return now;
+  const noticeEndsAt = new Date(now.getTime() + EARLIER_START_NOTICE_HOURS * 3_600_000);
+  return hasOpened || startsAt < noticeEndsAt ? startsAt : noticeEndsAt;
 }

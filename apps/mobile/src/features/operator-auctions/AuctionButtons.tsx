@@ -9,15 +9,15 @@ interface AuctionButtonProps {
   variant?: 'secondary' | 'text';
 }
 
-export function PostponeButton({ auctionId, variant = 'secondary' }: AuctionButtonProps) {
+export function RescheduleButton({ auctionId, variant = 'secondary' }: AuctionButtonProps) {
   const { t } = useTranslation();
 
   return (
     <Button
       compact
       variant={variant}
-      label={t('operatorAuctions.actions.postpone')}
-      onPress={() => router.push(`/operator/auctions/${auctionId}/postpone`)}
+      label={t('operatorAuctions.actions.reschedule')}
+      onPress={() => router.push(`/operator/auctions/${auctionId}/reschedule`)}
     />
   );
 }

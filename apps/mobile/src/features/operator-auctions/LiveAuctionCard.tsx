@@ -17,7 +17,7 @@ import {
   ThemeScope,
 } from '../../ui';
 import { useRemainingMs } from '../auctions/use-countdown';
-import { PostponeButton } from './AuctionButtons';
+import { RescheduleButton } from './AuctionButtons';
 import { AuctionHeading } from './AuctionHeading';
 import type { MonitoredAuction } from './queries';
 
@@ -63,7 +63,7 @@ export function LiveAuctionCard({ auction }: { auction: MonitoredAuction }) {
           <Stat label={t('operatorAuctions.card.bids')} value={auction.bidCount} />
         </StatRow>
         <ButtonRow>
-          <PostponeButton auctionId={auction.id} />
+          <RescheduleButton auctionId={auction.id} />
           <Button
             compact
             variant="accent"

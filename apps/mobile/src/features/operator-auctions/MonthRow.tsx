@@ -7,7 +7,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ListRow, LiveBadge, TicketBadge } from '../../ui';
-import { MinutesButton, PostponeButton } from './AuctionButtons';
+import { MinutesButton, RescheduleButton } from './AuctionButtons';
 import type { GroupSchedule, MonitoredAuction } from './queries';
 
 interface SettledMonthRowProps {
@@ -63,7 +63,7 @@ function AuctionMonthRow({ title, auction }: { title: string; auction: Monitored
         auction.state === 'Live' ? (
           <LiveBadge />
         ) : (
-          <PostponeButton variant="text" auctionId={auction.id} />
+          <RescheduleButton variant="text" auctionId={auction.id} />
         )
       }
     />

@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, Card, Chip, Icon, Row, Stack, Text, Touchable } from '../../ui';
-import { PostponeButton } from './AuctionButtons';
+import { RescheduleButton } from './AuctionButtons';
 import { AuctionHeading } from './AuctionHeading';
 import type { MonitoredAuction } from './queries';
 
@@ -31,7 +31,7 @@ export function UpcomingAuctionCard({ auction }: { auction: MonitoredAuction }) 
         </Row>
       </Touchable>
       <ButtonRow>
-        <PostponeButton auctionId={id} />
+        <RescheduleButton auctionId={id} />
         <Button
           compact
           variant="secondary"
@@ -63,7 +63,7 @@ export function SuspendedAuctionCard({
         compact
         icon={CalendarClock}
         label={t('operatorAuctions.actions.setNewDate')}
-        onPress={() => router.push(`/operator/auctions/${auction.id}/postpone`)}
+        onPress={() => router.push(`/operator/auctions/${auction.id}/reschedule`)}
       />
     </Card>
   );

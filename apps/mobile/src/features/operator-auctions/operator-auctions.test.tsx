@@ -59,12 +59,12 @@ test("schedules a group's whole calendar", async () => {
   expect(await screen.findByText('Nothing to schedule')).toBeOnTheScreen();
 });
 
-test('postpones an auction with a reason', async () => {
+test('reschedules an auction with a reason', async () => {
   const { server, group, openMonitor } = await setUpGroup();
   await scheduleAuction(server, group);
   await openMonitor();
 
-  await pressText('Postpone');
+  await pressText('Change date');
   await fillField('New date', '16012027');
   await pressText('Public holiday');
   await submitAndConfirm();

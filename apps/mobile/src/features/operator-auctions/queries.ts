@@ -50,7 +50,7 @@ export function useScheduleAuctions() {
   return useCommand('post', '/operator/groups/{groupId}/auctions');
 }
 
-export function usePostponeAuction() {
+export function useRescheduleAuction() {
   return useCommand('post', '/operator/auctions/{auctionId}/postponement');
 }
 

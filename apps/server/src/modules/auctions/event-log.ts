@@ -112,6 +112,18 @@ export async function listEvents(
   return rows.map(({ event }) => event);
 }
 
+/** Also true for an auction that is Scheduled again after an interruption. */
+export async function hasAuctionOpened(context: Context, auctionId: string): Promise<boolean> {
+  const openingEvent = await context.database
+    .selectFrom('auctionEvents')
+    .select('sequence')
+    .where('auctionId', '=', auctionId)
+    .where(sql<boolean>`event ->> 'type' = 'opened'`)
+    .limit(1)
+    .executeTakeFirst();
+  return openingEvent !== undefined;
+}
+
 export async function findResult(
   context: Context,
   auction: Auction,

@@ -35,7 +35,7 @@ function describeEvent(t: Translator, event: AuctionEvent): string {
   const { startsAt, reason } = event;
   return reason === null
     ? t('settlements.minutes.events.interrupted', { startsAt })
-    : t('settlements.minutes.events.postponed', { startsAt, reason });
+    : t('settlements.minutes.events.rescheduled', { startsAt, reason });
 }
 
 function buildSummary(t: Translator, minutes: Minutes): PdfBlock[] {

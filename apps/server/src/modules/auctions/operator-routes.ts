@@ -14,12 +14,12 @@ import {
   MonitorCounts,
   MonitorPage,
   MonitorQuery,
-  PostponementInput,
+  RescheduleInput,
   ScheduleInput,
   UnscheduledGroupPage,
   UnscheduledGroupQuery,
 } from './operator-schemas.ts';
-import { postponeAuction } from './reschedule-auction.ts';
+import { rescheduleAuction } from './reschedule-auction.ts';
 import { scheduleAuctions } from './schedule-auctions.ts';
 import { AuctionParameters } from './schemas.ts';
 
@@ -74,10 +74,10 @@ export function registerOperatorAuctionRoutes(app: App, context: Context): void 
     '/operator/auctions/:auctionId/postponement',
     {
       config: { access: 'operator' },
-      schema: { params: AuctionParameters, body: PostponementInput, response: { 200: IdResponse } },
+      schema: { params: AuctionParameters, body: RescheduleInput, response: { 200: IdResponse } },
     },
     ({ caller, params, body }) =>
-      postponeAuction(context, caller, params.auctionId, {
+      rescheduleAuction(context, caller, params.auctionId, {
         ...body,
         startsAt: new Date(body.startsAt),
       }),

@@ -32,7 +32,7 @@ export const ScheduleInput = Type.Object({
   ),
 });
 
-export const PostponementInput = Type.Object({ startsAt: StartTime, reason: Reason });
+export const RescheduleInput = Type.Object({ startsAt: StartTime, reason: Reason });
 
 export const MonitorQuery = Type.Object({
   ...PAGE_PARAMETERS,

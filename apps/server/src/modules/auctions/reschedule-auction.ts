@@ -1,4 +1,9 @@
-import { calculateStartAfterOutage, hasAuctionEnded, type SuspensionCause } from '@chit/domain';
+import {
+  calculateEarliestStart,
+  calculateStartAfterOutage,
+  hasAuctionEnded,
+  type SuspensionCause,
+} from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
@@ -9,7 +14,7 @@ import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { listOperators } from '../users/queries.ts';
 import { buildAuctionAlert, listMemberIds } from './alerts.ts';
 import { calculateEndTime, requireValidStarts } from './calendar.ts';
-import { appendEvents } from './event-log.ts';
+import { appendEvents, hasAuctionOpened } from './event-log.ts';
 import { lockAuctionWithGroup, type Auction } from './get-auction.ts';
 import { enqueueCurrentAuction } from './queues.ts';
 
@@ -44,7 +49,7 @@ export async function rescheduleAfterOutage(
   );
 }
 
-/** Leaves the auction without a start time until an operator postpones it. */
+/** Leaves the auction without a start time until an operator reschedules it. */
 export async function suspendAuction(
   transaction: Transaction,
   auction: Auction,
@@ -63,7 +68,30 @@ export async function suspendAuction(
   ]);
 }
 
-export function postponeAuction(
+async function requireMovableAuction(context: Context, auction: Auction, startsAt: Date) {
+  const now = context.clock.getTime();
+  if (auction.state !== 'Scheduled' && hasAuctionEnded(auction.endsAt, now)) {
+    throw new ApiError('AUCTION_ENDED', `auction ${auction.id} has ended`);
+  }
+  if (startsAt.getTime() === auction.startsAt.getTime()) {
+    throw new ApiError(
+      'AUCTION_START_UNCHANGED',
+      `auction ${auction.id} already has this startsAt`,
+    );
+  }
+
+  const hasOpened = await hasAuctionOpened(context, auction.id);
+  const earliestStart = calculateEarliestStart({ ...auction, hasOpened }, now);
+  if (startsAt < earliestStart) {
+    throw new ApiError(
+      'AUCTION_START_TOO_EARLY',
+      `startsAt (${startsAt.toISOString()}) must not precede ${earliestStart.toISOString()}`,
+      { startsAt: earliestStart.toISOString() },
+    );
+  }
+}
+
+export function rescheduleAuction(
   context: Context,
   operator: Caller,
   auctionId: string,
@@ -71,22 +99,13 @@ export function postponeAuction(
 ) {
   return runInTransaction(context, async (transaction) => {
     const { group, auction } = await lockAuctionWithGroup(transaction, auctionId);
-    const { groupCode, monthNumber, state } = auction;
-    if (state !== 'Scheduled' && hasAuctionEnded(auction.endsAt, transaction.clock.getTime())) {
-      throw new ApiError('AUCTION_ENDED', `auction ${auctionId} has ended`);
-    }
-    if (startsAt <= auction.startsAt) {
-      throw new ApiError(
-        'POSTPONEMENT_NOT_LATER',
-        `startsAt (${startsAt.toISOString()}) must be after ${auction.startsAt.toISOString()}`,
-        { startsAt: auction.startsAt.toISOString() },
-      );
-    }
+    const { groupCode, monthNumber } = auction;
+    await requireMovableAuction(transaction, auction, startsAt);
     await requireValidStarts(transaction, group, [{ monthNumber, startsAt }]);
 
     await changeStartTime(transaction, auction, { startsAt, reason });
     await recordAuditEntry(transaction, operator, {
-      action: 'auctionPostponed',
+      action: 'auctionRescheduled',
       groupId: group.id,
       parameters: { groupCode, monthNumber, startsAt: startsAt.toISOString(), reason },
     });
@@ -94,7 +113,7 @@ export function postponeAuction(
     await createAlerts(
       transaction,
       memberIds.map((userId) =>
-        buildAuctionAlert(userId, 'auctionPostponed', { ...auction, startsAt }, { reason }),
+        buildAuctionAlert(userId, 'auctionRescheduled', { ...auction, startsAt }, { reason }),
       ),
     );
     return { id: auctionId };

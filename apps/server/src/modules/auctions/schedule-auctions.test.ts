@@ -101,8 +101,10 @@ describe('scheduling', () => {
   );
 });
 
-describe('postponing', () => {
-  function submitPostponement(auction, startsAt = toInstant('2027-01-16', '18:00')) {
+describe('rescheduling', () => {
+  const LATE_START = toInstant('2027-03-10', '18:00');
+
+  function submitNewStart(auction, startsAt = toInstant('2027-01-16', '18:00')) {
     const path = `/operator/auctions/${auction.id}/postponement`;
     return operator.api.post(path, { startsAt, reason: 'Pongal holiday' });
   }
@@ -110,17 +112,17 @@ describe('postponing', () => {
   test('alerts the members with the new time and the reason', async () => {
     const group = await createGroup();
 
-    await submitPostponement(await scheduleAuction(server, group));
+    await submitNewStart(await scheduleAuction(server, group));
 
     expect((await listAlerts(server, group.members[0])).at(-1)).toMatchObject({
-      type: 'auctionPostponed',
+      type: 'auctionRescheduled',
       parameters: { startsAt: '2027-01-16T12:30:00.000Z', reason: 'Pongal holiday' },
     });
   });
 
   test('keeps the room shut at the original time', async () => {
     const auction = await scheduleAuction(server, await createGroup());
-    await submitPostponement(auction);
+    await submitNewStart(auction);
 
     server.clock.setTime(auction.startsAt);
     await server.runDueJobs();
@@ -133,7 +135,7 @@ describe('postponing', () => {
     const auction = await createLiveAuction(server, group);
     await submitBid(group.members[0], auction, 40_000_00);
 
-    await submitPostponement(auction);
+    await submitNewStart(auction);
 
     expect(await readRoom(operator, auction)).toMatchObject({
       state: 'Scheduled',
@@ -146,7 +148,7 @@ describe('postponing', () => {
     const group = await createGroup();
     const auction = await createLiveAuction(server, group);
     await submitBid(group.members[0], auction, 40_000_00);
-    await submitPostponement(auction);
+    await submitNewStart(auction);
 
     const { error } = await submitAdvanceBid(group.members[1], auction, 40_000_00);
 
@@ -157,24 +159,52 @@ describe('postponing', () => {
     const auction = await createLiveAuction(server, await createGroup());
     server.clock.setTime(auction.endsAt);
 
-    const { error } = await submitPostponement(auction);
+    const { error } = await submitNewStart(auction);
 
     expect(error.code).toBe('AUCTION_ENDED');
   });
 
-  test('cannot bring an auction forward', async () => {
+  test("opens at an earlier time that gives 24 hours' notice", async () => {
+    const auction = await scheduleAuction(server, await createGroup(), { startsAt: LATE_START });
+    const startsAt = toInstant('2027-01-10', '10:00');
+    await submitNewStart(auction, startsAt);
+
+    server.clock.setTime(startsAt);
+    await server.runDueJobs();
+
+    expect((await readRoom(operator, auction)).state).toBe('Live');
+  });
+
+  test('refuses an earlier time that gives less notice', async () => {
+    const auction = await scheduleAuction(server, await createGroup(), { startsAt: LATE_START });
+
+    const { error } = await submitNewStart(auction, toInstant('2027-01-10', '09:59'));
+
+    expect(error.code).toBe('AUCTION_START_TOO_EARLY');
+  });
+
+  test('refuses an earlier time for an auction that has opened before', async () => {
+    const auction = await createLiveAuction(server, await createGroup());
+    await submitNewStart(auction, LATE_START);
+
+    const { error } = await submitNewStart(auction, toInstant('2027-01-16', '18:00'));
+
+    expect(error.code).toBe('AUCTION_START_TOO_EARLY');
+  });
+
+  test('refuses the time that the auction already has', async () => {
     const auction = await scheduleAuction(server, await createGroup());
 
-    const { error } = await submitPostponement(auction, toInstant('2027-01-09', '18:00'));
+    const { error } = await submitNewStart(auction, auction.startsAt);
 
-    expect(error.code).toBe('POSTPONEMENT_NOT_LATER');
+    expect(error.code).toBe('AUCTION_START_UNCHANGED');
   });
 
   test('lets a suspended auction open again', async () => {
     const group = await createGroup({ startDate: '2026-12-01', pastMonths: [{}], vacantCount: 0 });
     const auction = await closeAuction(server, await createLiveAuction(server, group));
 
-    await submitPostponement(auction);
+    await submitNewStart(auction);
 
     expect(await openAuction(server, auction)).toMatchObject({
       state: 'Live',

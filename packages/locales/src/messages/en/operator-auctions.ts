@@ -41,7 +41,7 @@ export const operatorAuctions = {
   },
   actions: {
     watch: 'Watch',
-    postpone: 'Postpone',
+    reschedule: 'Change date',
     minutes: 'Minutes',
     setNewDate: 'Set a new date',
   },
@@ -81,24 +81,26 @@ export const operatorAuctions = {
     beforeDueDate: 'This is before the instalment falls due on {{dueDate, date}}.',
     afterGracePeriod:
       'The instalment due on {{dueDate, date}} will be overdue by then. Members who have not paid it cannot bid.',
-    effect: 'Members are alerted now. An auction can be postponed, but not brought forward.',
+    effect: 'Members are alerted now. You can change a date afterwards.',
     done_one: '{{count}} auction scheduled',
     done_other: '{{count}} auctions scheduled',
     complete: 'Every auction of this group has a date',
   },
-  postpone: {
-    title: 'Postpone auction',
+  reschedule: {
+    title: 'Change auction date',
     date: 'New date',
+    dateHint: 'An earlier date must give members {{hourCount}} hours’ notice.',
     reasonHint: 'Members see this, and it goes in the minutes.',
     reasons: {
       holiday: 'Public holiday',
       network: 'Network problem',
       request: 'Members asked for more time',
+      mistake: 'Wrong date was entered',
     },
-    confirmTitle: 'Postpone the {{groupCode}} auction?',
+    confirmTitle: 'Change the date of the {{groupCode}} auction?',
     liveEffect: 'This auction is live. Bidding will stop at once.',
     effect: 'Members are alerted now. Bids and advance bids already made still stand.',
-    done: 'Auction postponed',
+    done: 'Auction date changed',
   },
   advanceBid: {
     title: 'Advance bid',
@@ -126,7 +128,8 @@ export const operatorAuctions = {
     AUCTION_BEFORE_EARLIER_MONTH: 'Month {{monthNumber}} must come after the months before it.',
     AUCTION_AFTER_LATER_MONTH:
       'This is after the next month’s auction. Choose an earlier date, or postpone that one first.',
-    POSTPONEMENT_NOT_LATER: 'Choose a time after {{startsAt, dateTime}}.',
+    AUCTION_START_UNCHANGED: 'The auction is already at this time.',
+    AUCTION_START_TOO_EARLY: 'Choose a time after {{startsAt, dateTime}}.',
   },
   alertMessages: {
     auctionScheduled: {
@@ -149,8 +152,8 @@ export const operatorAuctions = {
       title: '{{groupCode}} auction is live',
       body: 'Bidding for month {{monthNumber}} has started. Tap to enter the room.',
     },
-    auctionPostponed: {
-      title: '{{groupCode}} auction is postponed',
+    auctionRescheduled: {
+      title: '{{groupCode}} auction has a new date',
       body: 'It is now on {{startsAt, dateTime}}. Any bids made still stand. Reason: {{reason}}',
     },
     auctionInterrupted: {
@@ -171,7 +174,7 @@ export const operatorAuctions = {
       'Scheduled the auction of {{groupCode}}, month {{monthNumber}}, for {{startsAt, dateTime}}',
     auctionCalendarScheduled:
       'Scheduled {{auctionCount}} auctions of {{groupCode}}, from month {{monthNumber}} on {{startsAt, dateTime}}',
-    auctionPostponed:
-      'Postponed the auction of {{groupCode}}, month {{monthNumber}}, to {{startsAt, dateTime}}: {{reason}}',
+    auctionRescheduled:
+      'Moved the auction of {{groupCode}}, month {{monthNumber}}, to {{startsAt, dateTime}}: {{reason}}',
   },
 };

@@ -47,7 +47,7 @@ export const operatorAuctions = {
   },
   actions: {
     watch: 'देखें',
-    postpone: 'टालें',
+    reschedule: 'तारीख बदलें',
     minutes: 'कार्यवृत्त',
     setNewDate: 'नई तारीख तय करें',
   },
@@ -90,24 +90,26 @@ export const operatorAuctions = {
     beforeDueDate: 'यह किस्त की देय तारीख {{dueDate, date}} से पहले है।',
     afterGracePeriod:
       '{{dueDate, date}} की किस्त तब तक बकाया हो जाएगी। उसे न भरने वाले सदस्य बोली नहीं लगा सकेंगे।',
-    effect: 'सदस्यों को अभी सूचना जाएगी। नीलामी टाली जा सकती है, पहले नहीं की जा सकती।',
+    effect: 'सदस्यों को अभी सूचना जाएगी। तारीख बाद में बदली जा सकती है।',
     done_one: '{{count}} नीलामी तय हुई',
     done_other: '{{count}} नीलामियाँ तय हुईं',
     complete: 'इस ग्रुप की हर नीलामी की तारीख तय है',
   },
-  postpone: {
-    title: 'नीलामी टालें',
+  reschedule: {
+    title: 'नीलामी की तारीख बदलें',
     date: 'नई तारीख',
+    dateHint: 'नीलामी पहले करनी हो तो सदस्यों को {{hourCount}} घंटे पहले सूचना मिलनी चाहिए।',
     reasonHint: 'यह सदस्यों को दिखेगा और कार्यवृत्त में दर्ज होगा।',
     reasons: {
       holiday: 'सार्वजनिक छुट्टी',
       network: 'नेटवर्क की समस्या',
       request: 'सदस्यों ने और समय माँगा',
+      mistake: 'गलत तारीख दर्ज हो गई थी',
     },
-    confirmTitle: '{{groupCode}} की नीलामी टालें?',
+    confirmTitle: '{{groupCode}} की नीलामी की तारीख बदलें?',
     liveEffect: 'यह नीलामी चल रही है। बोली तुरंत रुक जाएगी।',
     effect: 'सदस्यों को अभी सूचना जाएगी। लग चुकी बोलियाँ और अग्रिम बोलियाँ मान्य रहेंगी।',
-    done: 'नीलामी टाल दी गई',
+    done: 'नीलामी की तारीख बदल गई',
   },
   advanceBid: {
     title: 'अग्रिम बोली',
@@ -134,7 +136,8 @@ export const operatorAuctions = {
     AUCTION_START_TOO_LATE: 'महीने की देय तारीख से {{dayCount}} दिन के भीतर की तारीख चुनें।',
     AUCTION_BEFORE_EARLIER_MONTH: 'महीना {{monthNumber}} की नीलामी पिछले महीनों के बाद होनी चाहिए।',
     AUCTION_AFTER_LATER_MONTH: 'यह अगले महीने की नीलामी के बाद है। पहले की तारीख चुनें, या पहले उसे टालें।',
-    POSTPONEMENT_NOT_LATER: '{{startsAt, dateTime}} के बाद का समय चुनें।',
+    AUCTION_START_UNCHANGED: 'नीलामी पहले से इसी समय पर है।',
+    AUCTION_START_TOO_EARLY: '{{startsAt, dateTime}} के बाद का समय चुनें।',
   },
   alertMessages: {
     auctionScheduled: {
@@ -157,8 +160,8 @@ export const operatorAuctions = {
       title: '{{groupCode}} की नीलामी शुरू हो गई',
       body: 'महीना {{monthNumber}} की बोली चल रही है। शामिल होने के लिए टैप करें।',
     },
-    auctionPostponed: {
-      title: '{{groupCode}} की नीलामी टल गई',
+    auctionRescheduled: {
+      title: '{{groupCode}} की नीलामी की तारीख बदली',
       body: 'अब यह {{startsAt, dateTime}} को होगी। लग चुकी बोलियाँ मान्य रहेंगी। कारण: {{reason}}',
     },
     auctionInterrupted: {
@@ -179,7 +182,7 @@ export const operatorAuctions = {
       '{{groupCode}}, महीना {{monthNumber}} की नीलामी {{startsAt, dateTime}} के लिए तय की',
     auctionCalendarScheduled:
       '{{groupCode}} की {{auctionCount}} नीलामियाँ तय कीं, महीना {{monthNumber}} ({{startsAt, dateTime}}) से',
-    auctionPostponed:
-      '{{groupCode}}, महीना {{monthNumber}} की नीलामी {{startsAt, dateTime}} तक टाली: {{reason}}',
+    auctionRescheduled:
+      '{{groupCode}}, महीना {{monthNumber}} की नीलामी का समय बदलकर {{startsAt, dateTime}} किया: {{reason}}',
   },
 };

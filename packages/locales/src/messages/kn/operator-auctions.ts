@@ -48,7 +48,7 @@ export const operatorAuctions = {
   },
   actions: {
     watch: 'ವೀಕ್ಷಿಸಿ',
-    postpone: 'ಮುಂದೂಡಿ',
+    reschedule: 'ದಿನಾಂಕ ಬದಲಿಸಿ',
     minutes: 'ನಡಾವಳಿ',
     setNewDate: 'ಹೊಸ ದಿನಾಂಕ ನಿಗದಿಪಡಿಸಿ',
   },
@@ -90,24 +90,26 @@ export const operatorAuctions = {
     confirm: 'ನಿಗದಿಪಡಿಸಿ',
     beforeDueDate: 'ಇದು ಕಂತಿನ ಕೊನೆಯ ದಿನಾಂಕ {{dueDate, date}}ಕ್ಕಿಂತ ಮೊದಲಿದೆ.',
     afterGracePeriod: '{{dueDate, date}}ರ ಕಂತಿನ ಅವಧಿ ಅಷ್ಟರಲ್ಲಿ ಮೀರಿರುತ್ತದೆ. ಅದನ್ನು ಪಾವತಿಸದವರು ಬಿಡ್ ಮಾಡಲಾಗದು.',
-    effect: 'ಸದಸ್ಯರಿಗೆ ಈಗಲೇ ಸೂಚನೆ ಹೋಗುತ್ತದೆ. ಹರಾಜನ್ನು ಮುಂದೂಡಬಹುದು, ಮೊದಲೇ ನಡೆಸಲಾಗದು.',
+    effect: 'ಸದಸ್ಯರಿಗೆ ಈಗಲೇ ಸೂಚನೆ ಹೋಗುತ್ತದೆ. ದಿನಾಂಕವನ್ನು ನಂತರ ಬದಲಿಸಬಹುದು.',
     done_one: '{{count}} ಹರಾಜು ನಿಗದಿಯಾಗಿದೆ',
     done_other: '{{count}} ಹರಾಜುಗಳು ನಿಗದಿಯಾಗಿವೆ',
     complete: 'ಈ ಗುಂಪಿನ ಪ್ರತಿ ಹರಾಜಿಗೂ ದಿನಾಂಕ ಇದೆ',
   },
-  postpone: {
-    title: 'ಹರಾಜು ಮುಂದೂಡಿ',
+  reschedule: {
+    title: 'ಹರಾಜು ದಿನಾಂಕ ಬದಲಿಸಿ',
     date: 'ಹೊಸ ದಿನಾಂಕ',
+    dateHint: 'ಮೊದಲೇ ನಡೆಸಲು ಸದಸ್ಯರಿಗೆ {{hourCount}} ಗಂಟೆ ಮುಂಚೆ ಸೂಚನೆ ಸಿಗಬೇಕು.',
     reasonHint: 'ಇದು ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ, ನಡಾವಳಿಯಲ್ಲೂ ದಾಖಲಾಗುತ್ತದೆ.',
     reasons: {
       holiday: 'ಸಾರ್ವಜನಿಕ ರಜೆ',
       network: 'ನೆಟ್‌ವರ್ಕ್ ಸಮಸ್ಯೆ',
       request: 'ಸದಸ್ಯರು ಹೆಚ್ಚು ಸಮಯ ಕೇಳಿದರು',
+      mistake: 'ತಪ್ಪು ದಿನಾಂಕ ನಮೂದಾಗಿತ್ತು',
     },
-    confirmTitle: '{{groupCode}} ಹರಾಜು ಮುಂದೂಡಬೇಕೆ?',
+    confirmTitle: '{{groupCode}} ಹರಾಜಿನ ದಿನಾಂಕ ಬದಲಿಸಬೇಕೆ?',
     liveEffect: 'ಈ ಹರಾಜು ಈಗ ನಡೆಯುತ್ತಿದೆ. ಬಿಡ್ ತಕ್ಷಣ ನಿಲ್ಲುತ್ತದೆ.',
     effect: 'ಸದಸ್ಯರಿಗೆ ಈಗಲೇ ಸೂಚನೆ ಹೋಗುತ್ತದೆ. ಈವರೆಗಿನ ಬಿಡ್ ಮತ್ತು ಮುಂಗಡ ಬಿಡ್‌ಗಳು ಮಾನ್ಯವಾಗಿರುತ್ತವೆ.',
-    done: 'ಹರಾಜು ಮುಂದೂಡಲಾಗಿದೆ',
+    done: 'ಹರಾಜಿನ ದಿನಾಂಕ ಬದಲಾಗಿದೆ',
   },
   advanceBid: {
     title: 'ಮುಂಗಡ ಬಿಡ್',
@@ -135,7 +137,8 @@ export const operatorAuctions = {
     AUCTION_BEFORE_EARLIER_MONTH: 'ತಿಂಗಳು {{monthNumber}}ರ ಹರಾಜು ಹಿಂದಿನ ತಿಂಗಳುಗಳ ನಂತರವೇ ಇರಬೇಕು.',
     AUCTION_AFTER_LATER_MONTH:
       'ಇದು ಮುಂದಿನ ತಿಂಗಳ ಹರಾಜಿನ ನಂತರ ಇದೆ. ಮೊದಲಿನ ದಿನಾಂಕ ಆಯ್ಕೆಮಾಡಿ, ಅಥವಾ ಮೊದಲು ಅದನ್ನು ಮುಂದೂಡಿ.',
-    POSTPONEMENT_NOT_LATER: '{{startsAt, dateTime}} ನಂತರದ ಸಮಯ ಆಯ್ಕೆಮಾಡಿ.',
+    AUCTION_START_UNCHANGED: 'ಹರಾಜು ಈಗಾಗಲೇ ಇದೇ ಸಮಯಕ್ಕೆ ಇದೆ.',
+    AUCTION_START_TOO_EARLY: '{{startsAt, dateTime}} ನಂತರದ ಸಮಯ ಆಯ್ಕೆಮಾಡಿ.',
   },
   alertMessages: {
     auctionScheduled: {
@@ -158,8 +161,8 @@ export const operatorAuctions = {
       title: '{{groupCode}} ಹರಾಜು ಆರಂಭವಾಗಿದೆ',
       body: 'ತಿಂಗಳು {{monthNumber}}ರ ಹರಾಜು ನಡೆಯುತ್ತಿದೆ. ಭಾಗವಹಿಸಲು ಒತ್ತಿ.',
     },
-    auctionPostponed: {
-      title: '{{groupCode}} ಹರಾಜು ಮುಂದೂಡಲಾಗಿದೆ',
+    auctionRescheduled: {
+      title: '{{groupCode}} ಹರಾಜಿನ ದಿನಾಂಕ ಬದಲಾಗಿದೆ',
       body: 'ಹೊಸ ಸಮಯ {{startsAt, dateTime}}. ಈವರೆಗಿನ ಬಿಡ್‌ಗಳು ಮಾನ್ಯ. ಕಾರಣ: {{reason}}',
     },
     auctionInterrupted: {
@@ -180,7 +183,7 @@ export const operatorAuctions = {
       '{{groupCode}}, ತಿಂಗಳು {{monthNumber}}ರ ಹರಾಜನ್ನು {{startsAt, dateTime}}ಕ್ಕೆ ನಿಗದಿಪಡಿಸಿದರು',
     auctionCalendarScheduled:
       '{{groupCode}} ಗುಂಪಿನ {{auctionCount}} ಹರಾಜುಗಳನ್ನು ತಿಂಗಳು {{monthNumber}} ({{startsAt, dateTime}}) ರಿಂದ ನಿಗದಿಪಡಿಸಿದರು',
-    auctionPostponed:
-      '{{groupCode}}, ತಿಂಗಳು {{monthNumber}}ರ ಹರಾಜನ್ನು {{startsAt, dateTime}}ಕ್ಕೆ ಮುಂದೂಡಿದರು: {{reason}}',
+    auctionRescheduled:
+      '{{groupCode}}, ತಿಂಗಳು {{monthNumber}}ರ ಹರಾಜನ್ನು {{startsAt, dateTime}}ಕ್ಕೆ ಬದಲಿಸಿದರು: {{reason}}',
   },
 };

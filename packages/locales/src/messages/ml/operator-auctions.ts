@@ -49,7 +49,7 @@ export const operatorAuctions = {
   },
   actions: {
     watch: 'കാണുക',
-    postpone: 'മാറ്റിവെക്കുക',
+    reschedule: 'തീയതി മാറ്റുക',
     minutes: 'മിനിറ്റ്സ്',
     setNewDate: 'പുതിയ തീയതി നൽകുക',
   },
@@ -92,24 +92,26 @@ export const operatorAuctions = {
     beforeDueDate: 'ഇത് തവണ അടയ്ക്കേണ്ട തീയതിയായ {{dueDate, date}}-നു മുമ്പാണ്.',
     afterGracePeriod:
       '{{dueDate, date}}-ലെ തവണയുടെ സാവകാശം അപ്പോഴേക്കും തീരും. അത് അടയ്ക്കാത്തവർക്ക് വിളിക്കാനാവില്ല.',
-    effect: 'അംഗങ്ങളെ ഉടൻ അറിയിക്കും. ലേലം മാറ്റിവെക്കാം, നേരത്തെ ആക്കാനാവില്ല.',
+    effect: 'അംഗങ്ങളെ ഉടൻ അറിയിക്കും. തീയതി പിന്നീട് മാറ്റാം.',
     done_one: '{{count}} ലേലം നിശ്ചയിച്ചു',
     done_other: '{{count}} ലേലങ്ങൾ നിശ്ചയിച്ചു',
     complete: 'ഈ ഗ്രൂപ്പിലെ എല്ലാ ലേലത്തിനും തീയതിയുണ്ട്',
   },
-  postpone: {
-    title: 'ലേലം മാറ്റിവെക്കുക',
+  reschedule: {
+    title: 'ലേല തീയതി മാറ്റുക',
     date: 'പുതിയ തീയതി',
+    dateHint: 'നേരത്തെ ആക്കാൻ അംഗങ്ങളെ {{hourCount}} മണിക്കൂർ മുമ്പ് അറിയിക്കണം.',
     reasonHint: 'ഇത് അംഗങ്ങൾ കാണും, മിനിറ്റ്സിലും ചേർക്കും.',
     reasons: {
       holiday: 'പൊതു അവധി',
       network: 'നെറ്റ്‌വർക്ക് തകരാർ',
       request: 'അംഗങ്ങൾ സാവകാശം ചോദിച്ചു',
+      mistake: 'നൽകിയ തീയതി തെറ്റി',
     },
-    confirmTitle: '{{groupCode}} ലേലം മാറ്റിവെക്കണോ?',
+    confirmTitle: '{{groupCode}} ലേലത്തിന്റെ തീയതി മാറ്റണോ?',
     liveEffect: 'ഈ ലേലം ഇപ്പോൾ നടക്കുകയാണ്. വിളി ഉടൻ നിൽക്കും.',
     effect: 'അംഗങ്ങളെ ഉടൻ അറിയിക്കും. ഇതുവരെയുള്ള വിളികളും മുൻകൂർ വിളികളും നിലനിൽക്കും.',
-    done: 'ലേലം മാറ്റിവെച്ചു',
+    done: 'ലേല തീയതി മാറ്റി',
   },
   advanceBid: {
     title: 'മുൻകൂർ വിളി',
@@ -137,7 +139,8 @@ export const operatorAuctions = {
     AUCTION_BEFORE_EARLIER_MONTH: 'മാസം {{monthNumber}}-ന്റെ ലേലം മുൻ മാസങ്ങൾക്കു ശേഷം വേണം.',
     AUCTION_AFTER_LATER_MONTH:
       'ഇത് അടുത്ത മാസത്തെ ലേലത്തിനു ശേഷമാണ്. നേരത്തെയുള്ള തീയതി നൽകുക, അല്ലെങ്കിൽ ആദ്യം അത് മാറ്റിവെക്കുക.',
-    POSTPONEMENT_NOT_LATER: '{{startsAt, dateTime}}-നു ശേഷമുള്ള സമയം നൽകുക.',
+    AUCTION_START_UNCHANGED: 'ലേലം ഇപ്പോൾത്തന്നെ ഈ സമയത്താണ്.',
+    AUCTION_START_TOO_EARLY: '{{startsAt, dateTime}}-നു ശേഷമുള്ള സമയം നൽകുക.',
   },
   alertMessages: {
     auctionScheduled: {
@@ -160,8 +163,8 @@ export const operatorAuctions = {
       title: '{{groupCode}} ലേലം തുടങ്ങി',
       body: 'മാസം {{monthNumber}}-ന്റെ ലേലം നടക്കുന്നു. പങ്കെടുക്കാൻ തൊടുക.',
     },
-    auctionPostponed: {
-      title: '{{groupCode}} ലേലം മാറ്റിവെച്ചു',
+    auctionRescheduled: {
+      title: '{{groupCode}} ലേലത്തിന്റെ തീയതി മാറ്റി',
       body: 'പുതിയ സമയം {{startsAt, dateTime}}. ഇതുവരെയുള്ള വിളികൾ നിലനിൽക്കും. കാരണം: {{reason}}',
     },
     auctionInterrupted: {
@@ -182,7 +185,7 @@ export const operatorAuctions = {
       '{{groupCode}}, മാസം {{monthNumber}}-ന്റെ ലേലം {{startsAt, dateTime}}-ന് നിശ്ചയിച്ചു',
     auctionCalendarScheduled:
       '{{groupCode}}-ലെ {{auctionCount}} ലേലങ്ങൾ മാസം {{monthNumber}} ({{startsAt, dateTime}}) മുതൽ നിശ്ചയിച്ചു',
-    auctionPostponed:
-      '{{groupCode}}, മാസം {{monthNumber}}-ന്റെ ലേലം {{startsAt, dateTime}}-ലേക്ക് മാറ്റിവെച്ചു: {{reason}}',
+    auctionRescheduled:
+      '{{groupCode}}, മാസം {{monthNumber}}-ന്റെ ലേലം {{startsAt, dateTime}}-ലേക്ക് മാറ്റി: {{reason}}',
   },
 };

@@ -48,7 +48,7 @@ export const operatorAuctions = {
   },
   actions: {
     watch: 'பாருங்கள்',
-    postpone: 'ஒத்திவை',
+    reschedule: 'தேதி மாற்று',
     minutes: 'ஏலக் குறிப்பு',
     setNewDate: 'புதிய தேதி குறியுங்கள்',
   },
@@ -91,25 +91,27 @@ export const operatorAuctions = {
     beforeDueDate: 'இது தவணையின் கெடு தேதியான {{dueDate, date}}-க்கு முன் வருகிறது.',
     afterGracePeriod:
       '{{dueDate, date}} தவணை அப்போது கெடு தாண்டியிருக்கும். அதைச் செலுத்தாதவர்கள் ஏலம் கேட்க முடியாது.',
-    effect: 'உறுப்பினர்களுக்கு இப்போதே அறிவிப்பு செல்லும். ஏலத்தை ஒத்திவைக்கலாம், முன்கூட்டி நடத்த முடியாது.',
+    effect: 'உறுப்பினர்களுக்கு இப்போதே அறிவிப்பு செல்லும். தேதியைப் பின்னர் மாற்றலாம்.',
     done_one: '{{count}} ஏலத்துக்குத் தேதி குறிக்கப்பட்டது',
     done_other: '{{count}} ஏலங்களுக்குத் தேதி குறிக்கப்பட்டது',
     complete: 'இந்தக் குழுவின் எல்லா ஏலங்களுக்கும் தேதி உள்ளது',
   },
-  postpone: {
-    title: 'ஏலத்தை ஒத்திவைத்தல்',
+  reschedule: {
+    title: 'ஏலத் தேதி மாற்றம்',
     date: 'புதிய தேதி',
+    dateHint: 'முன்கூட்டி நடத்த, உறுப்பினர்களுக்கு {{hourCount}} மணி நேர அவகாசம் வேண்டும்.',
     reasonHint: 'இதை உறுப்பினர்கள் பார்ப்பார்கள். ஏலக் குறிப்பிலும் இடம்பெறும்.',
     reasons: {
       holiday: 'பொது விடுமுறை',
       network: 'நெட்வொர்க் கோளாறு',
       request: 'உறுப்பினர்கள் அவகாசம் கேட்டனர்',
+      mistake: 'தவறான தேதி பதிவானது',
     },
-    confirmTitle: '{{groupCode}} ஏலத்தை ஒத்திவைக்கவா?',
+    confirmTitle: '{{groupCode}} ஏலத் தேதியை மாற்றவா?',
     liveEffect: 'இந்த ஏலம் இப்போது நடக்கிறது. அது உடனே நின்றுவிடும்.',
     effect:
       'உறுப்பினர்களுக்கு இப்போதே அறிவிப்பு செல்லும். இதுவரை கேட்டவையும் முன்பதிவு ஏலங்களும் செல்லுபடியாகும்.',
-    done: 'ஏலம் ஒத்திவைக்கப்பட்டது',
+    done: 'ஏலத் தேதி மாற்றப்பட்டது',
   },
   advanceBid: {
     title: 'முன்பதிவு ஏலம்',
@@ -137,7 +139,8 @@ export const operatorAuctions = {
     AUCTION_BEFORE_EARLIER_MONTH: 'மாதம் {{monthNumber}} ஏலம் முந்தைய மாதங்களுக்குப் பிறகே வர வேண்டும்.',
     AUCTION_AFTER_LATER_MONTH:
       'இது அடுத்த மாத ஏலத்துக்குப் பின் வருகிறது. முந்தைய தேதியைத் தேர்வு செய்யுங்கள், அல்லது முதலில் அதை ஒத்திவையுங்கள்.',
-    POSTPONEMENT_NOT_LATER: '{{startsAt, dateTime}}-க்குப் பிந்தைய நேரத்தைத் தேர்வு செய்யுங்கள்.',
+    AUCTION_START_UNCHANGED: 'ஏலம் ஏற்கனவே இதே நேரத்தில் உள்ளது.',
+    AUCTION_START_TOO_EARLY: '{{startsAt, dateTime}}-க்குப் பிந்தைய நேரத்தைத் தேர்வு செய்யுங்கள்.',
   },
   alertMessages: {
     auctionScheduled: {
@@ -160,8 +163,8 @@ export const operatorAuctions = {
       title: '{{groupCode}} ஏலம் தொடங்கியது',
       body: 'மாதம் {{monthNumber}} ஏலம் நடக்கிறது. கலந்துகொள்ளத் தொடுங்கள்.',
     },
-    auctionPostponed: {
-      title: '{{groupCode}} ஏலம் ஒத்திவைக்கப்பட்டது',
+    auctionRescheduled: {
+      title: '{{groupCode}} ஏலத் தேதி மாற்றப்பட்டது',
       body: 'புதிய நேரம் {{startsAt, dateTime}}. இதுவரை கேட்டவை செல்லும். காரணம்: {{reason}}',
     },
     auctionInterrupted: {
@@ -182,7 +185,7 @@ export const operatorAuctions = {
       '{{groupCode}}, மாதம் {{monthNumber}} ஏலத்தை {{startsAt, dateTime}}-க்குக் குறித்தார்',
     auctionCalendarScheduled:
       '{{groupCode}} குழுவின் {{auctionCount}} ஏலங்களுக்கு மாதம் {{monthNumber}} ({{startsAt, dateTime}}) முதல் தேதி குறித்தார்',
-    auctionPostponed:
-      '{{groupCode}}, மாதம் {{monthNumber}} ஏலத்தை {{startsAt, dateTime}}-க்கு ஒத்திவைத்தார்: {{reason}}',
+    auctionRescheduled:
+      '{{groupCode}}, மாதம் {{monthNumber}} ஏலத்தை {{startsAt, dateTime}}-க்கு மாற்றினார்: {{reason}}',
   },
 };

@@ -47,7 +47,7 @@ export const operatorAuctions = {
   },
   actions: {
     watch: 'చూడండి',
-    postpone: 'తేదీ మార్చండి',
+    reschedule: 'తేదీ మార్చండి',
     minutes: 'మినిట్స్',
     setNewDate: 'కొత్త తేదీ పెట్టండి',
   },
@@ -89,19 +89,21 @@ export const operatorAuctions = {
     confirm: 'ఖరారు చేయండి',
     beforeDueDate: 'ఇది వాయిదా గడువు తేదీ {{dueDate, date}} కంటే ముందు ఉంది.',
     afterGracePeriod: '{{dueDate, date}} వాయిదాకు అప్పటికి గడువు దాటుతుంది. అది చెల్లించని సభ్యులు పాడలేరు.',
-    effect: 'సభ్యులకు ఇప్పుడే నోటిఫికేషన్ వెళ్తుంది. వేలాన్ని తర్వాతి తేదీకి మాత్రమే మార్చగలరు.',
+    effect: 'సభ్యులకు ఇప్పుడే నోటిఫికేషన్ వెళ్తుంది. తేదీని తర్వాత మార్చవచ్చు.',
     done_one: '{{count}} వేలానికి తేదీ ఖరారైంది',
     done_other: '{{count}} వేలాలకు తేదీలు ఖరారయ్యాయి',
     complete: 'ఈ గ్రూప్‌లో ప్రతి వేలానికీ తేదీ ఉంది',
   },
-  postpone: {
+  reschedule: {
     title: 'వేలం తేదీ మార్చండి',
     date: 'కొత్త తేదీ',
+    dateHint: 'ముందు తేదీకి మార్చాలంటే సభ్యులకు {{hourCount}} గంటల గడువు ఇవ్వాలి.',
     reasonHint: 'ఇది సభ్యులకు కనిపిస్తుంది, మినిట్స్‌లో నమోదవుతుంది.',
     reasons: {
       holiday: 'ప్రభుత్వ సెలవు',
       network: 'నెట్‌వర్క్ సమస్య',
       request: 'సభ్యులు మరింత సమయం కోరారు',
+      mistake: 'తప్పు తేదీ నమోదైంది',
     },
     confirmTitle: '{{groupCode}} వేలం తేదీ మార్చాలా?',
     liveEffect: 'ఈ వేలం ఇప్పుడు జరుగుతోంది. పాట వెంటనే ఆగిపోతుంది.',
@@ -133,7 +135,8 @@ export const operatorAuctions = {
     AUCTION_START_TOO_LATE: 'ఆ నెల గడువు తేదీ నుంచి {{dayCount}} రోజుల్లోపు తేదీ ఎంచుకోండి.',
     AUCTION_BEFORE_EARLIER_MONTH: 'నెల {{monthNumber}} వేలం ముందు నెలల తర్వాతే ఉండాలి.',
     AUCTION_AFTER_LATER_MONTH: 'ఇది తదుపరి నెల వేలం తర్వాత ఉంది. ముందు తేదీ ఎంచుకోండి, లేదా మొదట దాని తేదీ మార్చండి.',
-    POSTPONEMENT_NOT_LATER: '{{startsAt, dateTime}} తర్వాతి సమయం ఎంచుకోండి.',
+    AUCTION_START_UNCHANGED: 'వేలం ఇప్పటికే ఇదే సమయానికి ఉంది.',
+    AUCTION_START_TOO_EARLY: '{{startsAt, dateTime}} తర్వాతి సమయం ఎంచుకోండి.',
   },
   alertMessages: {
     auctionScheduled: {
@@ -156,7 +159,7 @@ export const operatorAuctions = {
       title: '{{groupCode}} వేలం మొదలైంది',
       body: 'నెల {{monthNumber}} పాట జరుగుతోంది. పాల్గొనడానికి నొక్కండి.',
     },
-    auctionPostponed: {
+    auctionRescheduled: {
       title: '{{groupCode}} వేలం తేదీ మారింది',
       body: 'కొత్త సమయం {{startsAt, dateTime}}. ఇప్పటి వరకు పాడిన పాటలు చెల్లుతాయి. కారణం: {{reason}}',
     },
@@ -177,7 +180,7 @@ export const operatorAuctions = {
     auctionScheduled: '{{groupCode}}, నెల {{monthNumber}} వేలాన్ని {{startsAt, dateTime}}కు ఖరారు చేశారు',
     auctionCalendarScheduled:
       '{{groupCode}} గ్రూప్‌లో {{auctionCount}} వేలాలను నెల {{monthNumber}} ({{startsAt, dateTime}}) నుంచి ఖరారు చేశారు',
-    auctionPostponed:
+    auctionRescheduled:
       '{{groupCode}}, నెల {{monthNumber}} వేలం తేదీని {{startsAt, dateTime}}కు మార్చారు: {{reason}}',
   },
 };

@@ -1,4 +1,11 @@
-import { addDays, toBusinessDate, toBusinessTime, toInstant } from '@chit/domain';
+import {
+  addDays,
+  calculateEarliestStart,
+  EARLIER_START_NOTICE_HOURS,
+  toBusinessDate,
+  toBusinessTime,
+  toInstant,
+} from '@chit/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -28,81 +35,100 @@ import {
 } from '../../ui';
 import { useAuction, type Auction } from '../auctions/queries';
 import { AuctionTermsCard } from './AuctionTermsCard';
-import { usePostponeAuction } from './queries';
+import { useRescheduleAuction } from './queries';
 import { StartTimeCard } from './StartTimeCard';
 import { useConfirmedSubmission } from './use-confirmed-submission';
 
 const MAXIMUM_REASON_LENGTH = 200;
-const COMMON_REASONS = ['holiday', 'network', 'request'] as const;
+const COMMON_REASONS = ['holiday', 'network', 'request', 'mistake'] as const;
 const RULES = {
   date: DATE_RULE,
   time: TIME_RULE,
   reason: buildTextRule({ minLength: 3, maxLength: MAXIMUM_REASON_LENGTH }),
 };
 
-function PostponeForm({ auction }: { auction: Auction }) {
+function RescheduleForm({ auction }: { auction: Auction }) {
   const { t } = useTranslation();
   const serverClock = useServerClock();
   const currentStart = new Date(auction.startsAt);
-  const getEarliestStart = () =>
-    new Date(Math.max(currentStart.getTime(), serverClock.getTimeMs()));
+  const suggestNewDate = () =>
+    addDays(toBusinessDate(new Date(Math.max(currentStart.getTime(), serverClock.getTimeMs()))), 1);
   const { control, formState, handleSubmit, setError, setValue } = useValidatedForm(RULES, {
-    date: formatDateInput(addDays(toBusinessDate(getEarliestStart()), 1)),
+    date: formatDateInput(suggestNewDate()),
     time: formatTimeInput(toBusinessTime(currentStart)),
     reason: '',
   });
   const typedReason = useWatch({ control, name: 'reason' });
-  const [postponement, setPostponement] = useState({ startsAt: currentStart, reason: '' });
-  const command = usePostponeAuction();
+  const [newStart, setNewStart] = useState({ startsAt: currentStart, reason: '' });
+  const command = useRescheduleAuction();
   const submission = useConfirmedSubmission(command, formState.isDirty);
   const isLive = auction.state === 'Live';
 
-  function reviewPostponement({ date, time, reason }: FormOutput<typeof RULES>) {
+  /** The server also knows whether a Scheduled auction opened before it was rescheduled. */
+  function findStartError(startsAt: Date): string | null {
+    if (startsAt.getTime() === currentStart.getTime()) return t('errors.AUCTION_START_UNCHANGED');
+    const earliestStart = calculateEarliestStart(
+      { startsAt: currentStart, hasOpened: isLive },
+      new Date(serverClock.getTimeMs()),
+    );
+    if (startsAt >= earliestStart) return null;
+    return t('errors.AUCTION_START_TOO_EARLY', { startsAt: earliestStart.toISOString() });
+  }
+
+  function reviewNewStart({ date, time, reason }: FormOutput<typeof RULES>) {
     const startsAt = toInstant(date, time);
-    const earliestStart = getEarliestStart();
-    if (startsAt <= earliestStart) {
-      const message = t('errors.POSTPONEMENT_NOT_LATER', { startsAt: earliestStart.toISOString() });
+    const message = findStartError(startsAt);
+    if (message !== null) {
       setError('date', { message }, { shouldFocus: true });
       return;
     }
-    setPostponement({ startsAt, reason });
+    setNewStart({ startsAt, reason });
     submission.openSheet();
   }
 
-  function submitPostponement() {
-    const body = { ...postponement, startsAt: postponement.startsAt.toISOString() };
+  function submitNewStart() {
+    const body = { ...newStart, startsAt: newStart.startsAt.toISOString() };
     command.mutate(
       { path: { auctionId: auction.id }, body },
-      { onSuccess: () => submission.leaveForm(t('operatorAuctions.postpone.done')) },
+      { onSuccess: () => submission.leaveForm(t('operatorAuctions.reschedule.done')) },
     );
   }
 
   return (
     <Screen
-      title={t('operatorAuctions.postpone.title')}
+      title={t('operatorAuctions.reschedule.title')}
       gap="lg"
       footer={
         <Button
           requiresConnection
           label={t('ui.actions.continue')}
           disabledReason={auction.state === 'Closed' ? t('errors.AUCTION_ENDED') : null}
-          onPress={handleSubmit(reviewPostponement)}
+          onPress={handleSubmit(reviewNewStart)}
         />
       }
     >
       <AuctionTermsCard auction={auction} />
-      <DateField control={control} name="date" label={t('operatorAuctions.postpone.date')} />
+      <DateField
+        control={control}
+        name="date"
+        label={t('operatorAuctions.reschedule.date')}
+        hint={
+          isLive
+            ? undefined
+            : t('operatorAuctions.reschedule.dateHint', { hourCount: EARLIER_START_NOTICE_HOURS })
+        }
+      />
       <TimeField control={control} name="time" label={t('operatorAuctions.time')} />
       <Stack gap="sm">
         <TextField
           control={control}
           name="reason"
           label={t('ui.reason')}
-          hint={t('operatorAuctions.postpone.reasonHint')}
+          hint={t('operatorAuctions.reschedule.reasonHint')}
           maxLength={MAXIMUM_REASON_LENGTH}
         />
         <Row wrap>
-          {COMMON_REASONS.map((key) => t(`operatorAuctions.postpone.reasons.${key}`)).map(
+          {COMMON_REASONS.map((key) => t(`operatorAuctions.reschedule.reasons.${key}`)).map(
             (reason) => (
               <ChoiceChip
                 key={reason}
@@ -116,25 +142,22 @@ function PostponeForm({ auction }: { auction: Auction }) {
       </Stack>
       <ConfirmSheet
         {...submission.sheetProps}
-        title={t('operatorAuctions.postpone.confirmTitle', { groupCode: auction.groupCode })}
-        confirmLabel={t('operatorAuctions.actions.postpone')}
+        title={t('operatorAuctions.reschedule.confirmTitle', { groupCode: auction.groupCode })}
+        confirmLabel={t('operatorAuctions.actions.reschedule')}
         confirmVariant={isLive ? 'danger' : 'primary'}
-        onConfirm={submitPostponement}
+        onConfirm={submitNewStart}
       >
-        <StartTimeCard
-          label={t('operatorAuctions.postpone.date')}
-          startsAt={postponement.startsAt}
-        />
-        <DetailRow label={t('ui.reason')} value={postponement.reason} />
-        {isLive && <Notice tone="warning" message={t('operatorAuctions.postpone.liveEffect')} />}
-        <Notice message={t('operatorAuctions.postpone.effect')} />
+        <StartTimeCard label={t('operatorAuctions.reschedule.date')} startsAt={newStart.startsAt} />
+        <DetailRow label={t('ui.reason')} value={newStart.reason} />
+        {isLive && <Notice tone="warning" message={t('operatorAuctions.reschedule.liveEffect')} />}
+        <Notice message={t('operatorAuctions.reschedule.effect')} />
       </ConfirmSheet>
       {submission.discardSheet}
     </Screen>
   );
 }
 
-export function PostponeScreen() {
+export function RescheduleScreen() {
   const { t } = useTranslation();
   const { auctionId } = useLocalSearchParams<{ auctionId: string }>();
   const query = useAuction(auctionId);
@@ -142,10 +165,10 @@ export function PostponeScreen() {
   return (
     <QueryBoundary
       query={query}
-      title={t('operatorAuctions.postpone.title')}
+      title={t('operatorAuctions.reschedule.title')}
       skeleton={['card', 'field', 'field']}
     >
-      {(auction) => <PostponeForm key={auction.startsAt} auction={auction} />}
+      {(auction) => <RescheduleForm key={auction.startsAt} auction={auction} />}
     </QueryBoundary>
   );
 }

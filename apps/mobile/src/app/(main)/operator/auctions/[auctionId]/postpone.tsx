@@ -1,1 +1,0 @@
-export { PostponeScreen as default } from '../../../../../features/operator-auctions/PostponeScreen';
