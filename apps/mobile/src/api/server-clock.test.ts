@@ -30,3 +30,13 @@ test('ignores a delayed sample', () => {
 
   expect(clock.getTimeMs()).toBe(Date.parse('2027-01-09T12:30:07Z'));
 });
+
+test("follows the phone's clock after its samples are discarded", () => {
+  const clock = createServerClock();
+  clock.recordServerTime('2027-01-09T12:30:00Z');
+
+  clock.discardSamples();
+  jest.setSystemTime(Date.parse('2027-01-10T08:00:00Z'));
+
+  expect(clock.getTimeMs()).toBe(Date.parse('2027-01-10T08:00:00Z'));
+});

@@ -5,6 +5,8 @@ export interface ServerClock {
   recordServerTime: (serverTime: string) => void;
   /** Returns the server's time in epoch milliseconds, or the phone's before the first sample. */
   getTimeMs: () => number;
+  /** `performance.now()` stops while the phone sleeps, which invalidates every sample. */
+  discardSamples: () => void;
 }
 
 /** Offsets are relative to `performance.now()`, which changing the phone's clock does not move. */
@@ -19,6 +21,10 @@ export function createServerClock(): ServerClock {
       if (offsetsMs.length === 0) return Date.now();
       // Latency only lowers an offset, so the largest is the most accurate.
       return performance.now() + Math.max(...offsetsMs);
+    },
+
+    discardSamples() {
+      offsetsMs = [];
     },
   };
 }

@@ -1,22 +1,25 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
-import { useDevice, useIsOnline } from '../device';
+import { useIsForeground, useIsOnline } from '../device';
 import { useServerClock, useSocket } from './ApiProvider';
 import { coalesceCalls } from './coalesce-calls';
 
 /** Keeps the socket connected in the foreground, and the queries and the server clock current. */
 export function useLiveUpdates(): void {
-  const { appState } = useDevice();
   const socket = useSocket();
   const serverClock = useServerClock();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const isForeground = useSyncExternalStore(appState.subscribe, appState.isForeground);
+  const isForeground = useIsForeground();
 
   useEffect(() => {
     if (isOnline && isForeground) return socket.connect();
   }, [socket, isOnline, isForeground]);
+
+  useEffect(() => {
+    if (!isForeground) serverClock.discardSamples();
+  }, [serverClock, isForeground]);
 
   useEffect(() => {
     const refetchQueries = coalesceCalls(() => queryClient.invalidateQueries());

@@ -94,6 +94,19 @@ test('registers the push token once she allows notifications', async () => {
   await waitForTokenOwner(server, device, user);
 });
 
+test('registers the push token on return from granting the permission in Settings', async () => {
+  const { server, user } = await setUpAlert();
+  const device = createFakeDevice({ notificationPermission: 'denied' });
+  await renderApp({ server, user, device, path: '/settings/notifications' });
+  await pressButton(t('ui.actions.openSettings'));
+  device.setForeground(false);
+
+  device.state.notificationPermission = 'granted';
+  device.setForeground(true);
+
+  await waitForTokenOwner(server, device, user);
+});
+
 test('cancels the reminders of an instalment that becomes Paid', async () => {
   const { server, member, device } = await renderWithReminders();
   device.setOnline(false);

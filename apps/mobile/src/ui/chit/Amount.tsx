@@ -48,20 +48,14 @@ export function Amount({
   }
 
   // A line break inside a number would misstate it, so a large amount shrinks to fit.
+  // `adjustsFontSizeToFit` is unsuitable: with a fixed line height, iOS can shrink the text to 4 pt.
   const widthEm = text.length * AVERAGE_CHARACTER_WIDTH_EM * fontScale;
   const fontSize = Math.min(
     variantSize,
     (width - SURROUNDING_PADDING_DP - reservedWidthDp) / widthEm,
   );
   return (
-    <Text
-      variant={variant}
-      language="en"
-      color={color}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={{ fontSize }}
-    >
+    <Text variant={variant} language="en" color={color} numberOfLines={1} style={{ fontSize }}>
       {sign}
       <Text
         variant={variant}

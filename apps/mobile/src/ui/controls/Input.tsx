@@ -40,7 +40,9 @@ export function Input({
 }: InputProps) {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize, transform } = getTextStyle(useTextLanguage(), 'heading', 'medium');
+  const textStyle = getTextStyle(useTextLanguage(), 'heading', 'medium');
+  // A development build throws when `transform` changes from an array to undefined.
+  const { fontFamily, fontSize, transform = [] } = textStyle;
 
   return (
     <View

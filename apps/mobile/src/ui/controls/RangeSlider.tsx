@@ -1,5 +1,6 @@
 import { RangeSlider as NativeRangeSlider } from '@react-native-assets/slider';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { DetailRow } from '../content/DetailRow';
 import { Stack } from '../primitives/Stack';
@@ -21,6 +22,7 @@ interface RangeSliderProps {
 }
 
 export function RangeSlider({ label, stops, range, onChange, formatValue }: RangeSliderProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [minimum, maximum] = range;
 
@@ -31,24 +33,73 @@ export function RangeSlider({ label, stops, range, onChange, formatValue }: Rang
   return (
     <Stack role="group" aria-label={label}>
       <DetailRow label={label} value={`${formatValue(minimum)} – ${formatValue(maximum)}`} />
-      <NativeRangeSlider
-        range={[stops.indexOf(minimum), stops.indexOf(maximum)]}
-        minimumValue={0}
-        maximumValue={stops.length - 1}
-        step={1}
-        onValueChange={handleValueChange}
-        inboundColor={colors.primary}
-        outboundColor={colors.border}
-        thumbSize={THUMB_SIZE_DP}
-        thumbTintColor={colors.surface}
-        thumbStyle={{ borderWidth: 2, borderColor: colors.primary }}
-        hitSlop={{ left: THUMB_SIZE_DP, right: THUMB_SIZE_DP }}
-        style={styles.slider}
-      />
+      <View>
+        <View style={styles.bounds}>
+          <AccessibleBound
+            label={t('ui.range.minimum', { label })}
+            stops={stops.filter((stop) => stop < maximum)}
+            value={minimum}
+            valueText={formatValue(minimum)}
+            onChange={(value) => onChange([value, maximum])}
+          />
+          <AccessibleBound
+            label={t('ui.range.maximum', { label })}
+            stops={stops.filter((stop) => stop > minimum)}
+            value={maximum}
+            valueText={formatValue(maximum)}
+            onChange={(value) => onChange([minimum, value])}
+          />
+        </View>
+        <NativeRangeSlider
+          aria-hidden
+          range={[stops.indexOf(minimum), stops.indexOf(maximum)]}
+          minimumValue={0}
+          maximumValue={stops.length - 1}
+          step={1}
+          onValueChange={handleValueChange}
+          inboundColor={colors.primary}
+          outboundColor={colors.border}
+          thumbSize={THUMB_SIZE_DP}
+          thumbTintColor={colors.surface}
+          thumbStyle={{ borderWidth: 2, borderColor: colors.primary }}
+          hitSlop={{ left: THUMB_SIZE_DP, right: THUMB_SIZE_DP }}
+          style={styles.slider}
+        />
+      </View>
     </Stack>
   );
 }
 
+interface AccessibleBoundProps {
+  label: string;
+  stops: readonly number[];
+  value: number;
+  valueText: string;
+  onChange: (value: number) => void;
+}
+
+/** Replaces a thumb for screen readers: the library announces only "min" or "max" and an index. */
+function AccessibleBound({ label, stops, value, valueText, onChange }: AccessibleBoundProps) {
+  function handleAction({ nativeEvent }: AccessibilityActionEvent) {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
+    onChange(stops[stops.indexOf(value) + step] ?? value);
+  }
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={handleAction}
+      style={styles.bound}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
+  bounds: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  bound: { flex: 1 },
   slider: { height: TOUCH_TARGET_DP, marginHorizontal: THUMB_SIZE_DP / 2 },
 });

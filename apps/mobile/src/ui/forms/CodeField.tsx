@@ -62,7 +62,7 @@ export function CodeField<Values extends FieldValues, Output>({
           autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
           textContentType="oneTimeCode"
           autoFocus={autoFocus}
-          caretHidden
+
           style={styles.input}
         />
       </View>

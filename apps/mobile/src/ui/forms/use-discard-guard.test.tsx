@@ -1,7 +1,6 @@
-import { renderComponent } from '@chit/test/native/render-component.tsx';
+import { renderRoutes } from '@chit/test/native/render-component.tsx';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ExpoRoot, router, Stack } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
+import { router, Stack } from 'expo-router';
 
 import { Button, navigateBack, Screen, useDiscardGuard } from '..';
 
@@ -26,12 +25,11 @@ async function pressButton(name) {
 }
 
 async function openDirtyForm() {
-  const context = getMockContext({
+  await renderRoutes({
     _layout: () => <Stack />,
     index: () => <Button label="Open" onPress={() => router.push('/form')} />,
     form: DirtyForm,
   });
-  await renderComponent(<ExpoRoot context={context} location="/" />);
   await pressButton('Open');
 }
 

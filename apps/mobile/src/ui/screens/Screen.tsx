@@ -10,13 +10,10 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollIntoViewContext } from '../forms/FocusTarget';
-import { SPACING, type Spacing } from '../theme/metrics';
+import { FIELD_MESSAGE_HEIGHT_DP, SPACING, type Spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './use-refresh-control';
-
-/** Space kept under the focused input, so that its error message is in view. */
-const FIELD_MESSAGE_HEIGHT_DP = 56;
 
 export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;

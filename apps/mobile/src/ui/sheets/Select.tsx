@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Option } from '../controls/option';
 import { OptionRow } from '../controls/OptionRow';
@@ -41,11 +41,6 @@ export function Select<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectOption(option: Option<Value>) {
     setIsOpen(false);
     onChange(option.value);
@@ -57,7 +52,7 @@ export function Select<Value>({
         aria-label={label}
         aria-valuetext={selectedOption?.label}
         aria-expanded={isOpen}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
         style={[
           styles.box,
           compact && styles.compact,

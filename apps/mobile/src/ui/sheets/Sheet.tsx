@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -11,11 +12,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScrollIntoViewContext } from '../forms/FocusTarget';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { DURATIONS_MS, RADII, SPACING, TOUCH_TARGET_DP } from '../theme/metrics';
 import { ThemeScope, useTheme } from '../theme/ThemeScope';
+import { SheetScrollView } from './SheetScrollView';
 
 const SLIDE_DISTANCE_DP = 120;
 
@@ -33,10 +34,16 @@ export interface SheetProps {
 /** A bottom sheet. It follows the system's scheme even above a screen that forces one. */
 export function Sheet({ visible, ...panelProps }: SheetProps) {
   const isMotionReduced = useReducedMotion();
+  // A native modal would stay above a screen that a notification or a link opens.
+  const isScreenFocused = useIsFocused();
+
+  useLayoutEffect(() => {
+    if (visible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [visible]);
 
   return (
     <Modal
-      visible={visible}
+      visible={visible && isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -87,21 +94,15 @@ function SheetPanel({
           slideStyle,
         ]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          style={styles.scrollView}
-          contentContainerStyle={styles.content}
-        >
+        <SheetScrollView>
           <Row justify="between">
             <Text role="heading" variant="heading">
               {title}
             </Text>
             <View>{headerRight}</View>
           </Row>
-          {/* A field in the sheet must not scroll the screen behind it. */}
-          <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
-        </ScrollView>
+          {children}
+        </SheetScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -117,7 +118,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.xl,
     borderTopRightRadius: RADII.xl,
   },
-  scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
-import { renderComponent } from '@chit/test/native/render-component.tsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { renderComponent, renderRoutes } from '@chit/test/native/render-component.tsx';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router, Stack } from 'expo-router';
 
 import { ConfirmSheet, ReasonSheet } from '..';
 
@@ -57,4 +58,17 @@ test('ReasonSheet requires a reason', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Please fill this in');
   expect(props.onConfirm).not.toHaveBeenCalled();
+});
+
+test('a sheet is hidden when another screen opens above its own', async () => {
+  await renderRoutes({
+    _layout: () => <Stack />,
+    index: () => <ConfirmSheet {...createSheetProps()} />,
+    alert: () => null,
+  });
+  expect(screen.getByText('Reject this KYC?')).toBeOnTheScreen();
+
+  await act(() => router.push('/alert'));
+
+  expect(screen.queryByText('Reject this KYC?', { includeHiddenElements: true })).toBeNull();
 });

@@ -8,3 +8,5 @@ export const DURATIONS_MS = { short: 160, long: 280 } as const;
 
 export const TOUCH_TARGET_DP = 48;
 export const CONTROL_HEIGHT_DP = 54;
+/** Space kept under the focused input, so that its error message is in view. */
+export const FIELD_MESSAGE_HEIGHT_DP = 56;

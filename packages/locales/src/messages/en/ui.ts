@@ -39,6 +39,7 @@ export const ui = {
   loading: 'Loading',
   loadFailed: 'This did not load',
   copied: 'Copied',
+  range: { minimum: '{{label}}, lowest', maximum: '{{label}}, highest' },
   copyValue: 'Copy {{label}}',
   ticket: 'Ticket {{ticketNumber}}',
   monthProgress: 'Month {{currentMonth}} of {{monthCount}}',

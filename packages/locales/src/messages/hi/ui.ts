@@ -39,6 +39,7 @@ export const ui = {
   loading: 'लोड हो रहा है',
   loadFailed: 'यह लोड नहीं हुआ',
   copied: 'कॉपी हो गया',
+  range: { minimum: '{{label}}, कम से कम', maximum: '{{label}}, अधिक से अधिक' },
   copyValue: '{{label}} कॉपी करें',
   ticket: 'टिकट {{ticketNumber}}',
   monthProgress: 'महीना {{currentMonth}} / {{monthCount}}',

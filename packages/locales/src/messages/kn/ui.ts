@@ -39,6 +39,7 @@ export const ui = {
   loading: 'ಲೋಡ್ ಆಗುತ್ತಿದೆ',
   loadFailed: 'ಇದು ಲೋಡ್ ಆಗಲಿಲ್ಲ',
   copied: 'ನಕಲಿಸಲಾಗಿದೆ',
+  range: { minimum: '{{label}}, ಕನಿಷ್ಠ', maximum: '{{label}}, ಗರಿಷ್ಠ' },
   copyValue: '{{label}} ನಕಲಿಸಿ',
   ticket: 'ಟಿಕೆಟ್ {{ticketNumber}}',
   monthProgress: 'ತಿಂಗಳು {{currentMonth}} / {{monthCount}}',

@@ -39,6 +39,7 @@ export const ui = {
   loading: 'ലോഡ് ചെയ്യുന്നു',
   loadFailed: 'ഇത് ലോഡ് ആയില്ല',
   copied: 'കോപ്പി ചെയ്തു',
+  range: { minimum: '{{label}}, കുറഞ്ഞത്', maximum: '{{label}}, കൂടിയത്' },
   copyValue: '{{label}} കോപ്പി ചെയ്യുക',
   ticket: 'ടിക്കറ്റ് {{ticketNumber}}',
   monthProgress: 'മാസം {{currentMonth}} / {{monthCount}}',

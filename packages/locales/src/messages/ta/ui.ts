@@ -39,6 +39,7 @@ export const ui = {
   loading: 'ஏற்றுகிறது',
   loadFailed: 'திறக்க முடியவில்லை',
   copied: 'நகலெடுக்கப்பட்டது',
+  range: { minimum: '{{label}}, குறைந்தபட்சம்', maximum: '{{label}}, அதிகபட்சம்' },
   copyValue: '{{label}} நகலெடு',
   ticket: 'டிக்கெட் {{ticketNumber}}',
   monthProgress: 'மாதம் {{currentMonth}} / {{monthCount}}',

@@ -39,6 +39,7 @@ export const ui = {
   loading: 'లోడ్ అవుతోంది',
   loadFailed: 'ఇది లోడ్ కాలేదు',
   copied: 'కాపీ అయింది',
+  range: { minimum: '{{label}}, కనిష్ఠం', maximum: '{{label}}, గరిష్ఠం' },
   copyValue: '{{label}} కాపీ చేయండి',
   ticket: 'టికెట్ {{ticketNumber}}',
   monthProgress: 'నెల {{currentMonth}} / {{monthCount}}',

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useApi, useServerClock, useSocket } from '../../../api';
-import { useDevice, useIsOnline } from '../../../device';
+import { useIsForeground, useIsOnline } from '../../../device';
 import { createObservable } from '../../../device/observable';
 import type { Auction } from '../queries';
 import { applySnapshot, createRoomState, hasFinalEvent, type RoomState } from './room-state';
@@ -13,10 +13,9 @@ export function useRoom(snapshot: Auction): RoomState {
   const api = useApi();
   const socket = useSocket();
   const serverClock = useServerClock();
-  const { appState } = useDevice();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(appState.subscribe, appState.isForeground);
+  const isForeground = useIsForeground();
   const [store] = useState(() => createObservable(createRoomState(snapshot)));
   const room = useSyncExternalStore(store.subscribe, store.getValue);
   const shouldSynchronize = isOnline && isFocused && isForeground && !hasFinalEvent(room);
