@@ -2,11 +2,16 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { prepareStatements } from './prepare-statements.ts';
 import type { DB } from './schema.generated.ts';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection costs a bid tens of milliseconds, for authentication and for planning. */
+const IDLE_CONNECTION_TIMEOUT_MS = 3 * 60_000;
 /** Releases the locks of a process that stopped responding inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+/** Compiling a query takes longer than any of ours runs, and the default page cost is a hard disk's. */
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 
 interface DatabaseOptions {
   databaseUrl: string;
@@ -30,7 +35,9 @@ export function connectDatabase(options: DatabaseOptions): Kysely<DB> {
     connectionString: options.databaseUrl,
     max: options.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    options: PLANNER_OPTIONS,
     types,
   });
   // A lost connection emits `error` on the pool when idle and on the client when checked out.
@@ -40,7 +47,7 @@ export function connectDatabase(options: DatabaseOptions): Kysely<DB> {
   pool.on('connect', (client) => client.on('error', logError));
 
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: prepareStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -4,15 +4,19 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { ApiError } from '../../errors/api-error.ts';
 
+function selectSessionRoles(context: Context) {
+  return context.database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id', 'users.role']);
+}
+
 /** Returns the current role of each session's user. A revoked session is absent. */
 export async function getRolesBySessionId(
   context: Context,
   sessionIds: string[],
 ): Promise<Map<string, Role>> {
-  const sessions = await context.database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'users.role'])
+  const sessions = await selectSessionRoles(context)
     .where('sessions.id', '=', sql<string>`any(${sessionIds})`)
     .execute();
   return new Map(sessions.map(({ id, role }) => [id, role]));
@@ -25,7 +29,11 @@ export async function authenticateCaller(context: Context, accessToken: string) 
     throw new ApiError('UNAUTHENTICATED', 'the access token is missing, invalid or expired');
   }
   const { userId, sessionId } = token;
-  const role = (await getRolesBySessionId(context, [sessionId])).get(sessionId);
-  if (role === undefined) throw new ApiError('UNAUTHENTICATED', `session ${sessionId} has ended`);
+  // PostgreSQL reuses the plan for one id, but plans a statement with an array of ids every time.
+  const { role } = await selectSessionRoles(context)
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirstOrThrow(
+      () => new ApiError('UNAUTHENTICATED', `session ${sessionId} has ended`),
+    );
   return { userId, sessionId, role };
 }
