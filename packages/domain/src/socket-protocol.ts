@@ -20,7 +20,8 @@ export type RoomStatus = {
 
 /** `serverTime` is an ISO 8601 instant. */
 export type ServerMessage =
-  | { type: 'ready' }
+  /** No `invalidate` was due to this user in the last `unchangedMs`. */
+  | { type: 'ready'; unchangedMs: number }
   /** `rooms` holds each room that this socket has joined. */
   | { type: 'heartbeat'; serverTime: string; rooms: RoomStatus[] }
   /** Data that this user can see has changed: refetch the active queries. */

@@ -4,6 +4,7 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 
 import type { Cache, Device, Unsubscribe } from '../device';
 import { isRejection } from './api-error';
+import { recordFetchTimes } from './fetch-times';
 
 const CACHE_MAX_AGE_MS = 180 * 24 * 60 * 60 * 1000;
 /** Increment when the app can no longer render the responses that its last release cached. */
@@ -11,7 +12,7 @@ const CACHE_VERSION = '1';
 const MAXIMUM_RETRY_COUNT = 1;
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         gcTime: 0,
@@ -21,6 +22,8 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  recordFetchTimes(queryClient);
+  return queryClient;
 }
 
 /** Unlike the default filter, this keeps the data of a query whose last refetch failed. */

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useIsForeground, useIsOnline } from '../device';
 import { useServerClock, useSocket } from './ApiProvider';
 import { coalesceCalls } from './coalesce-calls';
+import { isFetchedWithin } from './fetch-times';
 
 /** Keeps the socket connected in the foreground, and the queries and the server clock current. */
 export function useLiveUpdates(): void {
@@ -26,8 +27,13 @@ export function useLiveUpdates(): void {
 
     return socket.subscribeToMessages((message) => {
       if (message.type === 'heartbeat') serverClock.recordServerTime(message.serverTime);
+      if (message.type === 'invalidate') void refetchQueries();
       // The server does not replay an `invalidate` that was due before `ready`.
-      if (message.type === 'invalidate' || message.type === 'ready') void refetchQueries();
+      if (message.type === 'ready') {
+        void queryClient.invalidateQueries({
+          predicate: (query) => !isFetchedWithin(query, message.unchangedMs),
+        });
+      }
     });
   }, [socket, serverClock, queryClient]);
 }

@@ -7,6 +7,7 @@ import { broadcastMessage } from './connection.ts';
 import { startEventListener } from './event-listener.ts';
 import { createInvalidationThrottle } from './invalidation-throttle.ts';
 import type { ServerEvent } from './publish-event.ts';
+import { createRecentChanges } from './recent-changes.ts';
 import { removeFormerMembers } from './room-access.ts';
 import { deliverEvents, replayMissedEvents } from './room-delivery.ts';
 import { createRoomRegistry } from './room-registry.ts';
@@ -19,11 +20,13 @@ export async function startSocketHub(context: Context) {
   const processId = randomUUID();
   const connections = createConnectionRegistry();
   const rooms = createRoomRegistry();
+  const recentChanges = createRecentChanges();
   const sendThrottledInvalidation = createInvalidationThrottle();
 
   async function routeEvent(event: ServerEvent): Promise<void> {
     switch (event.type) {
       case 'dataChanged': {
+        for (const userId of event.userIds) recentChanges.recordChange(userId);
         const userConnections = event.userIds.flatMap(connections.listUserConnections);
         broadcastMessage(userConnections, { type: 'invalidate' });
         for (const connection of connections.listOperatorConnections()) {
@@ -32,6 +35,7 @@ export async function startSocketHub(context: Context) {
         break;
       }
       case 'sessionsChanged':
+        recentChanges.recordChange(event.userId);
         await closeRevokedConnections(context, connections.listUserConnections(event.userId));
         break;
       case 'ticketChanged':
@@ -48,6 +52,7 @@ export async function startSocketHub(context: Context) {
   }
 
   async function recoverMissedEvents(): Promise<void> {
+    recentChanges.resetChanges();
     await closeRevokedConnections(context, connections.listAllConnections());
     await removeFormerMembers(context, rooms, connections.listAllConnections());
     await synchronizeRooms(context, rooms, processId);
@@ -61,5 +66,5 @@ export async function startSocketHub(context: Context) {
     },
     onListening: recoverMissedEvents,
   });
-  return { processId, connections, rooms, listener };
+  return { processId, connections, rooms, recentChanges, listener };
 }
