@@ -35,9 +35,10 @@ export async function startHttpService(handleRequest: (request: HttpRequest) => 
     // The client disconnected before the end of its request.
     if (rawBody === null) return;
 
+    const { method = '', url = '' } = request;
     const { status, headers, body } = selectResponse({
-      method: request.method,
-      path: request.url.split('?')[0],
+      method,
+      path: url.replace(/\?.*/, ''),
       headers: request.headers,
       body: request.headers['content-encoding'] === 'gzip' ? gunzipSync(rawBody) : rawBody,
     });
