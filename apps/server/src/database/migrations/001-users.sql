@@ -34,6 +34,12 @@ create index users_unmatched_phone on users (phone) where is_imported and matche
 create index users_name on users (name, id);
 create index users_operators on users (id) where role = 'operator';
 
+-- Serves the operators' search for any part of a name or a number. Without a pending list, a search
+-- never scans the recent sign-ups.
+create extension if not exists pg_trgm;
+create index users_search on users using gin (name gin_trgm_ops, phone gin_trgm_ops)
+  with (fastupdate = off);
+
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,

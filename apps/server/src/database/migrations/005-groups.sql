@@ -43,9 +43,12 @@ create table groups (
   check (status <> 'Closed' or settled_month_count = member_count),
   check ((status in ('Closed', 'Cancelled')) = (ended_at is not null))
 );
-create index groups_plan on groups (plan_id);
+create index groups_plan on groups (plan_id, status);
 create index groups_branch on groups (branch_id, status);
-create index groups_status on groups (status, start_date);
+create index groups_status on groups (status, start_date, code);
+create index groups_list on groups (status, code);
+create index groups_offers on groups (status, chit_value_paise, start_date, code);
+create index groups_search on groups using gin (code gin_trgm_ops) with (fastupdate = off);
 
 create function reject_change() returns trigger language plpgsql as $$
 begin
@@ -119,7 +122,8 @@ create table instalments (
   ) stored,
   primary key (membership_id, month_number)
 );
-create index instalments_open on instalments (membership_id, due_date) where outstanding_paise > 0;
+create index instalments_open on instalments (membership_id, due_date) include (outstanding_paise)
+  where outstanding_paise > 0;
 
 -- Running totals of closed auctions, so that the dividend estimate never reads their history.
 create table discount_totals (

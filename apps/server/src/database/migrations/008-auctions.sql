@@ -25,6 +25,8 @@ create table auctions (
 ) with (fillfactor = 70);
 create index auctions_state on auctions (state desc, starts_at, id);
 create index auctions_start on auctions (starts_at);
+create index auctions_unsettled on auctions (group_id, starts_at)
+  where state in ('Scheduled', 'Live');
 create index auctions_suspended on auctions (starts_at) where suspension_cause is not null;
 
 create table auction_events (

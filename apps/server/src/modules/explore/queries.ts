@@ -49,7 +49,9 @@ export async function getOffer(context: Context, groupId: string) {
 export function listVacancies(context: Context, pageRequest: PageRequest) {
   const groupIds = selectVacantTickets(context).select('memberships.groupId');
   return readPage(
-    selectOffersWithActivity(context).where('groups.id', 'in', groupIds),
+    selectOffersWithActivity(context)
+      .where('groups.status', '=', 'Running')
+      .where('groups.id', 'in', groupIds),
     pageRequest,
   );
 }
