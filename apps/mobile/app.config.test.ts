@@ -60,14 +60,11 @@ describe('AndroidManifest.xml', () => {
     });
   });
 
-  test.each(['upi', 'whatsapp', 'tel', 'https'])(
-    'queries the apps that open %s links',
-    (scheme) => {
-      const intents = manifest.queries.flatMap((query) => query.intent);
+  test.each(['upi', 'https'])('queries the apps that open %s links', (scheme) => {
+    const intents = manifest.queries.flatMap((query) => query.intent);
 
-      expect(intents.map((intent) => intent.data[0].$['android:scheme'])).toContain(scheme);
-    },
-  );
+    expect(intents.map((intent) => intent.data[0].$['android:scheme'])).toContain(scheme);
+  });
 
   test('disables backups', () => {
     expect(application.$['android:allowBackup']).toBe('false');

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './src/App';
+import { deleteTemporaryFiles } from './src/device/native/files';
 import { createNativeDevice } from './src/device/native/native-device';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -12,5 +13,6 @@ if (!apiUrl) {
 }
 
 const device = createNativeDevice();
+deleteTemporaryFiles();
 
 registerRootComponent(() => createElement(App, { device, apiUrl }));

@@ -49,7 +49,6 @@ export function createFakeFileCapabilities(
         state.nextPickedFile = null;
         return file && writeFile(file);
       },
-      writeTextFile: async ({ text, ...file }) => writeFile({ ...file, content: text }),
       hasFile: async (file) => state.fileBytesByUri.has(file.uri),
       shareFile: async (file) => void state.sharedFiles.push(file),
       async exportFile(file) {

@@ -61,7 +61,6 @@ export function createFakeDevice({
         if (!state.canOpenUrls) throw new Error(`No app handles url (${url})`);
         state.openedUrls.push(url);
       },
-      canOpenUrl: async () => state.canOpenUrls,
       findUpiApps: async () => state.upiAvailability,
     },
     clipboard: {

@@ -51,7 +51,6 @@ function saveToDownloads(file: LocalFile): Promise<void> {
 
 export const files: Files = {
   pickFile,
-  writeTextFile: ({ text, ...file }) => Promise.resolve(writeFile({ ...file, content: text })),
   hasFile: ({ uri }) => Promise.resolve(uri.startsWith('data:') || objectUrls.has(uri)),
   shareFile: saveToDownloads,
   exportFile: (file) => saveToDownloads(file).then(() => 'saved'),

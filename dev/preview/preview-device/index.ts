@@ -52,10 +52,11 @@ function createLocation(): Location {
 
 const links: Links = {
   async openUrl(url) {
-    if (!(await links.canOpenUrl(url))) throw new Error(`No app handles url (${url})`);
+    if (url.startsWith('upi:') && readSimulation().upi === 'none') {
+      throw new Error(`No app handles url (${url})`);
+    }
     await logAction(`openUrl ${url}`);
   },
-  canOpenUrl: (url) => Promise.resolve(!url.startsWith('upi:') || readSimulation().upi !== 'none'),
   findUpiApps() {
     const status = readSimulation().upi ?? 'systemChooser';
     return Promise.resolve(status === 'appList' ? { status, apps: IOS_UPI_APPS } : { status });

@@ -87,7 +87,6 @@ export type PickedFileKind = 'pdf' | 'pdfOrImage' | 'spreadsheet';
 export interface Files {
   /** Returns null when the user cancels. An image is downscaled and encoded as JPEG. */
   pickFile: (kind: PickedFileKind) => Promise<LocalFile | null>;
-  writeTextFile: (file: { name: string; mimeType: string; text: string }) => Promise<LocalFile>;
   hasFile: (file: LocalFile) => Promise<boolean>;
   /** Opens the system's share sheet. */
   shareFile: (file: LocalFile) => Promise<void>;
@@ -95,7 +94,7 @@ export interface Files {
   exportFile: (file: LocalFile) => Promise<'saved' | 'cancelled'>;
   /** Does nothing when `file` does not exist. */
   deleteFile: (file: LocalFile) => Promise<void>;
-  /** Deletes every captured, picked, written and downloaded file. For sign-out. */
+  /** Deletes every captured, picked and downloaded file. For sign-out. */
   deleteAllFiles: () => Promise<void>;
 }
 
@@ -143,7 +142,6 @@ export type UpiAvailability =
 export interface Links {
   /** Rejects when no installed app handles `url`. */
   openUrl: (url: string) => Promise<void>;
-  canOpenUrl: (url: string) => Promise<boolean>;
   findUpiApps: () => Promise<UpiAvailability>;
 }
 

@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { files } from './files';
+import { writeFile } from './file-storage';
+import { deleteTemporaryFiles, files } from './files';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -22,7 +23,7 @@ async function pickFile(kind, { name, mimeType }) {
 }
 
 function writeCsvFile({ name = 'arrears.csv', text = 'a,b' } = {}) {
-  return files.writeTextFile({ name, mimeType: 'text/csv', text });
+  return writeFile({ name, mimeType: 'text/csv', content: text });
 }
 
 test('returns a picked PDF unchanged', async () => {
@@ -110,4 +111,13 @@ test('deletes photos and documents together', async () => {
   await files.deleteAllFiles();
 
   expect([await files.hasFile(photo), await files.hasFile(report)]).toEqual([false, false]);
+});
+
+test('deleteTemporaryFiles keeps the photos that a draft refers to', async () => {
+  const photo = await pickFile('pdfOrImage', { name: 'pan.png', mimeType: 'image/png' });
+  const report = await writeCsvFile();
+
+  deleteTemporaryFiles();
+
+  expect([await files.hasFile(photo), await files.hasFile(report)]).toEqual([true, false]);
 });

@@ -4,13 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Files, LocalFile, PickedFileKind } from '../device';
 import { hasErrorCode } from './error-code';
-import {
-  deleteIfExists,
-  getPhotoDirectory,
-  getTemporaryDirectory,
-  moveFile,
-  writeFile,
-} from './file-storage';
+import { deleteIfExists, getPhotoDirectory, getTemporaryDirectory, moveFile } from './file-storage';
 import { storePhoto } from './store-photo';
 
 const PICKER_MIME_TYPES: Record<PickedFileKind, string[]> = {
@@ -48,9 +42,13 @@ async function exportFile(file: LocalFile): Promise<'saved' | 'cancelled'> {
   }
 }
 
+/** Deletes downloads, which are unencrypted and on an operator's phone include KYC photos. */
+export function deleteTemporaryFiles(): void {
+  deleteIfExists(getTemporaryDirectory());
+}
+
 export const files: Files = {
   pickFile,
-  writeTextFile: ({ text, ...file }) => writeFile({ ...file, content: text }),
   hasFile: (file) => Promise.resolve(new File(file.uri).exists),
   shareFile: (file) => shareAsync(file.uri, { mimeType: file.mimeType, dialogTitle: file.name }),
   exportFile,
@@ -60,7 +58,7 @@ export const files: Files = {
   },
   deleteAllFiles() {
     deleteIfExists(getPhotoDirectory());
-    deleteIfExists(getTemporaryDirectory());
+    deleteTemporaryFiles();
     return Promise.resolve();
   },
 };

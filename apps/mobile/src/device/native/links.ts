@@ -24,6 +24,5 @@ export const links: Links = {
   async openUrl(url) {
     await Linking.openURL(url);
   },
-  canOpenUrl,
   findUpiApps,
 };
