@@ -1,7 +1,6 @@
-import type { Translator } from './i18n.ts';
+import { DAY_MS, HOUR_MS } from '@chit/domain';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+import type { Translator } from './i18n.ts';
 
 /** Says how long the oldest item of a queue has waited at `nowMs`. */
 export function describeQueueAge(

@@ -1,6 +1,6 @@
 import { isRejection } from './api-error';
 
-export type RunIdempotently = <Result>(
+type RunIdempotently = <Result>(
   input: unknown,
   send: (idempotencyKey: string) => Promise<Result>,
 ) => Promise<Result>;

@@ -4,6 +4,7 @@ export type { FilePurpose, RequestBody, ResponseBody, ResponseItem } from './api
 export { useApi, useIsSocketConnected, useServerClock, useSocket } from './ApiProvider';
 export { useApiQuery, usePagedQuery, usePrefetcher } from './use-api-query';
 export { useCommand } from './use-command';
+export { useCurrentTime, useToday } from './use-current-time';
 export { useErrorMessage } from './use-error-message';
 export { useLiveUpdates } from './use-live-updates';
 export { useUpload } from './use-upload';

@@ -1,4 +1,4 @@
 export type { User } from './session-storage';
 export { useCurrentUser, useOptionalUser, useSessionStore, useSignOut } from './SessionProvider';
-export { useActionBlocker, type ActionBlocker } from './use-action-blocker';
+export { useActionBlocker } from './use-action-blocker';
 export { useAppLanguage } from './use-app-language';

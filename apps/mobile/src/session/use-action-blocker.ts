@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice, useIsOnline } from '../device';
 
-export interface ActionBlocker {
+interface ActionBlocker {
   reason: 'rooted' | 'offline';
   /** Gives the reason and the alternative, in the user's language. */
   message: string;

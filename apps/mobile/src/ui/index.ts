@@ -1,4 +1,5 @@
 export { Amount } from './chit/Amount';
+export { AmountHeading } from './chit/AmountHeading';
 export { CountdownRing } from './chit/CountdownRing';
 export { DrawWheel } from './chit/DrawWheel';
 export { LiveBadge } from './chit/LiveBadge';
@@ -15,6 +16,7 @@ export { DetailRow } from './content/DetailRow';
 export { ListRow } from './content/ListRow';
 export { ProgressBar } from './content/ProgressBar';
 export { RowGroup } from './content/RowGroup';
+export { RowSection } from './content/RowSection';
 export { Section } from './content/Section';
 export { Stat, StatRow } from './content/Stat';
 export { StatusTimeline, type TimelineStep } from './content/StatusTimeline';
@@ -22,7 +24,6 @@ export { SummaryCard } from './content/SummaryCard';
 
 export { Button, type ButtonAction } from './controls/Button';
 export { ButtonRow } from './controls/ButtonRow';
-export { Checkbox } from './controls/Checkbox';
 export { ChoiceChip } from './controls/ChoiceChip';
 export { CopyRow } from './controls/CopyRow';
 export { FilterTabs } from './controls/FilterTabs';
@@ -36,10 +37,10 @@ export { SearchField } from './controls/SearchField';
 export { SwitchRow } from './controls/SwitchRow';
 export { useDebouncedValue } from './controls/use-debounced-value';
 
+export { useSearch } from './controls/use-search';
 export { BlockedState } from './feedback/BlockedState';
 export { EmptyState, type EmptyStateProps } from './feedback/EmptyState';
 export { ErrorNotice } from './feedback/ErrorNotice';
-export { ErrorState } from './feedback/ErrorState';
 export { Notice } from './feedback/Notice';
 export { OfflineBanner } from './feedback/OfflineBanner';
 export { Skeleton } from './feedback/Skeleton';
@@ -48,20 +49,21 @@ export { ToastProvider, useToast } from './feedback/Toast';
 
 export * from './forms/ChoiceFields';
 export { CodeField } from './forms/CodeField';
-export { FieldLayout } from './forms/FieldLayout';
+export { FieldLayout, type FieldProps } from './forms/FieldLayout';
+export { FocusTarget } from './forms/FocusTarget';
 export * from './forms/FormattedFields';
 export {
   formatAmountInput,
   formatDateInput,
   formatPercentInput,
   formatTimeInput,
-  parseTime,
 } from './forms/input-formats';
 export * from './forms/rules';
 export { TextField } from './forms/TextField';
 export { TimeField } from './forms/TimeField';
+export { useConfirmedSubmission } from './forms/use-confirmed-submission';
 export { useDiscardGuard } from './forms/use-discard-guard';
-export { useEditorExit } from './forms/use-editor-exit';
+export { useFormExit } from './forms/use-form-exit';
 export { useValidatedForm, type FormOutput } from './forms/use-validated-form';
 
 export { Illustration } from './illustrations/Illustration';
@@ -73,6 +75,7 @@ export { Row, Stack } from './primitives/Stack';
 export { Text } from './primitives/Text';
 export { Touchable } from './primitives/Touchable';
 
+export { EditorScreen } from './screens/EditorScreen';
 export { ListScreen } from './screens/ListScreen';
 export { navigateBack } from './screens/navigate-back';
 export { QueryBoundary, QueryScreen } from './screens/QueryScreen';
@@ -86,7 +89,7 @@ export { Select } from './sheets/Select';
 export { Sheet } from './sheets/Sheet';
 
 export { type ColorName, type Tone } from './theme/colors';
-export { loadLanguageFonts, useLanguageFonts } from './theme/fonts';
+export { loadLanguageFonts } from './theme/fonts';
 export { DURATIONS_MS, RADII, SPACING } from './theme/metrics';
 export { ThemeScope, useTheme } from './theme/ThemeScope';
 export { useTitleVariant } from './theme/use-title-variant';

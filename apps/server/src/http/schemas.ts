@@ -1,3 +1,4 @@
+import { MAXIMUM_NAME_LENGTH } from '@chit/domain';
 import { Type, type Static, type TSchema } from 'typebox';
 
 /** ₹100 crore: far above any chit, and far below the largest safe integer. */
@@ -24,7 +25,7 @@ export function createTextSchema(maxLength: number) {
 }
 
 export const Id = Type.String({ pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' });
-export const Name = createTextSchema(100);
+export const Name = createTextSchema(MAXIMUM_NAME_LENGTH);
 export const Reason = createTextSchema(500);
 export const SearchText = createTextSchema(100);
 /** A phone number, IFSC, reference or the like, as typed. A domain parser normalizes it. */

@@ -6,7 +6,7 @@ import {
 } from 'expo-image-picker';
 
 import type { Camera } from '../device';
-import { hasErrorCode } from './error-code';
+import { hasNativeErrorCode } from './error-code';
 import { storePhoto } from './store-photo';
 
 export const camera: Camera = {
@@ -24,7 +24,7 @@ export const camera: Camera = {
       return { status: 'captured', file: await storePhoto(photo.uri) };
     } catch (error) {
       // Before Android 10, `launchCameraAsync` also prompts for the storage permission.
-      if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return { status: 'denied' };
+      if (hasNativeErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return { status: 'denied' };
       throw error;
     }
   },

@@ -6,7 +6,7 @@ import type { LocalFile } from '../device';
 import type { FileContent } from '../download-file';
 
 /** File systems allow 255 bytes, and a character of an Indic script takes 3. */
-const MAX_FILE_NAME_LENGTH = 80;
+const MAXIMUM_FILE_NAME_LENGTH = 80;
 
 export function getTemporaryDirectory(): Directory {
   return new Directory(Paths.cache, 'temporary');
@@ -24,7 +24,7 @@ export function getPhotoDirectory(): Directory {
 function allocateFile(parentDirectory: Directory, name: string): File {
   const directory = new Directory(parentDirectory, randomUUID());
   directory.create({ intermediates: true });
-  const safeName = name.replace(/[^\p{L}\p{M}\p{N}._-]+/gu, '-').slice(-MAX_FILE_NAME_LENGTH);
+  const safeName = name.replace(/[^\p{L}\p{M}\p{N}._-]+/gu, '-').slice(-MAXIMUM_FILE_NAME_LENGTH);
   return new File(directory, safeName);
 }
 

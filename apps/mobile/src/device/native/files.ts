@@ -3,7 +3,7 @@ import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { Files, LocalFile, PickedFileKind } from '../device';
-import { hasErrorCode } from './error-code';
+import { hasNativeErrorCode } from './error-code';
 import { deleteIfExists, getPhotoDirectory, getTemporaryDirectory, moveFile } from './file-storage';
 import { storePhoto } from './store-photo';
 
@@ -37,7 +37,7 @@ async function exportFile(file: LocalFile): Promise<'saved' | 'cancelled'> {
     await new File(file.uri).copy(directory, { overwrite: true });
     return 'saved';
   } catch (error) {
-    if (PICKER_CANCELLED_CODES.some((code) => hasErrorCode(error, code))) return 'cancelled';
+    if (PICKER_CANCELLED_CODES.some((code) => hasNativeErrorCode(error, code))) return 'cancelled';
     throw error;
   }
 }

@@ -10,12 +10,12 @@ import {
 import type { Location } from '../device';
 import { getPermissionStatus } from './permission-status';
 
-const MAX_POSITION_AGE_MS = 10 * 60_000;
+const MAXIMUM_POSITION_AGE_MS = 10 * 60_000;
 const POSITION_TIMEOUT_MS = 15_000;
 
 /** Returns null on timeout. Rejects when location services are off. */
 async function getPosition(): Promise<LocationObject | null> {
-  const recentPosition = await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
+  const recentPosition = await getLastKnownPositionAsync({ maxAge: MAXIMUM_POSITION_AGE_MS });
   if (recentPosition) return recentPosition;
 
   return new Promise((resolve, reject) => {

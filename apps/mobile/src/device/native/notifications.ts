@@ -12,7 +12,7 @@ import type {
 import { getPermissionStatus } from './permission-status';
 
 /** iOS discards scheduled notifications beyond this count. */
-const MAX_REMINDER_COUNT = 64;
+const MAXIMUM_REMINDER_COUNT = 64;
 
 const CHANNEL_IMPORTANCE: Record<NotificationChannelId, ExpoNotifications.AndroidImportance> = {
   payments: ExpoNotifications.AndroidImportance.HIGH,
@@ -51,7 +51,7 @@ async function rescheduleReminders(reminders: Reminder[]): Promise<void> {
   const upcomingReminders = reminders
     .filter((reminder) => reminder.triggerAt.getTime() > Date.now())
     .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
-    .slice(0, MAX_REMINDER_COUNT);
+    .slice(0, MAXIMUM_REMINDER_COUNT);
   for (const { title, body, path, triggerAt, channelId } of upcomingReminders) {
     await ExpoNotifications.scheduleNotificationAsync({
       content: { title, body, data: { path }, sound: true },

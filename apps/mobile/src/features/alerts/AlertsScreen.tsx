@@ -1,11 +1,10 @@
-import { toBusinessDate } from '@chit/domain';
 import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../api';
 import { Button, IconButton, ListScreen, useToast } from '../../ui';
-import { useCurrentTime } from '../dashboard/use-current-time';
 import { AlertRow } from './AlertRow';
 import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 import { useAlerts, useMarkAllAlertsRead } from './queries';
@@ -15,7 +14,7 @@ export function AlertsScreen() {
   const { t } = useTranslation();
   const query = useAlerts();
   const openAlert = useOpenAlert();
-  const today = toBusinessDate(useCurrentTime());
+  const today = useToday();
   const newestUnreadAlert = query.data?.find(({ readAt }) => readAt === null);
   const settingsAction = {
     label: t('alerts.settings'),

@@ -1,9 +1,9 @@
+import { SECOND_MS } from '@chit/domain';
 import { useSyncExternalStore } from 'react';
 
 import { useServerClock } from '../../api';
 
 const TICK_INTERVAL_MS = 200;
-const SECOND_MS = 1000;
 
 // One timer serves every countdown, so that two on the same screen never disagree.
 const tickListeners = new Set<() => void>();

@@ -3,10 +3,10 @@ import { AUDIT_TOPICS, formatDate, type AuditTopic } from '@chit/locales';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../api';
 import { useAppLanguage } from '../../session';
 import { DateField, Select } from '../../ui';
 import { useOperators } from '../operators/queries';
-import { useToday } from '../records/use-today';
 
 /** Undefined selects every entry. */
 interface FilterProps<Value> {

@@ -2,9 +2,8 @@ import type { AuditTopic } from '@chit/locales';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen, Row, SearchField } from '../../ui';
+import { ListScreen, Row, SearchField, useSearch } from '../../ui';
 import { GroupFilter, type GroupChoice } from '../groups/GroupFilter';
-import { useSearch } from '../subscribers/use-search';
 import { AuditEntryRow } from './AuditEntryRow';
 import { DateFilter, OperatorFilter, TopicFilter } from './AuditFilters';
 import { useAuditEntries } from './queries';

@@ -1,10 +1,8 @@
-import { formatCountdown } from '@chit/domain';
+import { formatCountdown, SECOND_MS } from '@chit/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonAction } from '../../ui';
-
-const SECOND_MS = 1000;
 
 interface ResendButtonProps extends Pick<ButtonAction, 'onPress' | 'disabled'> {
   /** Counted from when the component mounts. */

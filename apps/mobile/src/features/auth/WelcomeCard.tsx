@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Illustration, Stack, SummaryCard, Text } from '../../ui';
-import { useTitleVariant } from '../../ui/theme/use-title-variant';
+import { Illustration, Stack, SummaryCard, Text, useTitleVariant } from '../../ui';
 
 /** In a shorter window, the large illustration would push the phone field out of view. */
 const TALL_WINDOW_HEIGHT_DP = 820;

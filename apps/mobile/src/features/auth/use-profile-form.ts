@@ -5,14 +5,13 @@ import type { User } from '../../session';
 import {
   buildOptionalRule,
   buildParserRule,
-  buildTextRule,
   DATE_RULE,
   formatDateInput,
+  NAME_RULE,
   refineRule,
   useValidatedForm,
 } from '../../ui';
 
-const MAXIMUM_NAME_LENGTH = 100;
 const EMAIL_SCHEMA = Joi.string().email({ tlds: false, allowUnicode: false });
 
 function parseEmail(text: string): string | null {
@@ -20,7 +19,7 @@ function parseEmail(text: string): string | null {
 }
 
 const PROFILE_RULES = {
-  name: buildTextRule({ maxLength: MAXIMUM_NAME_LENGTH }),
+  name: NAME_RULE,
   dateOfBirth: refineRule(
     DATE_RULE,
     (date) => isAdult(date, toBusinessDate(new Date())),

@@ -3,10 +3,9 @@ import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Chip, ListRow, ListScreen, Row, SearchField } from '../../ui';
+import { Avatar, Chip, ListRow, ListScreen, Row, SearchField, useSearch } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
 import { useBranchFilter } from '../branches/use-branch-filter';
-import { useSearch } from '../subscribers/use-search';
 import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
 import { useBankAccountQueue, type QueuedBankAccount } from './queries';
 

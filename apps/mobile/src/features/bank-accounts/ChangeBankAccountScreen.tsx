@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
-import { navigateBack, Notice, Text, useToast } from '../../ui';
+import { Notice, Text } from '../../ui';
 import { FreshCodeSheet } from '../auth';
 import { BankAccountFormScreen } from './BankAccountFormScreen';
 import { useChangeBankAccount, type BankAccountInput } from './queries';
@@ -15,7 +15,6 @@ function describeAccount({ ifsc, accountNumber }: BankAccountInput): string {
 
 export function ChangeBankAccountScreen() {
   const { t } = useTranslation();
-  const toast = useToast();
   const form = useBankAccountForm(useCurrentUser().name);
   const changeAccount = useChangeBankAccount();
   const [newAccount, setNewAccount] = useState<BankAccountInput | null>(null);
@@ -23,9 +22,7 @@ export function ChangeBankAccountScreen() {
   async function saveAccount(input: BankAccountInput, code: string) {
     await changeAccount.mutateAsync({ body: { ...input, code } });
     setNewAccount(null);
-    toast.showSuccess(t('bankAccounts.form.saved'));
-    form.allowLeaving();
-    navigateBack();
+    form.closeForm(t('bankAccounts.form.saved'));
   }
 
   return (

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack, Notice, QueryBoundary, useToast } from '../../ui';
+import { Notice, QueryBoundary } from '../../ui';
 import { useSubscriber, type Subscriber } from '../subscribers/queries';
 import { BankAccountFormScreen } from './BankAccountFormScreen';
-import { useEnterBankAccount } from './queries';
+import { useEnterBankAccount, type BankAccountInput } from './queries';
 import { useBankAccountForm } from './use-bank-account-form';
 
 /** An operator enters the account of a subscriber who cannot sign in. */
@@ -26,14 +26,14 @@ export function EnterBankAccountScreen() {
 
 function EntryForm({ subscriber }: { subscriber: Subscriber }) {
   const { t } = useTranslation();
-  const toast = useToast();
   const form = useBankAccountForm(subscriber.name);
   const enterAccount = useEnterBankAccount();
 
-  function closeForm() {
-    toast.showSuccess(t('bankAccounts.form.saved'));
-    form.allowLeaving();
-    navigateBack();
+  function saveAccount(body: BankAccountInput) {
+    enterAccount.mutate(
+      { path: { userId: subscriber.id }, body },
+      { onSuccess: () => form.closeForm(t('bankAccounts.form.saved')) },
+    );
   }
 
   return (
@@ -47,9 +47,7 @@ function EntryForm({ subscriber }: { subscriber: Subscriber }) {
       submitLabel={t('bankAccounts.form.save')}
       busy={enterAccount.isPending}
       error={enterAccount.error}
-      onSubmit={(body) =>
-        enterAccount.mutate({ path: { userId: subscriber.id }, body }, { onSuccess: closeForm })
-      }
+      onSubmit={saveAccount}
     >
       <Notice message={t('bankAccounts.form.operatorPurpose', { name: subscriber.name })} />
     </BankAccountFormScreen>

@@ -1,8 +1,6 @@
 import { parseAccountNumber, parseIfsc } from '@chit/domain';
 
-import { buildParserRule, buildTextRule, useDiscardGuard, useValidatedForm } from '../../ui';
-
-const MAXIMUM_NAME_LENGTH = 100;
+import { buildParserRule, NAME_RULE, useFormExit, useValidatedForm } from '../../ui';
 
 function buildRules(input: { accountNumber: string }) {
   function parseRepetition(text: string): string | null {
@@ -10,7 +8,7 @@ function buildRules(input: { accountNumber: string }) {
   }
 
   return {
-    holderName: buildTextRule({ maxLength: MAXIMUM_NAME_LENGTH }),
+    holderName: NAME_RULE,
     accountNumber: buildParserRule(parseAccountNumber, 'errors.BANK_ACCOUNT_NUMBER_INVALID'),
     repeatedAccountNumber: buildParserRule(parseRepetition, 'bankAccounts.form.numbersDiffer'),
     ifsc: buildParserRule(parseIfsc, 'errors.BANK_ACCOUNT_IFSC_INVALID'),
@@ -26,6 +24,6 @@ export function useBankAccountForm(holderName: string | null) {
     repeatedAccountNumber: '',
     ifsc: '',
   });
-  const discardGuard = useDiscardGuard(formState.isDirty);
-  return { control, handleSubmit, ...discardGuard };
+  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
+  return { control, handleSubmit, discardSheet, closeForm };
 }

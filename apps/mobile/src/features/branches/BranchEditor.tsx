@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { TextField, useEditorExit } from '../../ui';
-import { SettingsFormScreen } from '../settings/SettingsFormScreen';
+import { EditorScreen, TextField, useFormExit } from '../../ui';
 import { CoordinatesField } from './CoordinatesField';
 import { useCreateBranch, useUpdateBranch, type Branch } from './queries';
 import { useBranchForm } from './use-branch-form';
@@ -13,17 +12,17 @@ export function BranchEditor({ branch }: { branch?: Branch }) {
   const updateBranch = useUpdateBranch();
   const form = useBranchForm(branch);
   const { control, handleSubmit, formState } = form;
-  const { discardSheet, closeEditor } = useEditorExit(formState.isDirty, t('branches.saved'));
+  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
 
   const saveBranch = handleSubmit(({ coordinates, ...fields }) => {
     const body = { ...fields, ...coordinates };
-    const callbacks = { onSuccess: closeEditor };
+    const callbacks = { onSuccess: () => closeForm(t('branches.saved')) };
     if (branch) updateBranch.mutate({ path: { branchId: branch.id }, body }, callbacks);
     else createBranch.mutate({ body }, callbacks);
   });
 
   return (
-    <SettingsFormScreen
+    <EditorScreen
       title={t(branch ? 'branches.editBranch' : 'branches.newBranch')}
       command={branch ? updateBranch : createBranch}
       onSave={saveBranch}
@@ -39,6 +38,6 @@ export function BranchEditor({ branch }: { branch?: Branch }) {
       />
       <CoordinatesField form={form} />
       {discardSheet}
-    </SettingsFormScreen>
+    </EditorScreen>
   );
 }

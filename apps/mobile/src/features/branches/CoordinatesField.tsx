@@ -7,12 +7,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../device';
 import { Button, ButtonRow, Notice, Stack, TextField, useToast } from '../../ui';
+import { useOpenLink } from '../support/use-open-link';
 import type { BranchForm } from './use-branch-form';
 
 export function CoordinatesField({ form: { control, setValue } }: { form: BranchForm }) {
   const { t } = useTranslation();
-  const { clipboard, links, location, system } = useDevice();
+  const { clipboard, location, system } = useDevice();
   const toast = useToast();
+  const openLink = useOpenLink();
   const coordinates = parseCoordinates(useWatch({ control, name: 'coordinates' }));
 
   function setText(text: string) {
@@ -37,9 +39,10 @@ export function CoordinatesField({ form: { control, setValue } }: { form: Branch
   }
 
   function openMap({ latitude, longitude }: Coordinates) {
-    return links
-      .openUrl(`https://www.google.com/maps/search/?api=1&query=${latitude}%2C${longitude}`)
-      .catch(() => toast.showErrorMessage(t('branches.location.mapFailed')));
+    return openLink(
+      `https://www.google.com/maps/search/?api=1&query=${latitude}%2C${longitude}`,
+      t('branches.location.mapFailed'),
+    );
   }
 
   const settingsAction = { label: t('ui.actions.openSettings'), onPress: system.openSettings };

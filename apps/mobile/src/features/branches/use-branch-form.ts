@@ -1,11 +1,11 @@
 import { formatCoordinates, parseCoordinates } from '@chit/domain';
 
-import { buildParserRule, buildTextRule, useValidatedForm } from '../../ui';
+import { buildParserRule, buildTextRule, NAME_RULE, useValidatedForm } from '../../ui';
 import type { Branch } from './queries';
 
 const RULES = {
-  name: buildTextRule({ maxLength: 100 }),
-  city: buildTextRule({ maxLength: 100 }),
+  name: NAME_RULE,
+  city: NAME_RULE,
   address: buildTextRule({ maxLength: 300 }),
   hours: buildTextRule({ maxLength: 100 }),
   coordinates: buildParserRule(parseCoordinates, 'branches.location.invalid'),

@@ -1,6 +1,6 @@
 import { useApiQuery, type ResponseBody } from '../../api';
 
-export type ChitList = ResponseBody<'get', '/chits'>;
+type ChitList = ResponseBody<'get', '/chits'>;
 export type ChitSummary = ChitList['chits'][number];
 export type HeldTicket = ChitList['heldTickets'][number];
 export type Chit = ResponseBody<'get', '/chits/{membershipId}'>;

@@ -2,9 +2,8 @@ import { isPayeeChanged } from '@chit/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DetailRow, QueryBoundary, useEditorExit } from '../../ui';
+import { Card, DetailRow, EditorScreen, QueryBoundary, useFormExit } from '../../ui';
 import { FreshCodeSheet } from '../auth';
-import { SettingsFormScreen } from '../settings/SettingsFormScreen';
 import { IdentityFields, LimitFields, PayeeFields, SupportFields } from './CompanyFields';
 import { useCompanySettings, useSaveCompanySettings, type CompanySettings } from './queries';
 import { useCompanyForm } from './use-company-form';
@@ -30,22 +29,22 @@ function CompanyEditor({ settings }: { settings: CompanySettings | null }) {
   // A command of its own, because the code sheet shows its errors.
   const saveWithCode = useSaveCompanySettings();
   const { control, handleSubmit, formState } = useCompanyForm(settings);
-  const { discardSheet, closeEditor } = useEditorExit(formState.isDirty, t('company.saved'));
+  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
   const [unconfirmedSettings, setUnconfirmedSettings] = useState<CompanySettings | null>(null);
 
   const saveSettings = handleSubmit((body) => {
     if (settings !== null && isPayeeChanged(settings, body)) setUnconfirmedSettings(body);
-    else saveWithoutCode.mutate({ body }, { onSuccess: closeEditor });
+    else saveWithoutCode.mutate({ body }, { onSuccess: () => closeForm(t('company.saved')) });
   });
 
   async function confirmSettings(newSettings: CompanySettings, code: string) {
     await saveWithCode.mutateAsync({ body: { ...newSettings, code } });
     setUnconfirmedSettings(null);
-    closeEditor();
+    closeForm(t('company.saved'));
   }
 
   return (
-    <SettingsFormScreen title={t('company.title')} command={saveWithoutCode} onSave={saveSettings}>
+    <EditorScreen title={t('company.title')} command={saveWithoutCode} onSave={saveSettings}>
       <IdentityFields control={control} />
       <PayeeFields control={control} isFirstSave={settings === null} />
       <LimitFields control={control} />
@@ -62,7 +61,7 @@ function CompanyEditor({ settings }: { settings: CompanySettings | null }) {
         </FreshCodeSheet>
       )}
       {discardSheet}
-    </SettingsFormScreen>
+    </EditorScreen>
   );
 }
 

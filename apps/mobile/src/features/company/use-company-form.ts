@@ -23,6 +23,7 @@ import {
   buildTextRule,
   formatAmountInput,
   formatPercentInput,
+  NAME_RULE,
   PERCENT_RULE,
   PHONE_RULE,
   refineRule,
@@ -36,7 +37,7 @@ const ACCOUNT_NUMBER_RULE = buildParserRule(
 );
 
 const SETTING_RULES = {
-  name: buildTextRule({ maxLength: 100 }),
+  name: NAME_RULE,
   gstNumber: buildParserRule(parseGstNumber, 'errors.COMPANY_GST_NUMBER_INVALID'),
   gstBasisPoints: refineRule(
     PERCENT_RULE,

@@ -2,6 +2,7 @@ import { toBusinessTime } from '@chit/domain';
 import { formatDate } from '@chit/locales';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentTime } from '../../api';
 import { useAppLanguage } from '../../session';
 import { EmptyState, QueryScreen } from '../../ui';
 import { NotificationPrompt } from '../alerts';
@@ -13,7 +14,6 @@ import { useDashboard, type Dashboard } from './queries';
 import { Reminders } from './Reminders';
 import { Shortcuts } from './Shortcuts';
 import { TotalsCard } from './TotalsCard';
-import { useCurrentTime } from './use-current-time';
 import { useOfflinePrefetch } from './use-offline-prefetch';
 
 function getDayPeriod(time: Date) {

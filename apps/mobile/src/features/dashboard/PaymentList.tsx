@@ -1,4 +1,4 @@
-import { isPayable, toBusinessDate } from '@chit/domain';
+import { isPayable } from '@chit/domain';
 import { describePaymentMonths } from '@chit/locales';
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -6,12 +6,12 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../api';
 import { useActionBlocker } from '../../session';
 import { Button, Chip, ListRow, Notice, PaymentStateChip, RowGroup, Section, Text } from '../../ui';
 import { describeRemovalNotice, describeUnconfirmedPayment } from '../chits';
 import { APPEARANCE_BY_STATE, type PaymentSummary } from '../payments';
 import type { Dashboard } from './queries';
-import { useCurrentTime } from './use-current-time';
 
 type Instalment = Dashboard['duePayments'][number];
 
@@ -85,7 +85,7 @@ function getDueMessageName({ state, dueDate }: Instalment, today: string) {
 
 function DueRow({ instalment, subtitle, canPay }: InstalmentRowProps & { canPay: boolean }) {
   const { t } = useTranslation();
-  const today = toBusinessDate(useCurrentTime());
+  const today = useToday();
 
   return (
     <ListRow

@@ -2,8 +2,7 @@ import { formatRupees } from '@chit/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DetailRow, Notice, RowGroup, Section, SummaryCard } from '../../ui';
-import { AmountHeading } from '../payouts/AmountHeading';
+import { AmountHeading, Card, DetailRow, Notice, RowGroup, Section, SummaryCard } from '../../ui';
 import { SubscriberLinkRow } from '../subscribers/SubscriberLinkRow';
 import type { Defaulter } from './queries';
 import { ReminderButtons } from './ReminderButtons';

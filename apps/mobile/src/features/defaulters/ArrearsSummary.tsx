@@ -1,8 +1,7 @@
 import { formatRupees, sumPaise } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { DetailRow, Divider, Skeleton, SummaryCard } from '../../ui';
-import { AmountHeading } from '../payouts/AmountHeading';
+import { AmountHeading, DetailRow, Divider, Skeleton, SummaryCard } from '../../ui';
 import { useArrearsTotals } from './queries';
 
 /** Heads the list of defaulters, which reports any failure to load. */

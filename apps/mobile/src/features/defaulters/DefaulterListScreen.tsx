@@ -2,10 +2,9 @@ import { ARREARS_AGE_BANDS, type ArrearsAgeBand } from '@chit/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterTabs, ListScreen, SearchField, type Option } from '../../ui';
+import { FilterTabs, ListScreen, SearchField, useSearch, type Option } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
 import { useBranchFilter } from '../branches/use-branch-filter';
-import { useSearch } from '../subscribers/use-search';
 import { ArrearsSummary } from './ArrearsSummary';
 import { DefaulterCard } from './DefaulterCard';
 import { useDefaulters } from './queries';

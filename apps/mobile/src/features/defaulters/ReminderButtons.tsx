@@ -1,6 +1,6 @@
-import { calculateNoticeDeadline } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
+import { describeRemovalNotice } from '../chits/describe-chit';
 import { ContactButtons } from '../subscribers/ContactButtons';
 import type { Defaulter, ListedDefaulter } from './queries';
 
@@ -13,8 +13,7 @@ export function ReminderButtons({ defaulter }: { defaulter: Defaulter | ListedDe
     t('defaulters.reminder', { userName, groupCode, ticketNumber, overduePaise }),
   ];
   if (defaulter.stage === 'NoticeRunning' && removalNoticeAt !== null) {
-    const deadline = calculateNoticeDeadline(new Date(removalNoticeAt));
-    sentences.push(t('chits.notices.removal', { deadline }));
+    sentences.push(describeRemovalNotice(t, removalNoticeAt));
   }
   return <ContactButtons phone={defaulter.phone} message={sentences.join(' ')} />;
 }

@@ -6,9 +6,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage, useUpload, type FilePurpose } from '../../api';
 import { useDevice, type LocalFile, type PickedFileKind } from '../../device';
-import { Button, FieldLayout, ListRow, ProgressBar, Row, RowGroup, useToast } from '../../ui';
-import type { FieldProps } from '../../ui/forms/FieldLayout';
-import { FocusTarget } from '../../ui/forms/FocusTarget';
+import {
+  Button,
+  FieldLayout,
+  FocusTarget,
+  ListRow,
+  ProgressBar,
+  Row,
+  RowGroup,
+  useToast,
+  type FieldProps,
+} from '../../ui';
 import { getStoredFilePath } from './document-source';
 import { INCOMPLETE_UPLOAD } from './file-rule';
 import { useOpenDocument } from './use-open-document';

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui';
@@ -7,7 +7,6 @@ import { useJoinBlocker } from './use-join-blocker';
 /** The screen shows the notice of `useJoinBlocker`, which says why this is disabled. */
 export function JoinButton({ offer }: { offer: { id: string; availableTicketCount: number } }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const blocker = useJoinBlocker();
 
   return (

@@ -1,7 +1,8 @@
-import { formatRupees, toBusinessDate } from '@chit/domain';
-import { useRouter } from 'expo-router';
+import { formatRupees } from '@chit/domain';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../api';
 import { Card, CardFooter, Stat, Text } from '../../ui';
 import { InstalmentStats } from '../plans/InstalmentStats';
 import { OfferHeading } from './OfferHeading';
@@ -9,9 +10,8 @@ import type { Offer } from './queries';
 
 export function OfferCard({ offer }: { offer: Offer }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { estimate, startDate, branchName } = offer;
-  const hasStartDatePassed = startDate < toBusinessDate(new Date());
+  const hasStartDatePassed = startDate < useToday();
 
   return (
     <Card gap="sm" onPress={() => router.push(`/plans/${offer.id}`)}>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, TicketBadge } from '../../ui';
@@ -6,7 +6,6 @@ import { useVacancyCount } from './queries';
 
 export function VacancyBanner() {
   const { t } = useTranslation();
-  const router = useRouter();
   const ticketCount = useVacancyCount().data?.ticketCount ?? 0;
   if (ticketCount === 0) return null;
 

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, Card, ListScreen, Notice } from '../../ui';
@@ -10,7 +10,6 @@ import { VacancyDetails } from './VacancyDetails';
 
 export function VacantTicketsScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const vacancies = useVacancies();
   const blocker = useJoinBlocker();
 
@@ -34,7 +33,6 @@ export function VacantTicketsScreen() {
 
 function VacancyCard({ vacancy }: { vacancy: Vacancy }) {
   const { t } = useTranslation();
-  const router = useRouter();
 
   return (
     <Card>

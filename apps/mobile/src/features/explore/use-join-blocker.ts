@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,6 @@ import { useCurrentUser } from '../../session';
 /** Returns the props of a `Notice` that leads to the user's missing step, or null if there is none. */
 export function useJoinBlocker() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { kycState, hasBankAccount } = useCurrentUser();
 
   if (kycState !== 'Verified') {

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ export interface ImportedGroup {
 
 export function ImportSuccess({ group }: { group: ImportedGroup }) {
   const { t } = useTranslation();
-  const router = useRouter();
 
   return (
     <Screen

@@ -1,9 +1,8 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, QueryView, SelectField } from '../../ui';
-import type { FieldProps } from '../../ui/forms/FieldLayout';
+import { Notice, QueryView, SelectField, type FieldProps } from '../../ui';
 import { useBranches } from '../branches/queries';
 
 export function BranchField<Values extends FieldValues, Output>({
@@ -11,7 +10,6 @@ export function BranchField<Values extends FieldValues, Output>({
   name,
 }: Omit<FieldProps<Values, Output>, 'label' | 'hint'>) {
   const { t } = useTranslation();
-  const router = useRouter();
   const branches = useBranches();
 
   return (

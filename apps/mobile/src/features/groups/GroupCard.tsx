@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardFooter } from '../../ui';
@@ -10,7 +10,6 @@ import { TicketCountChips } from './TicketCountChips';
 
 export function GroupCard({ group }: { group: GroupSummary }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { status, branchName } = group;
 
   return (

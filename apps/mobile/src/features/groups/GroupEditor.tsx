@@ -1,22 +1,9 @@
 import type { PlanTerms } from '@chit/domain';
 import { formatPercent } from '@chit/locales';
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api';
-import {
-  Amount,
-  Button,
-  ErrorNotice,
-  navigateBack,
-  Screen,
-  Stack,
-  Stat,
-  SummaryCard,
-  Text,
-  useDiscardGuard,
-  useToast,
-} from '../../ui';
+import { Amount, EditorScreen, Stack, Stat, SummaryCard, Text, useFormExit } from '../../ui';
 import { InstalmentStats } from '../plans/InstalmentStats';
 import { GroupFields } from './GroupFields';
 import { useCreateGroup, useUpdateGroup, type Group } from './queries';
@@ -30,20 +17,16 @@ interface GroupEditorProps {
 
 export function GroupEditor({ plan, group }: GroupEditorProps) {
   const { t } = useTranslation();
-  const router = useRouter();
-  const toast = useToast();
   const createGroup = useCreateGroup();
   const updateGroup = useUpdateGroup();
   const { control, handleSubmit, formState, setError } = useGroupForm(plan, group);
-  const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
-  const command = group ? updateGroup : createGroup;
+  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
+  const { isPending, error: saveError } = group ? updateGroup : createGroup;
+  const isShownInField = hasErrorCode(saveError, 'GROUP_CODE_TAKEN');
 
   const callbacks = {
     onSuccess({ id }: { id: string }) {
-      allowLeaving();
-      toast.showSuccess(t('groups.editor.saved'));
-      if (group) navigateBack();
-      else router.replace(`/operator/groups/${id}`);
+      closeForm(t('groups.editor.saved'), group ? undefined : `/operator/groups/${id}`);
     },
     onError(error: Error) {
       if (!hasErrorCode(error, 'GROUP_CODE_TAKEN')) return;
@@ -57,22 +40,10 @@ export function GroupEditor({ plan, group }: GroupEditorProps) {
   });
 
   return (
-    <Screen
+    <EditorScreen
       title={t(group ? 'groups.editGroup' : 'groups.newGroup')}
-      gap="lg"
-      footer={
-        <>
-          {!hasErrorCode(command.error, 'GROUP_CODE_TAKEN') && (
-            <ErrorNotice error={command.error} />
-          )}
-          <Button
-            label={t('ui.actions.save')}
-            requiresConnection
-            busy={command.isPending}
-            onPress={saveGroup}
-          />
-        </>
-      }
+      command={{ isPending, error: isShownInField ? null : saveError }}
+      onSave={saveGroup}
     >
       <SummaryCard gap="sm">
         <Stack>
@@ -90,6 +61,6 @@ export function GroupEditor({ plan, group }: GroupEditorProps) {
       </SummaryCard>
       <GroupFields control={control} isFrozen={group !== undefined && group.status !== 'Draft'} />
       {discardSheet}
-    </Screen>
+    </EditorScreen>
   );
 }

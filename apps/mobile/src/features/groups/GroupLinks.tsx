@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Scale from 'lucide-react-native/icons/scale';
 import Users from 'lucide-react-native/icons/users';
@@ -9,7 +9,6 @@ import type { Group } from './queries';
 
 export function GroupLinks({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const hasStarted = group.status === 'Running' || group.status === 'Closed';
 
   function getLinkProps(page: 'roster' | 'schedule' | 'account') {

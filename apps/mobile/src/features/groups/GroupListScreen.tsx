@@ -1,20 +1,27 @@
 import { GROUP_STATUSES, type GroupStatus } from '@chit/domain';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, ListScreen, Row, SearchField, Select, type Option } from '../../ui';
+import {
+  Button,
+  ButtonRow,
+  ListScreen,
+  Row,
+  SearchField,
+  Select,
+  useSearch,
+  type Option,
+} from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
 import { useBranchFilter } from '../branches/use-branch-filter';
-import { useSearch } from '../subscribers/use-search';
 import { GroupCard } from './GroupCard';
 import { useGroups } from './queries';
 
 export function GroupListScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const [status, setStatus] = useState<GroupStatus>();
   const [branchId, setBranchId] = useBranchFilter();
   const isFiltered = status !== undefined || branchId !== undefined;

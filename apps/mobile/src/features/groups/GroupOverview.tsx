@@ -1,8 +1,8 @@
 import { formatRupees, sumPaise } from '@chit/domain';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Card, Notice, Stack, Stat, StatRow, SummaryCard, Text } from '../../ui';
+import { AmountHeading, Card, Notice, Stat, StatRow, SummaryCard } from '../../ui';
 import { InstalmentStats } from '../plans/InstalmentStats';
 import { EnrolmentProgress } from './EnrolmentProgress';
 import { GroupProgress } from './GroupProgress';
@@ -11,7 +11,6 @@ import { filterRoster } from './roster-filters';
 
 export function GroupOverview({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { status, endedAt } = group;
   const needsDocuments = !group.hasPlanDocuments && (status === 'Draft' || status === 'Open');
 
@@ -26,12 +25,7 @@ export function GroupOverview({ group }: { group: Group }) {
         />
       )}
       <SummaryCard>
-        <Stack>
-          <Text variant="caption" color="textMuted">
-            {t('plans.terms.chitValue')}
-          </Text>
-          <Amount variant="display" amountPaise={group.chitValuePaise} />
-        </Stack>
+        <AmountHeading label={t('plans.terms.chitValue')} amountPaise={group.chitValuePaise} />
         <InstalmentStats terms={group} />
       </SummaryCard>
       {(status === 'Open' || status === 'Full') && (

@@ -4,7 +4,7 @@ import {
   type GroupCertificateType,
   type GroupStatus,
 } from '@chit/domain';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,7 +79,6 @@ export function GroupScreen() {
 
 function GroupSections({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const issueCertificate = useIssueGroupCertificate();
   const [uploadType, setUploadType] = useState<GroupCertificateType | null>(null);
   const [isCancelling, setIsCancelling] = useState(false);

@@ -1,5 +1,5 @@
 import type { GroupRequirementType } from '@chit/domain';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,6 @@ interface RequirementListProps {
 /** The checklist of the group's next transition. An unmet row leads to where it can be met. */
 export function RequirementList({ group, onUpload }: RequirementListProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { roster, settledMonthCount, memberCount } = group;
   const openPage = (page: string) => router.push(`/operator/groups/${group.id}/${page}`);
 

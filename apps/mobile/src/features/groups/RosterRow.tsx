@@ -1,5 +1,5 @@
 import type { Translator } from '@chit/locales';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, TicketBadge, type ColorName } from '../../ui';
@@ -38,7 +38,6 @@ function describeAccount(
 
 export function RosterRow(props: RosterRowProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { entry } = props;
   const account = describeAccount(t, props);
 

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,6 @@ import { RosterRow } from './RosterRow';
 
 export function RosterScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const parameters = useLocalSearchParams<{ groupId: string; filter?: string }>();
   const [searchText, setSearchText] = useState('');
   const query = useGroup(parameters.groupId);

@@ -1,18 +1,17 @@
 import { formatPhoneNumber, formatRupees, sumPaise } from '@chit/domain';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Card, ListRow, Notice, RowGroup, Stack, Stat, StatRow, Text } from '../../ui';
+import { AmountHeading, Card, ListRow, Notice, RowGroup, Stat, StatRow } from '../../ui';
 import { describeHolder } from './describe-holder';
 import type { Ticket } from './queries';
 
 export function TicketOverview({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { removalNoticeAt, removedAt } = ticket;
 
   return (
@@ -39,12 +38,10 @@ function DuesCard({ ticket }: { ticket: Ticket }) {
 
   return (
     <Card>
-      <Stack>
-        <Text variant="caption" color="textMuted">
-          {t(isVacant ? 'explore.arrears.total' : 'groups.toCollect')}
-        </Text>
-        <Amount variant="display" amountPaise={ticket.outstandingPaise} />
-      </Stack>
+      <AmountHeading
+        label={t(isVacant ? 'explore.arrears.total' : 'groups.toCollect')}
+        amountPaise={ticket.outstandingPaise}
+      />
       {!isVacant && (
         <StatRow>
           <Stat
@@ -64,7 +61,6 @@ function DuesCard({ ticket }: { ticket: Ticket }) {
 
 function TicketLinks({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { userId, holderPhone, prize, group, balancePaise } = ticket;
   const isRefundable =
     balancePaise > 0 && (ticket.removedAt !== null || group.status === 'Cancelled');

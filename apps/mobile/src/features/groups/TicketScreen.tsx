@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +18,6 @@ function acceptsPayments({ isVacant, removedAt, group }: Ticket): boolean {
 
 export function TicketScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { membershipId } = useLocalSearchParams<{ membershipId: string }>();
   const query = useTicket(membershipId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('instalments');

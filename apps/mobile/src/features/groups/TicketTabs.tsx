@@ -1,12 +1,11 @@
 import { CERTIFICATE_TYPES, formatRupees, type CertificateType } from '@chit/domain';
 import { formatDate } from '@chit/locales';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../session';
 import {
-  Chip,
   EmptyState,
   InstalmentStateChip,
   ListRow,
@@ -41,18 +40,12 @@ interface InstalmentRowProps {
 function InstalmentRow({ instalment, isVacant }: InstalmentRowProps) {
   const { t } = useTranslation();
   const { monthNumber, dueDate, netPaise, paidPaise, state, isCancelled } = instalment;
-  const stateChip =
-    isCancelled && state !== 'Paid' ? (
-      <Chip label={t('ui.groupStatus.Cancelled')} />
-    ) : (
-      <InstalmentStateChip state={state} />
-    );
 
   return (
     <ListRow
       title={formatRupees(netPaise)}
       subtitle={t('groups.ticket.instalment', { monthNumber, dueDate })}
-      trailing={!isVacant && stateChip}
+      trailing={!isVacant && <InstalmentStateChip state={state} isCancelled={isCancelled} />}
     >
       {paidPaise > 0 && state !== 'Paid' && (
         <Text variant="caption" color="success">
@@ -66,7 +59,6 @@ function InstalmentRow({ instalment, isVacant }: InstalmentRowProps) {
 export function TicketPayments({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
   const { language } = useAppLanguage();
-  const router = useRouter();
 
   if (ticket.payments.length === 0)
     return <EmptyState illustration="ledger" title={t('groups.ticket.noPayments')} />;

@@ -5,7 +5,7 @@ import type { RosterEntry } from './queries';
 const TICKET_NUMBER_PATTERN = /^\d{1,3}$/;
 
 export const ROSTER_FILTERS = ['all', 'overdue', 'vacant', 'uncleared'] as const;
-export type RosterFilter = (typeof ROSTER_FILTERS)[number];
+type RosterFilter = (typeof ROSTER_FILTERS)[number];
 
 const PREDICATES: Record<RosterFilter, (entry: RosterEntry) => boolean> = {
   all: () => true,

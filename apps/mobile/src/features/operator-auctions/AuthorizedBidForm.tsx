@@ -11,6 +11,7 @@ import {
   Screen,
   SelectField,
   Stack,
+  useConfirmedSubmission,
   useValidatedForm,
 } from '../../ui';
 import { buildAdvanceBidRules } from '../auctions/advance-bid-rules';
@@ -18,7 +19,6 @@ import type { Auction } from '../auctions/queries';
 import { FILE_RULE, FileUploadField } from '../documents';
 import { AuctionTermsCard } from './AuctionTermsCard';
 import { useEnterAdvanceBid, type AuctionTicket } from './queries';
-import { useConfirmedSubmission } from './use-confirmed-submission';
 
 const EMPTY_INPUT = { membershipId: '', maximumDiscountPaise: '', authorityFileId: '' };
 

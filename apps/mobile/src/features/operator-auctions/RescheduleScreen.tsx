@@ -13,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useServerClock } from '../../api';
 import {
-  buildTextRule,
   Button,
   ChoiceChip,
   ConfirmSheet,
@@ -22,14 +21,17 @@ import {
   DetailRow,
   formatDateInput,
   formatTimeInput,
+  MAXIMUM_REASON_LENGTH,
   Notice,
   QueryBoundary,
+  REASON_RULE,
   Row,
   Screen,
   Stack,
   TextField,
   TIME_RULE,
   TimeField,
+  useConfirmedSubmission,
   useValidatedForm,
   type FormOutput,
 } from '../../ui';
@@ -37,14 +39,12 @@ import { useAuction, type Auction } from '../auctions/queries';
 import { AuctionTermsCard } from './AuctionTermsCard';
 import { useRescheduleAuction } from './queries';
 import { StartTimeCard } from './StartTimeCard';
-import { useConfirmedSubmission } from './use-confirmed-submission';
 
-const MAXIMUM_REASON_LENGTH = 200;
 const COMMON_REASONS = ['holiday', 'network', 'request', 'mistake'] as const;
 const RULES = {
   date: DATE_RULE,
   time: TIME_RULE,
-  reason: buildTextRule({ minLength: 3, maxLength: MAXIMUM_REASON_LENGTH }),
+  reason: REASON_RULE,
 };
 
 function RescheduleForm({ auction }: { auction: Auction }) {

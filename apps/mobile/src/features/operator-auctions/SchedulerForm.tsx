@@ -21,13 +21,13 @@ import {
   Screen,
   TIME_RULE,
   TimeField,
+  useConfirmedSubmission,
   useValidatedForm,
   type FormOutput,
 } from '../../ui';
 import { findStartRefusal, listUnscheduledMonths, suggestStart } from './calendar';
 import { CalendarPreview } from './CalendarPreview';
 import { useScheduleAuctions, type GroupSchedule } from './queries';
-import { useConfirmedSubmission } from './use-confirmed-submission';
 
 const DURATIONS_SECONDS = [DEFAULT_AUCTION_DURATION_SECONDS, 600, 900, 1800];
 const RULES = {

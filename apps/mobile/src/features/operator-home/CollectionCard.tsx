@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Amount, ProgressBar, Row, Stack, SummaryCard, Text } from '../../ui';
+import { AmountHeading, ProgressBar, Row, SummaryCard, Text } from '../../ui';
 import type { OperatorHome } from './queries';
 
 export function CollectionCard({ home: { today, collection, queues } }: { home: OperatorHome }) {
@@ -13,12 +13,7 @@ export function CollectionCard({ home: { today, collection, queues } }: { home: 
 
   return (
     <SummaryCard gap="sm">
-      <Stack>
-        <Text variant="caption" color="textMuted">
-          {title}
-        </Text>
-        <Amount variant="display" amountPaise={collectedPaise} />
-      </Stack>
+      <AmountHeading label={title} amountPaise={collectedPaise} />
       <ProgressBar color="accent" fraction={percent / 100} accessibilityLabel={title} />
       <Row justify="between" wrap>
         <Text variant="caption" color="textMuted">

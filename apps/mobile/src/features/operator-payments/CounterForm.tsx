@@ -1,5 +1,5 @@
-import { parseRupees } from '@chit/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { MAXIMUM_NAME_LENGTH, parseRupees } from '@chit/domain';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,19 +14,14 @@ import {
   Screen,
   StaleDataNotice,
   TextField,
-  useDiscardGuard,
-  useToast,
+  useFormExit,
   type QueryState,
 } from '../../ui';
 import type { InstalmentQuote } from '../payments';
 import { CounterDues } from './CounterDues';
 import { DifferenceNotice } from './DifferenceNotice';
 import { useRecordPayment } from './queries';
-import {
-  MAXIMUM_NAME_LENGTH,
-  useReceivedPaymentForm,
-  type ReceivedPaymentControl,
-} from './received-payment-form';
+import { useReceivedPaymentForm, type ReceivedPaymentControl } from './received-payment-form';
 import { ReceivedPaymentFields } from './ReceivedPaymentFields';
 
 interface CounterFormProps {
@@ -40,23 +35,20 @@ export function CounterForm({ membershipId, quote, query }: CounterFormProps) {
   const { holder, outstandingPaise, ticketNumber } = quote;
   const { guarantorName } = useLocalSearchParams<{ guarantorName?: string }>();
   const operator = useCurrentUser();
-  const toast = useToast();
   const record = useRecordPayment();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { control, formState, handleSubmit } = useReceivedPaymentForm({
     amountPaise: outstandingPaise > 0 ? formatAmountInput(outstandingPaise) : '',
     ...(guarantorName !== undefined && { payerType: 'Guarantor', guarantorName }),
   });
-  const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
   const [amountText, method] = useWatch({ control, name: ['amountPaise', 'method'] });
   const amountPaise = parseRupees(amountText);
   const title = t('operatorPayments.counter.title');
 
   function showReceipt({ id }: { id: string }) {
     setIsSheetOpen(false);
-    allowLeaving();
-    toast.showSuccess(t('operatorPayments.counter.done'));
-    router.replace(`/operator/payments/${id}`);
+    closeForm(t('operatorPayments.counter.done'), `/operator/payments/${id}`);
   }
 
   const reviewPayment = handleSubmit(() => {

@@ -2,14 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  FilterTabs,
-  ListScreen,
-  SearchField,
-  useDebouncedValue,
-  type Option,
-} from '../../ui';
+import { Button, FilterTabs, ListScreen, SearchField, useSearch, type Option } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
 import { useBranchFilter } from '../branches/use-branch-filter';
 import { usePaymentQueue, type QueueState } from './queries';
@@ -19,8 +12,15 @@ export function PaymentQueueScreen() {
   const { t } = useTranslation();
   const [state, setState] = useState<QueueState>('Unconfirmed');
   const [branchId, setBranchId] = useBranchFilter();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { search, fieldProps, empty } = useSearch(
+    state === 'Unconfirmed'
+      ? {
+          illustration: 'inbox',
+          title: t('operatorPayments.queue.emptyTitle'),
+          message: t('operatorPayments.queue.emptyMessage'),
+        }
+      : { illustration: 'inbox', title: t('operatorPayments.queue.emptyHistoryTitle') },
+  );
   const query = usePaymentQueue({ state, search, branchId });
 
   const tabs: Option<QueueState>[] = [
@@ -29,16 +29,6 @@ export function PaymentQueueScreen() {
     { value: 'Confirmed', label: t('ui.paymentState.Confirmed') },
     { value: 'Reversed', label: t('ui.paymentState.Reversed') },
   ];
-  const emptyText = search
-    ? { title: t('ui.noResults.title'), message: t('ui.noResults.message') }
-    : {
-        title: t(
-          state === 'Unconfirmed'
-            ? 'operatorPayments.queue.emptyTitle'
-            : 'operatorPayments.queue.emptyHistoryTitle',
-        ),
-        message: state === 'Unconfirmed' ? t('operatorPayments.queue.emptyMessage') : undefined,
-      };
 
   return (
     <ListScreen
@@ -46,18 +36,14 @@ export function PaymentQueueScreen() {
       query={query}
       header={
         <>
-          <SearchField
-            label={t('operatorPayments.queue.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <SearchField label={t('operatorPayments.queue.search')} {...fieldProps} />
           <FilterTabs options={tabs} value={state} onChange={setState} />
           <BranchFilter branchId={branchId} onChange={setBranchId} />
         </>
       }
       getItemKey={(payment) => payment.id}
       renderItem={(payment) => <QueuedPaymentCard payment={payment} />}
-      empty={{ illustration: search ? 'search' : 'inbox', ...emptyText }}
+      empty={empty}
       footer={
         <Button
           label={t('operatorPayments.counter.title')}

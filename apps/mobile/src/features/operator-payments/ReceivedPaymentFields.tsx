@@ -1,10 +1,10 @@
-import { COUNTER_PAYMENT_METHODS, hasBankReference } from '@chit/domain';
+import { COUNTER_PAYMENT_METHODS, hasBankReference, MAXIMUM_NAME_LENGTH } from '@chit/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField, ChoiceField, TextField } from '../../ui';
-import { MAXIMUM_NAME_LENGTH, type ReceivedPaymentControl } from './received-payment-form';
+import { type ReceivedPaymentControl } from './received-payment-form';
 
 interface ReceivedPaymentFieldsProps {
   control: ReceivedPaymentControl;

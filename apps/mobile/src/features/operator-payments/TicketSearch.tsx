@@ -1,39 +1,30 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen, SearchField, useDebouncedValue } from '../../ui';
+import { ListScreen, SearchField, useSearch } from '../../ui';
 import { PayableTicketRow } from './PayableTicketRow';
 import { usePayableTickets, type PayableTicket } from './queries';
 
 export function TicketSearch() {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const query = usePayableTickets(search);
-  const isBlank = search === '';
+  const { search, fieldProps, empty } = useSearch({
+    illustration: 'search',
+    title: t('operatorPayments.counter.promptTitle'),
+    message: t('operatorPayments.counter.promptMessage'),
+  });
+  const query = usePayableTickets(search ?? '');
 
   return (
     <ListScreen
       title={t('operatorPayments.counter.title')}
-      query={isBlank ? { ...query, data: [] } : query}
+      query={search === undefined ? { ...query, data: [] } : query}
       layout="joined"
-      header={
-        <SearchField
-          label={t('operatorPayments.counter.search')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      }
+      header={<SearchField label={t('operatorPayments.counter.search')} {...fieldProps} />}
       getItemKey={(ticket) => ticket.membershipId}
       renderItem={(ticket) => (
         <PayableTicketRow ticket={ticket} onPress={() => router.push(getCounterPath(ticket))} />
       )}
-      empty={{
-        illustration: 'search',
-        title: t(isBlank ? 'operatorPayments.counter.promptTitle' : 'ui.noResults.title'),
-        message: t(isBlank ? 'operatorPayments.counter.promptMessage' : 'ui.noResults.message'),
-      }}
+      empty={empty}
     />
   );
 }

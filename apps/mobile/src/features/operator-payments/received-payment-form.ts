@@ -10,14 +10,12 @@ import {
   buildAmountRule,
   buildChoiceRule,
   buildParserRule,
-  buildTextRule,
+  NAME_RULE,
   requireWhenShown,
   useValidatedForm,
 } from '../../ui';
 import { BANK_REFERENCE_RULE } from '../payments';
 
-export const MAXIMUM_NAME_LENGTH = 100;
-const NAME_RULE = buildTextRule({ maxLength: MAXIMUM_NAME_LENGTH });
 const CHEQUE_NUMBER_RULE = buildParserRule(
   parseChequeNumber,
   'operatorPayments.form.chequeNumberInvalid',

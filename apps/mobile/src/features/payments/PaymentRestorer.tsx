@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useDevice } from '../../device';
@@ -7,6 +7,8 @@ import { takeHandedOffPaymentId } from './upi-handoff';
 
 /** Handles the return from a UPI app. If the system ended this app meanwhile, reopens the payment. */
 export function PaymentRestorer() {
+  // The module-level `router` throws until the first render has finished.
+  const router = useRouter();
   const { appState, cache } = useDevice();
   const { mutate: reportAttempt } = useReportAttempt();
 
@@ -23,7 +25,7 @@ export function PaymentRestorer() {
     return appState.subscribe((isForeground) => {
       if (isForeground) void completeHandoff({ isRestart: false });
     });
-  }, [appState, cache, reportAttempt]);
+  }, [appState, cache, reportAttempt, router]);
 
   return null;
 }

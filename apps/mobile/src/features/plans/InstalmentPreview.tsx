@@ -3,7 +3,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Notice, Stack, Stat, StatRow, SummaryCard, Text } from '../../ui';
+import { AmountHeading, Notice, Stat, StatRow, SummaryCard } from '../../ui';
 import type { Plan } from './queries';
 import { parseTermsInput, type PlanForm } from './use-plan-form';
 
@@ -26,12 +26,10 @@ export function InstalmentPreview({ control, plan, isSubmitted }: InstalmentPrev
   const { terms } = parsed;
   return (
     <SummaryCard>
-      <Stack>
-        <Text variant="caption" color="textMuted">
-          {t('plans.editor.instalment')}
-        </Text>
-        <Amount variant="display" amountPaise={calculateGrossInstalment(terms)} />
-      </Stack>
+      <AmountHeading
+        label={t('plans.editor.instalment')}
+        amountPaise={calculateGrossInstalment(terms)}
+      />
       <StatRow>
         <Stat label={t('plans.terms.months')} value={terms.memberCount} />
         <Stat

@@ -4,16 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AmountField,
-  Button,
-  ErrorNotice,
+  EditorScreen,
   MultiChoiceField,
-  navigateBack,
   Notice,
   PercentField,
-  Screen,
   TextField,
-  useDiscardGuard,
-  useToast,
+  useFormExit,
 } from '../../ui';
 import { FileUploadField } from '../documents';
 import { InstalmentPreview } from './InstalmentPreview';
@@ -23,40 +19,23 @@ import { usePlanForm } from './use-plan-form';
 /** Edits `plan`, or creates a plan when it is omitted. */
 export function PlanEditor({ plan }: { plan?: Plan }) {
   const { t } = useTranslation();
-  const toast = useToast();
   const createPlan = useCreatePlan();
   const updatePlan = useUpdatePlan();
   const { control, handleSubmit, formState } = usePlanForm(plan);
-  const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
-  const { error, isPending } = plan ? updatePlan : createPlan;
+  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
   const isFrozen = plan !== undefined && plan.status !== 'Draft';
 
-  function leaveEditor() {
-    allowLeaving();
-    toast.showSuccess(t('plans.editor.saved'));
-    navigateBack();
-  }
-
   const savePlan = handleSubmit((body) => {
-    if (plan) updatePlan.mutate({ path: { planId: plan.id }, body }, { onSuccess: leaveEditor });
-    else createPlan.mutate({ body }, { onSuccess: leaveEditor });
+    const callbacks = { onSuccess: () => closeForm(t('plans.editor.saved')) };
+    if (plan) updatePlan.mutate({ path: { planId: plan.id }, body }, callbacks);
+    else createPlan.mutate({ body }, callbacks);
   });
 
   return (
-    <Screen
+    <EditorScreen
       title={t(plan ? 'plans.editPlan' : 'plans.newPlan')}
-      gap="lg"
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            label={t('ui.actions.save')}
-            requiresConnection
-            busy={isPending}
-            onPress={savePlan}
-          />
-        </>
-      }
+      command={plan ? updatePlan : createPlan}
+      onSave={savePlan}
     >
       <TextField
         control={control}
@@ -108,6 +87,6 @@ export function PlanEditor({ plan }: { plan?: Plan }) {
         kind="pdf"
       />
       {discardSheet}
-    </Screen>
+    </EditorScreen>
   );
 }

@@ -1,10 +1,9 @@
 import { formatPercent } from '@chit/locales';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, CardFooter, ListScreen, SearchField, Stat } from '../../ui';
-import { useSearch } from '../subscribers/use-search';
+import { Button, Card, CardFooter, ListScreen, SearchField, Stat, useSearch } from '../../ui';
 import { InstalmentStats } from './InstalmentStats';
 import { usePlans, type Plan } from './queries';
 import { StatusHeading } from './StatusHeading';
@@ -17,7 +16,6 @@ interface PlanListProps {
 
 export function PlanList({ onSelect, ...headerProps }: PlanListProps) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { search, fieldProps, empty } = useSearch({
     illustration: 'coinCircle',
     title: t('plans.empty.title'),

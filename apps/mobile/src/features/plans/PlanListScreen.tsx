@@ -1,11 +1,10 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PlanList } from './PlanList';
 
 export function PlanListScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
 
   return (
     <PlanList

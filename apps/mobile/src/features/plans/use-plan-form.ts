@@ -16,17 +16,15 @@ import {
   buildIntegerRule,
   buildMultiChoiceRule,
   buildOptionalRule,
-  buildTextRule,
   formatAmountInput,
   formatPercentInput,
+  NAME_RULE,
   PERCENT_RULE,
   refineRule,
   useValidatedForm,
 } from '../../ui';
 import { FILE_RULE } from '../documents';
 import type { Plan } from './queries';
-
-const MAXIMUM_NAME_LENGTH = 100;
 
 type TermField = 'chitValuePaise' | 'memberCount' | 'commissionBasisPoints';
 type TermsInput = Record<TermField, string>;
@@ -59,7 +57,7 @@ export function buildPlanRules(refusal: PlanTermsRefusal | null) {
   }
 
   return {
-    name: buildTextRule({ maxLength: MAXIMUM_NAME_LENGTH }),
+    name: NAME_RULE,
     chitValuePaise: addRefusal('chitValuePaise', buildAmountRule()),
     memberCount: addRefusal(
       'memberCount',

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, QueryView, StatusTimeline } from '../../ui';
-import { AmountHeading } from '../payouts/AmountHeading';
+import { AmountHeading, Button, Card, QueryView, StatusTimeline } from '../../ui';
 import { OwnAccountNotice } from '../payouts/OwnAccountNotice';
 import { buildPrizeTimeline } from './prize-timeline';
 import { PrizeVoucherButton } from './PrizeVoucherButton';

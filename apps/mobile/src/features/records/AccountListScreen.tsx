@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { GroupStatusChip, ListRow, ListScreen, SearchField } from '../../ui';
+import { GroupStatusChip, ListRow, ListScreen, SearchField, useSearch } from '../../ui';
 import { useGroups } from '../groups/queries';
-import { useSearch } from '../subscribers/use-search';
 
 export function AccountListScreen() {
   const { t } = useTranslation();

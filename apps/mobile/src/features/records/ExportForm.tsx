@@ -4,6 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../api';
 import { Button, ButtonRow, ErrorNotice, ListRow, Row, RowGroup, Screen, Section } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
 import { GroupFilter, type GroupChoice } from '../groups/GroupFilter';
@@ -11,7 +12,6 @@ import { EXPORT_ICONS } from './export-icons';
 import { useExportRecords, type ExportDestination } from './queries';
 import { RangeFields } from './RangeFields';
 import { useRangeForm } from './use-range-form';
-import { useToday } from './use-today';
 
 interface ExportFormProps {
   exportType: ExportType;

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Chip, Icon, Notice, QueryScreen, Row, Stack, SummaryCard, Text } from '../../ui';
+import { AmountHeading, Chip, Icon, Notice, QueryScreen, Row, SummaryCard, Text } from '../../ui';
 import { CashClaims, CashMovements } from './AccountTables';
 import { ExportLinks } from './ExportLinks';
 import { useGroupAccount, type GroupAccount } from './queries';
@@ -41,12 +41,7 @@ function CashCard({ account: { cashHeldPaise, totalClaimsPaise } }: { account: G
 
   return (
     <SummaryCard gap="sm">
-      <Stack>
-        <Text variant="caption" color="textMuted">
-          {t('records.account.cashHeld')}
-        </Text>
-        <Amount variant="display" amountPaise={cashHeldPaise} />
-      </Stack>
+      <AmountHeading label={t('records.account.cashHeld')} amountPaise={cashHeldPaise} />
       <Row>
         {differencePaise === 0 ? (
           <>

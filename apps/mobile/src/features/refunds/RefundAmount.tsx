@@ -1,7 +1,7 @@
 import { listRefundLines } from '@chit/locales';
 import { useTranslation } from 'react-i18next';
 
-import { AmountHeading } from '../payouts/AmountHeading';
+import { AmountHeading } from '../../ui';
 import { AmountLines } from '../payouts/AmountLines';
 import type { UnpaidRefund } from './queries';
 

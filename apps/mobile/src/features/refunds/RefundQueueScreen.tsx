@@ -3,11 +3,19 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardFooter, Chip, FilterTabs, ListScreen, Row, SearchField } from '../../ui';
+import {
+  Card,
+  CardFooter,
+  Chip,
+  FilterTabs,
+  ListScreen,
+  Row,
+  SearchField,
+  useSearch,
+} from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
 import { useBranchFilter } from '../branches/use-branch-filter';
 import { TicketAmountHeading } from '../payouts/TicketAmountHeading';
-import { useSearch } from '../subscribers/use-search';
 import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
 import { useRefundQueue, type QueuedRefund } from './queries';
 

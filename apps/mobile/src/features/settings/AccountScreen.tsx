@@ -4,33 +4,30 @@ import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentUser } from '../../session';
-import { ListRow, Notice, RowGroup } from '../../ui';
+import { useCurrentUser, useSessionStore, type User } from '../../session';
+import { EditorScreen, ListRow, Notice, RowGroup, useFormExit } from '../../ui';
 import { ProfileFields, useProfileForm, useUpdateProfile } from '../auth';
-import { SettingsFormScreen } from './SettingsFormScreen';
-import { useFormExit } from './use-form-exit';
 
 export function AccountScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const { saveUser } = useSessionStore();
   const form = useProfileForm(user);
   const updateProfile = useUpdateProfile();
   const { discardSheet, closeForm } = useFormExit(form.formState.isDirty);
   const isLocked = isIdentityLocked(user.kycState);
 
+  function handleSuccess(savedUser: User) {
+    void saveUser(savedUser);
+    closeForm(t('settings.account.saved'));
+  }
+
   const saveProfile = form.handleSubmit((body) =>
-    updateProfile.mutate(
-      { body },
-      { onSuccess: (savedUser) => closeForm(savedUser, t('settings.account.saved')) },
-    ),
+    updateProfile.mutate({ body }, { onSuccess: handleSuccess }),
   );
 
   return (
-    <SettingsFormScreen
-      title={t('settings.account.title')}
-      command={updateProfile}
-      onSave={saveProfile}
-    >
+    <EditorScreen title={t('settings.account.title')} command={updateProfile} onSave={saveProfile}>
       <RowGroup>
         <ListRow
           icon={Smartphone}
@@ -42,6 +39,6 @@ export function AccountScreen() {
       {isLocked && <Notice icon={Lock} message={t('errors.IDENTITY_LOCKED')} />}
       <ProfileFields form={form} isIdentityLocked={isLocked} />
       {discardSheet}
-    </SettingsFormScreen>
+    </EditorScreen>
   );
 }

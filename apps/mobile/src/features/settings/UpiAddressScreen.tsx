@@ -2,11 +2,17 @@ import { parseUpiAddress } from '@chit/domain';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentUser } from '../../session';
-import { buildOptionalRule, buildParserRule, Notice, TextField, useValidatedForm } from '../../ui';
+import { useCurrentUser, useSessionStore, type User } from '../../session';
+import {
+  buildOptionalRule,
+  buildParserRule,
+  EditorScreen,
+  Notice,
+  TextField,
+  useFormExit,
+  useValidatedForm,
+} from '../../ui';
 import { useSaveUpiAddress } from './queries';
-import { SettingsFormScreen } from './SettingsFormScreen';
-import { useFormExit } from './use-form-exit';
 
 const RULES = {
   upiAddress: buildOptionalRule(buildParserRule(parseUpiAddress, 'errors.WALLET_ADDRESS_INVALID')),
@@ -15,24 +21,24 @@ const RULES = {
 export function UpiAddressScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const { saveUser } = useSessionStore();
   const saveAddress = useSaveUpiAddress();
   const { control, handleSubmit, formState } = useValidatedForm(RULES, {
     upiAddress: user.upiAddress ?? '',
   });
   const { discardSheet, closeForm } = useFormExit(formState.isDirty);
 
-  const submitForm = handleSubmit((body) => {
-    const successMessage = t(
-      body.upiAddress === null ? 'settings.upi.removed' : 'settings.upi.saved',
-    );
-    saveAddress.mutate(
-      { body },
-      { onSuccess: (savedUser) => closeForm(savedUser, successMessage) },
-    );
-  });
+  function handleSuccess(savedUser: User) {
+    void saveUser(savedUser);
+    closeForm(t(savedUser.upiAddress === null ? 'settings.upi.removed' : 'settings.upi.saved'));
+  }
+
+  const submitForm = handleSubmit((body) =>
+    saveAddress.mutate({ body }, { onSuccess: handleSuccess }),
+  );
 
   return (
-    <SettingsFormScreen title={t('settings.upi.title')} command={saveAddress} onSave={submitForm}>
+    <EditorScreen title={t('settings.upi.title')} command={saveAddress} onSave={submitForm}>
       <Notice icon={Wallet} message={t('settings.upi.purpose')} />
       <TextField
         control={control}
@@ -44,6 +50,6 @@ export function UpiAddressScreen() {
         autoComplete="off"
       />
       {discardSheet}
-    </SettingsFormScreen>
+    </EditorScreen>
   );
 }

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../session';
-import { ListRow, ServiceRequestStateChip } from '../../ui';
+import { ListRow, RowSection, ServiceRequestStateChip } from '../../ui';
 import type { Subscriber } from './queries';
-import { RowSection } from './RowSection';
 
 export function SubscriberRequests({ subscriber }: { subscriber: Subscriber }) {
   const { t } = useTranslation();

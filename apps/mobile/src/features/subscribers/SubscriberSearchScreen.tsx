@@ -2,11 +2,10 @@ import { formatTicketNumber } from '@chit/domain';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ListScreen, Row, SearchField, Stack, Text } from '../../ui';
+import { Chip, ListScreen, Row, SearchField, Stack, Text, useSearch } from '../../ui';
 import { AccountStateChip } from './AccountStateChip';
 import { useSubscribers, type SubscriberSummary } from './queries';
 import { SubscriberLinkRow } from './SubscriberLinkRow';
-import { useSearch } from './use-search';
 
 export function SubscriberSearchScreen() {
   const { t } = useTranslation();

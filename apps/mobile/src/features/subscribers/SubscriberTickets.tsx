@@ -1,9 +1,16 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, GroupStatusChip, ListRow, MembershipStatusChip, Row, TicketBadge } from '../../ui';
+import {
+  Chip,
+  GroupStatusChip,
+  ListRow,
+  MembershipStatusChip,
+  Row,
+  RowSection,
+  TicketBadge,
+} from '../../ui';
 import type { Subscriber } from './queries';
-import { RowSection } from './RowSection';
 
 type Ticket = Subscriber['tickets'][number];
 

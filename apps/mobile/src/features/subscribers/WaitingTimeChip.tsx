@@ -1,13 +1,10 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@chit/domain';
 import type { Translator } from '@chit/locales';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
 import { useServerClock } from '../../api';
 import { Chip } from '../../ui';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 
 function describeWaitingTime(t: Translator, durationMs: number): string {
   const countUnits = (unitMs: number) => ({ count: Math.floor(durationMs / unitMs) });

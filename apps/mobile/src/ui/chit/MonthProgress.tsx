@@ -5,7 +5,7 @@ import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
 
 /** More cells than this would each be under 3 dp wide on a 320 dp screen. */
-const MAX_CELLS_PER_ROW = 50;
+const MAXIMUM_CELLS_PER_ROW = 50;
 
 interface MonthProgressProps {
   monthCount: number;
@@ -26,7 +26,7 @@ export function MonthProgress({
 }: MonthProgressProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const rowCount = Math.ceil(monthCount / MAX_CELLS_PER_ROW);
+  const rowCount = Math.ceil(monthCount / MAXIMUM_CELLS_PER_ROW);
   const columnCount = Math.ceil(monthCount / rowCount);
   const rows = Array.from({ length: rowCount }, (_row, rowIndex) =>
     Array.from({ length: columnCount }, (_cell, index) => rowIndex * columnCount + index + 1),

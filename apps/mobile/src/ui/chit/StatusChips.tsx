@@ -69,8 +69,14 @@ export function GroupStatusChip({ status }: { status: GroupStatus }) {
   return <Chip label={t(`ui.groupStatus.${status}`)} tone={GROUP_TONES[status]} />;
 }
 
-export function InstalmentStateChip({ state }: { state: InstalmentState }) {
+interface InstalmentStateChipProps {
+  state: InstalmentState;
+  isCancelled?: boolean;
+}
+
+export function InstalmentStateChip({ state, isCancelled = false }: InstalmentStateChipProps) {
   const { t } = useTranslation();
+  if (isCancelled && state !== 'Paid') return <Chip label={t('ui.groupStatus.Cancelled')} />;
   return <Chip label={t(`ui.instalmentState.${state}`)} tone={INSTALMENT_TONES[state]} />;
 }
 

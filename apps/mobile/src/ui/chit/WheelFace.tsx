@@ -9,7 +9,7 @@ export const WHEEL_SIZE_DP = 288;
 export const WHEEL_VIEW_BOX = '-144 -144 288 288';
 
 const RADIUS = 128;
-const MAX_UPRIGHT_LABEL_COUNT = 12;
+const MAXIMUM_UPRIGHT_LABEL_COUNT = 12;
 const UPRIGHT_LABEL = { radius: 90, fontSize: 28 };
 const RADIAL_LABEL = { radius: 110, minFontSize: 9, maxFontSize: 22 };
 /** Half the height of a digit. */
@@ -41,7 +41,7 @@ export function WheelFace({ ticketNumbers, highlightedTicketNumber, finalAngle }
   const { colors } = useTheme();
   const segmentCount = ticketNumbers.length;
   const segmentPath = buildSegmentPath(segmentCount);
-  const isUpright = segmentCount <= MAX_UPRIGHT_LABEL_COUNT;
+  const isUpright = segmentCount <= MAXIMUM_UPRIGHT_LABEL_COUNT;
   const labelRadius = isUpright ? UPRIGHT_LABEL.radius : RADIAL_LABEL.radius;
   const fontSize = isUpright ? UPRIGHT_LABEL.fontSize : calculateRadialFontSize(segmentCount);
 

@@ -8,7 +8,7 @@ import { SPACING } from '../theme/metrics';
 import { useTextWidthScale } from '../theme/use-text-width-scale';
 
 /** With less width than this for the label, the value wraps to the next line. */
-const MIN_LABEL_WIDTH_DP = 104;
+const MINIMUM_LABEL_WIDTH_DP = 104;
 
 interface DetailRowProps {
   label: string;
@@ -24,7 +24,7 @@ export function DetailRow({ label, value, hint, color, total = false }: DetailRo
 
   return (
     <View style={styles.row}>
-      <View style={[styles.label, { flexBasis: MIN_LABEL_WIDTH_DP * textWidthScale }]}>
+      <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH_DP * textWidthScale }]}>
         <Text color={total ? 'text' : 'textMuted'} weight={total ? 'semibold' : 'regular'}>
           {label}
         </Text>

@@ -13,7 +13,7 @@ import { CONTROL_HEIGHT_DP, SPACING } from '../theme/metrics';
 import { useIsRowWidthLimited, useTextWidthScale } from '../theme/use-text-width-scale';
 
 /** With less width than this for the text, `leading` and `trailing` get lines of their own. */
-const MIN_TEXT_WIDTH_DP = 104;
+const MINIMUM_TEXT_WIDTH_DP = 104;
 
 interface ListRowProps {
   title: string;
@@ -45,7 +45,7 @@ export function ListRow({
   chevron = onPress !== undefined && !trailing,
   testID,
 }: ListRowProps) {
-  const flexBasis = MIN_TEXT_WIDTH_DP * useTextWidthScale();
+  const flexBasis = MINIMUM_TEXT_WIDTH_DP * useTextWidthScale();
   const isWidthLimited = useIsRowWidthLimited();
   const content = (
     <>

@@ -8,7 +8,7 @@ import { Touchable } from '../primitives/Touchable';
 import type { ColorName } from '../theme/colors';
 import { TOUCH_TARGET_DP } from '../theme/metrics';
 
-const MAX_BADGE_COUNT = 9;
+const MAXIMUM_BADGE_COUNT = 9;
 
 interface IconButtonProps {
   icon: LucideIcon;
@@ -39,7 +39,7 @@ export function IconButton({
       {badgeCount > 0 && (
         <Stack aria-hidden background="live" radius="pill" paddingX="xs" style={styles.badge}>
           <Text variant="label" language="en" color="white" align="center">
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            {badgeCount > MAXIMUM_BADGE_COUNT ? `${MAXIMUM_BADGE_COUNT}+` : badgeCount}
           </Text>
         </Stack>
       )}

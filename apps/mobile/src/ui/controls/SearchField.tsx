@@ -8,7 +8,7 @@ import { SPACING } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
-const MAX_SEARCH_LENGTH = 60;
+const MAXIMUM_SEARCH_LENGTH = 60;
 
 interface SearchFieldProps {
   /** Also the placeholder, which cannot wrap: keep it short. */
@@ -28,7 +28,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
       placeholder={label}
       value={value}
       onChangeText={onChange}
-      maxLength={MAX_SEARCH_LENGTH}
+      maxLength={MAXIMUM_SEARCH_LENGTH}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}

@@ -8,7 +8,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 const DATE_FORMAT = 'DD/MM/YYYY';
 /** Leaves room for the prefixes and separators of a pasted amount or phone number. */
-const MAX_NUMBER_LENGTH = 20;
+const MAXIMUM_NUMBER_LENGTH = 20;
 const LAKH_PAISE = 1_00_000_00;
 const CRORE_PAISE = 100 * LAKH_PAISE;
 const THOUSAND_RUPEES_PAISE = 1_000_00;
@@ -31,7 +31,7 @@ export function AmountField<Values extends FieldValues, Output>(
       prefix="₹"
       suffix={suffix}
       inputMode="decimal"
-      maxLength={MAX_NUMBER_LENGTH}
+      maxLength={MAXIMUM_NUMBER_LENGTH}
       {...props}
     />
   );
@@ -40,7 +40,7 @@ export function AmountField<Values extends FieldValues, Output>(
 export function PercentField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ) {
-  return <TextField suffix="%" inputMode="decimal" maxLength={MAX_NUMBER_LENGTH} {...props} />;
+  return <TextField suffix="%" inputMode="decimal" maxLength={MAXIMUM_NUMBER_LENGTH} {...props} />;
 }
 
 export function PhoneField<Values extends FieldValues, Output>(
@@ -52,7 +52,7 @@ export function PhoneField<Values extends FieldValues, Output>(
       inputMode="tel"
       autoComplete="tel-national"
       textContentType="telephoneNumber"
-      maxLength={MAX_NUMBER_LENGTH}
+      maxLength={MAXIMUM_NUMBER_LENGTH}
       {...props}
     />
   );

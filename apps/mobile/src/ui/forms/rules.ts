@@ -1,4 +1,5 @@
 import {
+  MAXIMUM_NAME_LENGTH,
   normalizeDigits,
   parseDate,
   parsePercent,
@@ -10,6 +11,8 @@ import type { ParseKeys } from 'i18next';
 import Joi from 'joi';
 
 import { CODE_LENGTH, parseTime } from './input-formats';
+
+export const MAXIMUM_REASON_LENGTH = 200;
 
 /** A message key, or a function for a message that has parameters. */
 type RuleMessage = ParseKeys | ((t: Translator) => string);
@@ -117,6 +120,8 @@ export function buildMultiChoiceRule<Value>(values: readonly Value[]): Joi.AnySc
   );
 }
 
+export const NAME_RULE = buildTextRule({ maxLength: MAXIMUM_NAME_LENGTH });
+export const REASON_RULE = buildTextRule({ minLength: 3, maxLength: MAXIMUM_REASON_LENGTH });
 export const PHONE_RULE = buildParserRule(parsePhoneNumber, 'ui.validation.phone');
 export const DATE_RULE = buildParserRule(parseDate, 'ui.validation.date');
 /** The input is a typed percentage and the output is basis points. */

@@ -12,7 +12,7 @@ import { useTitleVariant } from '../theme/use-title-variant';
 import { navigateBack } from './navigate-back';
 
 /** With less width than this for the title, `headerRight` wraps to the next line. */
-const MIN_TITLE_WIDTH_DP = 112;
+const MINIMUM_TITLE_WIDTH_DP = 112;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -47,7 +47,7 @@ export function ScreenHeader({
           style={[
             styles.titles,
             large && styles.largeTitles,
-            { flexBasis: MIN_TITLE_WIDTH_DP * textWidthScale },
+            { flexBasis: MINIMUM_TITLE_WIDTH_DP * textWidthScale },
           ]}
         >
           {title !== undefined && (

@@ -23,7 +23,7 @@ const TABS = [
 ] as const;
 
 /** The largest font scale at which five Tamil or Malayalam labels fit in 320 dp. */
-const MAX_LABEL_SCALE = 1.3;
+const MAXIMUM_LABEL_SCALE = 1.3;
 
 export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -76,7 +76,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
               weight={isSelected ? 'semibold' : 'medium'}
               color={color}
               align="center"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}
             >
               {t(labelKey)}
             </Text>

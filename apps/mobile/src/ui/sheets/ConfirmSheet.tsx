@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Amount } from '../chit/Amount';
+import { AmountHeading } from '../chit/AmountHeading';
 import { SummaryCard } from '../content/SummaryCard';
 import { Button, type ButtonVariant } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
@@ -70,11 +70,8 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps} onClose={closeUnlessBusy} footer={footer}>
       {amount && (
-        <SummaryCard gap="none">
-          <Text variant="caption" color="textMuted">
-            {amount.label}
-          </Text>
-          <Amount amountPaise={amount.amountPaise} variant="display" />
+        <SummaryCard>
+          <AmountHeading label={amount.label} amountPaise={amount.amountPaise} />
         </SummaryCard>
       )}
       {message !== undefined && <Text color="textMuted">{message}</Text>}

@@ -3,14 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OptionRow } from '../controls/OptionRow';
-import { buildTextRule } from '../forms/rules';
+import { MAXIMUM_REASON_LENGTH, REASON_RULE } from '../forms/rules';
 import { TextField } from '../forms/TextField';
 import { useValidatedForm } from '../forms/use-validated-form';
 import { Stack } from '../primitives/Stack';
 import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 
-const MAX_REASON_LENGTH = 200;
-const RULES = { reason: buildTextRule({ minLength: 3, maxLength: MAX_REASON_LENGTH }) };
+const RULES = { reason: REASON_RULE };
 
 interface ReasonSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
   /** Common reasons. Choosing one fills the text field, where it can be edited. */
@@ -48,7 +47,7 @@ export function ReasonSheet({ reasons, onConfirm, children, ...sheetProps }: Rea
         control={control}
         name="reason"
         label={t('ui.reason')}
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAXIMUM_REASON_LENGTH}
         multiline
       />
     </ConfirmSheet>

@@ -1,7 +1,7 @@
 import { COLORS_BY_SCHEME, TONE_COLORS } from './colors';
 
-const MIN_TEXT_CONTRAST = 4.5;
-const MIN_CONTROL_CONTRAST = 3;
+const MINIMUM_TEXT_CONTRAST = 4.5;
+const MINIMUM_CONTROL_CONTRAST = 3;
 
 function calculateLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5]
@@ -10,7 +10,7 @@ function calculateLuminance(hexColor) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function findLowContrastPairs(scheme, pairs, minContrast = MIN_TEXT_CONTRAST) {
+function findLowContrastPairs(scheme, pairs, minContrast = MINIMUM_TEXT_CONTRAST) {
   return pairs.filter((colorNames) => {
     const luminances = colorNames.map((name) => calculateLuminance(COLORS_BY_SCHEME[scheme][name]));
     return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05) < minContrast;
@@ -61,7 +61,7 @@ describe.each(['light', 'dark'])('the %s scheme', (scheme) => {
   test('has a contrast of 3 for the borders of inputs', () => {
     const pairs = pairWithSurfaces(['controlBorder']);
 
-    expect(findLowContrastPairs(scheme, pairs, MIN_CONTROL_CONTRAST)).toEqual([]);
+    expect(findLowContrastPairs(scheme, pairs, MINIMUM_CONTROL_CONTRAST)).toEqual([]);
   });
 });
 

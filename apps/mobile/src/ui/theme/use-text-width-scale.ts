@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useTextLanguage } from './use-text-language';
 
-const MIN_SCREEN_WIDTH_FOR_ROW_ICON_DP = 200;
+const MINIMUM_SCREEN_WIDTH_FOR_ROW_ICON_DP = 200;
 const WORD_WIDTH_RATIOS: Record<Language, number> = {
   en: 1,
   hi: 1,
@@ -22,5 +22,5 @@ export function useTextWidthScale(): number {
 /** Returns whether a row needs the width of its decorative icon to fit its longest word. */
 export function useIsRowWidthLimited(): boolean {
   const { width } = useWindowDimensions();
-  return width < MIN_SCREEN_WIDTH_FOR_ROW_ICON_DP * useTextWidthScale();
+  return width < MINIMUM_SCREEN_WIDTH_FOR_ROW_ICON_DP * useTextWidthScale();
 }

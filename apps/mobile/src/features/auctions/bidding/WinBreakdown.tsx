@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Amount, DetailRow, Divider, Notice, Stack, SummaryCard, Text } from '../../../ui';
+import { Amount, AmountHeading, DetailRow, Divider, Notice, Stack, SummaryCard } from '../../../ui';
 import type { Auction } from '../queries';
 import { previewWin } from './preview-win';
 
@@ -16,11 +16,8 @@ export function WinBreakdown({ auction, discountPaise, payoutLabel }: WinBreakdo
 
   return (
     <>
-      <SummaryCard gap="none">
-        <Text variant="caption" color="textMuted">
-          {payoutLabel}
-        </Text>
-        <Amount variant="display" amountPaise={win.payoutPaise} />
+      <SummaryCard>
+        <AmountHeading label={payoutLabel} amountPaise={win.payoutPaise} />
       </SummaryCard>
       <Stack gap="sm">
         <DetailRow

@@ -13,7 +13,7 @@ interface BidBody {
   discountPaise: number;
 }
 
-export type BidDelivery =
+type BidDelivery =
   | { status: 'idle' | 'accepted' }
   | { status: 'refused'; error: unknown }
   | { status: 'sending'; bid: BidBody }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Amount,
+  AmountHeading,
   Card,
   Stack,
   Stat,
@@ -26,10 +27,10 @@ function PayoutCard({ auction, result }: ResultSummaryProps) {
 
   return (
     <SummaryCard gap="none">
-      <Text variant="caption" color="textMuted">
-        {t('auctionRoom.result.payout', { gstPaise })}
-      </Text>
-      <Amount variant="display" amountPaise={payoutPaise} />
+      <AmountHeading
+        label={t('auctionRoom.result.payout', { gstPaise })}
+        amountPaise={payoutPaise}
+      />
       <Text variant="caption" color="textMuted">
         {t('auctionRoom.confirm.surety')}
       </Text>

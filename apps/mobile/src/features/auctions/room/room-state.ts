@@ -5,7 +5,7 @@ import type { Auction } from '../queries';
 export type BidEvent = Extract<AuctionEvent, { type: 'bid' }>;
 
 /** Only the socket or a poll makes a room `current`; a snapshot may come from the cache. */
-export type Connection = 'connecting' | 'current' | 'reconnecting';
+type Connection = 'connecting' | 'current' | 'reconnecting';
 
 export interface RoomState {
   /** The latest snapshot, with every later event applied. */

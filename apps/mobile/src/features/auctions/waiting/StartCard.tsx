@@ -1,12 +1,9 @@
-import { calculateMinimumBid, formatCountdown, formatRupees } from '@chit/domain';
+import { calculateMinimumBid, DAY_MS, formatCountdown, formatRupees, HOUR_MS } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Divider, Stack, Stat, StatRow, SummaryCard, Text } from '../../../ui';
 import type { Auction } from '../queries';
 import { useRemainingMs } from '../use-countdown';
-
-const HOUR_MS = 60 * 60 * 1000;
-const DAY_MS = 24 * HOUR_MS;
 
 function StartCountdown({ startsAt }: { startsAt: string }) {
   const { t } = useTranslation();

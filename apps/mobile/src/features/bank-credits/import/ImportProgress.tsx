@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, ProgressBar, Screen, SummaryCard, Text } from '../../../ui';
-import { AmountHeading } from '../../payouts/AmountHeading';
+import { AmountHeading, Notice, ProgressBar, Screen, SummaryCard, Text } from '../../../ui';
 import type { StatementImport } from '../queries';
 import { RowCountsCard } from './RowCountsCard';
 

@@ -1,8 +1,16 @@
 import { STATEMENT_ROW_OUTCOMES } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, FilterTabs, Notice, Stat, StatRow, SummaryCard, Text } from '../../../ui';
-import { AmountHeading } from '../../payouts/AmountHeading';
+import {
+  AmountHeading,
+  Divider,
+  FilterTabs,
+  Notice,
+  Stat,
+  StatRow,
+  SummaryCard,
+  Text,
+} from '../../../ui';
 import type { RowCategory, StatementImport } from '../queries';
 import { getRowCounts, ROW_CATEGORIES } from './row-counts';
 

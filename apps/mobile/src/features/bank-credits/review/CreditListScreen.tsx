@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FilterTabs, ListScreen, SearchField } from '../../../ui';
-import { useSearch } from '../../subscribers/use-search';
+import { Button, FilterTabs, ListScreen, SearchField, useSearch } from '../../../ui';
 import { useCredits } from '../queries';
 import { CreditCard } from './CreditCard';
 import { useAssignment } from './use-assignment';

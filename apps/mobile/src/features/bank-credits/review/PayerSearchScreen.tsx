@@ -1,10 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen, Notice, QueryBoundary, RowGroup, Screen, SearchField } from '../../../ui';
+import {
+  ListScreen,
+  Notice,
+  QueryBoundary,
+  RowGroup,
+  Screen,
+  SearchField,
+  useSearch,
+} from '../../../ui';
 import { PayableTicketRow } from '../../operator-payments/PayableTicketRow';
 import { usePayableTickets, type PayableTicket } from '../../operator-payments/queries';
-import { useSearch } from '../../subscribers/use-search';
 import { CreditPaymentRow } from '../CreditPaymentRow';
 import { CreditSummary } from '../CreditSummary';
 import { useCredit, type BankCredit } from '../queries';

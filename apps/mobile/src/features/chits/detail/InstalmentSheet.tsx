@@ -1,16 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Amount,
-  Button,
-  Chip,
-  Divider,
-  InstalmentStateChip,
-  Row,
-  Sheet,
-  Stack,
-  Text,
-} from '../../../ui';
+import { Amount, Button, Divider, InstalmentStateChip, Row, Sheet, Stack, Text } from '../../../ui';
 import type { Chit } from '../queries';
 
 interface InstalmentSheetProps extends Pick<Chit, 'instalments'> {
@@ -47,11 +37,7 @@ function InstalmentRow({ instalment }: { instalment: Chit['instalments'][number]
     <Stack accessible>
       <Row justify="between" wrap>
         <Amount amountPaise={instalment.netPaise} />
-        {instalment.isCancelled && !isPaid ? (
-          <Chip label={t('ui.groupStatus.Cancelled')} />
-        ) : (
-          <InstalmentStateChip state={instalment.state} />
-        )}
+        <InstalmentStateChip state={instalment.state} isCancelled={instalment.isCancelled} />
       </Row>
       <Text variant="caption" color="textMuted">
         {t('groups.ticket.instalment', instalment)}

@@ -3,8 +3,7 @@ import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, RowGroup, Screen, Section } from '../../../ui';
-import { RowSection } from '../../subscribers/RowSection';
+import { Button, ConfirmSheet, RowGroup, RowSection, Screen, Section } from '../../../ui';
 import type { ImportedGroup } from '../ImportSuccess';
 import { useImportGroup, type GroupImportInput, type PreviewGroup } from '../queries';
 import { PastMonthRow } from './PastMonthRow';

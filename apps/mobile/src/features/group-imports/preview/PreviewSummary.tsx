@@ -1,14 +1,14 @@
-import { isOverdue, toBusinessDate } from '@chit/domain';
+import { isOverdue } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { useServerClock } from '../../../api';
-import { Amount, Notice, Stack, SummaryCard, Text } from '../../../ui';
+import { useToday } from '../../../api';
+import { AmountHeading, Notice, SummaryCard, Text } from '../../../ui';
 import { GroupProgress } from '../../groups/GroupProgress';
 import type { ImportTerms, PreviewGroup } from '../queries';
 
 export function PreviewSummary({ terms, group }: { terms: ImportTerms; group: PreviewGroup }) {
   const { t } = useTranslation();
-  const today = toBusinessDate(new Date(useServerClock().getTimeMs()));
+  const today = useToday();
   const { code: groupCode, months, nextInstalment } = group;
 
   return (
@@ -18,12 +18,10 @@ export function PreviewSummary({ terms, group }: { terms: ImportTerms; group: Pr
           {t('subscribers.tickets.summary', { groupCode, chitValuePaise: terms.chitValuePaise })}
         </Text>
         {nextInstalment !== null && (
-          <Stack>
-            <Text variant="caption" color="textMuted">
-              {t('groupImports.preview.nextInstalment', nextInstalment)}
-            </Text>
-            <Amount variant="display" amountPaise={nextInstalment.netPaise} />
-          </Stack>
+          <AmountHeading
+            label={t('groupImports.preview.nextInstalment', nextInstalment)}
+            amountPaise={nextInstalment.netPaise}
+          />
         )}
         <GroupProgress group={{ ...terms, settledMonthCount: months.length }} />
       </SummaryCard>

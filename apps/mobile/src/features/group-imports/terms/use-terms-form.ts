@@ -4,11 +4,10 @@ import {
   MAXIMUM_CHIT_VALUE_PAISE,
   MAXIMUM_MEMBER_COUNT,
   MAXIMUM_REGISTRATION_NUMBER_LENGTH,
-  toBusinessDate,
   validatePlanTerms,
 } from '@chit/domain';
 
-import { useServerClock } from '../../../api';
+import { useToday } from '../../../api';
 import {
   buildAmountRule,
   buildTextRule,
@@ -63,10 +62,9 @@ function buildRules(input: typeof DEFAULT_VALUES, today: string) {
 export type TermsForm = ReturnType<typeof useTermsForm>;
 
 export function useTermsForm() {
-  const clock = useServerClock();
+  const today = useToday();
   return useValidatedForm(
-    (input: typeof DEFAULT_VALUES) =>
-      buildRules(input, toBusinessDate(new Date(clock.getTimeMs()))),
+    (input: typeof DEFAULT_VALUES) => buildRules(input, today),
     DEFAULT_VALUES,
   );
 }

@@ -2,8 +2,7 @@ import { formatPhoneNumber } from '@chit/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListRow, ListScreen, SearchField } from '../../../ui';
-import { useSearch } from '../../subscribers/use-search';
+import { Avatar, ListRow, ListScreen, SearchField, useSearch } from '../../../ui';
 import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
 import { useKycQueue } from '../queries';
 

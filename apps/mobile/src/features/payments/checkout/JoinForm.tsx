@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionBlocker } from '../../../session';
 import {
-  Amount,
+  AmountHeading,
   Button,
   Card,
   DetailRow,
@@ -19,12 +19,10 @@ import {
   ErrorNotice,
   Notice,
   Screen,
-  Stack,
   StaleDataNotice,
   Stat,
   StatRow,
   SummaryCard,
-  Text,
   type QueryState,
 } from '../../../ui';
 import { PaymentBreakdown } from '../PaymentBreakdown';
@@ -88,12 +86,7 @@ export function JoinForm({ groupId, quote, query, joinGroup }: JoinFormProps) {
     >
       <StaleDataNotice query={query} />
       <SummaryCard>
-        <Stack>
-          <Text variant="caption" color="textMuted">
-            {t('payments.checkout.amount')}
-          </Text>
-          <Amount variant="display" amountPaise={amountPaise} />
-        </Stack>
+        <AmountHeading label={t('payments.checkout.amount')} amountPaise={amountPaise} />
         <StatRow>
           <Stat label={t('payments.join.chitValue')} value={formatRupees(quote.chitValuePaise)} />
           <Stat label={t('payments.join.monthCount')} value={String(quote.memberCount)} />

@@ -8,7 +8,6 @@ import { JoinForm } from './JoinForm';
 import { useSubmittedQuote } from './use-submitted-quote';
 
 const REMEDIES = {
-  JOIN_NO_TICKET_LEFT: { label: 'payments.join.explore', path: '/explore' },
   JOIN_KYC_REQUIRED: { label: 'payments.join.completeKyc', path: '/kyc' },
   JOIN_BANK_ACCOUNT_REQUIRED: { label: 'payments.join.addBankAccount', path: '/bank-account' },
   // The remedy is to open one of her holds, which are listed below the message.
@@ -44,8 +43,6 @@ export function JoinScreen() {
 function JoinRefusal({ refusal }: { refusal: NonNullable<JoinQuote['refusal']> }) {
   const { t } = useTranslation();
   const message = t(`errors.${refusal}`);
-  const remedy = REMEDIES[refusal];
-  const action = remedy && { label: t(remedy.label), onPress: () => router.navigate(remedy.path) };
 
   if (refusal === 'JOIN_NO_TICKET_LEFT') {
     return (
@@ -53,9 +50,12 @@ function JoinRefusal({ refusal }: { refusal: NonNullable<JoinQuote['refusal']> }
         illustration="coinCircle"
         title={t('payments.join.noTicketTitle')}
         message={message}
-        action={action}
+        action={{ label: t('payments.join.explore'), onPress: () => router.dismissTo('/explore') }}
       />
     );
   }
+
+  const remedy = REMEDIES[refusal];
+  const action = remedy && { label: t(remedy.label), onPress: () => router.push(remedy.path) };
   return <BlockedState title={t('payments.join.blockedTitle')} message={message} action={action} />;
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionBlocker } from '../../../session';
 import {
-  Amount,
   AmountField,
+  AmountHeading,
   buildAmountRule,
   Button,
   Card,
@@ -74,10 +74,7 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
     >
       <StaleDataNotice query={query} />
       <SummaryCard gap="none">
-        <Text variant="caption" color="textMuted">
-          {t('payments.checkout.amount')}
-        </Text>
-        <Amount variant="display" amountPaise={amountPaise} />
+        <AmountHeading label={t('payments.checkout.amount')} amountPaise={amountPaise} />
         <Text variant="caption" color="textMuted">
           {t('payments.pay.dueOn', { dueDate: instalments[0]?.dueDate })}
         </Text>

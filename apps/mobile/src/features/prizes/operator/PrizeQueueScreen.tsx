@@ -12,12 +12,12 @@ import {
   ListScreen,
   Row,
   SearchField,
+  useSearch,
   type Option,
 } from '../../../ui';
 import { BranchFilter } from '../../branches/BranchFilter';
 import { useBranchFilter } from '../../branches/use-branch-filter';
 import { TicketAmountHeading } from '../../payouts/TicketAmountHeading';
-import { useSearch } from '../../subscribers/use-search';
 import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
 import { usePrizeQueue, type QueuedPrize } from '../queries';
 import { PrizeStageChip } from './PrizeStageChip';

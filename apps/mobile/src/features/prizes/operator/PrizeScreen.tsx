@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
+  AmountHeading,
   Button,
   Card,
   DetailRow,
@@ -12,7 +13,6 @@ import {
   StatusTimeline,
   SummaryCard,
 } from '../../../ui';
-import { AmountHeading } from '../../payouts/AmountHeading';
 import { AmountLines } from '../../payouts/AmountLines';
 import { PayeeAccount } from '../../payouts/PayeeAccount';
 import { RecipientRow } from '../../payouts/RecipientRow';

@@ -10,9 +10,9 @@ import {
   Notice,
   Screen,
   StaleDataNotice,
+  useConfirmedSubmission,
   type QueryState,
 } from '../../../ui';
-import { useConfirmedSubmission } from '../../operator-auctions/use-confirmed-submission';
 import { useSubmitSurety, type Prize } from '../queries';
 import { SuretyFields } from './SuretyFields';
 import { useSuretyForm } from './use-surety-form';

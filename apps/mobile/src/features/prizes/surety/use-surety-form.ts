@@ -13,13 +13,13 @@ import {
   buildChoiceRule,
   buildOptionalRule,
   buildTextRule,
+  NAME_RULE,
   PHONE_RULE,
   refineRule,
   requireWhenShown,
   useValidatedForm,
 } from '../../../ui';
 import { FILE_RULE } from '../../documents';
-import { MAXIMUM_NAME_LENGTH } from '../../operator-payments/received-payment-form';
 import type { Prize, Surety } from '../queries';
 
 type Guarantors = Surety['guarantors'];
@@ -48,7 +48,7 @@ function buildGuarantorsRule(
   const isUnique = (phone: string) => phones.indexOf(phone) === phones.lastIndexOf(phone);
   return Joi.array().items(
     Joi.object<Guarantors[number]>({
-      name: buildTextRule({ maxLength: MAXIMUM_NAME_LENGTH }),
+      name: NAME_RULE,
       phone: refineRule(PHONE_RULE, isUnique, 'errors.GUARANTOR_PHONE_INVALID'),
     }),
   );

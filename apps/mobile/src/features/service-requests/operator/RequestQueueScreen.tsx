@@ -5,10 +5,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../../session';
-import { Chip, FilterTabs, ListRow, ListScreen, Row, SearchField, type Option } from '../../../ui';
+import {
+  Chip,
+  FilterTabs,
+  ListRow,
+  ListScreen,
+  Row,
+  SearchField,
+  useSearch,
+  type Option,
+} from '../../../ui';
 import { BranchFilter } from '../../branches/BranchFilter';
 import { useBranchFilter } from '../../branches/use-branch-filter';
-import { useSearch } from '../../subscribers/use-search';
 import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
 import { describeSubject, isAwaitingRecipient } from '../describe-request';
 import type { RequestSummary } from '../queries';

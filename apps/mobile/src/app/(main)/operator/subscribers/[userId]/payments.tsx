@@ -1,1 +1,1 @@
-export { SubscriberPaymentsScreen as default } from '../../../../../features/subscribers/SubscriberPayments';
+export { SubscriberPaymentsScreen as default } from '../../../../../features/subscribers/SubscriberPaymentsScreen';

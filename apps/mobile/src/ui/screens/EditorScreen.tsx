@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, Screen } from '../../ui';
+import { Button } from '../controls/Button';
+import { ErrorNotice } from '../feedback/ErrorNotice';
+import { Screen } from './Screen';
 
-interface SettingsFormScreenProps {
+interface EditorScreenProps {
   title: string;
   command: { isPending: boolean; error: unknown };
   onSave: () => unknown;
   children: ReactNode;
 }
 
-export function SettingsFormScreen({ title, command, onSave, children }: SettingsFormScreenProps) {
+export function EditorScreen({ title, command, onSave, children }: EditorScreenProps) {
   const { t } = useTranslation();
   const footer = (
     <>

@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card, RowGroup, Section, Text } from '../../ui';
+import { Text } from '../primitives/Text';
+import { Card } from './Card';
+import { RowGroup } from './RowGroup';
+import { Section } from './Section';
 
 interface RowSectionProps {
   title: string;

@@ -1,4 +1,6 @@
-import { Amount, Stack, Text } from '../../ui';
+import { Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { Amount } from './Amount';
 
 export function AmountHeading({ label, amountPaise }: { label: string; amountPaise: number }) {
   return (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue, type EmptyStateProps } from '../../ui';
+import type { EmptyStateProps } from '../feedback/EmptyState';
+import { useDebouncedValue } from './use-debounced-value';
 
 /** The state of a list's search field. `search` is debounced, and undefined while it is blank. */
 export function useSearch(emptyList: EmptyStateProps) {

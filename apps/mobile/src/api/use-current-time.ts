@@ -1,8 +1,7 @@
+import { MINUTE_MS, toBusinessDate } from '@chit/domain';
 import { useSyncExternalStore } from 'react';
 
-import { useServerClock } from '../../api';
-
-const MINUTE_MS = 60_000;
+import { useServerClock } from './ApiProvider';
 
 function subscribeToMinutes(listener: () => void) {
   const timer = setInterval(listener, MINUTE_MS);
@@ -16,4 +15,9 @@ export function useCurrentTime(): Date {
     Math.floor(getTimeMs() / MINUTE_MS),
   );
   return new Date(epochMinutes * MINUTE_MS);
+}
+
+/** The server's business date. */
+export function useToday(): string {
+  return toBusinessDate(useCurrentTime());
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { navigateBack, useDiscardGuard, useToast } from '../../ui';
+import { useFormExit } from './use-form-exit';
 
 interface CommandState {
   isPending: boolean;
@@ -10,9 +10,8 @@ interface CommandState {
 
 /** The flow of a form whose command is confirmed in a sheet, and that closes on success. */
 export function useConfirmedSubmission(command: CommandState, isDirty: boolean) {
-  const toast = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
+  const { discardSheet, closeForm } = useFormExit(isDirty);
 
   function openSheet() {
     command.reset();
@@ -21,9 +20,7 @@ export function useConfirmedSubmission(command: CommandState, isDirty: boolean) 
 
   function leaveForm(successMessage: string) {
     setIsSheetOpen(false);
-    allowLeaving();
-    toast.showSuccess(successMessage);
-    navigateBack();
+    closeForm(successMessage);
   }
 
   const sheetProps = {
