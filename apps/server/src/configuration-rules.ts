@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import path from 'node:path';
 
-import Type from 'typebox';
+import { Type } from 'typebox';
 
 import type { VariableRule } from './environment-reader.ts';
 

@@ -1,4 +1,4 @@
-import Type, { type TSchema } from 'typebox';
+import { Type, type TSchema } from 'typebox';
 import Value from 'typebox/value';
 
 export type Environment = Record<string, string | undefined>;

@@ -11,7 +11,7 @@ export const GROUP_REQUIREMENT_TYPES = [
 ] as const;
 export type GroupRequirementType = (typeof GROUP_REQUIREMENT_TYPES)[number];
 
-export type GroupRequirement = { type: GroupRequirementType; isMet: boolean };
+type GroupRequirement = { type: GroupRequirementType; isMet: boolean };
 
 type TicketAccount = { balancePaise: number; outstandingPaise: number };
 

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 import type { Logger } from 'pino';
-import Type from 'typebox';
+import { Type } from 'typebox';
 import Value from 'typebox/value';
 
 import { callService } from './call-service.ts';

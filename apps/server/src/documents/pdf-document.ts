@@ -5,7 +5,7 @@ export interface DocumentField {
   value: string;
 }
 
-export interface PdfColumn {
+interface PdfColumn {
   label: string;
   /** A right-aligned column holds numbers, so its cells never wrap. */
   align?: 'left' | 'right';

@@ -11,7 +11,7 @@ import type { App } from './app.ts';
  *   answers NOT_FOUND to any other subscriber.
  * - `operator`: a user who has the operator role now.
  */
-export type AccessRule = 'public' | 'signedIn' | 'owner' | 'operator';
+type AccessRule = 'public' | 'signedIn' | 'owner' | 'operator';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -12,6 +12,9 @@ export const PAGE_PARAMETERS = {
   limit: Type.Optional(Type.Integer({ minimum: 1, maximum: MAXIMUM_PAGE_SIZE })),
 };
 
+/** The `querystring` schema of a list route that has no filter. */
+export const PageQuery = Type.Object(PAGE_PARAMETERS);
+
 export interface PageRequest {
   cursor?: string;
   limit?: number;

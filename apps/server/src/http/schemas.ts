@@ -43,5 +43,7 @@ export const Instant = Type.Unsafe<Date>({ type: 'string', format: 'date-time' }
 export const GroupParameters = Type.Object({ groupId: Id });
 export const MembershipParameters = Type.Object({ membershipId: Id });
 
+export const ReasonInput = Type.Object({ reason: Reason });
+
 export const IdResponse = Type.Object({ id: Id });
 export const EmptyResponse = Type.Object({});

@@ -1,17 +1,16 @@
 import {
-  type Bid,
-  type BidLimits,
   calculateMinimumBid,
   getTopDiscount,
   getTopTicketNumbers,
   MINIMUM_STEP_PAISE,
   validateBid,
+  type Bid,
+  type BidLimits,
 } from './bid.ts';
 
-export type AdvanceBid = { ticketNumber: number; maximumDiscountPaise: number };
+type AdvanceBid = { ticketNumber: number; maximumDiscountPaise: number };
 
-export type AdvanceBidRefusal =
-  'BID_BELOW_COMMISSION' | 'BID_ABOVE_CAP' | 'ADVANCE_BID_NOT_STEP_MULTIPLE';
+type AdvanceBidRefusal = 'BID_BELOW_COMMISSION' | 'BID_ABOVE_CAP' | 'ADVANCE_BID_NOT_STEP_MULTIPLE';
 
 /** A maximum is a multiple of the step or the cap, so the higher of two can always outbid the lower. */
 export function validateAdvanceBid(

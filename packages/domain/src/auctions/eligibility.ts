@@ -1,7 +1,7 @@
 import type { MembershipStatus } from '../vocabulary.ts';
 
 export const BID_INELIGIBILITIES = ['TICKET_PRIZED', 'TICKET_OVERDUE', 'TICKET_PLEDGED'] as const;
-export type BidIneligibility = (typeof BID_INELIGIBILITIES)[number];
+type BidIneligibility = (typeof BID_INELIGIBILITIES)[number];
 
 /** Applies to a subscriber's ticket. Vacant tickets and the foreman's never bid. */
 export function getBidIneligibility(ticket: {

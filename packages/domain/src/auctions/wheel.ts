@@ -21,14 +21,3 @@ export function calculateWheelAngle(
   const segmentDegrees = FULL_TURN_DEGREES / ticketNumbers.length;
   return SPIN_TURN_COUNT * FULL_TURN_DEGREES - (winnerIndex + 0.5) * segmentDegrees;
 }
-
-/** The inverse of `calculateWheelAngle`. */
-export function getTicketAtPointer(
-  ticketNumbers: readonly number[],
-  angleDegrees: number,
-): number | undefined {
-  const pointerDegrees =
-    (FULL_TURN_DEGREES - (angleDegrees % FULL_TURN_DEGREES)) % FULL_TURN_DEGREES;
-  const segmentDegrees = FULL_TURN_DEGREES / ticketNumbers.length;
-  return sortTicketNumbers(ticketNumbers)[Math.floor(pointerDegrees / segmentDegrees)];
-}

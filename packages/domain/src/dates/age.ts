@@ -1,6 +1,6 @@
 import { addMonths } from './business-date.ts';
 
-export const MINIMUM_AGE_YEARS = 18;
+const MINIMUM_AGE_YEARS = 18;
 
 export function isAdult(dateOfBirth: string, today: string): boolean {
   return dateOfBirth <= addMonths(today, -MINIMUM_AGE_YEARS * 12);

@@ -11,6 +11,6 @@ export function parsePhoneNumber(text: string): string | null {
 }
 
 /** Formats '+919876543210' as '+91 98765 43210'. Other text is returned unchanged. */
-export function formatPhoneNumber(phoneNumber: string): string {
-  return phoneNumber.replace(/^(\+91)(\d{5})(\d{5})$/, '$1 $2 $3');
+export function formatPhoneNumber(phone: string): string {
+  return phone.replace(/^(\+91)(\d{5})(\d{5})$/, '$1 $2 $3');
 }

@@ -1,6 +1,5 @@
 import type { QuarterHistory } from './dividend-estimate.ts';
-
-const BASIS_POINTS_PER_UNIT = 10_000;
+import { BASIS_POINTS_PER_WHOLE } from './paise.ts';
 
 /** The sum of the closed auctions of one chit value, in one quarter of their groups' terms. */
 export type DiscountTotal = {
@@ -15,7 +14,7 @@ function summarizeQuarter(totals: readonly DiscountTotal[], quarterIndex: number
   let basisPointSum = 0;
   for (const total of totals.filter((entry) => entry.quarterIndex === quarterIndex)) {
     auctionCount += total.auctionCount;
-    basisPointSum += (total.discountPaise / total.chitValuePaise) * BASIS_POINTS_PER_UNIT;
+    basisPointSum += (total.discountPaise / total.chitValuePaise) * BASIS_POINTS_PER_WHOLE;
   }
   const averageDiscountBasisPoints = Math.round(basisPointSum / auctionCount);
   return { quarterIndex, auctionCount, averageDiscountBasisPoints };

@@ -13,7 +13,7 @@ export const IOS_UPI_APPS = [
   { name: 'BHIM', scheme: 'bhim', linkPrefix: 'bhim://upi/pay' },
 ] as const;
 
-export type UpiPayment = {
+type UpiPayment = {
   payeeAddress: string;
   payeeName: string;
   amountPaise: number;

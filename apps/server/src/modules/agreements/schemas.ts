@@ -13,7 +13,8 @@ import {
   Instant,
   OneTimeCode,
 } from '../../http/schemas.ts';
-import { ChitReference, PLAN_DOCUMENT_PROPERTIES } from '../chits/schemas.ts';
+import { ChitReference } from '../chits/schemas.ts';
+import { PLAN_DOCUMENT_PROPERTIES } from '../plans/schemas.ts';
 
 const Language = createEnumSchema(LANGUAGES);
 const TextHash = Type.String({ pattern: '^[0-9a-f]{64}$' });

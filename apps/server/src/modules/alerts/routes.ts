@@ -1,16 +1,17 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
+import { PageQuery } from '../../http/pagination.ts';
 import { EmptyResponse } from '../../http/schemas.ts';
 import { listAlerts, markAlertRead, markAllAlertsRead } from './inbox.ts';
 import { registerPushToken } from './push-tokens.ts';
-import { AlertPage, AlertParameters, AlertQuery, PushTokenInput, ReadAllInput } from './schemas.ts';
+import { AlertPage, AlertParameters, PushTokenInput, ReadAllInput } from './schemas.ts';
 
 export function registerAlertRoutes(app: App, context: Context): void {
   app.get(
     '/alerts',
     {
       config: { access: 'signedIn' },
-      schema: { querystring: AlertQuery, response: { 200: AlertPage } },
+      schema: { querystring: PageQuery, response: { 200: AlertPage } },
     },
     ({ caller, query }) => listAlerts(context, caller, query),
   );

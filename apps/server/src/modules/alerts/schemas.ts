@@ -1,13 +1,12 @@
 import { ALERT_KINDS } from '@chit/domain';
 import { Type } from 'typebox';
 
-import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import { createEnumSchema, createNullableSchema, Instant } from '../../http/schemas.ts';
 
 const AlertId = Type.Integer({ minimum: 1, maximum: Number.MAX_SAFE_INTEGER });
 
 export const AlertParameters = Type.Object({ alertId: AlertId });
-export const AlertQuery = Type.Object(PAGE_PARAMETERS);
 export const ReadAllInput = Type.Object({ lastAlertId: AlertId });
 
 /** The format is checked here, because one malformed token fails a whole request to Expo. */

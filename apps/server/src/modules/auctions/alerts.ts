@@ -2,19 +2,14 @@ import type { AlertType } from '@chit/locales';
 
 import type { Context } from '../../context.ts';
 import type { NewAlert } from '../alerts/create-alerts.ts';
+import { listSubscriberTickets } from '../groups/roster.ts';
 import type { Auction } from './get-auction.ts';
 
 type AlertSubject = Pick<Auction, 'id' | 'groupCode' | 'monthNumber' | 'startsAt'>;
 
 export async function listMemberIds(context: Context, groupId: string): Promise<string[]> {
-  const holders = await context.database
-    .selectFrom('memberships')
-    .select('userId')
-    .distinct()
-    .where('groupId', '=', groupId)
-    .where('removedAt', 'is', null)
-    .execute();
-  return holders.flatMap(({ userId }) => userId ?? []);
+  const tickets = await listSubscriberTickets(context, groupId);
+  return [...new Set(tickets.map(({ userId }) => userId))];
 }
 
 /** Builds an alert that opens the auction's room. */

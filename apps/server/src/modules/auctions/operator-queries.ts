@@ -1,13 +1,8 @@
-import {
-  addDays,
-  getBidIneligibility,
-  listAuctionMonths,
-  toBusinessDate,
-  toInstant,
-} from '@chit/domain';
+import { getBidIneligibility, listAuctionMonths, toBusinessDate } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
+import { buildDateRangeCondition } from '../../database/date-range.ts';
 import { readPage, type PageRequest } from '../../http/pagination.ts';
 import { getGroup } from '../groups/get-group.ts';
 import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
@@ -57,8 +52,7 @@ export async function listTodaysAuctions(context: Context, filter: { branchId?: 
   const auctions = await selectSummaries(context)
     .select(buildPresentCount(context))
     .where(buildTicketFilterCondition(filter))
-    .where('auctions.startsAt', '>=', toInstant(today, '00:00'))
-    .where('auctions.startsAt', '<', toInstant(addDays(today, 1), '00:00'))
+    .where(buildDateRangeCondition('auctions.startsAt', { fromDate: today, toDate: today }))
     .orderBy((builder) => builder('auctions.state', '=', 'Closed'))
     .orderBy('auctions.startsAt')
     .orderBy('auctions.id')

@@ -1,5 +1,6 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
+import { PageQuery } from '../../http/pagination.ts';
 import { GroupParameters, IdResponse } from '../../http/schemas.ts';
 import {
   getGroupSchedule,
@@ -17,7 +18,6 @@ import {
   RescheduleInput,
   ScheduleInput,
   UnscheduledGroupPage,
-  UnscheduledGroupQuery,
 } from './operator-schemas.ts';
 import { rescheduleAuction } from './reschedule-auction.ts';
 import { scheduleAuctions } from './schedule-auctions.ts';
@@ -43,7 +43,7 @@ export function registerOperatorAuctionRoutes(app: App, context: Context): void 
     '/operator/unscheduled-groups',
     {
       config: { access: 'operator' },
-      schema: { querystring: UnscheduledGroupQuery, response: { 200: UnscheduledGroupPage } },
+      schema: { querystring: PageQuery, response: { 200: UnscheduledGroupPage } },
     },
     ({ query }) => listUnscheduledGroups(context, query),
   );

@@ -65,8 +65,6 @@ const ScheduledGroup = Type.Object({
   foremanMonthNumber: createNullableSchema(Type.Integer()),
 });
 
-export const UnscheduledGroupQuery = Type.Object(PAGE_PARAMETERS);
-
 export const UnscheduledGroupPage = createPageSchema(
   Type.Object({ ...ScheduledGroup.properties, monthNumber: Type.Integer() }),
 );

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
-import { IdResponse } from '../../http/schemas.ts';
+import { IdResponse, ReasonInput } from '../../http/schemas.ts';
 import { UserParameters } from '../users/schemas.ts';
 import { listBankAccountQueue } from './queries.ts';
 import {
@@ -14,7 +14,6 @@ import {
   BankAccountParameters,
   BankAccountQueuePage,
   BankAccountQueueQuery,
-  BankAccountRejectionInput,
   RevealedAccountNumber,
 } from './schemas.ts';
 
@@ -52,7 +51,7 @@ export function registerOperatorBankAccountRoutes(app: App, context: Context): v
       config: { access: 'operator' },
       schema: {
         params: BankAccountParameters,
-        body: BankAccountRejectionInput,
+        body: ReasonInput,
         response: { 200: IdResponse },
       },
     },

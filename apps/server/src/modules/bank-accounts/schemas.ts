@@ -7,7 +7,6 @@ import {
   Instant,
   Name,
   OneTimeCode,
-  Reason,
   TypedIdentifier,
 } from '../../http/schemas.ts';
 import { UserSearchQuery } from '../users/schemas.ts';
@@ -26,8 +25,6 @@ export const BankAccountChangeInput = Type.Object({
   ...BankAccountInput.properties,
   code: OneTimeCode,
 });
-
-export const BankAccountRejectionInput = Type.Object({ reason: Reason });
 
 export type BankAccountQueueQuery = Static<typeof BankAccountQueueQuery>;
 export const BankAccountQueueQuery = Type.Object({

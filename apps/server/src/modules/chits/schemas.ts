@@ -5,6 +5,7 @@ import { createEnumSchema, createNullableSchema, Id, Instant } from '../../http/
 import { AuctionSummary } from '../auctions/schemas.ts';
 import { Certificate } from '../certificates/schemas.ts';
 import { InstalmentAmounts, PaymentSummary } from '../payments/schemas.ts';
+import { PLAN_DOCUMENT_PROPERTIES } from '../plans/schemas.ts';
 import { PastResult } from '../settlements/schemas.ts';
 
 export type ChitPhase = Static<typeof ChitPhase>;
@@ -25,11 +26,6 @@ export const ChitReference = Type.Object({
   chitValuePaise: Type.Integer(),
   ticketNumber: Type.Integer(),
 });
-
-export const PLAN_DOCUMENT_PROPERTIES = {
-  byeLawsFileId: createNullableSchema(Id),
-  draftAgreementFileId: createNullableSchema(Id),
-};
 
 const ChitSummary = Type.Object({
   ...ChitReference.properties,

@@ -12,7 +12,7 @@ import type { Context } from '../../context.ts';
 import { buildPaiseSum } from '../../database/paise-sum.ts';
 import { readPage } from '../../http/pagination.ts';
 import { buildTicketFilterCondition, type TicketFilter } from '../memberships/ticket-identity.ts';
-import { selectSubscriberTickets } from './get-defaulter.ts';
+import { selectRemovalFacts } from './get-defaulter.ts';
 import type { DefaulterQuery } from './schemas.ts';
 
 const AGE_BAND = sql<ArrearsAgeBand>`case
@@ -45,7 +45,7 @@ export function selectDefaulters(context: Context, filter: TicketFilter) {
     .where('dueDate', '<=', getLatestOverdueDueDate(today))
     .where(buildBranchCondition(filter))
     .groupBy('membershipId');
-  return selectSubscriberTickets(context)
+  return selectRemovalFacts(context)
     .innerJoin(arrears.as('arrears'), 'arrears.membershipId', 'memberships.id')
     .where(buildTicketFilterCondition(filter));
 }

@@ -8,7 +8,7 @@ import { TICKET_IDENTITY_COLUMNS } from '../memberships/ticket-identity.ts';
 import { findLatestSurety } from '../prizes/sureties.ts';
 
 /** Subscribers' tickets only: neither a vacant ticket nor the foreman can be a defaulter. */
-export function selectSubscriberTickets(context: Context) {
+export function selectRemovalFacts(context: Context) {
   return context.database
     .selectFrom('memberships')
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
@@ -30,7 +30,7 @@ export function selectSubscriberTickets(context: Context) {
 
 /** A ticket's arrears and its stage of removal, also after she has paid or been removed. */
 export async function getDefaulter(context: Context, membershipId: string) {
-  const ticket = await selectSubscriberTickets(context)
+  const ticket = await selectRemovalFacts(context)
     .select(['groups.chitValuePaise', 'groups.memberCount', 'groups.commissionBasisPoints'])
     .where('memberships.id', '=', membershipId)
     .executeTakeFirstOrThrow(() => createNotFoundError("subscriber's membership", membershipId));

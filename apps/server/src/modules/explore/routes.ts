@@ -1,8 +1,6 @@
-import { Type } from 'typebox';
-
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
-import { PAGE_PARAMETERS } from '../../http/pagination.ts';
+import { PageQuery } from '../../http/pagination.ts';
 import { GroupParameters } from '../../http/schemas.ts';
 import { countVacantTickets, getOffer, listOpenOffers, listVacancies } from './queries.ts';
 import { OfferDetail, OfferListQuery, OfferPage, VacancyCount, VacancyPage } from './schemas.ts';
@@ -30,7 +28,7 @@ export function registerExploreRoutes(app: App, context: Context): void {
     '/explore/vacancies',
     {
       config: { access: 'signedIn' },
-      schema: { querystring: Type.Object(PAGE_PARAMETERS), response: { 200: VacancyPage } },
+      schema: { querystring: PageQuery, response: { 200: VacancyPage } },
     },
     ({ query }) => listVacancies(context, query),
   );

@@ -4,6 +4,7 @@ import { Type, type Static } from 'typebox';
 import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
 import { createEnumSchema, createNullableSchema, PositivePaise } from '../../http/schemas.ts';
 import { GROUP_PROPERTIES } from '../groups/schemas.ts';
+import { InstalmentAmounts } from '../payments/schemas.ts';
 import { PLAN_DOCUMENT_PROPERTIES } from '../plans/schemas.ts';
 
 export type OfferListQuery = Static<typeof OfferListQuery>;
@@ -30,14 +31,7 @@ const ACTIVITY_PROPERTIES = {
   lastDiscountPaise: createNullableSchema(Type.Integer()),
   currentDiscountPaise: createNullableSchema(Type.Integer()),
   /** The instalments that joining pays. Empty when no ticket is available. */
-  arrears: Type.Array(
-    Type.Object({
-      monthNumber: Type.Integer(),
-      grossPaise: Type.Integer(),
-      dividendPaise: Type.Integer(),
-      netPaise: Type.Integer(),
-    }),
-  ),
+  arrears: Type.Array(InstalmentAmounts),
 };
 
 export const OfferPage = createPageSchema(

@@ -1,6 +1,6 @@
 export type UploadType = 'image' | 'pdf';
 
-export type SanitizedUpload =
+type SanitizedUpload =
   | { contentType: 'image/jpeg' | 'application/pdf'; bytes: Buffer }
   | { refusal: 'FILE_TYPE_UNSUPPORTED' | 'FILE_UNREADABLE' | 'IMAGE_TOO_LARGE' };
 

@@ -16,7 +16,7 @@ import type { GroupImportInput } from './schemas.ts';
 import type { SheetTicket } from './sheet/parse-ticket-row.ts';
 
 function getStatus(ticket: SheetTicket, isLastMonthSettled: boolean): MembershipStatus {
-  if (ticket.prizedMonth === null) return 'NPS';
+  if (ticket.prizedMonthNumber === null) return 'NPS';
   const needsSurety =
     ticket.holder.kind === 'subscriber' && !ticket.isPrizePaid && !isLastMonthSettled;
   return needsSurety ? 'SB' : 'PS';
@@ -50,7 +50,7 @@ function summarizeGroup(groupImport: GroupImport) {
       return {
         ticketNumber,
         holderName: holder.kind === 'subscriber' ? holder.name : null,
-        phone: holder.kind === 'subscriber' ? holder.phoneNumber : null,
+        phone: holder.kind === 'subscriber' ? holder.phone : null,
         isForeman: holder.kind === 'foreman',
         isVacant: holder.kind === 'vacant',
         status: getStatus(ticket, months.length === terms.memberCount),

@@ -5,7 +5,7 @@ import { runInTransaction, type Transaction } from '../../database/transaction.t
 import { ApiError } from '../../errors/api-error.ts';
 import type { Caller } from '../../security/caller.ts';
 import { createAlerts } from '../alerts/create-alerts.ts';
-import { changeStatus } from './change-status.ts';
+import { changeGroupStatus } from './change-status.ts';
 import { lockGroup } from './get-group.ts';
 import { listSubscriberTickets } from './roster.ts';
 
@@ -46,7 +46,7 @@ export function cancelGroup(
       const code = group.status === 'Cancelled' ? 'ALREADY_HANDLED' : 'GROUP_ALREADY_STARTED';
       throw new ApiError(code, `group ${groupId} is ${group.status}`);
     }
-    await changeStatus(transaction, operator, group, { status: 'Cancelled', reason });
+    await changeGroupStatus(transaction, operator, group, { status: 'Cancelled', reason });
     await cancelInstalments(transaction, groupId);
     const payerIds = await failUnconfirmedPayments(transaction, groupId);
 

@@ -14,7 +14,7 @@ const AUDIT_ACTIONS = {
 } as const satisfies Record<string, AuditAction>;
 
 /** Writes the status with its audit entry. The caller holds the group's lock. */
-export async function changeStatus(
+export async function changeGroupStatus(
   transaction: Transaction,
   operator: Caller,
   group: Group,

@@ -7,7 +7,7 @@ import { ApiError } from '../../errors/api-error.ts';
 import type { Caller } from '../../security/caller.ts';
 import { createAlerts } from '../alerts/create-alerts.ts';
 import { createTickets } from '../memberships/create-tickets.ts';
-import { changeStatus } from './change-status.ts';
+import { changeGroupStatus } from './change-status.ts';
 import { lockGroup, type Group } from './get-group.ts';
 import { getGroupDetail } from './queries.ts';
 import { listSubscriberTickets } from './roster.ts';
@@ -65,7 +65,7 @@ async function alertSubscribers(
 export function openGroup(context: Context, operator: Caller, groupId: string) {
   return runInTransaction(context, async (transaction) => {
     const group = await lockReadyGroup(transaction, groupId, ['Draft']);
-    await changeStatus(transaction, operator, group, { status: 'Open' });
+    await changeGroupStatus(transaction, operator, group, { status: 'Open' });
     await createTickets(transaction, group);
     return { id: groupId };
   });
@@ -74,7 +74,7 @@ export function openGroup(context: Context, operator: Caller, groupId: string) {
 export function startGroup(context: Context, operator: Caller, groupId: string) {
   return runInTransaction(context, async (transaction) => {
     const group = await lockReadyGroup(transaction, groupId, ['Open', 'Full']);
-    await changeStatus(transaction, operator, group, { status: 'Running' });
+    await changeGroupStatus(transaction, operator, group, { status: 'Running' });
     await alertSubscribers(transaction, group, 'groupStarted');
     return { id: groupId };
   });
@@ -83,7 +83,7 @@ export function startGroup(context: Context, operator: Caller, groupId: string) 
 export function closeGroup(context: Context, operator: Caller, groupId: string) {
   return runInTransaction(context, async (transaction) => {
     const group = await lockReadyGroup(transaction, groupId, ['Running']);
-    await changeStatus(transaction, operator, group, { status: 'Closed' });
+    await changeGroupStatus(transaction, operator, group, { status: 'Closed' });
     await alertSubscribers(transaction, group, 'groupClosed');
     return { id: groupId };
   });

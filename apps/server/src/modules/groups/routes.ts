@@ -1,20 +1,18 @@
 import type { Context } from '../../context.ts';
 import { readSnapshot } from '../../database/transaction.ts';
 import type { App } from '../../http/app.ts';
-import { GroupParameters, IdResponse, MembershipParameters } from '../../http/schemas.ts';
+import {
+  GroupParameters,
+  IdResponse,
+  MembershipParameters,
+  ReasonInput,
+} from '../../http/schemas.ts';
 import { cancelGroup } from './cancel-group.ts';
 import { getTicketDetail } from './get-ticket-detail.ts';
 import { closeGroup, openGroup, startGroup } from './lifecycle.ts';
 import { getGroupDetail, listGroups } from './queries.ts';
 import { createGroup, updateGroup } from './save-group.ts';
-import {
-  CancellationInput,
-  GroupDetail,
-  GroupInput,
-  GroupListQuery,
-  GroupPage,
-  NewGroupInput,
-} from './schemas.ts';
+import { GroupDetail, GroupInput, GroupListQuery, GroupPage, NewGroupInput } from './schemas.ts';
 import { TicketDetail } from './ticket-schemas.ts';
 
 const TRANSITION_SCHEMA = { params: GroupParameters, response: { 200: IdResponse } };
@@ -85,7 +83,7 @@ export function registerGroupRoutes(app: App, context: Context): void {
 
   app.post(
     '/operator/groups/:groupId/cancel',
-    { config: { access: 'operator' }, schema: { ...TRANSITION_SCHEMA, body: CancellationInput } },
+    { config: { access: 'operator' }, schema: { ...TRANSITION_SCHEMA, body: ReasonInput } },
     ({ caller, params, body }) => cancelGroup(context, caller, params.groupId, body),
   );
 }

@@ -14,7 +14,6 @@ import {
   createTextSchema,
   Id,
   Instant,
-  Reason,
   RuleCheckedInteger,
   SearchText,
 } from '../../http/schemas.ts';
@@ -34,8 +33,6 @@ export const GroupInput = Type.Object({
 
 export type NewGroupInput = Static<typeof NewGroupInput>;
 export const NewGroupInput = Type.Object({ planId: Id, ...GroupInput.properties });
-
-export const CancellationInput = Type.Object({ reason: Reason });
 
 export type GroupListQuery = Static<typeof GroupListQuery>;
 export const GroupListQuery = Type.Object({

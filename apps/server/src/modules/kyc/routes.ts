@@ -1,17 +1,10 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
-import { IdResponse } from '../../http/schemas.ts';
+import { IdResponse, ReasonInput } from '../../http/schemas.ts';
 import { UserParameters, UserSearchQuery } from '../users/schemas.ts';
 import { getKycReview, getOwnKyc, listKycQueue } from './queries.ts';
 import { approveKyc, rejectKyc } from './review-kyc.ts';
-import {
-  KycInput,
-  KycQueuePage,
-  KycRejectionInput,
-  KycReview,
-  OwnKyc,
-  SubmissionParameters,
-} from './schemas.ts';
+import { KycInput, KycQueuePage, KycReview, OwnKyc, SubmissionParameters } from './schemas.ts';
 import { submitKyc } from './submit-kyc.ts';
 
 export function registerKycRoutes(app: App, context: Context): void {
@@ -60,7 +53,7 @@ export function registerKycRoutes(app: App, context: Context): void {
       config: { access: 'operator' },
       schema: {
         params: SubmissionParameters,
-        body: KycRejectionInput,
+        body: ReasonInput,
         response: { 200: IdResponse },
       },
     },

@@ -7,7 +7,6 @@ import {
   createNullableSchema,
   Id,
   Instant,
-  Reason,
   TypedIdentifier,
 } from '../../http/schemas.ts';
 import { User } from '../users/schemas.ts';
@@ -23,8 +22,6 @@ export const KycInput = Type.Object({
   selfieFileId: Id,
   hasConsented: Type.Literal(true),
 });
-
-export const KycRejectionInput = Type.Object({ reason: Reason });
 
 export const SubmissionSummary = Type.Object({
   id: Id,

@@ -4,8 +4,6 @@ import { Type, type Static } from 'typebox';
 import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
 import { createEnumSchema, createNullableSchema, Id, Instant } from '../../http/schemas.ts';
 
-const NullableInteger = createNullableSchema(Type.Integer());
-
 export type LedgerFilter = Static<typeof LedgerFilter>;
 export const LedgerFilter = Type.Object({
   membershipId: Type.Optional(Id),
@@ -28,10 +26,10 @@ export const LedgerPage = createPageSchema(
     planName: Type.String(),
     groupCode: Type.String(),
     membershipId: createNullableSchema(Id),
-    ticketNumber: NullableInteger,
-    settledMonthNumber: NullableInteger,
-    firstMonthNumber: NullableInteger,
-    lastMonthNumber: NullableInteger,
+    ticketNumber: createNullableSchema(Type.Integer()),
+    settledMonthNumber: createNullableSchema(Type.Integer()),
+    firstMonthNumber: createNullableSchema(Type.Integer()),
+    lastMonthNumber: createNullableSchema(Type.Integer()),
     paymentId: createNullableSchema(Id),
   }),
 );

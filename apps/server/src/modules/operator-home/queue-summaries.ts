@@ -37,7 +37,7 @@ function buildSummaryColumns(timeColumn: string) {
   ] as const;
 }
 
-export function summarizePayments(context: Context, filter: BranchFilter) {
+export function getPaymentQueueSummary(context: Context, filter: BranchFilter) {
   const dayEndsAt = toInstant(addDays(toBusinessDate(context.clock.getTime()), 1), '00:00');
   const blockingCount = sql<number>`count(*) filter (where ${BLOCKED_AUCTION_START} < ${dayEndsAt})`;
   return context.database
@@ -51,7 +51,7 @@ export function summarizePayments(context: Context, filter: BranchFilter) {
 }
 
 /** A credit under review has no payer yet, so it belongs to no branch. */
-export function summarizeBankCredits(context: Context) {
+export function getBankCreditQueueSummary(context: Context) {
   return context.database
     .selectFrom('bankCredits')
     .select(buildSummaryColumns('createdAt'))
@@ -60,7 +60,7 @@ export function summarizeBankCredits(context: Context) {
 }
 
 /** A prize without a surety waits for its winner, not for an operator, so it is not counted. */
-export async function summarizePrizes(context: Context, filter: BranchFilter) {
+export async function getUnpaidPrizeQueueSummary(context: Context, filter: BranchFilter) {
   const reviews = await getPrizeQueueSummary(context, 'SuretyReview', filter);
   const payouts = await getPrizeQueueSummary(context, 'Payable', filter);
   const [oldestAt = null] = [reviews.oldestAt, payouts.oldestAt]
@@ -73,7 +73,7 @@ export async function summarizePrizes(context: Context, filter: BranchFilter) {
   };
 }
 
-export function summarizeSuspendedAuctions(context: Context, filter: BranchFilter) {
+export function getSuspendedAuctionQueueSummary(context: Context, filter: BranchFilter) {
   return context.database
     .selectFrom('auctions')
     .innerJoin('groups', 'groups.id', 'auctions.groupId')
@@ -84,7 +84,7 @@ export function summarizeSuspendedAuctions(context: Context, filter: BranchFilte
 }
 
 /** A group has waited since its latest settlement, so one in month 1 has no waiting time. */
-export function summarizeUnscheduledGroups(context: Context, filter: BranchFilter) {
+export function getUnscheduledGroupQueueSummary(context: Context, filter: BranchFilter) {
   return selectUnscheduledGroups(context)
     .leftJoin('settlements', (join) =>
       join
@@ -97,7 +97,7 @@ export function summarizeUnscheduledGroups(context: Context, filter: BranchFilte
 }
 
 /** KYC precedes a first ticket, so a submission belongs to no branch. */
-export function summarizeKycSubmissions(context: Context) {
+export function getKycQueueSummary(context: Context) {
   return context.database
     .selectFrom('kycRecords')
     .select(buildSummaryColumns('submittedAt'))
@@ -105,7 +105,7 @@ export function summarizeKycSubmissions(context: Context) {
     .executeTakeFirstOrThrow();
 }
 
-export function summarizeBankAccounts(context: Context, { branchId }: BranchFilter) {
+export function getBankAccountQueueSummary(context: Context, { branchId }: BranchFilter) {
   return selectWaitingBankAccounts(context, branchId)
     .select(buildSummaryColumns('bankAccounts.createdAt'))
     .executeTakeFirstOrThrow();

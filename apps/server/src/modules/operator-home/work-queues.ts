@@ -6,29 +6,29 @@ import { getMatchQueueSummary } from '../group-imports/holders/queries.ts';
 import { getRefundQueueSummary } from '../refunds/refund-queue.ts';
 import { getRequestQueueSummary } from '../service-requests/request-queue.ts';
 import {
-  summarizeBankAccounts,
-  summarizeBankCredits,
-  summarizeKycSubmissions,
-  summarizePayments,
-  summarizePrizes,
-  summarizeSuspendedAuctions,
-  summarizeUnscheduledGroups,
+  getBankAccountQueueSummary,
+  getBankCreditQueueSummary,
+  getKycQueueSummary,
+  getPaymentQueueSummary,
+  getSuspendedAuctionQueueSummary,
+  getUnpaidPrizeQueueSummary,
+  getUnscheduledGroupQueueSummary,
   type BranchFilter,
   type QueueSummary,
 } from './queue-summaries.ts';
 
-type Summarizer = (context: Context, filter: BranchFilter) => Promise<QueueSummary>;
+type SummaryQuery = (context: Context, filter: BranchFilter) => Promise<QueueSummary>;
 
-const SUMMARIZERS: Record<WorkQueueType, Summarizer> = {
-  Payments: summarizePayments,
-  BankCredits: summarizeBankCredits,
-  Prizes: summarizePrizes,
+const SUMMARY_QUERIES: Record<WorkQueueType, SummaryQuery> = {
+  Payments: getPaymentQueueSummary,
+  BankCredits: getBankCreditQueueSummary,
+  Prizes: getUnpaidPrizeQueueSummary,
   Refunds: getRefundQueueSummary,
-  SuspendedAuctions: summarizeSuspendedAuctions,
-  UnscheduledGroups: summarizeUnscheduledGroups,
-  Kyc: summarizeKycSubmissions,
+  SuspendedAuctions: getSuspendedAuctionQueueSummary,
+  UnscheduledGroups: getUnscheduledGroupQueueSummary,
+  Kyc: getKycQueueSummary,
   ImportedHolders: getMatchQueueSummary,
-  BankAccounts: summarizeBankAccounts,
+  BankAccounts: getBankAccountQueueSummary,
   ServiceRequests: getRequestQueueSummary,
   Defaulters: getDefaulterQueueSummary,
 };
@@ -37,7 +37,7 @@ const SUMMARIZERS: Record<WorkQueueType, Summarizer> = {
 export async function listWorkQueues(context: Context, filter: BranchFilter) {
   const queues: (QueueSummary & { type: WorkQueueType })[] = [];
   for (const type of WORK_QUEUE_TYPES) {
-    queues.push({ type, ...(await SUMMARIZERS[type](context, filter)) });
+    queues.push({ type, ...(await SUMMARY_QUERIES[type](context, filter)) });
   }
   return queues;
 }

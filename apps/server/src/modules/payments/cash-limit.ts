@@ -1,6 +1,7 @@
-import { addDays, CASH_LIMIT_PAISE, toBusinessDate, toInstant } from '@chit/domain';
+import { CASH_LIMIT_PAISE, toBusinessDate } from '@chit/domain';
 import { sql } from 'kysely';
 
+import { buildDateRangeCondition } from '../../database/date-range.ts';
 import { buildPaiseSum } from '../../database/paise-sum.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
@@ -25,8 +26,7 @@ export async function enforceCashLimit(transaction: Transaction, payment: Paymen
     .select(buildPaiseSum('amountPaise').as('totalPaise'))
     .where('method', '=', 'Cash')
     .where('state', '=', 'Confirmed')
-    .where('confirmedAt', '>=', toInstant(today, '00:00'))
-    .where('confirmedAt', '<', toInstant(addDays(today, 1), '00:00'))
+    .where(buildDateRangeCondition('confirmedAt', { fromDate: today, toDate: today }))
     .where('payerType', '=', payment.payerType)
     .where(buildSamePayerCondition(payment))
     .executeTakeFirstOrThrow();

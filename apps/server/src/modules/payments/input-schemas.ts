@@ -7,7 +7,6 @@ import {
   Id,
   Name,
   PositivePaise,
-  Reason,
   SearchText,
   TypedIdentifier,
 } from '../../http/schemas.ts';
@@ -16,7 +15,6 @@ export const PaymentParameters = Type.Object({ paymentId: Id });
 
 export const AttemptInput = Type.Object({ method: createEnumSchema(ONLINE_PAYMENT_METHODS) });
 export const BankReferenceInput = Type.Object({ bankReference: TypedIdentifier });
-export const ReasonInput = Type.Object({ reason: Reason });
 
 export type PaymentInput = Static<typeof PaymentInput>;
 export const PaymentInput = Type.Object({ ...AttemptInput.properties, amountPaise: PositivePaise });

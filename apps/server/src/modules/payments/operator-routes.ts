@@ -2,14 +2,13 @@ import type { Context } from '../../context.ts';
 import { readSnapshot } from '../../database/transaction.ts';
 import type { App } from '../../http/app.ts';
 import { IdempotencyHeaders, runIdempotentCommand } from '../../http/idempotency.ts';
-import { IdResponse, MembershipParameters } from '../../http/schemas.ts';
+import { IdResponse, MembershipParameters, ReasonInput } from '../../http/schemas.ts';
 import { confirmPaymentManually, recordPayment } from './confirm-manually.ts';
 import { rejectPayment } from './fail-payment.ts';
 import {
   CounterPaymentInput,
   PaymentParameters,
   PaymentQueueQuery,
-  ReasonInput,
   ReceivedPaymentInput,
   TicketSearchQuery,
 } from './input-schemas.ts';

@@ -5,9 +5,6 @@ import { createPageSchema } from '../../http/pagination.ts';
 import { createEnumSchema, createNullableSchema, Id, Instant } from '../../http/schemas.ts';
 import { REVERSAL_REFUSALS } from './reversal-refusal.ts';
 
-const NullableString = createNullableSchema(Type.String());
-const NullableInstant = createNullableSchema(Instant);
-
 export const PaymentSummary = Type.Object({
   id: Id,
   reference: Type.String(),
@@ -21,20 +18,20 @@ export const PaymentSummary = Type.Object({
   planName: Type.String(),
   membershipId: Id,
   ticketNumber: Type.Integer(),
-  userName: NullableString,
+  userName: createNullableSchema(Type.String()),
   firstMonthNumber: createNullableSchema(Type.Integer()),
   lastMonthNumber: createNullableSchema(Type.Integer()),
-  claimedBankReference: NullableString,
-  receiptNumber: NullableString,
+  claimedBankReference: createNullableSchema(Type.String()),
+  receiptNumber: createNullableSchema(Type.String()),
   createdAt: Instant,
-  confirmedAt: NullableInstant,
+  confirmedAt: createNullableSchema(Instant),
 });
 
 export const PaymentPage = createPageSchema(PaymentSummary);
 
 const QueuedPayment = Type.Object({
   ...PaymentSummary.properties,
-  blockedAuctionStartsAt: NullableInstant,
+  blockedAuctionStartsAt: createNullableSchema(Instant),
 });
 export const PaymentQueuePage = createPageSchema(QueuedPayment);
 
@@ -48,7 +45,7 @@ export const InstalmentAmounts = Type.Object({
 const Payee = Type.Object({
   payeeName: Type.String(),
   upiAddress: Type.String(),
-  upiMerchantCode: NullableString,
+  upiMerchantCode: createNullableSchema(Type.String()),
   upiLimitPaise: Type.Integer(),
   accountNumber: Type.String(),
   ifsc: Type.String(),
@@ -57,27 +54,27 @@ const Payee = Type.Object({
 export const PaymentResponse = Type.Object({
   ...QueuedPayment.properties,
   payerType: createEnumSchema(PAYER_TYPES),
-  guarantorName: NullableString,
+  guarantorName: createNullableSchema(Type.String()),
   isTicketHolder: Type.Boolean(),
   quotedPaise: Type.Integer(),
   paidEarlierPaise: Type.Integer(),
   instalments: Type.Array(InstalmentAmounts),
-  bankReference: NullableString,
-  chequeNumber: NullableString,
-  chequeBankName: NullableString,
+  bankReference: createNullableSchema(Type.String()),
+  chequeNumber: createNullableSchema(Type.String()),
+  chequeBankName: createNullableSchema(Type.String()),
   failureCause: createNullableSchema(createEnumSchema(['Expired', 'Cancelled', 'Rejected'])),
-  reason: NullableString,
+  reason: createNullableSchema(Type.String()),
   expiresAt: Instant,
-  reversedAt: NullableInstant,
-  refundedAt: NullableInstant,
+  reversedAt: createNullableSchema(Instant),
+  refundedAt: createNullableSchema(Instant),
   payee: createNullableSchema(Payee),
 });
 
 export const OperatorPaymentResponse = Type.Object({
   ...PaymentResponse.properties,
   userId: createNullableSchema(Id),
-  phone: NullableString,
-  confirmedByName: NullableString,
+  phone: createNullableSchema(Type.String()),
+  confirmedByName: createNullableSchema(Type.String()),
   willBeRefundable: Type.Boolean(),
   conflictingPayment: createNullableSchema(PaymentSummary),
   reversalRefusal: createNullableSchema(createEnumSchema(REVERSAL_REFUSALS)),
@@ -90,8 +87,8 @@ export const PayableTicketPage = createPageSchema(
     groupCode: Type.String(),
     planName: Type.String(),
     userId: createNullableSchema(Id),
-    userName: NullableString,
-    phone: NullableString,
+    userName: createNullableSchema(Type.String()),
+    phone: createNullableSchema(Type.String()),
     holdPaymentId: createNullableSchema(Id),
     isOverdue: Type.Boolean(),
     outstandingPaise: Type.Integer(),

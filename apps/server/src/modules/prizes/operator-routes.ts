@@ -1,17 +1,11 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
 import { IdempotencyHeaders, runIdempotentCommand } from '../../http/idempotency.ts';
-import { IdResponse, MembershipParameters } from '../../http/schemas.ts';
+import { IdResponse, MembershipParameters, ReasonInput } from '../../http/schemas.ts';
 import { payPrize } from './pay-prize.ts';
 import { listPrizeQueue } from './prize-queue.ts';
 import { acceptSurety, rejectSurety } from './review-surety.ts';
-import {
-  PayoutInput,
-  PrizePage,
-  PrizeQueueQuery,
-  SuretyParameters,
-  SuretyRejectionInput,
-} from './schemas.ts';
+import { PayoutInput, PrizePage, PrizeQueueQuery, SuretyParameters } from './schemas.ts';
 
 export function registerOperatorPrizeRoutes(app: App, context: Context): void {
   app.get(
@@ -38,7 +32,7 @@ export function registerOperatorPrizeRoutes(app: App, context: Context): void {
       config: { access: 'operator' },
       schema: {
         params: SuretyParameters,
-        body: SuretyRejectionInput,
+        body: ReasonInput,
         response: { 200: IdResponse },
       },
     },

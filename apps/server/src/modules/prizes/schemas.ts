@@ -17,7 +17,6 @@ import {
   Instant,
   Name,
   NonNegativePaise,
-  Reason,
   TypedIdentifier,
 } from '../../http/schemas.ts';
 import {
@@ -41,8 +40,6 @@ export const SuretyInput = Type.Object({
   ),
   pledgedMembershipId: Type.Optional(Id),
 });
-
-export const SuretyRejectionInput = Type.Object({ reason: Reason });
 
 export type PayoutInput = Static<typeof PayoutInput>;
 /** The amounts and the bank account are those that the operator saw. */

@@ -11,7 +11,7 @@ import { getUser } from '../users/queries.ts';
 import { pledgeTicket } from './pledges.ts';
 import type { SuretyInput } from './schemas.ts';
 import { findLatestSurety } from './sureties.ts';
-import { parseGuarantors, validateSuretyFields } from './surety-input.ts';
+import { parseGuarantors, requireSuretyFields } from './surety-input.ts';
 
 /** Locks in id order, so that two pledges in opposite directions cannot deadlock. */
 async function lockTicketGroups(transaction: Transaction, caller: Caller, membershipIds: string[]) {
@@ -66,7 +66,7 @@ export function submitSurety(
       await lockTicketGroups(transaction, caller, [membershipId, pledgedMembershipId]);
     }
     const { group, membership } = await lockMembership(transaction, caller, membershipId);
-    validateSuretyFields(input);
+    requireSuretyFields(input);
     const { userId, status } = membership;
     if (status !== 'SB' || userId === null) {
       throw new ApiError('SURETY_NOT_NEEDED', `membership ${membershipId} is ${status}`);

@@ -4,7 +4,7 @@ import { ApiError } from '../../errors/api-error.ts';
 import type { SuretyInput } from './schemas.ts';
 
 /** Each type has its own field, and none of the others'. */
-export function validateSuretyFields(input: SuretyInput): void {
+export function requireSuretyFields(input: SuretyInput): void {
   const { type } = input;
   const fields = [
     { name: 'guarantors', isRequired: type === 'Guarantors' },

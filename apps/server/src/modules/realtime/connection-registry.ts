@@ -1,7 +1,5 @@
 import type { Connection } from './connection.ts';
 
-export type ConnectionRegistry = ReturnType<typeof createConnectionRegistry>;
-
 /** The authenticated connections of this process, indexed by their recipients. */
 export function createConnectionRegistry() {
   const connectionsByUserId = new Map<string, Connection[]>();

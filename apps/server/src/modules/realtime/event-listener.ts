@@ -16,7 +16,7 @@ interface EventHandlers {
   onListening: () => Promise<void>;
 }
 
-export interface EventListener {
+interface EventListener {
   isListening(): boolean;
   stop(): Promise<void>;
 }

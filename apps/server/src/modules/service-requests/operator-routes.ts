@@ -1,6 +1,6 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
-import { IdResponse } from '../../http/schemas.ts';
+import { IdResponse, ReasonInput } from '../../http/schemas.ts';
 import { UserParameters } from '../users/schemas.ts';
 import { completeRequest } from './complete-request.ts';
 import { startLostSimRequest } from './number-changes.ts';
@@ -10,7 +10,6 @@ import { rejectRequest, startRequestReview } from './review-request.ts';
 import {
   LostSimInput,
   OperatorRequestDetail,
-  RejectionInput,
   RequestPage,
   RequestParameters,
   RequestQueueQuery,
@@ -57,7 +56,7 @@ export function registerOperatorRequestRoutes(app: App, context: Context): void 
     '/operator/service-requests/:requestId/reject',
     {
       config: { access: 'operator' },
-      schema: { params: RequestParameters, body: RejectionInput, response: { 200: IdResponse } },
+      schema: { params: RequestParameters, body: ReasonInput, response: { 200: IdResponse } },
     },
     ({ caller, params, body }) => rejectRequest(context, caller, params.requestId, body.reason),
   );

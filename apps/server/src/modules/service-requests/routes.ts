@@ -1,5 +1,6 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
+import { PageQuery } from '../../http/pagination.ts';
 import { IdResponse } from '../../http/schemas.ts';
 import { acceptTransfer, declineTransfer, withdrawRequest } from './answer-request.ts';
 import { requestNumberChange } from './number-changes.ts';
@@ -10,7 +11,6 @@ import {
   RequestDetail,
   RequestPage,
   RequestParameters,
-  RequestQuery,
   TicketOptionList,
   TicketOptionQuery,
   TransferInput,
@@ -23,7 +23,7 @@ export function registerServiceRequestRoutes(app: App, context: Context): void {
     '/service-requests',
     {
       config: { access: 'signedIn' },
-      schema: { querystring: RequestQuery, response: { 200: RequestPage } },
+      schema: { querystring: PageQuery, response: { 200: RequestPage } },
     },
     ({ caller, query }) => listOwnRequests(context, caller, query),
   );

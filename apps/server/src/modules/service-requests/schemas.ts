@@ -10,7 +10,7 @@ import {
 } from '@chit/domain';
 import { Type, type Static } from 'typebox';
 
-import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import {
   createEnumSchema,
   createNullableSchema,
@@ -18,18 +18,14 @@ import {
   Id,
   Instant,
   OneTimeCode,
-  Reason,
   TypedIdentifier,
 } from '../../http/schemas.ts';
 import { TICKET_FILTER_PARAMETERS } from '../memberships/ticket-identity.ts';
 
 const Details = createTextSchema(MAXIMUM_REQUEST_DETAILS_LENGTH);
-const NullableText = createNullableSchema(Type.String());
-const NullableInstant = createNullableSchema(Instant);
 const NullableRefusal = createNullableSchema(createEnumSchema(REQUEST_REFUSALS));
 
 export const RequestParameters = Type.Object({ requestId: Id });
-export const RequestQuery = Type.Object(PAGE_PARAMETERS);
 export const TicketOptionQuery = Type.Object({ type: createEnumSchema(TICKET_REQUEST_TYPES) });
 
 export type RequestQueueQuery = Static<typeof RequestQueueQuery>;
@@ -58,8 +54,6 @@ export const NumberChangeInput = Type.Object({ phone: TypedIdentifier, code: One
 export type LostSimInput = Static<typeof LostSimInput>;
 export const LostSimInput = Type.Object({ ...NumberChangeInput.properties, details: Details });
 
-export const RejectionInput = Type.Object({ reason: Reason });
-
 const Ticket = Type.Object({
   membershipId: Id,
   planName: Type.String(),
@@ -81,19 +75,19 @@ const RequestSummary = Type.Object({
   type: createEnumSchema(SERVICE_REQUEST_TYPES),
   state: createEnumSchema(SERVICE_REQUEST_STATES),
   userId: Id,
-  userName: NullableText,
+  userName: createNullableSchema(Type.String()),
   membershipId: createNullableSchema(Id),
-  planName: NullableText,
-  groupCode: NullableText,
+  planName: createNullableSchema(Type.String()),
+  groupCode: createNullableSchema(Type.String()),
   ticketNumber: createNullableSchema(Type.Integer()),
-  targetPhone: NullableText,
+  targetPhone: createNullableSchema(Type.String()),
   /** Null until the recipient accepts, so that it does not reveal who has registered a number. */
-  recipientName: NullableText,
+  recipientName: createNullableSchema(Type.String()),
   isStartedByOperator: Type.Boolean(),
   createdAt: Instant,
-  acceptedAt: NullableInstant,
-  reviewStartedAt: NullableInstant,
-  closedAt: NullableInstant,
+  acceptedAt: createNullableSchema(Instant),
+  reviewStartedAt: createNullableSchema(Instant),
+  closedAt: createNullableSchema(Instant),
   rejectionCause: createNullableSchema(createEnumSchema(REQUEST_REJECTION_CAUSES)),
 });
 
@@ -101,8 +95,8 @@ export const RequestPage = createPageSchema(RequestSummary);
 
 export const RequestDetail = Type.Object({
   ...RequestSummary.properties,
-  details: NullableText,
-  rejectionReason: NullableText,
+  details: createNullableSchema(Type.String()),
+  rejectionReason: createNullableSchema(Type.String()),
   /** Null once the request is closed: one of its parties then has no right to these figures. */
   ticket: createNullableSchema(Ticket),
 });

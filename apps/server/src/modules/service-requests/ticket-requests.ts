@@ -19,7 +19,10 @@ interface TicketRequest {
 }
 
 /** Takes no group lock: `completeRequest` checks the ticket again under that lock. */
-async function validateTicket(context: Context, { type, userId, membershipId }: TicketRequest) {
+async function requireEligibleTicket(
+  context: Context,
+  { type, userId, membershipId }: TicketRequest,
+) {
   const membership = await getMembership(context, membershipId);
   if (membership.userId !== userId) throw createNotFoundError('membership', membershipId);
   const refusal = getTicketRequestRefusal(type, await getTicket(context, membershipId));
@@ -32,7 +35,7 @@ export function requestTransfer(context: Context, { userId }: Caller, input: Tra
     const { membershipId, details } = input;
     const values = { type: 'Transfer', userId, membershipId, details } as const;
     const user = await lockUser(transaction, userId);
-    await validateTicket(transaction, values);
+    await requireEligibleTicket(transaction, values);
     const targetPhone = requirePhoneNumber(input.phone);
     if (targetPhone === user.phone) {
       throw new ApiError('PHONE_UNCHANGED', `phone is the number of user ${userId} herself`);
@@ -53,7 +56,7 @@ export function requestPledgeRelease(
   return runInTransaction(context, async (transaction) => {
     const values = { type: 'PledgeRelease', userId, membershipId, details } as const;
     await lockUser(transaction, userId);
-    await validateTicket(transaction, values);
+    await requireEligibleTicket(transaction, values);
     const { id } = await insertRequest(transaction, values);
     return { id };
   });

@@ -1,10 +1,11 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
+import { PageQuery } from '../../http/pagination.ts';
 import { listPayments } from '../payments/list-payments.ts';
 import { PaymentPage } from '../payments/schemas.ts';
 import { UserParameters, UserSearchQuery } from '../users/schemas.ts';
 import { getSubscriber } from './get-subscriber.ts';
-import { Subscriber, SubscriberPage, SubscriberPaymentsQuery } from './schemas.ts';
+import { Subscriber, SubscriberPage } from './schemas.ts';
 import { searchSubscribers } from './search-subscribers.ts';
 
 export function registerSubscriberRoutes(app: App, context: Context): void {
@@ -32,7 +33,7 @@ export function registerSubscriberRoutes(app: App, context: Context): void {
       config: { access: 'operator' },
       schema: {
         params: UserParameters,
-        querystring: SubscriberPaymentsQuery,
+        querystring: PageQuery,
         response: { 200: PaymentPage },
       },
     },

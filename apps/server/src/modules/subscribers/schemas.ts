@@ -6,15 +6,13 @@ import {
 } from '@chit/domain';
 import { Type } from 'typebox';
 
-import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import { createEnumSchema, createNullableSchema, Id, Instant } from '../../http/schemas.ts';
 import { BankAccount } from '../bank-accounts/schemas.ts';
 import { MatchCandidate } from '../group-imports/holders/schemas.ts';
 import { SubmissionSummary } from '../kyc/schemas.ts';
 import { PaymentPage } from '../payments/schemas.ts';
 import { User } from '../users/schemas.ts';
-
-export const SubscriberPaymentsQuery = Type.Object(PAGE_PARAMETERS);
 
 export const SubscriberPage = createPageSchema(
   Type.Object({

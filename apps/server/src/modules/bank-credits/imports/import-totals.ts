@@ -1,4 +1,4 @@
-import type { StatementRowOutcome } from '@chit/domain';
+import { sumPaise, type StatementRowOutcome } from '@chit/domain';
 
 import type { Transaction } from '../../../database/transaction.ts';
 
@@ -14,7 +14,7 @@ export async function addToImportTotals(
 ): Promise<void> {
   const rowsByOutcome = Object.groupBy(rows, ({ outcome }) => outcome);
   const matchedRows = rowsByOutcome.Matched ?? [];
-  const matchedPaise = matchedRows.reduce((total, row) => total + row.amountPaise, 0);
+  const matchedPaise = sumPaise(matchedRows.map(({ amountPaise }) => amountPaise));
   await transaction.database
     .updateTable('statementImports')
     .set((builder) => ({

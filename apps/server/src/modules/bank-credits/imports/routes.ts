@@ -1,9 +1,7 @@
-import { Type } from 'typebox';
-
 import type { Context } from '../../../context.ts';
 import type { App } from '../../../http/app.ts';
 import { IdempotencyHeaders, runIdempotentCommand } from '../../../http/idempotency.ts';
-import { PAGE_PARAMETERS } from '../../../http/pagination.ts';
+import { PageQuery } from '../../../http/pagination.ts';
 import { IdResponse } from '../../../http/schemas.ts';
 import { previewStatementImport } from './preview-import.ts';
 import {
@@ -37,7 +35,7 @@ export function registerStatementImportRoutes(app: App, context: Context): void 
     '/operator/statement-imports',
     {
       config: { access: 'operator' },
-      schema: { querystring: Type.Object(PAGE_PARAMETERS), response: { 200: StatementImportPage } },
+      schema: { querystring: PageQuery, response: { 200: StatementImportPage } },
     },
     ({ query }) => listStartedImports(context, query),
   );
@@ -70,7 +68,7 @@ export function registerStatementImportRoutes(app: App, context: Context): void 
       config: { access: 'operator' },
       schema: {
         params: ImportParameters,
-        querystring: Type.Object(PAGE_PARAMETERS),
+        querystring: PageQuery,
         response: { 200: UnreadableRowPage },
       },
     },

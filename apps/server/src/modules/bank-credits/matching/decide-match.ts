@@ -3,7 +3,7 @@ import type { Payment } from '../../payments/get-payment.ts';
 import type { Transfer } from '../get-credit.ts';
 import { isWithinPostingDelay } from '../transfer-identity.ts';
 
-export interface UnmatchedCredit extends Transfer {
+interface UnmatchedCredit extends Transfer {
   importedBy: string | null;
   wasReversed: boolean;
 }

@@ -1,9 +1,8 @@
-import { parseBankReference, parsePhoneNumber } from '@chit/domain';
+import { countDaysBetween, parseBankReference, parsePhoneNumber } from '@chit/domain';
 
 import type { StatementCells } from './statement-layout.ts';
 import { removeUpiAddresses } from './upi-address.ts';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** A transfer made before a weekend or a holiday is posted some days later. */
 const MAXIMUM_POSTING_DELAY_DAYS = 4;
 
@@ -89,7 +88,7 @@ function selectFirstNonEmpty(lists: string[][]): string[] {
 /** Most RRNs start with the last digit of the year and the three-digit day of the year. */
 function isRrnOfDate(rrn: string, date: string): boolean {
   const year = date.slice(0, 4);
-  const dayOfYear = (Date.parse(date) - Date.parse(`${year}-01-01`)) / DAY_MS + 1;
+  const dayOfYear = countDaysBetween(`${year}-01-01`, date) + 1;
   const delayDays = dayOfYear - Number(rrn.slice(1, 4));
   return (
     rrn.startsWith(year.slice(-1)) && delayDays >= 0 && delayDays <= MAXIMUM_POSTING_DELAY_DAYS

@@ -14,7 +14,7 @@ function normalizeName(name: string): string {
  */
 export async function findOrCreateHolder(
   transaction: Transaction,
-  { name, phoneNumber: phone }: { name: string; phoneNumber: string },
+  { name, phone }: { name: string; phone: string },
 ): Promise<string> {
   const holders = await transaction.database
     .selectFrom('users')

@@ -23,7 +23,7 @@ export async function checkGroupSheet(bytes: Uint8Array, terms: ImportTerms, tod
   const prizedMonths = new Set<number | null>();
   const { tickets, problems: cells } = await parseGroupSheet(bytes, (ticket, reportProblem) => {
     ticketNumbers.add(ticket.ticketNumber);
-    prizedMonths.add(ticket.prizedMonth);
+    prizedMonths.add(ticket.prizedMonthNumber);
     checkTicket(rules, ticket, reportProblem);
   });
 

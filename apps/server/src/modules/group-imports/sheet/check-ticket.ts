@@ -14,28 +14,28 @@ function isReservedTicket(rules: SheetRules, { ticketNumber }: SheetTicket): boo
 }
 
 function validateHolder(rules: SheetRules, ticket: SheetTicket): CellProblemCode | null {
-  const { holder, prizedMonth, totalPaidPaise } = ticket;
+  const { holder, prizedMonthNumber, totalPaidPaise } = ticket;
   if (isReservedTicket(rules, ticket)) {
     return holder.kind === 'foreman' ? null : 'CELL_FOREMAN_EXPECTED';
   }
   // The foreman never bids, so he gets an unreserved ticket only when it wins while vacant.
-  if (holder.kind === 'foreman' && prizedMonth === null) return 'CELL_FOREMAN_UNEXPECTED';
-  const hasHistory = prizedMonth !== null || totalPaidPaise > 0;
+  if (holder.kind === 'foreman' && prizedMonthNumber === null) return 'CELL_FOREMAN_UNEXPECTED';
+  const hasHistory = prizedMonthNumber !== null || totalPaidPaise > 0;
   return holder.kind === 'vacant' && hasHistory ? 'CELL_HOLDER_MISSING' : null;
 }
 
 function validatePrizedMonth(rules: SheetRules, ticket: SheetTicket): CellProblemCode | null {
-  const { prizedMonth } = ticket;
-  if (prizedMonth === null) return null;
-  if (prizedMonth > rules.memberCount) return 'CELL_ABOVE_MEMBER_COUNT';
-  if (prizedMonth > rules.dueMonthCount) return 'CELL_MONTH_IN_FUTURE';
-  const isForemanMonth = prizedMonth === rules.foremanMonthNumber;
+  const { prizedMonthNumber } = ticket;
+  if (prizedMonthNumber === null) return null;
+  if (prizedMonthNumber > rules.memberCount) return 'CELL_ABOVE_MEMBER_COUNT';
+  if (prizedMonthNumber > rules.dueMonthCount) return 'CELL_MONTH_IN_FUTURE';
+  const isForemanMonth = prizedMonthNumber === rules.foremanMonthNumber;
   return isForemanMonth === isReservedTicket(rules, ticket) ? null : 'CELL_FOREMAN_MONTH_MISMATCH';
 }
 
 function validateDiscount(rules: SheetRules, ticket: SheetTicket): CellProblemCode | null {
-  const { holder, prizedMonth, discountPaise } = ticket;
-  if (prizedMonth === null || discountPaise === null) return null;
+  const { holder, prizedMonthNumber, discountPaise } = ticket;
+  if (prizedMonthNumber === null || discountPaise === null) return null;
   const isForeman = holder.kind === 'foreman';
   if (isForeman && isReservedTicket(rules, ticket)) {
     return discountPaise === 0 ? null : 'CELL_FOREMAN_DISCOUNT';
@@ -44,7 +44,7 @@ function validateDiscount(rules: SheetRules, ticket: SheetTicket): CellProblemCo
   const { commissionPaise, capPaise } = calculateBidLimits(rules);
   if (isForeman && discountPaise < commissionPaise) return 'CELL_FOREMAN_MONTH_UNDECLARED';
   // A larger discount would yield a dividend, and no instalment is left for it to reduce.
-  if (prizedMonth === rules.memberCount && discountPaise !== commissionPaise) {
+  if (prizedMonthNumber === rules.memberCount && discountPaise !== commissionPaise) {
     return 'CELL_LAST_MONTH_DISCOUNT';
   }
   const isInRange = discountPaise >= commissionPaise && discountPaise <= capPaise;
@@ -60,7 +60,7 @@ export function checkTicket(
   const results = [
     ['ticketNumber', ticket.ticketNumber > rules.memberCount ? 'CELL_ABOVE_MEMBER_COUNT' : null],
     ['name', validateHolder(rules, ticket)],
-    ['prizedMonth', validatePrizedMonth(rules, ticket)],
+    ['prizedMonthNumber', validatePrizedMonth(rules, ticket)],
     ['discount', validateDiscount(rules, ticket)],
     ['totalPaid', ticket.totalPaidPaise > rules.chitValuePaise ? 'CELL_ABOVE_CHIT_VALUE' : null],
   ] as const;

@@ -27,8 +27,8 @@ describe('running-group.csv', () => {
     expect(sheet.tickets[3]).toEqual({
       rowNumber: 8,
       ticketNumber: 4,
-      holder: { kind: 'subscriber', name: 'Subscriber 4', phoneNumber: '+919000000004' },
-      prizedMonth: 1,
+      holder: { kind: 'subscriber', name: 'Subscriber 4', phone: '+919000000004' },
+      prizedMonthNumber: 1,
       discountPaise: 3_50_000_00,
       isPrizePaid: true,
       totalPaidPaise: 2_42_500_00,
@@ -36,10 +36,18 @@ describe('running-group.csv', () => {
   });
 
   test.each([
-    ["the foreman's ticket", 1, { holder: { kind: 'foreman' }, prizedMonth: 2, discountPaise: 0 }],
-    ['a non-prized ticket', 2, { prizedMonth: null, discountPaise: null, isPrizePaid: false }],
+    [
+      "the foreman's ticket",
+      1,
+      { holder: { kind: 'foreman' }, prizedMonthNumber: 2, discountPaise: 0 },
+    ],
+    [
+      'a non-prized ticket',
+      2,
+      { prizedMonthNumber: null, discountPaise: null, isPrizePaid: false },
+    ],
     ['a Tamil name', 3, { holder: { name: 'சந்தாதாரர் 3' } }],
-    ['an unpaid prize', 15, { prizedMonth: 6, isPrizePaid: false }],
+    ['an unpaid prize', 15, { prizedMonthNumber: 6, isPrizePaid: false }],
     ['a vacant ticket', 18, { holder: { kind: 'vacant' }, totalPaidPaise: 0 }],
   ])('reads %s', (_description, ticketNumber, expectedFields) => {
     expect(sheet.tickets[ticketNumber - 1]).toMatchObject(expectedFields);

@@ -37,7 +37,7 @@ export async function parseGroupTable(
 ): Promise<GroupSheet> {
   const tickets: SheetTicket[] = [];
   const problems: CellProblem[] = [];
-  const usedValues = { ticketNumber: new Set<number>(), prizedMonth: new Set<number>() };
+  const usedValues = { ticketNumber: new Set<number>(), prizedMonthNumber: new Set<number>() };
 
   for await (const row of iterateCooperatively(table.rows)) {
     if (isSummaryOrNote(row)) continue;
@@ -54,7 +54,7 @@ export async function parseGroupTable(
       problems.push(createCellProblem(table.headings, row, column, isEmpty ? 'CELL_EMPTY' : code));
     };
     const ticket = parseTicketRow(row, reportProblem);
-    for (const column of ['ticketNumber', 'prizedMonth'] as const) {
+    for (const column of ['ticketNumber', 'prizedMonthNumber'] as const) {
       const value = ticket[column];
       if (!value) continue;
       if (usedValues[column].has(value)) reportProblem(column, 'CELL_DUPLICATE');

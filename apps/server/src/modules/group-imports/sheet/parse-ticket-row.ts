@@ -17,16 +17,14 @@ const YES = /^(yes|y|true|paid|1)$/i;
 const NO = /^(no|n|false|unpaid|not paid|pending|0)$/i;
 
 export type TicketHolder =
-  | { kind: 'subscriber'; name: string; phoneNumber: string }
-  | { kind: 'foreman' }
-  | { kind: 'vacant' };
+  { kind: 'subscriber'; name: string; phone: string } | { kind: 'foreman' } | { kind: 'vacant' };
 
 export interface SheetTicket {
   rowNumber: number;
   ticketNumber: number;
   holder: TicketHolder;
   /** Null, like `discountPaise`, for a ticket that has not won. */
-  prizedMonth: number | null;
+  prizedMonthNumber: number | null;
   discountPaise: number | null;
   isPrizePaid: boolean;
   totalPaidPaise: number;
@@ -64,7 +62,7 @@ function parsePositiveInteger(text = ''): number | null {
 }
 
 function parseHolder(
-  { name = '', phoneNumber: phoneText = '' }: TicketCells,
+  { name = '', phone: phoneText = '' }: TicketCells,
   reportProblem: ReportProblem,
 ): TicketHolder {
   if (FOREMAN_NAME.test(name)) return { kind: 'foreman' };
@@ -74,24 +72,25 @@ function parseHolder(
   if (isUnnamed || UNREADABLE_NAME.test(name)) reportProblem('name', 'CELL_NAME_INVALID');
   else if (name.length > MAXIMUM_NAME_LENGTH) reportProblem('name', 'CELL_TOO_LONG');
 
-  const phoneNumber = parsePhoneNumber(phoneText);
-  if (isScientificNotation(phoneText)) reportProblem('phoneNumber', 'CELL_DIGITS_LOST');
-  else if (phoneNumber === null) reportProblem('phoneNumber', 'CELL_PHONE_NUMBER_INVALID');
-  return { kind: 'subscriber', name: name.normalize(), phoneNumber: phoneNumber ?? '' };
+  const phone = parsePhoneNumber(phoneText);
+  if (isScientificNotation(phoneText)) reportProblem('phone', 'CELL_DIGITS_LOST');
+  else if (phone === null) reportProblem('phone', 'CELL_PHONE_NUMBER_INVALID');
+  return { kind: 'subscriber', name: name.normalize(), phone: phone ?? '' };
 }
 
 function parsePrize(
   cells: TicketCells,
   holder: TicketHolder,
   reportProblem: ReportProblem,
-): Pick<SheetTicket, 'prizedMonth' | 'discountPaise' | 'isPrizePaid'> {
-  const hasPrizedMonth = !isBlankCell(cells.prizedMonth) && cells.prizedMonth !== '0';
-  const prizedMonth = parsePositiveInteger(cells.prizedMonth);
+): Pick<SheetTicket, 'prizedMonthNumber' | 'discountPaise' | 'isPrizePaid'> {
+  const hasPrizedMonth = !isBlankCell(cells.prizedMonthNumber) && cells.prizedMonthNumber !== '0';
+  const prizedMonthNumber = parsePositiveInteger(cells.prizedMonthNumber);
   const discountPaise = parseAmountCell(cells.discount);
   const isPrizePaid = YES.test(cells.isPrizePaid ?? '');
 
   const isPrized = hasPrizedMonth || isPrizePaid || (discountPaise ?? 0) > 0;
-  if (isPrized && prizedMonth === null) reportProblem('prizedMonth', 'CELL_INTEGER_INVALID');
+  if (isPrized && prizedMonthNumber === null)
+    reportProblem('prizedMonthNumber', 'CELL_INTEGER_INVALID');
 
   // The foreman's reserved month has no auction, and so no discount.
   const isDiscountRequired = hasPrizedMonth && holder.kind !== 'foreman';
@@ -103,5 +102,5 @@ function parsePrize(
   if (!isBoolean && (hasPrizedMonth || !isBlankCell(cells.isPrizePaid))) {
     reportProblem('isPrizePaid', 'CELL_BOOLEAN_INVALID');
   }
-  return { prizedMonth, discountPaise: isPrized ? discountPaise : null, isPrizePaid };
+  return { prizedMonthNumber, discountPaise: isPrized ? discountPaise : null, isPrizePaid };
 }
