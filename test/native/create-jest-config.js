@@ -34,6 +34,7 @@ export function createJestConfig(platform, testDirectories) {
     setupFilesAfterEnv: [
       '<rootDir>/test/native/mock-native-views.ts',
       '<rootDir>/test/native/mock-layout.ts',
+      '<rootDir>/test/native/unmock-performance.ts',
     ],
     transform: {
       [SERVER_MODULE_PATTERN]: '<rootDir>/test/native/server-module-transformer.cjs',
