@@ -44,7 +44,7 @@ export function JoinForm({ groupId, quote, query, joinGroup }: JoinFormProps) {
   const { t } = useTranslation();
   const { payablePaise: amountPaise, upiLimitPaise, instalments } = quote;
   const blocker = useActionBlocker('pay');
-  const checkout = useCheckout({ amountPaise, upiLimitPaise });
+  const checkout = useCheckout({ amountPaise, upiLimitPaise, isJoining: true });
   const isRooted = blocker?.reason === 'rooted';
   const dividendPaise = sumPaise(instalments.map((instalment) => instalment.dividendPaise));
   const holdNotice = (

@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import type { UpiApp } from '../../../device';
 import { useUpiAvailability, useUpiHandoff } from '../upi-handoff';
 
+interface CheckoutOptions {
+  amountPaise: number;
+  upiLimitPaise: number;
+  isJoining?: boolean;
+}
+
 export type Checkout = ReturnType<typeof useCheckout>;
 
 /** The choice of method and UPI app for an amount, and what follows once its payment exists. */
-export function useCheckout({
-  amountPaise,
-  upiLimitPaise,
-}: {
-  amountPaise: number;
-  upiLimitPaise: number;
-}) {
+export function useCheckout({ amountPaise, upiLimitPaise, isJoining = false }: CheckoutOptions) {
   const { t } = useTranslation();
   const availability = useUpiAvailability();
   const handoff = useUpiHandoff();
@@ -35,7 +35,14 @@ export function useCheckout({
 
   function openPayment({ id: paymentId }: { id: string }) {
     setIsSheetOpen(false);
-    router.replace(`/payments/${paymentId}`);
+    const paymentPath = `/payments/${paymentId}`;
+    if (isJoining) {
+      // Back must not return to the plan, which would offer Join again or show no tickets left.
+      router.dismissTo('/');
+      router.push(paymentPath);
+    } else {
+      router.replace(paymentPath);
+    }
     if (method === 'Upi') handoff.mutate({ paymentId, linkPrefix: upiApp?.linkPrefix });
   }
 
