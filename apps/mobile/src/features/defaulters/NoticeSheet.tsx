@@ -9,7 +9,7 @@ export function NoticeSheet({ defaulter, onClose }: { defaulter: Defaulter; onCl
   const command = useSendRemovalNotice();
   const { membershipId, overduePaise } = defaulter;
 
-  function onSuccess() {
+  function reportSuccess() {
     onClose();
     toast.showSuccess(t('defaulters.stage.NoticeRunning'));
   }
@@ -23,7 +23,7 @@ export function NoticeSheet({ defaulter, onClose }: { defaulter: Defaulter; onCl
       confirmLabel={t('defaulters.notice.send')}
       busy={command.isPending}
       error={command.error}
-      onConfirm={() => command.mutate({ path: { membershipId } }, { onSuccess })}
+      onConfirm={() => command.mutate({ path: { membershipId } }, { onSuccess: reportSuccess })}
       onClose={onClose}
     >
       <Notice message={t('defaulters.notice.delivery')} />

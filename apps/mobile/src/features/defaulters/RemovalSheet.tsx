@@ -32,7 +32,7 @@ export function RemovalSheet({
   const requestedFeePaise = parseRupees(useWatch({ control, name: 'feePaise' })) ?? maxPaise;
   const { refundPaise } = calculateRemovalRefund({ ...defaulter, requestedFeePaise });
 
-  function onSuccess() {
+  function reportSuccess() {
     onClose();
     toast.showSuccess(t('defaulters.stage.Removed'));
   }
@@ -47,7 +47,7 @@ export function RemovalSheet({
       busy={command.isPending}
       error={command.error}
       onConfirm={handleSubmit((body) =>
-        command.mutate({ path: { membershipId }, body }, { onSuccess }),
+        command.mutate({ path: { membershipId }, body }, { onSuccess: reportSuccess }),
       )}
       onClose={onClose}
     >

@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+
 import {
   useApiQuery,
   useCommand,
@@ -20,12 +22,13 @@ export function useMonitorCounts() {
 
 function useLiveRefetchInterval() {
   const liveCount = useMonitorCounts().data?.liveCount ?? 0;
-  return liveCount > 0 && LIVE_REFETCH_INTERVAL_MS;
+  const isFocused = useIsFocused();
+  return isFocused && liveCount > 0 ? LIVE_REFETCH_INTERVAL_MS : false;
 }
 
 export function useMonitoredAuctions(filter: 'unsettled' | 'closed', enabled: boolean) {
   const liveRefetchInterval = useLiveRefetchInterval();
-  const refetchInterval = filter === 'unsettled' && liveRefetchInterval;
+  const refetchInterval = filter === 'unsettled' ? liveRefetchInterval : false;
   return usePagedQuery('/operator/auctions', { query: { filter } }, { enabled, refetchInterval });
 }
 

@@ -96,7 +96,7 @@ function DeleteButton() {
   const toast = useToast();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function confirmDeletion(code: string) {
     await deleteAccount.mutateAsync({ body: { code } });
@@ -110,15 +110,15 @@ function DeleteButton() {
         variant="danger"
         label={t('settings.deletion.submit')}
         requiresConnection
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       <FreshCodeSheet
-        visible={isSheetVisible}
+        visible={isSheetOpen}
         title={t('settings.deletion.confirmTitle')}
         confirmLabel={t('settings.deletion.confirm')}
         confirmVariant="danger"
         redeemCode={confirmDeletion}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

@@ -18,7 +18,7 @@ export function SettingsScreen() {
   const { upiAddress } = useCurrentUser();
   const { language } = useAppLanguage();
   const signOut = useSignOut();
-  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <Screen title={t('settings.title')}>
@@ -59,7 +59,7 @@ export function SettingsScreen() {
           tone="neutral"
           title={t('auth.signOut')}
           chevron={false}
-          onPress={() => setIsSignOutVisible(true)}
+          onPress={() => setIsSheetOpen(true)}
         />
         <ListRow
           icon={Trash}
@@ -69,13 +69,13 @@ export function SettingsScreen() {
         />
       </RowGroup>
       <ConfirmSheet
-        visible={isSignOutVisible}
+        visible={isSheetOpen}
         title={t('settings.signOut.title')}
         message={t('settings.signOut.message')}
         confirmLabel={t('auth.signOut')}
         requiresConnection={false}
         onConfirm={signOut}
-        onClose={() => setIsSignOutVisible(false)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </Screen>
   );

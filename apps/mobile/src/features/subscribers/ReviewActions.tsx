@@ -40,14 +40,14 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
   const toast = useToast();
   const isOnline = useIsOnline();
   const operator = useCurrentUser();
-  const [visibleSheet, setVisibleSheet] = useState<'approval' | 'rejection' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'approval' | 'rejection' | null>(null);
 
   // These callbacks also run when a live update has already unmounted the component.
   const review = useMutation({
     mutationFn: ({ sendDecision }: Decision & { sendDecision: () => Promise<unknown> }) =>
       sendDecision(),
     onSuccess(_result, { successMessage }) {
-      setVisibleSheet(null);
+      setOpenSheet(null);
       toast.showSuccess(successMessage);
       if (!staysOnScreen) navigateBack();
     },
@@ -57,7 +57,7 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
   });
 
   function closeSheet() {
-    setVisibleSheet(null);
+    setOpenSheet(null);
     review.reset();
   }
 
@@ -79,18 +79,18 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
           variant="secondary"
           label={t('ui.actions.reject')}
           disabled={!isOnline}
-          onPress={() => setVisibleSheet('rejection')}
+          onPress={() => setOpenSheet('rejection')}
         />
         <Button
           label={approval.label}
           disabled={approval.disabled}
           requiresConnection
-          onPress={() => setVisibleSheet('approval')}
+          onPress={() => setOpenSheet('approval')}
         />
       </ButtonRow>
       <ConfirmSheet
         {...sheetProps}
-        visible={visibleSheet === 'approval'}
+        visible={openSheet === 'approval'}
         title={approval.title}
         message={approval.message}
         confirmLabel={approval.label}
@@ -98,7 +98,7 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
       />
       <ReasonSheet
         {...sheetProps}
-        visible={visibleSheet === 'rejection'}
+        visible={openSheet === 'rejection'}
         title={rejection.title}
         message={rejection.message}
         reasons={rejection.reasonKeys.map((key) => t(key))}

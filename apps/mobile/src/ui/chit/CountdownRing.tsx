@@ -5,7 +5,7 @@ import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-n
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from '../primitives/Text';
-import { DURATIONS_MS } from '../theme/metrics';
+import { DURATIONS_MS, FIXED_BOX_FONT_SCALE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
 
 const SIZE_DP = 84;
@@ -60,7 +60,7 @@ export function CountdownRing({ remainingMs, totalMs }: CountdownRingProps) {
         variant={countdown.length > 'mm:ss'.length ? 'label' : 'heading'}
         language="en"
         tabular
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
       >
         {countdown}
       </Text>

@@ -13,6 +13,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import { FIXED_BOX_FONT_SCALE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
 import { WHEEL_SIZE_DP, WHEEL_VIEW_BOX, WheelFace } from './WheelFace';
 
@@ -88,7 +89,12 @@ export function DrawWheel({
         style={styles.hub}
       >
         {isSettled ? (
-          <Text variant="title" language="en" color="warning" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="title"
+            language="en"
+            color="warning"
+            maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+          >
             {formatTicketNumber(winnerTicketNumber)}
           </Text>
         ) : (

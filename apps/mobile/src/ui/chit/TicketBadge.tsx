@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '../primitives/Text';
+import { FIXED_BOX_FONT_SCALE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
 
 const WIDTH_DP = 48;
@@ -39,7 +40,12 @@ export function TicketBadge({
       <Svg width={WIDTH_DP} height={HEIGHT_DP} style={StyleSheet.absoluteFill}>
         <Path d={NOTCHED_OUTLINE} fill={highlighted ? colors.accent : colors.ticket} />
       </Svg>
-      <Text language="en" weight="semibold" color={highlighted ? 'onAccent' : 'white'}>
+      <Text
+        maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+        language="en"
+        weight="semibold"
+        color={highlighted ? 'onAccent' : 'white'}
+      >
         {text}
       </Text>
     </View>

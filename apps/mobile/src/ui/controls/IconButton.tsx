@@ -6,7 +6,7 @@ import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import type { ColorName } from '../theme/colors';
-import { TOUCH_TARGET_DP } from '../theme/metrics';
+import { FIXED_BOX_FONT_SCALE, TOUCH_TARGET_DP } from '../theme/metrics';
 
 const MAXIMUM_BADGE_COUNT = 9;
 
@@ -38,7 +38,13 @@ export function IconButton({
       <Icon icon={icon} size="lg" color={disabled ? 'controlBorder' : color} />
       {badgeCount > 0 && (
         <Stack aria-hidden background="live" radius="pill" paddingX="xs" style={styles.badge}>
-          <Text variant="label" language="en" color="white" align="center">
+          <Text
+            variant="label"
+            language="en"
+            color="white"
+            align="center"
+            maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+          >
             {badgeCount > MAXIMUM_BADGE_COUNT ? `${MAXIMUM_BADGE_COUNT}+` : badgeCount}
           </Text>
         </Stack>

@@ -10,3 +10,6 @@ export const TOUCH_TARGET_DP = 48;
 export const CONTROL_HEIGHT_DP = 54;
 /** Space kept under the focused input, so that its error message is in view. */
 export const FIELD_MESSAGE_HEIGHT_DP = 56;
+
+/** The largest font scale for text in a badge or a ring, whose size is fixed. */
+export const FIXED_BOX_FONT_SCALE = 1.3;
