@@ -84,6 +84,7 @@ test('live room', async ({ server, captureScreen }) => {
     ...scene,
     path: `${scene.path}/history`,
     variants: 'narrow',
+    states: ['loading', 'error', 'offline'],
   });
 });
 

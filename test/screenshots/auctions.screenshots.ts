@@ -102,6 +102,14 @@ test('waiting room', async ({ server, captureScreen }) => {
       await app.page.getByTestId('confirm-sheet-button').click();
     },
   });
+  await captureScreen('advance-bid', 'submitting', {
+    ...scene,
+    async interact(app) {
+      await typeAdvanceBid(app, '90,000');
+      await app.network.holdRequests('PUT');
+      await app.page.getByTestId('confirm-sheet-button').click();
+    },
+  });
   await submitAdvanceBid(user, auction, 90_000_00);
   await captureScreen('advance-bid', 'saved', { ...scene, variants: 'narrow' });
   await captureScreen('advance-bid', 'withdraw', {

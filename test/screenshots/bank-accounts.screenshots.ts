@@ -52,6 +52,11 @@ test('own bank account', async ({ server, captureScreen }) => {
     variants: 'narrow',
     states,
   });
+  await captureScreen('bank-account-change', 'default', {
+    user: subscriber,
+    path: '/bank-account/change',
+    states: ['offline'],
+  });
   await captureScreen('bank-account-change', 'code', {
     user: subscriber,
     path: '/bank-account/change',

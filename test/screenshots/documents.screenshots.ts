@@ -20,7 +20,7 @@ test('document', async ({ server, captureScreen }) => {
     user,
     path,
     variants: 'narrow',
-    states: ['loading', 'error'],
+    states: ['loading', 'error', 'offline'],
     interact: ({ page }) => page.getByAltText('Page 1').waitFor(),
   });
 

@@ -36,9 +36,13 @@ async function captureSelfie(app) {
   await pressButton(app, 'kyc.camera.open');
 }
 
-async function giveConsent(app) {
+async function openConsentStep(app) {
   await captureSelfie(app);
   await pressButton(app, 'kyc.camera.usePhoto');
+}
+
+async function giveConsent(app) {
+  await openConsentStep(app);
   await app.page.getByRole('checkbox').click();
 }
 
@@ -65,7 +69,18 @@ test('KYC flow', async ({ server, captureScreen }) => {
   });
   await captureScreen('kyc-selfie', 'default', { ...step, interact: openSelfieStep });
   await captureScreen('kyc-selfie', 'preview', { ...flow, interact: captureSelfie });
-  await captureScreen('kyc-consent', 'default', { ...step, interact: giveConsent });
+  await captureScreen('kyc-consent', 'default', {
+    ...step,
+    states: ['offline'],
+    interact: giveConsent,
+  });
+  await captureScreen('kyc-consent', 'invalid', {
+    ...flow,
+    async interact(app) {
+      await openConsentStep(app);
+      await pressButton(app, 'kyc.consent.submit');
+    },
+  });
   await captureScreen('kyc-consent', 'submitting', {
     ...flow,
     async interact(app) {

@@ -19,6 +19,12 @@ function createPressStep(messageKey) {
   return ({ page, t }) => page.getByRole('button', { name: t(messageKey) }).click();
 }
 
+async function confirmWithoutResponse({ page, t, network }) {
+  await network.holdRequests('POST');
+  await page.getByRole('button', { name: t('payments.checkout.payByUpi') }).click();
+  await page.getByTestId('confirm-sheet-button').click();
+}
+
 test('pay', async ({ server, captureScreen }) => {
   const { member: user } = await createGroupWithDues(server);
   const screen = { user, path: `/chits/${user.membershipId}/pay` };
@@ -46,11 +52,7 @@ test('pay', async ({ server, captureScreen }) => {
   });
   await captureScreen('pay', 'submitting', {
     ...screen,
-    async interact({ page, t, network }) {
-      await network.holdRequests('POST');
-      await page.getByRole('button', { name: t('payments.checkout.payByUpi') }).click();
-      await page.getByTestId('confirm-sheet-button').click();
-    },
+    interact: confirmWithoutResponse,
   });
   const payment = await createPendingPayment(server, user);
   await captureScreen('pay', 'already-started', screen);
@@ -92,6 +94,7 @@ test('join', async ({ server, captureScreen }) => {
     ...screen,
     interact: createPressStep('payments.checkout.payByUpi'),
   });
+  await captureScreen('join', 'submitting', { ...screen, interact: confirmWithoutResponse });
   await captureScreen('join', 'rooted', { ...screen, simulation: { isRooted: true } });
   await captureScreen('join', 'blocked', { ...screen, user: await createUser(server) });
   await captureScreen('join', 'no-ticket', { user, path: `/join/${fullGroup.id}` });
@@ -129,6 +132,14 @@ test('payment', async ({ server, captureScreen }) => {
     ...screen,
     async interact({ page, t }) {
       await page.getByRole('textbox').fill('7009 4418');
+      await page.getByRole('button', { name: t('payments.reference.send') }).click();
+    },
+  });
+  await captureScreen('payment', 'submitting', {
+    ...screen,
+    async interact({ page, t, network }) {
+      await network.holdRequests('PUT');
+      await page.getByRole('textbox').fill('7009 4418 2635');
       await page.getByRole('button', { name: t('payments.reference.send') }).click();
     },
   });

@@ -35,6 +35,11 @@ test('request forms', async ({ server, captureScreen }) => {
 
   await createPledgedTicket(server, { subscribers: [user], planName: 'Vyapar' });
   await captureScreen('pledge-release', 'default', { ...pledgeRelease, ...MAIN_STATE });
+  await captureScreen('pledge-release', 'submitting', {
+    ...pledgeRelease,
+    prepareNetwork: (network) => network.holdRequests('POST', '/service-requests'),
+    interact: sendRequest,
+  });
   await captureScreen('transfer', 'blocked', transfer);
 
   await createTransferableTicket(server, { subscribers: [user], planName: 'Samruddhi' });
@@ -49,7 +54,15 @@ test('request forms', async ({ server, captureScreen }) => {
       await page.getByTestId('confirm-sheet-button').click();
     },
   });
-  await captureScreen('number-change', 'default', { ...numberChange, variants: 'narrow' });
+  await captureScreen('number-change', 'default', {
+    ...numberChange,
+    variants: 'narrow',
+    states: ['offline'],
+  });
+  await captureScreen('number-change', 'invalid', {
+    ...numberChange,
+    interact: buildButtonPress('auth.signIn.sendCode'),
+  });
   await captureScreen('number-change', 'code', {
     ...numberChange,
     async interact({ page, t }) {

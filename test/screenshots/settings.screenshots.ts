@@ -1,6 +1,17 @@
 import { createGroupWithDues } from '../factories/payments.ts';
-import { createOperator, createSubscriber } from '../factories/users.ts';
+import { createOperator, createSubscriber, createUser } from '../factories/users.ts';
 import { test } from './support/fixtures.ts';
+import { saveScreenshot } from './support/save-screenshot.ts';
+
+const FORMS = [
+  {
+    name: 'account',
+    method: 'PATCH',
+    labelKey: 'auth.profile.email',
+    validInput: 'lakshmi@example.com',
+  },
+  { name: 'upi', method: 'PUT', labelKey: 'settings.upi.label', validInput: 'lakshmi@okhdfcbank' },
+];
 
 test('More and Settings', async ({ server, captureScreen }) => {
   const user = await createSubscriber(server, {
@@ -25,14 +36,6 @@ test('More and Settings', async ({ server, captureScreen }) => {
       variants: 'narrow',
     });
   }
-  await captureScreen('settings-upi', 'invalid', {
-    user,
-    path: '/settings/upi',
-    async interact({ page, t }) {
-      await page.getByLabel(t('settings.upi.label')).fill('lakshmi');
-      await page.getByRole('button', { name: t('ui.actions.save') }).click();
-    },
-  });
   await captureScreen('settings-notifications', 'denied', {
     user,
     path: '/settings/notifications',
@@ -40,6 +43,41 @@ test('More and Settings', async ({ server, captureScreen }) => {
     states: ['offline'],
   });
 });
+
+for (const { name, method, labelKey, validInput } of FORMS) {
+  test(`${name} form`, async ({ server, openApp }) => {
+    const app = await openApp({ user: await createUser(server), path: '/settings' });
+    const { page, t, network } = app;
+    const screen = `settings-${name}`;
+    const field = page.getByRole('textbox', { name: t(labelKey) });
+    const saveButton = page.getByRole('button', { name: t('ui.actions.save') });
+    await page
+      .getByRole('button', { name: t(`settings.${name}.title`) })
+      .first()
+      .click();
+
+    await field.fill('lakshmi');
+    await saveButton.click();
+    await saveScreenshot(app, screen, 'invalid');
+
+    await field.fill(validInput);
+    await page.getByRole('button', { name: t('ui.actions.back') }).click();
+    await saveScreenshot(app, screen, 'discard');
+    await page.getByRole('button', { name: t('ui.discard.cancel') }).click();
+
+    await network.setOffline(true);
+    await saveScreenshot(app, screen, 'offline');
+    await network.setOffline(false);
+
+    await network.failRequests(method);
+    await saveButton.click();
+    await saveScreenshot(app, screen, 'error');
+
+    await network.holdRequests(method);
+    await saveButton.click();
+    await saveScreenshot(app, screen, 'submitting');
+  });
+}
 
 test('account deletion', async ({ server, captureScreen }) => {
   const user = await createSubscriber(server);

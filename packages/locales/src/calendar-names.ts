@@ -2,7 +2,8 @@ import type { Language } from '@chit/domain';
 
 type CalendarNames = {
   months: string[];
-  shortMonths: string[];
+  /** Omitted where an abbreviation reads as another word: जन, జన and ಜನ mean "people". */
+  shortMonths?: string[];
   /** Sunday first. */
   weekdays: string[];
 };
@@ -19,7 +20,6 @@ export const CALENDAR_NAMES: Record<Language, CalendarNames> = {
   },
   hi: {
     months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर'.split(' '),
-    shortMonths: 'जन फ़र मार्च अप्रैल मई जून जुलाई अग सित अक्टू नव दिस'.split(' '),
     weekdays: 'रविवार सोमवार मंगलवार बुधवार गुरुवार शुक्रवार शनिवार'.split(' '),
   },
   ta: {
@@ -29,12 +29,10 @@ export const CALENDAR_NAMES: Record<Language, CalendarNames> = {
   },
   te: {
     months: 'జనవరి ఫిబ్రవరి మార్చి ఏప్రిల్ మే జూన్ జులై ఆగస్టు సెప్టెంబర్ అక్టోబర్ నవంబర్ డిసెంబర్'.split(' '),
-    shortMonths: 'జన ఫిబ్ర మార్చి ఏప్రి మే జూన్ జులై ఆగ సెప్టెం అక్టో నవం డిసెం'.split(' '),
     weekdays: 'ఆదివారం సోమవారం మంగళవారం బుధవారం గురువారం శుక్రవారం శనివారం'.split(' '),
   },
   kn: {
     months: 'ಜನವರಿ ಫೆಬ್ರವರಿ ಮಾರ್ಚ್ ಏಪ್ರಿಲ್ ಮೇ ಜೂನ್ ಜುಲೈ ಆಗಸ್ಟ್ ಸೆಪ್ಟೆಂಬರ್ ಅಕ್ಟೋಬರ್ ನವೆಂಬರ್ ಡಿಸೆಂಬರ್'.split(' '),
-    shortMonths: 'ಜನ ಫೆಬ್ರ ಮಾರ್ಚ್ ಏಪ್ರಿ ಮೇ ಜೂನ್ ಜುಲೈ ಆಗ ಸೆಪ್ಟೆಂ ಅಕ್ಟೋ ನವೆಂ ಡಿಸೆಂ'.split(' '),
     weekdays: 'ಭಾನುವಾರ ಸೋಮವಾರ ಮಂಗಳವಾರ ಬುಧವಾರ ಗುರುವಾರ ಶುಕ್ರವಾರ ಶನಿವಾರ'.split(' '),
   },
   ml: {

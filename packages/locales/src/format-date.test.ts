@@ -40,7 +40,7 @@ test('rejects a value that is not a date', () => {
 });
 
 test.each(LANGUAGES)('%s has a distinct name for every month and weekday', (language) => {
-  const { months, shortMonths, weekdays } = CALENDAR_NAMES[language];
+  const { months, shortMonths = months, weekdays } = CALENDAR_NAMES[language];
 
   expect([months, shortMonths, weekdays].map((names) => new Set(names).size)).toEqual([12, 12, 7]);
 });

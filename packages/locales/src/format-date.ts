@@ -39,7 +39,7 @@ function getDateFields(instant: Date, language: Language) {
     day: date.getUTCDate(),
     weekday: names.weekdays[date.getUTCDay()] ?? '',
     month: names.months[date.getUTCMonth()] ?? '',
-    shortMonth: names.shortMonths[date.getUTCMonth()] ?? '',
+    shortMonth: (names.shortMonths ?? names.months)[date.getUTCMonth()] ?? '',
     year: date.getUTCFullYear(),
   };
 }

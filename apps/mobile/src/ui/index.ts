@@ -13,6 +13,7 @@ export { CardFooter } from './content/CardFooter';
 export { Chip } from './content/Chip';
 export { CountBadge } from './content/CountBadge';
 export { DetailRow } from './content/DetailRow';
+export { IntroductionCard } from './content/IntroductionCard';
 export { ListRow } from './content/ListRow';
 export { ProgressBar } from './content/ProgressBar';
 export { RowGroup } from './content/RowGroup';

@@ -1,9 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, navigateBack, QueryBoundary, Screen, SuccessView } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  navigateBack,
+  QueryBoundary,
+  RowGroup,
+  Screen,
+  SuccessView,
+} from '../../ui';
 import { buildCertificateSource } from '../chits';
 import { useOpenDocument } from '../documents';
+import { AgreementSummary } from './AgreementSummary';
 import { useAgreement, type Agreement } from './queries';
 import { SigningScreen } from './SigningScreen';
 
@@ -13,7 +24,11 @@ export function AgreementScreen() {
   const query = useAgreement(membershipId);
 
   return (
-    <QueryBoundary query={query} title={t('agreements.title')} skeleton={['details', 'details']}>
+    <QueryBoundary
+      query={query}
+      title={t('agreements.title')}
+      skeleton={['summary', 'notice', 'page']}
+    >
       {(agreement) =>
         agreement.isAgreementDue ? (
           <SigningScreen latestAgreement={agreement} onSigned={query.refetch} />
@@ -44,11 +59,15 @@ function OutcomeScreen({ agreement }: { agreement: Agreement }) {
             title={t('agreements.signed.title')}
             message={t('agreements.signed.message', agreement)}
           />
-          <Button
-            variant="secondary"
-            label={t('agreements.signed.view')}
-            onPress={() => openDocument(buildCertificateSource(t, agreement, 'Agreement'))}
-          />
+          <AgreementSummary agreement={agreement} />
+          <RowGroup>
+            <ListRow
+              icon={FileText}
+              title={t('agreements.signed.view')}
+              subtitle={t('documents.upload.kinds.pdf')}
+              onPress={() => openDocument(buildCertificateSource(t, agreement, 'Agreement'))}
+            />
+          </RowGroup>
         </>
       )}
     </Screen>

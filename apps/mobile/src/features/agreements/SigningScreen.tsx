@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice, Screen, Stack, Text, useDiscardGuard } from '../../ui';
+import { Button, Card, Divider, Notice, Screen, Stack, Text, useDiscardGuard } from '../../ui';
 import { FreshCodeSheet } from '../auth';
 import { PlanDocuments } from '../explore/PlanDocuments';
+import { AgreementSummary } from './AgreementSummary';
 import { useSignAgreement, type Agreement, type SignerDetails } from './queries';
 import { SignerFields } from './SignerFields';
 import { useSignerForm } from './use-signer-form';
@@ -56,6 +57,7 @@ export function SigningScreen({ latestAgreement, onSigned }: SigningScreenProps)
       subtitle={t('chits.groupTicket', agreement)}
       footer={footer}
     >
+      <AgreementSummary agreement={agreement} />
       <Notice message={t('agreements.introduction')} />
       <Clauses clauses={agreement.clauses} />
       <PlanDocuments title={t('chits.planDocuments')} plan={agreement} />
@@ -79,13 +81,16 @@ export function SigningScreen({ latestAgreement, onSigned }: SigningScreenProps)
 function Clauses({ clauses }: Pick<Agreement, 'clauses'>) {
   return (
     <Card gap="lg">
-      {clauses.map(({ heading, body }) => (
-        <Stack key={heading} gap="xs">
-          <Text role="heading" weight="semibold" color="primary">
-            {heading}
-          </Text>
-          <Text>{body}</Text>
-        </Stack>
+      {clauses.map(({ heading, body }, index) => (
+        <Fragment key={heading}>
+          {index > 0 && <Divider dashed />}
+          <Stack gap="xs">
+            <Text role="heading" weight="semibold" color="primary">
+              {heading}
+            </Text>
+            <Text>{body}</Text>
+          </Stack>
+        </Fragment>
       ))}
     </Card>
   );

@@ -30,7 +30,7 @@ export function BankAccountReviewScreen() {
     <QueryScreen
       title={t('bankAccounts.title')}
       query={query}
-      skeleton={['card', 'details']}
+      skeleton={['notice', 'notice', 'details']}
       footer={renderActions}
     >
       {(subscriber) => (

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../session';
 import {
   Button,
+  IntroductionCard,
   navigateBack,
-  Notice,
   QueryBoundary,
   Screen,
   StaleDataNotice,
@@ -28,7 +28,7 @@ export function BankAccountScreen() {
   const title = t('bankAccounts.title');
 
   return (
-    <QueryBoundary title={title} query={query} skeleton={['summary', 'details']}>
+    <QueryBoundary title={title} query={query} skeleton={['summary', 'timeline']}>
       {({ bankAccount }) =>
         bankAccount === null ? (
           <FirstAccountForm />
@@ -86,7 +86,11 @@ function FirstAccountForm() {
       error={addAccount.error}
       onSubmit={saveAccount}
     >
-      <Notice icon={Landmark} message={t('bankAccounts.form.purpose')} />
+      <IntroductionCard
+        icon={Landmark}
+        title={t('settings.more.bankAccountHint')}
+        message={t('bankAccounts.form.purpose')}
+      />
     </BankAccountFormScreen>
   );
 }

@@ -4,17 +4,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../session';
-import {
-  Card,
-  Icon,
-  Notice,
-  Row,
-  Stack,
-  StatusTimeline,
-  SummaryCard,
-  Text,
-  ThemeScope,
-} from '../../ui';
+import { Card, Icon, Notice, Row, Stack, StatusTimeline, SummaryCard, Text } from '../../ui';
 import { getBankAccountState } from './bank-account-state';
 import { BankAccountStateChip } from './BankAccountStateChip';
 import type { BankAccount } from './queries';
@@ -31,9 +21,7 @@ export function BankAccountStatus({ bankAccount }: { bankAccount: BankAccount })
       <SummaryCard gap="lg">
         <Row justify="between" wrap>
           <Icon icon={Landmark} size="xl" color="accent" />
-          <ThemeScope scheme="light">
-            <BankAccountStateChip bankAccount={bankAccount} />
-          </ThemeScope>
+          <BankAccountStateChip bankAccount={bankAccount} />
         </Row>
         <Text variant="title">{formatMaskedAccount(bankAccount)}</Text>
         <Stack>

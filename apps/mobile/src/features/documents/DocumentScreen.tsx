@@ -25,7 +25,7 @@ function DownloadedDocument({ source }: { source: DocumentSource }) {
   const download = useDownloadedFile(source);
 
   return (
-    <QueryBoundary query={download} title={source.title} skeleton={['card', 'details', 'details']}>
+    <QueryBoundary query={download} title={source.title} skeleton={['page']}>
       {(file) => (
         <Screen title={source.title} scroll={false} footer={<FileActions file={file} />}>
           <FileViewer file={file} title={source.title} />

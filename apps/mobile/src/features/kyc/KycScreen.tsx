@@ -9,7 +9,7 @@ import { KycNextAction } from './KycNextAction';
 import { KycStatus } from './KycStatus';
 import { useOwnKyc, type OwnKyc } from './queries';
 
-const SKELETON = ['card', 'rows'] as const;
+const SKELETON = ['status', 'rows'] as const;
 
 export function KycScreen() {
   const { t } = useTranslation();

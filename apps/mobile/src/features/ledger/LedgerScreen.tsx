@@ -9,6 +9,7 @@ import { useOpenDocument } from '../documents';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 import { LedgerFilters } from './LedgerFilters';
+import { LedgerTotals } from './LedgerTotals';
 import { buildStatementPath, useLedger, type LedgerEntry, type LedgerFilter } from './queries';
 
 export function LedgerScreen() {
@@ -31,13 +32,19 @@ export function LedgerScreen() {
     title: t('ledger.noMatches'),
     action: { label: t('ledger.clearFilters'), onPress: () => setFilter({}) },
   };
+  const header = (
+    <>
+      <LedgerTotals membershipId={filter.membershipId} />
+      <LedgerFilters filter={filter} onChange={setFilter} />
+    </>
+  );
 
   return (
     <>
       <ListScreen
         title={t('ledger.title')}
         headerRight={query.data && !isEmpty && <StatementButton filter={filter} />}
-        header={(isFiltered || !isEmpty) && <LedgerFilters filter={filter} onChange={setFilter} />}
+        header={(isFiltered || !isEmpty) && header}
         query={query}
         layout="joined"
         getItemKey={({ id }) => String(id)}

@@ -10,6 +10,14 @@ async function openLedger() {
   await screen.findByText('Suvarna · Month 1');
 }
 
+test('shows the total paid above the entries', async () => {
+  await openLedger();
+
+  const label = await screen.findByText(t('chits.totalPaid'));
+
+  expect(label.parent).toHaveTextContent(/₹10,000$/);
+});
+
 test('filters by type', async () => {
   await openLedger();
 

@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Stat, StatRow } from '../../ui';
 
+interface InstalmentStatsProps {
+  terms: Pick<PlanTerms, 'chitValuePaise' | 'memberCount'>;
+  children?: ReactNode;
+}
+
 /** The gross instalment and the month count, followed by any `Stat` in `children`. */
-export function InstalmentStats({ terms, children }: { terms: PlanTerms; children?: ReactNode }) {
+export function InstalmentStats({ terms, children }: InstalmentStatsProps) {
   const { t } = useTranslation();
 
   return (

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
-import { Card, DetailRow, Notice, PhoneField, Screen, useValidatedForm } from '../../ui';
+import { Card, DetailRow, PhoneField, Screen, useValidatedForm } from '../../ui';
 import { NewNumberCodeSheet } from './NewNumberCodeSheet';
 import { buildOtherPhoneRule } from './phone-rule';
 import { useRequestNumberChange, useRequests } from './queries';
+import { RequestIntroduction } from './RequestIntroduction';
 import { SendCodeButton } from './SendCodeButton';
 import { useRequestFormExit } from './use-request-form-exit';
 
@@ -34,6 +35,7 @@ export function NumberChangeScreen() {
         />
       }
     >
+      <RequestIntroduction type="NumberChange" />
       <Card>
         <DetailRow
           label={t('serviceRequests.fields.currentPhone')}
@@ -46,7 +48,6 @@ export function NumberChangeScreen() {
         label={t('serviceRequests.fields.newPhone')}
         hint={t('serviceRequests.fields.newPhoneHint')}
       />
-      <Notice message={t('serviceRequests.effects.NumberChange')} />
       {newPhone !== null && (
         <NewNumberCodeSheet
           phone={newPhone}

@@ -1,7 +1,7 @@
 import { formatRupees } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Stack, Stat, StatRow, SummaryCard, Text, ThemeScope } from '../../ui';
+import { Amount, Stack, Stat, StatRow, SummaryCard, Text } from '../../ui';
 import { describeSubject } from './describe-request';
 import type { ServiceRequest } from './queries';
 import { RequestStateChip } from './RequestStateChip';
@@ -13,9 +13,7 @@ export function RequestCard({ request }: { request: ServiceRequest }) {
 
   return (
     <SummaryCard>
-      <ThemeScope scheme="light">
-        <RequestStateChip request={request} />
-      </ThemeScope>
+      <RequestStateChip request={request} />
       <Stack>
         {request.type === 'NumberChange' && (
           <Text variant="caption" color="textMuted">

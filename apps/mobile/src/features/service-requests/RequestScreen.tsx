@@ -37,7 +37,7 @@ export function RequestScreen() {
       title={data ? t(`ui.serviceRequestType.${data.type}`) : t('serviceRequests.title')}
       subtitle={isRecipient ? t('serviceRequests.offerFrom', data) : undefined}
       query={query}
-      skeleton={['summary', 'details']}
+      skeleton={['summary', 'timeline', 'notice']}
       footer={renderFooter}
     >
       {(request) => (

@@ -7,7 +7,6 @@ import {
   ConfirmSheet,
   DetailRow,
   ErrorNotice,
-  Notice,
   PhoneField,
   Screen,
   TextField,
@@ -15,6 +14,7 @@ import {
 import { BlockedTickets } from './BlockedTickets';
 import { describeTicket } from './describe-request';
 import type { TicketOption } from './queries';
+import { RequestIntroduction } from './RequestIntroduction';
 import { useTicketRequestForm } from './use-ticket-request-form';
 
 interface TicketRequestFormProps {
@@ -61,7 +61,7 @@ export function TicketRequestForm({ type, tickets }: TicketRequestFormProps) {
 
   return (
     <Screen title={title} gap="lg" footer={footer}>
-      <Notice message={t(`serviceRequests.effects.${type}`)} />
+      <RequestIntroduction type={type} />
       <ChoiceField
         control={control}
         name="membershipId"

@@ -21,7 +21,7 @@ function TicketRequestScreen({ type }: { type: TicketRequestType }) {
     <QueryBoundary
       title={t(`ui.serviceRequestType.${type}`)}
       query={query}
-      skeleton={['rows', 'field', 'field']}
+      skeleton={['summary', 'options', 'field']}
     >
       {({ items }) => (
         <TicketRequestForm

@@ -28,6 +28,7 @@ export function DeleteAccountScreen() {
     <QueryScreen
       title={t('settings.deletion.title')}
       query={query}
+      skeleton={['notice', 'heading', 'rows']}
       footer={({ refusal }) => refusal === null && <DeleteButton />}
     >
       {({ refusal, hasFinancialRecords }) => (

@@ -7,7 +7,7 @@ import {
   buildOptionalRule,
   buildParserRule,
   EditorScreen,
-  Notice,
+  IntroductionCard,
   TextField,
   useFormExit,
   useValidatedForm,
@@ -39,7 +39,11 @@ export function UpiAddressScreen() {
 
   return (
     <EditorScreen title={t('settings.upi.title')} command={saveAddress} onSave={submitForm}>
-      <Notice icon={Wallet} message={t('settings.upi.purpose')} />
+      <IntroductionCard
+        icon={Wallet}
+        title={t('settings.upi.benefit')}
+        message={t('settings.upi.purpose')}
+      />
       <TextField
         control={control}
         name="upiAddress"

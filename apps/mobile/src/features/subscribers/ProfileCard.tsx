@@ -1,7 +1,7 @@
 import { formatPhoneNumber } from '@chit/domain';
 import type { PropsWithChildren } from 'react';
 
-import { Avatar, Row, Stack, SummaryCard, Text, ThemeScope } from '../../ui';
+import { Avatar, Row, Stack, SummaryCard, Text } from '../../ui';
 
 interface ProfileCardProps {
   user: { name: string | null; phone: string };
@@ -18,9 +18,7 @@ export function ProfileCard({ user, children }: PropsWithChildren<ProfileCardPro
           <Text color="textMuted">{formatPhoneNumber(user.phone)}</Text>
         </Stack>
       </Row>
-      <ThemeScope scheme="light">
-        <Row wrap>{children}</Row>
-      </ThemeScope>
+      <Row wrap>{children}</Row>
     </SummaryCard>
   );
 }

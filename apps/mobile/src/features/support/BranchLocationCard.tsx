@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
 import type { ResponseBody } from '../../api';
-import { Button, Card, Chip, Icon, Row, Stack, Text } from '../../ui';
+import { Button, Card, Chip, Divider, Icon, IconTile, Row, Stack, Text } from '../../ui';
 import { useOpenLink } from './use-open-link';
 
 const MAXIMUM_FRACTIONAL_KILOMETERS = 10;
@@ -35,9 +36,17 @@ export function BranchLocationCard({ branch, isNearest }: BranchLocationCardProp
   return (
     <Card>
       <Row wrap justify="between">
-        <Text role="heading" variant="heading">
-          {branch.name}
-        </Text>
+        <Row gap="md">
+          <IconTile icon={Store} tone={isNearest ? 'accent' : 'primary'} />
+          <Stack>
+            <Text role="heading" variant="heading">
+              {branch.name}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {branch.city}
+            </Text>
+          </Stack>
+        </Row>
         {branch.distanceKilometers !== undefined && (
           <Chip
             tone={isNearest ? 'success' : 'neutral'}
@@ -47,12 +56,14 @@ export function BranchLocationCard({ branch, isNearest }: BranchLocationCardProp
           />
         )}
       </Row>
+      <Divider dashed />
       <Stack gap="sm">
         <BranchFact icon={MapPin} text={`${branch.address}, ${branch.city}`} />
         <BranchFact icon={Clock} text={branch.hours} />
       </Stack>
       <Button
         variant={isNearest ? 'primary' : 'secondary'}
+        compact
         icon={Navigation}
         label={t('support.branches.directions')}
         onPress={() => openLink(buildDirectionsUrl(branch), t('support.branches.noMapApp'))}
@@ -64,9 +75,9 @@ export function BranchLocationCard({ branch, isNearest }: BranchLocationCardProp
 function BranchFact({ icon, text }: { icon: LucideIcon; text: string }) {
   return (
     <Row gap="md">
-      <Icon icon={icon} color="textMuted" />
+      <Icon icon={icon} color="primary" />
       <Stack flex>
-        <Text color="textMuted">{text}</Text>
+        <Text>{text}</Text>
       </Stack>
     </Row>
   );

@@ -9,6 +9,8 @@ import { useTextWidthScale } from '../theme/use-text-width-scale';
 
 /** With less width than this for the label, the value wraps to the next line. */
 const MINIMUM_LABEL_WIDTH_DP = 104;
+/** A label of up to this many characters needs less than `MINIMUM_LABEL_WIDTH_DP`. */
+const SHORT_LABEL_LENGTH = 12;
 
 interface DetailRowProps {
   label: string;
@@ -21,10 +23,12 @@ interface DetailRowProps {
 
 export function DetailRow({ label, value, hint, color, total = false }: DetailRowProps) {
   const textWidthScale = useTextWidthScale();
+  const isShortLabel = hint === undefined && label.length <= SHORT_LABEL_LENGTH;
+  const flexBasis = isShortLabel ? 'auto' : MINIMUM_LABEL_WIDTH_DP * textWidthScale;
 
   return (
     <View style={styles.row}>
-      <View style={[styles.label, { flexBasis: MINIMUM_LABEL_WIDTH_DP * textWidthScale }]}>
+      <View style={[styles.label, { flexBasis }]}>
         <Text color={total ? 'text' : 'textMuted'} weight={total ? 'semibold' : 'regular'}>
           {label}
         </Text>

@@ -1,4 +1,5 @@
 import type { Language } from '@chit/domain';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Stack } from '../primitives/Stack';
@@ -13,6 +14,7 @@ interface OptionRowProps {
   description?: string;
   /** The language of `label`, where it differs from the app's. */
   language?: Language;
+  trailing?: ReactNode;
   selected: boolean;
   disabled?: boolean;
   role?: 'radio' | 'checkbox';
@@ -23,6 +25,7 @@ export function OptionRow({
   label,
   description,
   language,
+  trailing,
   selected,
   disabled = false,
   role = 'radio',
@@ -56,6 +59,7 @@ export function OptionRow({
           </Text>
         )}
       </Stack>
+      {trailing}
     </Touchable>
   );
 }

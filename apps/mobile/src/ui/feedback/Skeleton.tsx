@@ -25,6 +25,11 @@ const SHAPES = {
   tabs: TabsShape,
   heading: HeadingShape,
   field: FieldShape,
+  notice: NoticeShape,
+  status: StatusShape,
+  timeline: TimelineShape,
+  page: PageShape,
+  options: OptionsShape,
 };
 
 export type SkeletonShape = keyof typeof SHAPES;
@@ -135,6 +140,61 @@ function FieldShape() {
     <Stack gap="sm">
       <Block width="32%" height={18} />
       <Block height={CONTROL_HEIGHT_DP} radius="md" />
+    </Stack>
+  );
+}
+
+function NoticeShape() {
+  return <Block height={64} radius="md" />;
+}
+
+function StatusShape() {
+  return (
+    <Stack align="center" gap="md" padding="sm">
+      <Block width={64} height={64} radius="pill" />
+      <Block width="44%" height={36} />
+      <Block width="62%" height={24} radius="pill" />
+    </Stack>
+  );
+}
+
+function TimelineShape() {
+  return (
+    <Card gap="lg">
+      {LINE_WIDTHS.slice(1).map((width) => (
+        <Row key={width} align="start" gap="md">
+          <Block width={24} height={24} radius="pill" />
+          <Stack flex gap="sm">
+            <Block width={width} height={16} />
+            <Block width="36%" height={12} />
+          </Stack>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+function PageShape() {
+  return (
+    <Card gap="xl">
+      {LINE_WIDTHS.map((width) => (
+        <Stack key={width} gap="md">
+          <Block width="36%" height={18} />
+          <Block />
+          <Block />
+          <Block width={width} />
+        </Stack>
+      ))}
+    </Card>
+  );
+}
+
+function OptionsShape() {
+  return (
+    <Stack gap="sm">
+      <HeadingShape />
+      <NoticeShape />
+      <NoticeShape />
     </Stack>
   );
 }

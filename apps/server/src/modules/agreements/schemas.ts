@@ -31,6 +31,7 @@ const SignerDetails = Type.Object({
 export const Agreement = Type.Object({
   ...ChitReference.properties,
   ...PLAN_DOCUMENT_PROPERTIES,
+  memberCount: Type.Integer(),
   isAgreementDue: Type.Boolean(),
   signedAt: createNullableSchema(Instant),
   language: Language,

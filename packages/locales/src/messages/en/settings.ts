@@ -24,6 +24,7 @@ export const settings = {
   },
   upi: {
     title: 'UPI ID or wallet',
+    benefit: 'Get payments confirmed sooner',
     label: 'UPI ID',
     hint: 'Like lakshmi@okhdfcbank. For a wallet, enter its UPI ID, like 9876543210@paytm.',
     purpose:

@@ -26,7 +26,7 @@ export const alerts = {
   },
   alertMessages: {
     instalmentDueSoon: {
-      title: '{{amountPaise, rupees}} {{dueDate, shortDate}} को देय है',
+      title: '{{dueDate, shortDate}} को {{amountPaise, rupees}} देय है',
       body: '{{planName}}, टिकट {{ticketNumber}} का भुगतान अभी कर सकते हैं।',
     },
     instalmentDueToday: {

@@ -24,6 +24,7 @@ export const settings = {
   },
   upi: {
     title: 'UPI ID या वॉलेट',
+    benefit: 'भुगतान की पुष्टि जल्दी पाएँ',
     label: 'UPI ID',
     hint: 'जैसे lakshmi@okhdfcbank। वॉलेट के लिए उसकी UPI ID डालें, जैसे 9876543210@paytm।',
     purpose:

@@ -32,7 +32,7 @@ export const ui = {
     chits: 'मेरी चिट',
     explore: 'प्लान',
     auctions: 'नीलामी',
-    more: 'और',
+    more: 'अन्य',
   },
   all: 'सभी',
   reason: 'कारण',

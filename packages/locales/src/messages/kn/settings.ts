@@ -24,6 +24,7 @@ export const settings = {
   },
   upi: {
     title: 'UPI ID ಅಥವಾ ವಾಲೆಟ್',
+    benefit: 'ಪಾವತಿಗಳು ಬೇಗ ದೃಢವಾಗುತ್ತವೆ',
     label: 'UPI ID',
     hint: 'ಉದಾ. lakshmi@okhdfcbank. ವಾಲೆಟ್ ಆದರೆ ಅದರ UPI ID, ಉದಾ. 9876543210@paytm.',
     purpose:

@@ -24,6 +24,7 @@ export const settings = {
   },
   upi: {
     title: 'UPI ID, വാലറ്റ്',
+    benefit: 'പേയ്മെന്റ് വേഗം സ്ഥിരീകരിക്കാം',
     label: 'UPI ID',
     hint: 'ഉദാ. lakshmi@okhdfcbank. വാലറ്റാണെങ്കിൽ അതിന്റെ UPI ID, ഉദാ. 9876543210@paytm.',
     purpose:

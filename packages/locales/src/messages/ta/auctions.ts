@@ -1,6 +1,6 @@
 export const auctions = {
   bannerTitle: '{{planName}} ஏலம்',
-  enter: 'நுழையுங்கள்',
+  enter: 'நுழைக',
   planTitle: '{{planName}} {{chitValuePaise, lakhs}}',
   groupMonth: '{{groupCode}} · மாதம் {{monthNumber}}',
   timing: {

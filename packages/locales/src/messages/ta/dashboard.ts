@@ -1,9 +1,9 @@
 export const dashboard = {
   greeting: {
     welcome: 'வருக',
-    morning: 'காலை வணக்கம்',
+    morning: 'வணக்கம்',
     afternoon: 'வணக்கம்',
-    evening: 'மாலை வணக்கம்',
+    evening: 'வணக்கம்',
   },
   alerts: 'அறிவிப்புகள், படிக்காதவை {{unreadAlertCount}}',
   totalSavings: 'மொத்த சேமிப்பு',

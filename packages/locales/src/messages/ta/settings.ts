@@ -24,6 +24,7 @@ export const settings = {
   },
   upi: {
     title: 'UPI ID அல்லது வாலட்',
+    benefit: 'செலுத்திய பணம் விரைவில் உறுதியாகும்',
     label: 'UPI ID',
     hint: 'எ.கா. lakshmi@okhdfcbank. வாலட் என்றால் அதன் UPI ID, எ.கா. 9876543210@paytm.',
     purpose:

@@ -16,7 +16,7 @@ export const ui = {
     download: 'பதிவிறக்கு',
     edit: 'திருத்து',
     openSettings: 'அமைப்புகளைத் திற',
-    pay: 'செலுத்துங்கள்',
+    pay: 'செலுத்துக',
     reject: 'நிராகரி',
     remove: 'நீக்கு',
     retry: 'மீண்டும் முயல்க',
@@ -89,7 +89,7 @@ export const ui = {
   kycState: {
     None: 'தொடங்கவில்லை',
     Submitted: 'அனுப்பப்பட்டது',
-    Verified: 'சரிபார்க்கப்பட்டது',
+    Verified: 'முடிந்தது',
     Rejected: 'ஏற்கப்படவில்லை',
   },
   idType: {

@@ -24,6 +24,7 @@ export const settings = {
   },
   upi: {
     title: 'UPI ID లేదా వాలెట్',
+    benefit: 'చెల్లింపులు త్వరగా నిర్ధారణ అవుతాయి',
     label: 'UPI ID',
     hint: 'ఉదా. lakshmi@okhdfcbank. వాలెట్ అయితే దాని UPI ID, ఉదా. 9876543210@paytm.',
     purpose:

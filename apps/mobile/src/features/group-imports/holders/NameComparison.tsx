@@ -1,7 +1,7 @@
 import { formatPhoneNumber } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, KycBadge, Row, Stack, SummaryCard, Text, ThemeScope } from '../../../ui';
+import { Divider, KycBadge, Row, Stack, SummaryCard, Text } from '../../../ui';
 import type { Subscriber } from '../../subscribers/queries';
 
 export function NameComparison({ holder }: { holder: Subscriber }) {
@@ -27,11 +27,9 @@ export function NameComparison({ holder }: { holder: Subscriber }) {
               </Text>
               <Text variant="title">{matchCandidate.name}</Text>
             </Stack>
-            <ThemeScope scheme="light">
-              <Row>
-                <KycBadge state={matchCandidate.kycState} />
-              </Row>
-            </ThemeScope>
+            <Row>
+              <KycBadge state={matchCandidate.kycState} />
+            </Row>
           </Stack>
         </>
       )}

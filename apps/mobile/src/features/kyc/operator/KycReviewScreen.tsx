@@ -22,7 +22,7 @@ export function KycReviewScreen() {
     <QueryScreen
       title={t('kyc.review.title')}
       query={query}
-      skeleton={['card', 'card', 'details']}
+      skeleton={['notice', 'heading', 'summary', 'details']}
       footer={(review) =>
         review.reviewedAt === null && <KycReviewActions key={review.id} review={review} />
       }

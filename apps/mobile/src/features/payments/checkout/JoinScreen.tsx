@@ -28,7 +28,7 @@ export function JoinScreen() {
     <QueryScreen
       query={query}
       title={t('payments.join.title')}
-      skeleton={['summary', 'details', 'rows']}
+      skeleton={['summary', 'details', 'options']}
     >
       {({ refusal, holds }) => (
         <>

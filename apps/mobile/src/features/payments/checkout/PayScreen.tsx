@@ -28,7 +28,7 @@ export function PayScreen() {
     <QueryScreen
       query={query}
       title={t('payments.pay.title')}
-      skeleton={['summary', 'details', 'rows']}
+      skeleton={['summary', 'details', 'options']}
     >
       {(loadedQuote) => <NothingPayable quote={loadedQuote} />}
     </QueryScreen>

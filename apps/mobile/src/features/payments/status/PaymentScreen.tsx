@@ -35,7 +35,7 @@ export function PaymentScreen() {
     <QueryBoundary
       query={query}
       title={t('payments.title')}
-      skeleton={['card', 'details', 'field']}
+      skeleton={['status', 'details', 'field']}
     >
       {renderView}
     </QueryBoundary>

@@ -21,7 +21,7 @@ export function RequestReviewScreen() {
     <QueryScreen
       title={type ? t(`ui.serviceRequestType.${type}`) : t('serviceRequests.title')}
       query={query}
-      skeleton={['summary', 'rows', 'details']}
+      skeleton={['summary', 'notice', 'timeline']}
       footer={(request) => request.closedAt === null && <RequestDecision request={request} />}
     >
       {(request) => (
