@@ -173,7 +173,10 @@ test('draw among 50 tickets', async ({ server, openApp }) => {
 
   await closeAuction(server, auction);
   await page.getByText(t('auctionRoom.result.drawing')).waitFor();
-  await saveScreenshot(app, 'auction-result', 'spinning', { isViewportOnly: true });
+  await saveScreenshot(app, 'auction-result', 'spinning', {
+    isViewportOnly: true,
+    isTransient: true,
+  });
   await page.getByText(t('auctionRoom.draw.verdict.verified')).waitFor();
   await saveScreenshot(app, 'auction-result', 'wheel-50');
 });

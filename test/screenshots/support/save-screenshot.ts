@@ -11,6 +11,8 @@ const MAXIMUM_RESIZE_COUNT = 4;
 export interface ScreenshotOptions {
   /** Keeps the phone's height, for a stream or a list whose length adds no information. */
   isViewportOnly?: boolean;
+  /** Captures at once, because the state ends before the screen settles. */
+  isTransient?: boolean;
   /** Matches the texts that may end in an ellipsis, such as a long name. */
   truncatedText?: RegExp;
 }
@@ -44,13 +46,13 @@ export async function saveScreenshot(
   app: AppWindow,
   screen: string,
   state: string,
-  { isViewportOnly = false, truncatedText }: ScreenshotOptions = {},
+  { isViewportOnly = false, isTransient = false, truncatedText }: ScreenshotOptions = {},
 ): Promise<void> {
   const { page, language } = app;
   const path = `screenshots/${screen}.${state}.${language}.png`;
   const phoneViewport = page.viewportSize();
 
-  await waitUntilSettled(app);
+  if (!isTransient) await waitUntilSettled(app);
   if (!isViewportOnly) await fitViewportToContent(app);
   await page.screenshot({ path, animations: 'disabled' });
   expect.soft(await findTextDefects(page, truncatedText), path).toEqual([]);

@@ -44,7 +44,7 @@ export { EmptyState, type EmptyStateProps } from './feedback/EmptyState';
 export { ErrorNotice } from './feedback/ErrorNotice';
 export { Notice } from './feedback/Notice';
 export { OfflineBanner } from './feedback/OfflineBanner';
-export { Skeleton } from './feedback/Skeleton';
+export { Skeleton, type SkeletonShape } from './feedback/Skeleton';
 export { SuccessView } from './feedback/SuccessView';
 export { ToastProvider, useToast } from './feedback/Toast';
 

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useState } from 'react';
 
 import { LiveRoom } from './live/LiveRoom';
@@ -27,5 +29,12 @@ function AuctionRoom({ snapshot, query }: RoomContentProps) {
 }
 
 export function AuctionRoomScreen() {
-  return <RoomBoundary Content={AuctionRoom} />;
+  const { t } = useTranslation();
+  return (
+    <RoomBoundary
+      title={t('auctionRoom.title')}
+      skeleton={['summary', 'rows']}
+      Content={AuctionRoom}
+    />
+  );
 }

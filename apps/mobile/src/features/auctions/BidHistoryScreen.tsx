@@ -35,5 +35,6 @@ function BidHistory({ snapshot }: RoomContentProps) {
 }
 
 export function BidHistoryScreen() {
-  return <RoomBoundary Content={BidHistory} />;
+  const { t } = useTranslation();
+  return <RoomBoundary title={t('auctionRoom.history')} skeleton={['rows']} Content={BidHistory} />;
 }

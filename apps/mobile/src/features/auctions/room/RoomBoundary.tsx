@@ -3,7 +3,14 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../../api';
-import { BlockedState, QueryBoundary, Screen, ThemeScope, type QueryState } from '../../../ui';
+import {
+  BlockedState,
+  QueryBoundary,
+  Screen,
+  ThemeScope,
+  type QueryState,
+  type SkeletonShape,
+} from '../../../ui';
 import { useAuction, type Auction } from '../queries';
 
 export interface RoomContentProps {
@@ -11,8 +18,14 @@ export interface RoomContentProps {
   query: QueryState<Auction>;
 }
 
+interface RoomBoundaryProps {
+  title: string;
+  skeleton: readonly SkeletonShape[];
+  Content: ComponentType<RoomContentProps>;
+}
+
 /** Loads the route's auction, and renders `Content` in the dark scheme once it has a snapshot. */
-export function RoomBoundary({ Content }: { Content: ComponentType<RoomContentProps> }) {
+export function RoomBoundary({ title, skeleton, Content }: RoomBoundaryProps) {
   const { t } = useTranslation();
   const { auctionId } = useLocalSearchParams<{ auctionId: string }>();
   const query = useAuction(auctionId);
@@ -20,7 +33,7 @@ export function RoomBoundary({ Content }: { Content: ComponentType<RoomContentPr
   return (
     <ThemeScope scheme="dark">
       {hasErrorCode(query.error, 'NOT_FOUND') ? (
-        <Screen title={t('auctionRoom.title')}>
+        <Screen title={title}>
           <BlockedState
             title={t('auctionRoom.membersOnly.title')}
             message={t('auctionRoom.membersOnly.message')}
@@ -31,7 +44,7 @@ export function RoomBoundary({ Content }: { Content: ComponentType<RoomContentPr
           />
         </Screen>
       ) : (
-        <QueryBoundary query={query} title={t('auctionRoom.title')} skeleton={['summary', 'rows']}>
+        <QueryBoundary query={query} title={title} skeleton={skeleton}>
           {(snapshot) => <Content key={snapshot.id} snapshot={snapshot} query={query} />}
         </QueryBoundary>
       )}
