@@ -6,7 +6,7 @@ import {
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { readBankStatement } from '../modules/bank-credits/statement/read-bank-statement.ts';
+import { readBankStatement } from '../modules/bank-credits/statement/parse-bank-statement.ts';
 
 const SEED = 20270109;
 const byteArbitrary = fc.oneof(fc.constantFrom(...Buffer.from(',;\t\n"=-./ 019E')), fc.nat(255));

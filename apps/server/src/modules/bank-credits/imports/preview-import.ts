@@ -7,7 +7,7 @@ import { readFileBytes } from '../../files/file-storage.ts';
 import { requireOwnUpload } from '../../files/queries.ts';
 import { decideMatch, type Match } from '../matching/decide-match.ts';
 import { loadEvidence } from '../matching/load-evidence.ts';
-import { readBankStatement } from '../statement/read-bank-statement.ts';
+import { readBankStatement } from '../statement/parse-bank-statement.ts';
 import { addToImportTotals, BATCH_ROW_COUNT } from './import-totals.ts';
 import { filterNewRows, identifyRows, type IdentifiedRow } from './known-rows.ts';
 import type { StatementImportInput } from './schemas.ts';

@@ -2,7 +2,7 @@ import { buildTextFile, readFixture } from '@chit/test/spreadsheets/files.ts';
 import { parseStatementFile } from '@chit/test/spreadsheets/parse-without-worker.ts';
 import { expect, test } from 'vitest';
 
-import { readBankStatement } from './read-bank-statement.ts';
+import { parseBankStatement, readBankStatement } from './parse-bank-statement.ts';
 
 const EXPECTED_CREDITS = JSON.parse(readFixture('statements/expected.json').toString());
 const FILE_WITH_INVALID_AMOUNT = buildTextFile(
@@ -36,10 +36,10 @@ test.each([
   });
 });
 
-test('reads every field of a credit', async () => {
+test('parseBankStatement resolves to credits with every field', async () => {
   const bytes = new Uint8Array(readFixture('statements/icici-single-amount.xlsx'));
 
-  const { credits } = await readBankStatement(bytes);
+  const credits = await parseBankStatement(bytes);
 
   expect(credits).toEqual([
     {
@@ -55,7 +55,14 @@ test('reads every field of a credit', async () => {
   ]);
 });
 
-test('returns unreadable rows together with the credits', async () => {
+test('parseBankStatement rejects a file that has an unreadable row', async () => {
+  await expect(parseBankStatement(FILE_WITH_INVALID_AMOUNT)).rejects.toMatchObject({
+    code: 'CELL_AMOUNT_INVALID',
+    details: { rowNumber: 3, column: 'Credit', value: '1OO' },
+  });
+});
+
+test('readBankStatement returns unreadable rows together with the credits', async () => {
   const statement = await readBankStatement(FILE_WITH_INVALID_AMOUNT);
 
   expect(statement).toMatchObject({
