@@ -92,6 +92,7 @@ test('statement import and review', async ({ server, captureScreen }) => {
   });
   await captureScreen('statement-preview', 'confirm', {
     ...statement,
+    states: ['submitting'],
     interact: ({ page, t }) =>
       page.getByRole('button', { name: t('bankCredits.preview.action') }).click(),
   });
@@ -104,6 +105,8 @@ test('statement import and review', async ({ server, captureScreen }) => {
   await captureScreen('statement-unreadable-rows', 'default', {
     user,
     path: `${statement.path}/unreadable-rows`,
+    variants: 'narrow',
+    states: ['loading', 'error', 'offline'],
   });
   await captureScreen('statement-import', 'default', {
     ...picker,
@@ -119,6 +122,7 @@ test('statement import and review', async ({ server, captureScreen }) => {
   await captureScreen('bank-credits', 'assign', {
     ...list,
     variants: 'narrow',
+    states: ['submitting'],
     interact: ({ page, t }) =>
       page
         .getByRole('button', { name: `${t('bankCredits.assign.action')}:` })
@@ -130,6 +134,7 @@ test('statement import and review', async ({ server, captureScreen }) => {
     user,
     path: `/operator/bank-credits/${credit.id}`,
     variants: 'narrow',
+    states: ['loading', 'error', 'offline'],
     async interact({ page, t }) {
       await page.getByLabel(t('operatorPayments.counter.search')).fill('SV-12');
       await page.getByText('SV-12 ·').first().waitFor();

@@ -57,12 +57,20 @@ test('operators', async ({ server, captureScreen }) => {
   })) {
     await captureScreen('operator-operators', state, {
       ...screen,
+      states: state === 'add' ? ['submitting'] : [],
       async interact(app) {
         await pressButton(app, 'operators.add.title');
         await app.page.getByLabel(app.t('operators.add.phone')).fill(phone);
       },
     });
   }
+  await captureScreen('operator-operators', 'invalid', {
+    ...screen,
+    async interact(app) {
+      await pressButton(app, 'operators.add.title');
+      await pressButton(app, 'ui.actions.add');
+    },
+  });
   await captureScreen('operator-operators', 'remove', {
     ...screen,
     interact: (app) => pressButton(app, 'operators.remove.title', { name: 'Meena Krishnan' }),
@@ -93,6 +101,13 @@ test('branches', async ({ server, captureScreen }) => {
     ...editor,
     simulation: { location: 'denied' },
     interact: (app) => pressButton(app, 'branches.location.usePhone'),
+  });
+  await captureScreen('operator-branch-editor', 'submitting', {
+    ...editor,
+    async interact(app) {
+      await app.network.holdRequests('PUT');
+      await pressButton(app, 'ui.actions.save');
+    },
   });
   await captureScreen('operator-branch-editor', 'invalid', {
     user,

@@ -9,6 +9,10 @@ import { test } from './support/fixtures.ts';
 
 const MAIN_STATE = { variants: 'narrow', states: ['loading', 'error', 'offline'] };
 
+function openRemovalSheet({ page, t }) {
+  return page.getByRole('button', { name: t('ui.actions.remove') }).click();
+}
+
 test('defaulters and removal', async ({ server, captureScreen }) => {
   const user = await getDefaultOperator(server);
   const list = { user, path: '/operator/defaulters' };
@@ -34,6 +38,7 @@ test('defaulters and removal', async ({ server, captureScreen }) => {
   await captureScreen('defaulter', 'default', { ...screen, ...MAIN_STATE });
   await captureScreen('defaulter', 'confirm-notice', {
     ...screen,
+    states: ['submitting'],
     interact: ({ page, t }) =>
       page.getByRole('button', { name: t('defaulters.notice.send') }).click(),
   });
@@ -42,8 +47,23 @@ test('defaulters and removal', async ({ server, captureScreen }) => {
   await captureScreen('defaulter', 'confirm-removal', {
     ...screen,
     variants: 'narrow',
-    interact: ({ page, t }) => page.getByRole('button', { name: t('ui.actions.remove') }).click(),
+    interact: openRemovalSheet,
   });
-  await user.api.post(`${screen.path}/removal`, { feePaise: 2_000_00 });
+  await captureScreen('defaulter', 'invalid', {
+    ...screen,
+    async interact({ page, t }) {
+      await openRemovalSheet({ page, t });
+      await page.getByLabel(t('refunds.removalFee')).fill('90,000');
+      await page.getByTestId('confirm-sheet-button').click();
+    },
+  });
+  await captureScreen('defaulter', 'already-handled', {
+    ...screen,
+    async interact({ page, t }) {
+      await openRemovalSheet({ page, t });
+      await user.api.post(`${screen.path}/removal`, { feePaise: 2_000_00 });
+      await page.getByText(t('errors.ALREADY_HANDLED')).waitFor();
+    },
+  });
   await captureScreen('defaulter', 'removed', screen);
 });

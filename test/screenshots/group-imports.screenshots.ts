@@ -44,6 +44,12 @@ async function chooseSheet(app, content: string, buttonKey = 'groupImports.sheet
   await (await chooser).setFiles(file);
 }
 
+async function openPreview(app) {
+  await enterTerms(app);
+  await chooseSheet(app, VALID_SHEET);
+  await app.page.getByText(app.t('groupImports.preview.ready')).waitFor();
+}
+
 test('group import', async ({ server, captureScreen, openApp }) => {
   await setUpCompany(server);
   const options = { user: await getDefaultOperator(server), path: '/operator/group-import' };
@@ -56,10 +62,15 @@ test('group import', async ({ server, captureScreen, openApp }) => {
   await captureScreen('group-import', 'preview', {
     ...options,
     variants: 'narrow',
+    states: ['offline'],
+    interact: openPreview,
+  });
+  await captureScreen('group-import', 'confirm', {
+    ...options,
+    states: ['submitting'],
     async interact(app) {
-      await enterTerms(app);
-      await chooseSheet(app, VALID_SHEET);
-      await app.page.getByText(app.t('groupImports.preview.ready')).waitFor();
+      await openPreview(app);
+      await pressButton(app, 'groupImports.preview.action');
     },
   });
 
@@ -76,7 +87,6 @@ test('group import', async ({ server, captureScreen, openApp }) => {
   await saveScreenshot(app, 'group-import', 'problems');
   await chooseSheet(app, VALID_SHEET, 'groupImports.sheet.chooseAgain');
   await pressButton(app, 'groupImports.preview.action');
-  await saveScreenshot(app, 'group-import', 'confirm');
   await page.getByTestId('confirm-sheet-button').click();
   await page.getByText(t('groupImports.done.message')).waitFor();
   await saveScreenshot(app, 'group-import', 'success');
@@ -98,10 +108,15 @@ test('imported holders', async ({ server, captureScreen, openApp }) => {
     user,
     path: `/operator/subscribers/${relative.userId}`,
   });
+  await captureScreen('match-holder', 'confirm', {
+    user,
+    path,
+    states: ['submitting'],
+    interact: (app) => pressButton(app, 'groupImports.match.action'),
+  });
 
   const app = await openApp({ user, path });
   await pressButton(app, 'groupImports.match.action');
-  await saveScreenshot(app, 'match-holder', 'confirm');
   await app.page.getByTestId('confirm-sheet-button').click();
   await app.page.getByText(app.t('groupImports.match.done'), { exact: true }).waitFor();
   await saveScreenshot(app, 'match-holder', 'success');

@@ -94,6 +94,15 @@ test('group list and editor', async ({ server, captureScreen }) => {
     path: `/operator/groups/${draft.id}/edit`,
     ...MAIN_STATE,
   });
+  await captureScreen('operator-group-editor', 'submitting', {
+    user,
+    path: `/operator/groups/${draft.id}/edit`,
+    isViewportOnly: true,
+    async interact(app) {
+      await app.network.holdRequests('PUT');
+      await createPress('ui.actions.save')(app);
+    },
+  });
   await captureScreen('operator-group-editor', 'frozen', {
     user,
     path: `/operator/groups/${openGroup.id}/edit`,
@@ -113,8 +122,18 @@ test('group before it starts', async ({ server, captureScreen }) => {
   await uploadGroupCertificate(server, draft.id, 'PSO');
   await captureScreen('operator-group', 'confirm-open', {
     ...draftScene,
+    states: ['submitting'],
     isViewportOnly: true,
     interact: createPress('groups.transitions.open.action'),
+  });
+  await captureScreen('operator-group', 'already-handled', {
+    ...draftScene,
+    isViewportOnly: true,
+    async interact(app) {
+      await createPress('groups.transitions.open.action')(app);
+      await user.api.post(`${draftScene.path}/open`);
+      await app.page.getByText(app.t('errors.ALREADY_HANDLED')).waitFor();
+    },
   });
 
   const openGroup = await createOpenGroup(server, { memberCount: 20 });
@@ -142,6 +161,11 @@ test('running group, roster and ticket', async ({ server, captureScreen }) => {
     user,
     path: `/operator/groups/${group.id}/roster`,
     ...MAIN_STATE,
+  });
+  await captureScreen('operator-roster', 'empty', {
+    user,
+    path: `/operator/groups/${group.id}/roster`,
+    interact: ({ page }) => page.getByRole('searchbox').fill('Zubair'),
   });
 
   const scene = { user, path: `/operator/memberships/${group.members[1].membershipId}` };

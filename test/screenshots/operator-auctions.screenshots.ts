@@ -12,6 +12,7 @@ import { createRunningGroup } from '../factories/running-groups.ts';
 import { getDefaultOperator } from '../factories/users.ts';
 import { test } from './support/fixtures.ts';
 
+const QUERY_STATES = ['loading', 'error', 'offline'];
 const SUVARNA = { code: 'SV-12', memberCount: 50, vacantCount: 42 };
 const VYAPAR = {
   planName: 'Vyapar',
@@ -81,7 +82,7 @@ test('auction monitor', async ({ server, captureScreen }) => {
   await captureScreen('auction-monitor', 'default', {
     ...scene,
     variants: 'all',
-    states: ['loading', 'error', 'offline'],
+    states: QUERY_STATES,
   });
   for (const tab of ['unscheduled', 'closed']) {
     await captureScreen('auction-monitor', tab, {
@@ -117,7 +118,7 @@ test('auction calendar and scheduler', async ({ server, captureScreen }) => {
     await scheduleAuction(server, group, start);
   }
   const calendar = { user, path: `/operator/groups/${group.id}/schedule`, variants: 'narrow' };
-  await captureScreen('auction-calendar', 'default', { ...calendar, states: ['loading'] });
+  await captureScreen('auction-calendar', 'default', { ...calendar, states: QUERY_STATES });
   await captureScreen('auction-calendar', 'results', {
     ...calendar,
     interact: selectTab('calendar.tabs.settled'),
@@ -125,7 +126,11 @@ test('auction calendar and scheduler', async ({ server, captureScreen }) => {
 
   const vyapar = await createRunningGroup(server, { ...VYAPAR, pastMonths: [{}] });
   const scheduler = { user, path: `/operator/groups/${vyapar.id}/new-auctions` };
-  await captureScreen('auction-scheduler', 'default', { ...scheduler, variants: 'narrow' });
+  await captureScreen('auction-scheduler', 'default', {
+    ...scheduler,
+    variants: 'narrow',
+    states: QUERY_STATES,
+  });
   await captureScreen('auction-scheduler', 'invalid', {
     ...scheduler,
     async interact(app) {
@@ -138,9 +143,18 @@ test('auction calendar and scheduler', async ({ server, captureScreen }) => {
   await captureScreen('auction-scheduler', 'confirm', {
     ...scheduler,
     variants: 'narrow',
+    states: ['submitting'],
     async interact(app) {
       await app.page.getByText(app.t('operatorAuctions.scheduler.allMonthsHint')).click();
       await pressContinue(app);
+    },
+  });
+  await captureScreen('auction-scheduler', 'already-handled', {
+    ...scheduler,
+    async interact(app) {
+      await pressContinue(app);
+      await scheduleAuction(server, vyapar);
+      await app.page.getByText(app.t('errors.ALREADY_HANDLED')).waitFor();
     },
   });
 });
@@ -156,9 +170,15 @@ test('rescheduling an auction', async ({ server, captureScreen }) => {
     path: `/operator/auctions/${auction.id}/reschedule`,
   };
 
-  await captureScreen('reschedule-auction', 'default', { ...scene, variants: 'narrow' });
+  await captureScreen('reschedule-auction', 'default', {
+    ...scene,
+    variants: 'narrow',
+    states: QUERY_STATES,
+  });
+  await captureScreen('reschedule-auction', 'invalid', { ...scene, interact: pressContinue });
   await captureScreen('reschedule-auction', 'confirm', {
     ...scene,
+    states: ['submitting'],
     async interact(app) {
       await app.page.getByText(app.t('operatorAuctions.reschedule.reasons.network')).click();
       await pressContinue(app);
@@ -175,10 +195,15 @@ test('advance bid on written authority', async ({ server, captureScreen }) => {
     path: `/operator/auctions/${auction.id}/advance-bid`,
   };
 
-  await captureScreen('authorized-bid', 'default', { ...scene, variants: 'narrow' });
+  await captureScreen('authorized-bid', 'default', {
+    ...scene,
+    variants: 'narrow',
+    states: QUERY_STATES,
+  });
   await captureScreen('authorized-bid', 'invalid', { ...scene, interact: pressContinue });
   await captureScreen('authorized-bid', 'confirm', {
     ...scene,
+    states: ['submitting'],
     async interact(app) {
       const { page, t } = app;
       await page.getByText(t('ui.actions.choose'), { exact: true }).click();

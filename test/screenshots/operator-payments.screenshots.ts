@@ -44,6 +44,7 @@ test('payment queue', async ({ server, captureScreen }) => {
   await captureScreen('operator-payment', 'different-amount', {
     ...screen,
     variants: 'narrow',
+    states: ['submitting'],
     async interact({ page, t }) {
       await page.getByRole('button', { name: t('operatorPayments.confirm.action') }).click();
       await page.getByLabel(t('operatorPayments.form.amount')).fill('8,000');
@@ -103,6 +104,12 @@ test('counter', async ({ server, captureScreen }) => {
       await page.getByLabel(t('operatorPayments.form.chequeNumber')).fill('4512');
       await page.getByRole('button', { name: t('operatorPayments.counter.title') }).click();
     },
+  });
+  await captureScreen('record-payment', 'confirm', {
+    ...screen,
+    states: ['submitting'],
+    interact: ({ page, t }) =>
+      page.getByRole('button', { name: t('operatorPayments.counter.title') }).click(),
   });
   await captureScreen('record-payment', 'cash-limit', {
     ...screen,

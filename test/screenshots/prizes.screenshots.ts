@@ -19,6 +19,11 @@ function selectSuretyType({ page, t }, type) {
   return page.getByRole('radio', { name: t(`ui.suretyType.${type}`) }).click();
 }
 
+async function openPayoutSheet({ page, t }) {
+  await page.getByRole('button', { name: t('prizes.payout.record') }).click();
+  await page.getByLabel(t('payments.fields.bankReference')).fill('HDFCN27018004512');
+}
+
 test('surety and prize of a subscriber', async ({ server, captureScreen }) => {
   const { winner: user } = await createGroupWithWinner(server, { code: 'SV-12' });
   await createGroupWithDues(server, { code: 'VY-04', subscribers: [user] });
@@ -85,6 +90,11 @@ test('prize queue and payout', async ({ server, captureScreen }) => {
     chitValuePaise: 10_00_000_00,
   });
   await captureScreen('prize', 'surety-needed', getScreen(winner.membershipId));
+  await captureScreen('surety-entry', 'default', {
+    user,
+    path: `/operator/prizes/${winner.membershipId}/surety`,
+    ...MAIN_STATE,
+  });
   await createSubmittedSurety(server, winner);
   advanceDays(server, 3);
   const foremanWin = await settleNextMonth(server, group.id, {
@@ -104,10 +114,17 @@ test('prize queue and payout', async ({ server, captureScreen }) => {
   await captureScreen('prize', 'record-payout', {
     ...payable,
     variants: 'narrow',
-    interact: ({ page, t }) =>
-      page.getByRole('button', { name: t('prizes.payout.record') }).click(),
+    states: ['submitting'],
+    interact: openPayoutSheet,
   });
-  await createPayout(server, lateWinner.membershipId);
+  await captureScreen('prize', 'already-handled', {
+    ...payable,
+    async interact(app) {
+      await openPayoutSheet(app);
+      await createPayout(server, lateWinner.membershipId);
+      await app.page.getByText(app.t('errors.ALREADY_HANDLED')).waitFor();
+    },
+  });
   await captureScreen('prize', 'paid', payable);
 });
 

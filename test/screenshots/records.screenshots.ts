@@ -44,6 +44,16 @@ test('records', async ({ server, captureScreen }) => {
       states: ['loading', 'error', 'offline'],
     });
   }
+  for (const screen of ['operator-group-accounts', 'operator-audit-log']) {
+    await captureScreen(screen, 'empty', {
+      user,
+      path: pathsByScreen[screen],
+      async interact({ page, t }) {
+        await page.getByRole('searchbox').fill('Zubair');
+        await page.getByText(t('ui.noResults.title')).waitFor();
+      },
+    });
+  }
   await captureScreen('operator-audit-log', 'date-filter', {
     user,
     path: '/operator/audit-log',
@@ -60,6 +70,13 @@ test('records', async ({ server, captureScreen }) => {
     user,
     path: '/operator/records/register',
     interact: ({ page, t }) => page.getByLabel(t('records.columns.group'), { exact: true }).click(),
+  });
+  await captureScreen('operator-export', 'invalid', {
+    ...dayBook,
+    async interact({ page, t }) {
+      await page.getByLabel(t('records.exports.toDate'), { exact: true }).fill('31122026');
+      await page.getByRole('button', { name: t('ui.actions.share') }).click();
+    },
   });
   await captureScreen('operator-export', 'submitting', {
     ...dayBook,

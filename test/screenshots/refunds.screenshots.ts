@@ -6,6 +6,12 @@ import { createSubscriber, getDefaultOperator } from '../factories/users.ts';
 import { test } from './support/fixtures.ts';
 
 const MAIN_STATE = { variants: 'narrow', states: ['loading', 'error', 'offline'] };
+const BANK_REFERENCE = 'HDFCN27009004512';
+
+async function enterBankReference({ page, t }, bankReference: string) {
+  await page.getByRole('button', { name: t('refunds.record') }).click();
+  await page.getByLabel(t('payments.fields.bankReference')).fill(bankReference);
+}
 
 test('refunds', async ({ server, captureScreen }) => {
   const user = await getDefaultOperator(server);
@@ -25,7 +31,26 @@ test('refunds', async ({ server, captureScreen }) => {
   await addMember(server, group.id);
   await captureScreen('refund-queue', 'default', { ...queue, ...MAIN_STATE });
   await captureScreen('refund', 'due', { ...refund, ...MAIN_STATE });
-  await createRefund(server, member.membershipId);
+  await captureScreen('refund', 'confirm', {
+    ...refund,
+    states: ['submitting'],
+    interact: (app) => enterBankReference(app, BANK_REFERENCE),
+  });
+  await captureScreen('refund', 'invalid', {
+    ...refund,
+    async interact(app) {
+      await enterBankReference(app, '45');
+      await app.page.getByTestId('confirm-sheet-button').click();
+    },
+  });
+  await captureScreen('refund', 'already-handled', {
+    ...refund,
+    async interact(app) {
+      await enterBankReference(app, BANK_REFERENCE);
+      await createRefund(server, member.membershipId);
+      await app.page.getByText(app.t('errors.ALREADY_HANDLED')).waitFor();
+    },
+  });
   await captureScreen('refund', 'paid', refund);
   await captureScreen('chit-refund', 'paid', chit);
 });

@@ -51,5 +51,10 @@ test('subscribers', async ({ server, captureScreen }) => {
     user,
     path: `${path}/${subscriber.userId}/payments`,
     variants: 'narrow',
+    states,
+  });
+  await captureScreen('subscriber-payments', 'empty', {
+    user,
+    path: `${path}/${importedUser.userId}/payments`,
   });
 });

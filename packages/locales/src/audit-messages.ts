@@ -28,6 +28,10 @@ export function listAuditActions(topic: AuditTopic): AuditAction[] {
   );
 }
 
+export function findAuditTopic(action: string): AuditTopic | undefined {
+  return AUDIT_TOPICS.find((topic) => listAuditActions(topic).some((name) => name === action));
+}
+
 /** A phone whose catalog is older than the server's shows the action's name. */
 export function describeAuditEntry(t: Translator, entry: { action: string; parameters: unknown }) {
   const action = entry.action as AuditAction;

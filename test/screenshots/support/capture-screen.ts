@@ -40,6 +40,15 @@ const GENERIC_STATES = {
       await app.network.setOffline(true);
     },
   }),
+  /** Requires a scene whose `interact` opens a confirmation sheet with valid input. */
+  submitting: (scene: Scene): Scene => ({
+    ...scene,
+    async interact(app) {
+      await scene.interact?.(app);
+      await app.network.holdRequests('POST');
+      await app.page.getByTestId('confirm-sheet-button').click();
+    },
+  }),
 };
 
 /** Launches the app once for each variant and generic state, and saves a screenshot of each. */

@@ -51,6 +51,7 @@ export { ToastProvider, useToast } from './feedback/Toast';
 export * from './forms/ChoiceFields';
 export { CodeField } from './forms/CodeField';
 export { FieldLayout, type FieldProps } from './forms/FieldLayout';
+export { FieldSection } from './forms/FieldSection';
 export { FocusTarget } from './forms/FocusTarget';
 export * from './forms/FormattedFields';
 export {
@@ -88,6 +89,7 @@ export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { ReasonSheet } from './sheets/ReasonSheet';
 export { Select } from './sheets/Select';
 export { Sheet } from './sheets/Sheet';
+export { useConflictDetection } from './sheets/use-conflict-detection';
 
 export { type ColorName, type Tone } from './theme/colors';
 export { loadLanguageFonts } from './theme/fonts';

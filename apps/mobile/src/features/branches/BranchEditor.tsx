@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen, TextField, useFormExit } from '../../ui';
+import { EditorScreen, FieldSection, TextField, useFormExit } from '../../ui';
 import { CoordinatesField } from './CoordinatesField';
 import { useCreateBranch, useUpdateBranch, type Branch } from './queries';
 import { useBranchForm } from './use-branch-form';
@@ -27,16 +27,30 @@ export function BranchEditor({ branch }: { branch?: Branch }) {
       command={branch ? updateBranch : createBranch}
       onSave={saveBranch}
     >
-      <TextField control={control} name="name" label={t('branches.name')} autoCapitalize="words" />
-      <TextField control={control} name="city" label={t('branches.city')} autoCapitalize="words" />
-      <TextField control={control} name="address" label={t('branches.address')} multiline />
-      <TextField
-        control={control}
-        name="hours"
-        label={t('branches.hours')}
-        hint={t('branches.hoursHint')}
-      />
-      <CoordinatesField form={form} />
+      <FieldSection title={t('branches.sections.details')}>
+        <TextField
+          control={control}
+          name="name"
+          label={t('branches.name')}
+          autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="hours"
+          label={t('branches.hours')}
+          hint={t('branches.hoursHint')}
+        />
+      </FieldSection>
+      <FieldSection title={t('branches.sections.location')}>
+        <TextField control={control} name="address" label={t('branches.address')} multiline />
+        <TextField
+          control={control}
+          name="city"
+          label={t('branches.city')}
+          autoCapitalize="words"
+        />
+        <CoordinatesField form={form} />
+      </FieldSection>
       {discardSheet}
     </EditorScreen>
   );

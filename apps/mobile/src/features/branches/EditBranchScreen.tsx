@@ -15,7 +15,7 @@ export function EditBranchScreen() {
     <QueryBoundary
       query={query}
       title={t('branches.editBranch')}
-      skeleton={['field', 'field', 'field', 'field']}
+      skeleton={['heading', 'fieldCard', 'heading', 'fieldCard']}
     >
       {({ items }) => {
         const branch = items.find(({ id }) => id === branchId);

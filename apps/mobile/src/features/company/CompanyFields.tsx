@@ -1,19 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField, Card, Notice, PercentField, PhoneField, Section, TextField } from '../../ui';
+import { AmountField, FieldSection, Notice, PercentField, PhoneField, TextField } from '../../ui';
 import type { CompanyForm } from './use-company-form';
 
 type FieldsProps = Pick<CompanyForm, 'control'>;
-
-function FieldSection({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <Section title={title}>
-      <Card gap="lg">{children}</Card>
-    </Section>
-  );
-}
 
 export function IdentityFields({ control }: FieldsProps) {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ export function CompanyScreen() {
     <QueryBoundary
       query={query}
       title={t('company.title')}
-      skeleton={['heading', 'field', 'field', 'field', 'heading', 'field']}
+      skeleton={['heading', 'fieldCard', 'heading', 'fieldCard']}
     >
       {({ settings }) => <CompanyEditor settings={settings} />}
     </QueryBoundary>

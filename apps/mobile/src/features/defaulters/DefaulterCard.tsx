@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardFooter, Chip, PaymentStateChip, Row, Stack, Touchable } from '../../ui';
+import { Card, Chip, Divider, Icon, PaymentStateChip, Row, Stack, Text, Touchable } from '../../ui';
 import { TicketAmountHeading } from '../payouts/TicketAmountHeading';
 import type { ListedDefaulter } from './queries';
 import { ReminderButtons } from './ReminderButtons';
@@ -11,7 +12,7 @@ export function DefaulterCard({ defaulter }: { defaulter: ListedDefaulter }) {
   const { membershipId, groupCode, status, ageDays } = defaulter;
 
   return (
-    <Card>
+    <Card gap="sm">
       <Touchable onPress={() => router.push(`/operator/defaulters/${membershipId}`)}>
         <Stack gap="sm">
           <TicketAmountHeading
@@ -19,14 +20,24 @@ export function DefaulterCard({ defaulter }: { defaulter: ListedDefaulter }) {
             amountPaise={defaulter.overduePaise}
             caption={`${groupCode} · ${t(`ui.membershipStatus.${status}`)}`}
           />
-          <Row wrap gap="xs">
-            <Chip tone="danger" label={t('defaulters.age', { ageDays })} />
-            {defaulter.pendingPaymentId !== null && <PaymentStateChip state="Pending" />}
+          <Row>
+            <Row flex wrap gap="xs">
+              <Chip tone="danger" label={t('defaulters.age', { ageDays })} />
+              {defaulter.pendingPaymentId !== null && <PaymentStateChip state="Pending" />}
+            </Row>
+            <Icon icon={ChevronRight} color="textMuted" />
           </Row>
-          <CardFooter text={t(`defaulters.stage.${defaulter.stage}`)} />
         </Stack>
       </Touchable>
-      <ReminderButtons defaulter={defaulter} />
+      <Divider dashed />
+      <Row>
+        <Stack flex>
+          <Text variant="caption" color={defaulter.stage === 'Removable' ? 'danger' : 'textMuted'}>
+            {t(`defaulters.stage.${defaulter.stage}`)}
+          </Text>
+        </Stack>
+        <ReminderButtons defaulter={defaulter} iconsOnly />
+      </Row>
     </Card>
   );
 }

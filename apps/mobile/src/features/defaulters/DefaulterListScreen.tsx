@@ -28,6 +28,7 @@ export function DefaulterListScreen() {
     <ListScreen
       title={t('defaulters.title')}
       query={query}
+      skeleton={['ticket', 'ticket', 'ticket']}
       header={
         <>
           <ArrearsSummary branchId={branchId} />

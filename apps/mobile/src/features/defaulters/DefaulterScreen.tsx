@@ -52,7 +52,7 @@ export function DefaulterScreen() {
       title={t('defaulters.arrears')}
       subtitle={query.data && t('chits.groupTicket', query.data)}
       query={query}
-      skeleton={['summary', 'rows', 'details']}
+      skeleton={['summary', 'row', 'notice', 'timeline']}
       footer={renderFooter}
     >
       {(defaulter) => (

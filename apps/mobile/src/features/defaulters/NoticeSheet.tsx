@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, Notice, useToast } from '../../ui';
+import { ConfirmSheet, Notice, useConflictDetection, useToast } from '../../ui';
 import { useSendRemovalNotice, type Defaulter } from './queries';
 
 export function NoticeSheet({ defaulter, onClose }: { defaulter: Defaulter; onClose: () => void }) {
@@ -8,6 +8,7 @@ export function NoticeSheet({ defaulter, onClose }: { defaulter: Defaulter; onCl
   const toast = useToast();
   const command = useSendRemovalNotice();
   const { membershipId, overduePaise } = defaulter;
+  useConflictDetection(defaulter.stage, command, onClose);
 
   function reportSuccess() {
     onClose();

@@ -4,8 +4,13 @@ import { describeRemovalNotice } from '../chits/describe-chit';
 import { ContactButtons } from '../subscribers/ContactButtons';
 import type { Defaulter, ListedDefaulter } from './queries';
 
+interface ReminderButtonsProps {
+  defaulter: Defaulter | ListedDefaulter;
+  iconsOnly?: boolean;
+}
+
 /** Call and WhatsApp. The message is in her language, and repeats a running notice. */
-export function ReminderButtons({ defaulter }: { defaulter: Defaulter | ListedDefaulter }) {
+export function ReminderButtons({ defaulter, iconsOnly }: ReminderButtonsProps) {
   const { i18n } = useTranslation();
   const t = i18n.getFixedT(defaulter.language);
   const { userName, groupCode, ticketNumber, overduePaise, removalNoticeAt } = defaulter;
@@ -15,5 +20,7 @@ export function ReminderButtons({ defaulter }: { defaulter: Defaulter | ListedDe
   if (defaulter.stage === 'NoticeRunning' && removalNoticeAt !== null) {
     sentences.push(describeRemovalNotice(t, removalNoticeAt));
   }
-  return <ContactButtons phone={defaulter.phone} message={sentences.join(' ')} />;
+  return (
+    <ContactButtons phone={defaulter.phone} message={sentences.join(' ')} iconsOnly={iconsOnly} />
+  );
 }

@@ -8,6 +8,7 @@ import {
   ConfirmSheet,
   DetailRow,
   formatAmountInput,
+  useConflictDetection,
   useToast,
   useValidatedForm,
 } from '../../ui';
@@ -31,6 +32,7 @@ export function RemovalSheet({
   );
   const requestedFeePaise = parseRupees(useWatch({ control, name: 'feePaise' })) ?? maxPaise;
   const { refundPaise } = calculateRemovalRefund({ ...defaulter, requestedFeePaise });
+  useConflictDetection(defaulter.stage, command, onClose);
 
   function reportSuccess() {
     onClose();

@@ -47,6 +47,19 @@ test('removes a defaulter with a lowered fee, and her ticket is offered as vacan
   );
 });
 
+test('closes the notice sheet when another operator sends the notice first', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDefaulter(server);
+  const otherOperator = await createOperator(server);
+  await renderDefaulter(server, member);
+  await pressButton(t('defaulters.notice.send'));
+
+  await otherOperator.api.post(`/operator/defaulters/${member.membershipId}/notice`);
+
+  expect(await screen.findByText(t('errors.ALREADY_HANDLED'))).toBeOnTheScreen();
+  expect(screen.queryByTestId('confirm-sheet-button')).toBeNull();
+});
+
 test("writes the WhatsApp reminder in the subscriber's language", async () => {
   const server = await startTestServer();
   const subscribers = [await createSubscriber(server, { name: 'Meena', language: 'ta' })];

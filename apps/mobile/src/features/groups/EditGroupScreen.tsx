@@ -14,7 +14,7 @@ export function EditGroupScreen() {
     <QueryBoundary
       query={query}
       title={t('groups.editGroup')}
-      skeleton={['summary', 'field', 'field', 'field']}
+      skeleton={['summary', 'heading', 'fieldCard']}
     >
       {(group) => (
         <GroupEditor plan={{ ...group, id: group.planId, name: group.planName }} group={group} />

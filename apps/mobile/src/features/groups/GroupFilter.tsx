@@ -42,7 +42,7 @@ export function GroupFilter({ group, branchId, onChange }: GroupFilterProps) {
       value={group}
       onChange={onChange}
     >
-      <SearchField label={t('ui.actions.search')} value={searchText} onChange={setSearchText} />
+      <SearchField label={t('groups.search')} value={searchText} onChange={setSearchText} />
       <ErrorNotice error={query.error} onRetry={query.refetch} />
     </Select>
   );

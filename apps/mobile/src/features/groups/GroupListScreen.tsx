@@ -49,7 +49,7 @@ export function GroupListScreen() {
       renderItem={(group) => <GroupCard group={group} />}
       header={
         <>
-          <SearchField label={t('ui.actions.search')} {...fieldProps} />
+          <SearchField label={t('groups.search')} {...fieldProps} />
           <Row wrap>
             <Select
               compact

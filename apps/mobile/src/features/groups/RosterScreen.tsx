@@ -32,7 +32,11 @@ export function RosterScreen() {
       )}
       header={
         <>
-          <SearchField label={t('ui.actions.search')} value={searchText} onChange={setSearchText} />
+          <SearchField
+            label={t('subscribers.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
           <FilterTabs
             options={filters.map((value) => ({
               value,

@@ -1,6 +1,8 @@
 import { CERTIFICATE_TYPES, formatRupees, type CertificateType } from '@chit/domain';
 import { formatDate } from '@chit/locales';
 import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +15,7 @@ import {
   RowGroup,
   Text,
 } from '../../ui';
+import { APPEARANCE_BY_STATE } from '../payments/payment-appearance';
 import { CertificateList } from './CertificateList';
 import { CertificateSheet } from './CertificateSheet';
 import { useIssueMembershipCertificate, type Ticket } from './queries';
@@ -40,9 +43,13 @@ interface InstalmentRowProps {
 function InstalmentRow({ instalment, isVacant }: InstalmentRowProps) {
   const { t } = useTranslation();
   const { monthNumber, dueDate, netPaise, paidPaise, state, isCancelled } = instalment;
+  const unpaidTone = state === 'Overdue' && !isVacant && !isCancelled ? 'danger' : 'neutral';
+  const isPaid = state === 'Paid' && !isCancelled;
 
   return (
     <ListRow
+      icon={isPaid ? Check : CalendarClock}
+      tone={isPaid ? 'success' : unpaidTone}
       title={formatRupees(netPaise)}
       subtitle={t('groups.ticket.instalment', { monthNumber, dueDate })}
       trailing={!isVacant && <InstalmentStateChip state={state} isCancelled={isCancelled} />}
@@ -67,10 +74,10 @@ export function TicketPayments({ ticket }: { ticket: Ticket }) {
       {ticket.payments.map(({ id, amountPaise, method, state, createdAt }) => (
         <ListRow
           key={id}
+          {...APPEARANCE_BY_STATE[state]}
           title={formatRupees(amountPaise)}
           subtitle={`${t(`ui.paymentMethod.${method}`)} · ${formatDate(createdAt, language, 'date')}`}
           trailing={<PaymentStateChip state={state} />}
-          chevron
           onPress={() => router.push(`/operator/payments/${id}`)}
         />
       ))}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, useToast } from '../../ui';
+import { ConfirmSheet, useConflictDetection, useToast } from '../../ui';
 import { GroupTerms } from './GroupTerms';
 import { useGroupTransition, type Group, type GroupTransition } from './queries';
 
@@ -14,6 +14,7 @@ export function TransitionSheet({ group, transition, onClose }: TransitionSheetP
   const { t } = useTranslation();
   const toast = useToast();
   const command = useGroupTransition(transition);
+  useConflictDetection(group.status, command, onClose);
 
   function reportSuccess() {
     onClose();

@@ -32,6 +32,7 @@ import {
   TIME_RULE,
   TimeField,
   useConfirmedSubmission,
+  useConflictDetection,
   useValidatedForm,
   type FormOutput,
 } from '../../ui';
@@ -47,7 +48,7 @@ const RULES = {
   reason: REASON_RULE,
 };
 
-function RescheduleForm({ auction }: { auction: Auction }) {
+function RescheduleForm({ auction, onConflict }: { auction: Auction; onConflict: () => void }) {
   const { t } = useTranslation();
   const serverClock = useServerClock();
   const currentStart = new Date(auction.startsAt);
@@ -62,6 +63,7 @@ function RescheduleForm({ auction }: { auction: Auction }) {
   const [newStart, setNewStart] = useState({ startsAt: currentStart, reason: '' });
   const command = useRescheduleAuction();
   const submission = useConfirmedSubmission(command, formState.isDirty);
+  useConflictDetection(auction.startsAt, command, onConflict);
   const isLive = auction.state === 'Live';
 
   /** The server also knows whether a Scheduled auction opened before it was rescheduled. */
@@ -161,14 +163,21 @@ export function RescheduleScreen() {
   const { t } = useTranslation();
   const { auctionId } = useLocalSearchParams<{ auctionId: string }>();
   const query = useAuction(auctionId);
+  const [formKey, setFormKey] = useState(0);
 
   return (
     <QueryBoundary
       query={query}
       title={t('operatorAuctions.reschedule.title')}
-      skeleton={['card', 'field', 'field']}
+      skeleton={['details', 'field', 'field', 'field', 'tabs']}
     >
-      {(auction) => <RescheduleForm key={auction.startsAt} auction={auction} />}
+      {(auction) => (
+        <RescheduleForm
+          key={formKey}
+          auction={auction}
+          onConflict={() => setFormKey(formKey + 1)}
+        />
+      )}
     </QueryBoundary>
   );
 }

@@ -22,6 +22,7 @@ import {
   TIME_RULE,
   TimeField,
   useConfirmedSubmission,
+  useConflictDetection,
   useValidatedForm,
   type FormOutput,
 } from '../../ui';
@@ -41,9 +42,10 @@ interface SchedulerFormProps {
   schedule: GroupSchedule;
   /** The first month that has no auction yet. */
   monthNumber: number;
+  onConflict: () => void;
 }
 
-export function SchedulerForm({ schedule, monthNumber }: SchedulerFormProps) {
+export function SchedulerForm({ schedule, monthNumber, onConflict }: SchedulerFormProps) {
   const { t } = useTranslation();
   const serverClock = useServerClock();
   const { group } = schedule;
@@ -58,6 +60,7 @@ export function SchedulerForm({ schedule, monthNumber }: SchedulerFormProps) {
   const [starts, setStarts] = useState<AuctionStart[]>([]);
   const command = useScheduleAuctions();
   const submission = useConfirmedSubmission(command, formState.isDirty);
+  useConflictDetection(monthNumber, command, onConflict);
 
   function reviewCalendar({ scope, ...first }: FormOutput<typeof RULES>) {
     const newStarts = buildAuctionCalendar(

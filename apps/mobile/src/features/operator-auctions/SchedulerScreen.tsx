@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, navigateBack, QueryBoundary, Screen } from '../../ui';
@@ -10,13 +11,21 @@ export function SchedulerScreen() {
   const { t } = useTranslation();
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const query = useGroupSchedule(groupId);
+  const [formKey, setFormKey] = useState(0);
   const title = t('operatorAuctions.scheduler.title');
 
   function renderScheduler(schedule: GroupSchedule) {
     const [monthNumber] = listUnscheduledMonths(schedule);
     if (monthNumber !== undefined) {
       // The key restarts the form when another operator schedules this month.
-      return <SchedulerForm key={monthNumber} schedule={schedule} monthNumber={monthNumber} />;
+      return (
+        <SchedulerForm
+          key={formKey}
+          schedule={schedule}
+          monthNumber={monthNumber}
+          onConflict={() => setFormKey(formKey + 1)}
+        />
+      );
     }
     return (
       <Screen title={title}>
@@ -30,7 +39,7 @@ export function SchedulerScreen() {
   }
 
   return (
-    <QueryBoundary query={query} title={title} skeleton={['rows', 'field', 'field']}>
+    <QueryBoundary query={query} title={title} skeleton={['options', 'field', 'field', 'tabs']}>
       {renderScheduler}
     </QueryBoundary>
   );

@@ -59,6 +59,19 @@ test("schedules a group's whole calendar", async () => {
   expect(await screen.findByText('Nothing to schedule')).toBeOnTheScreen();
 });
 
+test('moves on to the next month when another operator schedules this one first', async () => {
+  const { server, group, openMonitor } = await setUpGroup();
+  await openMonitor();
+  await pressText('1 running group has no auction date');
+  await pressText('SV-12 · Suvarna');
+  await screen.findByText('Only month 1');
+
+  await scheduleAuction(server, group);
+
+  expect(await screen.findByText(t('errors.ALREADY_HANDLED'))).toBeOnTheScreen();
+  expect(screen.getByText('Only month 2')).toBeOnTheScreen();
+});
+
 test('reschedules an auction with a reason', async () => {
   const { server, group, openMonitor } = await setUpGroup();
   await scheduleAuction(server, group);

@@ -65,7 +65,7 @@ export function OperatorPaymentScreen() {
       query={query}
       title={t('payments.title')}
       subtitle={query.data?.userName ?? undefined}
-      skeleton={['card', 'details', 'rows']}
+      skeleton={['status', 'details', 'row']}
       footer={renderFooter}
     >
       {(payment) => (

@@ -34,6 +34,7 @@ export function PaymentQueueScreen() {
     <ListScreen
       title={t('operatorPayments.queue.title')}
       query={query}
+      skeleton={['ticket', 'ticket', 'ticket']}
       header={
         <>
           <SearchField label={t('operatorPayments.queue.search')} {...fieldProps} />

@@ -1,9 +1,11 @@
+import { isUnconfirmed } from '@chit/domain';
 import { router } from 'expo-router';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardFooter, Chip, Row } from '../../ui';
 import { TicketAmountHeading } from '../payouts/TicketAmountHeading';
+import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
 import type { QueuedPayment } from './queries';
 
 export function QueuedPaymentCard({ payment }: { payment: QueuedPayment }) {
@@ -25,8 +27,8 @@ export function QueuedPaymentCard({ payment }: { payment: QueuedPayment }) {
         amountPaise={payment.amountPaise}
         caption={`${payment.groupCode} · ${t('payments.instant', { instant: payment.createdAt })}`}
       />
-      {(startsAt !== null || isJoining || isRefundable || isInitiated) && (
-        <Row wrap>
+      {(startsAt !== null || isJoining || isRefundable || isUnconfirmed(payment)) && (
+        <Row wrap gap="xs">
           {startsAt !== null && (
             <Chip
               tone="danger"
@@ -37,6 +39,7 @@ export function QueuedPaymentCard({ payment }: { payment: QueuedPayment }) {
           {isJoining && <Chip tone="primary" label={t('operatorPayments.queue.joining')} />}
           {isRefundable && <Chip tone="warning" label={t('operatorPayments.queue.refundable')} />}
           {isInitiated && <Chip tone="warning" label={t('payments.send.status')} />}
+          {payment.state === 'Pending' && <WaitingTimeChip since={payment.createdAt} />}
         </Row>
       )}
       <CardFooter

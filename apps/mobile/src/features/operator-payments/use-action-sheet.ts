@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../ui';
+import { useConflictDetection, useToast } from '../../ui';
 import type { OperatorPayment } from './queries';
 
 /** An action's sheet is mounted only while it is open. */
@@ -24,17 +23,8 @@ export function useActionSheet(
 ) {
   const { t } = useTranslation();
   const toast = useToast();
-  const [stateAtOpening] = useState(payment.state);
-  const isAlreadyHandled = command.isIdle && payment.state !== stateAtOpening;
   const label = t(`operatorPayments.${action}.action`);
-
-  const closeAsAlreadyHandled = useEffectEvent(() => {
-    onClose();
-    toast.showErrorMessage(t('errors.ALREADY_HANDLED'));
-  });
-  useEffect(() => {
-    if (isAlreadyHandled) closeAsAlreadyHandled();
-  }, [isAlreadyHandled]);
+  useConflictDetection(payment.state, command, onClose);
 
   return {
     path: { paymentId: payment.id },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Row, Stack, Text, TicketBadge } from '../../ui';
+import { Amount, Row, SPACING, Stack, Text, TicketBadge } from '../../ui';
 
 interface TicketAmountHeadingProps {
   ticket: { ticketNumber: number; userName: string | null };
@@ -16,7 +16,7 @@ export function TicketAmountHeading({ ticket, amountPaise, caption }: TicketAmou
     <Row gap="md">
       <TicketBadge ticketNumber={ticket.ticketNumber} />
       <Stack flex>
-        <Row justify="between" gap="xs" wrap>
+        <Row justify="between" gap="none" wrap style={{ columnGap: SPACING.md }}>
           <Text weight="semibold">{ticket.userName ?? t('payments.foreman')}</Text>
           <Amount amountPaise={amountPaise} />
         </Row>

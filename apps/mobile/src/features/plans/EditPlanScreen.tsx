@@ -14,7 +14,7 @@ export function EditPlanScreen() {
     <QueryBoundary
       query={query}
       title={t('plans.editPlan')}
-      skeleton={['field', 'field', 'field', 'summary']}
+      skeleton={['fieldCard', 'summary', 'tabs']}
     >
       {(plan) => <PlanEditor plan={plan} />}
     </QueryBoundary>

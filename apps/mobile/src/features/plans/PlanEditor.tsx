@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AmountField,
+  Card,
   EditorScreen,
   MultiChoiceField,
   Notice,
@@ -37,33 +38,35 @@ export function PlanEditor({ plan }: { plan?: Plan }) {
       command={plan ? updatePlan : createPlan}
       onSave={savePlan}
     >
-      <TextField
-        control={control}
-        name="name"
-        label={t('plans.editor.name')}
-        autoCapitalize="words"
-      />
-      {isFrozen && <Notice icon={Lock} message={t('errors.PLAN_TERMS_FROZEN')} />}
-      <AmountField
-        control={control}
-        name="chitValuePaise"
-        label={t('plans.terms.chitValue')}
-        readOnly={isFrozen}
-      />
-      <TextField
-        control={control}
-        name="memberCount"
-        label={t('plans.terms.members')}
-        hint={t('plans.editor.membersHint')}
-        inputMode="numeric"
-        readOnly={isFrozen}
-      />
-      <PercentField
-        control={control}
-        name="commissionBasisPoints"
-        label={t('plans.terms.commission')}
-        readOnly={isFrozen}
-      />
+      <Card gap="lg">
+        <TextField
+          control={control}
+          name="name"
+          label={t('plans.editor.name')}
+          autoCapitalize="words"
+        />
+        {isFrozen && <Notice icon={Lock} message={t('errors.PLAN_TERMS_FROZEN')} />}
+        <AmountField
+          control={control}
+          name="chitValuePaise"
+          label={t('plans.terms.chitValue')}
+          readOnly={isFrozen}
+        />
+        <TextField
+          control={control}
+          name="memberCount"
+          label={t('plans.terms.members')}
+          hint={t('plans.editor.membersHint')}
+          inputMode="numeric"
+          readOnly={isFrozen}
+        />
+        <PercentField
+          control={control}
+          name="commissionBasisPoints"
+          label={t('plans.terms.commission')}
+          readOnly={isFrozen}
+        />
+      </Card>
       <InstalmentPreview control={control} plan={plan} isSubmitted={formState.isSubmitted} />
       <MultiChoiceField
         control={control}

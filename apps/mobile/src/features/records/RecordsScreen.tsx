@@ -16,7 +16,7 @@ export function RecordsScreen() {
     <QueryScreen
       query={query}
       title={t('records.title')}
-      skeleton={['field', 'card', 'heading', 'rows']}
+      skeleton={['notice', 'row', 'row', 'heading', 'rows']}
     >
       {({ latestCheck }) => (
         <>

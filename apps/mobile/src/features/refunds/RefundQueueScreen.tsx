@@ -35,6 +35,7 @@ export function RefundQueueScreen() {
     <ListScreen
       title={t('refunds.title')}
       query={query}
+      skeleton={['ticket', 'ticket', 'ticket']}
       header={
         <>
           <SearchField label={t('subscribers.search')} {...fieldProps} />

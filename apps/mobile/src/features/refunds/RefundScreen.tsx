@@ -33,7 +33,7 @@ export function RefundScreen() {
       title={t('ui.ledgerEntryType.Refund')}
       subtitle={data && t('chits.groupTicket', data)}
       query={query}
-      skeleton={['summary', 'rows', 'details']}
+      skeleton={['summary', 'row', 'heading', 'details']}
       footer={() => recording.footer}
     >
       {(source) => (

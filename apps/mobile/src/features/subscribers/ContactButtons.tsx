@@ -1,48 +1,52 @@
 import { buildWhatsAppLink, formatPhoneNumber } from '@chit/domain';
-import { useMutation } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '../../device';
-import { Button, ButtonRow, Notice, Stack } from '../../ui';
+import { Button, ButtonRow, IconButton, Row, Stack } from '../../ui';
+import { useOpenLink } from '../support/use-open-link';
 
 interface ContactButtonsProps {
   /** In E.164 format. */
   phone: string;
   /** Prefills the WhatsApp chat. */
   message?: string;
+  iconsOnly?: boolean;
 }
 
-export function ContactButtons({ phone, message }: ContactButtonsProps) {
+export function ContactButtons({ phone, message, iconsOnly = false }: ContactButtonsProps) {
   const { t } = useTranslation();
-  const { links } = useDevice();
-  const openUrl = useMutation({ mutationFn: (url: string) => links.openUrl(url) });
+  const openLink = useOpenLink();
+  const failureMessage = t('subscribers.contactFailed', { phone: formatPhoneNumber(phone) });
+  const actions = [
+    {
+      icon: Phone,
+      label: t('ui.actions.call'),
+      onPress: () => openLink(`tel:${phone}`, failureMessage),
+    },
+    {
+      icon: MessageCircle,
+      label: 'WhatsApp',
+      onPress: () => openLink(buildWhatsAppLink(phone, message), failureMessage),
+    },
+  ];
 
+  if (iconsOnly) {
+    return (
+      <Row>
+        {actions.map((action) => (
+          <Stack key={action.label} background="primarySubtle" radius="pill">
+            <IconButton color="primary" {...action} />
+          </Stack>
+        ))}
+      </Row>
+    );
+  }
   return (
-    <Stack gap="sm">
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          compact
-          icon={Phone}
-          label={t('ui.actions.call')}
-          onPress={() => openUrl.mutate(`tel:${phone}`)}
-        />
-        <Button
-          variant="secondary"
-          compact
-          icon={MessageCircle}
-          label="WhatsApp"
-          onPress={() => openUrl.mutate(buildWhatsAppLink(phone, message))}
-        />
-      </ButtonRow>
-      {openUrl.isError && (
-        <Notice
-          tone="warning"
-          message={t('subscribers.contactFailed', { phone: formatPhoneNumber(phone) })}
-        />
-      )}
-    </Stack>
+    <ButtonRow>
+      {actions.map((action) => (
+        <Button key={action.label} variant="secondary" compact {...action} />
+      ))}
+    </ButtonRow>
   );
 }

@@ -3,6 +3,7 @@ import { formatRupees } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, PaymentStateChip } from '../../ui';
+import { APPEARANCE_BY_STATE } from '../payments/payment-appearance';
 import { type SubscriberPayment } from './queries';
 
 export function SubscriberPaymentRow({ payment }: { payment: SubscriberPayment }) {
@@ -11,6 +12,7 @@ export function SubscriberPaymentRow({ payment }: { payment: SubscriberPayment }
 
   return (
     <ListRow
+      {...APPEARANCE_BY_STATE[payment.state]}
       title={formatRupees(payment.amountPaise)}
       subtitle={t('subscribers.payments.summary', { groupCode, ticketNumber, createdAt })}
       trailing={<PaymentStateChip state={payment.state} />}

@@ -6,8 +6,8 @@ import {
   GroupStatusChip,
   ListRow,
   MembershipStatusChip,
-  Row,
   RowSection,
+  Text,
   TicketBadge,
 } from '../../ui';
 import type { Subscriber } from './queries';
@@ -37,17 +37,14 @@ function TicketRow({ ticket }: { ticket: Ticket }) {
       subtitle={t('subscribers.tickets.summary', { groupCode, chitValuePaise })}
       onPress={() => router.push(`/operator/memberships/${ticket.membershipId}`)}
     >
-      <Row wrap gap="xs">
-        <TicketStatusChip ticket={ticket} />
-        {amountPaise > 0 && (
-          <Chip
-            tone={isOverdue ? 'danger' : 'warning'}
-            label={t(isOverdue ? 'subscribers.tickets.overdue' : 'subscribers.tickets.due', {
-              amountPaise,
-            })}
-          />
-        )}
-      </Row>
+      {amountPaise > 0 && (
+        <Text variant="caption" weight="semibold" color={isOverdue ? 'danger' : 'warning'}>
+          {t(isOverdue ? 'subscribers.tickets.overdue' : 'subscribers.tickets.due', {
+            amountPaise,
+          })}
+        </Text>
+      )}
+      <TicketStatusChip ticket={ticket} />
     </ListRow>
   );
 }

@@ -20,6 +20,8 @@ const LINE_WIDTHS = ['62%', '48%', '70%', '54%'] as const;
 const SHAPES = {
   summary: SummaryShape,
   card: CardShape,
+  ticket: TicketShape,
+  row: RowShape,
   rows: RowsShape,
   details: DetailsShape,
   tabs: TabsShape,
@@ -30,6 +32,7 @@ const SHAPES = {
   timeline: TimelineShape,
   page: PageShape,
   options: OptionsShape,
+  fieldCard: FieldCardShape,
 };
 
 export type SkeletonShape = keyof typeof SHAPES;
@@ -96,10 +99,31 @@ function CardShape() {
   );
 }
 
-function RowsShape() {
+function TicketShape() {
+  return (
+    <Card>
+      <Row gap="md">
+        <Block width={48} height={34} />
+        <Stack flex gap="sm">
+          <Block width="70%" height={16} />
+          <Block width="54%" height={12} />
+        </Stack>
+        <Block width="20%" height={18} />
+      </Row>
+      <Block width="40%" height={26} radius="pill" />
+      <Block width="62%" />
+    </Card>
+  );
+}
+
+function RowShape() {
+  return <RowsShape rowCount={1} />;
+}
+
+function RowsShape({ rowCount = LINE_WIDTHS.length }: { rowCount?: number }) {
   return (
     <RowGroup>
-      {LINE_WIDTHS.map((width) => (
+      {LINE_WIDTHS.slice(0, rowCount).map((width) => (
         <Row key={width} gap="md" paddingX="lg" paddingY="md">
           <Block width={44} height={44} radius="md" />
           <Stack flex gap="sm">
@@ -132,6 +156,16 @@ function TabsShape() {
       <Block height={44} radius="pill" />
       <Block height={44} radius="pill" />
     </Row>
+  );
+}
+
+function FieldCardShape() {
+  return (
+    <Card gap="lg">
+      <FieldShape />
+      <FieldShape />
+      <FieldShape />
+    </Card>
   );
 }
 

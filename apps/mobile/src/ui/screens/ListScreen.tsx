@@ -35,6 +35,7 @@ interface ListScreenProps<Item> extends ScreenHeaderProps {
   getItemKey: (item: Item) => string;
   /** `cards` spaces items that are cards. `joined` draws one card around items that are rows. */
   layout?: keyof typeof SKELETONS;
+  skeleton?: readonly SkeletonShape[];
   /** Search, filters or a summary. It scrolls with the list and stays mounted in every state. */
   header?: ReactNode;
   empty: EmptyStateProps;
@@ -47,6 +48,7 @@ export function ListScreen<Item>({
   renderItem,
   getItemKey,
   layout = 'cards',
+  skeleton = SKELETONS[layout],
   header,
   empty,
   ...screenProps
@@ -95,7 +97,7 @@ export function ListScreen<Item>({
           query.data ? (
             <EmptyState {...empty} />
           ) : (
-            <QueryFallback query={query} skeleton={SKELETONS[layout]} />
+            <QueryFallback query={query} skeleton={skeleton} />
           )
         }
         ListFooterComponent={<NextPageStatus query={query} />}

@@ -5,6 +5,7 @@ export const branches = {
   newBranch: 'Add branch',
   editBranch: 'Edit branch',
   saved: 'Branch saved',
+  sections: { details: 'Name and hours', location: 'Where to find it' },
   name: 'Branch name',
   city: 'City or town',
   address: 'Address',

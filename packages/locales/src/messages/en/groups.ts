@@ -7,6 +7,7 @@ export const groups = {
   editGroup: 'Edit group',
   import: 'Import',
   status: 'Status',
+  search: 'Group code or plan',
   allStatuses: 'Any status',
   branchName: '{{branchName}} branch',
   until: 'Until {{endDate, monthYear}}',

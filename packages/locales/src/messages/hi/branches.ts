@@ -5,6 +5,7 @@ export const branches = {
   newBranch: 'शाखा जोड़ें',
   editBranch: 'शाखा में बदलाव',
   saved: 'शाखा सेव हो गई',
+  sections: { details: 'नाम और समय', location: 'कहाँ है' },
   name: 'शाखा का नाम',
   city: 'शहर या कस्बा',
   address: 'पता',

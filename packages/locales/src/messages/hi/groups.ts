@@ -7,6 +7,7 @@ export const groups = {
   editGroup: 'ग्रुप बदलें',
   import: 'इंपोर्ट',
   status: 'स्थिति',
+  search: 'ग्रुप कोड या प्लान',
   allStatuses: 'हर स्थिति',
   branchName: '{{branchName}} शाखा',
   until: '{{endDate, monthYear}} तक',

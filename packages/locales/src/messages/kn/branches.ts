@@ -5,6 +5,7 @@ export const branches = {
   newBranch: 'ಶಾಖೆ ಸೇರಿಸಿ',
   editBranch: 'ಶಾಖೆ ತಿದ್ದಿ',
   saved: 'ಶಾಖೆ ಉಳಿಸಲಾಗಿದೆ',
+  sections: { details: 'ಹೆಸರು ಮತ್ತು ಸಮಯ', location: 'ಇರುವ ಸ್ಥಳ' },
   name: 'ಶಾಖೆಯ ಹೆಸರು',
   city: 'ನಗರ ಅಥವಾ ಊರು',
   address: 'ವಿಳಾಸ',

@@ -7,6 +7,7 @@ export const groups = {
   editGroup: 'ಗುಂಪು ತಿದ್ದಿ',
   import: 'ಆಮದು',
   status: 'ಸ್ಥಿತಿ',
+  search: 'ಗುಂಪಿನ ಕೋಡ್, ಯೋಜನೆ',
   allStatuses: 'ಎಲ್ಲ ಸ್ಥಿತಿಗಳು',
   branchName: '{{branchName}} ಶಾಖೆ',
   until: '{{endDate, monthYear}} ವರೆಗೆ',

@@ -5,6 +5,7 @@ export const branches = {
   newBranch: 'ശാഖ ചേർക്കുക',
   editBranch: 'ശാഖ തിരുത്തുക',
   saved: 'ശാഖ സേവ് ചെയ്തു',
+  sections: { details: 'പേരും സമയവും', location: 'സ്ഥലം' },
   name: 'ശാഖയുടെ പേര്',
   city: 'നഗരം / പട്ടണം',
   address: 'വിലാസം',

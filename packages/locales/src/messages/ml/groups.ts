@@ -7,6 +7,7 @@ export const groups = {
   editGroup: 'ഗ്രൂപ്പ് തിരുത്തുക',
   import: 'ഇംപോർട്ട്',
   status: 'നില',
+  search: 'കോഡ്, പ്ലാൻ',
   allStatuses: 'എല്ലാ നിലയും',
   branchName: '{{branchName}} ശാഖ',
   until: '{{endDate, monthYear}} വരെ',

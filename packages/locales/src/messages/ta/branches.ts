@@ -5,6 +5,7 @@ export const branches = {
   newBranch: 'கிளையைச் சேர்',
   editBranch: 'கிளையைத் திருத்து',
   saved: 'கிளை சேமிக்கப்பட்டது',
+  sections: { details: 'பெயரும் நேரமும்', location: 'இருக்கும் இடம்' },
   name: 'கிளையின் பெயர்',
   city: 'நகரம் அல்லது ஊர்',
   address: 'முகவரி',

@@ -7,6 +7,7 @@ export const groups = {
   editGroup: 'குழுவைத் திருத்து',
   import: 'இறக்குமதி',
   status: 'நிலை',
+  search: 'குறியீடு, திட்டம்',
   allStatuses: 'எல்லா நிலையும்',
   branchName: '{{branchName}} கிளை',
   until: '{{endDate, monthYear}} வரை',

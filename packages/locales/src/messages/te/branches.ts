@@ -5,6 +5,7 @@ export const branches = {
   newBranch: 'బ్రాంచ్ చేర్చండి',
   editBranch: 'బ్రాంచ్ సవరించండి',
   saved: 'బ్రాంచ్ సేవ్ అయింది',
+  sections: { details: 'పేరు, పని వేళలు', location: 'ఎక్కడ ఉంది' },
   name: 'బ్రాంచ్ పేరు',
   city: 'నగరం లేదా ఊరు',
   address: 'చిరునామా',

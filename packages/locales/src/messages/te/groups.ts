@@ -7,6 +7,7 @@ export const groups = {
   editGroup: 'గ్రూప్ సవరణ',
   import: 'ఇంపోర్ట్',
   status: 'స్థితి',
+  search: 'గ్రూప్ కోడ్, ప్లాన్',
   allStatuses: 'అన్ని స్థితులు',
   branchName: '{{branchName}} బ్రాంచ్',
   until: '{{endDate, monthYear}} వరకు',

@@ -27,7 +27,7 @@ export function MatchScreen() {
     <QueryScreen
       title={t('groupImports.match.title')}
       query={query}
-      skeleton={['summary', 'tabs', 'rows']}
+      skeleton={['summary', 'notice', 'tabs', 'rows']}
       footer={renderFooter}
     >
       {(subscriber) => (

@@ -5,11 +5,10 @@ import {
   AmountField,
   Button,
   DateField,
+  FieldSection,
   Notice,
   PercentField,
   Screen,
-  Section,
-  Stack,
   TextField,
   useDiscardGuard,
 } from '../../../ui';
@@ -36,12 +35,12 @@ export function TermsStep({ form: { control, handleSubmit }, onSubmit }: TermsSt
       footer={<Button label={t('ui.actions.continue')} onPress={handleSubmit(onSubmit)} />}
     >
       <Notice message={t('groupImports.terms.introduction')} />
-      <Section title={t('plans.plan')}>
+      <FieldSection title={t('plans.plan')}>
         <PlanFields control={control} />
-      </Section>
-      <Section title={t('groups.group')}>
+      </FieldSection>
+      <FieldSection title={t('groups.group')}>
         <RunningGroupFields control={control} />
-      </Section>
+      </FieldSection>
       {discardSheet}
     </Screen>
   );
@@ -51,7 +50,7 @@ function PlanFields({ control }: FieldsProps) {
   const { t } = useTranslation();
 
   return (
-    <Stack gap="lg">
+    <>
       <TextField
         control={control}
         name="planName"
@@ -72,7 +71,7 @@ function PlanFields({ control }: FieldsProps) {
         name="commissionBasisPoints"
         label={t('plans.terms.commission')}
       />
-    </Stack>
+    </>
   );
 }
 
@@ -80,7 +79,7 @@ function RunningGroupFields({ control }: FieldsProps) {
   const { t } = useTranslation();
 
   return (
-    <Stack gap="lg">
+    <>
       <TextField
         control={control}
         name="code"
@@ -109,6 +108,6 @@ function RunningGroupFields({ control }: FieldsProps) {
         hint={t('groups.editor.foremanMonthHint')}
         inputMode="numeric"
       />
-    </Stack>
+    </>
   );
 }

@@ -11,12 +11,14 @@ export function GuarantorRow({
   children,
 }: PropsWithChildren<Surety['guarantors'][number]>) {
   return (
-    <Stack paddingY="xs">
-      <ListRow leading={<Avatar name={name} />} title={name} subtitle={formatPhoneNumber(phone)} />
-      <Stack gap="sm" paddingX="lg" paddingY="sm">
-        <ContactButtons phone={phone} />
-        {children}
-      </Stack>
+    <Stack>
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={formatPhoneNumber(phone)}
+        trailing={<ContactButtons phone={phone} iconsOnly />}
+      />
+      {children ? <Stack paddingX="lg">{children}</Stack> : null}
     </Stack>
   );
 }

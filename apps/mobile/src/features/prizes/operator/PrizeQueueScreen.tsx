@@ -43,6 +43,7 @@ export function PrizeQueueScreen() {
     <ListScreen
       title={t('prizes.queue.title')}
       query={query}
+      skeleton={['ticket', 'ticket', 'ticket']}
       header={
         <>
           <SearchField label={t('subscribers.search')} {...fieldProps} />

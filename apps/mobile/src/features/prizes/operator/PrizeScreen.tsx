@@ -72,7 +72,7 @@ export function PrizeScreen() {
       subtitle={data && t('chits.groupTicket', data)}
       headerRight={data && <PrizeStageChip stage={data.stage} />}
       query={query}
-      skeleton={['summary', 'rows', 'details']}
+      skeleton={['summary', 'row', 'timeline']}
       footer={renderFooter}
     >
       {(prize) => (
