@@ -12,6 +12,7 @@ import {
 import { createOpenGroup, listMemberships } from '../factories/groups.ts';
 import { createConfirmedPayment } from '../factories/money.ts';
 import { addMember, createRunningGroup } from '../factories/running-groups.ts';
+import { createPledgedTicket } from '../factories/service-requests.ts';
 import { getDefaultOperator } from '../factories/users.ts';
 import { test } from './support/fixtures.ts';
 
@@ -182,6 +183,20 @@ test('running group, roster and ticket', async ({ server, captureScreen }) => {
   await captureScreen('operator-ticket', 'vacant', {
     user,
     path: `/operator/memberships/${vacantTicket.id}`,
+  });
+});
+
+test('pledged ticket', async ({ server, captureScreen }) => {
+  const { member } = await createPledgedTicket(server);
+  const scene = {
+    user: await getDefaultOperator(server),
+    path: `/operator/memberships/${member.membershipId}`,
+  };
+
+  await captureScreen('operator-ticket', 'pledged', { ...scene, variants: 'narrow' });
+  await captureScreen('operator-ticket', 'release-pledge', {
+    ...scene,
+    interact: createPress('groups.ticket.releasePledge'),
   });
 });
 

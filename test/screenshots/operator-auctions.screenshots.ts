@@ -188,6 +188,16 @@ test('rescheduling an auction', async ({ server, captureScreen }) => {
   await captureScreen('reschedule-auction', 'blocked', scene);
 });
 
+test('moving an auction earlier', async ({ server, captureScreen }) => {
+  const auction = await scheduleAuction(server, await createRunningGroup(server, SUVARNA));
+
+  await captureScreen('reschedule-auction', 'scheduled', {
+    user: await getDefaultOperator(server),
+    path: `/operator/auctions/${auction.id}/reschedule`,
+    variants: 'narrow',
+  });
+});
+
 test('advance bid on written authority', async ({ server, captureScreen }) => {
   const auction = await scheduleAuction(server, await createRunningGroup(server, SUVARNA));
   const scene = {

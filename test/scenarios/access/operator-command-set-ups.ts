@@ -29,7 +29,11 @@ import {
 import { createBankReference } from '../../factories/money.ts';
 import { confirmAsOperator, createHold } from '../../factories/payments.ts';
 import { addMember, createRunningGroup } from '../../factories/running-groups.ts';
-import { createNumberChange, createPhoneProof } from '../../factories/service-requests.ts';
+import {
+  createNumberChange,
+  createPhoneProof,
+  createPledgedTicket,
+} from '../../factories/service-requests.ts';
 import {
   createOperator,
   createPhoneNumber,
@@ -157,7 +161,7 @@ export const SET_UPS_BY_ROUTE: Record<string, SetUp> = {
     ...(await setUpTicket(server)),
     auctions: [{ monthNumber: 1, startsAt: server.clock.getTime() }],
   }),
-  'POST /operator/auctions/{auctionId}/postponement': setUpAuction,
+  'POST /operator/auctions/{auctionId}/reschedule': setUpAuction,
   'POST /operator/auctions/{auctionId}/advance-bids': async (server) => ({
     ...(await setUpAuction(server)),
     maximumDiscountPaise: 50_000_00,
@@ -179,6 +183,8 @@ export const SET_UPS_BY_ROUTE: Record<string, SetUp> = {
     await createAcceptedSurety(server, winner);
     return { ...winner, ...(await createPayoutInput(server, winner.membershipId)) };
   },
+  'POST /operator/memberships/{membershipId}/release-pledge': async (server) =>
+    (await createPledgedTicket(server)).member,
   'POST /operator/refund-sources/{sourceId}/refunds': setUpRefundablePayment,
   'POST /operator/defaulters/{membershipId}/notice': async (server) =>
     (await createGroupWithDefaulter(server)).member,

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountHeading, Card, ListRow, Notice, RowGroup, Stat, StatRow } from '../../ui';
 import { describeHolder } from './describe-holder';
+import { PledgeNotice } from './PledgeNotice';
 import type { Ticket } from './queries';
 
 export function TicketOverview({ ticket }: { ticket: Ticket }) {
@@ -23,7 +24,7 @@ export function TicketOverview({ ticket }: { ticket: Ticket }) {
           onPress={() => router.push(`/operator/defaulters/${ticket.id}`)}
         />
       )}
-      {ticket.isPledged && <Notice message={t('groups.ticket.pledged')} />}
+      <PledgeNotice ticket={ticket} />
       <DuesCard ticket={ticket} />
       <TicketLinks ticket={ticket} />
     </>

@@ -49,3 +49,7 @@ export function useIssueGroupCertificate() {
 export function useIssueMembershipCertificate() {
   return useCommand('post', '/operator/memberships/{membershipId}/certificates');
 }
+
+export function useReleasePledge() {
+  return useCommand('post', '/operator/memberships/{membershipId}/release-pledge');
+}

@@ -54,7 +54,7 @@ export function useScheduleAuctions() {
 }
 
 export function useRescheduleAuction() {
-  return useCommand('post', '/operator/auctions/{auctionId}/postponement');
+  return useCommand('post', '/operator/auctions/{auctionId}/reschedule');
 }
 
 export function useEnterAdvanceBid() {

@@ -71,7 +71,7 @@ export function registerOperatorAuctionRoutes(app: App, context: Context): void 
   );
 
   app.post(
-    '/operator/auctions/:auctionId/postponement',
+    '/operator/auctions/:auctionId/reschedule',
     {
       config: { access: 'operator' },
       schema: { params: AuctionParameters, body: RescheduleInput, response: { 200: IdResponse } },

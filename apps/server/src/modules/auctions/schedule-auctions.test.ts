@@ -105,7 +105,7 @@ describe('rescheduling', () => {
   const LATE_START = toInstant('2027-03-10', '18:00');
 
   function submitNewStart(auction, startsAt = toInstant('2027-01-16', '18:00')) {
-    const path = `/operator/auctions/${auction.id}/postponement`;
+    const path = `/operator/auctions/${auction.id}/reschedule`;
     return operator.api.post(path, { startsAt, reason: 'Pongal holiday' });
   }
 

@@ -4,6 +4,7 @@ import { IdempotencyHeaders, runIdempotentCommand } from '../../http/idempotency
 import { IdResponse, MembershipParameters, ReasonInput } from '../../http/schemas.ts';
 import { payPrize } from './pay-prize.ts';
 import { listPrizeQueue } from './prize-queue.ts';
+import { releasePledgeWithoutRequest } from './release-pledge.ts';
 import { acceptSurety, rejectSurety } from './review-surety.ts';
 import { PayoutInput, PrizePage, PrizeQueueQuery, SuretyParameters } from './schemas.ts';
 
@@ -37,6 +38,15 @@ export function registerOperatorPrizeRoutes(app: App, context: Context): void {
       },
     },
     ({ caller, params, body }) => rejectSurety(context, caller, params.suretyId, body.reason),
+  );
+
+  app.post(
+    '/operator/memberships/:membershipId/release-pledge',
+    {
+      config: { access: 'operator' },
+      schema: { params: MembershipParameters, response: { 200: IdResponse } },
+    },
+    ({ caller, params }) => releasePledgeWithoutRequest(context, caller, params.membershipId),
   );
 
   app.post(

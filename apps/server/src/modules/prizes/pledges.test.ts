@@ -1,3 +1,4 @@
+import { closeAuction, createLiveAuction } from '@chit/test/factories/auctions.ts';
 import { settleNextMonth } from '@chit/test/factories/money.ts';
 import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/payments.ts';
 import {
@@ -5,7 +6,9 @@ import {
   createGroupWithWinner,
   createSubmittedSurety,
 } from '@chit/test/factories/prizes.ts';
-import { createOperator } from '@chit/test/factories/users.ts';
+import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
+import { createPledgedTicket } from '@chit/test/factories/service-requests.ts';
+import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
 
@@ -118,4 +121,32 @@ test('keeps a later pledge of the ticket when the first secured group ends', asy
   await settleNextMonth(server, group.id, { method: 'LastMonth', winnerTicketNumber: 2 });
 
   expect(await isPledged(otherTicket)).toBe(true);
+});
+
+test('lets the only remaining ticket win once an operator has released its pledge', async () => {
+  const user = await createSubscriber(server);
+  const group = await createRunningGroup(server, {
+    chitValuePaise: 3_00_000_00,
+    memberCount: 3,
+    foremanMonthNumber: 3,
+    subscribers: [user, user],
+    pastMonths: [{}],
+  });
+  const [pledgedTicket, winner] = group.members;
+  await createAcceptedSurety(server, winner, buildPledge(pledgedTicket));
+
+  await operator.api.post(`/operator/memberships/${pledgedTicket.membershipId}/release-pledge`);
+
+  expect((await closeAuction(server, await createLiveAuction(server, group))).state).toBe('Closed');
+});
+
+test("refuses an operator's release of her own pledge", async () => {
+  const user = await createSubscriber(server, { role: 'operator' });
+  const { member } = await createPledgedTicket(server, { subscribers: [user] });
+
+  const response = await user.api.post(
+    `/operator/memberships/${member.membershipId}/release-pledge`,
+  );
+
+  expect(response.error.code).toBe('SELF_APPROVAL');
 });

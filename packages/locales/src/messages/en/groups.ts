@@ -138,6 +138,7 @@ export const groups = {
     removed: 'Removed',
     noticeSent: 'Removal notice sent on {{removalNoticeAt, date}}.',
     pledged: 'Pledged as surety, so it cannot bid.',
+    releasePledge: 'Release pledge',
     prize: 'Prize of {{prizePaise, rupees}}',
     prizeUnpaid: 'Month {{monthNumber}} · not paid yet',
     prizePaid: 'Month {{monthNumber}} · paid {{paidAt, date}}',

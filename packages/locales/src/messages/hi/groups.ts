@@ -133,6 +133,7 @@ export const groups = {
     removed: 'हटाया गया',
     noticeSent: 'हटाने का नोटिस {{removalNoticeAt, date}} को भेजा गया।',
     pledged: 'ज़मानत में गिरवी है, इसलिए बोली नहीं लगा सकता।',
+    releasePledge: 'गिरवी छुड़ाएँ',
     prize: 'इनामी राशि {{prizePaise, rupees}}',
     prizeUnpaid: 'महीना {{monthNumber}} · अभी नहीं दी',
     prizePaid: 'महीना {{monthNumber}} · {{paidAt, date}} को दी',

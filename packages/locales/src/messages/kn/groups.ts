@@ -133,6 +133,7 @@ export const groups = {
     removed: 'ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
     noticeSent: 'ತೆಗೆದುಹಾಕುವ ನೋಟಿಸ್ {{removalNoticeAt, date}} ರಂದು ಕಳುಹಿಸಲಾಗಿದೆ.',
     pledged: 'ಜಾಮೀನಾಗಿ ಅಡಮಾನದಲ್ಲಿದೆ, ಹಾಗಾಗಿ ಬಿಡ್ ಮಾಡಲಾಗದು.',
+    releasePledge: 'ಅಡಮಾನ ಬಿಡುಗಡೆ ಮಾಡಿ',
     prize: 'ಬಹುಮಾನದ ಮೊತ್ತ {{prizePaise, rupees}}',
     prizeUnpaid: 'ತಿಂಗಳು {{monthNumber}} · ಇನ್ನೂ ನೀಡಿಲ್ಲ',
     prizePaid: 'ತಿಂಗಳು {{monthNumber}} · {{paidAt, date}} ರಂದು ನೀಡಲಾಗಿದೆ',

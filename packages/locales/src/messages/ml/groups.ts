@@ -134,6 +134,7 @@ export const groups = {
     removed: 'നീക്കി',
     noticeSent: 'നീക്കൽ നോട്ടീസ് {{removalNoticeAt, date}} ന് അയച്ചു.',
     pledged: 'ജാമ്യത്തിന് ഈട് വെച്ചതിനാൽ വിളിക്കാനാകില്ല.',
+    releasePledge: 'ഈട് ഒഴിവാക്കുക',
     prize: 'ചിട്ടിത്തുക {{prizePaise, rupees}}',
     prizeUnpaid: 'മാസം {{monthNumber}} · നൽകിയിട്ടില്ല',
     prizePaid: 'മാസം {{monthNumber}} · {{paidAt, date}} ന് നൽകി',

@@ -136,6 +136,7 @@ export const groups = {
     removed: 'நீக்கப்பட்டார்',
     noticeSent: 'நீக்க அறிவிப்பு {{removalNoticeAt, date}} அன்று அனுப்பப்பட்டது.',
     pledged: 'ஜாமீனாக அடமானத்தில் உள்ளதால் ஏலம் கேட்க முடியாது.',
+    releasePledge: 'அடமானத்தை விடுவி',
     prize: 'பரிசுத் தொகை {{prizePaise, rupees}}',
     prizeUnpaid: 'மாதம் {{monthNumber}} · இன்னும் தரவில்லை',
     prizePaid: 'மாதம் {{monthNumber}} · {{paidAt, date}} அன்று தந்தது',

@@ -133,6 +133,7 @@ export const groups = {
     removed: 'తొలగించారు',
     noticeSent: 'తొలగింపు నోటీసు {{removalNoticeAt, date}}న పంపారు.',
     pledged: 'ష్యూరిటీగా తాకట్టులో ఉంది, కాబట్టి పాట పాడలేరు.',
+    releasePledge: 'తాకట్టు విడుదల చేయండి',
     prize: 'ప్రైజ్ మొత్తం {{prizePaise, rupees}}',
     prizeUnpaid: 'నెల {{monthNumber}} · ఇంకా ఇవ్వలేదు',
     prizePaid: 'నెల {{monthNumber}} · {{paidAt, date}}న ఇచ్చారు',
