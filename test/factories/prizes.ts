@@ -1,4 +1,4 @@
-import { addDays, addMonths, REMOVAL_NOTICE_DAYS, toBusinessDate } from '@chit/domain';
+import { addDays, addMonths, DAY_MS, REMOVAL_NOTICE_DAYS, toBusinessDate } from '@chit/domain';
 import { removeSubscriber } from '@chit/server/modules/defaulters/remove-subscriber.ts';
 import type { RemovalInput } from '@chit/server/modules/defaulters/schemas.ts';
 import { sendRemovalNotice } from '@chit/server/modules/defaulters/send-removal-notice.ts';
@@ -17,8 +17,6 @@ import { createBankReference } from './money.ts';
 import { createGroupWithDues } from './payments.ts';
 import type { RunningGroupOptions, TestMember } from './running-groups.ts';
 import { getDefaultOperator } from './users.ts';
-
-const DAY_MS = 24 * 3_600_000;
 
 export const GUARANTORS = [
   { name: 'Gopal Iyer', phone: '+919444012345' },

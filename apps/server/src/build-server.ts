@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MINUTE_MS } from '@chit/domain';
 import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 
@@ -18,7 +19,7 @@ import { registerRoutes } from './modules/routes.ts';
 
 const MAXIMUM_JSON_BODY_BYTES = 64 * 1024;
 /** Long enough to receive the largest upload over a weak mobile connection. */
-const REQUEST_TIMEOUT_MS = 5 * 60_000;
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
 interface ServerOptions {
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@chit/domain';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -7,7 +8,7 @@ import type { DB } from './schema.generated.ts';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
 /** A new connection costs a bid tens of milliseconds, for authentication and for planning. */
-const IDLE_CONNECTION_TIMEOUT_MS = 3 * 60_000;
+const IDLE_CONNECTION_TIMEOUT_MS = 3 * MINUTE_MS;
 /** Releases the locks of a process that stopped responding inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 /** Compiling a query takes longer than any of ours runs, and the default page cost is a hard disk's. */

@@ -1,9 +1,9 @@
-import type { Role } from '@chit/domain';
+import { MINUTE_MS, type Role } from '@chit/domain';
 import { createSigner, createVerifier } from 'fast-jwt';
 
 import type { Clock } from '../adapters/clock.ts';
 
-export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 export interface AccessToken {
   userId: string;

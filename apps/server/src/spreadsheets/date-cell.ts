@@ -1,4 +1,4 @@
-import { toBusinessDate } from '@chit/domain';
+import { DAY_MS, toBusinessDate } from '@chit/domain';
 
 const MONTH_NAMES = [
   'january',
@@ -14,7 +14,6 @@ const MONTH_NAMES = [
   'november',
   'december',
 ];
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SERIAL_NUMBER_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 const SERIAL_NUMBER = /^\d{5}(\.\d+)?$/;

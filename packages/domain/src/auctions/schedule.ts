@@ -1,5 +1,6 @@
 import { addDays, addMonths, toBusinessDate, toInstant } from '../dates/business-date.ts';
 import { calculateDueDate } from '../dates/due-date.ts';
+import { HOUR_MS } from '../dates/durations.ts';
 
 /** Days after a month's due date, or after today if that is later. It catches a mistyped year. */
 export const MAXIMUM_AUCTION_DELAY_DAYS = 90;
@@ -93,6 +94,6 @@ export function calculateEarliestStart(
   now: Date,
 ): Date {
   if (startsAt <= now) return now;
-  const noticeEndsAt = new Date(now.getTime() + EARLIER_START_NOTICE_HOURS * 3_600_000);
+  const noticeEndsAt = new Date(now.getTime() + EARLIER_START_NOTICE_HOURS * HOUR_MS);
   return hasOpened || startsAt < noticeEndsAt ? startsAt : noticeEndsAt;
 }

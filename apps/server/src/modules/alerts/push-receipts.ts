@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@chit/domain';
+
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { enqueueJob } from '../../jobs/job.ts';
@@ -9,7 +11,7 @@ import {
 import { READ_PUSH_RECEIPTS_QUEUE, type ReceiptPayload } from './queues.ts';
 
 /** The delay that Expo recommends. */
-const RECEIPT_DELAY_MS = 15 * 60_000;
+const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 
 export function scheduleReceiptCheck(transaction: Transaction, payload: ReceiptPayload) {
   const startAfter = new Date(transaction.clock.getTime().getTime() + RECEIPT_DELAY_MS);

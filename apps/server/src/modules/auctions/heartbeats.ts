@@ -1,10 +1,10 @@
-import { CLOSING_HEARTBEAT_WINDOW_MS } from '@chit/domain';
+import { CLOSING_HEARTBEAT_WINDOW_MS, DAY_MS } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 
 /** A closing job later than this finds no heartbeat, and reschedules its auction. */
-const RETENTION_MS = 7 * 24 * 3_600_000;
+const RETENTION_MS = 7 * DAY_MS;
 
 /** Records that this process can accept bids now. */
 export async function recordHeartbeat(context: Context): Promise<void> {

@@ -1,7 +1,9 @@
+import { DAY_MS } from '@chit/domain';
+
 import type { Transaction } from '../../database/transaction.ts';
 import { enqueueJob, type Queue } from '../../jobs/job.ts';
 
-const REMINDER_LEAD_MS = 24 * 3_600_000;
+const REMINDER_LEAD_MS = DAY_MS;
 
 export interface Reminder {
   auctionId: string;

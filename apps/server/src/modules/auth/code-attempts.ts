@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@chit/domain';
+
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
@@ -5,7 +7,7 @@ import { calculateHmac } from '../../security/hmac.ts';
 
 const MAXIMUM_FAILURE_COUNT = 5;
 /** Counted from the latest failure, so it is also the duration of a lockout. */
-const FAILURE_LIFETIME_MS = 15 * 60_000;
+const FAILURE_LIFETIME_MS = 15 * MINUTE_MS;
 
 export function calculateCodeHmac(context: Context, phone: string, code: string): string {
   return calculateHmac(context.secrets.tokenSecret, `code:${phone}:${code}`);

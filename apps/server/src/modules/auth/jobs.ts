@@ -1,9 +1,11 @@
+import { DAY_MS } from '@chit/domain';
+
 import type { Context } from '../../context.ts';
 import type { Job } from '../../jobs/job.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from './refresh-session.ts';
 import { CODE_COUNT_WINDOW_MS } from './send-code.ts';
 
-const IDEMPOTENCY_KEY_RETENTION_MS = 30 * 24 * 3_600_000;
+const IDEMPOTENCY_KEY_RETENTION_MS = 30 * DAY_MS;
 
 export async function deleteExpiredCredentials({ clock, database }: Context): Promise<void> {
   const nowMs = clock.getTime().getTime();

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@chit/domain';
+
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
@@ -8,7 +10,7 @@ import {
   recordFailure,
 } from './code-attempts.ts';
 
-const CODE_LIFETIME_MS = 5 * 60_000;
+const CODE_LIFETIME_MS = 5 * MINUTE_MS;
 
 interface CodeProof {
   phone: string;

@@ -1,10 +1,12 @@
+import { DAY_MS } from '@chit/domain';
+
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import { issueTokens, parseRefreshToken } from './session-tokens.ts';
 import { revokeSessions } from './sessions.ts';
 
-export const SESSION_IDLE_TIMEOUT_MS = 180 * 24 * 3_600_000;
+export const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 /** Copies of one request can arrive out of order. Within this window they get the same token. */
 const DUPLICATE_REQUEST_WINDOW_MS = 60_000;
 

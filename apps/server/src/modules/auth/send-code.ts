@@ -1,12 +1,14 @@
 import { randomInt } from 'node:crypto';
 
+import { DAY_MS } from '@chit/domain';
+
 import type { CodeMessage } from '../../adapters/code-sender.ts';
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import { calculateCodeHmac, lockCodeAttempts } from './code-attempts.ts';
 
-export const CODE_COUNT_WINDOW_MS = 24 * 3_600_000;
+export const CODE_COUNT_WINDOW_MS = DAY_MS;
 const MAXIMUM_CODES_PER_WINDOW = 10;
 const RESEND_INTERVAL_MS = 30_000;
 

@@ -1,8 +1,9 @@
+import { DAY_MS } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 
-const ENROLMENT_ALERT_LIFETIME_MS = 7 * 24 * 3_600_000;
+const ENROLMENT_ALERT_LIFETIME_MS = 7 * DAY_MS;
 const MAXIMUM_ENROLMENT_ALERT_COUNT = 3;
 
 export async function countUnreadAlerts(context: Context, userId: string): Promise<number> {

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@chit/domain';
+
 import type { Context } from '../../context.ts';
 import type { FilePurpose } from '../../database/schema.generated.ts';
 import { ApiError } from '../../errors/api-error.ts';
@@ -7,7 +9,6 @@ import { sanitizeUpload, type UploadType } from './sanitize-upload.ts';
 import { SUBSCRIBER_PURPOSES } from './schemas.ts';
 
 const MAXIMUM_SUBSCRIBER_UPLOADS_PER_DAY = 60;
-const DAY_MS = 24 * 3_600_000;
 
 const ACCEPTED_TYPES: Record<Exclude<FilePurpose, 'Spreadsheet'>, UploadType[]> = {
   KycImage: ['image'],

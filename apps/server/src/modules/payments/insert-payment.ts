@@ -1,4 +1,4 @@
-import { PAYMENT_EXPIRY_HOURS, type Coverage, type PaymentMethod } from '@chit/domain';
+import { HOUR_MS, PAYMENT_EXPIRY_HOURS, type Coverage, type PaymentMethod } from '@chit/domain';
 
 import type { PayerType } from '../../database/schema.generated.ts';
 import type { Transaction } from '../../database/transaction.ts';
@@ -27,7 +27,7 @@ export async function insertPayment(transaction: Transaction, input: NewPayment)
       state: 'Initiated',
       quotedPaise: input.amountPaise,
       createdAt: now,
-      expiresAt: new Date(now.getTime() + PAYMENT_EXPIRY_HOURS * 3_600_000),
+      expiresAt: new Date(now.getTime() + PAYMENT_EXPIRY_HOURS * HOUR_MS),
     })
     .onConflict((conflict) => conflict.column('reference').doNothing())
     .returningAll()

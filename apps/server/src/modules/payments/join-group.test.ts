@@ -1,3 +1,4 @@
+import { DAY_MS } from '@chit/domain';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { confirmAsOperator, createHold, listAlertTypes } from '@chit/test/factories/payments.ts';
 import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
@@ -13,7 +14,6 @@ import { getPayment } from './get-payment.ts';
 const server = await setUpTestServer();
 afterEach(async () => expect(await verifyLedger(server.context)).toEqual([]));
 
-const DAY_MS = 24 * 3_600_000;
 const FIRST_INSTALMENT = { method: 'Upi', amountPaise: 1_00_000_00 };
 
 async function setUpHold() {

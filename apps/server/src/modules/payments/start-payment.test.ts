@@ -1,3 +1,4 @@
+import { DAY_MS } from '@chit/domain';
 import { createBankReference } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
@@ -14,7 +15,6 @@ import { getPayment } from './get-payment.ts';
 
 const server = await setUpTestServer();
 
-const DAY_MS = 24 * 3_600_000;
 /** Its second instalment is ₹2 lakh. */
 const LARGE_GROUP = { chitValuePaise: 1_00_00_000_00, pastMonths: [{}] };
 

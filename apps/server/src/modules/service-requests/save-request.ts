@@ -1,4 +1,4 @@
-import type { RequestRefusal } from '@chit/domain';
+import { DAY_MS, type RequestRefusal } from '@chit/domain';
 import type { Insertable, Updateable } from 'kysely';
 
 import type { ServiceRequests } from '../../database/schema.generated.ts';
@@ -9,7 +9,7 @@ import { getRequest, type ServiceRequest } from './get-request.ts';
 
 /** A transfer alerts another person, so repeated requests could be used to harass her. */
 const MAXIMUM_REQUESTS_PER_WINDOW = 10;
-const REQUEST_COUNT_WINDOW_MS = 24 * 3_600_000;
+const REQUEST_COUNT_WINDOW_MS = DAY_MS;
 
 export function createRefusalError(refusal: RequestRefusal, userId: string): ApiError {
   return new ApiError(refusal, `the service request of user ${userId} is refused: ${refusal}`);

@@ -1,4 +1,4 @@
-import { parsePhoneNumber } from '@chit/domain';
+import { MAXIMUM_NAME_LENGTH, parsePhoneNumber } from '@chit/domain';
 
 import {
   isBlankCell,
@@ -8,7 +8,6 @@ import {
 import type { CellProblemCode, Cells, TableRow } from '../../../spreadsheets/table.ts';
 import type { GroupSheetColumn } from './group-sheet-layout.ts';
 
-const MAXIMUM_NAME_LENGTH = 100;
 const FOREMAN_NAME = /^(foreman|company)$|^foreman ?\(|\(foreman\)$/i;
 const VACANT_NAME = /^\(?vacant( ticket)?\)?$/i;
 /** Saving in a legacy encoding replaces each letter of an Indian script with "?". */
