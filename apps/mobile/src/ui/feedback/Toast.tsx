@@ -10,8 +10,11 @@ import { useDevice } from '../../device';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
-import { DURATIONS_MS, RADII, SPACING } from '../theme/metrics';
+import { DURATIONS_MS, RADII, SPACING, TOUCH_TARGET_DP } from '../theme/metrics';
 import { ThemeScope } from '../theme/ThemeScope';
+
+/** Clears the screen's header, whose back button is the usual next action after a command. */
+const TOP_OFFSET_DP = TOUCH_TARGET_DP + 2 * SPACING.sm;
 
 const TOAST_KINDS = {
   success: { icon: CircleCheck, color: 'success', background: 'successSubtle', durationMs: 3500 },
@@ -66,7 +69,7 @@ function Toast({ kind, message }: ToastProps) {
     <Animated.View
       entering={FadeInUp.duration(DURATIONS_MS.short)}
       pointerEvents="none"
-      style={[styles.toast, { top: insets.top + SPACING.sm }]}
+      style={[styles.toast, { top: insets.top + TOP_OFFSET_DP }]}
     >
       <ThemeScope scheme="dark">
         <Row role="status" gap="md" padding="lg" radius="md" background={background}>
