@@ -11,7 +11,7 @@ import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { DURATIONS_MS, RADII, SPACING, TOUCH_TARGET_DP } from '../theme/metrics';
-import { ThemeScope } from '../theme/ThemeScope';
+import { ThemeScope, useTheme } from '../theme/ThemeScope';
 
 /** Clears the screen's header, whose back button is the usual next action after a command. */
 const TOP_OFFSET_DP = TOUCH_TARGET_DP + 2 * SPACING.sm;
@@ -63,13 +63,14 @@ export function useToast() {
 /** At the top of the screen, where neither the keyboard nor the main action is. */
 function Toast({ kind, message }: ToastProps) {
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
   const { icon, color, background } = TOAST_KINDS[kind];
 
   return (
     <Animated.View
       entering={FadeInUp.duration(DURATIONS_MS.short)}
       pointerEvents="none"
-      style={[styles.toast, { top: insets.top + TOP_OFFSET_DP }]}
+      style={[styles.toast, { top: insets.top + TOP_OFFSET_DP, borderColor: colors.border }]}
     >
       <ThemeScope scheme="dark">
         <Row role="status" gap="md" padding="lg" radius="md" background={background}>
@@ -86,7 +87,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    borderRadius: RADII.md,
+    // The outline separates the toast from a summary card of a similar colour.
+    borderWidth: 1,
+    borderRadius: RADII.md + 1,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
 });
