@@ -1,6 +1,7 @@
 import { sql, type Expression } from 'kysely';
 
 import type { Context } from '../../context.ts';
+import { precompileQuery, type DatabaseContext } from '../../database/precompile-query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
 import type { Caller } from '../../security/caller.ts';
@@ -8,7 +9,7 @@ import { lockGroup } from '../groups/get-group.ts';
 
 export type Auction = Awaited<ReturnType<typeof getAuction>>;
 
-function selectAuction(context: Context, auctionId: string) {
+function selectAuction(context: DatabaseContext, auctionId: string) {
   return context.database
     .selectFrom('auctions')
     .innerJoin('groups', 'groups.id', 'auctions.groupId')
@@ -29,11 +30,15 @@ export function getAuction(context: Context, auctionId: string) {
   );
 }
 
+const lockAuctionRow = precompileQuery((context, { auctionId }: { auctionId: string }) =>
+  selectAuction(context, auctionId).forNoKeyUpdate('auctions'),
+);
+
 /** Serializes an auction's bids and events. Read the clock and other tables after it. */
-export function lockAuction(transaction: Transaction, auctionId: string): Promise<Auction> {
-  return selectAuction(transaction, auctionId)
-    .forNoKeyUpdate('auctions')
-    .executeTakeFirstOrThrow(() => createNotFoundError('auction', auctionId));
+export async function lockAuction(transaction: Transaction, auctionId: string): Promise<Auction> {
+  const [auction] = await lockAuctionRow(transaction, { auctionId });
+  if (auction === undefined) throw createNotFoundError('auction', auctionId);
+  return auction;
 }
 
 export async function lockAuctionWithGroup(transaction: Transaction, auctionId: string) {

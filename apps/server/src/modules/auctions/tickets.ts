@@ -1,12 +1,28 @@
-import { getBidIneligibility, isOverdue, sumPaise, toBusinessDate } from '@chit/domain';
+import {
+  getBidIneligibility,
+  getLatestOverdueDueDate,
+  isOverdue,
+  sumPaise,
+  toBusinessDate,
+} from '@chit/domain';
 import type { NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context.ts';
-import { buildOverdueCondition } from '../instalments/queries.ts';
+import type { DatabaseContext } from '../../database/precompile-query.ts';
+import { buildUnpaidCondition } from '../instalments/queries.ts';
 
 /** Subscribers' current tickets, with the fields that `getBidIneligibility` needs. */
 export function selectSubscriberTickets(context: Context) {
+  return selectTicketsWithCutoff(context, getOverdueCutoffDate(context));
+}
+
+/** An unpaid instalment that was due on or before the returned date is Overdue now. */
+export function getOverdueCutoffDate({ clock }: Context): string {
+  return getLatestOverdueDueDate(toBusinessDate(clock.getTime()));
+}
+
+export function selectTicketsWithCutoff(context: DatabaseContext, overdueCutoffDate: string) {
   return context.database
     .selectFrom('memberships')
     .select([
@@ -16,7 +32,7 @@ export function selectSubscriberTickets(context: Context) {
       'memberships.ticketNumber',
       'memberships.status',
       'memberships.isPledged',
-      buildOverdueCondition(context.clock.getTime()).as('isOverdue'),
+      buildUnpaidCondition(overdueCutoffDate).as('isOverdue'),
     ])
     .where('memberships.userId', 'is not', null)
     .where('memberships.removedAt', 'is', null)

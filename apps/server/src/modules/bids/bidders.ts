@@ -7,13 +7,39 @@ import {
 import type { ErrorCode } from '@chit/locales';
 import { sql } from 'kysely';
 
+import { precompileQuery } from '../../database/precompile-query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import type { NewEvent } from '../auctions/event-log.ts';
 import type { Auction } from '../auctions/get-auction.ts';
-import { isEligibleTicket, selectSubscriberTickets } from '../auctions/tickets.ts';
+import {
+  getOverdueCutoffDate,
+  isEligibleTicket,
+  selectTicketsWithCutoff,
+} from '../auctions/tickets.ts';
 
 type Bidder = Awaited<ReturnType<typeof listBidders>>[number];
+
+type BidderFilter = {
+  auctionId: string;
+  liveMembershipId: string | null;
+  overdueCutoffDate: string;
+};
+
+const readBidders = precompileQuery((context, filter: BidderFilter) => {
+  const membershipIds = sql`array(
+    select membership_id from advance_bids where auction_id = ${filter.auctionId}
+  ) || ${filter.liveMembershipId}::uuid`;
+  return selectTicketsWithCutoff(context, filter.overdueCutoffDate)
+    .leftJoin('advanceBids', (join) =>
+      join
+        .onRef('advanceBids.membershipId', '=', 'memberships.id')
+        .on('advanceBids.auctionId', '=', filter.auctionId),
+    )
+    .select('maximumDiscountPaise')
+    .where('memberships.id', '=', sql<string>`any(${membershipIds})`)
+    .orderBy('advanceBids.id');
+});
 
 /** Returns the tickets that have an advance bid, earliest first, and that of a live bidder. */
 export function listBidders(
@@ -21,19 +47,8 @@ export function listBidders(
   auction: Auction,
   liveMembershipId: string | null = null,
 ) {
-  const membershipIds = sql`array(
-    select membership_id from advance_bids where auction_id = ${auction.id}
-  ) || ${liveMembershipId}::uuid`;
-  return selectSubscriberTickets(transaction)
-    .leftJoin('advanceBids', (join) =>
-      join
-        .onRef('advanceBids.membershipId', '=', 'memberships.id')
-        .on('advanceBids.auctionId', '=', auction.id),
-    )
-    .select('maximumDiscountPaise')
-    .where('memberships.id', '=', sql<string>`any(${membershipIds})`)
-    .orderBy('advanceBids.id')
-    .execute();
+  const overdueCutoffDate = getOverdueCutoffDate(transaction);
+  return readBidders(transaction, { auctionId: auction.id, liveMembershipId, overdueCutoffDate });
 }
 
 /** Returns the bids with which the eligible advance bids answer `topBids`. */

@@ -34,10 +34,15 @@ export async function getDues(context: Context, membershipId: string) {
 
 /** A condition for a query that joins `memberships`: the ticket is Overdue at `time`. */
 export function buildOverdueCondition(time: Date) {
+  return buildUnpaidCondition(getLatestOverdueDueDate(toBusinessDate(time)));
+}
+
+/** A condition on `memberships`: an instalment due on or before `latestDueDate` is unpaid. */
+export function buildUnpaidCondition(latestDueDate: string) {
   return sql<boolean>`exists (
     select from instalments
     where instalments.membership_id = memberships.id
       and instalments.outstanding_paise > 0
-      and instalments.due_date <= ${getLatestOverdueDueDate(toBusinessDate(time))}
+      and instalments.due_date <= ${latestDueDate}
   )`;
 }
