@@ -69,6 +69,11 @@ export default defineConfig(
     }),
   },
   {
+    files: ['apps/server/**', 'dev/server/**', 'bench/**'],
+    // Kysely documents destructuring its expression builder, whose methods are bound.
+    rules: { '@typescript-eslint/unbound-method': 'off' },
+  },
+  {
     files: ['apps/mobile/**'],
     ignores: [...TEST_FILES, ...CONFIG_FILES],
     rules: restrictImports(
