@@ -8,6 +8,7 @@ export const WORK_QUEUE_TYPES = [
   'Refunds',
   'SuspendedAuctions',
   'UnscheduledGroups',
+  'FullGroups',
   'Kyc',
   'ImportedHolders',
   'BankAccounts',

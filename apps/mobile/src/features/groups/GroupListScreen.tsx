@@ -1,5 +1,5 @@
 import { GROUP_STATUSES, type GroupStatus } from '@chit/domain';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -22,7 +22,8 @@ import { useGroups } from './queries';
 
 export function GroupListScreen() {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<GroupStatus>();
+  const parameters = useLocalSearchParams();
+  const [status, setStatus] = useState(GROUP_STATUSES.find((name) => name === parameters.status));
   const [branchId, setBranchId] = useBranchFilter();
   const isFiltered = status !== undefined || branchId !== undefined;
   const { search, fieldProps, empty } = useSearch(

@@ -12,6 +12,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { useServerClock } from '../../api';
@@ -30,6 +31,7 @@ const QUEUE_LINKS: Record<WorkQueueType, { icon: LucideIcon; tone: Tone; path: s
     tone: 'warning',
     path: '/operator/auctions?tab=unscheduled',
   },
+  FullGroups: { icon: Users, tone: 'primary', path: '/operator/groups?status=Full' },
   Kyc: { icon: ScanFace, tone: 'info', path: '/operator/kyc' },
   ImportedHolders: { icon: UserCheck, tone: 'info', path: '/operator/imported-holders' },
   BankAccounts: { icon: Landmark, tone: 'info', path: '/operator/bank-accounts' },

@@ -1,6 +1,7 @@
 import { toInstant } from '@chit/domain';
 import { scheduleAuction } from '@chit/test/factories/auctions.ts';
 import { createSecondBranch } from '@chit/test/factories/company.ts';
+import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { createKycSubmission, createUnverifiedBankAccount } from '@chit/test/factories/identity.ts';
 import { createConfirmedPayment } from '@chit/test/factories/money.ts';
 import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/payments.ts';
@@ -11,6 +12,7 @@ import {
   createGroupWithWinner,
   createSubmittedSurety,
 } from '@chit/test/factories/prizes.ts';
+import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createNumberChange } from '@chit/test/factories/service-requests.ts';
 import { createUser, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -54,6 +56,17 @@ test("leaves out another branch's figures", async () => {
   expect(home).toMatchObject({ collection: { duePaise: 0 }, auctions: [] });
   expect(await readQueue('Payments')).toMatchObject({ count: 0 });
   expect(await readQueue('Defaulters')).toMatchObject({ count: 0 });
+});
+
+test('counts a Full group as waiting since its last ticket was sold', async () => {
+  const group = await createOpenGroup(server, { branchId, memberCount: 2 });
+  await addMember(server, group.id);
+  advanceDays(server, 2);
+
+  await addMember(server, group.id);
+
+  const oldestAt = server.clock.getTime().toISOString();
+  expect(await readQueue('FullGroups')).toMatchObject({ count: 1, oldestAt });
 });
 
 test('sums all branches on request', async () => {

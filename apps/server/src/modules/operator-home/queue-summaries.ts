@@ -96,6 +96,21 @@ export function getUnscheduledGroupQueueSummary(context: Context, filter: Branch
     .executeTakeFirstOrThrow();
 }
 
+/** A Full group has waited for its start since its last ticket was sold. */
+export function getFullGroupQueueSummary(context: Context, filter: BranchFilter) {
+  const fullGroups = context.database
+    .selectFrom('groups')
+    .innerJoin('memberships', 'memberships.groupId', 'groups.id')
+    .select(({ fn }) => fn.max('memberships.joinedAt').as('filledAt'))
+    .where('groups.status', '=', 'Full')
+    .where(buildTicketFilterCondition(filter))
+    .groupBy('groups.id');
+  return context.database
+    .selectFrom(fullGroups.as('fullGroups'))
+    .select(buildSummaryColumns('filledAt'))
+    .executeTakeFirstOrThrow();
+}
+
 /** KYC precedes a first ticket, so a submission belongs to no branch. */
 export function getKycQueueSummary(context: Context) {
   return context.database

@@ -8,6 +8,7 @@ import { getRequestQueueSummary } from '../service-requests/request-queue.ts';
 import {
   getBankAccountQueueSummary,
   getBankCreditQueueSummary,
+  getFullGroupQueueSummary,
   getKycQueueSummary,
   getPaymentQueueSummary,
   getSuspendedAuctionQueueSummary,
@@ -26,6 +27,7 @@ const SUMMARY_QUERIES: Record<WorkQueueType, SummaryQuery> = {
   Refunds: getRefundQueueSummary,
   SuspendedAuctions: getSuspendedAuctionQueueSummary,
   UnscheduledGroups: getUnscheduledGroupQueueSummary,
+  FullGroups: getFullGroupQueueSummary,
   Kyc: getKycQueueSummary,
   ImportedHolders: getMatchQueueSummary,
   BankAccounts: getBankAccountQueueSummary,

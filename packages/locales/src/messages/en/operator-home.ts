@@ -17,6 +17,7 @@ export const operatorHome = {
     Refunds: 'Refunds to pay',
     SuspendedAuctions: 'Auctions to reschedule',
     UnscheduledGroups: 'Auctions to schedule',
+    FullGroups: 'Groups to start',
     Kyc: 'KYC to review',
     ImportedHolders: 'Names to match',
     BankAccounts: 'Bank accounts to verify',

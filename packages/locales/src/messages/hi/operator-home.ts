@@ -17,6 +17,7 @@ export const operatorHome = {
     Refunds: 'देने वाले रिफ़ंड',
     SuspendedAuctions: 'नीलामी की नई तारीख दें',
     UnscheduledGroups: 'नीलामी की तारीख तय करें',
+    FullGroups: 'शुरू करने वाले ग्रुप',
     Kyc: 'जाँच के लिए KYC',
     ImportedHolders: 'नामों का मिलान',
     BankAccounts: 'सत्यापन के लिए बैंक खाते',

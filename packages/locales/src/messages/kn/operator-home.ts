@@ -17,6 +17,7 @@ export const operatorHome = {
     Refunds: 'ನೀಡಬೇಕಾದ ಮರುಪಾವತಿ',
     SuspendedAuctions: 'ಹೊಸ ದಿನಾಂಕ ಬೇಕಾದ ಹರಾಜು',
     UnscheduledGroups: 'ನಿಗದಿಪಡಿಸಬೇಕಾದ ಹರಾಜು',
+    FullGroups: 'ಆರಂಭಿಸಬೇಕಾದ ಗುಂಪುಗಳು',
     Kyc: 'ಪರಿಶೀಲಿಸಬೇಕಾದ KYC',
     ImportedHolders: 'ಜೋಡಿಸಬೇಕಾದ ಹೆಸರುಗಳು',
     BankAccounts: 'ಪರಿಶೀಲಿಸಬೇಕಾದ ಬ್ಯಾಂಕ್ ಖಾತೆಗಳು',

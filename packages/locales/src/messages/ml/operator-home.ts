@@ -17,6 +17,7 @@ export const operatorHome = {
     Refunds: 'നൽകേണ്ട റീഫണ്ടുകൾ',
     SuspendedAuctions: 'പുതിയ തീയതി വേണ്ട ലേലങ്ങൾ',
     UnscheduledGroups: 'തീയതി വേണ്ട ലേലങ്ങൾ',
+    FullGroups: 'തുടങ്ങാനുള്ള ഗ്രൂപ്പുകൾ',
     Kyc: 'നോക്കേണ്ട KYC',
     ImportedHolders: 'പേര് ഒത്തുനോക്കൽ',
     BankAccounts: 'നോക്കേണ്ട ബാങ്ക് അക്കൗണ്ടുകൾ',

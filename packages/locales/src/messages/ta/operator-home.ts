@@ -17,6 +17,7 @@ export const operatorHome = {
     Refunds: 'திருப்பித் தர வேண்டியவை',
     SuspendedAuctions: 'புதிய தேதி வேண்டிய ஏலங்கள்',
     UnscheduledGroups: 'தேதி குறிக்க வேண்டிய ஏலங்கள்',
+    FullGroups: 'தொடங்க வேண்டிய குழுக்கள்',
     Kyc: 'சரிபார்க்க வேண்டிய KYC',
     ImportedHolders: 'இணைக்க வேண்டிய பெயர்கள்',
     BankAccounts: 'சரிபார்க்க வேண்டிய வங்கிக் கணக்குகள்',

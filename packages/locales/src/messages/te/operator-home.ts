@@ -17,6 +17,7 @@ export const operatorHome = {
     Refunds: 'ఇవ్వాల్సిన రీఫండ్‌లు',
     SuspendedAuctions: 'కొత్త తేదీ కావాల్సిన వేలాలు',
     UnscheduledGroups: 'తేదీ పెట్టాల్సిన వేలాలు',
+    FullGroups: 'మొదలుపెట్టాల్సిన గ్రూపులు',
     Kyc: 'పరిశీలించాల్సిన KYC',
     ImportedHolders: 'జత చేయాల్సిన పేర్లు',
     BankAccounts: 'ధృవీకరించాల్సిన బ్యాంక్ ఖాతాలు',
