@@ -3,8 +3,9 @@ import type { AlertType } from '@chit/locales';
 import type { Transaction } from '../../database/transaction.ts';
 import { createAlerts, type NewAlert } from '../alerts/create-alerts.ts';
 import { enqueueCurrentAuction } from '../auctions/queues.ts';
+import { recordDiscount } from '../explore/discount-totals.ts';
 import type { Group } from '../groups/get-group.ts';
-import { settleMonth, type MonthOutcome, type SettledMonth } from './settle-month.ts';
+import { writeSettlement, type MonthOutcome, type SettledMonth } from './settle-month.ts';
 
 function getMemberAlertType(group: Group, { method, monthNumber }: SettledMonth): AlertType {
   if (monthNumber === group.memberCount) return 'lastMonthSettled';
@@ -38,8 +39,10 @@ function buildResultAlerts(group: Group, month: SettledMonth): NewAlert[] {
 
 /** Settles the group's next month, announces the result, and queues the following auction. */
 export async function concludeMonth(transaction: Transaction, group: Group, outcome: MonthOutcome) {
-  const month = await settleMonth(transaction, group, outcome);
+  const month = await writeSettlement(transaction, group, outcome);
   await createAlerts(transaction, buildResultAlerts(group, month));
   await enqueueCurrentAuction(transaction, group.id);
+  // Last, because groups of one chit value share the row, which stays locked until the commit.
+  await recordDiscount(transaction, group, month);
   return month;
 }

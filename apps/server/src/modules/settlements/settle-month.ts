@@ -21,7 +21,7 @@ export interface MonthOutcome {
   auctionId?: string;
 }
 
-export type SettledMonth = Awaited<ReturnType<typeof settleMonth>>;
+export type SettledMonth = Awaited<ReturnType<typeof writeSettlement>>;
 type Ticket = Awaited<ReturnType<typeof listTickets>>[number];
 
 function listTickets(transaction: Transaction, groupId: string) {
@@ -56,9 +56,13 @@ async function releaseSureties(transaction: Transaction, groupId: string): Promi
 
 /**
  * Settles the group's next month: records the winner, posts the discount and the dividends, and
- * creates the next instalments. The caller holds the group's lock, and sends any alert.
+ * creates the next instalments. The caller holds the group's lock, and calls `recordDiscount`.
  */
-export async function settleMonth(transaction: Transaction, group: Group, outcome: MonthOutcome) {
+export async function writeSettlement(
+  transaction: Transaction,
+  group: Group,
+  outcome: MonthOutcome,
+) {
   const { method, winnerTicketNumber, discountPaise, auctionId } = outcome;
   const monthNumber = group.settledMonthCount + 1;
   const settledAt = transaction.clock.getTime();
@@ -125,7 +129,12 @@ export async function settleMonth(transaction: Transaction, group: Group, outcom
     const dueDate = calculateNextDueDate({ ...nextMonth, settledDate: toBusinessDate(settledAt) });
     await createInstalments(transaction, group, { ...nextMonth, dueDate, dividendPaise });
   }
-  // Last, because groups of one chit value share the row, which stays locked until the commit.
-  await recordDiscount(transaction, group, settlement);
   return { ...settlement, winnerTicketNumber, nextInstalmentPaise, tickets };
+}
+
+/** Settles the group's next month without announcing it. The caller holds the group's lock. */
+export async function settleMonth(transaction: Transaction, group: Group, outcome: MonthOutcome) {
+  const month = await writeSettlement(transaction, group, outcome);
+  await recordDiscount(transaction, group, month);
+  return month;
 }
