@@ -21,7 +21,7 @@ export function AuctionListScreen() {
   });
   const emptyAction =
     filter === 'upcoming'
-      ? { label: t('ui.tabs.explore'), onPress: () => router.navigate('/explore') }
+      ? { label: t('explore.seePlans'), onPress: () => router.navigate('/explore') }
       : { label: t('auctions.seeUpcoming'), onPress: () => setSelectedFilter('upcoming') };
 
   return (

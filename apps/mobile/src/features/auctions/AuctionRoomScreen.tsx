@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { LiveRoom } from './live/LiveRoom';
 import { ResultRoom } from './result/ResultRoom';

@@ -9,6 +9,6 @@ export function useNoChitsState(): EmptyStateProps {
     illustration: 'coinCircle',
     title: t('chits.empty.title'),
     message: t('chits.empty.message'),
-    action: { label: t('ui.tabs.explore'), onPress: () => router.navigate('/explore') },
+    action: { label: t('explore.seePlans'), onPress: () => router.navigate('/explore') },
   };
 }

@@ -25,7 +25,7 @@ export function VacantTicketsScreen() {
         illustration: 'coinCircle',
         title: t('explore.vacancies.emptyTitle'),
         message: t('explore.vacancies.emptyMessage'),
-        action: { label: t('ui.tabs.explore'), onPress: () => router.dismissTo('/explore') },
+        action: { label: t('explore.seePlans'), onPress: () => router.dismissTo('/explore') },
       }}
     />
   );

@@ -1,4 +1,5 @@
 export const explore = {
+  seePlans: 'Explore',
   join: 'Join',
   ticketsLeft_one: '{{count}} ticket left',
   ticketsLeft_other: '{{count}} tickets left',

@@ -1,4 +1,5 @@
 export const explore = {
+  seePlans: 'प्लान देखें',
   join: 'जुड़ें',
   ticketsLeft_one: '{{count}} टिकट बाकी',
   ticketsLeft_other: '{{count}} टिकट बाकी',

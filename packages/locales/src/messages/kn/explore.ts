@@ -1,4 +1,5 @@
 export const explore = {
+  seePlans: 'ಯೋಜನೆಗಳನ್ನು ನೋಡಿ',
   join: 'ಸೇರಿ',
   ticketsLeft_one: '{{count}} ಟಿಕೆಟ್ ಉಳಿದಿದೆ',
   ticketsLeft_other: '{{count}} ಟಿಕೆಟ್ ಉಳಿದಿವೆ',

@@ -1,4 +1,5 @@
 export const explore = {
+  seePlans: 'പ്ലാനുകൾ കാണുക',
   join: 'ചേരുക',
   ticketsLeft_one: '{{count}} ടിക്കറ്റ് ബാക്കി',
   ticketsLeft_other: '{{count}} ടിക്കറ്റ് ബാക്കി',

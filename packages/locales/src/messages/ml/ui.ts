@@ -30,7 +30,7 @@ export const ui = {
   tabs: {
     home: 'ഹോം',
     chits: 'ചിട്ടികൾ',
-    explore: 'പ്ലാനുകൾ',
+    explore: 'പ്ലാൻ',
     auctions: 'ലേലം',
     more: 'കൂടുതൽ',
   },

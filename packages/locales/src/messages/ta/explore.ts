@@ -1,4 +1,5 @@
 export const explore = {
+  seePlans: 'திட்டங்களைப் பாருங்கள்',
   join: 'சேருங்கள்',
   ticketsLeft_one: '{{count}} டிக்கெட் உள்ளது',
   ticketsLeft_other: '{{count}} டிக்கெட்டுகள் உள்ளன',

@@ -6,7 +6,7 @@ export const operatorAuctions = {
   startDay: '{{startsAt, weekdayDate}}',
   startTimeOfDay: '{{startsAt, time}}',
   tabs: {
-    unsettled: 'நேரலை, அடுத்தவை',
+    unsettled: 'லைவ், அடுத்தவை',
     unscheduled: 'தேதி தேவை',
     closed: 'முடிந்தவை',
   },

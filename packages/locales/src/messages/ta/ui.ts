@@ -87,7 +87,7 @@ export const ui = {
   },
   kycBadge: 'KYC {{state}}',
   kycState: {
-    None: 'தொடங்கவில்லை',
+    None: 'தேவை',
     Submitted: 'அனுப்பப்பட்டது',
     Verified: 'முடிந்தது',
     Rejected: 'ஏற்கப்படவில்லை',
@@ -140,7 +140,7 @@ export const ui = {
   },
   auctionState: {
     Scheduled: 'வரவிருப்பது',
-    Live: 'நேரலை',
+    Live: 'லைவ்',
     Tie: 'சமநிலை',
     Closed: 'முடிந்தது',
   },

@@ -1,4 +1,5 @@
 export const explore = {
+  seePlans: 'ప్లాన్లు చూడండి',
   join: 'చేరండి',
   ticketsLeft_one: '{{count}} టికెట్ ఉంది',
   ticketsLeft_other: '{{count}} టికెట్లు ఉన్నాయి',
