@@ -64,7 +64,7 @@ export async function recordCounterPayment(app: AppWindow, group, holder) {
   await navigateToGroup(app, group);
   await pressRow(app, t('groups.roster.description'));
   await pressRow(app, holder.name);
-  await pressButton(app, t('groups.ticket.recordPayment'));
+  await pressButton(app, t('operatorPayments.counter.title'));
   await waitForText(app, t('operatorPayments.form.method'));
   await pressButton(app, t('operatorPayments.counter.title'));
   await confirmSheet(app);

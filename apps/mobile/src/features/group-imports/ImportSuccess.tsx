@@ -30,7 +30,7 @@ export function ImportSuccess({ group }: { group: ImportedGroup }) {
       <RowGroup>
         <ListRow
           icon={CalendarClock}
-          tone="accent"
+          tone="warning"
           title={t('groups.schedule.title')}
           subtitle={t('groups.schedule.description')}
           onPress={() => router.push(`/operator/groups/${group.id}/schedule`)}

@@ -38,7 +38,7 @@ export function TicketScreen() {
       footer={(ticket) =>
         acceptsPayments(ticket) && (
           <Button
-            label={t('groups.ticket.recordPayment')}
+            label={t('operatorPayments.counter.title')}
             onPress={() =>
               router.push({ pathname: '/operator/record-payment', params: { membershipId } })
             }

@@ -1,12 +1,12 @@
-import { formatPhoneNumber, formatRupees } from '@chit/domain';
+import { formatRupees } from '@chit/domain';
 import { describePaymentMonths } from '@chit/locales';
 import { router } from 'expo-router';
 import Ticket from 'lucide-react-native/icons/ticket';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CopyRow, DetailRow, Divider, ListRow, RowGroup } from '../../ui';
 import { PaymentFields } from '../payments';
+import { SubscriberLinkRow } from '../subscribers/SubscriberLinkRow';
 import type { OperatorPayment } from './queries';
 
 export function PaymentDetails({ payment }: { payment: OperatorPayment }) {
@@ -50,12 +50,7 @@ export function PaymentDetails({ payment }: { payment: OperatorPayment }) {
       </Card>
       <RowGroup>
         {userId !== null && phone !== null && (
-          <ListRow
-            icon={UserRound}
-            title={payment.userName ?? t('payments.fields.subscriber')}
-            subtitle={formatPhoneNumber(phone)}
-            onPress={() => router.push(`/operator/subscribers/${userId}`)}
-          />
+          <SubscriberLinkRow user={{ id: userId, name: payment.userName, phone }} />
         )}
         {!payment.isRefundable && (
           <ListRow

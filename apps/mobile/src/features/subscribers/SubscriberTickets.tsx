@@ -9,6 +9,7 @@ import {
   RowSection,
   Text,
   TicketBadge,
+  useIsRowWidthLimited,
 } from '../../ui';
 import type { Subscriber } from './queries';
 
@@ -28,6 +29,7 @@ export function SubscriberTickets({ subscriber }: { subscriber: Subscriber }) {
 
 function TicketRow({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
+  const isWidthLimited = useIsRowWidthLimited();
   const { groupCode, chitValuePaise, isOverdue, outstandingPaise: amountPaise } = ticket;
 
   return (
@@ -35,6 +37,7 @@ function TicketRow({ ticket }: { ticket: Ticket }) {
       leading={<TicketBadge ticketNumber={ticket.ticketNumber} />}
       title={ticket.planName}
       subtitle={t('subscribers.tickets.summary', { groupCode, chitValuePaise })}
+      chevron={!isWidthLimited}
       onPress={() => router.push(`/operator/memberships/${ticket.membershipId}`)}
     >
       {amountPaise > 0 && (

@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 
 import { Card } from '../content/Card';
 import { Section } from '../content/Section';
+import { Stack } from '../primitives/Stack';
+import { useIsRowWidthLimited } from '../theme/use-text-width-scale';
 
+/** Fields in a titled card. The card is omitted when the inputs need the width of its padding. */
 export function FieldSection({ title, children }: { title: string; children: ReactNode }) {
+  const Container = useIsRowWidthLimited() ? Stack : Card;
+
   return (
     <Section title={title}>
-      <Card gap="lg">{children}</Card>
+      <Container gap="lg">{children}</Container>
     </Section>
   );
 }

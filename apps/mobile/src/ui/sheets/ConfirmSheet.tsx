@@ -5,6 +5,7 @@ import { SummaryCard } from '../content/SummaryCard';
 import { Button, type ButtonVariant } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { ErrorNotice } from '../feedback/ErrorNotice';
+import { Notice } from '../feedback/Notice';
 import { Text } from '../primitives/Text';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -47,6 +48,7 @@ export function ConfirmSheet({
   const footer = (
     <>
       <ErrorNotice error={error} />
+      {disabledReason ? <Notice tone="warning" message={disabledReason} /> : null}
       <ButtonRow>
         <Button
           variant="secondary"
@@ -59,7 +61,7 @@ export function ConfirmSheet({
           variant={confirmVariant}
           label={confirmLabel}
           busy={busy}
-          disabledReason={disabledReason}
+          disabled={Boolean(disabledReason)}
           requiresConnection={requiresConnection}
           onPress={onConfirm}
         />

@@ -133,7 +133,6 @@ export const groups = {
       payments: 'Payments',
       certificates: 'Certificates',
     },
-    recordPayment: 'Record payment',
     totalPaid: 'Total paid',
     removed: 'Removed',
     noticeSent: 'Removal notice sent on {{removalNoticeAt, date}}.',

@@ -128,7 +128,6 @@ export const groups = {
       payments: 'भुगतान',
       certificates: 'प्रमाणपत्र',
     },
-    recordPayment: 'भुगतान दर्ज करें',
     totalPaid: 'कुल जमा',
     removed: 'हटाया गया',
     noticeSent: 'हटाने का नोटिस {{removalNoticeAt, date}} को भेजा गया।',

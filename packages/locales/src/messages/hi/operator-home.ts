@@ -20,7 +20,7 @@ export const operatorHome = {
     FullGroups: 'शुरू करने वाले ग्रुप',
     Kyc: 'जाँच के लिए KYC',
     ImportedHolders: 'नामों का मिलान',
-    BankAccounts: 'सत्यापन के लिए बैंक खाते',
+    BankAccounts: 'जाँच के लिए बैंक खाते',
     ServiceRequests: 'सेवा अनुरोध',
     Defaulters: 'बकायादार',
   },

@@ -128,7 +128,6 @@ export const groups = {
       payments: 'ಪಾವತಿಗಳು',
       certificates: 'ಪ್ರಮಾಣಪತ್ರಗಳು',
     },
-    recordPayment: 'ಪಾವತಿ ದಾಖಲಿಸಿ',
     totalPaid: 'ಒಟ್ಟು ಪಾವತಿ',
     removed: 'ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
     noticeSent: 'ತೆಗೆದುಹಾಕುವ ನೋಟಿಸ್ {{removalNoticeAt, date}} ರಂದು ಕಳುಹಿಸಲಾಗಿದೆ.',

@@ -20,7 +20,7 @@ export const operatorHome = {
     FullGroups: 'ಆರಂಭಿಸಬೇಕಾದ ಗುಂಪುಗಳು',
     Kyc: 'ಪರಿಶೀಲಿಸಬೇಕಾದ KYC',
     ImportedHolders: 'ಜೋಡಿಸಬೇಕಾದ ಹೆಸರುಗಳು',
-    BankAccounts: 'ಪರಿಶೀಲಿಸಬೇಕಾದ ಬ್ಯಾಂಕ್ ಖಾತೆಗಳು',
+    BankAccounts: 'ಪರಿಶೀಲಿಸಬೇಕಾದ ಖಾತೆಗಳು',
     ServiceRequests: 'ಸೇವಾ ವಿನಂತಿಗಳು',
     Defaulters: 'ಸುಸ್ತಿದಾರರು',
   },

@@ -129,7 +129,6 @@ export const groups = {
       payments: 'പേയ്മെന്റുകൾ',
       certificates: 'സർട്ടിഫിക്കറ്റുകൾ',
     },
-    recordPayment: 'പേയ്മെന്റ് ചേർക്കുക',
     totalPaid: 'ആകെ അടച്ചത്',
     removed: 'നീക്കി',
     noticeSent: 'നീക്കൽ നോട്ടീസ് {{removalNoticeAt, date}} ന് അയച്ചു.',

@@ -131,7 +131,6 @@ export const groups = {
       payments: 'செலுத்தியவை',
       certificates: 'சான்றிதழ்கள்',
     },
-    recordPayment: 'பணம் வரவு வை',
     totalPaid: 'மொத்தம் செலுத்தியது',
     removed: 'நீக்கப்பட்டார்',
     noticeSent: 'நீக்க அறிவிப்பு {{removalNoticeAt, date}} அன்று அனுப்பப்பட்டது.',

@@ -20,7 +20,7 @@ export const operatorHome = {
     FullGroups: 'தொடங்க வேண்டிய குழுக்கள்',
     Kyc: 'சரிபார்க்க வேண்டிய KYC',
     ImportedHolders: 'இணைக்க வேண்டிய பெயர்கள்',
-    BankAccounts: 'சரிபார்க்க வேண்டிய வங்கிக் கணக்குகள்',
+    BankAccounts: 'சரிபார்க்க வேண்டிய கணக்குகள்',
     ServiceRequests: 'சேவைக் கோரிக்கைகள்',
     Defaulters: 'நிலுவைதாரர்கள்',
   },
@@ -56,7 +56,7 @@ export const operatorHome = {
     title: 'நிர்வாகம்',
     groupImport: 'நடக்கும் குழுவை ஏற்று',
   },
-  matchStatement: 'அறிக்கையைப் பொருத்து',
+  matchStatement: 'ஸ்டேட்மென்ட் ஒப்பீடு',
   email: {
     title: 'உங்கள் மின்னஞ்சலைச் சேருங்கள்',
     message: 'பாக்கி வேலைகளையும் கணக்கு எச்சரிக்கைகளையும் காலையில் மின்னஞ்சலில் பெறுங்கள்.',

@@ -128,7 +128,6 @@ export const groups = {
       payments: 'చెల్లింపులు',
       certificates: 'సర్టిఫికెట్లు',
     },
-    recordPayment: 'చెల్లింపు నమోదు',
     totalPaid: 'మొత్తం చెల్లించినది',
     removed: 'తొలగించారు',
     noticeSent: 'తొలగింపు నోటీసు {{removalNoticeAt, date}}న పంపారు.',

@@ -15,7 +15,7 @@ const COLUMN_SETS = [
     key: 'prizeColumns',
     headings: 'Prized Month, Discount, Prize Paid',
     icon: Trophy,
-    tone: 'accent',
+    tone: 'warning',
   },
   { key: 'paidColumn', headings: 'Total Paid', icon: IndianRupee, tone: 'success' },
 ] as const;
