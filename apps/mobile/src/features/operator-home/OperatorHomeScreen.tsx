@@ -32,7 +32,7 @@ export function OperatorHomeScreen() {
           onPress={() => router.push('/operator/subscribers')}
         />
       }
-      skeleton={['summary', 'heading', 'rows', 'heading', 'card']}
+      skeleton={['summary', 'heading', 'rows', 'heading', 'row']}
       footer={({ setup }) =>
         isSetupComplete(setup) ? <PaymentButtons /> : <NextStepButton setup={setup} />
       }
