@@ -15,12 +15,8 @@ export function useImportGroup() {
   return useCommand('post', '/operator/group-imports');
 }
 
-export function useMatchQueue(search: string | undefined) {
-  return usePagedQuery(
-    '/operator/imported-holders',
-    { query: { search } },
-    { keepsPreviousData: true },
-  );
+export function useMatchQueue(query: { search?: string; branchId?: string }) {
+  return usePagedQuery('/operator/imported-holders', { query }, { keepsPreviousData: true });
 }
 
 export function useMatchHolder() {

@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterTabs, ListScreen, Notice } from '../../ui';
+import { FilterTabs, ListScreen, Notice, SearchField, useSearch } from '../../ui';
+import { BranchFilter } from '../branches/BranchFilter';
+import { useBranchFilter } from '../branches/use-branch-filter';
 import { AuctionCard } from './AuctionCard';
 import {
   useMonitorCounts,
@@ -20,17 +22,26 @@ export function AuctionMonitorScreen() {
   const parameters = useLocalSearchParams();
   const [tab, setTab] = useState(TABS.find((name) => name === parameters.tab) ?? 'unsettled');
   const showsGroups = tab === 'unscheduled';
-  const auctions = useMonitoredAuctions(showsGroups ? 'unsettled' : tab, !showsGroups);
-  const groups = useUnscheduledGroups(showsGroups);
-  const unscheduledGroupCount = useMonitorCounts().data?.unscheduledGroupCount ?? 0;
+  const [branchId, setBranchId] = useBranchFilter();
+  const { search, fieldProps, empty } = useSearch({
+    illustration: showsGroups ? 'success' : 'auction',
+    title: t(`operatorAuctions.empty.${tab}.title`),
+    message: t(`operatorAuctions.empty.${tab}.message`),
+  });
+  const filter = { search, branchId };
+  const auctions = useMonitoredAuctions(showsGroups ? 'unsettled' : tab, filter, !showsGroups);
+  const groups = useUnscheduledGroups(filter, showsGroups);
+  const unscheduledGroupCount = useMonitorCounts(branchId).data?.unscheduledGroupCount ?? 0;
 
   const header = (
     <>
+      <SearchField label={t('groups.search')} {...fieldProps} />
       <FilterTabs
         options={TABS.map((value) => ({ value, label: t(`operatorAuctions.tabs.${value}`) }))}
         value={tab}
         onChange={setTab}
       />
+      <BranchFilter branchId={branchId} onChange={setBranchId} />
       {tab === 'unsettled' && unscheduledGroupCount > 0 && (
         <Notice
           tone="warning"
@@ -51,11 +62,7 @@ export function AuctionMonitorScreen() {
       renderItem={(item) =>
         'state' in item ? <AuctionCard auction={item} /> : <UnscheduledGroupRow group={item} />
       }
-      empty={{
-        illustration: showsGroups ? 'success' : 'auction',
-        title: t(`operatorAuctions.empty.${tab}.title`),
-        message: t(`operatorAuctions.empty.${tab}.message`),
-      }}
+      empty={empty}
     />
   );
 }

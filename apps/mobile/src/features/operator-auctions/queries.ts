@@ -16,24 +16,41 @@ export type UnscheduledGroup = ResponseItem<'/operator/unscheduled-groups'>;
 export type GroupSchedule = ResponseBody<'get', '/operator/groups/{groupId}/auctions'>;
 export type AuctionTicket = ResponseItem<'/operator/auctions/{auctionId}/tickets'>;
 
-export function useMonitorCounts() {
-  return useApiQuery('/operator/auction-counts');
+interface GroupFilter {
+  search?: string;
+  branchId?: string;
 }
 
-function useLiveRefetchInterval() {
-  const liveCount = useMonitorCounts().data?.liveCount ?? 0;
+export function useMonitorCounts(branchId: string | undefined) {
+  return useApiQuery('/operator/auction-counts', { query: { branchId } });
+}
+
+function useLiveRefetchInterval(branchId?: string) {
+  const liveCount = useMonitorCounts(branchId).data?.liveCount ?? 0;
   const isFocused = useIsFocused();
   return isFocused && liveCount > 0 ? LIVE_REFETCH_INTERVAL_MS : false;
 }
 
-export function useMonitoredAuctions(filter: 'unsettled' | 'closed', enabled: boolean) {
-  const liveRefetchInterval = useLiveRefetchInterval();
+export function useMonitoredAuctions(
+  filter: 'unsettled' | 'closed',
+  { search, branchId }: GroupFilter,
+  enabled: boolean,
+) {
+  const liveRefetchInterval = useLiveRefetchInterval(branchId);
   const refetchInterval = filter === 'unsettled' ? liveRefetchInterval : false;
-  return usePagedQuery('/operator/auctions', { query: { filter } }, { enabled, refetchInterval });
+  return usePagedQuery(
+    '/operator/auctions',
+    { query: { filter, search, branchId } },
+    { enabled, refetchInterval, keepsPreviousData: true },
+  );
 }
 
-export function useUnscheduledGroups(enabled: boolean) {
-  return usePagedQuery('/operator/unscheduled-groups', {}, { enabled });
+export function useUnscheduledGroups({ search, branchId }: GroupFilter, enabled: boolean) {
+  return usePagedQuery(
+    '/operator/unscheduled-groups',
+    { query: { search, branchId } },
+    { enabled, keepsPreviousData: true },
+  );
 }
 
 export function useGroupSchedule(groupId: string) {

@@ -48,7 +48,9 @@ export function OperatorHomeScreen() {
             <SetupChecklist setup={home.setup} />
           )}
           <WaitingQueues home={home} />
-          {home.setup.hasGroup && <TodaysAuctions auctions={home.auctions} />}
+          {home.setup.hasGroup && (
+            <TodaysAuctions auctions={home.auctions} branchId={home.branchId} />
+          )}
           {isSetupComplete(home.setup) && !home.setup.hasSecondOperator && (
             <Notice
               tone="warning"

@@ -6,6 +6,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, LiveBadge, RowGroup, Section } from '../../ui';
+import { openFilteredList } from '../branches/use-branch-filter';
 import { usePolledAuctions, type OperatorHome } from './queries';
 
 const ICONS_BY_STATE = { Scheduled: Clock, Live: Gavel, Tie: Gavel, Closed: Check };
@@ -35,10 +36,10 @@ function useLiveFigures(auctions: OperatorHome['auctions']) {
   });
 }
 
-export function TodaysAuctions(props: Pick<OperatorHome, 'auctions'>) {
+export function TodaysAuctions(props: Pick<OperatorHome, 'auctions' | 'branchId'>) {
   const { t } = useTranslation();
   const auctions = useLiveFigures(props.auctions);
-  const openMonitor = () => router.push('/operator/auctions');
+  const openMonitor = () => openFilteredList('/operator/auctions', props.branchId);
 
   return (
     <Section title={t('operatorHome.auctions.title')}>

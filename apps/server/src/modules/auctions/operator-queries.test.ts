@@ -1,4 +1,5 @@
 import { closeAuction, createLiveAuction, scheduleAuction } from '@chit/test/factories/auctions.ts';
+import { setUpCompany } from '@chit/test/factories/company.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -8,6 +9,7 @@ import { listTodaysAuctions } from './operator-queries.ts';
 
 const server = await setUpTestServer();
 const operator = await getDefaultOperator(server);
+const { branchId } = await setUpCompany(server);
 
 function createGroup(code, options = {}) {
   return createRunningGroup(server, { code, memberCount: 4, ...options });
@@ -43,6 +45,36 @@ test('lists each group that needs an auction, with the month to schedule', async
     { code: 'FOREMAN-FIRST', monthNumber: 2 },
     { code: 'CLOSED', monthNumber: 2 },
   ]);
+});
+
+test.each([
+  ['/operator/auctions?filter=unsettled&search=upcom', [{ groupCode: 'UPCOMING' }]],
+  ['/operator/auctions?filter=closed&search=upcom', []],
+  ['/operator/unscheduled-groups?search=foreman', [{ code: 'FOREMAN-FIRST' }]],
+])('searches by group code in %s', async (path, expectedItems) => {
+  const { data } = await operator.api.get(path);
+
+  expect(data.items).toMatchObject(expectedItems);
+});
+
+test.each([
+  ['/operator/auctions?filter=unsettled&branchId=', 3],
+  ['/operator/auctions?filter=closed&branchId=', 1],
+  ['/operator/unscheduled-groups?branchId=', 2],
+])('filters by branch in %s', async (pathPrefix, expectedCount) => {
+  const ownBranch = await operator.api.get(`${pathPrefix}${branchId}`);
+  const otherBranch = await operator.api.get(`${pathPrefix}${crypto.randomUUID()}`);
+
+  expect(ownBranch.data.items).toHaveLength(expectedCount);
+  expect(otherBranch.data.items).toEqual([]);
+});
+
+test('counts nothing of other branches', async () => {
+  const { data } = await operator.api.get(
+    `/operator/auction-counts?branchId=${crypto.randomUUID()}`,
+  );
+
+  expect(data).toEqual({ liveCount: 0, suspendedCount: 0, unscheduledGroupCount: 0 });
 });
 
 test("counts what needs the operator's attention", async () => {

@@ -5,7 +5,7 @@ import type { Context } from '../../context.ts';
 import { buildDateRangeCondition } from '../../database/date-range.ts';
 import { readPage, type PageRequest } from '../../http/pagination.ts';
 import { getGroup } from '../groups/get-group.ts';
-import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
+import { buildGroupFilterCondition, type GroupFilter } from '../groups/group-filter.ts';
 import { listMonthResults } from '../settlements/queries.ts';
 import { getAuction } from './get-auction.ts';
 import { buildPresentCount } from './presence.ts';
@@ -33,15 +33,15 @@ async function addEligibleCounts<Item extends { groupId: string }>(
 
 export async function listMonitoredAuctions(
   context: Context,
-  { filter, ...pageRequest }: PageRequest & { filter: MonitorFilter },
+  { filter, ...request }: PageRequest & GroupFilter & { filter: MonitorFilter },
 ) {
   const query =
     filter === 'closed'
       ? selectFilteredSummaries(context, filter)
       : selectUnsettledSummaries(context);
   const { items, nextCursor } = await readPage(
-    query.select(buildPresentCount(context)),
-    pageRequest,
+    query.select(buildPresentCount(context)).where(buildGroupFilterCondition(request)),
+    request,
   );
   return { items: await addEligibleCounts(context, items), nextCursor };
 }
@@ -51,7 +51,7 @@ export async function listTodaysAuctions(context: Context, filter: { branchId?: 
   const today = toBusinessDate(context.clock.getTime());
   const auctions = await selectSummaries(context)
     .select(buildPresentCount(context))
-    .where(buildTicketFilterCondition(filter))
+    .where(buildGroupFilterCondition(filter))
     .where(buildDateRangeCondition('auctions.startsAt', { fromDate: today, toDate: today }))
     .orderBy((builder) => builder('auctions.state', '=', 'Closed'))
     .orderBy('auctions.startsAt')
@@ -82,23 +82,29 @@ export function selectUnscheduledGroups(context: Context) {
 }
 
 /** The group whose month fell due first comes first. */
-export async function listUnscheduledGroups(context: Context, pageRequest: PageRequest) {
+export async function listUnscheduledGroups(context: Context, request: PageRequest & GroupFilter) {
   const query = selectUnscheduledGroups(context)
     .innerJoin('plans', 'plans.id', 'groups.planId')
     .selectAll('groups')
     .select('plans.name as planName')
+    .where(buildGroupFilterCondition(request))
     .orderBy(sql`start_date + make_interval(months => settled_month_count)`)
     .orderBy('groups.code');
-  const { items, nextCursor } = await readPage(query, pageRequest);
+  const { items, nextCursor } = await readPage(query, request);
   return {
     items: items.map((group) => ({ ...group, monthNumber: Math.min(...listAuctionMonths(group)) })),
     nextCursor,
   };
 }
 
-export function getMonitorCounts(context: Context) {
+export function getMonitorCounts(context: Context, branchId: string | undefined) {
+  const isInBranch = buildGroupFilterCondition({ branchId });
   const rowCount = context.database.fn.countAll<number>().as('count');
-  const auctionCount = context.database.selectFrom('auctions').select(rowCount);
+  const auctionCount = context.database
+    .selectFrom('auctions')
+    .innerJoin('groups', 'groups.id', 'auctions.groupId')
+    .where(isInBranch)
+    .select(rowCount);
   return context.database
     .selectNoFrom([
       auctionCount.where('state', '=', 'Live').$asScalar().$notNull().as('liveCount'),
@@ -108,6 +114,7 @@ export function getMonitorCounts(context: Context) {
         .$notNull()
         .as('suspendedCount'),
       selectUnscheduledGroups(context)
+        .where(isInBranch)
         .select(rowCount)
         .$asScalar()
         .$notNull()

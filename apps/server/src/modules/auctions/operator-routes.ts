@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
-import { PageQuery } from '../../http/pagination.ts';
 import { GroupParameters, IdResponse } from '../../http/schemas.ts';
+import { GroupFilterQuery } from '../groups/schemas.ts';
 import {
   getGroupSchedule,
   getMonitorCounts,
@@ -13,6 +13,7 @@ import {
   AuctionTicketList,
   GroupSchedule,
   MonitorCounts,
+  MonitorCountsQuery,
   MonitorPage,
   MonitorQuery,
   RescheduleInput,
@@ -35,15 +36,18 @@ export function registerOperatorAuctionRoutes(app: App, context: Context): void 
 
   app.get(
     '/operator/auction-counts',
-    { config: { access: 'operator' }, schema: { response: { 200: MonitorCounts } } },
-    () => getMonitorCounts(context),
+    {
+      config: { access: 'operator' },
+      schema: { querystring: MonitorCountsQuery, response: { 200: MonitorCounts } },
+    },
+    ({ query }) => getMonitorCounts(context, query.branchId),
   );
 
   app.get(
     '/operator/unscheduled-groups',
     {
       config: { access: 'operator' },
-      schema: { querystring: PageQuery, response: { 200: UnscheduledGroupPage } },
+      schema: { querystring: GroupFilterQuery, response: { 200: UnscheduledGroupPage } },
     },
     ({ query }) => listUnscheduledGroups(context, query),
   );

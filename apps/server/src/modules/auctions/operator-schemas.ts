@@ -1,7 +1,7 @@
 import { GROUP_STATUSES, MAXIMUM_MEMBER_COUNT, TIMER_RESET_MS } from '@chit/domain';
 import { Type } from 'typebox';
 
-import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import {
   BusinessDate,
   createEnumSchema,
@@ -9,6 +9,7 @@ import {
   Id,
   Reason,
 } from '../../http/schemas.ts';
+import { GroupFilterQuery } from '../groups/schemas.ts';
 import { PastResult } from '../settlements/schemas.ts';
 import { MONITOR_FILTERS } from './operator-queries.ts';
 import { AuctionSummary, Ineligibility } from './schemas.ts';
@@ -35,7 +36,7 @@ export const ScheduleInput = Type.Object({
 export const RescheduleInput = Type.Object({ startsAt: StartTime, reason: Reason });
 
 export const MonitorQuery = Type.Object({
-  ...PAGE_PARAMETERS,
+  ...GroupFilterQuery.properties,
   filter: createEnumSchema(MONITOR_FILTERS),
 });
 
@@ -46,6 +47,8 @@ export const MonitoredAuction = Type.Object({
 });
 
 export const MonitorPage = createPageSchema(MonitoredAuction);
+
+export const MonitorCountsQuery = Type.Object({ branchId: Type.Optional(Id) });
 
 export const MonitorCounts = Type.Object({
   liveCount: Type.Integer(),

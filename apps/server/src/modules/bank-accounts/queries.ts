@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
+import { buildUserBranchCondition } from '../branches/user-branch-condition.ts';
 import { buildMatchingUserIds } from '../payments/search-conditions.ts';
 import type { BankAccountQueueQuery } from './schemas.ts';
 
@@ -10,15 +11,6 @@ const HAS_UNPAID_PRIZE = sql<boolean>`exists (
   where memberships.user_id = bank_accounts.user_id and memberships.status <> 'NPS'
     and not exists (select from payouts where payouts.membership_id = memberships.id)
 )`;
-
-/** A user without a ticket belongs to no branch yet, so she matches every branch. */
-function buildBranchCondition(branchId: string) {
-  return sql<boolean>`(
-    select coalesce(bool_or(groups.branch_id = ${branchId}), true)
-    from memberships join groups on groups.id = memberships.group_id
-    where memberships.user_id = bank_accounts.user_id
-  )`;
-}
 
 /** Performs no access check. */
 export async function findBankAccount(context: Context, userId: string) {
@@ -35,7 +27,9 @@ export function selectWaitingBankAccounts(context: Context, branchId: string | u
     .selectFrom('bankAccounts')
     .where('bankAccounts.verifiedAt', 'is', null)
     .where('bankAccounts.rejectionReason', 'is', null);
-  return branchId === undefined ? accounts : accounts.where(buildBranchCondition(branchId));
+  return branchId === undefined
+    ? accounts
+    : accounts.where(buildUserBranchCondition('bankAccounts.userId', branchId));
 }
 
 /** The accounts that wait for verification: those that block a payout first, then the oldest. */

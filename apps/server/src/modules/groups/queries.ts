@@ -2,11 +2,11 @@ import { listGroupRequirements, toBusinessDate } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
-import { buildContainsPattern } from '../../database/search-pattern.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
 import { readPage } from '../../http/pagination.ts';
 import { listGroupCertificates } from '../certificates/queries.ts';
 import { buildOverdueCondition } from '../instalments/queries.ts';
+import { buildGroupFilterCondition } from './group-filter.ts';
 import { listRoster } from './roster.ts';
 import type { GroupListQuery } from './schemas.ts';
 
@@ -23,22 +23,12 @@ export function selectGroups(context: Context) {
     .select(['plans.name as planName', 'branches.name as branchName']);
 }
 
-function selectMatchingGroups(context: Context, { search, status, branchId }: GroupListQuery) {
-  let query = selectGroups(context).orderBy('groups.status').orderBy('groups.code');
-
-  if (status !== undefined) query = query.where('groups.status', '=', status);
-  if (branchId !== undefined) query = query.where('groups.branchId', '=', branchId);
-  if (search !== undefined) {
-    const pattern = buildContainsPattern(search);
-    query = query.where((builder) =>
-      builder.or([
-        builder('groups.code', 'ilike', pattern),
-        builder('groups.registrationNumber', 'ilike', pattern),
-        builder('plans.name', 'ilike', pattern),
-      ]),
-    );
-  }
-  return query;
+function selectMatchingGroups(context: Context, { status, ...filter }: GroupListQuery) {
+  const query = selectGroups(context)
+    .where(buildGroupFilterCondition(filter))
+    .orderBy('groups.status')
+    .orderBy('groups.code');
+  return status === undefined ? query : query.where('groups.status', '=', status);
 }
 
 function countTickets(context: Context, groupIds: string[]) {

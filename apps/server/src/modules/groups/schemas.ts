@@ -34,12 +34,16 @@ export const GroupInput = Type.Object({
 export type NewGroupInput = Static<typeof NewGroupInput>;
 export const NewGroupInput = Type.Object({ planId: Id, ...GroupInput.properties });
 
-export type GroupListQuery = Static<typeof GroupListQuery>;
-export const GroupListQuery = Type.Object({
+export const GroupFilterQuery = Type.Object({
   ...PAGE_PARAMETERS,
   search: Type.Optional(SearchText),
-  status: Type.Optional(createEnumSchema(GROUP_STATUSES)),
   branchId: Type.Optional(Id),
+});
+
+export type GroupListQuery = Static<typeof GroupListQuery>;
+export const GroupListQuery = Type.Object({
+  ...GroupFilterQuery.properties,
+  status: Type.Optional(createEnumSchema(GROUP_STATUSES)),
 });
 
 /** The fields that every view of a group shows, a subscriber's included. */

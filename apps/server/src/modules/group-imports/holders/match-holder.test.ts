@@ -1,3 +1,4 @@
+import { createImportedHolder } from '@chit/test/factories/group-imports.ts';
 import { createImportedUser } from '@chit/test/factories/identity.ts';
 import {
   createOperator,
@@ -31,6 +32,18 @@ test('queues a holder whose number belongs to a verified user', async () => {
   expect(await listQueue(user)).toMatchObject([
     { userId: holder.userId, name: 'Saroja Devi', candidateName: user.name },
   ]);
+});
+
+test("filters the queue by the branch of the holder's tickets", async () => {
+  const { phone } = await createSubscriber(server);
+  const { userId, group } = await createImportedHolder(server, { phone });
+  const pathPrefix = '/operator/imported-holders?branchId=';
+
+  const ownBranch = await operator.api.get(`${pathPrefix}${group.branchId}`);
+  const otherBranch = await operator.api.get(`${pathPrefix}${crypto.randomUUID()}`);
+
+  expect(ownBranch.data.items).toContainEqual(expect.objectContaining({ userId }));
+  expect(otherBranch.data.items).not.toContainEqual(expect.objectContaining({ userId }));
 });
 
 test("counts the queue on the operator's home", async () => {

@@ -2,8 +2,9 @@ import { sql, type NotNull } from 'kysely';
 
 import type { Context } from '../../../context.ts';
 import { readPage } from '../../../http/pagination.ts';
+import { buildUserBranchCondition } from '../../branches/user-branch-condition.ts';
 import { listMatchingUserIds } from '../../payments/search-conditions.ts';
-import type { UserSearchQuery } from '../../users/schemas.ts';
+import type { MatchQueueQuery } from './schemas.ts';
 
 const IS_DISMISSED = sql<boolean>`(holders.dismissed_user_id is not distinct from candidates.id)`;
 const WAITING_SINCE = sql<Date>`greatest(holders.created_at, kyc_records.reviewed_at)`;
@@ -19,11 +20,14 @@ function selectPairs(context: Context) {
     .where('candidates.deletedAt', 'is', null);
 }
 
-function selectWaitingPairs(context: Context) {
-  return selectPairs(context)
+function selectWaitingPairs(context: Context, branchId: string | undefined) {
+  const pairs = selectPairs(context)
     .leftJoin('kycRecords', 'kycRecords.userId', 'candidates.id')
     .where('candidates.kycState', '=', 'Verified')
     .where(IS_DISMISSED, '=', false);
+  return branchId === undefined
+    ? pairs
+    : pairs.where(buildUserBranchCondition('holders.id', branchId));
 }
 
 export function findMatchCandidate(context: Context, holderId: string) {
@@ -38,8 +42,11 @@ export function findMatchCandidate(context: Context, holderId: string) {
     .executeTakeFirst();
 }
 
-export async function listMatchQueue(context: Context, { search, ...page }: UserSearchQuery) {
-  let query = selectWaitingPairs(context)
+export async function listMatchQueue(
+  context: Context,
+  { search, branchId, ...page }: MatchQueueQuery,
+) {
+  let query = selectWaitingPairs(context, branchId)
     .select([
       'holders.id as userId',
       'holders.name',
@@ -58,8 +65,8 @@ export async function listMatchQueue(context: Context, { search, ...page }: User
   );
 }
 
-export function getMatchQueueSummary(context: Context) {
-  return selectWaitingPairs(context)
+export function getMatchQueueSummary(context: Context, { branchId }: { branchId?: string }) {
+  return selectWaitingPairs(context, branchId)
     .select(({ fn }) => [
       fn.countAll<number>().as('count'),
       sql<Date | null>`min(${WAITING_SINCE})`.as('oldestAt'),
