@@ -9,7 +9,7 @@ export const explore = {
   empty: {
     title: 'இப்போது இங்கே திட்டம் இல்லை',
     message: 'வேறு பிரிவைப் பாருங்கள், அல்லது பிறகு வாருங்கள்.',
-    showAllValues: 'எல்லாத் தொகையும் காட்டு',
+    showAllValues: 'எல்லாத் தொகையும் காட்டுக',
   },
   estimate: {
     shortTitle: 'உத்தேச கசர்',

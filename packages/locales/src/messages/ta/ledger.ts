@@ -17,7 +17,7 @@ export const ledger = {
     message: 'ஒவ்வொரு தவணை, கசர், பரிசுத் தொகையும் இங்கே பதிவாகும்.',
   },
   noMatches: 'பொருந்தும் பதிவு இல்லை',
-  clearFilters: 'எல்லாம் காட்டு',
+  clearFilters: 'எல்லாம் காட்டுக',
   entries: {
     paymentReversed: 'செலுத்தல் ரத்தானது',
     unappliedPayment: 'டிக்கெட்டில் சேராதது',

@@ -87,7 +87,7 @@ export const operatorAuctions = {
     minuteCount: '{{minuteCount}} நிமி.',
     confirmTitle_one: '{{count}} ஏலத்துக்குத் தேதி குறிக்கவா?',
     confirmTitle_other: '{{count}} ஏலங்களுக்குத் தேதி குறிக்கவா?',
-    confirm: 'தேதி குறி',
+    confirm: 'தேதி குறிக்கவும்',
     beforeDueDate: 'இது தவணையின் கெடு தேதியான {{dueDate, date}}-க்கு முன் வருகிறது.',
     afterGracePeriod:
       '{{dueDate, date}} தவணை அப்போது கெடு தாண்டியிருக்கும். அதைச் செலுத்தாதவர்கள் ஏலம் கேட்க முடியாது.',

@@ -54,7 +54,7 @@ export const operatorHome = {
   },
   manage: {
     title: 'நிர்வாகம்',
-    groupImport: 'நடக்கும் குழுவை ஏற்று',
+    groupImport: 'நடக்கும் குழுவை ஏற்றுக',
   },
   matchStatement: 'ஸ்டேட்மென்ட் ஒப்பீடு',
   email: {
@@ -64,7 +64,7 @@ export const operatorHome = {
   setup: {
     title: 'நிறுவனத்தை அமையுங்கள்',
     progress: '{{stepCount}} படிகளில் {{doneCount}} முடிந்தது',
-    continue: 'அமைப்பைத் தொடர்',
+    continue: 'அமைப்பைத் தொடர்க',
     hasCompany: {
       title: 'நிறுவன விவரங்களை உள்ளிடுங்கள்',
       hint: 'பெயர், GST, UPI, வங்கிக் கணக்கு',

@@ -2,7 +2,7 @@ export const plans = {
   title: 'திட்டங்கள்',
   plan: 'திட்டம்',
   newPlan: 'புதிய திட்டம்',
-  editPlan: 'திட்டத்தைத் திருத்து',
+  editPlan: 'திட்டத்தைத் திருத்துக',
   groupCount_one: '{{count}} குழு',
   groupCount_other: '{{count}} குழுக்கள்',
   byeLaws: 'விதிமுறைகள்',

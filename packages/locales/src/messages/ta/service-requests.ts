@@ -12,7 +12,7 @@ export const serviceRequests = {
   },
   offerFrom: '{{userName}} தரும் டிக்கெட்',
   answerNeeded: 'உங்கள் பதில் தேவை',
-  send: 'கோரிக்கை அனுப்பு',
+  send: 'கோரிக்கை அனுப்புக',
   sent: 'கோரிக்கை அனுப்பப்பட்டது',
   fields: {
     ticket: 'எந்த டிக்கெட்?',
@@ -29,7 +29,7 @@ export const serviceRequests = {
     paid: 'இதுவரை செலுத்தியது',
     monthly: 'மாதம், அதிகபட்சம்',
     remaining: 'மீதம், அதிகபட்சம்',
-    open: 'என் சீட்டைப் பார்',
+    open: 'என் சீட்டைக் காண்க',
   },
   noTickets: {
     Transfer: 'பெயர் மாற்ற டிக்கெட் எதுவும் இல்லை',
@@ -61,7 +61,7 @@ export const serviceRequests = {
       title: 'இந்த டிக்கெட்டை மறுக்கவா?',
     },
     withdraw: {
-      label: 'திரும்பப் பெறு',
+      label: 'திரும்பப் பெறுக',
       title: 'கோரிக்கையைத் திரும்பப் பெறவா?',
     },
   },
@@ -86,7 +86,7 @@ export const serviceRequests = {
     emptyTitle: 'இங்கே கோரிக்கைகள் இல்லை',
     emptyMessage: 'பெயர் மாற்றம், அடமானம் விடுவிப்பு, எண் மாற்றம் இங்கே வரும்.',
     securedTicket: 'இந்த எடுத்த சீட்டுக்கான ஜாமீன்',
-    startReview: 'பரிசீலனையைத் தொடங்கு',
+    startReview: 'பரிசீலனையைத் தொடங்குக',
     complete: 'நிறைவேற்று',
     confirmTitles: {
       Transfer: 'டிக்கெட்டை {{recipientName}} பெயருக்கு மாற்றவா?',
@@ -111,7 +111,7 @@ export const serviceRequests = {
     hint: 'அடையாளம் சரிபார்த்து எண்ணை மாற்ற',
     instructions:
       'அசல் அடையாள அட்டை, புதிய போனுடன் உறுப்பினரை நேரில் பாருங்கள். பிறகு இன்னொரு அலுவலர் மாற்றத்தை ஏற்க வேண்டும்.',
-    compareKyc: 'KYC படங்களுடன் ஒப்பிடு',
+    compareKyc: 'KYC படங்களுடன் ஒப்பிடுக',
     check: 'அடையாளச் சரிபார்ப்பு',
     checkHint: 'எந்த அடையாள அட்டையைப் பார்த்தீர்கள்? அதன் எண்ணை எழுத வேண்டாம்.',
     declaration: 'இவரின் அடையாளத்தை நானே சரிபார்த்தேன்',
