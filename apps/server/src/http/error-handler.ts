@@ -31,8 +31,8 @@ export function handleError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
-): FastifyReply {
+): void {
   const { code, message, details } = convertToApiError(error);
   if (code === 'INTERNAL_ERROR') request.log.error(error, 'request failed');
-  return reply.status(STATUS_BY_CODE[code] ?? REFUSAL_STATUS).send({ code, message, details });
+  reply.status(STATUS_BY_CODE[code] ?? REFUSAL_STATUS).send({ code, message, details });
 }

@@ -33,7 +33,10 @@ export function CoordinatesField({ form: { control, setValue } }: { form: Branch
   async function pasteCoordinates() {
     const text = await clipboard.readText();
     const pastedCoordinates = parseCoordinates(text);
-    if (pastedCoordinates === null) return toast.showErrorMessage(t('branches.location.hint'));
+    if (pastedCoordinates === null) {
+      toast.showErrorMessage(t('branches.location.hint'));
+      return;
+    }
     locatePhone.reset();
     setText(formatCoordinates(pastedCoordinates));
   }

@@ -19,7 +19,9 @@ function getPhase({ removedAt, groupStatus }: ChitRow): ChitPhase {
     case 'Open':
     case 'Full':
       return 'NotStarted';
-    default:
+    case 'Running':
+    case 'Closed':
+    case 'Cancelled':
       return groupStatus;
   }
 }

@@ -1,5 +1,5 @@
 import { UNAUTHENTICATED_CLOSE_CODE, type ServerMessage } from '@chit/domain';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 
 import type { AccessToken } from '../../security/access-tokens.ts';
 

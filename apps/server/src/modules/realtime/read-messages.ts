@@ -1,5 +1,5 @@
 import type { ClientMessage } from '@chit/domain';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 
 import { parseClientMessage } from './parse-client-message.ts';
 

@@ -1,4 +1,4 @@
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 
 import type { Context } from '../../context.ts';
 import { closeRevokedConnections } from './close-revoked-connections.ts';

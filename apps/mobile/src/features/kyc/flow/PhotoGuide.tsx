@@ -27,15 +27,15 @@ function IdCardDrawing() {
 
   return (
     <>
-      <Rect x={54} y={54} width={212} height={132} rx={14} fill={colors.surface} />
+      <Rect transform="translate(54 54)" width={212} height={132} rx={14} fill={colors.surface} />
       <Path d="M54 80V68a14 14 0 0 1 14-14h184a14 14 0 0 1 14 14v12Z" fill={colors.primary} />
       <Circle cx={74} cy={67} r={6} fill={colors.accent} />
-      <Rect x={70} y={92} width={52} height={58} rx={8} fill={colors.primarySoft} />
+      <Rect transform="translate(70 92)" width={52} height={58} rx={8} fill={colors.primarySoft} />
       <Circle cx={96} cy={114} r={11} fill={colors.primary} />
       <Path d="M77 150a19 20 0 0 1 38 0Z" fill={colors.primary} />
       <Path d="M140 102h78" stroke={colors.primary} strokeWidth={7} />
       <Path d="M140 121h106M140 139h64" stroke={colors.primarySoft} strokeWidth={7} />
-      <Rect x={92} y={160} width={88} height={16} rx={4} fill={colors.accent} />
+      <Rect transform="translate(92 160)" width={88} height={16} rx={4} fill={colors.accent} />
       <Path d="M194 168h32" stroke={colors.primary} strokeWidth={8} />
     </>
   );
@@ -47,7 +47,13 @@ function FaceDrawing() {
   return (
     <>
       <Path d="M88 210c4-32 32-46 72-46s68 14 72 46Z" fill={colors.primary} />
-      <Rect x={145} y={140} width={30} height={42} rx={15} fill={colors.primarySoft} />
+      <Rect
+        transform="translate(145 140)"
+        width={30}
+        height={42}
+        rx={15}
+        fill={colors.primarySoft}
+      />
       <Ellipse cx={160} cy={104} rx={42} ry={50} fill={colors.surface} />
       <Path
         d="M116 106c-4-38 16-58 44-58s48 20 44 58c-10-14-32-20-44-34-12 14-34 20-44 34Z"

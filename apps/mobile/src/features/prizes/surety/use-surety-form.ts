@@ -78,7 +78,7 @@ export function useSuretyForm(prize: Prize) {
         buildGuarantorsRule(guarantors, prize.phone),
       ),
       description: requireWhenShown(isAssetSurety(type), DESCRIPTION_RULE),
-      pledgedMembershipId: requireWhenShown(type === 'Pledge', buildChoiceRule<string>()),
+      pledgedMembershipId: requireWhenShown(type === 'Pledge', buildChoiceRule()),
       documents: requireWhenShown(type !== '' && requiresSuretyDocument(type), DOCUMENTS_RULE),
     }),
     buildDefaultInput(prize.surety),
