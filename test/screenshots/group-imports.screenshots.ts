@@ -1,4 +1,4 @@
-import { setUpCompany } from '../factories/company.ts';
+import { createSecondBranch, setUpCompany } from '../factories/company.ts';
 import { createImportedHolder, readRunningGroupSheet } from '../factories/group-imports.ts';
 import { createImportedUser } from '../factories/identity.ts';
 import { createSubscriber, getDefaultOperator } from '../factories/users.ts';
@@ -97,6 +97,7 @@ test('imported holders', async ({ server, captureScreen, openApp }) => {
   const queuePath = '/operator/imported-holders';
   await captureScreen('match-queue', 'empty', { user, path: queuePath });
 
+  await createSecondBranch(server);
   const { phone } = await createSubscriber(server, { name: 'Saroja Devi Raman' });
   const holder = await createImportedHolder(server, { name: 'R. Saroja Devi', phone });
   const relative = await createImportedUser(server, { name: 'K. Raman', phone });

@@ -7,6 +7,7 @@ import {
   scheduleAuction,
   submitBid,
 } from '../factories/auctions.ts';
+import { createSecondBranch } from '../factories/company.ts';
 import { getSamplePdf } from '../factories/files.ts';
 import { createRunningGroup } from '../factories/running-groups.ts';
 import { getDefaultOperator } from '../factories/users.ts';
@@ -51,6 +52,7 @@ test('auction monitor', async ({ server, captureScreen }) => {
   const scene = { user: await getDefaultOperator(server), path: '/operator/auctions' };
   await captureScreen('auction-monitor', 'empty', scene);
 
+  await createSecondBranch(server);
   const samruddhi = await createRunningGroup(server, SAMRUDDHI);
   const tiedAuction = await createAuctionWithBids(
     server,

@@ -1,7 +1,7 @@
 import { formatPhoneNumber } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Chip, ListRow, Stack, TicketBadge } from '../../ui';
+import { Amount, Chip, ListRow, Stack, TicketBadge, useIsRowWidthLimited } from '../../ui';
 import type { PayableTicket } from './queries';
 
 interface PayableTicketRowProps {
@@ -26,12 +26,13 @@ export function PayableTicketRow({ ticket, onPress }: PayableTicketRowProps) {
 
 function TicketDues({ ticket }: { ticket: PayableTicket }) {
   const { t } = useTranslation();
+  const isWidthLimited = useIsRowWidthLimited();
   const isHeld = ticket.holdPaymentId !== null;
   if (ticket.outstandingPaise === 0)
     return <Chip tone="success" label={t('ui.instalmentState.Paid')} />;
 
   return (
-    <Stack align="end">
+    <Stack align={isWidthLimited ? 'start' : 'end'}>
       <Amount amountPaise={ticket.outstandingPaise} />
       {isHeld && <Chip tone="primary" label={t('operatorPayments.queue.joining')} />}
       {!isHeld && ticket.isOverdue && (

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../api';
+import { useIsOnline } from '../../device';
 import { Button, ButtonRow, ErrorNotice, ListRow, Row, RowGroup, Screen, Section } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
 import { GroupFilter, type GroupChoice } from '../groups/GroupFilter';
@@ -21,6 +22,7 @@ interface ExportFormProps {
 export function ExportForm({ exportType, initialGroup }: ExportFormProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const isOnline = useIsOnline();
   const exportRecords = useExportRecords();
   const [branchId, setBranchId] = useState<string>();
   const [group, setGroup] = useState(initialGroup);
@@ -36,9 +38,8 @@ export function ExportForm({ exportType, initialGroup }: ExportFormProps) {
   function getButtonProps(destination: ExportDestination) {
     const isBusy = exportRecords.isPending && exportRecords.variables.destination === destination;
     return {
-      requiresConnection: true,
       busy: isBusy,
-      disabled: exportRecords.isPending && !isBusy,
+      disabled: !isOnline || (exportRecords.isPending && !isBusy),
       onPress: form.handleSubmit((range) =>
         exportRecords.mutate({ exportType, range, branchId, group, destination }),
       ),
@@ -55,7 +56,12 @@ export function ExportForm({ exportType, initialGroup }: ExportFormProps) {
           label={t('documents.saveToPhone')}
           {...getButtonProps('directory')}
         />
-        <Button icon={Share2} label={t('ui.actions.share')} {...getButtonProps('shareSheet')} />
+        <Button
+          icon={Share2}
+          label={t('ui.actions.share')}
+          requiresConnection
+          {...getButtonProps('shareSheet')}
+        />
       </ButtonRow>
     </>
   );

@@ -1,7 +1,7 @@
 export const subscribers = {
   title: 'Subscribers',
   search: 'Name, phone or ticket',
-  searchHint: 'For a ticket, type its group and number, like SV-12 18.',
+  searchHint: 'For a ticket, type its group and number, like SV-12/18.',
   searchPeople: 'Name or phone',
   emptyTitle: 'No subscribers yet',
   emptyMessage: 'People appear here once they sign in, or when you import a group.',

@@ -1,7 +1,7 @@
 export const subscribers = {
   title: 'सदस्य',
   search: 'नाम, फ़ोन या टिकट',
-  searchHint: 'टिकट के लिए ग्रुप और नंबर लिखें, जैसे SV-12 18।',
+  searchHint: 'टिकट के लिए ग्रुप और नंबर लिखें, जैसे SV-12/18।',
   searchPeople: 'नाम या फ़ोन',
   emptyTitle: 'अभी कोई सदस्य नहीं',
   emptyMessage: 'साइन इन करने पर या ग्रुप इंपोर्ट होने पर लोग यहाँ दिखेंगे।',
