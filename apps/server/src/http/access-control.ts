@@ -32,7 +32,8 @@ export function registerAccessControl(app: App, context: Context): void {
     }
   });
 
-  app.addHook('onRequest', async (request) => {
+  // After every `onRequest` hook, so that a refusal has their headers, and before the body is read.
+  app.addHook('preParsing', async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
     const accessToken = request.headers.authorization?.replace(/^Bearer /, '') ?? '';

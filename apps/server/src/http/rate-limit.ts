@@ -14,6 +14,8 @@ export async function registerRateLimit(app: App): Promise<void> {
   await app.register(rateLimit, {
     max: MAXIMUM_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
+    // The key needs `request.caller`, which access control sets in this phase.
+    hook: 'preParsing',
     keyGenerator: getRateLimitKey,
   });
 }
