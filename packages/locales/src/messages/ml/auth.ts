@@ -2,7 +2,7 @@ export const auth = {
   appName: 'ചിട്ടി ഫണ്ട്',
   language: 'ഭാഷ',
   signOut: 'സൈൻ ഔട്ട്',
-  goHome: 'ഹോമിലേക്ക് പോകുക',
+  goHome: 'ഹോമിലേക്ക്',
   unexpectedError: 'എന്തോ പിശക് പറ്റി. വീണ്ടും ശ്രമിക്കുക.',
   signIn: {
     headline: 'മാസംതോറും ഒന്നിച്ച് സമ്പാദിക്കാം',

@@ -46,7 +46,7 @@ export const chits = {
     Removed: 'തവണ മുടങ്ങിയതിനാൽ ടിക്കറ്റ് തിരിച്ചെടുത്തു. ഫീസ് കിഴിച്ച് അടച്ച തുക തിരികെ കിട്ടും.',
   },
   tabs: {
-    payments: 'പേയ്മെന്റുകൾ',
+    payments: 'പേയ്മെന്റ്',
     certificates: 'രേഖകൾ',
     plan: 'പ്ലാൻ',
   },
@@ -63,7 +63,7 @@ export const chits = {
   chart: {
     title: 'ഓരോ മാസത്തെയും ലേലക്കിഴിവും വീതപ്പലിശയും',
     empty: 'ആദ്യ ലേലത്തിന് ശേഷം ചാർട്ട് കാണാം.',
-    shared: 'വീതിച്ച വീതപ്പലിശ',
+    shared: 'വീതപ്പലിശ',
     winner: 'ടിക്കറ്റ് {{winnerTicketNumber}} നേടിയത് {{prizePaise, rupees}}',
     previous: 'മുൻ മാസം',
     next: 'അടുത്ത മാസം',
