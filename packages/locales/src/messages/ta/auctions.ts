@@ -9,7 +9,7 @@ export const auctions = {
       reached: 'இப்போது தொடங்குகிறது',
     },
     end: {
-      countdown: 'இன்னும் {{countdown}}',
+      countdown: 'முடிய இன்னும் {{countdown}}',
       reached: 'கடைசிக் கேள்விகள்',
     },
     date: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
