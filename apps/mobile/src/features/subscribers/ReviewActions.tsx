@@ -15,6 +15,7 @@ import {
   ReasonSheet,
   useToast,
 } from '../../ui';
+import { translateReason } from './translate-reason';
 
 interface Decision {
   title: string;
@@ -61,10 +62,8 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
     review.reset();
   }
 
-  /** A preset reason is sent in the owner's language; other text is sent as typed. */
   function rejectItem(reason: string) {
-    const presetKey = rejection.reasonKeys.find((key) => t(key) === reason);
-    const sentReason = presetKey === undefined ? reason : i18n.getFixedT(owner.language)(presetKey);
+    const sentReason = translateReason(i18n, reason, rejection.reasonKeys, owner.language);
     review.mutate({ ...rejection, sendDecision: () => rejection.sendDecision(sentReason) });
   }
 

@@ -1,4 +1,4 @@
-import { PAYER_TYPES, PAYMENT_METHODS, PAYMENT_STATES } from '@chit/domain';
+import { LANGUAGES, PAYER_TYPES, PAYMENT_METHODS, PAYMENT_STATES } from '@chit/domain';
 import { Type } from 'typebox';
 
 import { createPageSchema } from '../../http/pagination.ts';
@@ -74,6 +74,7 @@ export const OperatorPaymentResponse = Type.Object({
   ...PaymentResponse.properties,
   userId: createNullableSchema(Id),
   phone: createNullableSchema(Type.String()),
+  language: createNullableSchema(createEnumSchema(LANGUAGES)),
   confirmedByName: createNullableSchema(Type.String()),
   willBeRefundable: Type.Boolean(),
   conflictingPayment: createNullableSchema(PaymentSummary),
