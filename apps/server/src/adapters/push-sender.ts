@@ -15,9 +15,7 @@ export type PushResult =
   | { status: 'failed'; reason: string };
 
 export type PushReceipt =
-  | { status: 'delivered' }
-  | { status: 'unregistered' }
-  | { status: 'failed'; reason: string };
+  { status: 'delivered' } | { status: 'unregistered' } | { status: 'failed'; reason: string };
 
 /** Both methods reject when the push service is unreachable, so that the calling job is retried. */
 export interface PushSender {
