@@ -94,13 +94,3 @@ export async function readRoom(user: Pick<TestMember, 'api'>, auction: Identifie
 export async function readEvents(user: Pick<TestMember, 'api'>, auction: Identified) {
   return (await user.api.get(`/auctions/${auction.id}/events?afterSequence=0`)).data.events;
 }
-
-/** Returns the user's stored alerts, oldest first. */
-export function listAlerts(server: TestServer, { userId }: { userId: string }) {
-  return server.database
-    .selectFrom('alerts')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('id')
-    .execute();
-}

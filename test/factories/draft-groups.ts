@@ -9,6 +9,7 @@ import type { PlanInput } from '@chit/server/modules/plans/schemas.ts';
 import type { TestServer } from '../server/test-server.ts';
 import { setUpCompany } from './company.ts';
 import { createPdfFile } from './files.ts';
+import { createGroupIdentifiers } from './groups.ts';
 import { getDefaultOperator } from './users.ts';
 
 export const PLAN_INPUT: PlanInput = {
@@ -21,8 +22,6 @@ export const PLAN_INPUT: PlanInput = {
   draftAgreementFileId: null,
 };
 
-let draftCount = 0;
-
 export async function createTestPlan(server: TestServer, options: Partial<PlanInput> = {}) {
   const operator = await getDefaultOperator(server);
   return createPlan(server.context, operator, { ...PLAN_INPUT, ...options });
@@ -32,11 +31,9 @@ export async function createTestPlan(server: TestServer, options: Partial<PlanIn
 export async function createDraftGroup(server: TestServer, options: Partial<NewGroupInput> = {}) {
   const { planId = (await createTestPlan(server)).id, ...groupOptions } = options;
   const { branchId } = await setUpCompany(server);
-  draftCount += 1;
   const input = {
-    code: `SV-${draftCount + 700}`,
+    ...createGroupIdentifiers(),
     branchId,
-    registrationNumber: `TN/CHN/${draftCount + 700}/2026`,
     startDate: addDays(toBusinessDate(server.clock.getTime()), 27),
     capBasisPoints: 4000,
     foremanMonthNumber: null,

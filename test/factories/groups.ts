@@ -23,6 +23,12 @@ export interface GroupOptions {
 
 let groupCount = 0;
 
+/** Returns a code and a registration number that no other group of this process has. */
+export function createGroupIdentifiers() {
+  groupCount += 1;
+  return { code: `SV-${groupCount + 100}`, registrationNumber: `TN/CHN/${groupCount + 400}/2026` };
+}
+
 /** An Open group of a new plan, with its certificates. By default: ₹5 lakh, 5 tickets, 5%. */
 export async function createOpenGroup(server: TestServer, options: GroupOptions = {}) {
   const { planName = 'Suvarna', tags = ['Popular'], ...groupOptions } = options;
@@ -46,16 +52,14 @@ export async function createOpenGroup(server: TestServer, options: GroupOptions 
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  groupCount += 1;
   const { id: groupId } = await server.database
     .insertInto('groups')
     .values({
       ...terms,
+      ...createGroupIdentifiers(),
       planId: plan.id,
       branchId,
-      code: `SV-${groupCount + 100}`,
       status: 'Open',
-      registrationNumber: `TN/CHN/${groupCount + 400}/2026`,
       startDate: addDays(toBusinessDate(now), 27),
       capBasisPoints: 4000,
       createdAt: now,
@@ -84,5 +88,14 @@ export function listMemberships(server: TestServer, groupId: string) {
     .where('groupId', '=', groupId)
     .where('removedAt', 'is', null)
     .orderBy('ticketNumber')
+    .execute();
+}
+
+/** Writes `columns` directly, without the checks and side effects of the command that sets them. */
+export async function updateMembership(server: TestServer, membershipId: string, columns: object) {
+  await server.database
+    .updateTable('memberships')
+    .set(columns)
+    .where('id', '=', membershipId)
     .execute();
 }

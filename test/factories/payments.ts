@@ -13,9 +13,10 @@ import { startPayment } from '@chit/server/modules/payments/start-payment.ts';
 import type { Caller } from '@chit/server/security/caller.ts';
 
 import type { TestServer } from '../server/test-server.ts';
+import { createOpenGroup } from './groups.ts';
 import { createBankReference } from './money.ts';
 import { createRunningGroup, type RunningGroupOptions, type TestMember } from './running-groups.ts';
-import { getDefaultOperator } from './users.ts';
+import { createSubscriber, getDefaultOperator } from './users.ts';
 
 interface PaymentOptions {
   /** Defaults to all that is payable. */
@@ -95,15 +96,11 @@ export async function confirmAsOperator(
   return getPayment(server.context, payment.id);
 }
 
-/** The types of a user's alerts, oldest first. */
-export async function listAlertTypes(server: TestServer, { userId }: Caller) {
-  const alerts = await server.database
-    .selectFrom('alerts')
-    .select('type')
-    .where('userId', '=', userId)
-    .orderBy('id')
-    .execute();
-  return alerts.map(({ type }) => type);
+/** A joining payment that arrives as ₹500, so that it buys no ticket and is refundable. */
+export async function createUnappliedPayment(server: TestServer, user?: Caller) {
+  const group = await createOpenGroup(server);
+  const hold = await createHold(server, user ?? (await createSubscriber(server)), group.id);
+  return confirmAsOperator(server, hold, { amountPaise: 500_00 });
 }
 
 export function listPaymentEntries(server: TestServer, paymentId: string) {

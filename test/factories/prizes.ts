@@ -24,7 +24,7 @@ export const GUARANTORS = [
 ];
 
 export function advanceDays(server: TestServer, dayCount: number) {
-  server.clock.setTime(new Date(server.clock.getTime().getTime() + dayCount * DAY_MS));
+  server.clock.advanceTime(dayCount * DAY_MS);
 }
 
 /** A ₹5 lakh, 50-month group whose ticket 1, `winner`, is SB with a prize of ₹4,25,000. */
@@ -51,6 +51,10 @@ export function createGroupWithDefaulter(
 export async function createSuretyInput(server: TestServer, caller: Caller): Promise<SuretyInput> {
   const documentFileIds = [await createPdfFile(server, caller, 'SuretyDocument')];
   return { type: 'Guarantors', guarantors: GUARANTORS, documentFileIds };
+}
+
+export function buildPledgeInput({ membershipId }: TestMember): SuretyInput {
+  return { type: 'Pledge', pledgedMembershipId: membershipId, documentFileIds: [] };
 }
 
 export async function createSubmittedSurety(

@@ -7,7 +7,7 @@ import { requestTransfer } from '@chit/server/modules/service-requests/ticket-re
 import type { TestServer } from '../server/test-server.ts';
 import { createConfirmedPayment } from './money.ts';
 import { createGroupWithDues } from './payments.ts';
-import { createAcceptedSurety, createGroupWithWinner } from './prizes.ts';
+import { buildPledgeInput, createAcceptedSurety, createGroupWithWinner } from './prizes.ts';
 import type { RunningGroupOptions, TestMember } from './running-groups.ts';
 import { createPhoneNumber, getDefaultOperator, type TestUser } from './users.ts';
 
@@ -22,11 +22,7 @@ export async function createTransferableTicket(server: TestServer, options?: Run
 export async function createPledgedTicket(server: TestServer, options?: RunningGroupOptions) {
   const { winner } = await createGroupWithWinner(server, options);
   const { member } = await createGroupWithDues(server, { subscribers: [winner] });
-  await createAcceptedSurety(server, winner, {
-    type: 'Pledge',
-    pledgedMembershipId: member.membershipId,
-    documentFileIds: [],
-  });
+  await createAcceptedSurety(server, winner, buildPledgeInput(member));
   return { member, winner };
 }
 

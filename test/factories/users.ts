@@ -11,7 +11,7 @@ const GIVEN_NAMES = [
   'Prakash', 'Revathi', 'Ganesh', 'Shalini',
 ];
 const FAMILY_NAMES = ['Raman', 'Kumar', 'Nair', 'Reddy', 'Pillai', 'Shetty', 'Krishnan'];
-let userCount = 0;
+let phoneNumberCount = 0;
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
@@ -25,8 +25,8 @@ interface UserOptions {
 }
 
 export function createPhoneNumber() {
-  userCount += 1;
-  return `+9198${String(userCount).padStart(8, '0')}`;
+  phoneNumberCount += 1;
+  return `+9198${String(phoneNumberCount).padStart(8, '0')}`;
 }
 
 /** A signed-in user with a profile and no KYC. The result is also a `Caller` for commands. */
@@ -34,7 +34,7 @@ export async function createUser(server: TestServer, options: UserOptions = {}) 
   const { id: userId, ...user } = await server.database
     .insertInto('users')
     .values({
-      name: `${GIVEN_NAMES[userCount % GIVEN_NAMES.length]} ${FAMILY_NAMES[userCount % FAMILY_NAMES.length]}`,
+      name: `${GIVEN_NAMES[phoneNumberCount % GIVEN_NAMES.length]} ${FAMILY_NAMES[phoneNumberCount % FAMILY_NAMES.length]}`,
       phone: createPhoneNumber(),
       dateOfBirth: '1972-03-14',
       createdAt: server.clock.getTime(),
@@ -97,4 +97,10 @@ export async function createSubscriber(server: TestServer, options: UserOptions 
 export async function requestFreshCode(server: TestServer, user: TestUser) {
   await user.api.post('/me/codes');
   return server.codeSender.getLastCode(user.phone);
+}
+
+/** Sets `deletedAt` directly, also for a user whose deletion the command would refuse. */
+export async function markUserDeleted(server: TestServer, userId: string) {
+  const deletedAt = server.clock.getTime();
+  await server.database.updateTable('users').set({ deletedAt }).where('id', '=', userId).execute();
 }

@@ -55,7 +55,7 @@ export function createFakeMailSender() {
   };
 }
 
-export function createFakeFileStore() {
+function createFakeFileStore() {
   return {
     isDown: false,
     files: new Map<string, Buffer>(),
@@ -73,5 +73,14 @@ export function createFakeFileStore() {
       throwIfDown(this);
       this.files.delete(key);
     },
+  };
+}
+
+export function createFakeServices() {
+  return {
+    codeSender: createFakeCodeSender(),
+    pushSender: createFakePushSender(),
+    mailSender: createFakeMailSender(),
+    fileStore: createFakeFileStore(),
   };
 }

@@ -8,7 +8,7 @@ import { createSeededRandom } from '../support/seeded-random.ts';
 import { installBreakpoints } from './breakpoints.ts';
 import { startCluster } from './cluster.ts';
 import { FAULT_NAMES, injectFaults } from './inject-faults.ts';
-import { createAcknowledged, createLoadGroups, runLoad } from './load.ts';
+import { createAcknowledgementLog, createLoadGroups, runLoad } from './load.ts';
 
 const FAULT_COUNT = Number(process.env.FAULT_COUNT ?? 100);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
@@ -17,7 +17,7 @@ const DELIVERY_POLLING = { timeout: 180_000, interval: 1000 };
 
 const cluster = await startCluster();
 const { server, services, nodes } = cluster;
-const acknowledged = createAcknowledged();
+const acknowledged = createAcknowledgementLog();
 let faultNames: string[];
 let startedAt: Date;
 

@@ -3,6 +3,7 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { getAuction } from '@chit/server/modules/auctions/get-auction.ts';
 
+import { createPushToken } from '../factories/alerts.ts';
 import { scheduleAuction } from '../factories/auctions.ts';
 import { createBankReference } from '../factories/money.ts';
 import { createRunningGroup, type TestMember } from '../factories/running-groups.ts';
@@ -10,7 +11,7 @@ import { createPhoneNumber, getDefaultOperator } from '../factories/users.ts';
 import type { SeededRandom } from '../support/seeded-random.ts';
 import { waitUntil } from '../support/wait-until.ts';
 import type { Cluster } from './cluster.ts';
-import { postUntilAnswered, watchRoom } from './retrying-client.ts';
+import { postWithRetries, watchRoom } from './retrying-client.ts';
 
 const GROUP_COUNT = 12;
 const MEMBER_COUNT = 20;
@@ -20,18 +21,18 @@ const BIDS_PER_AUCTION = 12;
 const REQUEST_INTERVAL_MS = 500;
 const AUCTION_TIMEOUT_MS = 180_000;
 
-export type Acknowledged = ReturnType<typeof createAcknowledged>;
+type AcknowledgementLog = ReturnType<typeof createAcknowledgementLog>;
 
 interface Load {
   cluster: Cluster;
   random: SeededRandom;
-  acknowledged: Acknowledged;
+  acknowledged: AcknowledgementLog;
   /** Aborts when no more work may start. */
   signal: AbortSignal;
 }
 
-/** What the servers told their clients, to compare with the database afterwards. */
-export function createAcknowledged() {
+/** The commands that the servers acknowledged, to compare with the database afterwards. */
+export function createAcknowledgementLog() {
   return { bids: [], payments: [], uploads: [], codePhones: [], rooms: [] };
 }
 
@@ -42,19 +43,15 @@ export async function createLoadGroups({ server }: Cluster) {
     groups.push(await createRunningGroup(server, { memberCount: MEMBER_COUNT }));
   }
   await server.database.updateTable('users').set({ email: 'member@example.com' }).execute();
-  for (const { sessionId } of groups.flatMap(({ members }) => members)) {
-    await server.database
-      .updateTable('sessions')
-      .set({ pushToken: `ExponentPushToken[${sessionId}]` })
-      .where('id', '=', sessionId)
-      .execute();
+  for (const member of groups.flatMap(({ members }) => members)) {
+    await createPushToken(server, member);
   }
   server.clock.setTime(new Date());
   return groups;
 }
 
-async function sendCommand(...request: Parameters<typeof postUntilAnswered>) {
-  const { data, error } = await postUntilAnswered(...request);
+async function sendCommand(...request: Parameters<typeof postWithRetries>) {
+  const { data, error } = await postWithRetries(...request);
   if (error !== undefined) throw new Error(`POST ${request[2]} was refused: ${error.message}`);
   return data;
 }
@@ -64,7 +61,7 @@ async function placeBids(load: Load, auctionId: string, bidders: TestMember[]) {
     const member = load.random.pickItem(bidders);
     const bid = { membershipId: member.membershipId, discountPaise: 30_000_00 + index * 1_000_00 };
     await waitForTimeout(index * REQUEST_INTERVAL_MS);
-    const response = await postUntilAnswered(
+    const response = await postWithRetries(
       load.cluster,
       member,
       `/auctions/${auctionId}/bids`,
@@ -114,7 +111,7 @@ async function recordPayment({ cluster, random, acknowledged }: Load, members: T
 
   // She can start a payment only while she has dues; the branch can record one at any time.
   const path = `/memberships/${member.membershipId}/payments`;
-  const { data: started } = await postUntilAnswered(cluster, member, path, payment);
+  const { data: started } = await postWithRetries(cluster, member, path, payment);
   const confirmationPath = started ? `/payments/${started.id}/confirm` : path;
   const { id } = await sendCommand(cluster, operator, `/operator${confirmationPath}`, received);
   acknowledged.payments.push({ id, amountPaise: payment.amountPaise });

@@ -13,8 +13,8 @@ const RECONNECT_DELAY_MS = 500;
 
 let requestCount = 0;
 
-/** Posts to the nodes in turn, with one idempotency key, until one gives a definite answer. */
-export async function postUntilAnswered(
+/** Posts to the nodes in turn, with one idempotency key, until a status is below 500. */
+export async function postWithRetries(
   { nodes }: Cluster,
   user: TestUser | null,
   path: string,
@@ -36,8 +36,9 @@ export async function postUntilAnswered(
   }
 
   const response = await waitUntil(tryRequest, RETRY_TIMEOUT_MS);
-  if (response === undefined)
-    throw new Error(`POST ${path} got no answer in ${RETRY_TIMEOUT_MS} ms`);
+  if (response === undefined) {
+    throw new Error(`POST ${path} had no status below 500 in ${RETRY_TIMEOUT_MS} ms`);
+  }
   return { ...response, idempotencyKey };
 }
 

@@ -53,5 +53,8 @@ export async function startHttpService(handleRequest: (request: HttpRequest) => 
     queueResponse(response: HttpResponse) {
       queuedResponses.push(response);
     },
+    clearQueuedResponses() {
+      queuedResponses.length = 0;
+    },
   };
 }

@@ -5,8 +5,6 @@ import { startMsg91Service } from '../local-services/msg91-service.ts';
 import { startS3Service } from '../local-services/s3-service.ts';
 import { startSmtpService } from '../local-services/smtp-service.ts';
 
-export type ProductionServices = Awaited<ReturnType<typeof startProductionServices>>;
-
 /** Starts a local server for each outside service. `environment` lacks only DATABASE_URL. */
 export async function startProductionServices(
   secrets = { tokenSecret: randomBytes(32), encryptionKey: randomBytes(32) },

@@ -6,8 +6,6 @@ import { fileURLToPath } from 'node:url';
 
 type Environment = Record<string, string>;
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** The process inherits no variable, so it can reach only the services that `environment` names. */
 function spawnEntryPoint(fileName: string, environment: Environment, parameters: string[] = []) {
   const path = fileURLToPath(new URL(`../../apps/server/src/${fileName}`, import.meta.url));

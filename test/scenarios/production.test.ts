@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { addDays, toBusinessDate } from '@chit/domain';
 import pg from 'pg';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { COMPANY_SETTINGS } from '../factories/company.ts';
 import { PLAN_INPUT } from '../factories/draft-groups.ts';
@@ -18,14 +18,17 @@ import { waitUntil } from '../support/wait-until.ts';
 const OPERATOR_PHONE = '+919876500001';
 const SUBSCRIBER_PHONE = '+919876500002';
 const PAN = 'ABCPE1234F';
+const POLL_OPTIONS = { timeout: 60_000 };
 
 const database = await createTestDatabase({ isEmpty: true });
 const services = await startProductionServices();
 const environment = { ...services.environment, DATABASE_URL: database.url };
 // Both migrate the empty database at once.
-const [first, second] = await Promise.all([1, 2].map(() => startServerProcess(environment)));
+const [firstProcess, secondProcess] = await Promise.all(
+  [1, 2].map(() => startServerProcess(environment)),
+);
 afterAll(async () => {
-  await Promise.all([first.stop(), second.stop(), services.stop()]);
+  await Promise.all([firstProcess.stop(), secondProcess.stop(), services.stop()]);
   await database.drop();
 });
 
@@ -37,11 +40,16 @@ function createClient(url: string, accessToken?: string) {
   };
 }
 
+async function isReady({ url }) {
+  const response = await fetch(`${url}/ready`).catch(() => null);
+  return response?.ok ?? false;
+}
+
 /** One process sends the code and the other accepts it. */
 async function signIn(phone: string) {
-  await createClient(first.url)('POST', '/auth/codes', { phone });
+  await createClient(firstProcess.url)('POST', '/auth/codes', { phone });
   const { code } = services.sms.messages.at(-1);
-  return createClient(second.url)('POST', '/auth/sessions', { phone, code, language: 'en' });
+  return createClient(secondProcess.url)('POST', '/auth/sessions', { phone, code, language: 'en' });
 }
 
 async function openFirstGroup(sendAsOperator) {
@@ -92,60 +100,59 @@ async function completeOnboarding(sendAsSubscriber) {
   });
 }
 
-describe('from an empty database to a confirmed payment', () => {
-  let subscriberTokens;
+let subscriberTokens;
 
-  beforeAll(async () => {
-    await runEntryPoint('cli/create-operator.ts', { DATABASE_URL: database.url }, [OPERATOR_PHONE]);
-    const sendAsOperator = createClient(first.url, (await signIn(OPERATOR_PHONE)).accessToken);
-    subscriberTokens = await signIn(SUBSCRIBER_PHONE);
-    const sendAsSubscriber = createClient(second.url, subscriberTokens.accessToken);
+// From an empty database to a confirmed payment. It precedes the test that stops `secondProcess`.
+beforeAll(async () => {
+  await runEntryPoint('cli/create-operator.ts', { DATABASE_URL: database.url }, [OPERATOR_PHONE]);
+  const sendAsOperator = createClient(firstProcess.url, (await signIn(OPERATOR_PHONE)).accessToken);
+  subscriberTokens = await signIn(SUBSCRIBER_PHONE);
+  const sendAsSubscriber = createClient(secondProcess.url, subscriberTokens.accessToken);
 
-    const group = await openFirstGroup(sendAsOperator);
-    const kycSubmission = await completeOnboarding(sendAsSubscriber);
-    await sendAsOperator('GET', `/operator/subscribers?search=${SUBSCRIBER_PHONE.slice(3)}`);
-    await sendAsOperator('POST', `/operator/kyc/${kycSubmission.id}/approve`);
-    const transfer = { method: 'Upi', amountPaise: 1_00_000_00 };
-    const payment = await sendAsSubscriber('POST', `/groups/${group.id}/join`, transfer);
-    await sendAsOperator('POST', `/operator/payments/${payment.id}/confirm`, {
-      ...transfer,
-      bankReference: '700912345678',
-    });
-  });
-
-  test('emails her the receipt', async () => {
-    const mail = await waitUntil(() => services.mail.messages[0]);
-
-    expect(mail.recipients).toEqual(['lakshmi@example.com']);
-    expect(await readPdfText(mail.attachments[0].content)).toContain('1,00,000');
-  });
-
-  test('pushes her alerts', async () => {
-    const message = await waitUntil(() => services.push.messages[0]);
-
-    expect(message.to).toBe('ExponentPushToken[lakshmi]');
-  });
-
-  test('logs no code, token, PAN, account number or phone number', () => {
-    const log = [...first.logLines, ...second.logLines].join('\n');
-    const secrets = [
-      ...services.sms.messages.map(({ code }) => `"${code}"`),
-      subscriberTokens.accessToken,
-      subscriberTokens.refreshToken,
-      PAN,
-      BANK_ACCOUNT.accountNumber,
-      SUBSCRIBER_PHONE.slice(3),
-    ];
-
-    expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
+  const group = await openFirstGroup(sendAsOperator);
+  const kycSubmission = await completeOnboarding(sendAsSubscriber);
+  await sendAsOperator('GET', `/operator/subscribers?search=${SUBSCRIBER_PHONE.slice(3)}`);
+  await sendAsOperator('POST', `/operator/kyc/${kycSubmission.id}/approve`);
+  const transfer = { method: 'Upi', amountPaise: 1_00_000_00 };
+  const payment = await sendAsSubscriber('POST', `/groups/${group.id}/join`, transfer);
+  await sendAsOperator('POST', `/operator/payments/${payment.id}/confirm`, {
+    ...transfer,
+    bankReference: '700912345678',
   });
 });
 
+test('emails her the receipt', async () => {
+  const mail = await waitUntil(() => services.mail.messages[0]);
+
+  expect(mail.recipients).toEqual(['lakshmi@example.com']);
+  expect(await readPdfText(mail.attachments[0].content)).toContain('1,00,000');
+});
+
+test('pushes her alerts', async () => {
+  const message = await waitUntil(() => services.push.messages[0]);
+
+  expect(message.to).toBe('ExponentPushToken[lakshmi]');
+});
+
+test('logs no code, token, PAN, account number or phone number', () => {
+  const log = [...firstProcess.logLines, ...secondProcess.logLines].join('\n');
+  const secrets = [
+    ...services.sms.messages.map(({ code }) => `"${code}"`),
+    subscriberTokens.accessToken,
+    subscriberTokens.refreshToken,
+    PAN,
+    BANK_ACCOUNT.accountNumber,
+    SUBSCRIBER_PHONE.slice(3),
+  ];
+
+  expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
+});
+
 test('logs a request under the id that its response carries', async () => {
-  const { headers } = await sendHttpRequest(first.url, { method: 'GET', path: '/me' });
+  const { headers } = await sendHttpRequest(firstProcess.url, { method: 'GET', path: '/me' });
 
   const line = await waitUntil(() =>
-    first.logLines.find((text) => text.includes(headers.get('x-request-id'))),
+    firstProcess.logLines.find((text) => text.includes(headers.get('x-request-id'))),
   );
 
   expect(JSON.parse(line)).toMatchObject({ method: 'GET', route: '/me', status: 401 });
@@ -154,8 +161,8 @@ test('logs a request under the id that its response carries', async () => {
 test('serves metrics on their own port only', async () => {
   const request = { method: 'GET', path: '/metrics' };
 
-  expect((await sendHttpRequest(first.url, request)).status).toBe(404);
-  expect(String((await sendHttpRequest(first.metricsUrl, request)).data)).toContain(
+  expect((await sendHttpRequest(firstProcess.url, request)).status).toBe(404);
+  expect(String((await sendHttpRequest(firstProcess.metricsUrl, request)).data)).toContain(
     'http_request_duration_seconds_count',
   );
 });
@@ -181,27 +188,21 @@ test("refuses to start with another encryption key than the database's", async (
   });
 });
 
-test('answers a request in progress before it exits on SIGTERM', async () => {
+test('completes a request in progress before it exits on SIGTERM', async () => {
   const client = new pg.Client(database.url);
   await client.connect();
   await client.query('begin; lock table code_attempts');
-  const response = createClient(second.url)('POST', '/auth/codes', { phone: '+919876500003' });
-  await waitUntil(
-    async () =>
-      (
-        await client.query(
-          "select from pg_locks where relation = 'code_attempts'::regclass and not granted",
-        )
-      ).rowCount,
-  );
+  const response = createClient(secondProcess.url)('POST', '/auth/codes', {
+    phone: '+919876500003',
+  });
+  const blockedLockQuery =
+    "select from pg_locks where relation = 'code_attempts'::regclass and not granted";
+  await expect
+    .poll(() => client.query(blockedLockQuery), POLL_OPTIONS)
+    .toMatchObject({ rowCount: 1 });
 
-  const exitCode = second.stop('SIGTERM');
-  await waitUntil(() =>
-    fetch(`${second.url}/ready`).then(
-      ({ ok }) => !ok,
-      () => true,
-    ),
-  );
+  const exitCode = secondProcess.stop('SIGTERM');
+  await expect.poll(() => isReady(secondProcess), POLL_OPTIONS).toBe(false);
   await client.end();
 
   expect(await response).toEqual({ resendAfterSeconds: 30 });

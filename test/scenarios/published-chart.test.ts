@@ -1,5 +1,5 @@
 import { calculateDueDate, toInstant } from '@chit/domain';
-import { getBalance, sumMembershipEntries } from '@chit/server/modules/ledger/balances.ts';
+import { sumMembershipEntries } from '@chit/server/modules/ledger/balances.ts';
 import { verifyLedger } from '@chit/server/modules/ledger/verify-ledger.ts';
 import { settleDueMonths } from '@chit/server/modules/settlements/settle-due-months.ts';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -11,6 +11,7 @@ import {
   readRoom,
   submitBid,
 } from '../factories/auctions.ts';
+import { getMembershipBalance } from '../factories/balances.ts';
 import { createOpenGroup, listMemberships } from '../factories/groups.ts';
 import { createBankReference } from '../factories/money.ts';
 import { createSuretyInput } from '../factories/prizes.ts';
@@ -146,9 +147,7 @@ describe('the published 20-month chart, through the API', () => {
   });
 
   test('ends every balance at zero', async () => {
-    const balancesPaise = await mapTickets((ownerId) =>
-      getBalance(server.context, { accountType: 'Membership', ownerId }),
-    );
+    const balancesPaise = await mapTickets((id) => getMembershipBalance(server, id));
 
     expect(balancesPaise).toEqual(Array(20).fill(0));
   });

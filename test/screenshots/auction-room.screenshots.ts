@@ -188,7 +188,7 @@ test('lost connection', async ({ server, openApp }) => {
   const app = await openApp({ ...room.scene, apiUrl: proxy.url });
   await app.page.getByText(app.t('auctionRoom.standing.outbid')).waitFor();
 
-  proxy.close();
+  await proxy.close();
   await app.page.getByText(app.t('auctionRoom.reconnecting')).waitFor();
   await saveRoom(app, 'reconnecting');
 });

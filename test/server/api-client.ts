@@ -43,3 +43,8 @@ export function createApiClient(app: App, getAccessToken?: () => string) {
     delete: (url: string) => sendRequest('DELETE', url),
   };
 }
+
+/** Returns the code of each response that is an error. */
+export function listErrorCodes(responses: { error?: { code: string } }[]) {
+  return responses.flatMap(({ error }) => error?.code ?? []);
+}

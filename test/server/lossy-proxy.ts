@@ -1,21 +1,19 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, type Socket } from 'node:net';
 
+import { startLocalService } from '../local-services/local-service.ts';
 import type { TestServer } from './test-server.ts';
 
-/** The traffic that is discarded. Its connections stay open, as they do when a signal fades. */
+/** The traffic that is discarded. Its connections stay open, as they do during packet loss. */
 type Loss = 'none' | 'all' | 'socket' | 'bidRequests' | 'bidResponses';
 
 /** A TCP proxy in front of `server`, on a free loopback port. */
 export async function startLossyProxy(server: TestServer) {
   const serverPort = Number(new URL(await server.listen()).port);
-  const clients = new Set<Socket>();
   let loss: Loss = 'none';
 
   function relayConnection(client: Socket) {
     const upstream = connect(serverPort, '127.0.0.1');
     let requestPath = '';
-    clients.add(client);
 
     function isDropped(bidLoss: Loss) {
       if (loss === 'socket') return requestPath === '/socket';
@@ -35,17 +33,13 @@ export async function startLossyProxy(server: TestServer) {
     }
   }
 
-  const proxy = createServer(relayConnection).listen(0, '127.0.0.1');
-  await once(proxy, 'listening');
+  const { host, port, stop } = await startLocalService(relayConnection);
 
   return {
-    url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    url: `http://${host}:${port}`,
     setLoss(newLoss: Loss) {
       loss = newLoss;
     },
-    close() {
-      proxy.close();
-      for (const client of clients) client.destroy();
-    },
+    close: stop,
   };
 }

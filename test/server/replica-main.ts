@@ -7,22 +7,14 @@ import { openContext } from '@chit/server/context.ts';
 import cors from '@fastify/cors';
 import { pino } from 'pino';
 
-import {
-  createFakeCodeSender,
-  createFakeFileStore,
-  createFakeMailSender,
-  createFakePushSender,
-} from '../fakes/fake-services.ts';
+import { createFakeServices } from '../fakes/fake-services.ts';
 
 process.on('disconnect', () => process.exit());
 
 const [{ databaseUrl, secrets, startTime }] = await once(process, 'message');
 const context = await openContext({
   clock: createManualClock(startTime),
-  codeSender: createFakeCodeSender(),
-  pushSender: createFakePushSender(),
-  mailSender: createFakeMailSender(),
-  fileStore: createFakeFileStore(),
+  ...createFakeServices(),
   logger: pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' }),
   databaseUrl,
   databasePoolSize: 4,

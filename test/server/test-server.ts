@@ -7,12 +7,7 @@ import { closeContext, openContext, type ContextOptions } from '@chit/server/con
 import cors from '@fastify/cors';
 import { pino } from 'pino';
 
-import {
-  createFakeCodeSender,
-  createFakeFileStore,
-  createFakeMailSender,
-  createFakePushSender,
-} from '../fakes/fake-services.ts';
+import { createFakeServices } from '../fakes/fake-services.ts';
 import { createApiClient } from './api-client.ts';
 import { createTestDatabase } from './test-database.ts';
 
@@ -30,10 +25,7 @@ export async function createTestServer({ gatewaySecret, ...overrides }: TestServ
   const testDatabase = await createTestDatabase();
   const fakes = {
     clock: createManualClock(START_TIME),
-    codeSender: createFakeCodeSender(),
-    pushSender: createFakePushSender(),
-    mailSender: createFakeMailSender(),
-    fileStore: createFakeFileStore(),
+    ...createFakeServices(),
   };
   const context = await openContext({
     ...fakes,

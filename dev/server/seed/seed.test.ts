@@ -1,3 +1,4 @@
+import { DAY_MS } from '@chit/domain';
 import { createSession } from '@chit/server/modules/auth/sessions.ts';
 import { verifyLedger } from '@chit/server/modules/ledger/verify-ledger.ts';
 import { findUserByPhone } from '@chit/server/modules/users/queries.ts';
@@ -13,6 +14,19 @@ const server = await setUpTestServer();
 await seedDatabase(server.context, server.clock);
 const { id: userId, role } = await findUserByPhone(server.context, DEMO_SUBSCRIBER.phone);
 
+/** Runs the simulation up to its first bid, and returns the demo subscriber's Live auctions. */
+async function simulateLiveAuctions() {
+  await server.runDueJobs();
+  await runSimulationStep(server.context, 1);
+  server.clock.advanceTime(3000);
+  await server.runDueJobs();
+  await runSimulationStep(server.context, 1);
+
+  const { accessToken } = await createSession(server.context, { userId, role });
+  const api = createApiClient(server.app, () => accessToken);
+  return (await api.get('/auctions?filter=live')).data.items;
+}
+
 test('leaves a ledger whose invariants hold', async () => {
   expect(await verifyLedger(server.context)).toEqual([]);
 });
@@ -27,18 +41,10 @@ test('gives the demo subscriber an NPS, an SB and a PS ticket', async () => {
   expect(new Set(tickets.map(({ status }) => status))).toEqual(new Set(['NPS', 'SB', 'PS']));
 });
 
-test.each([0, 90])('lets her bid against simulated members %i days later', async (dayCount) => {
-  server.clock.advanceTime(dayCount * 24 * 3_600_000);
-  await server.runDueJobs();
-  const { accessToken } = await createSession(server.context, { userId, role });
+test('lets her bid against simulated members, also after 90 days without a server', async () => {
+  const expectedAuctions = [{ bidCount: 1, tickets: [{ ineligibility: null }] }];
 
-  await runSimulationStep(server.context, 1);
-  server.clock.advanceTime(3000);
-  await server.runDueJobs();
-  await runSimulationStep(server.context, 1);
-
-  const response = await createApiClient(server.app, () => accessToken).get(
-    '/auctions?filter=live',
-  );
-  expect(response.data.items).toMatchObject([{ bidCount: 1, tickets: [{ ineligibility: null }] }]);
+  expect(await simulateLiveAuctions()).toMatchObject(expectedAuctions);
+  server.clock.advanceTime(90 * DAY_MS);
+  expect(await simulateLiveAuctions()).toMatchObject(expectedAuctions);
 });

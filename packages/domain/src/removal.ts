@@ -1,6 +1,8 @@
 import { addDays, toBusinessDate } from './dates/business-date.ts';
-import { REMOVAL_NOTICE_DAYS } from './money/removal-refund.ts';
 import type { MembershipStatus } from './vocabulary.ts';
+
+/** Days after a removal notice in which paying restores the ticket. */
+export const REMOVAL_NOTICE_DAYS = 7;
 
 export const REMOVAL_STAGES = [
   'NotOverdue',

@@ -1,6 +1,7 @@
 import { getTranslator } from '@chit/locales';
 import { expect, test } from 'vitest';
 
+import { listAuditEntries } from '../../factories/audit.ts';
 import { GATEWAY_SECRET } from '../../factories/bank-credits.ts';
 import { getDefaultOperator } from '../../factories/users.ts';
 import { setUpTestServer } from '../../server/set-up-test-server.ts';
@@ -19,12 +20,7 @@ const server = await setUpTestServer({ gatewaySecret: GATEWAY_SECRET });
 const operator = await getDefaultOperator(server);
 
 async function listAuditTexts() {
-  const entries = await server.database
-    .selectFrom('auditEntries')
-    .select(['action', 'parameters'])
-    .where('operatorId', '=', operator.userId)
-    .orderBy('id')
-    .execute();
+  const entries = await listAuditEntries(server, { operatorId: operator.userId });
   return entries.map(({ action, parameters }) =>
     getTranslator('en')(`auditMessages.${action}`, parameters),
   );
@@ -43,5 +39,7 @@ test.each(COMMAND_ROUTES)('%s leaves a readable audit entry', async (name, route
   const response = await sendSample(operator, route, values);
 
   expect(response.error).toBeUndefined();
-  expect((await listAuditTexts())[initialCount]).not.toMatch(/\{\{|undefined|NaN|auditMessages/);
+  const newTexts = (await listAuditTexts()).slice(initialCount);
+  expect(newTexts).not.toEqual([]);
+  expect(newTexts.join()).not.toMatch(/\{\{|undefined|NaN|auditMessages/);
 });

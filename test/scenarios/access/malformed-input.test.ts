@@ -74,7 +74,7 @@ test('limits every string, list and number that a route accepts', () => {
 });
 
 test.each(listRouteCases(({ bodySchema }) => bodySchema))(
-  '%s answers a malformed body with a 4xx',
+  '%s returns a 4xx for a malformed body',
   async (_name, route) => {
     const { parameters } = buildSampleInput(route, ids);
     const deepBody = `${'['.repeat(30_000)}${']'.repeat(30_000)}`;
@@ -92,7 +92,7 @@ test.each(listRouteCases(({ bodySchema }) => bodySchema))(
 );
 
 test.each(listRouteCases(({ bodySchema, parameters }) => bodySchema || parameters.length > 0))(
-  '%s answers no unusual value with a 5xx',
+  '%s returns no 5xx for an unusual value',
   async (_name, route) => {
     for (const input of listMutations(route)) {
       const { status } = await sendInput(getCaller(route), route, input);

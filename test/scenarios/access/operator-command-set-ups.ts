@@ -27,7 +27,7 @@ import {
   createUnverifiedBankAccount,
 } from '../../factories/identity.ts';
 import { createBankReference } from '../../factories/money.ts';
-import { confirmAsOperator, createHold } from '../../factories/payments.ts';
+import { createHold, createUnappliedPayment } from '../../factories/payments.ts';
 import { addMember, createRunningGroup } from '../../factories/running-groups.ts';
 import {
   createNumberChange,
@@ -80,10 +80,8 @@ async function setUpPayment(server: TestServer) {
   return { payment, paymentId: payment.id, method: 'Upi', bankReference: createBankReference() };
 }
 
-/** A joining payment that arrives short is refundable. */
 async function setUpRefundablePayment(server: TestServer) {
-  const { payment, paymentId } = await setUpPayment(server);
-  await confirmAsOperator(server, payment, { amountPaise: 100_00 });
+  const { id: paymentId } = await createUnappliedPayment(server);
   return { paymentId, sourceId: paymentId, ...(await createRefundInput(server, paymentId)) };
 }
 

@@ -1,8 +1,7 @@
 import { createAlert } from '../../factories/alerts.ts';
 import { closeAuction, createLiveAuction, submitBid } from '../../factories/auctions.ts';
 import { createPdfFile } from '../../factories/files.ts';
-import { createOpenGroup } from '../../factories/groups.ts';
-import { confirmAsOperator, createHold } from '../../factories/payments.ts';
+import { createUnappliedPayment } from '../../factories/payments.ts';
 import { createAcceptedSurety, createPayout, createRefund } from '../../factories/prizes.ts';
 import { createRunningGroup } from '../../factories/running-groups.ts';
 import { createTransferRequest } from '../../factories/service-requests.ts';
@@ -13,7 +12,7 @@ import type { TestServer } from '../../server/test-server.ts';
 export async function createOwnedResources(server: TestServer) {
   const subscriber = await createSubscriber(server, { name: 'Vasundhara Owner' });
   const group = await createRunningGroup(server, { subscribers: [subscriber, subscriber] });
-  const [owner, secondTicket, fellowMember] = group.members;
+  const [owner, secondTicket, otherMember] = group.members;
   const recipient = await createSubscriber(server);
   const request = await createTransferRequest(server, secondTicket, recipient);
 
@@ -23,10 +22,8 @@ export async function createOwnedResources(server: TestServer) {
   await createAcceptedSurety(server, owner);
   await createPayout(server, owner.membershipId);
 
-  // A joining payment that arrives short is refundable.
-  const hold = await createHold(server, owner, (await createOpenGroup(server)).id);
-  await confirmAsOperator(server, hold, { amountPaise: 100_00 });
-  const refund = await createRefund(server, hold.id);
+  const payment = await createUnappliedPayment(server, owner);
+  const refund = await createRefund(server, payment.id);
 
   const ids = {
     alertId: (await createAlert(server, owner)).id,
@@ -34,12 +31,12 @@ export async function createOwnedResources(server: TestServer) {
     fileId: await createPdfFile(server, owner, 'SuretyDocument'),
     groupId: group.id,
     membershipId: owner.membershipId,
-    paymentId: hold.id,
+    paymentId: payment.id,
     planId: group.planId,
     refundId: refund.id,
     requestId: request.id,
-    sourceId: hold.id,
+    sourceId: payment.id,
     userId: owner.userId,
   };
-  return { owner, fellowMember, recipient, ids };
+  return { owner, otherMember, recipient, ids };
 }

@@ -12,8 +12,8 @@ import { listRouteCases, ROUTES } from './routes.ts';
 import { sendSample } from './sample-requests.ts';
 
 const server = await setUpTestServer();
-const { owner, fellowMember, recipient, ids } = await createOwnedResources(server);
-const stranger = await createSubscriber(server);
+const { owner, otherMember, recipient, ids } = await createOwnedResources(server);
+const otherSubscriber = await createSubscriber(server);
 // Her access token still carries the operator role.
 const demotedOperator = await createOperator(server);
 await removeOperator(server.context, await getDefaultOperator(server), demotedOperator.userId);
@@ -64,7 +64,7 @@ describe('an anonymous caller', () => {
 });
 
 describe.each([
-  ['another subscriber', stranger],
+  ['another subscriber', otherSubscriber],
   ['a demoted operator', demotedOperator],
 ])('%s', (_description, caller) => {
   test.each(listRouteCases(({ access }) => access === 'operator'))(
@@ -100,20 +100,20 @@ describe('a member of the same group', () => {
   );
 
   test.each(privateRoutes)('gets 404 from %s', async (_name, route) => {
-    expect((await sendSample(fellowMember, route, ids)).error?.code).toBe('NOT_FOUND');
+    expect((await sendSample(otherMember, route, ids)).error?.code).toBe('NOT_FOUND');
   });
 
   test.each(readableRoutes)('learns nothing about the owner from %s', async (_name, route) => {
     const privateValues = [owner.name, owner.phone, ids.userId, ids.membershipId, ids.paymentId];
 
-    const { data = {} } = await sendSample(fellowMember, route, ids);
+    const { data = {} } = await sendSample(otherMember, route, ids);
 
     expect(privateValues.filter((value) => JSON.stringify(data).includes(value))).toEqual([]);
   });
 });
 
 // Shows that each 404 above is a refusal, not a resource that is missing.
-test.each(OWNER_ROUTES)('the rightful caller finds the resource of %s', async (_name, route) => {
+test.each(OWNER_ROUTES)('the authorized caller finds the resource of %s', async (_name, route) => {
   const caller = /\/(accept|decline)$/.test(route.path) ? recipient : owner;
 
   const { status } = await sendSample(caller, route, ids);

@@ -11,11 +11,13 @@ const TERM_COUNT = Number(process.env.TERM_COUNT ?? 4);
 const SUBSCRIBER_COUNT = 6;
 const SEEDS = Array.from({ length: TERM_COUNT }, (_, index) => index + 1);
 
-const eventNames: string[] = [];
+const resultsBySeed = new Map<number, ReturnType<typeof simulateTerm>>();
 
-test.each(SEEDS)('keeps the ledger right from opening to closure with seed %i', async (seed) => {
+/** Runs one group from opening to closure, and verifies the ledger after each month and at the end. */
+async function simulateTerm(seed: number) {
   const server = await createTestServer();
   onTestFinished(() => server.close());
+  const eventNames: string[] = [];
   const { term, monthCount } = await startRandomTerm({
     server,
     eventNames,
@@ -26,23 +28,38 @@ test.each(SEEDS)('keeps the ledger right from opening to closure with seed %i', 
     ),
   });
 
+  const violations = [];
   for (let monthNumber = 1; monthNumber <= monthCount; monthNumber += 1) {
     await simulateMonth(term);
-    expect(await verifyLedger(server.context), `after month ${monthNumber}`).toEqual([]);
+    const monthViolations = await verifyLedger(server.context);
+    violations.push(...monthViolations.map((violation) => ({ monthNumber, ...violation })));
   }
   await closeTerm(term);
+  violations.push(...(await verifyLedger(server.context)));
 
-  const openAccounts = await server.database
+  const nonZeroAccounts = await server.database
     .selectFrom('ledgerAccounts')
     .selectAll()
     .where('accountType', 'in', ['Membership', 'User'])
     .where('balancePaise', '<>', 0)
     .execute();
-  expect(openAccounts).toEqual([]);
-  expect(await verifyLedger(server.context)).toEqual([]);
+  return { eventNames, violations, nonZeroAccounts };
+}
+
+/** A term is simulated once, by the first test that needs its result. */
+function getTermResult(seed: number) {
+  if (!resultsBySeed.has(seed)) resultsBySeed.set(seed, simulateTerm(seed));
+  return resultsBySeed.get(seed);
+}
+
+test.each(SEEDS)('keeps the ledger valid from opening to closure with seed %i', async (seed) => {
+  expect(await getTermResult(seed)).toMatchObject({ violations: [], nonZeroAccounts: [] });
 });
 
 test('covers every kind of event in those terms', async ({ annotate }) => {
+  const eventNames = [];
+  for (const seed of SEEDS) eventNames.push(...(await getTermResult(seed)).eventNames);
+
   const counts = Object.entries(Object.groupBy(eventNames, (name) => name));
   await annotate(counts.map(([name, events]) => `${name}: ${events.length}`).join(', '));
 

@@ -10,7 +10,11 @@ const service = await startExpoPushService();
 vi.stubEnv('EXPO_BASE_URL', service.url);
 const { createExpoPushSender } = await import('./expo-push-sender.ts');
 
-afterEach(() => service.setState('available'));
+afterEach(() => {
+  service.setState('available');
+  // A request that times out before it arrives does not consume its queued response.
+  service.clearQueuedResponses();
+});
 afterAll(() => service.stop());
 
 const createSender = (options = {}) =>

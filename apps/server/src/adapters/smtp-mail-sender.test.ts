@@ -108,7 +108,7 @@ test('times out when the server hangs', async () => {
 test('delivers again after an outage', async () => {
   const sender = createSender();
   service.setState('disconnecting');
-  await expect(sender.sendMail(MESSAGE)).rejects.toThrow();
+  await expect(sender.sendMail(MESSAGE)).rejects.toThrow('SMTP delivery failed');
   service.setState('available');
 
   await sender.sendMail(MESSAGE);

@@ -3,8 +3,6 @@ import { createTestDatabase } from '@chit/test/server/test-database.ts';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
-const PROCESS_TIMEOUT_MS = 120_000;
-
 async function listAuditedUsers(databaseUrl) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
@@ -15,21 +13,17 @@ async function listAuditedUsers(databaseUrl) {
   return rows;
 }
 
-test(
-  'creates an audited operator in an unmigrated database, with only DATABASE_URL',
-  { timeout: PROCESS_TIMEOUT_MS },
-  async () => {
-    const { url, drop } = await createTestDatabase({ isEmpty: true });
-    onTestFinished(drop);
+test('creates an audited operator in an unmigrated database, with only DATABASE_URL', async () => {
+  const { url, drop } = await createTestDatabase({ isEmpty: true });
+  onTestFinished(drop);
 
-    const result = await runEntryPoint('cli/create-operator.ts', { DATABASE_URL: url }, [
-      '98765',
-      '43210',
-    ]);
+  const result = await runEntryPoint('cli/create-operator.ts', { DATABASE_URL: url }, [
+    '98765',
+    '43210',
+  ]);
 
-    expect(result).toMatchObject({ exitCode: 0, stderr: '' });
-    expect(await listAuditedUsers(url)).toEqual([
-      { phone: '+919876543210', role: 'operator', action: 'operatorAdded' },
-    ]);
-  },
-);
+  expect(result).toMatchObject({ exitCode: 0, stderr: '' });
+  expect(await listAuditedUsers(url)).toEqual([
+    { phone: '+919876543210', role: 'operator', action: 'operatorAdded' },
+  ]);
+});

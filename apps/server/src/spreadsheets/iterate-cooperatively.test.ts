@@ -1,16 +1,17 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { iterateCooperatively } from './iterate-cooperatively.ts';
 
-test('lets the event loop run before a long iteration ends', async () => {
-  let hasCallbackRun = false;
-  setImmediate(() => (hasCallbackRun = true));
+test('lets the event loop run after each 5 ms of iteration', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const steps = [];
+  setImmediate(() => steps.push('callback'));
 
-  let lastIndex = 0;
-  for await (const index of iterateCooperatively(Array(10_000_000).keys())) {
-    lastIndex = index;
-    if (hasCallbackRun) break;
+  for await (const item of iterateCooperatively([1, 2, 3])) {
+    steps.push(item);
+    vi.advanceTimersByTime(3);
   }
 
-  expect(lastIndex).toBeLessThan(9_999_999);
+  expect(steps).toEqual([1, 2, 'callback', 3]);
 });

@@ -37,18 +37,23 @@ export function resolveAdvanceBids(
     .map((bid) => ({ ticketNumber: bid.ticketNumber, discountPaise: bid.maximumDiscountPaise }))
     .filter((bid) => validateBid(limits, acceptedBids, bid) === null)
     .sort((left, right) => right.discountPaise - left.discountPaise);
-  const [first, second] = maximumBids;
-  if (!first) return [];
+  const [highestBid, secondHighestBid] = maximumBids;
+  if (!highestBid) return [];
 
-  if (!second) {
-    if (getTopTicketNumbers(acceptedBids).includes(first.ticketNumber)) return [];
-    return [{ ...first, discountPaise: calculateMinimumBid(limits, getTopDiscount(acceptedBids)) }];
+  if (!secondHighestBid) {
+    if (getTopTicketNumbers(acceptedBids).includes(highestBid.ticketNumber)) return [];
+    return [
+      { ...highestBid, discountPaise: calculateMinimumBid(limits, getTopDiscount(acceptedBids)) },
+    ];
   }
-  if (first.discountPaise > second.discountPaise) {
-    return [second, { ...first, discountPaise: calculateMinimumBid(limits, second.discountPaise) }];
+  if (highestBid.discountPaise > secondHighestBid.discountPaise) {
+    return [
+      secondHighestBid,
+      { ...highestBid, discountPaise: calculateMinimumBid(limits, secondHighestBid.discountPaise) },
+    ];
   }
-  if (first.discountPaise === limits.capPaise) {
+  if (highestBid.discountPaise === limits.capPaise) {
     return maximumBids.filter((bid) => bid.discountPaise === limits.capPaise);
   }
-  return [first];
+  return [highestBid];
 }

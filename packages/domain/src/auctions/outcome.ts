@@ -27,8 +27,9 @@ function selectCandidates(auction: EndedAuction): {
   ticketNumbers: readonly number[];
 } {
   const topTicketNumbers = getTopTicketNumbers(auction.bids);
-  if (topTicketNumbers.length === 1)
+  if (topTicketNumbers.length === 1) {
     return { method: 'HighestBid', ticketNumbers: topTicketNumbers };
+  }
   if (topTicketNumbers.length > 1) return { method: 'TieDraw', ticketNumbers: topTicketNumbers };
   if (auction.eligibleTicketNumbers.length > 0) {
     return { method: 'NoBidDraw', ticketNumbers: auction.eligibleTicketNumbers };

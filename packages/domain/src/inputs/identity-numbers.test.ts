@@ -19,7 +19,7 @@ test.each([
   ['a wrong digit', '9999 4105 7059'],
   ['transposed digits', '9999 1405 7058'],
   ['a missing digit', '9999 4105 705'],
-])('rejects an Aadhaar number with %s', (_, text) => {
+])('rejects an Aadhaar number with %s', (_description, text) => {
   expect(parseIdNumber('Aadhaar', text)).toBeNull();
 });
 

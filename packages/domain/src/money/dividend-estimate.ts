@@ -27,7 +27,7 @@ export function getQuarterIndex(monthNumber: number, memberCount: number): numbe
 
 function estimateMonthDividend(terms: EstimateTerms, quarter: QuarterHistory): number {
   const discountBasisPoints = Math.min(
-    Math.max(Math.round(quarter.averageDiscountBasisPoints), terms.commissionBasisPoints),
+    Math.max(quarter.averageDiscountBasisPoints, terms.commissionBasisPoints),
     terms.capBasisPoints ?? MAXIMUM_CAP_BASIS_POINTS,
   );
   const discountPaise = applyBasisPoints(terms.chitValuePaise, discountBasisPoints);

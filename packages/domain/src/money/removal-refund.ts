@@ -1,6 +1,3 @@
-/** Days after a removal notice in which paying restores the ticket. */
-export const REMOVAL_NOTICE_DAYS = 7;
-
 /** The fee is the commission unless the operator lowers it, and never exceeds the cash paid. */
 export function calculateRemovalRefund({
   cashPaidPaise,

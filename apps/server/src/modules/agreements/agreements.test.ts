@@ -12,6 +12,7 @@ import { createPdfFile } from '@chit/test/factories/files.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { readPdfText } from '@chit/test/support/read-pdf-text.ts';
 import { expect, test } from 'vitest';
@@ -103,7 +104,7 @@ test('accepts one of two simultaneous signatures', async () => {
     member.api.post(getAgreementPath(member), secondSignature),
   ]);
 
-  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['AGREEMENT_NOT_DUE']);
+  expect(listErrorCodes(responses)).toEqual(['AGREEMENT_NOT_DUE']);
 });
 
 test('refuses a chit that has ended', async () => {

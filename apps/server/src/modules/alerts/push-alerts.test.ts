@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@chit/domain';
 import { getTranslator } from '@chit/locales';
 import { createAlert, createPushToken } from '@chit/test/factories/alerts.ts';
 import { createUser } from '@chit/test/factories/users.ts';
@@ -8,7 +9,6 @@ import { runInTransaction } from '../../database/transaction.ts';
 import { createSession } from '../auth/sessions.ts';
 import { createAlerts } from './create-alerts.ts';
 
-const MINUTE_MS = 60_000;
 const FAILURE = { status: 'failed', reason: 'MessageRateExceeded' };
 const ALERT = { kind: 'Account', type: 'kycApproved', parameters: {}, path: '/kyc' };
 
@@ -21,7 +21,7 @@ afterEach(async () => {
   await server.context.jobQueue.deleteAllJobs();
 });
 
-async function createPhoneUser(options = {}) {
+async function createUserWithPushToken(options = {}) {
   const user = await createUser(server, options);
   return { ...user, token: await createPushToken(server, user) };
 }
@@ -41,13 +41,13 @@ async function pushAlert(user, alert = {}) {
   return { id, receiptId: String(pushSender.messages.length - 1) };
 }
 
-function getRow(table, id) {
+function getRowById(table, id) {
   return server.database.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 }
 
 describe('delivery', () => {
   test('sends an alert in her language, with its id and its route', async () => {
-    const user = await createPhoneUser({ language: 'ta' });
+    const user = await createUserWithPushToken({ language: 'ta' });
 
     const { id } = await pushAlert(user);
 
@@ -63,13 +63,13 @@ describe('delivery', () => {
   });
 
   test('records the time of the push', async () => {
-    const { id } = await pushAlert(await createPhoneUser());
+    const { id } = await pushAlert(await createUserWithPushToken());
 
-    expect((await getRow('alerts', id)).pushedAt).toEqual(server.clock.getTime());
+    expect((await getRowById('alerts', id)).pushedAt).toEqual(server.clock.getTime());
   });
 
   test('sends to each of her phones', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     const token = await createPushToken(server, await createSession(server.context, user));
 
     await pushAlert(user);
@@ -78,7 +78,7 @@ describe('delivery', () => {
   });
 
   test('sends once when the job runs twice', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     const { id } = await pushAlert(user);
 
     await server.context.jobQueue.send('push-alerts', { alertIds: [id], attemptNumber: 1 });
@@ -88,7 +88,7 @@ describe('delivery', () => {
   });
 
   test('keeps a muted kind in the inbox without pushing it', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     await server.database
       .updateTable('users')
       .set({ mutedAlertKinds: ['Due'] })
@@ -102,7 +102,7 @@ describe('delivery', () => {
   });
 
   test('queues nothing when the transaction rolls back', async () => {
-    const { userId } = await createPhoneUser();
+    const { userId } = await createUserWithPushToken();
 
     const command = runInTransaction(server.context, async (transaction) => {
       await createAlerts(transaction, [{ ...ALERT, userId }]);
@@ -114,7 +114,7 @@ describe('delivery', () => {
   });
 
   test('sends 120 alerts in requests of at most 50', async () => {
-    const { userId } = await createPhoneUser();
+    const { userId } = await createUserWithPushToken();
     const sendMessages = vi.spyOn(pushSender, 'sendMessages');
 
     await runInTransaction(server.context, (transaction) =>
@@ -129,7 +129,7 @@ describe('delivery', () => {
 
 describe('failures', () => {
   test('sends after an outage of the push service', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     pushSender.isDown = true;
     await expect(pushAlert(user)).rejects.toThrow('isDown');
 
@@ -140,7 +140,7 @@ describe('failures', () => {
   });
 
   test('retries a message that the push service refused', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     vi.spyOn(pushSender, 'sendMessages').mockResolvedValueOnce([FAILURE]);
     await pushAlert(user);
 
@@ -151,7 +151,7 @@ describe('failures', () => {
 
   test('stops after five refusals', async () => {
     const sendMessages = vi.spyOn(pushSender, 'sendMessages').mockResolvedValue([FAILURE]);
-    await pushAlert(await createPhoneUser());
+    await pushAlert(await createUserWithPushToken());
 
     for (let runCount = 0; runCount < 6; runCount += 1) await runJobsAfter(10 * MINUTE_MS);
 
@@ -159,7 +159,7 @@ describe('failures', () => {
   });
 
   test('does not repeat an alert that one of her two phones received', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     await createPushToken(server, await createSession(server.context, user));
     const sendMessages = vi
       .spyOn(pushSender, 'sendMessages')
@@ -172,19 +172,19 @@ describe('failures', () => {
   });
 
   test('removes a token that the response reports as unregistered', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     pushSender.unregisteredTokens.add(user.token);
 
     await pushAlert(user);
 
-    expect((await getRow('sessions', user.sessionId)).pushToken).toBeNull();
+    expect((await getRowById('sessions', user.sessionId)).pushToken).toBeNull();
   });
 });
 
 describe('receipts', () => {
   test('reads none before 15 minutes', async () => {
     const getReceipts = vi.spyOn(pushSender, 'getReceipts');
-    await pushAlert(await createPhoneUser());
+    await pushAlert(await createUserWithPushToken());
 
     await runJobsAfter(15 * MINUTE_MS - 1);
 
@@ -192,17 +192,17 @@ describe('receipts', () => {
   });
 
   test('removes a token that a receipt reports as unregistered', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     const { receiptId } = await pushAlert(user);
     pushSender.receipts.set(receiptId, { status: 'unregistered' });
 
     await runJobsAfter(15 * MINUTE_MS);
 
-    expect((await getRow('sessions', user.sessionId)).pushToken).toBeNull();
+    expect((await getRowById('sessions', user.sessionId)).pushToken).toBeNull();
   });
 
   test('sends again when a receipt reports a failure', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     const { receiptId } = await pushAlert(user);
     pushSender.receipts.set(receiptId, FAILURE);
 
@@ -214,7 +214,7 @@ describe('receipts', () => {
 
   test('asks again for a receipt that was not ready', async () => {
     const getReceipts = vi.spyOn(pushSender, 'getReceipts').mockResolvedValueOnce(new Map());
-    const { receiptId } = await pushAlert(await createPhoneUser());
+    const { receiptId } = await pushAlert(await createUserWithPushToken());
 
     await runJobsAfter(15 * MINUTE_MS);
     await runJobsAfter(15 * MINUTE_MS);
@@ -225,7 +225,7 @@ describe('receipts', () => {
 
 describe('tokens', () => {
   test('pushes only to the latest user of a shared phone', async () => {
-    const firstUser = await createPhoneUser();
+    const firstUser = await createUserWithPushToken();
     const secondUser = await createUser(server);
 
     await secondUser.api.put('/me/push-token', { token: firstUser.token });
@@ -236,7 +236,7 @@ describe('tokens', () => {
   });
 
   test('does not push a queued alert after she signs out', async () => {
-    const user = await createPhoneUser();
+    const user = await createUserWithPushToken();
     await createAlert(server, user);
 
     await user.api.delete('/auth/session');

@@ -1,13 +1,12 @@
-import { addDays, toInstant } from '@chit/domain';
+import { addDays, toBusinessDate, toInstant } from '@chit/domain';
 import { describeAlert, getTranslator } from '@chit/locales';
+import { listAlerts } from '@chit/test/factories/alerts.ts';
 import { createConfirmedPayment } from '@chit/test/factories/money.ts';
 import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/payments.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
-import { START_TIME } from '@chit/test/server/test-server.ts';
-import { beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { listAlerts } from './inbox.ts';
 import { sendDueAlerts } from './send-due-alerts.ts';
 
 /** The due date of the ₹8,500 that the member of `createGroupWithDues` owes. */
@@ -15,16 +14,13 @@ const DUE_DATE = '2027-01-09';
 
 const server = await setUpTestServer();
 
-beforeEach(() => server.clock.setTime(new Date(START_TIME)));
-
 async function runJobOnDay(daysAfterDueDate) {
   server.clock.setTime(toInstant(addDays(DUE_DATE, daysAfterDueDate), '09:00'));
   await sendDueAlerts(server.context);
 }
 
 async function listDueAlerts(member) {
-  const { items } = await listAlerts(server.context, member, { limit: 100 });
-  return items.filter(({ kind }) => kind === 'Due').reverse();
+  return (await listAlerts(server, member)).filter(({ kind }) => kind === 'Due');
 }
 
 test('alerts 3 days before, on the due date, and daily from the sixth day after', async () => {
@@ -33,11 +29,11 @@ test('alerts 3 days before, on the due date, and daily from the sixth day after'
   for (let dayOffset = -4; dayOffset <= 7; dayOffset += 1) await runJobOnDay(dayOffset);
 
   const alerts = await listDueAlerts(member);
-  expect(alerts.map(({ createdAt, type }) => [createdAt.getUTCDate(), type])).toEqual([
-    [6, 'instalmentDueSoon'],
-    [9, 'instalmentDueToday'],
-    [15, 'instalmentOverdue'],
-    [16, 'instalmentOverdue'],
+  expect(alerts.map(({ createdAt, type }) => [toBusinessDate(createdAt), type])).toEqual([
+    ['2027-01-06', 'instalmentDueSoon'],
+    ['2027-01-09', 'instalmentDueToday'],
+    ['2027-01-15', 'instalmentOverdue'],
+    ['2027-01-16', 'instalmentOverdue'],
   ]);
 });
 

@@ -1,8 +1,9 @@
 import { verifyDraw } from '@chit/domain';
+import { getLatestAlert } from '@chit/test/factories/alerts.ts';
+import { CAP_PAISE } from '@chit/test/factories/auction-rooms.ts';
 import {
   closeAuction,
   createLiveAuction,
-  listAlerts,
   readEvents,
   readRoom,
   submitBid,
@@ -13,7 +14,6 @@ import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
 
-const CAP_PAISE = 2_00_000_00;
 /** Every holder is Overdue in month 2, and ticket 1 has won month 1. */
 const OVERDUE_GROUP = { startDate: '2026-12-01', pastMonths: [{ winnerTicketNumber: 1 }] };
 const server = await setUpTestServer();
@@ -51,8 +51,8 @@ test('alerts the winner and the other members', async () => {
 
   await closeAuction(server, auction);
 
-  expect((await listAlerts(server, members[0])).at(-1).type).toBe('auctionWon');
-  expect((await listAlerts(server, members[1])).at(-1).type).toBe('auctionSettled');
+  expect((await getLatestAlert(server, members[0])).type).toBe('auctionWon');
+  expect((await getLatestAlert(server, members[1])).type).toBe('auctionSettled');
 });
 
 test('settles a tie by a draw that matches the hash published before bidding', async () => {
@@ -140,5 +140,12 @@ test('waits for an operator when no ticket is eligible or vacant', async () => {
     suspensionCause: 'NoEligibleTicket',
     result: null,
   });
-  expect((await listAlerts(server, operator)).at(-1).type).toBe('auctionNeedsDate');
+});
+
+test('alerts the operators when no ticket can win', async () => {
+  const { auction } = await createRoom({ ...OVERDUE_GROUP, vacantCount: 0 });
+
+  await closeAuction(server, auction);
+
+  expect((await getLatestAlert(server, operator)).type).toBe('auctionNeedsDate');
 });

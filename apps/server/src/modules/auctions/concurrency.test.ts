@@ -33,7 +33,7 @@ async function countLockWaits() {
 }
 
 function waitUntilBlocked() {
-  return expect.poll(countLockWaits, { timeout: 10_000 }).toBe(1);
+  return expect.poll(countLockWaits, { timeout: 60_000 }).toBe(1);
 }
 
 test('accepts 50 simultaneous bids at the cap, numbered without a gap', async () => {

@@ -7,6 +7,7 @@ import {
   scheduleAuction,
   submitBid,
 } from '@chit/test/factories/auctions.ts';
+import { updateMembership } from '@chit/test/factories/groups.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -19,18 +20,18 @@ const server = await setUpTestServer();
 const operator = await getDefaultOperator(server);
 
 describe('a group with a Closed, a Live and a Scheduled auction', () => {
-  let group, winner, watcher, closed, live, upcoming;
+  let group, winner, observer, closedAuction, liveAuction, upcomingAuction;
 
   beforeAll(async () => {
     group = await createRunningGroup(server, { vacantCount: 2 });
-    [winner, watcher] = group.members;
-    closed = await createLiveAuction(server, group);
-    await submitBid(winner, closed, 75_000_00);
-    await readEvents(watcher, closed);
-    await closeAuction(server, closed);
-    live = await createLiveAuction(server, group);
+    [winner, observer] = group.members;
+    closedAuction = await createLiveAuction(server, group);
+    await submitBid(winner, closedAuction, 75_000_00);
+    await readEvents(observer, closedAuction);
+    await closeAuction(server, closedAuction);
+    liveAuction = await createLiveAuction(server, group);
     const startsAt = toInstant('2027-03-09', '18:00');
-    upcoming = await scheduleAuction(server, group, { monthNumber: 3, startsAt });
+    upcomingAuction = await scheduleAuction(server, group, { monthNumber: 3, startsAt });
   });
 
   async function listAuctionIds(user, filter) {
@@ -39,13 +40,13 @@ describe('a group with a Closed, a Live and a Scheduled auction', () => {
   }
 
   async function readMinutes(user) {
-    return readPdfText((await user.api.get(`/auctions/${closed.id}/minutes`)).data);
+    return readPdfText((await user.api.get(`/auctions/${closedAuction.id}/minutes`)).data);
   }
 
   test('lists each auction under its filter', async () => {
-    expect(await listAuctionIds(watcher, 'closed')).toEqual([closed.id]);
-    expect(await listAuctionIds(watcher, 'live')).toEqual([live.id]);
-    expect(await listAuctionIds(watcher, 'upcoming')).toEqual([upcoming.id]);
+    expect(await listAuctionIds(observer, 'closed')).toEqual([closedAuction.id]);
+    expect(await listAuctionIds(observer, 'live')).toEqual([liveAuction.id]);
+    expect(await listAuctionIds(observer, 'upcoming')).toEqual([upcomingAuction.id]);
   });
 
   test('lists nothing for a subscriber outside the group', async () => {
@@ -53,40 +54,45 @@ describe('a group with a Closed, a Live and a Scheduled auction', () => {
   });
 
   test('finds the Live auction as the next one', async () => {
-    expect((await findNextUserAuction(server.context, watcher.userId)).id).toBe(live.id);
-    expect((await findNextGroupAuction(server.context, group.id)).id).toBe(live.id);
+    expect((await findNextUserAuction(server.context, observer.userId)).id).toBe(liveAuction.id);
+    expect((await findNextGroupAuction(server.context, group.id)).id).toBe(liveAuction.id);
   });
 
   test("shows the group's past results", async () => {
-    expect((await readRoom(watcher, live)).pastResults).toMatchObject([
-      { monthNumber: 1, auctionId: closed.id, winnerTicketNumber: 1, dividendPaise: 10_000_00 },
+    expect((await readRoom(observer, liveAuction)).pastResults).toMatchObject([
+      {
+        monthNumber: 1,
+        auctionId: closedAuction.id,
+        winnerTicketNumber: 1,
+        dividendPaise: 10_000_00,
+      },
     ]);
   });
 
   test('gives the reason why her ticket cannot bid', async () => {
-    const { tickets } = await readRoom(winner, live);
+    const { tickets } = await readRoom(winner, liveAuction);
 
     expect(tickets).toMatchObject([{ ticketNumber: 1, ineligibility: 'TICKET_PRIZED' }]);
   });
 
   test('flags a ticket that will be Overdue by the start', async () => {
-    const { tickets } = await readRoom(watcher, upcoming);
+    const { tickets } = await readRoom(observer, upcomingAuction);
 
     expect(tickets).toMatchObject([{ ineligibility: null, overduePaise: 0, willBeOverdue: true }]);
   });
 
   test('returns the events after a sequence number', async () => {
-    const { data } = await watcher.api.get(`/auctions/${closed.id}/events?afterSequence=1`);
+    const { data } = await observer.api.get(`/auctions/${closedAuction.id}/events?afterSequence=1`);
 
     expect(data).toMatchObject({ lastSequence: 3, events: [{ sequence: 2 }, { sequence: 3 }] });
   });
 
   test('reveals nothing about a bidder but her ticket number', async () => {
     const responseText = JSON.stringify([
-      await readRoom(watcher, closed),
-      await readEvents(watcher, closed),
-      await readMinutes(watcher),
-      (await watcher.api.get('/auctions?filter=closed')).data,
+      await readRoom(observer, closedAuction),
+      await readEvents(observer, closedAuction),
+      await readMinutes(observer),
+      (await observer.api.get('/auctions?filter=closed')).data,
     ]);
 
     for (const identifier of [winner.name, winner.phone, winner.userId, winner.membershipId]) {
@@ -95,7 +101,7 @@ describe('a group with a Closed, a Live and a Scheduled auction', () => {
   });
 
   test('lists as present in the minutes the tickets that bid or watched', async () => {
-    expect(await readMinutes(watcher)).toMatch(/Tickets present\s+01, 02\s+Bids/);
+    expect(await readMinutes(observer)).toMatch(/Tickets present\s+01, 02\s+Bids/);
   });
 
   test("names the winner in the operator's minutes", async () => {
@@ -105,7 +111,7 @@ describe('a group with a Closed, a Live and a Scheduled auction', () => {
   });
 
   test('has no minutes before the result', async () => {
-    const { error } = await watcher.api.get(`/auctions/${live.id}/minutes`);
+    const { error } = await observer.api.get(`/auctions/${liveAuction.id}/minutes`);
 
     expect(error.code).toBe('MINUTES_NOT_READY');
   });
@@ -114,11 +120,9 @@ describe('a group with a Closed, a Live and a Scheduled auction', () => {
 test('hides the room from a removed member', async () => {
   const group = await createRunningGroup(server, { vacantCount: 4 });
   const auction = await createLiveAuction(server, group);
-  await server.database
-    .updateTable('memberships')
-    .set({ removedAt: server.clock.getTime() })
-    .where('id', '=', group.members[0].membershipId)
-    .execute();
+  await updateMembership(server, group.members[0].membershipId, {
+    removedAt: server.clock.getTime(),
+  });
 
   const { status } = await group.members[0].api.get(`/auctions/${auction.id}`);
 

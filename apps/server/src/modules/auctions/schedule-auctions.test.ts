@@ -1,8 +1,8 @@
 import { buildAuctionCalendar, toInstant } from '@chit/domain';
+import { getLatestAlert, listAlerts } from '@chit/test/factories/alerts.ts';
 import {
   closeAuction,
   createLiveAuction,
-  listAlerts,
   openAuction,
   readRoom,
   scheduleAuction,
@@ -114,13 +114,13 @@ describe('rescheduling', () => {
 
     await submitNewStart(await scheduleAuction(server, group));
 
-    expect((await listAlerts(server, group.members[0])).at(-1)).toMatchObject({
+    expect(await getLatestAlert(server, group.members[0])).toMatchObject({
       type: 'auctionRescheduled',
       parameters: { startsAt: '2027-01-16T12:30:00.000Z', reason: 'Pongal holiday' },
     });
   });
 
-  test('keeps the room shut at the original time', async () => {
+  test('does not open the room at the original time', async () => {
     const auction = await scheduleAuction(server, await createGroup());
     await submitNewStart(auction);
 

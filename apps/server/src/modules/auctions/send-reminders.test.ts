@@ -1,5 +1,6 @@
 import { toInstant } from '@chit/domain';
-import { listAlerts, scheduleAuction } from '@chit/test/factories/auctions.ts';
+import { listAlerts } from '@chit/test/factories/alerts.ts';
+import { scheduleAuction } from '@chit/test/factories/auctions.ts';
 import { createConfirmedPayment } from '@chit/test/factories/money.ts';
 import { createPendingPayment } from '@chit/test/factories/payments.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';

@@ -1,8 +1,8 @@
 import { toInstant } from '@chit/domain';
+import { getLatestAlert } from '@chit/test/factories/alerts.ts';
 import {
   closeAuction,
   createLiveAuction,
-  listAlerts,
   openAuction,
   readRoom,
   scheduleAuction,
@@ -45,13 +45,20 @@ async function runJobsAt(time, auction) {
 }
 
 describe('queued jobs', () => {
-  test('open the room at its start and alert the members', async () => {
+  test('open the room at its start', async () => {
     const auction = await scheduleAuction(server, group);
 
     const { state } = await runJobsAt(auction.startsAt, auction);
 
     expect(state).toBe('Live');
-    expect((await listAlerts(server, group.members[0])).at(-1).type).toBe('auctionStarted');
+  });
+
+  test('alert the members when the room opens', async () => {
+    const auction = await scheduleAuction(server, group);
+
+    await runJobsAt(auction.startsAt, auction);
+
+    expect((await getLatestAlert(server, group.members[0])).type).toBe('auctionStarted');
   });
 
   test('close the room at the end that a timer reset has moved', async () => {
@@ -66,16 +73,16 @@ describe('queued jobs', () => {
   });
 
   test("open a later month of the calendar after the earlier month's settlement", async () => {
-    const first = await createLiveAuction(server, group);
-    const second = await scheduleAuction(server, group, { monthNumber: 2 });
-    await closeAuction(server, first);
+    const firstAuction = await createLiveAuction(server, group);
+    const secondAuction = await scheduleAuction(server, group, { monthNumber: 2 });
+    await closeAuction(server, firstAuction);
 
-    const { state } = await runJobsAt(second.startsAt, second);
+    const { state } = await runJobsAt(secondAuction.startsAt, secondAuction);
 
     expect(state).toBe('Live');
   });
 
-  test('are replaced by the sweep when their process has died', async () => {
+  test('are replaced by the sweep when their process has exited', async () => {
     const auction = await scheduleAuction(server, group);
     await server.context.jobQueue.deleteAllJobs(TRANSITION_QUEUE.name);
     server.clock.setTime(addSeconds(auction.startsAt, 6));
@@ -98,24 +105,35 @@ describe('opening', () => {
   test('gives the full duration to a room that opens 60 s late', async () => {
     const auction = await scheduleAuction(server, group);
 
-    const opened = await transitionAuctionAt(server, auction, addSeconds(auction.startsAt, 60));
+    const openedAuction = await transitionAuctionAt(
+      server,
+      auction,
+      addSeconds(auction.startsAt, 60),
+    );
 
-    expect(opened).toMatchObject({ state: 'Live', endsAt: addSeconds(auction.endsAt, 60) });
+    expect(openedAuction).toMatchObject({ state: 'Live', endsAt: addSeconds(auction.endsAt, 60) });
   });
 
   test('reschedules a room that is over 60 s late to the next day', async () => {
     const auction = await scheduleAuction(server, group);
 
-    const moved = await transitionAuctionAt(server, auction, addSeconds(auction.startsAt, 61));
+    const movedAuction = await transitionAuctionAt(
+      server,
+      auction,
+      addSeconds(auction.startsAt, 61),
+    );
 
-    expect(moved).toMatchObject({ state: 'Scheduled', startsAt: toInstant('2027-01-11', '18:00') });
+    expect(movedAuction).toMatchObject({
+      state: 'Scheduled',
+      startsAt: toInstant('2027-01-11', '18:00'),
+    });
   });
 
   test('suspends a month whose predecessor is not settled', async () => {
     await createLiveAuction(server, group);
-    const second = await scheduleAuction(server, group, { monthNumber: 2 });
+    const secondAuction = await scheduleAuction(server, group, { monthNumber: 2 });
 
-    const { suspensionCause } = await openAuction(server, second);
+    const { suspensionCause } = await openAuction(server, secondAuction);
 
     expect(suspensionCause).toBe('EarlierMonthUnsettled');
   });
@@ -143,7 +161,7 @@ describe('an outage across the end', () => {
     await interruptAuction();
 
     for (const user of [...group.members, operator]) {
-      expect((await listAlerts(server, user)).at(-1).type).toBe('auctionInterrupted');
+      expect((await getLatestAlert(server, user)).type).toBe('auctionInterrupted');
     }
   });
 

@@ -13,13 +13,13 @@ await recordAuditEntry(server.context, operator, { action: 'kycApproved', userId
 server.clock.setTime('2027-01-09T18:30:00Z');
 await recordAuditEntry(server.context, operator, { action: 'groupStarted', groupId });
 
-async function readLog(query) {
+async function readAuditLog(query) {
   const { data } = await operator.api.get(`/operator/audit-entries?${new URLSearchParams(query)}`);
   return data;
 }
 
 test('names the operator and the person concerned', async () => {
-  const { items } = await readLog();
+  const { items } = await readAuditLog();
 
   expect(items[1]).toMatchObject({ operatorName: 'Nirmala Rao', userName: 'Zubair Khan' });
 });
@@ -32,15 +32,15 @@ test.each([
   ["the subscriber's name", { search: 'zubair' }, ['kycApproved']],
   ["the operator's name", { search: 'nirmala' }, ['groupStarted', 'kycApproved']],
 ])('filters by %s', async (_description, query, expectedActions) => {
-  const { items } = await readLog(query);
+  const { items } = await readAuditLog(query);
 
   expect(items.map(({ action }) => action)).toEqual(expectedActions);
 });
 
 test('continues with older entries after the cursor', async () => {
-  const { nextCursor } = await readLog({ limit: 2 });
+  const { nextCursor } = await readAuditLog({ limit: 2 });
 
-  const { items } = await readLog({ cursor: nextCursor });
+  const { items } = await readAuditLog({ cursor: nextCursor });
 
   expect(items).toMatchObject([{ action: 'branchCreated' }]);
 });

@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '@chit/domain';
 import { createUser } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
@@ -17,7 +18,7 @@ function getProfile({ accessToken }: { accessToken: string }) {
 
 test('refuses an access token after 15 minutes', async () => {
   const user = await createUser(server);
-  server.clock.advanceTime(15 * 60_000);
+  server.clock.advanceTime(15 * MINUTE_MS);
 
   const response = await getProfile(user);
 
@@ -26,14 +27,14 @@ test('refuses an access token after 15 minutes', async () => {
 
 test('exchanges a refresh token for a valid access token', async () => {
   const user = await createUser(server);
-  server.clock.advanceTime(15 * 60_000);
+  server.clock.advanceTime(15 * MINUTE_MS);
 
   const { data: tokens } = await refreshTokens(user);
 
   expect((await getProfile(tokens)).data.id).toBe(user.userId);
 });
 
-test.each([1_000, 3_600_000])('accepts a retry %i ms after a lost response', async (delayMs) => {
+test.each([1_000, HOUR_MS])('accepts a retry %i ms after a lost response', async (delayMs) => {
   const user = await createUser(server);
   await refreshTokens(user);
   server.clock.advanceTime(delayMs);
@@ -56,7 +57,7 @@ test('revokes the session when a token is reused after its successor', async () 
 test('revokes the session when two parties refresh from one token', async () => {
   const user = await createUser(server);
   const { data: firstPartyTokens } = await refreshTokens(user);
-  server.clock.advanceTime(5 * 60_000);
+  server.clock.advanceTime(5 * MINUTE_MS);
   const { data: secondPartyTokens } = await refreshTokens(user);
 
   await refreshTokens(firstPartyTokens);

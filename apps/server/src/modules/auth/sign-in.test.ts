@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@chit/domain';
+import { createImportedUser } from '@chit/test/factories/identity.ts';
 import { createPhoneNumber, createUser } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { describe, expect, test } from 'vitest';
@@ -44,12 +46,7 @@ describe('signing in', () => {
   });
 
   test('does not sign in as an imported user with the same number', async () => {
-    const { userId, phone } = await createUser(server);
-    await server.database
-      .updateTable('users')
-      .set({ isImported: true })
-      .where('id', '=', userId)
-      .execute();
+    const { userId, phone } = await createImportedUser(server);
 
     const response = await submitCode(phone, await requestCode(phone));
 
@@ -69,7 +66,7 @@ describe('signing in', () => {
   test('refuses a code after 5 minutes', async () => {
     const phone = createPhoneNumber();
     const code = await requestCode(phone);
-    server.clock.advanceTime(5 * 60_000);
+    server.clock.advanceTime(5 * MINUTE_MS);
 
     const response = await submitCode(phone, code);
 
@@ -134,7 +131,7 @@ describe('lockout', () => {
   test('ends after 15 minutes', async () => {
     const phone = createPhoneNumber();
     await submitWrongCodes(phone, 5);
-    server.clock.advanceTime(15 * 60_000);
+    server.clock.advanceTime(15 * MINUTE_MS);
 
     const response = await submitCode(phone, await requestCode(phone));
 
@@ -144,7 +141,7 @@ describe('lockout', () => {
   test('does not count wrong codes from 15 minutes ago', async () => {
     const phone = createPhoneNumber();
     await submitWrongCodes(phone, 4);
-    server.clock.advanceTime(15 * 60_000);
+    server.clock.advanceTime(15 * MINUTE_MS);
 
     const { errorCodes } = await submitWrongCodes(phone, 1);
 
@@ -162,13 +159,15 @@ describe('lockout', () => {
 });
 
 describe('requesting a code', () => {
-  test('answers alike for a registered and a new number', async () => {
+  test('returns the same response for a registered and a new number', async () => {
     const { phone } = await createUser(server);
 
-    const registered = await server.api.post('/auth/codes', { phone });
-    const unregistered = await server.api.post('/auth/codes', { phone: createPhoneNumber() });
+    const responses = [
+      await server.api.post('/auth/codes', { phone }),
+      await server.api.post('/auth/codes', { phone: createPhoneNumber() }),
+    ];
 
-    expect(unregistered.data).toEqual(registered.data);
+    expect(responses.map(({ data }) => data)).toEqual(Array(2).fill({ resendAfterSeconds: 30 }));
   });
 
   test('sends no second SMS within 30 s', async () => {

@@ -1,3 +1,6 @@
+import { MINUTE_MS } from '@chit/domain';
+import { listAlerts } from '@chit/test/factories/alerts.ts';
+import { listAuditEntries } from '@chit/test/factories/audit.ts';
 import {
   BANK_ACCOUNT,
   createImportedUser,
@@ -11,6 +14,7 @@ import {
   requestFreshCode,
   type TestUser,
 } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { findTablesContaining } from '@chit/test/server/find-tables-containing.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { describe, expect, test } from 'vitest';
@@ -95,12 +99,9 @@ describe('her own account', () => {
 
     await changeAccount(user);
 
-    const alerts = await server.database
-      .selectFrom('alerts')
-      .selectAll()
-      .where('userId', '=', user.userId)
-      .execute();
-    expect(alerts).toMatchObject([{ kind: 'Account', type: 'bankAccountChanged' }]);
+    expect(await listAlerts(server, user)).toMatchObject([
+      { kind: 'Account', type: 'bankAccountChanged' },
+    ]);
   });
 
   test('is in no table as plaintext, even after a reveal and a verification', async () => {
@@ -140,7 +141,7 @@ describe('an operator', () => {
     expect(response.error.code).toBe('BANK_ACCOUNT_REPLACED');
   });
 
-  test('is told when another review came first', async () => {
+  test('cannot review an account that a simultaneous request has reviewed', async () => {
     const { accountPath } = await createHolder();
 
     const responses = await Promise.all([
@@ -148,7 +149,7 @@ describe('an operator', () => {
       operator.api.post(`${accountPath}/reject`, { reason: 'The account is closed' }),
     ]);
 
-    expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+    expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
   });
 
   test('cannot verify her own account', async () => {
@@ -164,11 +165,7 @@ describe('an operator', () => {
 
     const response = await operator.api.post(`${accountPath}/reveal`);
 
-    const entries = await server.database
-      .selectFrom('auditEntries')
-      .selectAll()
-      .where('userId', '=', user.userId)
-      .execute();
+    const entries = await listAuditEntries(server, { userId: user.userId });
     expect(response.data.accountNumber).toBe(BANK_ACCOUNT.accountNumber);
     expect(entries).toMatchObject([{ action: 'accountNumberViewed', operatorId: operator.userId }]);
   });
@@ -191,7 +188,7 @@ describe('an operator', () => {
       BANK_ACCOUNT,
     );
 
-    expect(response.status).toBe(409);
+    expect(response.error.code).toBe('BANK_ACCOUNT_OWNER_ONLY');
   });
 
   test('cannot enter the account of a user who can sign in', async () => {
@@ -214,7 +211,7 @@ describe('the queue', () => {
 
   test("puts an unpaid winner's account before an older one", async () => {
     await createHolder({ name: 'Asha Menon' });
-    server.clock.advanceTime(60_000);
+    server.clock.advanceTime(MINUTE_MS);
     const { user: winner } = await createHolder({ name: 'Bindu Menon' });
     await createRunningGroup(server, {
       memberCount: 5,

@@ -1,5 +1,5 @@
+import { getLatestAlert } from '@chit/test/factories/alerts.ts';
 import {
-  listAlerts,
   openAuction,
   readEvents,
   readRoom,
@@ -7,6 +7,7 @@ import {
   submitAdvanceBid,
   submitBid,
 } from '@chit/test/factories/auctions.ts';
+import { listAuditEntries } from '@chit/test/factories/audit.ts';
 import { createPdfFile } from '@chit/test/factories/files.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
@@ -101,16 +102,24 @@ test("withdraws only the caller's advance bid", async () => {
   expect(await readBids(auction)).toMatchObject([{ ticketNumber: 2 }]);
 });
 
-test('cannot be changed or withdrawn once the room is open', async () => {
+test('cannot be changed once the room is open', async () => {
   const { auction, members } = await createScheduledRoom();
   await submitAdvanceBid(members[0], auction, 60_000_00);
   await openAuction(server, auction);
 
-  const change = await submitAdvanceBid(members[0], auction, 70_000_00);
-  const withdrawal = await members[0].api.delete(`/auctions/${auction.id}/advance-bid`);
+  const { error } = await submitAdvanceBid(members[0], auction, 70_000_00);
 
-  expect(change.error.code).toBe('ADVANCE_BIDS_CLOSED');
-  expect(withdrawal.error.code).toBe('ADVANCE_BIDS_CLOSED');
+  expect(error.code).toBe('ADVANCE_BIDS_CLOSED');
+});
+
+test('cannot be withdrawn once the room is open', async () => {
+  const { auction, members } = await createScheduledRoom();
+  await submitAdvanceBid(members[0], auction, 60_000_00);
+  await openAuction(server, auction);
+
+  const { error } = await members[0].api.delete(`/auctions/${auction.id}/advance-bid`);
+
+  expect(error.code).toBe('ADVANCE_BIDS_CLOSED');
 });
 
 test('keeps the earlier maximum when a change is refused', async () => {
@@ -152,7 +161,7 @@ describe('on written authority', () => {
 
     await enterAdvanceBid(auction, members[0]);
 
-    expect((await listAlerts(server, members[0])).at(-1)).toMatchObject({
+    expect(await getLatestAlert(server, members[0])).toMatchObject({
       type: 'advanceBidEntered',
       parameters: { maximumDiscountPaise: MAXIMUM_PAISE },
     });
@@ -176,12 +185,7 @@ describe('on written authority', () => {
 
     await enterAdvanceBid(auction, members[0]);
 
-    const entry = await server.database
-      .selectFrom('auditEntries')
-      .select('parameters')
-      .where('userId', '=', members[0].userId)
-      .where('action', '=', 'advanceBidEntered')
-      .executeTakeFirst();
+    const [entry] = await listAuditEntries(server, { userId: members[0].userId });
     expect(entry.parameters).toEqual({
       groupCode: auction.groupCode,
       monthNumber: 1,

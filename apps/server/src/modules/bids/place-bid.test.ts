@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { CAP_PAISE } from '@chit/test/factories/auction-rooms.ts';
 import {
   closeAuction,
   createLiveAuction,
@@ -8,12 +9,12 @@ import {
   scheduleAuction,
   submitBid,
 } from '@chit/test/factories/auctions.ts';
+import { updateMembership } from '@chit/test/factories/groups.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
-const CAP_PAISE = 2_00_000_00;
 const server = await setUpTestServer();
 
 async function createRoom(groupOptions = {}) {
@@ -88,11 +89,7 @@ describe('eligibility', () => {
 
   test('refuses a pledged ticket', async () => {
     const { auction, members } = await createRoom();
-    await server.database
-      .updateTable('memberships')
-      .set({ isPledged: true })
-      .where('id', '=', members[0].membershipId)
-      .execute();
+    await updateMembership(server, members[0].membershipId, { isPledged: true });
 
     const { error } = await submitBid(members[0], auction, 40_000_00);
 

@@ -1,4 +1,4 @@
-import { createOpenGroup, listMemberships } from '@chit/test/factories/groups.ts';
+import { createOpenGroup, listMemberships, updateMembership } from '@chit/test/factories/groups.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -96,11 +96,7 @@ test("gives a new holder none of the previous holder's agreements", async () => 
   await uploadCertificate(`memberships/${membershipId}`, 'Agreement', 'uploaded');
   const { userId, api } = await createSubscriber(server);
 
-  await server.database
-    .updateTable('memberships')
-    .set({ userId })
-    .where('id', '=', membershipId)
-    .execute();
+  await updateMembership(server, membershipId, { userId });
 
   expect(await downloadCertificate({ api, membershipId }, 'Agreement')).toBe('NOT_FOUND');
 });

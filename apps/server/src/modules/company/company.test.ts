@@ -1,6 +1,7 @@
-import { listAlerts } from '@chit/test/factories/auctions.ts';
+import { listAlerts } from '@chit/test/factories/alerts.ts';
 import { COMPANY_SETTINGS } from '@chit/test/factories/company.ts';
 import { createOperator, requestFreshCode } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -61,7 +62,7 @@ test.each([
 test('accepts one of two concurrent first saves with different payees', async () => {
   const responses = await Promise.all([saveSettings(), saveSettings({ upiAddress: 'new@sbi' })]);
 
-  const errorCodes = responses.flatMap(({ error }) => error?.code ?? []);
+  const errorCodes = listErrorCodes(responses);
   expect(errorCodes).toEqual(['COMPANY_CODE_REQUIRED']);
 });
 

@@ -16,25 +16,25 @@ for (const ageDays of [5, 30, 31]) {
   await createConfirmedPayment(server, group.members[1].membershipId);
 }
 
-async function fetchAges(query = {}) {
+async function listArrearsAges(query = {}) {
   const response = await operator.api.get(`/operator/defaulters?${new URLSearchParams(query)}`);
   return response.data.items.map(({ ageDays }) => ageDays);
 }
 
 test("lists subscribers' Overdue tickets, the oldest arrears first", async () => {
-  expect(await fetchAges()).toEqual([31, 30]);
+  expect(await listArrearsAges()).toEqual([31, 30]);
 });
 
 test('filters by age band', async () => {
-  expect(await fetchAges({ ageBand: 'UpTo60' })).toEqual([31]);
+  expect(await listArrearsAges({ ageBand: 'UpTo60' })).toEqual([31]);
 });
 
 test('finds a ticket by its group code and number', async () => {
-  expect(await fetchAges({ search: 'age-30 1' })).toEqual([30]);
+  expect(await listArrearsAges({ search: 'age-30 1' })).toEqual([30]);
 });
 
 test('filters by branch', async () => {
-  expect(await fetchAges({ branchId: randomUUID() })).toEqual([]);
+  expect(await listArrearsAges({ branchId: randomUUID() })).toEqual([]);
 });
 
 test('totals the arrears of each age band', async () => {

@@ -1,13 +1,15 @@
+import { listAlertTypes } from '@chit/test/factories/alerts.ts';
+import { getMembershipBalance, getOutstandingPaise } from '@chit/test/factories/balances.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createHold,
   createPendingPayment,
-  listAlertTypes,
 } from '@chit/test/factories/payments.ts';
 import {
   advanceDays,
+  buildPledgeInput,
   createExpiredNotice,
   createGroupWithDefaulter,
   createGroupWithWinner,
@@ -18,13 +20,12 @@ import {
 } from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { afterEach, expect, test } from 'vitest';
 
 import { getGroup } from '../groups/get-group.ts';
 import { closeGroup } from '../groups/lifecycle.ts';
-import { getDues } from '../instalments/queries.ts';
-import { getBalance } from '../ledger/balances.ts';
 import { verifyLedger } from '../ledger/verify-ledger.ts';
 import { getMembership } from '../memberships/get-membership.ts';
 import { reversePayment } from '../payments/reverse-payment.ts';
@@ -48,10 +49,6 @@ async function setUpRemovableMember(options = {}) {
   return member;
 }
 
-function getTicketBalance(ownerId) {
-  return getBalance(server.context, { accountType: 'Membership', ownerId });
-}
-
 test('refuses a notice within the grace period', async () => {
   const { member } = await createGroupWithDefaulter(server, { ageDays: 2 });
 
@@ -71,11 +68,7 @@ test('refuses a notice to a prized defaulter', async () => {
 test('refuses a notice to a pledged ticket', async () => {
   const { member } = await createGroupWithDefaulter(server);
   const { winner } = await createGroupWithWinner(server, { subscribers: [member] });
-  await createSubmittedSurety(server, winner, {
-    type: 'Pledge',
-    pledgedMembershipId: member.membershipId,
-    documentFileIds: [],
-  });
+  await createSubmittedSurety(server, winner, buildPledgeInput(member));
 
   const response = await submitNotice(member);
 
@@ -142,8 +135,8 @@ test('moves every instalment from month 1 to the vacant membership', async () =>
 
   const { data: vacancy } = await submitRemoval(member);
 
-  expect((await getDues(server.context, vacancy.id)).outstandingPaise).toBe(10_000_00 + 8_500_00);
-  expect((await getDues(server.context, member.membershipId)).outstandingPaise).toBe(0);
+  expect(await getOutstandingPaise(server, vacancy.id)).toBe(10_000_00 + 8_500_00);
+  expect(await getOutstandingPaise(server, member.membershipId)).toBe(0);
 });
 
 test('moves her dividends to the vacant membership', async () => {
@@ -151,18 +144,18 @@ test('moves her dividends to the vacant membership', async () => {
 
   const { data: vacancy } = await submitRemoval(member);
 
-  expect(await getTicketBalance(vacancy.id)).toBe(1_500_00);
+  expect(await getMembershipBalance(server, vacancy.id)).toBe(1_500_00);
 });
 
 test.each([
   ['the commission by default', {}, 75_000_00],
   ['a lowered fee', { feePaise: 1_000_00 }, 99_000_00],
-])('deducts %s from the ₹1,00,000 that she paid', async (_, body, expectedPaise) => {
+])('deducts %s from the ₹1,00,000 that she paid', async (_description, body, expectedPaise) => {
   const member = await setUpRemovableMember({ memberCount: 5, vacantCount: 3 });
 
   await submitRemoval(member, body);
 
-  expect(await getTicketBalance(member.membershipId)).toBe(expectedPaise);
+  expect(await getMembershipBalance(server, member.membershipId)).toBe(expectedPaise);
 });
 
 test('refuses a fee above the cash paid', async () => {
@@ -181,7 +174,7 @@ test('posts two simultaneous removals once', async () => {
 
   const responses = await Promise.all([submitRemoval(member), submitRemoval(member)]);
 
-  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+  expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
 });
 
 test('reopens a Full group', async () => {

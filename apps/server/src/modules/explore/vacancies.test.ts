@@ -1,4 +1,5 @@
 import { createLiveAuction, submitBid } from '@chit/test/factories/auctions.ts';
+import { createThirdMonthGroup } from '@chit/test/factories/chits.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { createHold } from '@chit/test/factories/payments.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
@@ -21,11 +22,7 @@ async function countVacantTickets() {
 }
 
 test('itemizes the arrears net of past dividends', async () => {
-  const group = await createRunningGroup(server, {
-    memberCount: 50,
-    vacantCount: 48,
-    pastMonths: PAST_MONTHS,
-  });
+  const { group } = await createThirdMonthGroup(server);
 
   const { arrears } = await findVacancy(group);
 

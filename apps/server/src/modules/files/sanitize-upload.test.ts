@@ -75,7 +75,7 @@ test.each([
   ['GIF', 'GIF89a'],
   ['HTML that contains a PDF signature', '<html>%PDF-1.7</html>'],
   ['an empty file', ''],
-])('refuses %s', async (description, content) => {
+])('refuses %s', async (_description, content) => {
   const upload = await sanitizeUpload(Buffer.from(content), ['image', 'pdf']);
 
   expect(upload).toEqual({ refusal: 'FILE_TYPE_UNSUPPORTED' });

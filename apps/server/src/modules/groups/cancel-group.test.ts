@@ -1,3 +1,5 @@
+import { getLatestAlert } from '@chit/test/factories/alerts.ts';
+import { listAuditEntries } from '@chit/test/factories/audit.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { confirmAsOperator, createHold } from '@chit/test/factories/payments.ts';
 import { createRefundInput } from '@chit/test/factories/prizes.ts';
@@ -44,11 +46,7 @@ test('records the reason in the audit log', async () => {
 
   await postCancellation(group);
 
-  const entries = await server.database
-    .selectFrom('auditEntries')
-    .selectAll()
-    .where('groupId', '=', group.id)
-    .execute();
+  const entries = await listAuditEntries(server, { groupId: group.id });
   expect(entries).toMatchObject([
     { action: 'groupCancelled', parameters: { reason: 'Too few subscribers' } },
   ]);
@@ -86,14 +84,9 @@ test('alerts subscribers and users with a hold', async () => {
 
   await postCancellation(group);
 
-  const alerts = await server.database
-    .selectFrom('alerts')
-    .select('userId')
-    .where('type', '=', 'groupCancelled')
-    .execute();
-  expect(alerts).toEqual(
-    expect.arrayContaining([{ userId: hold.userId }, { userId: member.userId }]),
-  );
+  for (const user of [hold, member]) {
+    expect((await getLatestAlert(server, user)).type).toBe('groupCancelled');
+  }
 });
 
 test('refuses a group that has started', async () => {

@@ -1,3 +1,4 @@
+import { listAlerts } from '@chit/test/factories/alerts.ts';
 import { createCompletedGroup } from '@chit/test/factories/completed-groups.ts';
 import { createDraftGroup, uploadGroupCertificate } from '@chit/test/factories/draft-groups.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
@@ -10,6 +11,7 @@ import {
 } from '@chit/test/factories/prizes.ts';
 import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { describe, expect, test } from 'vitest';
 
@@ -52,7 +54,7 @@ describe('open', () => {
   test.each([
     ['GROUP_REGISTRATION_MISSING', { registrationNumber: null }],
     ['GROUP_START_DATE_PASSED', { startDate: '2020-01-05' }],
-  ])('answers %s to a group with %j', async (code, options) => {
+  ])('returns %s for a group with %j', async (code, options) => {
     const group = await createSanctionedDraft(options);
 
     const response = await postTransition(group, 'open');
@@ -68,7 +70,7 @@ describe('open', () => {
       postTransition(group, 'open'),
     ]);
 
-    expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+    expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
   });
 });
 
@@ -91,12 +93,9 @@ describe('start', () => {
 
     await postTransition(group, 'start');
 
-    const alerts = await server.database
-      .selectFrom('alerts')
-      .select(['type', 'path'])
-      .where('userId', '=', member.userId)
-      .execute();
-    expect(alerts).toEqual([{ type: 'groupStarted', path: `/chits/${member.membershipId}` }]);
+    expect(await listAlerts(server, member)).toMatchObject([
+      { type: 'groupStarted', path: `/chits/${member.membershipId}` },
+    ]);
   });
 
   test('requires every ticket to be taken', async () => {

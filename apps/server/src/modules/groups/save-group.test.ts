@@ -32,7 +32,7 @@ test.each([
   ['GROUP_CAP_OUT_OF_RANGE', { capBasisPoints: 4001 }],
   ['GROUP_CAP_OUT_OF_RANGE', { capBasisPoints: 500 }],
   ['GROUP_FOREMAN_MONTH_OUT_OF_RANGE', { foremanMonthNumber: 6 }],
-])('answers %s to %j', async (code, change) => {
+])('returns %s for %j', async (code, change) => {
   const group = await createDraftGroup(server);
 
   const response = await putGroup(group, change);
@@ -61,7 +61,7 @@ describe('after opening', () => {
     ['GROUP_TERMS_FROZEN', { startDate: '2030-01-01' }],
     ['GROUP_TERMS_FROZEN', { foremanMonthNumber: 1 }],
     ['GROUP_REGISTRATION_MISSING', { registrationNumber: null }],
-  ])('answers %s to %j', async (code, change) => {
+  ])('returns %s for %j', async (code, change) => {
     const group = await openDraftGroup();
 
     const response = await putGroup(group, change);

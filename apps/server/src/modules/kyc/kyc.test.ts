@@ -1,21 +1,21 @@
+import { MINUTE_MS } from '@chit/domain';
+import { listAlerts } from '@chit/test/factories/alerts.ts';
+import { listAuditEntries } from '@chit/test/factories/audit.ts';
 import { createKycInput, createKycSubmission } from '@chit/test/factories/identity.ts';
 import { createOperator, createUser } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { findTablesContaining } from '@chit/test/server/find-tables-containing.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { describe, expect, test } from 'vitest';
 
 const server = await setUpTestServer();
 const operator = await createOperator(server);
-const reason = 'The ID photo is not clear';
+const REJECTION = { reason: 'The ID photo is not clear' };
 
 async function createApplicant(options = {}) {
   const user = await createUser(server, options);
   const submission = await createKycSubmission(server, user);
   return { user, submission, reviewPath: `/operator/kyc/${submission.id}` };
-}
-
-function listRows(table: 'alerts' | 'auditEntries', userId: string) {
-  return server.database.selectFrom(table).selectAll().where('userId', '=', userId).execute();
 }
 
 describe('submission', () => {
@@ -91,7 +91,7 @@ describe('submission', () => {
 
   test('deletes the rejected images on resubmission', async () => {
     const { user, submission, reviewPath } = await createApplicant();
-    await operator.api.post(`${reviewPath}/reject`, { reason });
+    await operator.api.post(`${reviewPath}/reject`, REJECTION);
 
     const resubmission = await createKycSubmission(server, user);
     await server.runDueJobs();
@@ -113,33 +113,40 @@ describe('review', () => {
   test('a rejection shows her the reason', async () => {
     const { user, reviewPath } = await createApplicant();
 
-    await operator.api.post(`${reviewPath}/reject`, { reason });
+    await operator.api.post(`${reviewPath}/reject`, REJECTION);
 
     expect((await user.api.get('/me/kyc')).data).toMatchObject({
       kycState: 'Rejected',
-      kycReason: reason,
+      kycReason: REJECTION.reason,
     });
   });
 
-  test.each([
+  describe.each([
     ['approve', undefined, 'kycApproved'],
-    ['reject', { reason }, 'kycRejected'],
-  ])('%s leaves an alert and an audit entry', async (action, body, expectedKey) => {
-    const { user, reviewPath } = await createApplicant();
+    ['reject', REJECTION, 'kycRejected'],
+  ])('%s', (command, body, expectedKey) => {
+    test('alerts her', async () => {
+      const { user, reviewPath } = await createApplicant();
 
-    await operator.api.post(`${reviewPath}/${action}`, body);
+      await operator.api.post(`${reviewPath}/${command}`, body);
 
-    expect(await listRows('alerts', user.userId)).toMatchObject([
-      { type: expectedKey, path: '/kyc' },
-    ]);
-    expect(await listRows('auditEntries', user.userId)).toMatchObject([
-      { action: expectedKey, operatorId: operator.userId },
-    ]);
+      expect(await listAlerts(server, user)).toMatchObject([{ type: expectedKey, path: '/kyc' }]);
+    });
+
+    test('leaves an audit entry', async () => {
+      const { user, reviewPath } = await createApplicant();
+
+      await operator.api.post(`${reviewPath}/${command}`, body);
+
+      expect(await listAuditEntries(server, { userId: user.userId })).toMatchObject([
+        { action: expectedKey, operatorId: operator.userId },
+      ]);
+    });
   });
 
   test('refuses the approval of a submission that she has since replaced', async () => {
     const { user, reviewPath } = await createApplicant();
-    await operator.api.post(`${reviewPath}/reject`, { reason });
+    await operator.api.post(`${reviewPath}/reject`, REJECTION);
     await createKycSubmission(server, user);
 
     const response = await operator.api.post(`${reviewPath}/approve`);
@@ -153,10 +160,10 @@ describe('review', () => {
 
     const responses = await Promise.all([
       operator.api.post(`${reviewPath}/approve`),
-      otherOperator.api.post(`${reviewPath}/reject`, { reason }),
+      otherOperator.api.post(`${reviewPath}/reject`, REJECTION),
     ]);
 
-    expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+    expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
   });
 
   test("refuses an operator's approval of her own KYC", async () => {
@@ -169,7 +176,7 @@ describe('review', () => {
 
   test('lists the waiting submissions that match the search, oldest first', async () => {
     await createApplicant({ name: 'Zubaida Menon' });
-    server.clock.advanceTime(60_000);
+    server.clock.advanceTime(MINUTE_MS);
     await createApplicant({ name: 'Asha Menon' });
     const { reviewPath } = await createApplicant({ name: 'Bindu Menon' });
     await operator.api.post(`${reviewPath}/approve`);

@@ -1,11 +1,7 @@
 import { describeLedgerEntry, getTranslator } from '@chit/locales';
 import { createThirdMonthGroup } from '@chit/test/factories/chits.ts';
 import { createConfirmedPayment } from '@chit/test/factories/money.ts';
-import {
-  confirmAsOperator,
-  createGroupWithDues,
-  createHold,
-} from '@chit/test/factories/payments.ts';
+import { createGroupWithDues, createUnappliedPayment } from '@chit/test/factories/payments.ts';
 import {
   createAcceptedSurety,
   createGroupWithDefaulter,
@@ -42,14 +38,12 @@ test('lists only her own entries, newest first, with running balances', async ()
 });
 
 test('includes money that belongs to no ticket', async () => {
-  const { group } = await createGroupWithDues(server);
   const user = await createSubscriber(server);
-  const hold = await createHold(server, user, group.id);
 
-  await confirmAsOperator(server, hold, { amountPaise: 500_00 });
+  const payment = await createUnappliedPayment(server, user);
 
   expect(await readEntries(user)).toMatchObject([
-    { membershipId: null, amountPaise: 500_00, paymentId: hold.id },
+    { membershipId: null, amountPaise: 500_00, paymentId: payment.id },
   ]);
 });
 

@@ -70,13 +70,13 @@ test('counts a Full group as waiting since its last ticket was sold', async () =
 });
 
 test('sums all branches on request', async () => {
-  const before = await readHome('all');
+  const initialHome = await readHome('all');
   await createGroupWithDues(server, { branchId });
   await createGroupWithDues(server);
 
-  const after = await readHome('all');
+  const home = await readHome('all');
 
-  expect(after.collection.duePaise - before.collection.duePaise).toBe(4 * 8_500_00);
+  expect(home.collection.duePaise - initialHome.collection.duePaise).toBe(4 * 8_500_00);
 });
 
 test('defaults to the branch of the oldest Running group', async () => {

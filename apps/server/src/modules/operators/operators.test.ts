@@ -1,4 +1,5 @@
-import { listAlerts } from '@chit/test/factories/auctions.ts';
+import { UNAUTHENTICATED_CLOSE_CODE } from '@chit/domain';
+import { listAlerts } from '@chit/test/factories/alerts.ts';
 import { createImportedUser } from '@chit/test/factories/identity.ts';
 import { createOperator, createPhoneNumber, createUser } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -71,12 +72,11 @@ test('refuses the next request of a removed operator', async () => {
 
 test('closes the socket of a removed operator', async () => {
   const otherOperator = await createOperator(server);
-  const { socket, closeCode } = await connectSocket(server, otherOperator);
+  const { closeCode } = await connectSocket(server, otherOperator);
 
   await removeOperator(operator, otherOperator);
-  await closeCode;
 
-  expect(socket.readyState).toBe(socket.CLOSED);
+  expect(await closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
 });
 
 test('reports a second removal as already handled', async () => {

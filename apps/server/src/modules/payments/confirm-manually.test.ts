@@ -1,17 +1,19 @@
+import { listAlertTypes } from '@chit/test/factories/alerts.ts';
+import { listAuditEntries } from '@chit/test/factories/audit.ts';
+import { getOutstandingPaise } from '@chit/test/factories/balances.ts';
 import { listMemberships } from '@chit/test/factories/groups.ts';
 import { createBankReference, settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
   createPendingPayment,
-  listAlertTypes,
 } from '@chit/test/factories/payments.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { afterEach, describe, expect, test } from 'vitest';
 
-import { getDues } from '../instalments/queries.ts';
 import { sumMembershipEntries } from '../ledger/balances.ts';
 import { verifyLedger } from '../ledger/verify-ledger.ts';
 import { getPayment } from './get-payment.ts';
@@ -42,10 +44,6 @@ function submitCounterPayment({ membershipId }, input) {
   });
 }
 
-async function getOutstandingPaise({ membershipId }) {
-  return (await getDues(server.context, membershipId)).outstandingPaise;
-}
-
 describe('confirming', () => {
   test('posts eight simultaneous confirmations of one payment once', async () => {
     const { member, payment } = await setUpPendingPayment();
@@ -54,9 +52,7 @@ describe('confirming', () => {
       Array.from({ length: 8 }, () => submitConfirmation(payment)),
     );
 
-    expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(
-      Array(7).fill('ALREADY_HANDLED'),
-    );
+    expect(listErrorCodes(responses)).toEqual(Array(7).fill('ALREADY_HANDLED'));
     expect(await sumMembershipEntries(server.context, member.membershipId, ['Instalment'])).toBe(
       10_000_00 + 8_500_00,
     );
@@ -68,7 +64,7 @@ describe('confirming', () => {
 
     await submitConfirmation(payment, { amountPaise: 8_000_00 });
 
-    expect(await getOutstandingPaise(member)).toBe(500_00);
+    expect(await getOutstandingPaise(server, member.membershipId)).toBe(500_00);
   });
 
   test('counts an excess toward the next instalment', async () => {
@@ -77,7 +73,7 @@ describe('confirming', () => {
 
     await settleNextMonth(server, group.id, { winnerTicketNumber: 3 });
 
-    expect(await getOutstandingPaise(member)).toBe(10_000_00 - 1_500_00);
+    expect(await getOutstandingPaise(server, member.membershipId)).toBe(10_000_00 - 1_500_00);
   });
 
   test('confirms a rejected payment when the money is found', async () => {
@@ -150,9 +146,9 @@ describe('recording at the counter', () => {
   test("settles a subscriber's instalment with a guarantor's cash", async () => {
     const { member } = await createGroupWithDues(server);
 
-    await submitCounterPayment(member, { ...GUARANTOR, guarantorName: 'Vimala Devi' });
+    await submitCounterPayment(member, { payerType: 'Guarantor', guarantorName: 'Vimala Devi' });
 
-    expect(await getOutstandingPaise(member)).toBe(0);
+    expect(await getOutstandingPaise(server, member.membershipId)).toBe(0);
   });
 
   test("records a payment on the foreman's ticket as his own", async () => {
@@ -183,7 +179,7 @@ describe('recording at the counter', () => {
 
     await submitCounterPayment(member, { ...CHEQUE, chequeBankName: 'Canara Bank' });
 
-    expect(await getOutstandingPaise(member)).toBe(6_500_00);
+    expect(await getOutstandingPaise(server, member.membershipId)).toBe(6_500_00);
   });
 
   test('refuses the same cheque twice', async () => {
@@ -211,7 +207,7 @@ describe('recording at the counter', () => {
       [member, otherTicket].map((ticket) => submitCounterPayment(ticket, LAKH_IN_CASH)),
     );
 
-    expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['CASH_LIMIT_REACHED']);
+    expect(listErrorCodes(responses)).toEqual(['CASH_LIMIT_REACHED']);
   });
 
   test("counts a guarantor's cash across the subscribers whom he pays for", async () => {
@@ -246,12 +242,7 @@ test('leaves an audit entry for a rejection, a confirmation, a reversal and a co
   await operator.api.post(`/operator/payments/${payment.id}/reverse`, { reason: 'Wrong payer' });
   await submitCounterPayment(member, {});
 
-  const entries = await server.database
-    .selectFrom('auditEntries')
-    .select('action')
-    .where('userId', '=', member.userId)
-    .orderBy('id')
-    .execute();
+  const entries = await listAuditEntries(server, { userId: member.userId });
   expect(entries.map(({ action }) => action)).toEqual([
     'paymentRejected',
     'paymentConfirmed',

@@ -1,12 +1,16 @@
 import { DAY_MS } from '@chit/domain';
+import { listAlertTypes } from '@chit/test/factories/alerts.ts';
+import { getMembershipBalance, getUserBalance } from '@chit/test/factories/balances.ts';
+import { createThirdMonthGroup } from '@chit/test/factories/chits.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
-import { confirmAsOperator, createHold, listAlertTypes } from '@chit/test/factories/payments.ts';
-import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
-import { createSubscriber, createUser } from '@chit/test/factories/users.ts';
+import { confirmAsOperator, createHold } from '@chit/test/factories/payments.ts';
+import { addMember } from '@chit/test/factories/running-groups.ts';
+import { createSubscriber, createUser, markUserDeleted } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { afterEach, describe, expect, test } from 'vitest';
 
-import { getBalance, sumMembershipEntries } from '../ledger/balances.ts';
+import { sumMembershipEntries } from '../ledger/balances.ts';
 import { verifyLedger } from '../ledger/verify-ledger.ts';
 import { getMembership } from '../memberships/get-membership.ts';
 import { getPayment } from './get-payment.ts';
@@ -22,18 +26,8 @@ async function setUpHold() {
   return { group, user, hold: await createHold(server, user, group.id) };
 }
 
-function createVacancyInMonthThree() {
-  const pastMonths = [{ discountPaise: 75_000_00 }, { discountPaise: 65_000_00 }];
-  return createRunningGroup(server, { memberCount: 50, vacantCount: 48, pastMonths });
-}
-
-function markDeleted(userId: string) {
-  const deletedAt = server.clock.getTime();
-  return server.database.updateTable('users').set({ deletedAt }).where('id', '=', userId).execute();
-}
-
 test('quotes ₹28,200 for a vacant ticket with nets of ₹10,000, ₹9,000 and ₹9,200', async () => {
-  const group = await createVacancyInMonthThree();
+  const { group } = await createThirdMonthGroup(server);
   const user = await createSubscriber(server);
 
   const { data: quote } = await user.api.get(`/groups/${group.id}/join-quote`);
@@ -45,13 +39,12 @@ test('quotes ₹28,200 for a vacant ticket with nets of ₹10,000, ₹9,000 and 
 });
 
 test('gives savings of ₹30,000 and dividends of ₹1,800 for that ₹28,200', async () => {
-  const group = await createVacancyInMonthThree();
+  const { group } = await createThirdMonthGroup(server);
   const hold = await createHold(server, await createSubscriber(server), group.id);
 
   await confirmAsOperator(server, hold);
 
-  const account = { accountType: 'Membership', ownerId: hold.membershipId } as const;
-  expect(await getBalance(server.context, account)).toBe(30_000_00);
+  expect(await getMembershipBalance(server, hold.membershipId)).toBe(30_000_00);
   expect(await sumMembershipEntries(server.context, hold.membershipId, ['Dividend'])).toBe(
     1_800_00,
   );
@@ -87,10 +80,7 @@ test('gives the last ticket to one of two simultaneous buyers', async () => {
     buyers.map(({ api }) => api.post(`/groups/${group.id}/join`, FIRST_INSTALMENT)),
   );
 
-  expect(responses.map(({ error }) => error?.code).sort()).toEqual([
-    'JOIN_NO_TICKET_LEFT',
-    undefined,
-  ]);
+  expect(listErrorCodes(responses)).toEqual(['JOIN_NO_TICKET_LEFT']);
 });
 
 test('allows two of three simultaneous holds in different groups', async () => {
@@ -105,7 +95,7 @@ test('allows two of three simultaneous holds in different groups', async () => {
     groups.map(({ id }) => user.api.post(`/groups/${id}/join`, FIRST_INSTALMENT)),
   );
 
-  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['JOIN_HOLD_LIMIT_REACHED']);
+  expect(listErrorCodes(responses)).toEqual(['JOIN_HOLD_LIMIT_REACHED']);
 });
 
 test.each([
@@ -141,7 +131,7 @@ test('refuses an amount other than the current quote', async () => {
 test('refuses a deleted user', async () => {
   const group = await createOpenGroup(server);
   const user = await createSubscriber(server);
-  await markDeleted(user.userId);
+  await markUserDeleted(server, user.userId);
 
   await expect(createHold(server, user, group.id)).rejects.toMatchObject({
     code: 'UNAUTHENTICATED',
@@ -193,16 +183,14 @@ describe('after a hold expires', () => {
       'another buyer holds the ticket',
       async ({ group }) => createHold(server, await createSubscriber(server), group.id),
     ],
-    ['she has deleted her account', ({ user }) => markDeleted(user.userId)],
+    ['she has deleted her account', ({ user }) => markUserDeleted(server, user.userId)],
   ])('makes the money refundable when %s', async (_description, applyChange) => {
     const { group, user, hold } = await setUpExpiredHold();
     await applyChange({ group, user });
 
     await confirmAsOperator(server, hold);
 
-    expect(await getBalance(server.context, { accountType: 'User', ownerId: user.userId })).toBe(
-      1_00_000_00,
-    );
+    expect(await getUserBalance(server, user.userId)).toBe(1_00_000_00);
   });
 
   test('makes the money refundable when she has joined the group again on another ticket', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MINUTE_MS } from '@chit/domain';
 import { scheduleAuction } from '@chit/test/factories/auctions.ts';
 import {
   createGroupWithDues,
@@ -30,11 +31,11 @@ const failedPayment = await createPendingPayment(server, cancellingMember, {
   claimedBankReference: '611122223333',
 });
 await cancellingMember.api.post(`/payments/${failedPayment.id}/cancel`);
-server.clock.advanceTime(60_000);
+server.clock.advanceTime(MINUTE_MS);
 const prizedPayment = await createPendingPayment(server, prizedMember, {
   claimedBankReference: '611122223333',
 });
-server.clock.advanceTime(60_000);
+server.clock.advanceTime(MINUTE_MS);
 const blockingPayment = await createPendingPayment(server, overdueMember, {
   claimedBankReference: '500944182635',
 });

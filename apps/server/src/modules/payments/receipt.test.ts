@@ -1,3 +1,4 @@
+import { updateMembership } from '@chit/test/factories/groups.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
@@ -46,7 +47,9 @@ test('skips no receipt number after a refused confirmation', async () => {
   const payment = await createPendingPayment(server, (await createGroupWithDues(server)).member);
   const { bankReference } = earlierPayment;
   server.clock.setTime('2031-04-02T05:00:00Z');
-  await expect(confirmAsOperator(server, payment, { bankReference })).rejects.toThrow();
+  await expect(confirmAsOperator(server, payment, { bankReference })).rejects.toMatchObject({
+    code: 'BANK_REFERENCE_USED',
+  });
 
   const { receiptNumber } = await confirmAsOperator(server, payment);
 
@@ -93,11 +96,7 @@ test('has no receipt for a Pending payment', async () => {
 test('keeps a receipt with the payer when her ticket has a new holder', async () => {
   const { member, payment } = await setUpReceipt();
   const newHolder = await createSubscriber(server);
-  await server.database
-    .updateTable('memberships')
-    .set({ userId: newHolder.userId })
-    .where('id', '=', member.membershipId)
-    .execute();
+  await updateMembership(server, member.membershipId, { userId: newHolder.userId });
 
   const responses = await Promise.all(
     [member, newHolder].map(({ api }) => api.get(`/payments/${payment.id}/receipt`)),
@@ -127,7 +126,7 @@ test('emails the receipt once when its job runs twice', async () => {
 test('emails the receipt after the mail server recovers', async () => {
   server.mailSender.isDown = true;
   await setUpReceipt({ email: 'divya@example.com' });
-  await expect(server.runDueJobs()).rejects.toThrow();
+  await expect(server.runDueJobs()).rejects.toThrow('isDown');
 
   server.mailSender.isDown = false;
   await server.runDueJobs();

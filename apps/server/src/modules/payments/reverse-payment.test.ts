@@ -1,23 +1,28 @@
+import { listAlertTypes } from '@chit/test/factories/alerts.ts';
+import {
+  getMembershipBalance,
+  getOutstandingPaise,
+  getUserBalance,
+} from '@chit/test/factories/balances.ts';
 import { createCompletedGroup } from '@chit/test/factories/completed-groups.ts';
-import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { createOpenGroup, updateMembership } from '@chit/test/factories/groups.ts';
 import { settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
   createHold,
   createPendingPayment,
-  listAlertTypes,
+  createUnappliedPayment,
 } from '@chit/test/factories/payments.ts';
 import { advanceDays, createRefund, createRemoval } from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { afterEach, expect, test } from 'vitest';
 
 import { cancelGroup } from '../groups/cancel-group.ts';
 import { closeGroup } from '../groups/lifecycle.ts';
-import { getDues } from '../instalments/queries.ts';
-import { getBalance } from '../ledger/balances.ts';
 import { verifyLedger } from '../ledger/verify-ledger.ts';
 import { getMembership } from '../memberships/get-membership.ts';
 
@@ -32,26 +37,16 @@ async function setUpInstalmentPayment() {
   return { group, member, payment };
 }
 
-async function setUpJoiningPayment(input = {}) {
+async function setUpJoiningPayment() {
   const group = await createOpenGroup(server);
   const hold = await createHold(server, await createSubscriber(server), group.id);
-  return confirmAsOperator(server, hold, input);
+  return confirmAsOperator(server, hold);
 }
 
 function submitReversal(payment) {
   return operator.api.post(`/operator/payments/${payment.id}/reverse`, {
     reason: 'Cheque bounced',
   });
-}
-
-function getCreditedAccount({ isRefundable, userId, membershipId }) {
-  return isRefundable
-    ? ({ accountType: 'User', ownerId: userId } as const)
-    : ({ accountType: 'Membership', ownerId: membershipId } as const);
-}
-
-async function getOutstandingPaise({ membershipId }) {
-  return (await getDues(server.context, membershipId)).outstandingPaise;
 }
 
 /** Leaves month 3 unpaid until it is Overdue, then removes her. */
@@ -61,16 +56,12 @@ async function removePayer({ groupId, membershipId }, feePaise) {
   await createRemoval(server, membershipId, { feePaise });
 }
 
-function refundBalance({ isRefundable, id, membershipId }) {
-  return createRefund(server, isRefundable ? id : membershipId);
-}
-
 test('reopens the instalment', async () => {
   const { payment } = await setUpInstalmentPayment();
 
   await submitReversal(payment);
 
-  expect(await getOutstandingPaise(payment)).toBe(8_500_00);
+  expect(await getOutstandingPaise(server, payment.membershipId)).toBe(8_500_00);
 });
 
 test('frees the bank reference', async () => {
@@ -100,7 +91,7 @@ test('posts two simultaneous reversals once', async () => {
 
   const responses = await Promise.all([submitReversal(payment), submitReversal(payment)]);
 
-  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+  expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
 });
 
 test('leaves her the ticket, in arrears, when her joining payment is reversed', async () => {
@@ -109,17 +100,13 @@ test('leaves her the ticket, in arrears, when her joining payment is reversed', 
   await submitReversal(payment);
 
   expect((await getMembership(server.context, payment.membershipId)).userId).toBe(payment.userId);
-  expect(await getOutstandingPaise(payment)).toBe(payment.amountPaise);
+  expect(await getOutstandingPaise(server, payment.membershipId)).toBe(payment.amountPaise);
 });
 
 test('alerts the new holder of a transferred ticket', async () => {
   const { payment } = await setUpInstalmentPayment();
   const newHolder = await createSubscriber(server);
-  await server.database
-    .updateTable('memberships')
-    .set({ userId: newHolder.userId })
-    .where('id', '=', payment.membershipId)
-    .execute();
+  await updateMembership(server, payment.membershipId, { userId: newHolder.userId });
 
   await submitReversal(payment);
 
@@ -127,11 +114,11 @@ test('alerts the new holder of a transferred ticket', async () => {
 });
 
 test("takes a refundable payment back out of the user's account", async () => {
-  const payment = await setUpJoiningPayment({ amountPaise: 500_00 });
+  const payment = await createUnappliedPayment(server);
 
   await submitReversal(payment);
 
-  expect(await getBalance(server.context, getCreditedAccount(payment))).toBe(0);
+  expect(await getUserBalance(server, payment.userId)).toBe(0);
 });
 
 test('leaves nothing to refund and nothing due in a Cancelled group', async () => {
@@ -140,8 +127,8 @@ test('leaves nothing to refund and nothing due in a Cancelled group', async () =
 
   await submitReversal(payment);
 
-  expect(await getBalance(server.context, getCreditedAccount(payment))).toBe(0);
-  expect(await getOutstandingPaise(payment)).toBe(0);
+  expect(await getMembershipBalance(server, payment.membershipId)).toBe(0);
+  expect(await getOutstandingPaise(server, payment.membershipId)).toBe(0);
 });
 
 test("reduces a removed subscriber's refund, and reopens no instalment", async () => {
@@ -150,8 +137,8 @@ test("reduces a removed subscriber's refund, and reopens no instalment", async (
 
   await submitReversal(payment);
 
-  expect(await getBalance(server.context, getCreditedAccount(payment))).toBe(10_000_00 - 2_000_00);
-  expect(await getOutstandingPaise(payment)).toBe(0);
+  expect(await getMembershipBalance(server, payment.membershipId)).toBe(10_000_00 - 2_000_00);
+  expect(await getOutstandingPaise(server, payment.membershipId)).toBe(0);
 });
 
 test('lowers a removal fee to the cash that remains paid', async () => {
@@ -160,14 +147,14 @@ test('lowers a removal fee to the cash that remains paid', async () => {
 
   await submitReversal(payment);
 
-  expect(await getBalance(server.context, getCreditedAccount(payment))).toBe(0);
+  expect(await getMembershipBalance(server, payment.membershipId)).toBe(0);
 });
 
 test("refuses once a removed subscriber's refund is paid", async () => {
   const { payment } = await setUpInstalmentPayment();
   await removePayer(payment, 2_000_00);
   await addMember(server, payment.groupId);
-  await refundBalance(payment);
+  await createRefund(server, payment.membershipId);
 
   const response = await submitReversal(payment);
 
@@ -175,8 +162,8 @@ test("refuses once a removed subscriber's refund is paid", async () => {
 });
 
 test('refuses once a refundable payment is refunded', async () => {
-  const payment = await setUpJoiningPayment({ amountPaise: 500_00 });
-  await refundBalance(payment);
+  const payment = await createUnappliedPayment(server);
+  await createRefund(server, payment.id);
 
   const response = await submitReversal(payment);
 

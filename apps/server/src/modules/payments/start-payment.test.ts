@@ -1,4 +1,5 @@
-import { DAY_MS } from '@chit/domain';
+import { DAY_MS, MINUTE_MS } from '@chit/domain';
+import { getOutstandingPaise } from '@chit/test/factories/balances.ts';
 import { createBankReference } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
@@ -7,10 +8,10 @@ import {
   createPendingPayment,
 } from '@chit/test/factories/payments.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
 
-import { getDues } from '../instalments/queries.ts';
 import { getPayment } from './get-payment.ts';
 
 const server = await setUpTestServer();
@@ -44,7 +45,7 @@ test('leaves the instalment unpaid while the payment is Pending', async () => {
   const payment = await createPendingPayment(server, member);
 
   expect(payment.state).toBe('Pending');
-  expect((await getDues(server.context, member.membershipId)).outstandingPaise).toBe(8_500_00);
+  expect(await getOutstandingPaise(server, member.membershipId)).toBe(8_500_00);
 });
 
 test('refuses more than the dues less the unconfirmed payments', async () => {
@@ -60,19 +61,23 @@ test('refuses more than the dues less the unconfirmed payments', async () => {
 });
 
 test.each([
-  ['Upi', 1_00_000_00, undefined],
-  ['Upi', 1_00_000_01, 'UPI_LIMIT_EXCEEDED'],
-  ['BankTransfer', 2_00_000_00, undefined],
-])(
-  'answers a payment by %s of %i paise with the error %s',
-  async (method, amountPaise, expectedCode) => {
-    const { member } = await createGroupWithDues(server, LARGE_GROUP);
+  ['Upi', 1_00_000_00],
+  ['BankTransfer', 2_00_000_00],
+])('accepts a payment by %s of %i paise', async (method, amountPaise) => {
+  const { member } = await createGroupWithDues(server, LARGE_GROUP);
 
-    const response = await submitPayment(member, amountPaise, method);
+  const response = await submitPayment(member, amountPaise, method);
 
-    expect(response.error?.code).toBe(expectedCode);
-  },
-);
+  expect(response.status).toBe(200);
+});
+
+test('refuses a payment by UPI of one paisa above the UPI limit', async () => {
+  const { member } = await createGroupWithDues(server, LARGE_GROUP);
+
+  const response = await submitPayment(member, 1_00_000_01);
+
+  expect(response.error.code).toBe('UPI_LIMIT_EXCEEDED');
+});
 
 test('refuses a retry by UPI of a bank transfer above the UPI limit', async () => {
   const { member } = await createGroupWithDues(server, LARGE_GROUP);
@@ -88,9 +93,7 @@ test('refuses an eleventh unconfirmed payment on one ticket', async () => {
 
   const responses = await Promise.all(Array.from({ length: 11 }, () => submitPayment(member, 100)));
 
-  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual([
-    'TOO_MANY_UNCONFIRMED_PAYMENTS',
-  ]);
+  expect(listErrorCodes(responses)).toEqual(['TOO_MANY_UNCONFIRMED_PAYMENTS']);
 });
 
 test("refuses an operator's own payment on another person's ticket", async () => {
@@ -105,7 +108,7 @@ test("refuses an operator's own payment on another person's ticket", async () =>
 test('keeps the reference and the expiry in a retry by another method', async () => {
   const { member } = await createGroupWithDues(server);
   const payment = await createPendingPayment(server, member);
-  server.clock.advanceTime(60_000);
+  server.clock.advanceTime(MINUTE_MS);
 
   await member.api.post(`/payments/${payment.id}/attempts`, { method: 'BankTransfer' });
 

@@ -27,7 +27,7 @@ test.each([
   ['PLAN_VALUE_NOT_DIVISIBLE', { memberCount: 30 }],
   ['PLAN_COMMISSION_OUT_OF_RANGE', { commissionBasisPoints: 501 }],
   ['INVALID_REQUEST', { tags: [] }],
-])('answers %s to %j', async (code, change) => {
+])('returns %s for %j', async (code, change) => {
   const response = await operator.api.post('/operator/plans', { ...PLAN_INPUT, ...change });
 
   expect(response.error.code).toBe(code);

@@ -1,6 +1,6 @@
+import { listAlertTypes } from '@chit/test/factories/alerts.ts';
 import { BANK_ACCOUNT } from '@chit/test/factories/identity.ts';
 import { settleNextMonth } from '@chit/test/factories/money.ts';
-import { listAlertTypes } from '@chit/test/factories/payments.ts';
 import {
   advanceDays,
   createAcceptedSurety,
@@ -10,6 +10,7 @@ import {
 } from '@chit/test/factories/prizes.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createOperator, createSubscriber, requestFreshCode } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { readPdfText } from '@chit/test/support/read-pdf-text.ts';
 import { afterEach, expect, test } from 'vitest';
@@ -161,7 +162,7 @@ test('posts two simultaneous payouts once', async () => {
 
   const responses = await Promise.all([submitPayout(membershipId), submitPayout(membershipId)]);
 
-  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+  expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
 });
 
 test("pays the foreman's month in full to the company's account", async () => {

@@ -2,6 +2,7 @@ import { closeAuction, createLiveAuction } from '@chit/test/factories/auctions.t
 import { settleNextMonth } from '@chit/test/factories/money.ts';
 import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/payments.ts';
 import {
+  buildPledgeInput,
   createAcceptedSurety,
   createGroupWithWinner,
   createSubmittedSurety,
@@ -21,15 +22,11 @@ import { submitSurety } from './submit-surety.ts';
 const server = await setUpTestServer();
 const operator = await createOperator(server);
 
-function buildPledge({ membershipId }) {
-  return { type: 'Pledge', pledgedMembershipId: membershipId, documentFileIds: [] };
-}
-
 /** `winner` has won month 1 of a two-month group, and holds `otherTicket` in another group. */
 async function setUpTickets() {
   const { group, winner } = await createGroupWithWinner(server, { memberCount: 2, vacantCount: 0 });
   const { member: otherTicket } = await createGroupWithDues(server, { subscribers: [winner] });
-  return { group, winner, otherTicket, pledge: buildPledge(otherTicket) };
+  return { group, winner, otherTicket, pledge: buildPledgeInput(otherTicket) };
 }
 
 async function isPledged({ membershipId }) {
@@ -57,7 +54,7 @@ test("refuses another subscriber's ticket, also from an operator", async () => {
     server.context,
     operator,
     winner.membershipId,
-    buildPledge(group.members[1]),
+    buildPledgeInput(group.members[1]),
   );
 
   await expect(submission).rejects.toMatchObject({ code: 'TICKET_NOT_PLEDGEABLE' });
@@ -133,7 +130,7 @@ test('lets the only remaining ticket win once an operator has released its pledg
     pastMonths: [{}],
   });
   const [pledgedTicket, winner] = group.members;
-  await createAcceptedSurety(server, winner, buildPledge(pledgedTicket));
+  await createAcceptedSurety(server, winner, buildPledgeInput(pledgedTicket));
 
   await operator.api.post(`/operator/memberships/${pledgedTicket.membershipId}/release-pledge`);
 

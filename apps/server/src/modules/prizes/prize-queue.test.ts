@@ -15,7 +15,7 @@ import { getPrizeQueueSummary } from './prize-queue.ts';
 const server = await setUpTestServer();
 const operator = await createOperator(server);
 
-async function fetchQueue(query) {
+async function listPrizes(query) {
   return (await operator.api.get(`/operator/prizes?${new URLSearchParams(query)}`)).data.items;
 }
 
@@ -28,7 +28,7 @@ test.each([
 
   advanceDays(server, dayCount);
 
-  expect(await fetchQueue({ search: winner.phone })).toMatchObject([{ stage: 'Payable', isLate }]);
+  expect(await listPrizes({ search: winner.phone })).toMatchObject([{ stage: 'Payable', isLate }]);
 });
 
 test('never flags a prize that waits for the subscriber', async () => {
@@ -36,7 +36,7 @@ test('never flags a prize that waits for the subscriber', async () => {
 
   advanceDays(server, 30);
 
-  expect(await fetchQueue({ search: winner.phone })).toMatchObject([
+  expect(await listPrizes({ search: winner.phone })).toMatchObject([
     { stage: 'SuretyNeeded', isLate: false },
   ]);
 });
@@ -51,7 +51,7 @@ test('starts the payout period of an unreviewed surety when the last month is se
     winnerTicketNumber: 2,
   });
 
-  expect(await fetchQueue({ search: winner.phone })).toMatchObject([
+  expect(await listPrizes({ search: winner.phone })).toMatchObject([
     { stage: 'Payable', stageStartedAt: settledAt.toISOString() },
   ]);
 });
@@ -61,7 +61,7 @@ test('lists a prize that waits for the company before an older one that does not
   const { winner: secondWin } = await createGroupWithWinner(server, { subscribers: [winner] });
   await createSubmittedSurety(server, secondWin);
 
-  const prizes = await fetchQueue({ search: winner.phone });
+  const prizes = await listPrizes({ search: winner.phone });
 
   expect(prizes.map(({ stage }) => stage)).toEqual(['SuretyReview', 'SuretyNeeded']);
 });
@@ -72,8 +72,8 @@ test('moves a paid prize from the queue to the Paid list', async () => {
 
   await createPayout(server, winner.membershipId);
 
-  expect(await fetchQueue({ search: winner.phone })).toEqual([]);
-  expect(await fetchQueue({ search: winner.phone, stage: 'Paid' })).toHaveLength(1);
+  expect(await listPrizes({ search: winner.phone })).toEqual([]);
+  expect(await listPrizes({ search: winner.phone, stage: 'Paid' })).toHaveLength(1);
 });
 
 test('summarizes a stage with its count and oldest time', async () => {

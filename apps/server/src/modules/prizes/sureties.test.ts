@@ -1,4 +1,4 @@
-import { listAlertTypes } from '@chit/test/factories/payments.ts';
+import { listAlertTypes } from '@chit/test/factories/alerts.ts';
 import {
   createAcceptedSurety,
   createGroupWithWinner,
@@ -6,6 +6,7 @@ import {
   createSuretyInput,
 } from '@chit/test/factories/prizes.ts';
 import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
 
@@ -19,7 +20,7 @@ async function postSurety(caller, { membershipId }, overrides = {}) {
   return caller.api.post(`/memberships/${membershipId}/sureties`, { ...input, ...overrides });
 }
 
-async function fetchPrize(winner) {
+async function readPrize(winner) {
   return (await winner.api.get(`/memberships/${winner.membershipId}/prize`)).data;
 }
 
@@ -28,7 +29,7 @@ test("normalizes a guarantor's phone number", async () => {
 
   await postSurety(winner, winner, { guarantors: [{ name: ' Gopal ', phone: '094440 12345' }] });
 
-  expect(await fetchPrize(winner)).toMatchObject({
+  expect(await readPrize(winner)).toMatchObject({
     stage: 'SuretyReview',
     surety: { guarantors: [{ name: 'Gopal', phone: '+919444012345' }] },
   });
@@ -41,7 +42,7 @@ test.each(['Deposit', 'Gold', 'Property'])(
 
     await postSurety(winner, winner, { type, description: 'Worth ₹6 lakh', guarantors: undefined });
 
-    expect((await fetchPrize(winner)).surety).toMatchObject({
+    expect((await readPrize(winner)).surety).toMatchObject({
       type,
       description: 'Worth ₹6 lakh',
       documents: [{ contentType: 'application/pdf' }],
@@ -58,7 +59,7 @@ test.each([
     { guarantors: [{ name: 'Gopal', phone: '123' }] },
     'GUARANTOR_PHONE_INVALID',
   ],
-])('refuses guarantors with %s', async (_, overrides, expectedCode) => {
+])('refuses guarantors with %s', async (_description, overrides, expectedCode) => {
   const { winner } = await createGroupWithWinner(server);
 
   const response = await postSurety(winner, winner, overrides);
@@ -97,7 +98,7 @@ test('stores one of two simultaneous submissions', async () => {
 
   const responses = await Promise.all([postSurety(winner, winner), postSurety(operator, winner)]);
 
-  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+  expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
 });
 
 test('alerts her when the branch enters her surety', async () => {
@@ -122,7 +123,7 @@ test('shows her the reason for a rejection', async () => {
 
   await operator.api.post(`/operator/sureties/${id}/reject`, { reason: 'Unreadable' });
 
-  expect(await fetchPrize(winner)).toMatchObject({
+  expect(await readPrize(winner)).toMatchObject({
     stage: 'SuretyNeeded',
     surety: { rejectionReason: 'Unreadable' },
   });
@@ -135,10 +136,10 @@ test('takes a new surety after a rejection', async () => {
 
   await postSurety(winner, winner);
 
-  expect((await fetchPrize(winner)).surety.state).toBe('Submitted');
+  expect((await readPrize(winner)).surety.state).toBe('Submitted');
 });
 
-test('tells the second of two reviewers', async () => {
+test('applies only one of two simultaneous reviews', async () => {
   const { winner } = await createGroupWithWinner(server);
   const { id } = await createSubmittedSurety(server, winner);
 
@@ -147,7 +148,7 @@ test('tells the second of two reviewers', async () => {
     operator.api.post(`/operator/sureties/${id}/reject`, { reason: 'Unreadable' }),
   ]);
 
-  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+  expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
 });
 
 test("refuses an operator's own surety", async () => {

@@ -1,4 +1,4 @@
-import { listAlerts } from '@chit/test/factories/auctions.ts';
+import { listAlerts } from '@chit/test/factories/alerts.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { beforeEach, expect, test } from 'vitest';

@@ -1,11 +1,6 @@
 import { createCompletedGroup } from '@chit/test/factories/completed-groups.ts';
-import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { createConfirmedPayment } from '@chit/test/factories/money.ts';
-import {
-  confirmAsOperator,
-  createGroupWithDues,
-  createHold,
-} from '@chit/test/factories/payments.ts';
+import { createGroupWithDues, createUnappliedPayment } from '@chit/test/factories/payments.ts';
 import {
   advanceDays,
   createAcceptedSurety,
@@ -15,7 +10,7 @@ import {
   createRefund,
   createRemoval,
 } from '@chit/test/factories/prizes.ts';
-import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
+import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
 
@@ -24,15 +19,9 @@ import { reversePayment } from '../payments/reverse-payment.ts';
 const server = await setUpTestServer();
 const operator = await getDefaultOperator(server);
 
-async function expectBalancedAccount(group, expectedAmounts) {
-  const { data: account } = await operator.api.get(`/operator/groups/${group.id}/account`);
+async function expectBalancedAccount(groupId, expectedAmounts) {
+  const { data: account } = await operator.api.get(`/operator/groups/${groupId}/account`);
   expect(account).toMatchObject({ ...expectedAmounts, totalClaimsPaise: account.cashHeldPaise });
-}
-
-async function createShortJoiningPayment(group) {
-  const payment = await createHold(server, await createSubscriber(server), group.id);
-  await confirmAsOperator(server, payment, { amountPaise: 500_00 });
-  return payment;
 }
 
 test('balances with the rounding of a dividend', async () => {
@@ -43,7 +32,7 @@ test('balances with the rounding of a dividend', async () => {
     pastMonths: [{ discountPaise: 75_500_00 }],
   });
 
-  await expectBalancedAccount(group, {
+  await expectBalancedAccount(group.id, {
     collectedPaise: 20_000_00,
     commissionPaise: 15_000_00,
     roundingPaise: 20,
@@ -58,7 +47,7 @@ test('counts a set-off neither as a collection nor as a prize paid', async () =>
 
   await createPayout(server, winner.membershipId);
 
-  await expectBalancedAccount(group, {
+  await expectBalancedAccount(group.id, {
     collectedPaise: 20_000_00,
     prizesPaidPaise: 4_11_500_00,
     setOffPaise: 9_000_00,
@@ -72,7 +61,7 @@ test('leaves out a reversed payment', async () => {
 
   await reversePayment(server.context, operator, payment.id, 'Wrong ticket');
 
-  await expectBalancedAccount(group, { collectedPaise: 20_000_00 });
+  await expectBalancedAccount(group.id, { collectedPaise: 20_000_00 });
 });
 
 test('adds a removal fee to the commission', async () => {
@@ -80,28 +69,25 @@ test('adds a removal fee to the commission', async () => {
 
   await createRemoval(server, member.membershipId, { feePaise: 1_000_00 });
 
-  await expectBalancedAccount(group, { commissionPaise: 26_000_00 });
+  await expectBalancedAccount(group.id, { commissionPaise: 26_000_00 });
 });
 
 test('holds a payment that bought no ticket', async () => {
-  const group = await createOpenGroup(server);
+  const payment = await createUnappliedPayment(server);
 
-  await createShortJoiningPayment(group);
-
-  await expectBalancedAccount(group, { cashHeldPaise: 500_00, unappliedPaise: 500_00 });
+  await expectBalancedAccount(payment.groupId, { cashHeldPaise: 500_00, unappliedPaise: 500_00 });
 });
 
 test('subtracts a paid refund', async () => {
-  const group = await createOpenGroup(server);
-  const payment = await createShortJoiningPayment(group);
+  const payment = await createUnappliedPayment(server);
 
   await createRefund(server, payment.id);
 
-  await expectBalancedAccount(group, { refundsPaidPaise: 500_00, cashHeldPaise: 0 });
+  await expectBalancedAccount(payment.groupId, { refundsPaidPaise: 500_00, cashHeldPaise: 0 });
 });
 
 test('holds nothing for subscribers at the end of the term', async () => {
   const group = await createCompletedGroup(server);
 
-  await expectBalancedAccount(group, { membershipBalancePaise: 0, unpaidPrizesPaise: 0 });
+  await expectBalancedAccount(group.id, { membershipBalancePaise: 0, unpaidPrizesPaise: 0 });
 });

@@ -1,6 +1,8 @@
-import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { listAlertTypes } from '@chit/test/factories/alerts.ts';
+import { getMembershipBalance, getUserBalance } from '@chit/test/factories/balances.ts';
+import { createCancelledChit } from '@chit/test/factories/chits.ts';
 import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
-import { confirmAsOperator, createHold, listAlertTypes } from '@chit/test/factories/payments.ts';
+import { createUnappliedPayment } from '@chit/test/factories/payments.ts';
 import {
   createGroupWithDefaulter,
   createRefund,
@@ -8,13 +10,12 @@ import {
   createRemoval,
 } from '@chit/test/factories/prizes.ts';
 import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
-import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
+import { createOperator, createSubscriber, markUserDeleted } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { readPdfText } from '@chit/test/support/read-pdf-text.ts';
 import { afterEach, expect, test } from 'vitest';
 
-import { cancelGroup } from '../groups/cancel-group.ts';
-import { getBalance } from '../ledger/balances.ts';
 import { verifyLedger } from '../ledger/verify-ledger.ts';
 import { getRefundQueueSummary } from './refund-queue.ts';
 
@@ -22,11 +23,9 @@ const server = await setUpTestServer();
 const operator = await createOperator(server);
 afterEach(async () => expect(await verifyLedger(server.context)).toEqual([]));
 
-/** A joining payment that arrived as ₹500, and so bought no ticket. */
 async function setUpUnappliedPayment(userOptions = {}) {
   const user = await createSubscriber(server, userOptions);
-  const hold = await createHold(server, user, (await createOpenGroup(server)).id);
-  const payment = await confirmAsOperator(server, hold, { amountPaise: 500_00 });
+  const payment = await createUnappliedPayment(server, user);
   const input = await createRefundInput(server, payment.id);
   return { user, input, url: `/operator/refund-sources/${payment.id}/refunds` };
 }
@@ -49,13 +48,9 @@ async function setUpExcess() {
   return { group, member: group.members[0] };
 }
 
-async function fetchQueue({ phone }, state = 'Due') {
+async function listRefunds({ phone }, state = 'Due') {
   const query = new URLSearchParams({ search: phone, state });
   return (await operator.api.get(`/operator/refunds?${query}`)).data.items;
-}
-
-function getTicketBalance({ membershipId }) {
-  return getBalance(server.context, { accountType: 'Membership', ownerId: membershipId });
 }
 
 test("empties the user's account by refunding a payment that belongs to no ticket", async () => {
@@ -63,7 +58,7 @@ test("empties the user's account by refunding a payment that belongs to no ticke
 
   await operator.api.post(url, input);
 
-  expect(await getBalance(server.context, { accountType: 'User', ownerId: user.userId })).toBe(0);
+  expect(await getUserBalance(server, user.userId)).toBe(0);
 });
 
 test('moves a paid refund from the queue to the Paid list', async () => {
@@ -71,8 +66,8 @@ test('moves a paid refund from the queue to the Paid list', async () => {
 
   await operator.api.post(url, input);
 
-  expect(await fetchQueue(user)).toEqual([]);
-  expect(await fetchQueue(user, 'Paid')).toMatchObject([
+  expect(await listRefunds(user)).toEqual([]);
+  expect(await listRefunds(user, 'Paid')).toMatchObject([
     { cause: 'UnappliedPayment', amountPaise: 500_00 },
   ]);
 });
@@ -93,7 +88,7 @@ test('pays two simultaneous requests once', async () => {
     operator.api.post(url, input),
   ]);
 
-  expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+  expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
 });
 
 test("refuses an operator's own refund", async () => {
@@ -114,11 +109,7 @@ test('refuses an amount other than the refundable one', async () => {
 
 test('needs no bank account for a deleted user', async () => {
   const { user, url, input } = await setUpUnappliedPayment();
-  await server.database
-    .updateTable('users')
-    .set({ deletedAt: server.clock.getTime() })
-    .where('id', '=', user.userId)
-    .execute();
+  await markUserDeleted(server, user.userId);
 
   const response = await operator.api.post(url, { ...input, bankAccountId: undefined });
 
@@ -126,13 +117,11 @@ test('needs no bank account for a deleted user', async () => {
 });
 
 test('refunds a ticket of a Cancelled group in full', async () => {
-  const group = await createOpenGroup(server);
-  const member = await addMember(server, group.id);
-  await cancelGroup(server.context, operator, group.id, { reason: 'Too few subscribers' });
+  const member = await createCancelledChit(server);
 
   await createRefund(server, member.membershipId);
 
-  expect(await getTicketBalance(member)).toBe(0);
+  expect(await getMembershipBalance(server, member.membershipId)).toBe(0);
 });
 
 test("defers a removed subscriber's refund while her ticket is vacant", async () => {
@@ -141,7 +130,7 @@ test("defers a removed subscriber's refund while her ticket is vacant", async ()
   const refund = createRefund(server, member.membershipId);
 
   await expect(refund).rejects.toMatchObject({ code: 'REFUND_NOT_DUE' });
-  expect(await fetchQueue(member, 'Deferred')).toMatchObject([
+  expect(await listRefunds(member, 'Deferred')).toMatchObject([
     { cause: 'Removal', amountPaise: 8_000_00 },
   ]);
 });
@@ -152,7 +141,7 @@ test("pays a removed subscriber's refund once her ticket is joined", async () =>
 
   await createRefund(server, member.membershipId);
 
-  expect(await getTicketBalance(member)).toBe(0);
+  expect(await getMembershipBalance(server, member.membershipId)).toBe(0);
 });
 
 test("makes a removed subscriber's refund due when her ticket becomes the foreman's", async () => {
@@ -172,7 +161,7 @@ test("makes a removed subscriber's refund due when her ticket becomes the forema
 test('keeps an excess while a later instalment can take it', async () => {
   const { member } = await setUpExcess();
 
-  expect(await fetchQueue(member)).toEqual([]);
+  expect(await listRefunds(member)).toEqual([]);
 });
 
 test('refunds only the excess after the last instalment', async () => {
@@ -181,7 +170,7 @@ test('refunds only the excess after the last instalment', async () => {
 
   await createRefund(server, member.membershipId);
 
-  expect(await fetchQueue(member, 'Paid')).toMatchObject([
+  expect(await listRefunds(member, 'Paid')).toMatchObject([
     { cause: 'Excess', amountPaise: 300_00 },
   ]);
 });

@@ -12,7 +12,7 @@ import { describe, expect, test } from 'vitest';
 const server = await setUpTestServer();
 const operator = await createOperator(server);
 
-function markDone(id, { api } = operator) {
+function submitCompletion(id, { api } = operator) {
   return api.post(`/operator/service-requests/${id}/complete`);
 }
 
@@ -61,7 +61,7 @@ describe('her own request', () => {
     const user = await createUser(server);
     const { id, phone } = await createNumberChange(server, user);
 
-    await markDone(id);
+    await submitCompletion(id);
 
     expect((await signIn(phone)).id).toBe(user.userId);
   });
@@ -70,7 +70,7 @@ describe('her own request', () => {
     const user = await createUser(server);
     const { id } = await createNumberChange(server, user);
 
-    await markDone(id);
+    await submitCompletion(id);
 
     expect((await user.api.get('/me')).status).toBe(401);
   });
@@ -80,7 +80,7 @@ describe('her own request', () => {
 
     await signIn(phone);
 
-    expect((await markDone(id)).error.code).toBe('PHONE_TAKEN');
+    expect((await submitCompletion(id)).error.code).toBe('PHONE_TAKEN');
   });
 });
 
@@ -98,7 +98,7 @@ describe('a lost SIM', () => {
     const user = await createUser(server);
     const { id, phone } = await reportLostSim(user);
 
-    await markDone(id, await createOperator(server));
+    await submitCompletion(id, await createOperator(server));
 
     expect((await signIn(phone)).id).toBe(user.userId);
   });
@@ -106,7 +106,7 @@ describe('a lost SIM', () => {
   test('cannot be approved by the operator who started it', async () => {
     const { id } = await reportLostSim(await createUser(server));
 
-    expect((await markDone(id)).error.code).toBe('SELF_APPROVAL');
+    expect((await submitCompletion(id)).error.code).toBe('SELF_APPROVAL');
   });
 
   test('alerts the phones that are still signed in', async () => {

@@ -1,4 +1,4 @@
-import { listAlerts } from '@chit/test/factories/auctions.ts';
+import { getLatestAlert } from '@chit/test/factories/alerts.ts';
 import { createConfirmedPayment } from '@chit/test/factories/money.ts';
 import { createGroupWithDues } from '@chit/test/factories/payments.ts';
 import { createRefund } from '@chit/test/factories/prizes.ts';
@@ -69,7 +69,7 @@ test("does not tell the recipient why the previous holder's payment was reversed
 
   await reversePayment(server.context, operator, payment.id, 'Insufficient funds');
 
-  const alert = (await listAlerts(server, recipient)).at(-1);
+  const alert = await getLatestAlert(server, recipient);
   expect(alert.type).toBe('instalmentReopened');
   expect(alert.parameters).not.toHaveProperty('reason');
 });

@@ -1,4 +1,5 @@
 import { signAgreement } from '@chit/test/factories/agreements.ts';
+import { getLatestAlert } from '@chit/test/factories/alerts.ts';
 import { createLiveAuction, submitBid } from '@chit/test/factories/auctions.ts';
 import { settleNextMonth } from '@chit/test/factories/money.ts';
 import { createGroupWithDues } from '@chit/test/factories/payments.ts';
@@ -17,6 +18,7 @@ import {
   createUser,
   requestFreshCode,
 } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { describe, expect, test } from 'vitest';
 
@@ -38,11 +40,7 @@ async function readRequest(user, id) {
   return (await user.api.get(`/service-requests/${id}`)).data;
 }
 
-async function getLatestAlert(user) {
-  return (await user.api.get('/alerts')).data.items[0];
-}
-
-function markDone(id, { api } = operator) {
+function submitCompletion(id, { api } = operator) {
   return api.post(`/operator/service-requests/${id}/complete`);
 }
 
@@ -52,7 +50,7 @@ describe('offering a ticket', () => {
 
     const { data } = await offerTicket(member, recipient.phone);
 
-    expect(await getLatestAlert(recipient)).toMatchObject({
+    expect(await getLatestAlert(server, recipient)).toMatchObject({
       type: 'transferOffered',
       path: `/service-requests/${data.id}`,
     });
@@ -107,7 +105,7 @@ describe('offering a ticket', () => {
 
     const responses = await Promise.all([offerTicket(member), offerTicket(member)]);
 
-    expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['REQUEST_ALREADY_OPEN']);
+    expect(listErrorCodes(responses)).toEqual(['REQUEST_ALREADY_OPEN']);
   });
 
   test('refuses an eleventh request in 24 hours', async () => {
@@ -152,7 +150,7 @@ describe('answering an offer', () => {
     expect(response.error.code).toBe('TRANSFER_RECIPIENT_INELIGIBLE');
   });
 
-  test('does not let the giver accept', async () => {
+  test('does not let the transferor accept', async () => {
     const { member } = await setUpParties();
     const { data } = await offerTicket(member);
 
@@ -178,7 +176,7 @@ describe('answering an offer', () => {
 
     await member.api.post(`/service-requests/${id}/withdraw`);
 
-    expect((await getLatestAlert(recipient)).type).toBe('transferCancelled');
+    expect((await getLatestAlert(server, recipient)).type).toBe('transferCancelled');
   });
 });
 
@@ -202,20 +200,22 @@ describe('carrying out a transfer', () => {
     expect((await recipient.api.get('/payments')).data.items).toEqual([]);
   });
 
-  test('reminds the new holder to sign the agreement that the giver had signed', async () => {
+  test('reminds the new holder to sign the agreement that the transferor had signed', async () => {
     const { member, recipient } = await setUpParties();
     await signAgreement(server, member);
 
     await transferTicket(server, member, recipient);
 
-    expect((await getLatestAlert(recipient)).path).toBe(`/chits/${member.membershipId}/agreement`);
+    expect((await getLatestAlert(server, recipient)).path).toBe(
+      `/chits/${member.membershipId}/agreement`,
+    );
   });
 
-  test("hides the ticket's figures from the giver afterwards", async () => {
+  test("hides the ticket's figures from the transferor afterwards", async () => {
     const { member, recipient } = await setUpParties();
     const { id } = await createAcceptedTransfer(server, member, recipient);
 
-    await markDone(id);
+    await submitCompletion(id);
 
     expect(await readRequest(member, id)).toMatchObject({ state: 'Done', ticket: null });
   });
@@ -224,7 +224,7 @@ describe('carrying out a transfer', () => {
     const { member, recipient } = await setUpParties();
     const { id } = await createTransferRequest(server, member, recipient);
 
-    const response = await markDone(id);
+    const response = await submitCompletion(id);
 
     expect(response.error.code).toBe('TRANSFER_NOT_ACCEPTED');
     expect((await readRequest(member, id)).state).toBe('Open');
@@ -236,7 +236,7 @@ describe('carrying out a transfer', () => {
 
     await settleNextMonth(server, group.id, { winnerTicketNumber: 2 });
 
-    expect((await markDone(id)).error.code).toBe('TRANSFER_WITH_DUES');
+    expect((await submitCompletion(id)).error.code).toBe('TRANSFER_WITH_DUES');
   });
 
   test('refuses a ticket with a bid in a live auction', async () => {
@@ -245,7 +245,7 @@ describe('carrying out a transfer', () => {
 
     await submitBid(member, await createLiveAuction(server, group), 40_000_00);
 
-    expect((await markDone(id)).error.code).toBe('TICKET_HAS_UNSETTLED_BID');
+    expect((await submitCompletion(id)).error.code).toBe('TICKET_HAS_UNSETTLED_BID');
   });
 
   test('refuses a recipient who has since deleted her account', async () => {
@@ -254,15 +254,15 @@ describe('carrying out a transfer', () => {
 
     await deleteAccount(server.context, recipient, await requestFreshCode(server, recipient));
 
-    expect((await markDone(id)).error.code).toBe('TRANSFER_RECIPIENT_INELIGIBLE');
+    expect((await submitCompletion(id)).error.code).toBe('TRANSFER_RECIPIENT_INELIGIBLE');
   });
 
-  test('refuses an operator who is the giver', async () => {
-    const giver = await createSubscriber(server, { role: 'operator' });
-    const { member, recipient } = await setUpParties({ subscribers: [giver] });
+  test('refuses an operator who is the transferor', async () => {
+    const transferor = await createSubscriber(server, { role: 'operator' });
+    const { member, recipient } = await setUpParties({ subscribers: [transferor] });
     const { id } = await createAcceptedTransfer(server, member, recipient);
 
-    expect((await markDone(id, giver)).error.code).toBe('SELF_APPROVAL');
+    expect((await submitCompletion(id, transferor)).error.code).toBe('SELF_APPROVAL');
   });
 
   test('refuses an operator who is the recipient', async () => {
@@ -270,7 +270,7 @@ describe('carrying out a transfer', () => {
     const recipient = await createSubscriber(server, { role: 'operator' });
     const { id } = await createAcceptedTransfer(server, member, recipient);
 
-    expect((await markDone(id, recipient)).error.code).toBe('SELF_APPROVAL');
+    expect((await submitCompletion(id, recipient)).error.code).toBe('SELF_APPROVAL');
   });
 
   test('lets only one of a completion and a concurrent withdrawal succeed', async () => {
@@ -278,10 +278,10 @@ describe('carrying out a transfer', () => {
     const { id } = await createAcceptedTransfer(server, member, recipient);
 
     const responses = await Promise.all([
-      markDone(id),
+      submitCompletion(id),
       member.api.post(`/service-requests/${id}/withdraw`),
     ]);
 
-    expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+    expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
   });
 });

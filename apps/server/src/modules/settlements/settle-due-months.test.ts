@@ -1,5 +1,5 @@
 import { toInstant } from '@chit/domain';
-import { listAlerts } from '@chit/test/factories/auctions.ts';
+import { listAlerts } from '@chit/test/factories/alerts.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';

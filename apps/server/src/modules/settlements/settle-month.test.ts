@@ -1,3 +1,4 @@
+import { getOutstandingPaise } from '@chit/test/factories/balances.ts';
 import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -63,7 +64,7 @@ test('pays the new instalment from money paid ahead', async () => {
 
   await settleNextMonth(server, group.id, { winnerTicketNumber: 2 });
 
-  expect((await getDues(server.context, membershipId)).outstandingPaise).toBe(70_000_00);
+  expect(await getOutstandingPaise(server, membershipId)).toBe(70_000_00);
 });
 
 test('leaves 3 days to pay after a late settlement', async () => {

@@ -1,10 +1,12 @@
-import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { HOUR_MS, MINUTE_MS } from '@chit/domain';
+import { createCancelledChit } from '@chit/test/factories/chits.ts';
+import { createOpenGroup, updateMembership } from '@chit/test/factories/groups.ts';
 import { createKycSubmission, createUnverifiedBankAccount } from '@chit/test/factories/identity.ts';
 import {
-  confirmAsOperator,
   createGroupWithDues,
   createHold,
   createPendingPayment,
+  createUnappliedPayment,
 } from '@chit/test/factories/payments.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import {
@@ -67,11 +69,7 @@ describe('deletion is refused', () => {
   test('with an unconfirmed payment for a ticket that she no longer holds', async () => {
     const { member } = await createGroupWithDues(server);
     await createPendingPayment(server, member);
-    await server.database
-      .updateTable('memberships')
-      .set({ removedAt: server.clock.getTime() })
-      .where('id', '=', member.membershipId)
-      .execute();
+    await updateMembership(server, member.membershipId, { removedAt: server.clock.getTime() });
 
     const response = await deleteAccount(member);
 
@@ -79,8 +77,8 @@ describe('deletion is refused', () => {
   });
 
   test('with a refundable payment', async () => {
-    const { user, hold } = await createUserWithHold();
-    await confirmAsOperator(server, hold, { amountPaise: 100_00 });
+    const user = await createSubscriber(server);
+    await createUnappliedPayment(server, user);
 
     const response = await deleteAccount(user);
 
@@ -88,13 +86,7 @@ describe('deletion is refused', () => {
   });
 
   test('with money in a cancelled group', async () => {
-    const group = await createOpenGroup(server);
-    const member = await addMember(server, group.id);
-    await server.database
-      .updateTable('groups')
-      .set({ status: 'Cancelled', endedAt: server.clock.getTime() })
-      .where('id', '=', group.id)
-      .execute();
+    const member = await createCancelledChit(server);
 
     const response = await deleteAccount(member);
 
@@ -114,7 +106,7 @@ describe('deletion', () => {
   test('lets the number register again as a new user', async () => {
     const user = await createSubscriber(server);
     await deleteAccount(user);
-    server.clock.advanceTime(60_000);
+    server.clock.advanceTime(MINUTE_MS);
     await server.api.post('/auth/codes', { phone: user.phone });
     const code = server.codeSender.getLastCode(user.phone);
 
@@ -144,7 +136,7 @@ describe('deletion', () => {
   test('leaves her number in no table once her last code has been purged', async () => {
     const user = await createUser(server);
     await deleteAccount(user);
-    server.clock.advanceTime(25 * 3_600_000);
+    server.clock.advanceTime(25 * HOUR_MS);
 
     await deleteExpiredCredentials(server.context);
 

@@ -1,3 +1,4 @@
+import { listAlertTypes } from '@chit/test/factories/alerts.ts';
 import {
   buildGatewayCallback,
   createClaimedPayment,
@@ -10,7 +11,6 @@ import { createBankReference } from '@chit/test/factories/money.ts';
 import {
   createGroupWithDues,
   createPendingPayment,
-  listAlertTypes,
   listPaymentEntries,
 } from '@chit/test/factories/payments.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
@@ -28,7 +28,7 @@ async function createCapture() {
   return { ...claim, callback: buildGatewayCallback(server, claim.line) };
 }
 
-async function getState({ id }) {
+async function getPaymentState({ id }) {
   return (await getPayment(server.context, id)).state;
 }
 
@@ -37,13 +37,13 @@ test('posts once when two callbacks and an operator confirm at once', async () =
   const operator = await getDefaultOperator(server);
   const earlierAlertTypes = await listAlertTypes(server, member);
 
-  const [first, second] = await Promise.all([
+  const [firstResponse, secondResponse] = await Promise.all([
     sendGatewayCallback(server, callback),
     sendGatewayCallback(server, callback),
     operator.api.post(`/operator/payments/${payment.id}/confirm`, { ...line, method: 'Upi' }),
   ]);
 
-  expect([first.status, second.status]).toEqual([200, 200]);
+  expect([firstResponse.status, secondResponse.status]).toEqual([200, 200]);
   expect(await listPaymentEntries(server, payment.id)).toMatchObject([
     { accountType: 'Membership', amountPaise: 100_00 },
     { accountType: 'Cash', amountPaise: -100_00 },
@@ -60,7 +60,7 @@ test.each([
 
   for (const event of events) await sendGatewayCallback(server, { ...callback, event });
 
-  expect(await getState(payment)).toBe('Confirmed');
+  expect(await getPaymentState(payment)).toBe('Confirmed');
 });
 
 test('acknowledges payment.failed and confirms nothing', async () => {
@@ -69,7 +69,7 @@ test('acknowledges payment.failed and confirms nothing', async () => {
   const response = await sendGatewayCallback(server, { ...callback, event: 'payment.failed' });
 
   expect(response.status).toBe(200);
-  expect(await getState(payment)).toBe('Pending');
+  expect(await getPaymentState(payment)).toBe('Pending');
 });
 
 test('confirms nothing for another currency', async () => {
@@ -78,7 +78,7 @@ test('confirms nothing for another currency', async () => {
 
   await sendGatewayCallback(server, callback);
 
-  expect(await getState(payment)).toBe('Pending');
+  expect(await getPaymentState(payment)).toBe('Pending');
 });
 
 test('refuses a wrong signature', async () => {
@@ -87,7 +87,7 @@ test('refuses a wrong signature', async () => {
   const response = await sendGatewayCallback(server, callback, 'another-webhook-secret');
 
   expect(response.status).toBe(401);
-  expect(await getState(payment)).toBe('Pending');
+  expect(await getPaymentState(payment)).toBe('Pending');
 });
 
 test('is disabled without a secret', async () => {
@@ -119,7 +119,7 @@ test('takes the bank reference from a later event of the same gateway payment', 
     payload: { ...capture.payload, bank_transfer: bankTransfer },
   });
 
-  expect(await getState(payment)).toBe('Confirmed');
+  expect(await getPaymentState(payment)).toBe('Confirmed');
   expect(await searchCredits(server, '₹123')).toEqual([]);
 });
 
@@ -144,6 +144,6 @@ test('adds its note to the statement row that arrived first', async () => {
     buildGatewayCallback(server, { ...line, text: payment.reference }),
   );
 
-  expect(await getState(payment)).toBe('Confirmed');
+  expect(await getPaymentState(payment)).toBe('Confirmed');
   expect(await searchCredits(server, line.bankReference)).toEqual([]);
 });

@@ -129,7 +129,7 @@ describe('batch job', () => {
     await credits
       .addCheckConstraint('fault', sql`payment_id <> ${sql.lit(claims[1].payment.id)}`)
       .execute();
-    await expect(importBatch(server.context, batch)).rejects.toThrow('fault');
+    await expect(importBatch(server.context, batch)).rejects.toThrow('constraint "fault"');
     await credits.dropConstraint('fault').execute();
 
     await importBatch(server.context, batch);

@@ -13,6 +13,7 @@ import {
 } from '@chit/test/factories/payments.ts';
 import { transferTicket } from '@chit/test/factories/service-requests.ts';
 import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
+import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { describe, expect, test } from 'vitest';
 
@@ -27,7 +28,7 @@ const { group } = await createGroupWithDues(server, {
     await createSubscriber(server, { role: 'operator' }),
   ],
 });
-const [padmavathi, payingOperator, member, otherMember] = group.members;
+const [namedMember, payingOperator, member, otherMember] = group.members;
 
 function assignCredit(credit, { membershipId }, paymentId?: string) {
   return operator.api.post(`/operator/bank-credits/${credit.id}/assign`, {
@@ -44,7 +45,7 @@ describe('likely payers', () => {
     });
 
     expect(credit.likelyPayers).toMatchObject([
-      { membershipId: padmavathi.membershipId, paymentId: null, signals: ['Name', 'Amount'] },
+      { membershipId: namedMember.membershipId, paymentId: null, signals: ['Name', 'Amount'] },
     ]);
   });
 
@@ -62,7 +63,7 @@ describe('likely payers', () => {
     const [credit] = await searchCredits(server, 'shop42');
     expect(credit.likelyPayers).toMatchObject([
       { userId: member.userId, signals: ['UpiAddress'] },
-      { userId: padmavathi.userId, signals: ['Name'] },
+      { userId: namedMember.userId, signals: ['Name'] },
     ]);
   });
 
@@ -165,7 +166,7 @@ describe('assignment', () => {
       assignCredit(credit, otherMember),
     ]);
 
-    expect(responses.flatMap(({ error }) => error?.code ?? [])).toEqual(['ALREADY_HANDLED']);
+    expect(listErrorCodes(responses)).toEqual(['ALREADY_HANDLED']);
   });
 
   test('refuses a second credit with a posted UTR and amount', async () => {

@@ -1,4 +1,5 @@
-import { listAlerts, scheduleAuction, submitAdvanceBid } from '@chit/test/factories/auctions.ts';
+import { createAlert, listAlerts } from '@chit/test/factories/alerts.ts';
+import { scheduleAuction, submitAdvanceBid } from '@chit/test/factories/auctions.ts';
 import { createPdfFile } from '@chit/test/factories/files.ts';
 import { createImportedHolder } from '@chit/test/factories/group-imports.ts';
 import { createEnteredBankAccount, createImportedUser } from '@chit/test/factories/identity.ts';
@@ -14,8 +15,6 @@ import { findTablesContaining } from '@chit/test/server/find-tables-containing.t
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
 
-import { runInTransaction } from '../../../database/transaction.ts';
-import { createAlerts } from '../../alerts/create-alerts.ts';
 import { findBankAccount } from '../../bank-accounts/queries.ts';
 import { enterAuthorizedAdvanceBid, listOwnAdvanceBids } from '../../bids/advance-bids.ts';
 import { issueMembershipCertificate } from '../../certificates/commands.ts';
@@ -28,7 +27,7 @@ function matchPair(holder, user) {
   return matchHolder(server.context, operator, holder.userId, user.userId);
 }
 
-test('shows a verified stranger with the number nothing', async () => {
+test('shows a verified user with the number nothing before the match', async () => {
   const { api, phone } = await createSubscriber(server);
 
   const { prizedTicket } = await createImportedHolder(server, { phone });
@@ -119,19 +118,9 @@ test('moves a payment that she recorded as an operator', async () => {
 test('keeps one copy of an alert that both received', async () => {
   const user = await createSubscriber(server);
   const holder = await createImportedUser(server, user);
-  const alert = {
-    kind: 'Enrolment',
-    type: 'groupStarted',
-    parameters: {},
-    path: '/',
-    deduplicationKey: 'shared',
-  };
-  await runInTransaction(server.context, (transaction) =>
-    createAlerts(
-      transaction,
-      [user, holder].map(({ userId }) => ({ ...alert, userId })),
-    ),
-  );
+  for (const recipient of [user, holder]) {
+    await createAlert(server, recipient, { deduplicationKey: 'shared' });
+  }
 
   await matchPair(holder, user);
 

@@ -16,7 +16,7 @@ describe('running-group.csv', () => {
 
   beforeAll(async () => {
     sheet = await parseGroupSheet(readFixture('running-group.csv'));
-  }, 60_000);
+  });
 
   test('has 20 tickets and no problem', () => {
     expect(sheet.tickets).toHaveLength(20);

@@ -5,8 +5,8 @@ import { createConfirmedPayment } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
-  createHold,
   createPendingPayment,
+  createUnappliedPayment,
 } from '@chit/test/factories/payments.ts';
 import {
   advanceDays,
@@ -109,13 +109,11 @@ describe('day book', () => {
   });
 
   test('names the payer on the refund of a payment that bought no ticket', async () => {
-    const group = await createOpenGroup(server);
     const payer = await createSubscriber(server);
-    const payment = await createHold(server, payer, group.id);
-    await confirmAsOperator(server, payment, { amountPaise: 500_00 });
+    const payment = await createUnappliedPayment(server, payer);
     await createRefund(server, payment.id);
 
-    const rows = await readExport('day-book', { groupId: group.id });
+    const rows = await readExport('day-book', { groupId: payment.groupId });
 
     expect(rows.at(-1)).toMatchObject({ Type: 'Refund', Name: payer.name, 'Paid out': '500' });
   });
