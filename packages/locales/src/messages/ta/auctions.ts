@@ -1,6 +1,6 @@
 export const auctions = {
   bannerTitle: '{{planName}} ஏலம்',
-  enter: 'நுழைக',
+  enter: 'நுழை',
   planTitle: '{{planName}} {{chitValuePaise, lakhs}}',
   groupMonth: '{{groupCode}} · மாதம் {{monthNumber}}',
   timing: {
@@ -9,7 +9,7 @@ export const auctions = {
       reached: 'இப்போது தொடங்குகிறது',
     },
     end: {
-      countdown: 'முடிய இன்னும் {{countdown}}',
+      countdown: 'இன்னும் {{countdown}}',
       reached: 'கடைசிக் கேள்விகள்',
     },
     date: '{{startsAt, weekdayDate}}, {{startsAt, time}}',

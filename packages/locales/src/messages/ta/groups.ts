@@ -4,14 +4,14 @@ export const groups = {
   title: 'குழுக்கள்',
   group: 'குழு',
   newGroup: 'புதிய குழு',
-  editGroup: 'குழுவைத் திருத்துக',
+  editGroup: 'குழுவைத் திருத்துங்கள்',
   import: 'இறக்குமதி',
   status: 'நிலை',
   search: 'குறியீடு, திட்டம்',
   allStatuses: 'எல்லா நிலையும்',
   branchName: '{{branchName}} கிளை',
   until: '{{endDate, monthYear}} வரை',
-  ticketsTaken: '{{memberCount}} இல் {{takenCount}} டிக்கெட் நிரம்பின',
+  ticketsTaken: '{{memberCount}}-இல் {{takenCount}} டிக்கெட் நிரம்பின',
   overdueCount: '{{overdueCount}} கெடு தாண்டியது',
   vacantCount: '{{vacantCount}} காலி',
   toCollect: 'வசூலிக்க வேண்டியது',
@@ -33,7 +33,7 @@ export const groups = {
     registrationNumber: 'பதிவு எண்',
   },
   editor: {
-    choosePlan: 'முதலில் திட்டத்தைத் தேர்வு செய்யுங்கள்',
+    choosePlan: 'முதலில் திட்டத்தைத் தேர்ந்தெடுங்கள்',
     code: 'குழுக் குறியீடு',
     codeHint: 'ரசீதுக்கான சிறு பெயர், எ.கா. SV-12.',
     noBranch: 'குழுவுக்கு ஒரு கிளை வேண்டும். முதலில் கிளையைச் சேருங்கள்.',
@@ -63,21 +63,21 @@ export const groups = {
   transitions: {
     open: {
       checklist: 'திறக்கத் தேவை',
-      action: 'சேர்க்கையைத் திறக்கவும்',
+      action: 'சேர்க்கையைத் திறங்கள்',
       question: '{{groupCode}} சேர்க்கையைத் திறக்கவா?',
       effect: 'உறுப்பினர்கள் உடனே சேரலாம். பிறகு தொகைகளையும் தொடக்கத் தேதியையும் மாற்ற முடியாது.',
       done: 'குழுவில் இனி சேரலாம்',
     },
     start: {
       checklist: 'தொடங்கத் தேவை',
-      action: 'குழுவைத் தொடங்குக',
+      action: 'குழுவைத் தொடங்குங்கள்',
       question: '{{groupCode}} தொடங்கவா?',
       effect: 'எல்லோருக்கும் அறிவிப்பு போகும். தொடங்கிய குழுவை ரத்து செய்ய முடியாது.',
       done: 'தொடங்கியது. இனி ஏலத் தேதிகளை அமையுங்கள்.',
     },
     close: {
       checklist: 'முடிக்கத் தேவை',
-      action: 'குழுவை முடிக்கவும்',
+      action: 'குழுவை முடியுங்கள்',
       question: '{{groupCode}} முடிக்கவா?',
       effect:
         'எல்லோருக்கும் அறிவிப்பு போகும். பதிவுகள் இருக்கும், ஆனால் பிறகு பணத்தைச் சேர்க்கவோ திருப்பவோ முடியாது.',
@@ -85,7 +85,7 @@ export const groups = {
     },
   },
   cancellation: {
-    action: 'குழுவை ரத்து செய்க',
+    action: 'குழுவை ரத்து செய்யுங்கள்',
     question: '{{groupCode}} ரத்து செய்யவா?',
     effect:
       'செலுத்திய பணம் முழுவதும் திருப்பித் தர வேண்டும். உங்கள் காரணம் உறுப்பினர்களுக்குத் தெரியும். இதை மாற்ற முடியாது.',
@@ -133,9 +133,9 @@ export const groups = {
     },
     totalPaid: 'மொத்தம் செலுத்தியது',
     removed: 'நீக்கப்பட்டார்',
-    noticeSent: 'நீக்க அறிவிப்பு {{removalNoticeAt, date}} அன்று அனுப்பப்பட்டது.',
+    noticeSent: 'நீக்க நோட்டீஸ் {{removalNoticeAt, date}} அன்று அனுப்பப்பட்டது.',
     pledged: 'ஜாமீனாக அடமானத்தில் உள்ளதால் ஏலம் கேட்க முடியாது.',
-    releasePledge: 'அடமானத்தை விடுவிக்கவும்',
+    releasePledge: 'அடமானத்தை விடுவியுங்கள்',
     prize: 'பரிசுத் தொகை {{prizePaise, rupees}}',
     prizeUnpaid: 'மாதம் {{monthNumber}} · இன்னும் தரவில்லை',
     prizePaid: 'மாதம் {{monthNumber}} · {{paidAt, date}} அன்று தந்தது',
@@ -145,7 +145,7 @@ export const groups = {
   },
   errors: {
     GROUP_CODE_TAKEN: 'இந்தக் குறியீடு வேறு குழுவுக்கு உள்ளது.',
-    GROUP_CAP_OUT_OF_RANGE: 'அதிகபட்சத் தள்ளு கமிஷனை விட அதிகமாகவும் 40% க்குள்ளும் இருக்க வேண்டும்.',
+    GROUP_CAP_OUT_OF_RANGE: 'அதிகபட்சத் தள்ளு கமிஷனை விட அதிகமாகவும் 40%-க்குள்ளும் இருக்க வேண்டும்.',
     GROUP_FOREMAN_MONTH_OUT_OF_RANGE: 'நிறுவனத்தின் மாதம் திட்டக் காலத்துக்குள் இருக்க வேண்டும்.',
     GROUP_TERMS_FROZEN: 'குழு திறக்கப்பட்டதால் நிபந்தனைகளை மாற்ற முடியாது.',
     GROUP_REGISTRATION_MISSING: 'பதிவு எண்ணை உள்ளிடுங்கள்.',
@@ -165,7 +165,7 @@ export const groups = {
     },
     groupClosed: {
       title: '{{planName}} நிறைவடைந்தது',
-      body: 'குழு {{groupCode}} முடிந்தது. டிக்கெட் {{ticketNumber}} இல் நிலுவை இல்லை.',
+      body: 'குழு {{groupCode}} முடிந்தது. டிக்கெட் {{ticketNumber}}-இல் நிலுவை இல்லை.',
     },
     groupCancelled: {
       title: '{{planName}} தொடங்காது',
@@ -181,6 +181,6 @@ export const groups = {
     groupCancelled: '{{groupCode}} குழுவை ரத்து செய்தார்: {{reason}}',
     groupCertificateIssued: '{{groupCode}} குழுவின் {{certificateType}} பதிவேற்றினார்',
     membershipCertificateIssued:
-      '{{groupCode}}, டிக்கெட் {{ticketNumber}} இன் {{certificateType}} பதிவேற்றினார்',
+      '{{groupCode}}, டிக்கெட் {{ticketNumber}}-இன் {{certificateType}} பதிவேற்றினார்',
   },
 };

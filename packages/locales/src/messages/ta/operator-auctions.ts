@@ -48,7 +48,7 @@ export const operatorAuctions = {
   },
   actions: {
     watch: 'பாருங்கள்',
-    reschedule: 'தேதி மாற்று',
+    reschedule: 'தேதி மாற்றம்',
     minutes: 'ஏலக் குறிப்பு',
     setNewDate: 'புதிய தேதி குறியுங்கள்',
   },
@@ -87,7 +87,7 @@ export const operatorAuctions = {
     minuteCount: '{{minuteCount}} நிமி.',
     confirmTitle_one: '{{count}} ஏலத்துக்குத் தேதி குறிக்கவா?',
     confirmTitle_other: '{{count}} ஏலங்களுக்குத் தேதி குறிக்கவா?',
-    confirm: 'தேதி குறிக்கவும்',
+    confirm: 'தேதி குறியுங்கள்',
     beforeDueDate: 'இது தவணையின் கெடு தேதியான {{dueDate, date}}-க்கு முன் வருகிறது.',
     afterGracePeriod:
       '{{dueDate, date}} தவணை அப்போது கெடு தாண்டியிருக்கும். அதைச் செலுத்தாதவர்கள் ஏலம் கேட்க முடியாது.',
@@ -134,13 +134,13 @@ export const operatorAuctions = {
   errors: {
     AUCTION_GROUP_NOT_RUNNING: 'நடப்பில் உள்ள குழுவுக்கு மட்டுமே ஏலத் தேதி குறிக்கலாம்.',
     MONTH_HAS_NO_AUCTION: 'மாதம் {{monthNumber}} ஏற்கெனவே முடிந்தது, அல்லது அதற்கு ஏலம் இல்லை.',
-    AUCTION_START_IN_PAST: 'இந்த நேரம் கடந்துவிட்டது. பிந்தைய நேரத்தைத் தேர்வு செய்யுங்கள்.',
+    AUCTION_START_IN_PAST: 'இந்த நேரம் கடந்துவிட்டது. பிந்தைய நேரத்தைத் தேர்ந்தெடுங்கள்.',
     AUCTION_START_TOO_LATE: 'அந்த மாதக் கெடு தேதியிலிருந்து {{dayCount}} நாட்களுக்குள் தேதி குறியுங்கள்.',
     AUCTION_BEFORE_EARLIER_MONTH: 'மாதம் {{monthNumber}} ஏலம் முந்தைய மாதங்களுக்குப் பிறகே வர வேண்டும்.',
     AUCTION_AFTER_LATER_MONTH:
-      'இது அடுத்த மாத ஏலத்துக்குப் பின் வருகிறது. முந்தைய தேதியைத் தேர்வு செய்யுங்கள், அல்லது முதலில் அதை ஒத்திவையுங்கள்.',
-    AUCTION_START_UNCHANGED: 'ஏலம் ஏற்கனவே இதே நேரத்தில் உள்ளது.',
-    AUCTION_START_TOO_EARLY: '{{startsAt, dateTime}}-க்குப் பிந்தைய நேரத்தைத் தேர்வு செய்யுங்கள்.',
+      'இது அடுத்த மாத ஏலத்துக்குப் பின் வருகிறது. முந்தைய தேதியைத் தேர்ந்தெடுங்கள், அல்லது முதலில் அதை ஒத்திவையுங்கள்.',
+    AUCTION_START_UNCHANGED: 'ஏலம் ஏற்கெனவே இதே நேரத்தில் உள்ளது.',
+    AUCTION_START_TOO_EARLY: '{{startsAt, dateTime}} மணிக்குப் பிந்தைய நேரத்தைத் தேர்ந்தெடுங்கள்.',
   },
   alertMessages: {
     auctionScheduled: {
@@ -153,11 +153,11 @@ export const operatorAuctions = {
     },
     auctionTicketOverdue: {
       title: '{{groupCode}} ஏலம் கேட்க இப்போதே செலுத்துங்கள்',
-      body: '{{startsAt, dateTime}}-க்குள் {{amountPaise, rupees}} செலுத்தி உறுதியாகாவிட்டால் டிக்கெட் {{ticketNumber, ticket}} ஏலம் கேட்க முடியாது.',
+      body: '{{startsAt, dateTime}} மணிக்குள் {{amountPaise, rupees}} செலுத்தி உறுதியாகாவிட்டால் டிக்கெட் {{ticketNumber, ticket}} ஏலம் கேட்க முடியாது.',
     },
     auctionPaymentPending: {
       title: '{{groupCode}}-க்குச் செலுத்திய பணம் இன்னும் உறுதியாகவில்லை',
-      body: 'அது உறுதியாகும் வரை டிக்கெட் {{ticketNumber, ticket}} ஏலம் கேட்க முடியாது. ஏலம் {{startsAt, dateTime}} அன்று. உங்கள் கிளையை அழையுங்கள்.',
+      body: 'அது உறுதியாகும் வரை டிக்கெட் {{ticketNumber, ticket}} ஏலம் கேட்க முடியாது. ஏலம் {{startsAt, dateTime}} மணிக்கு. உங்கள் கிளையை அழையுங்கள்.',
     },
     auctionStarted: {
       title: '{{groupCode}} ஏலம் தொடங்கியது',
@@ -169,7 +169,7 @@ export const operatorAuctions = {
     },
     auctionInterrupted: {
       title: '{{groupCode}} ஏலத்துக்குப் புதிய தேதி',
-      body: 'எங்கள் சேவை தடைபட்டதால் புதிய நேரம் {{startsAt, dateTime}}. இதுவரை கேட்டவை செல்லும்.',
+      body: 'எங்கள் சேவை தடைப்பட்டதால் புதிய நேரம் {{startsAt, dateTime}}. இதுவரை கேட்டவை செல்லும்.',
     },
     auctionSuspended: {
       title: '{{groupCode}} ஏலம் புதிய தேதிக்குக் காத்திருக்கிறது',
@@ -182,10 +182,10 @@ export const operatorAuctions = {
   },
   auditMessages: {
     auctionScheduled:
-      '{{groupCode}}, மாதம் {{monthNumber}} ஏலத்தை {{startsAt, dateTime}}-க்குக் குறித்தார்',
+      '{{groupCode}}, மாதம் {{monthNumber}} ஏலத்தை {{startsAt, dateTime}} மணிக்குக் குறித்தார்',
     auctionCalendarScheduled:
       '{{groupCode}} குழுவின் {{auctionCount}} ஏலங்களுக்கு மாதம் {{monthNumber}} ({{startsAt, dateTime}}) முதல் தேதி குறித்தார்',
     auctionRescheduled:
-      '{{groupCode}}, மாதம் {{monthNumber}} ஏலத்தை {{startsAt, dateTime}}-க்கு மாற்றினார்: {{reason}}',
+      '{{groupCode}}, மாதம் {{monthNumber}} ஏலத்தை {{startsAt, dateTime}} மணிக்கு மாற்றினார்: {{reason}}',
   },
 };

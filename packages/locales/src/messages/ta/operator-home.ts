@@ -5,13 +5,13 @@ export const operatorHome = {
     share: '{{duePaise, rupees}}-இல் {{percent}}%',
     nothingDue: 'இந்த மாதம் தவணை எதுவும் இல்லை',
     overdue_one: '{{count}} டிக்கெட் கெடு தாண்டியது',
-    overdue_other: '{{count}} டிக்கெட்கள் கெடு தாண்டின',
+    overdue_other: '{{count}} டிக்கெட்டுகள் கெடு தாண்டின',
   },
   waiting: 'காத்திருக்கும் வேலைகள்',
   nothingWaiting: 'வேலை எதுவும் பாக்கி இல்லை',
   nothingWaitingHint: 'புதிய வேலை தானாகவே இங்கே வரும்',
   queues: {
-    Payments: 'உறுதி செய்ய வேண்டிய பணம்',
+    Payments: 'உறுதிசெய்ய வேண்டிய பணம்',
     BankCredits: 'சரிபார்க்க வேண்டிய வங்கி வரவுகள்',
     Prizes: 'பரிசுத் தொகை, ஜாமீன்',
     Refunds: 'திருப்பித் தர வேண்டியவை',
@@ -54,7 +54,7 @@ export const operatorHome = {
   },
   manage: {
     title: 'நிர்வாகம்',
-    groupImport: 'நடக்கும் குழுவை ஏற்றுக',
+    groupImport: 'நடக்கும் குழுவை ஏற்றுங்கள்',
   },
   matchStatement: 'ஸ்டேட்மென்ட் ஒப்பீடு',
   email: {
@@ -64,7 +64,7 @@ export const operatorHome = {
   setup: {
     title: 'நிறுவனத்தை அமையுங்கள்',
     progress: '{{stepCount}} படிகளில் {{doneCount}} முடிந்தது',
-    continue: 'அமைப்பைத் தொடர்க',
+    continue: 'அமைப்பைத் தொடருங்கள்',
     hasCompany: {
       title: 'நிறுவன விவரங்களை உள்ளிடுங்கள்',
       hint: 'பெயர், GST, UPI, வங்கிக் கணக்கு',
@@ -75,7 +75,7 @@ export const operatorHome = {
     },
     hasSecondOperator: {
       title: 'இரண்டாவது அலுவலரைச் சேருங்கள்',
-      hint: 'யாரும் தமது பணத்தைத் தாமே உறுதி செய்வதில்லை',
+      hint: 'யாரும் தமது பணத்தைத் தாமே உறுதிசெய்வதில்லை',
     },
     hasPlan: {
       title: 'முதல் திட்டத்தை உருவாக்குங்கள்',
@@ -88,6 +88,6 @@ export const operatorHome = {
   },
   mail: {
     heading: '{{today, weekdayDate}}: காத்திருக்கும் வேலைகள்',
-    message: 'இவை எல்லாக் கிளைகளுக்கும் சேர்த்த எண்ணிக்கை. செயலியில் “மேலும்”, பிறகு “கிளை மேசை” திறவுங்கள்.',
+    message: 'இவை எல்லாக் கிளைகளுக்கும் சேர்த்த எண்ணிக்கை. செயலியில் “மேலும்”, பிறகு “கிளைப் பணிகள்” திறங்கள்.',
   },
 };

@@ -1,6 +1,6 @@
 export const operatorPayments = {
   queue: {
-    title: 'செலுத்தல்கள்',
+    title: 'செலுத்திய பணம்',
     search: 'பெயர், ஃபோன், UTR',
     waiting: 'காத்திருப்பவை',
     blocksBid: 'ஏலத்துக்குத் தடை · {{startsAt, shortDate}}, {{startsAt, time}}',
@@ -17,7 +17,7 @@ export const operatorPayments = {
     confirmedBy: 'உறுதிசெய்தவர்',
     reversedAt: 'ரத்தான தேதி',
     blocksBid:
-      'நிலுவைத் தொகை உறுதியாகும் வரை இந்த டிக்கெட் {{startsAt, dateTime}} அன்று ஏலம் கேட்க முடியாது.',
+      'நிலுவைத் தொகை உறுதியாகும் வரை இந்த டிக்கெட் {{startsAt, dateTime}} மணிக்கு ஏலம் கேட்க முடியாது.',
     conflictTitle: 'இந்த UTR வேறொன்றிலும் உள்ளது',
     willBeRefundable: 'இந்தப் பணம் டிக்கெட்டில் சேராது. உறுதிசெய்தால் முழுவதையும் திருப்பித் தர வேண்டும்.',
     refundable: 'இந்தப் பணம் எந்த டிக்கெட்டிலும் சேரவில்லை. இதைத் திருப்பித் தாருங்கள்.',
@@ -30,13 +30,13 @@ export const operatorPayments = {
   form: {
     amount: 'பெற்ற தொகை',
     method: 'பெற்ற முறை',
-    bankReferenceHint: 'நிறுவனத்தின் வங்கி அறிக்கையில் உள்ளபடி.',
+    bankReferenceHint: 'நிறுவனத்தின் வங்கி ஸ்டேட்மென்ட்டில் உள்ளபடி.',
     chequeNumber: 'காசோலை எண்',
     chequeNumberInvalid: 'காசோலையில் உள்ள 6 இலக்கங்களை உள்ளிடுங்கள்',
     chequeBankName: 'காசோலையின் வங்கி',
   },
   confirm: {
-    action: 'பணத்தை உறுதிசெய்',
+    action: 'பணத்தை உறுதிசெய்யுங்கள்',
     effect: 'தொகை பாஸ்புக்கில் பதிவாகி ரசீது வழங்கப்படும்.',
     joiningEffect: 'உறுப்பினருக்கு டிக்கெட் {{ticketNumber}} மற்றும் ரசீது கிடைக்கும்.',
     less: '{{differencePaise, rupees}} குறைவு. மீதி நிலுவையில் இருக்கும்.',
@@ -44,16 +44,16 @@ export const operatorPayments = {
     done: 'பணம் உறுதியானது',
   },
   reject: {
-    action: 'செலுத்தலை நிராகரிக்கவும்',
+    action: 'செலுத்தலை நிராகரியுங்கள்',
     effect:
       '{{amountPaise, rupees}} செலுத்தல் தோல்வியாகும், அதற்கு ஒதுக்கிய டிக்கெட் விடுவிக்கப்படும். உங்கள் காரணம் உறுப்பினருக்குத் தெரியும்.',
-    notInStatement: 'வங்கி அறிக்கையில் இல்லை',
+    notInStatement: 'வங்கி ஸ்டேட்மென்ட்டில் இல்லை',
     wrongReference: 'UTR வேறு செலுத்தலுக்கு உரியது',
     duplicate: 'இருமுறை பதிவானது',
     done: 'செலுத்தல் நிராகரிக்கப்பட்டது',
   },
   reverse: {
-    action: 'பதிவை ரத்து செய்க',
+    action: 'பதிவை ரத்து செய்யுங்கள்',
     hint: 'காசோலை திரும்பினால் அல்லது தவறாக உறுதிசெய்தால்',
     effect:
       'பாஸ்புக்கில் {{amountPaise, rupees}} திரும்ப எடுக்கப்படும், அது செலுத்திய தவணை மீண்டும் நிலுவையாகும். இதை மாற்ற முடியாது.',
@@ -64,14 +64,14 @@ export const operatorPayments = {
     done: 'பதிவு ரத்தானது',
   },
   counter: {
-    title: 'வரவைப் பதிவுசெய்',
+    title: 'வரவுப் பதிவு',
     search: 'பெயர், ஃபோன், குழு',
     promptTitle: 'யார் செலுத்துகிறார்?',
     promptMessage: 'பெயர், ஃபோன் எண், அல்லது SV-12/18 போலக் குழுக் குறியீடு மற்றும் டிக்கெட் மூலம் தேடுங்கள்.',
     nothingDue: 'நிலுவை இல்லை',
     outstanding: 'இப்போது செலுத்த வேண்டியது',
     overdue: '{{overduePaise, rupees}} கெடு தாண்டியது',
-    unconfirmedTitle: 'ஆப்பில் தொடங்கியவை',
+    unconfirmedTitle: 'செயலியில் தொடங்கியவை',
     unconfirmedHint: 'இது அதே பணம் என்றால், அதைத் திறந்து அங்கேயே உறுதிசெய்யுங்கள்.',
     foreman: 'ஃபோர்மேன்',
     guarantor: 'ஜாமீன்தாரர்',
@@ -83,15 +83,15 @@ export const operatorPayments = {
     CHEQUE_INVALID: '6 இலக்கக் காசோலை எண்ணையும் வங்கியின் பெயரையும் உள்ளிடுங்கள்.',
     CHEQUE_USED: 'இந்தக் காசோலை இந்த உறுப்பினருக்கு ஏற்கெனவே பதிவாகியுள்ளது.',
     CASH_LIMIT_REACHED:
-      'ஒருவரிடம் ஒரு நாளில் பெறும் ரொக்கம் {{limitPaise, rupees}} க்குக் கீழ் இருக்க வேண்டும். இதனால் மொத்தம் {{totalPaise, rupees}} ஆகும். காசோலை அல்லது வங்கி மூலம் பெறுங்கள்.',
+      'ஒருவரிடம் ஒரு நாளில் பெறும் ரொக்கம் {{limitPaise, rupees}}-க்குக் கீழ் இருக்க வேண்டும். இதனால் மொத்தம் {{totalPaise, rupees}} ஆகும். காசோலை அல்லது வங்கி மூலம் பெறுங்கள்.',
     REVERSAL_OF_SET_OFF: 'இது பரிசுத் தொகையில் பிடித்தது, எனவே ரத்து செய்ய முடியாது.',
     REVERSAL_AFTER_REFUND: 'இந்தப் பணம் திருப்பித் தரப்பட்டது, எனவே ரத்து செய்ய முடியாது.',
     REVERSAL_AFTER_CLOSURE: 'குழு முடிந்துவிட்டது, எனவே அதன் பதிவுகளை ரத்து செய்ய முடியாது.',
   },
   auditMessages: {
-    paymentConfirmed: '{{amountPaise, rupees}} செலுத்தல் {{reference}} ஐ உறுதிசெய்தார்',
-    paymentRecorded: 'கவுண்டரில் {{amountPaise, rupees}} வரவு {{reference}} ஐப் பதிவுசெய்தார்',
-    paymentRejected: '{{amountPaise, rupees}} செலுத்தல் {{reference}} ஐ நிராகரித்தார்: {{reason}}',
-    paymentReversed: '{{amountPaise, rupees}} பதிவு {{reference}} ஐ ரத்து செய்தார்: {{reason}}',
+    paymentConfirmed: '{{amountPaise, rupees}} செலுத்தல் {{reference}}-ஐ உறுதிசெய்தார்',
+    paymentRecorded: 'கவுண்டரில் {{amountPaise, rupees}} வரவு {{reference}}-ஐப் பதிவு செய்தார்',
+    paymentRejected: '{{amountPaise, rupees}} செலுத்தல் {{reference}}-ஐ நிராகரித்தார்: {{reason}}',
+    paymentReversed: '{{amountPaise, rupees}} பதிவு {{reference}}-ஐ ரத்து செய்தார்: {{reason}}',
   },
 };

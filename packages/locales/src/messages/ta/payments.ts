@@ -24,27 +24,27 @@ export const payments = {
   breakdown: {
     instalment: 'தவணை',
     dividend: 'மாதம் {{monthNumber}} கசர்',
-    afterDividend: '{{grossPaise, rupees}} இல் {{dividendPaise, rupees}} கசர் கழித்து',
+    afterDividend: '{{grossPaise, rupees}}-இல் {{dividendPaise, rupees}} கசர் கழித்து',
     paidEarlier: 'முன்பே செலுத்தியது',
     unconfirmed: 'சரிபார்ப்பில் உள்ளது',
     remainder: 'பிறகு செலுத்த வேண்டியது',
   },
   checkout: {
     methodTitle: 'எப்படிச் செலுத்துவீர்கள்?',
-    upiHint: 'Google Pay, PhonePe, Paytm அல்லது ஏதேனும் UPI ஆப்',
+    upiHint: 'Google Pay, PhonePe, Paytm அல்லது ஏதேனும் UPI செயலி',
     upiLimit: '{{upiLimitPaise, rupees}} வரை மட்டுமே',
-    noUpiApp: 'இந்த ஃபோனில் UPI ஆப் இல்லை',
+    noUpiApp: 'இந்த ஃபோனில் UPI செயலி இல்லை',
     transferHint: 'NEFT, IMPS அல்லது RTGS, எந்தத் தொகைக்கும்',
     payByUpi: 'UPI மூலம் செலுத்துங்கள்',
     payByTransfer: 'வங்கி மூலம் செலுத்துங்கள்',
     amount: 'இப்போது செலுத்தும் தொகை',
-    upiEffect: 'உங்கள் UPI ஆப்பில் பணம் செலுத்துங்கள். கிளை உறுதிசெய்ததும் கணக்கில் சேரும்.',
+    upiEffect: 'உங்கள் UPI செயலியில் பணம் செலுத்துங்கள். கிளை உறுதிசெய்ததும் கணக்கில் சேரும்.',
     transferEffect:
       'அடுத்து காட்டப்படும் கணக்குக்கு உங்கள் வங்கியிலிருந்து பணம் அனுப்புங்கள். கிளை உறுதிசெய்ததும் கணக்கில் சேரும்.',
-    openUpiApp: 'UPI ஆப்பைத் திறக்கவும்',
-    openNamedApp: '{{appName}} திறக்கவும்',
-    showAccount: 'கணக்கைக் காட்டுக',
-    upiFailed: 'UPI ஆப் திறக்கவில்லை. மீண்டும் முயலுங்கள், அல்லது வங்கிக் கணக்குக்கு அனுப்புங்கள்.',
+    openUpiApp: 'UPI செயலியைத் திறங்கள்',
+    openNamedApp: '{{appName}} திறங்கள்',
+    showAccount: 'கணக்கைப் பாருங்கள்',
+    upiFailed: 'UPI செயலி திறக்கவில்லை. மீண்டும் முயலுங்கள், அல்லது வங்கிக் கணக்குக்கு அனுப்புங்கள்.',
   },
   pay: {
     title: 'தவணை செலுத்தல்',
@@ -54,8 +54,8 @@ export const payments = {
     payPart: 'இப்போது ஒரு பகுதி மட்டும் செலுத்த',
     partAmount: 'இப்போது செலுத்தும் பகுதி',
     overLimit:
-      'UPI மூலம் ஒரு முறை {{upiLimitPaise, rupees}} வரை அனுப்பலாம். முழுவதையும் வங்கி மூலம், அல்லது பகுதிகளாகச் செலுத்துங்கள்.',
-    payLimit: 'முதலில் {{upiLimitPaise, rupees}} செலுத்த',
+      'UPI மூலம் ஒருமுறை {{upiLimitPaise, rupees}} வரை அனுப்பலாம். முழுவதையும் வங்கி மூலம், அல்லது பகுதிகளாகச் செலுத்துங்கள்.',
+    payLimit: 'முதலில் {{upiLimitPaise, rupees}} செலுத்துங்கள்',
     unconfirmedTitle: 'ஏற்கெனவே தொடங்கியவை',
     coveredTitle: 'இதை ஏற்கெனவே செலுத்தத் தொடங்கினீர்கள்',
     coveredMessage:
@@ -70,18 +70,18 @@ export const payments = {
     laterInstalments: 'இனி வரும் தவணைகள்',
     laterInstalmentAmount: 'மாதம் {{grossPaise, rupees}} வரை',
     pastDividends:
-      'முந்தைய கசர் {{dividendPaise, rupees}} உங்களுக்குக் கிடைக்கும். உங்கள் சேமிப்பு {{savingsPaise, rupees}} இல் தொடங்கும்.',
+      'முந்தைய கசர் {{dividendPaise, rupees}} உங்களுக்குக் கிடைக்கும். உங்கள் சேமிப்பு {{savingsPaise, rupees}}-இல் தொடங்கும்.',
     holdEffect:
       'உங்களுக்காக ஒரு டிக்கெட்டை {{hourCount}} மணி நேரம் ஒதுக்கி வைப்போம். பணம் உறுதியானதும் அது உங்களுடையது.',
     heldUntil:
       'டிக்கெட் {{ticketNumber}} உங்களுக்காக {{expiresAt, shortDate}}, {{expiresAt, time}} வரை ஒதுக்கப்பட்டுள்ளது.',
     holdsTitle: 'உங்களுக்கு ஒதுக்கிய டிக்கெட்டுகள்',
-    holdTicket: 'டிக்கெட்டை ஒதுக்குக',
+    holdTicket: 'டிக்கெட்டை ஒதுக்குங்கள்',
     blockedTitle: 'சேரும் முன் ஒரு படி',
     noTicketTitle: 'டிக்கெட் மீதம் இல்லை',
     completeKyc: 'KYC முடியுங்கள்',
-    addBankAccount: 'வங்கிக் கணக்கைச் சேர்க்கவும்',
-    explore: 'மற்ற சீட்டுகளைக் காண்க',
+    addBankAccount: 'வங்கிக் கணக்கைச் சேருங்கள்',
+    explore: 'மற்ற சீட்டுகளைப் பாருங்கள்',
   },
   send: {
     status: 'இன்னும் அனுப்பவில்லை',
@@ -96,7 +96,7 @@ export const payments = {
     branchTitle: 'அல்லது கிளையில் செலுத்துங்கள்',
     branchHint: 'கவுண்டரில் குறிப்பு எண்ணைச் சொல்லுங்கள்',
     sent: 'பணம் அனுப்பிவிட்டேன்',
-    cancel: 'இதை ரத்து செய்க',
+    cancel: 'இதை ரத்து செய்யுங்கள்',
     cancelEffect: 'கணக்கிலிருந்து பணம் போகவில்லை என்றால் மட்டும் ரத்து செய்யுங்கள்.',
     cancelHoldEffect:
       'கணக்கிலிருந்து பணம் போகவில்லை என்றால் மட்டும் ரத்து செய்யுங்கள். உங்கள் டிக்கெட் விடுவிக்கப்படும்.',
@@ -104,17 +104,17 @@ export const payments = {
   },
   pending: {
     status: 'சரிபார்ப்பில் · கிளை உறுதிசெய்யும்',
-    blocksBid: '{{startsAt, dateTime}} அன்று ஏலம் கேட்க, இந்தப் பணம் முதலில் உறுதியாக வேண்டும்.',
+    blocksBid: '{{startsAt, dateTime}} மணிக்கு ஏலம் கேட்க, இந்தப் பணம் முதலில் உறுதியாக வேண்டும்.',
     referenceLabel: 'விரைவில் உறுதிசெய்ய',
     retryTitle: 'பணம் போகவில்லையா?',
     retryHint: 'மீண்டும் முயலுங்கள், அல்லது வங்கி மூலம் செலுத்துங்கள்',
   },
   reference: {
-    upiHint: 'உங்கள் UPI ஆப்பிலிருந்து 12 இலக்கக் குறிப்பு எண்ணை (UTR) நகலெடுங்கள்.',
+    upiHint: 'உங்கள் UPI செயலியிலிருந்து 12 இலக்கக் குறிப்பு எண்ணை (UTR) நகலெடுங்கள்.',
     transferHint: 'வங்கியின் செய்தியிலிருந்து குறிப்பு எண்ணை (UTR) நகலெடுங்கள்.',
     paste: 'ஒட்டு',
     nothingToPaste: 'முதலில் குறிப்பு எண்ணை நகலெடுத்து, பிறகு ஒட்டுங்கள்.',
-    send: 'குறிப்பு எண்ணை அனுப்புக',
+    send: 'குறிப்பு எண்ணை அனுப்புங்கள்',
     sent: 'குறிப்பு எண் அனுப்பப்பட்டது. பணம் கிடைத்ததும் தெரிவிப்போம்.',
   },
   failed: {
@@ -130,13 +130,13 @@ export const payments = {
   reversed: {
     status: 'கிளை பதிவை ரத்து செய்தது',
     title: 'இந்தப் பணம் இனி கணக்கில் சேராது',
-    seeDues: 'நிலுவையைக் காண்க',
+    seeDues: 'நிலுவையைப் பாருங்கள்',
   },
   refundable: {
     status: 'கிடைத்தது · திருப்பித் தரப்படும்',
     refundedStatus: 'திருப்பித் தரப்பட்டது',
     shortMessage:
-      'சேரத் தேவையான {{quotedPaise, rupees}} ஐ விட இது குறைவு. முழுத் தொகையும் திரும்பக் கிடைக்கும்.',
+      'சேரத் தேவையான {{quotedPaise, rupees}}-ஐ விட இது குறைவு. முழுத் தொகையும் திரும்பக் கிடைக்கும்.',
     message: 'இந்தப் பணத்தை டிக்கெட்டில் வரவு வைக்க முடியவில்லை. முழுத் தொகையும் திரும்பக் கிடைக்கும்.',
     received: 'கிளைக்குப் பணம் கிடைத்தது',
     refund: 'உங்கள் வங்கிக் கணக்குக்குத் திருப்புதல்',
@@ -146,14 +146,14 @@ export const payments = {
     received: 'பணம் கிடைத்தது',
     joined: 'டிக்கெட் {{ticketNumber}} உங்களுடையது',
     agreementTitle: 'உங்கள் ஒப்பந்தம்',
-    agreementHint: 'ஆப்பிலேயே படித்துக் கையொப்பமிடுங்கள்',
-    view: 'ரசீதைப் பார்',
-    share: 'PDF பகிர்',
-    viewChit: 'என் சீட்டைக் காண்க',
+    agreementHint: 'செயலியிலேயே படித்துக் கையெழுத்திடுங்கள்',
+    view: 'ரசீதைப் பாருங்கள்',
+    share: 'பகிர்',
+    viewChit: 'உங்கள் சீட்டைப் பாருங்கள்',
   },
   help: {
     title: 'உதவி வேண்டுமா?',
-    hint: 'அழையுங்கள், அல்லது WhatsApp இல் பேசுங்கள்',
+    hint: 'அழையுங்கள், அல்லது WhatsApp-இல் பேசுங்கள்',
   },
   document: {
     title: 'பண ரசீது',
@@ -163,10 +163,10 @@ export const payments = {
     reversed:
       '{{reversedAt, date}} அன்று பதிவு ரத்தானது. இது இனி பணம் செலுத்தியதற்கான சான்று அல்ல. காரணம்: {{reason}}',
     refundable: 'எந்த டிக்கெட்டிலும் வரவு வைக்கவில்லை. முழுவதும் திருப்பித் தரப்படும்.',
-    footer: 'இது கணினி ரசீது. கையொப்பம் தேவையில்லை.',
+    footer: 'இது கணினி ரசீது. கையெழுத்து தேவையில்லை.',
   },
   errors: {
-    JOIN_KYC_REQUIRED: 'கிளை உங்கள் KYC ஐச் சரிபார்த்ததும் சேரலாம்.',
+    JOIN_KYC_REQUIRED: 'கிளை உங்கள் KYC-ஐச் சரிபார்த்ததும் சேரலாம்.',
     JOIN_BANK_ACCOUNT_REQUIRED: 'முதலில் வங்கிக் கணக்கைச் சேருங்கள். பரிசுத் தொகை அதில்தான் வரும்.',
     JOIN_HOLD_LIMIT_REACHED:
       'ஏற்கெனவே இரண்டு டிக்கெட்டுகள் ஒதுக்கப்பட்டுள்ளன. ஒன்று உறுதியானதும் அல்லது ரத்தானதும் மீண்டும் சேரலாம்.',
@@ -174,7 +174,7 @@ export const payments = {
     JOIN_QUOTE_CHANGED: 'சேரும் தொகை இப்போது {{payablePaise, rupees}}. பார்த்துவிட்டு மீண்டும் செலுத்துங்கள்.',
     UPI_LIMIT_EXCEEDED:
       'UPI மூலம் {{upiLimitPaise, rupees}} வரை மட்டுமே. அதற்கு மேல் வங்கி மூலம் அனுப்புங்கள்.',
-    PAYMENT_TOO_LARGE: 'தொகை {{maximumPaise, rupees}} ஐத் தாண்டக்கூடாது.',
+    PAYMENT_TOO_LARGE: 'தொகை {{maximumPaise, rupees}}-ஐத் தாண்டக்கூடாது.',
     TOO_MANY_UNCONFIRMED_PAYMENTS:
       'இந்த டிக்கெட்டில் பல செலுத்தல்கள் காத்திருக்கின்றன. ஒன்றை ரத்து செய்யுங்கள், அல்லது காத்திருங்கள்.',
     TICKET_NOT_PAYABLE: 'இந்த டிக்கெட்டுக்கு இனி பணம் செலுத்த முடியாது.',
@@ -184,19 +184,19 @@ export const payments = {
   alertMessages: {
     ticketHeld: {
       title: 'டிக்கெட் {{ticketNumber}} உங்களுக்கு ஒதுக்கப்பட்டது',
-      body: '{{planName}} இல் சேர {{expiresAt, dateTime}} க்குள் {{amountPaise, rupees}} செலுத்துங்கள்.',
+      body: '{{planName}} சீட்டில் சேர {{expiresAt, dateTime}} மணிக்குள் {{amountPaise, rupees}} செலுத்துங்கள்.',
     },
     ticketConfirmed: {
-      title: '{{planName}} இல் சேர்ந்துவிட்டீர்கள்',
+      title: '{{planName}} சீட்டில் சேர்ந்துவிட்டீர்கள்',
       body: '{{amountPaise, rupees}} கிடைத்தது. டிக்கெட் {{ticketNumber}} உங்களுடையது.',
     },
     ticketReleased: {
       title: 'டிக்கெட் {{ticketNumber}} விடுவிக்கப்பட்டது',
-      body: '{{planName}} இல் சேர்வதற்கான பணம் உறுதியாகவில்லை. செலுத்தியிருந்தால் வங்கிக் குறிப்பு எண்ணை அனுப்புங்கள்.',
+      body: '{{planName}} சீட்டில் சேர்வதற்கான பணம் உறுதியாகவில்லை. செலுத்தியிருந்தால் வங்கிக் குறிப்பு எண்ணை அனுப்புங்கள்.',
     },
     joiningAgreementDue: {
-      title: 'ஒப்பந்தத்தில் கையொப்பமிடுங்கள்',
-      body: '{{planName}}, டிக்கெட் {{ticketNumber}} ஒப்பந்தத்தைப் படித்துக் கையொப்பமிடுங்கள்.',
+      title: 'ஒப்பந்தத்தில் கையெழுத்திடுங்கள்',
+      body: '{{planName}}, டிக்கெட் {{ticketNumber}} ஒப்பந்தத்தைப் படித்துக் கையெழுத்திடுங்கள்.',
     },
     paymentConfirmed: {
       title: '{{amountPaise, rupees}} கிடைத்தது',
@@ -208,19 +208,19 @@ export const payments = {
     },
     paymentExpired: {
       title: 'பணம் உறுதியாகவில்லை',
-      body: '{{planName}} க்கான உங்கள் {{amountPaise, rupees}} கிடைக்கவில்லை. செலுத்தியிருந்தால் வங்கிக் குறிப்பு எண்ணை அனுப்புங்கள்.',
+      body: '{{planName}} சீட்டுக்கான உங்கள் {{amountPaise, rupees}} கிடைக்கவில்லை. செலுத்தியிருந்தால் வங்கிக் குறிப்பு எண்ணை அனுப்புங்கள்.',
     },
     paymentRejected: {
       title: 'பணம் கிடைக்கவில்லை',
-      body: '{{planName}} க்கான {{amountPaise, rupees}} ஐக் கிளையால் உறுதிசெய்ய முடியவில்லை. காரணம்: {{reason}}',
+      body: '{{planName}} சீட்டுக்கான {{amountPaise, rupees}}-ஐக் கிளையால் உறுதிசெய்ய முடியவில்லை. காரணம்: {{reason}}',
     },
     paymentReversed: {
       title: 'பணப் பதிவு ரத்தானது',
-      body: '{{planName}} க்கான {{amountPaise, rupees}} பதிவைக் கிளை ரத்து செய்தது. காரணம்: {{reason}}',
+      body: '{{planName}} சீட்டுக்கான {{amountPaise, rupees}} பதிவைக் கிளை ரத்து செய்தது. காரணம்: {{reason}}',
     },
     instalmentReopened: {
       title: 'முந்தைய பணப் பதிவு ரத்தானது',
-      body: '{{planName}}, டிக்கெட் {{ticketNumber}} இல் பெயர் மாற்றத்துக்கு முன் செலுத்திய {{amountPaise, rupees}} பதிவு ரத்தானது. நிலுவையைப் பாருங்கள்.',
+      body: '{{planName}}, டிக்கெட் {{ticketNumber}}-இல் பெயர் மாற்றத்துக்கு முன் செலுத்திய {{amountPaise, rupees}} பதிவு ரத்தானது. நிலுவையைப் பாருங்கள்.',
     },
   },
 };

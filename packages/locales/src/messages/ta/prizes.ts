@@ -65,7 +65,7 @@ export const prizes = {
     document: 'ஆவணம் {{number}}',
     optional: 'கட்டாயமில்லை',
     documentHints: {
-      Guarantors: 'கையொப்பமிட்ட ஜாமீன் கடிதம் அல்லது வருமானச் சான்று',
+      Guarantors: 'கையெழுத்திட்ட ஜாமீன் கடிதம் அல்லது வருமானச் சான்று',
       Deposit: 'வைப்பு ரசீது',
       Gold: 'மதிப்பீட்டுச் சான்றிதழ் அல்லது வாங்கிய பில்',
       Property: 'பத்திரம் அல்லது வில்லங்கச் சான்றிதழ்',
@@ -87,7 +87,7 @@ export const prizes = {
   review: {
     title: 'ஜாமீன்',
     liability: 'அதிகபட்சம் {{remainingLiabilityPaise, rupees}} தவணைகளுக்கு',
-    accept: 'ஏற்கவும்',
+    accept: 'ஏற்கிறேன்',
     acceptTitle: 'இந்த ஜாமீனை ஏற்கவா?',
     acceptEffect:
       'டிக்கெட் PS ஆகும்; {{transferPaise, rupees}} வழங்கும் கெடு தொடங்கும். இதை மாற்ற முடியாது.',
@@ -129,8 +129,8 @@ export const prizes = {
     SURETY_DOCUMENT_REQUIRED: 'குறைந்தது ஒரு ஆவணம் சேருங்கள்',
     SURETY_PLEDGE_ENDED: 'அந்த டிக்கெட் இப்போது அடமானத்தில் இல்லை. இதை நிராகரித்து வேறு ஜாமீன் கேளுங்கள்.',
     GUARANTOR_PHONE_INVALID: 'ஒவ்வொரு ஜாமீன்தாரருக்கும் தனி மொபைல் எண் தேவை',
-    TICKET_NOT_PLEDGEABLE: 'அந்த டிக்கெட்டை இனி அடமானம் வைக்க முடியாது. வேறொன்றைத் தேர்வுசெய்யுங்கள்.',
-    PAYOUT_SURETY_REQUIRED: 'பரிசுத் தொகை வழங்கும் முன் ஜாமீனை ஏற்கவும்.',
+    TICKET_NOT_PLEDGEABLE: 'அந்த டிக்கெட்டை இனி அடமானம் வைக்க முடியாது. வேறொன்றைத் தேர்ந்தெடுங்கள்.',
+    PAYOUT_SURETY_REQUIRED: 'பரிசுத் தொகை வழங்கும் முன் ஜாமீனை ஏற்க வேண்டும்.',
     PAYOUT_AMOUNT_CHANGED: 'அனுப்ப வேண்டிய தொகை இப்போது {{amountPaise, rupees}}. மீண்டும் சரிபாருங்கள்.',
     PAYEE_ACCOUNT_UNVERIFIED: 'கிளை சரிபார்த்த கணக்குக்கு மட்டுமே பணம் அனுப்பப்படும்.',
   },

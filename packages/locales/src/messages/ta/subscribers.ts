@@ -2,7 +2,7 @@ export const subscribers = {
   title: 'உறுப்பினர்கள்',
   search: 'பெயர், எண், டிக்கெட்',
   searchHint: 'டிக்கெட்டைத் தேட குழுவும் எண்ணும்: SV-12/18.',
-  searchPeople: 'பெயர், போன் எண்',
+  searchPeople: 'பெயர், ஃபோன் எண்',
   emptyTitle: 'இன்னும் உறுப்பினர் இல்லை',
   emptyMessage: 'உள்நுழைந்தவர்களும் இறக்குமதி செய்த குழுவினரும் இங்கே தெரிவார்கள்.',
   waiting: {
@@ -14,7 +14,7 @@ export const subscribers = {
     days_one: '{{count}} நாள் ஆனது',
     days_other: '{{count}} நாட்கள் ஆயின',
   },
-  contactFailed: 'இதைத் திறக்க இந்தப் போனில் செயலி இல்லை. எண்: {{phone}}.',
+  contactFailed: 'இதைத் திறக்க இந்த ஃபோனில் செயலி இல்லை. எண்: {{phone}}.',
   profile: {
     title: 'உறுப்பினர்',
     registeredAt: 'பதிவு செய்தது',
