@@ -12,9 +12,9 @@ test.each([
   ['weekdayDate', 'Saturday 9 Jan'],
   ['monthYear', 'January 2027'],
   ['month', 'January'],
-  ['time', '7:00 pm'],
-  ['timeWithSeconds', '7:00:05 pm'],
-  ['dateTime', '9 Jan 2027, 7:00 pm'],
+  ['time', '7:00\u00A0pm'],
+  ['timeWithSeconds', '7:00:05\u00A0pm'],
+  ['dateTime', '9 Jan 2027, 7:00\u00A0pm'],
 ])('formats the %s style as %s', (style, expected) => {
   expect(formatDate('2027-01-09T13:30:05Z', 'en', style)).toBe(expected);
 });
@@ -22,7 +22,7 @@ test.each([
 test('shows India time on a phone set to Dubai', () => {
   vi.stubEnv('TZ', 'Asia/Dubai');
 
-  expect(formatDate('2027-01-31T18:30:00Z', 'en', 'dateTime')).toBe('1 Feb 2027, 12:00 am');
+  expect(formatDate('2027-01-31T18:30:00Z', 'en', 'dateTime')).toBe('1 Feb 2027, 12:00\u00A0am');
 });
 
 test('keeps a business date unchanged west of UTC', () => {
@@ -32,8 +32,25 @@ test('keeps a business date unchanged west of UTC', () => {
 });
 
 test('formats noon as 12:00 pm', () => {
-  expect(formatDate(new Date('2027-01-09T06:30:00Z'), 'en', 'time')).toBe('12:00 pm');
+  expect(formatDate(new Date('2027-01-09T06:30:00Z'), 'en', 'time')).toBe('12:00\u00A0pm');
 });
+
+test.each([
+  ['03:59', 'இரவு 3:59'],
+  ['04:00', 'காலை 4:00'],
+  ['12:00', 'மதியம் 12:00'],
+  ['16:00', 'மாலை 4:00'],
+  ['20:00', 'இரவு 8:00'],
+])('names the day period of %s in Tamil', (timeOfDay, expected) => {
+  expect(formatDate(`2027-01-09T${timeOfDay}:00+05:30`, 'ta', 'time')).toBe(expected);
+});
+
+test.each(LANGUAGES.filter((language) => language !== 'en'))(
+  'formats a time in %s without Latin letters',
+  (language) => {
+    expect(formatDate('2027-01-09T13:30:00Z', language, 'dateTime')).not.toMatch(/[a-z]/i);
+  },
+);
 
 test('rejects a value that is not a date', () => {
   expect(() => formatDate('tomorrow', 'en', 'date')).toThrow('value (tomorrow)');

@@ -6,7 +6,9 @@ import {
   toInstant,
 } from '@chit/domain';
 
-import { CALENDAR_NAMES } from './calendar-names.ts';
+import { CALENDAR_NAMES, type DayPeriod } from './calendar-names.ts';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 export const DATE_STYLES = [
   'date',
@@ -44,15 +46,21 @@ function getDateFields(instant: Date, language: Language) {
   };
 }
 
-function getTimeFields(instant: Date) {
+function getDayPeriod(hourOfDay: number): DayPeriod {
+  if (hourOfDay < 4 || hourOfDay >= 20) return 'night';
+  if (hourOfDay < 12) return 'morning';
+  return hourOfDay < 16 ? 'afternoon' : 'evening';
+}
+
+function formatTime(instant: Date, language: Language, { includesSeconds = false } = {}): string {
   const timeOfDay = toBusinessTime(instant);
   const hourOfDay = Number(timeOfDay.slice(0, 2));
-  return {
-    hour: hourOfDay % 12 || 12,
-    minute: timeOfDay.slice(3),
-    second: String(instant.getUTCSeconds()).padStart(2, '0'),
-    period: hourOfDay < 12 ? 'am' : 'pm',
-  };
+  const seconds = includesSeconds ? `:${String(instant.getUTCSeconds()).padStart(2, '0')}` : '';
+  const digits = `${hourOfDay % 12 || 12}:${timeOfDay.slice(3)}${seconds}`;
+
+  const { dayPeriods } = CALENDAR_NAMES[language];
+  if (dayPeriods) return `${dayPeriods[getDayPeriod(hourOfDay)]} ${digits}`;
+  return `${digits}${NO_BREAK_SPACE}${hourOfDay < 12 ? 'am' : 'pm'}`;
 }
 
 /** Formats a business date, an ISO instant or a Date in India time. */
@@ -63,7 +71,6 @@ export function formatDate(
 ): string {
   const instant = parseInstant(value);
   const { day, weekday, month, shortMonth, year } = getDateFields(instant, language);
-  const { hour, minute, second, period } = getTimeFields(instant);
 
   switch (style) {
     case 'date':
@@ -77,10 +84,10 @@ export function formatDate(
     case 'month':
       return month;
     case 'time':
-      return `${hour}:${minute} ${period}`;
+      return formatTime(instant, language);
     case 'timeWithSeconds':
-      return `${hour}:${minute}:${second} ${period}`;
+      return formatTime(instant, language, { includesSeconds: true });
     case 'dateTime':
-      return `${day} ${shortMonth} ${year}, ${hour}:${minute} ${period}`;
+      return `${day} ${shortMonth} ${year}, ${formatTime(instant, language)}`;
   }
 }
