@@ -1,1 +1,1 @@
-export { BranchLocatorScreen as default } from '../../features/support/BranchLocatorScreen';
+export { BranchLocatorScreen as default } from '../../features/branches/locator/BranchLocatorScreen';

@@ -13,7 +13,7 @@ import {
   SuccessView,
 } from '../../ui';
 import { buildCertificateSource } from '../chits';
-import { useOpenDocument } from '../documents';
+import { openDocument } from '../documents';
 import { AgreementSummary } from './AgreementSummary';
 import { useAgreement, type Agreement } from './queries';
 import { SigningScreen } from './SigningScreen';
@@ -43,7 +43,6 @@ export function AgreementScreen() {
 /** The agreement is signed, or its chit ended before she signed. */
 function OutcomeScreen({ agreement }: { agreement: Agreement }) {
   const { t } = useTranslation();
-  const openDocument = useOpenDocument();
 
   return (
     <Screen

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, CheckboxField, Section, TextField } from '../../ui';
 import type { SignerForm } from './use-signer-form';
 
-export function SignerFields({ control }: Pick<SignerForm, 'control'>) {
+export function SignerFields({ form: { control, setFocus } }: { form: SignerForm }) {
   const { t } = useTranslation();
 
   return (
@@ -25,6 +25,7 @@ export function SignerFields({ control }: Pick<SignerForm, 'control'>) {
           hint={t('agreements.form.nomineeHint')}
           autoCapitalize="words"
           autoComplete="off"
+          onNext={() => setFocus('nomineeRelationship')}
         />
         <TextField
           control={control}

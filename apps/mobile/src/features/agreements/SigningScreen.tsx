@@ -19,12 +19,12 @@ export function SigningScreen({ latestAgreement, onSigned }: SigningScreenProps)
   // A refetch must not replace the text unnoticed: she consents to the one that she read.
   const [agreement, setAgreement] = useState(latestAgreement);
   const [details, setDetails] = useState<SignerDetails | null>(null);
-  const { control, formState, handleSubmit, setValue } = useSignerForm(agreement.previousDetails);
-  const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const form = useSignerForm(agreement.previousDetails);
+  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const signAgreement = useSignAgreement();
   const { membershipId, language, textHash } = agreement;
 
-  const submitForm = handleSubmit(({ address, nomineeName, nomineeRelationship }) =>
+  const submitForm = form.handleSubmit(({ address, nomineeName, nomineeRelationship }) =>
     setDetails({ address, nomineeName, nomineeRelationship }),
   );
 
@@ -38,7 +38,7 @@ export function SigningScreen({ latestAgreement, onSigned }: SigningScreenProps)
 
   function showLatestText() {
     setAgreement(latestAgreement);
-    setValue('hasConsented', false);
+    form.setValue('hasConsented', false);
   }
 
   const footer =
@@ -61,7 +61,7 @@ export function SigningScreen({ latestAgreement, onSigned }: SigningScreenProps)
       <Notice message={t('agreements.introduction')} />
       <Clauses clauses={agreement.clauses} />
       <PlanDocuments title={t('chits.planDocuments')} plan={agreement} />
-      <SignerFields control={control} />
+      <SignerFields form={form} />
       {discardSheet}
       {details !== null && (
         <FreshCodeSheet

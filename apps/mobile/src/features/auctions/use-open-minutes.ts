@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenDocument } from '../documents';
+import { openDocument } from '../documents';
 import type { AuctionSummary } from './queries';
 
 export function useOpenMinutes() {
   const { t } = useTranslation();
-  const openDocument = useOpenDocument();
 
   return ({
     id,

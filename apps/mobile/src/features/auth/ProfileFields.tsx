@@ -22,9 +22,7 @@ export function ProfileFields({ form, isIdentityLocked = false }: ProfileFieldsP
         readOnly={isIdentityLocked}
         autoCapitalize="words"
         autoComplete="name"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('dateOfBirth')}
+        onNext={() => form.setFocus('dateOfBirth')}
       />
       <DateField
         control={form.control}

@@ -26,7 +26,7 @@ export function BankAccountFormScreen({
   children,
 }: BankAccountFormScreenProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, discardSheet } = form;
+  const { control, handleSubmit, setFocus, discardSheet } = form;
   const submitForm = handleSubmit(({ holderName, accountNumber, ifsc }) =>
     onSubmit({ holderName, accountNumber, ifsc }),
   );
@@ -49,6 +49,7 @@ export function BankAccountFormScreen({
         label={t('bankAccounts.holderName')}
         hint={t('bankAccounts.form.holderNameHint')}
         autoCapitalize="words"
+        onNext={() => setFocus('accountNumber')}
       />
       <TextField
         control={control}
@@ -56,6 +57,7 @@ export function BankAccountFormScreen({
         label={t('bankAccounts.accountNumber')}
         inputMode="numeric"
         autoComplete="off"
+        onNext={() => setFocus('repeatedAccountNumber')}
       />
       <TextField
         control={control}
@@ -63,6 +65,7 @@ export function BankAccountFormScreen({
         label={t('bankAccounts.form.repeatedAccountNumber')}
         inputMode="numeric"
         autoComplete="off"
+        onNext={() => setFocus('ifsc')}
       />
       <TextField
         control={control}

@@ -18,12 +18,12 @@ function buildRules(input: { accountNumber: string }) {
 export type BankAccountForm = ReturnType<typeof useBankAccountForm>;
 
 export function useBankAccountForm(holderName: string | null) {
-  const { control, handleSubmit, formState } = useValidatedForm(buildRules, {
+  const { control, handleSubmit, setFocus, formState } = useValidatedForm(buildRules, {
     holderName: holderName ?? '',
     accountNumber: '',
     repeatedAccountNumber: '',
     ifsc: '',
   });
   const { discardSheet, closeForm } = useFormExit(formState.isDirty);
-  return { control, handleSubmit, discardSheet, closeForm };
+  return { control, handleSubmit, setFocus, discardSheet, closeForm };
 }

@@ -42,7 +42,7 @@ export function ChitCard({ chit }: { chit: ChitSummary }) {
           </Row>
           <ChitProgress chit={chit} />
           {nextInstalment ? (
-            <InstalmentStats instalment={nextInstalment} memberCount={chit.memberCount} />
+            <NextInstalmentStats instalment={nextInstalment} memberCount={chit.memberCount} />
           ) : (
             <ChitTotals chit={chit} />
           )}
@@ -64,19 +64,22 @@ export function ChitCard({ chit }: { chit: ChitSummary }) {
   );
 }
 
-interface InstalmentStatsProps {
+interface NextInstalmentStatsProps {
   instalment: NextInstalment;
   memberCount: number;
 }
 
-function describeMonths(t: Translator, { instalment, memberCount }: InstalmentStatsProps): string {
+function describeMonths(
+  t: Translator,
+  { instalment, memberCount }: NextInstalmentStatsProps,
+): string {
   if (instalment.state === 'Upcoming') return t('chits.nextUpTo');
   return instalment.firstMonthNumber === instalment.lastMonthNumber
     ? t('chits.instalmentOf', { monthNumber: instalment.firstMonthNumber, memberCount })
     : describePaymentMonths(t, instalment);
 }
 
-function InstalmentStats(props: InstalmentStatsProps) {
+function NextInstalmentStats(props: NextInstalmentStatsProps) {
   const { t } = useTranslation();
   const { language } = useAppLanguage();
   const { state, amountPaise, dueDate } = props.instalment;

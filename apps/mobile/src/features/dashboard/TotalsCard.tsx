@@ -1,7 +1,7 @@
 import { formatRupees } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Stack, Stat, StatRow, SummaryCard, Text } from '../../ui';
+import { AmountHeading, Stat, StatRow, SummaryCard } from '../../ui';
 import type { Dashboard } from './queries';
 
 export function TotalsCard({ totals }: Pick<Dashboard, 'totals'>) {
@@ -9,12 +9,7 @@ export function TotalsCard({ totals }: Pick<Dashboard, 'totals'>) {
 
   return (
     <SummaryCard>
-      <Stack accessible>
-        <Text variant="caption" color="textMuted">
-          {t('dashboard.totalSavings')}
-        </Text>
-        <Amount variant="display" amountPaise={totals.savingsPaise} />
-      </Stack>
+      <AmountHeading label={t('dashboard.totalSavings')} amountPaise={totals.savingsPaise} />
       <StatRow>
         <Stat label={t('dashboard.invested')} value={formatRupees(totals.investedPaise)} />
         <Stat

@@ -15,6 +15,7 @@ export function useOfflinePrefetch(query: ReturnType<typeof useDashboard>): void
 
   useEffect(() => {
     if (dashboard === undefined) return;
+    let isCancelled = false;
 
     async function prefetchChitDetail(membershipId: string) {
       const path = { membershipId };
@@ -26,20 +27,15 @@ export function useOfflinePrefetch(query: ReturnType<typeof useDashboard>): void
       }
     }
 
-    const requests = [
-      () => prefetchQuery('/chits', {}),
-      () => prefetchPages('/ledger', { query: {} }),
-      ...dashboard.membershipIds.map((membershipId) => () => prefetchChitDetail(membershipId)),
-    ];
-    let isCancelled = false;
-
-    async function sendRequests() {
-      for (const sendRequest of requests) {
-        if (!isCancelled) await sendRequest();
+    async function prefetchScreens(membershipIds: string[]) {
+      await prefetchQuery('/chits', {});
+      if (!isCancelled) await prefetchPages('/ledger', { query: {} });
+      for (const membershipId of membershipIds) {
+        if (!isCancelled) await prefetchChitDetail(membershipId);
       }
     }
 
-    void sendRequests();
+    void prefetchScreens(dashboard.membershipIds);
     return () => {
       isCancelled = true;
     };

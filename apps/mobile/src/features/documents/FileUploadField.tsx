@@ -19,7 +19,7 @@ import {
 } from '../../ui';
 import { getStoredFilePath } from './document-source';
 import { INCOMPLETE_UPLOAD } from './file-rule';
-import { useOpenDocument } from './use-open-document';
+import { openDocument } from './open-document';
 
 interface UploadOptions {
   purpose: FilePurpose;
@@ -70,7 +70,6 @@ function UploadRow({
   const { files } = useDevice();
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
-  const openDocument = useOpenDocument();
   const upload = useUpload(purpose);
 
   function uploadFile(file: LocalFile | null) {

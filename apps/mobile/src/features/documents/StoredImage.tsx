@@ -4,8 +4,8 @@ import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 
 import { Icon, RADII, SPACING, Text, Touchable, useTheme } from '../../ui';
 import { getStoredFilePath } from './document-source';
+import { openDocument } from './open-document';
 import { useDownloadedFile } from './queries';
-import { useOpenDocument } from './use-open-document';
 
 interface StoredImageProps {
   fileId: string;
@@ -17,7 +17,6 @@ interface StoredImageProps {
 export function StoredImage({ fileId, title, aspectRatio = 4 / 3 }: StoredImageProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const openDocument = useOpenDocument();
   const source = { path: getStoredFilePath(fileId), title };
   const { data: file, isFetching, refetch } = useDownloadedFile(source);
   const frameStyle = [styles.frame, { aspectRatio, backgroundColor: colors.surfaceMuted }];

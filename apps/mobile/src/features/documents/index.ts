@@ -3,4 +3,4 @@ export { FILE_RULE } from './file-rule';
 export { FileUploadField } from './FileUploadField';
 export { useShareDocument } from './queries';
 export { StoredImage } from './StoredImage';
-export { useOpenDocument } from './use-open-document';
+export { openDocument } from './open-document';

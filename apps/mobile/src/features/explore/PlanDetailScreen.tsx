@@ -10,14 +10,14 @@ import { JoinButton } from './JoinButton';
 import { OfferHeading } from './OfferHeading';
 import { PlanDocuments } from './PlanDocuments';
 import { useOffer } from './queries';
-import { useJoinBlocker } from './use-join-blocker';
+import { useJoinBlockers } from './use-join-blockers';
 import { VacancyDetails } from './VacancyDetails';
 
 export function PlanDetailScreen() {
   const { t } = useTranslation();
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const query = useOffer(groupId);
-  const blocker = useJoinBlocker();
+  const [blocker] = useJoinBlockers();
 
   return (
     <QueryScreen
@@ -27,7 +27,7 @@ export function PlanDetailScreen() {
       skeleton={['summary', 'card', 'details']}
       footer={(offer) => (
         <>
-          {blocker && offer.availableTicketCount > 0 && <Notice tone="warning" {...blocker} />}
+          {blocker && offer.availableTicketCount > 0 && <Notice {...blocker} />}
           <JoinButton offer={offer} />
         </>
       )}

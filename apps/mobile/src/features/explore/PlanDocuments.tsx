@@ -2,7 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Section } from '../../ui';
-import { getStoredFilePath, useOpenDocument } from '../documents';
+import { getStoredFilePath, openDocument } from '../documents';
 import type { OfferDetail } from './queries';
 
 type DocumentIds = Pick<OfferDetail, 'byeLawsFileId' | 'draftAgreementFileId'>;
@@ -22,7 +22,6 @@ export function PlanDocuments({ title, plan }: { title: string; plan: DocumentId
 
 function DocumentRow({ title, fileId }: { title: string; fileId: string | null }) {
   const { t } = useTranslation();
-  const openDocument = useOpenDocument();
 
   if (fileId === null) {
     return (

@@ -5,13 +5,13 @@ import { Button, ButtonRow, Card, ListScreen, Notice } from '../../ui';
 import { JoinButton } from './JoinButton';
 import { OfferHeading } from './OfferHeading';
 import { useVacancies, type Vacancy } from './queries';
-import { useJoinBlocker } from './use-join-blocker';
+import { useJoinBlockers } from './use-join-blockers';
 import { VacancyDetails } from './VacancyDetails';
 
 export function VacantTicketsScreen() {
   const { t } = useTranslation();
   const vacancies = useVacancies();
-  const blocker = useJoinBlocker();
+  const [blocker] = useJoinBlockers();
 
   return (
     <ListScreen
@@ -20,7 +20,7 @@ export function VacantTicketsScreen() {
       query={vacancies}
       getItemKey={({ id }) => id}
       renderItem={(vacancy) => <VacancyCard vacancy={vacancy} />}
-      header={blocker && <Notice tone="warning" {...blocker} />}
+      header={blocker && <Notice {...blocker} />}
       empty={{
         illustration: 'coinCircle',
         title: t('explore.vacancies.emptyTitle'),

@@ -4,7 +4,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, Row, RowGroup } from '../../ui';
-import { getStoredFilePath, useOpenDocument } from '../documents';
+import { getStoredFilePath, openDocument } from '../documents';
 import type { Group } from './queries';
 
 interface CertificateListProps<Type extends CertificateType> {
@@ -40,7 +40,6 @@ interface CertificateRowProps {
 
 function CertificateRow({ type, certificate, onUpload }: CertificateRowProps) {
   const { t } = useTranslation();
-  const openDocument = useOpenDocument();
   const title = t(`ui.certificateType.${type}`);
 
   if (certificate === undefined) {

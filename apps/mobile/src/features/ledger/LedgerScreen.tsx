@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ListScreen, type EmptyStateProps } from '../../ui';
 import { useNoChitsState } from '../chits';
-import { useOpenDocument } from '../documents';
+import { openDocument } from '../documents';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 import { LedgerFilters } from './LedgerFilters';
@@ -58,7 +58,6 @@ export function LedgerScreen() {
 
 function StatementButton({ filter }: { filter: LedgerFilter }) {
   const { t } = useTranslation();
-  const openDocument = useOpenDocument();
 
   return (
     <Button

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../device';
 import { Button, ButtonRow, Stack, Text } from '../../ui';
-import { useOpenDocument, useShareDocument } from '../documents';
+import { openDocument, useShareDocument } from '../documents';
 import type { Payment } from './queries';
 
 export function ReceiptButtons({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const openDocument = useOpenDocument();
   const share = useShareDocument();
   const source = {
     path: `/payments/${payment.id}/receipt`,

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CopyRow, Notice, Section } from '../../ui';
-import { BankAccountDetails } from '../bank-accounts/BankAccountDetails';
 import { BankAccountStateChip } from '../bank-accounts/BankAccountStateChip';
+import { BankAccountDetails } from '../bank-accounts/operator/BankAccountDetails';
 import type { Recipient } from './payee';
 
 /** Where the operator sends the money. An unverified account is withheld, so that none is sent to it. */

@@ -1,11 +1,9 @@
 import FileText from 'lucide-react-native/icons/file-text';
 
 import { Button } from '../../ui';
-import { useOpenDocument, type DocumentSource } from '../documents';
+import { openDocument, type DocumentSource } from '../documents';
 
 export function VoucherButton(source: DocumentSource) {
-  const openDocument = useOpenDocument();
-
   return (
     <Button
       variant="secondary"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
 import { Button, ListRow, Notice, QueryScreen, RowGroup } from '../../ui';
-import { useJoinBlocker } from '../explore/use-join-blocker';
+import { useJoinBlockers } from '../explore/use-join-blockers';
 import { isAwaitingRecipient } from './describe-request';
 import { useRequest, type ServiceRequest } from './queries';
 import { RequestActions } from './RequestActions';
@@ -65,8 +65,8 @@ export function RequestScreen() {
 /** Tells each party what the offer still needs from her. */
 function OfferNotice({ isRecipient }: { isRecipient: boolean }) {
   const { t } = useTranslation();
-  const blocker = useJoinBlocker();
+  const [blocker] = useJoinBlockers();
 
-  if (isRecipient) return blocker && <Notice tone="warning" {...blocker} />;
+  if (isRecipient) return blocker && <Notice {...blocker} />;
   return <Notice tone="warning" message={t('serviceRequests.transfer.tellRecipient')} />;
 }

@@ -4,7 +4,7 @@ import { Amount } from './Amount';
 
 export function AmountHeading({ label, amountPaise }: { label: string; amountPaise: number }) {
   return (
-    <Stack>
+    <Stack accessible>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>

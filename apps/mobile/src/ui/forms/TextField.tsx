@@ -18,6 +18,8 @@ export interface TextFieldProps<Values extends FieldValues, Output>
   action?: ButtonAction;
   /** Rewrites the text on each change. */
   formatText?: (text: string) => string;
+  /** Makes the enter key Next, which keeps the keyboard open. It must focus the next field. */
+  onNext?: () => void;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -29,6 +31,7 @@ export function TextField<Values extends FieldValues, Output>({
   suffix,
   action,
   formatText,
+  onNext,
   ...inputProps
 }: TextFieldProps<Values, Output>) {
   const {
@@ -42,6 +45,7 @@ export function TextField<Values extends FieldValues, Output>({
         aria-label={label}
         accessibilityHint={error?.message ?? hint}
         autoCorrect={inputProps.multiline === true}
+        {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
         {...inputProps}
         ref={ref}
         value={value}

@@ -49,7 +49,7 @@ export const explore = {
     kyc: 'Complete KYC',
     kycStates: {
       None: 'ID, PAN and a selfie',
-      Submitted: 'The branch is checking your details',
+      Submitted: "Only the branch's check is left",
       Rejected: 'Please send your details again',
     },
     bankAccount: 'Add your bank account',

@@ -49,7 +49,7 @@ export const explore = {
     kyc: 'KYC पूरा करें',
     kycStates: {
       None: 'पहचान पत्र, PAN और सेल्फ़ी',
-      Submitted: 'शाखा आपकी जानकारी जाँच रही है',
+      Submitted: 'बस शाखा की जाँच बाकी है',
       Rejected: 'अपनी जानकारी दोबारा भेजें',
     },
     bankAccount: 'अपना बैंक खाता जोड़ें',

@@ -49,7 +49,7 @@ export const explore = {
     kyc: 'KYC ಪೂರ್ಣಗೊಳಿಸಿ',
     kycStates: {
       None: 'ಗುರುತಿನ ಚೀಟಿ, PAN, ಸೆಲ್ಫಿ',
-      Submitted: 'ಶಾಖೆ ನಿಮ್ಮ ವಿವರ ಪರಿಶೀಲಿಸುತ್ತಿದೆ',
+      Submitted: 'ಶಾಖೆಯ ಪರಿಶೀಲನೆ ಮಾತ್ರ ಬಾಕಿ ಇದೆ',
       Rejected: 'ವಿವರಗಳನ್ನು ಮತ್ತೆ ಕಳುಹಿಸಿ',
     },
     bankAccount: 'ಬ್ಯಾಂಕ್ ಖಾತೆ ಸೇರಿಸಿ',

@@ -49,7 +49,7 @@ export const explore = {
     kyc: 'KYC പൂർത്തിയാക്കൂ',
     kycStates: {
       None: 'ID, PAN, സെൽഫി',
-      Submitted: 'ശാഖ പരിശോധിക്കുന്നു',
+      Submitted: 'ഇനി ശാഖയുടെ പരിശോധന മാത്രം',
       Rejected: 'വിവരങ്ങൾ വീണ്ടും അയയ്ക്കുക',
     },
     bankAccount: 'ബാങ്ക് അക്കൗണ്ട് ചേർക്കുക',

@@ -46,9 +46,9 @@ export const explore = {
     },
   },
   blockers: {
-    kyc: 'KYC முடியுங்கள்',
+    kyc: 'KYC சரிபார்ப்பு',
     kycStates: {
-      None: 'அடையாள அட்டை, PAN, செல்ஃபி',
+      None: 'அடையாள அட்டை, PAN, செல்ஃபி அனுப்புங்கள்',
       Submitted: 'கிளை சரிபார்த்து வருகிறது',
       Rejected: 'விவரங்களை மீண்டும் அனுப்புங்கள்',
     },

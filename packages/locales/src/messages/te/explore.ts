@@ -47,7 +47,7 @@ export const explore = {
     kyc: 'KYC పూర్తి చేయండి',
     kycStates: {
       None: 'గుర్తింపు కార్డు, PAN, సెల్ఫీ',
-      Submitted: 'బ్రాంచ్ మీ వివరాలు పరిశీలిస్తోంది',
+      Submitted: 'బ్రాంచ్ పరిశీలన మాత్రమే మిగిలింది',
       Rejected: 'వివరాలు మళ్లీ పంపండి',
     },
     bankAccount: 'బ్యాంక్ ఖాతా చేర్చండి',

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../../device';
 import { Button, ButtonRow, ListRow, RowGroup, SPACING, Stack, Text } from '../../../ui';
-import { useOpenDocument, useShareDocument, type DocumentSource } from '../../documents';
+import { openDocument, useShareDocument, type DocumentSource } from '../../documents';
 import { buildCertificateSource } from '../certificate-source';
 import type { Chit } from '../queries';
 
@@ -35,7 +35,6 @@ export function CertificatesTab({ chit }: { chit: Chit }) {
 
 function CertificateRow({ chit, type }: { chit: Chit; type: CertificateType }) {
   const { t } = useTranslation();
-  const openDocument = useOpenDocument();
   const certificate = chit.certificates.find((candidate) => candidate.type === type);
   const source = buildCertificateSource(t, chit, type);
 

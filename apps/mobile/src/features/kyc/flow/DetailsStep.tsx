@@ -36,7 +36,7 @@ function buildRules({ idType }: KycDetails) {
 
 export function DetailsStep({ details, onChange, onContinue }: DetailsStepProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit, subscribe } = useValidatedForm(buildRules, details);
+  const { control, handleSubmit, setFocus, subscribe } = useValidatedForm(buildRules, details);
 
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }),
@@ -64,6 +64,7 @@ export function DetailsStep({ details, onChange, onContinue }: DetailsStepProps)
           prefix={AADHAAR_MASK}
           inputMode="numeric"
           autoComplete="off"
+          onNext={() => setFocus('pan')}
         />
       ) : (
         <TextField
@@ -73,6 +74,7 @@ export function DetailsStep({ details, onChange, onContinue }: DetailsStepProps)
           hint={t('kyc.details.idNumberHint')}
           autoCapitalize="characters"
           autoComplete="off"
+          onNext={() => setFocus('pan')}
         />
       )}
       <TextField

@@ -14,7 +14,7 @@ import {
   Text,
   TicketBadge,
 } from '../../../ui';
-import { getStoredFilePath, useOpenDocument } from '../../documents';
+import { getStoredFilePath, openDocument } from '../../documents';
 import type { Surety } from '../queries';
 import { GuarantorRow } from './GuarantorRow';
 
@@ -25,7 +25,6 @@ interface SuretyDetailsProps {
 
 export function SuretyDetails({ surety, remainingLiabilityPaise }: SuretyDetailsProps) {
   const { t } = useTranslation();
-  const openDocument = useOpenDocument();
   const { description, pledgedTicket } = surety;
 
   return (

@@ -1,1 +1,1 @@
-export { BankAccountQueueScreen as default } from '../../../../features/bank-accounts/BankAccountQueueScreen';
+export { BankAccountQueueScreen as default } from '../../../../features/bank-accounts/operator/BankAccountQueueScreen';

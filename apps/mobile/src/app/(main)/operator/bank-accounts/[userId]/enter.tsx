@@ -1,1 +1,1 @@
-export { EnterBankAccountScreen as default } from '../../../../../features/bank-accounts/EnterBankAccountScreen';
+export { EnterBankAccountScreen as default } from '../../../../../features/bank-accounts/operator/EnterBankAccountScreen';

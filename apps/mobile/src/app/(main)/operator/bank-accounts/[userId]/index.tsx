@@ -1,1 +1,1 @@
-export { BankAccountReviewScreen as default } from '../../../../../features/bank-accounts/BankAccountReviewScreen';
+export { BankAccountReviewScreen as default } from '../../../../../features/bank-accounts/operator/BankAccountReviewScreen';

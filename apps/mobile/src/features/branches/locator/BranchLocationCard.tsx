@@ -5,15 +5,13 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
-import type { ResponseBody } from '../../api';
-import { Button, Card, Chip, Divider, Icon, IconTile, Row, Stack, Text } from '../../ui';
-import { useOpenLink } from './use-open-link';
+import { Button, Card, Chip, Divider, Icon, IconTile, Row, Stack, Text } from '../../../ui';
+import { useOpenLink } from '../../support/use-open-link';
+import type { Branch } from '../queries';
 
 const MAXIMUM_FRACTIONAL_KILOMETERS = 10;
 
-export type LocatedBranch = ResponseBody<'get', '/branches'>['items'][number] & {
-  distanceKilometers?: number;
-};
+export type LocatedBranch = Branch & { distanceKilometers?: number };
 
 interface BranchLocationCardProps {
   branch: LocatedBranch;

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Chip, ListRow, ListScreen, Row, SearchField, useSearch } from '../../ui';
-import { BranchFilter } from '../branches/BranchFilter';
-import { useBranchFilter } from '../branches/use-branch-filter';
-import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
-import { useBankAccountQueue, type QueuedBankAccount } from './queries';
+import { Avatar, Chip, ListRow, ListScreen, Row, SearchField, useSearch } from '../../../ui';
+import { BranchFilter } from '../../branches/BranchFilter';
+import { useBranchFilter } from '../../branches/use-branch-filter';
+import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
+import { useBankAccountQueue, type QueuedBankAccount } from '../queries';
 
 export function BankAccountQueueScreen() {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { calculateDistanceKilometers, type Coordinates } from '@chit/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen } from '../../ui';
-import { useBranches } from '../branches/queries';
+import { ListScreen } from '../../../ui';
+import { useBranches } from '../queries';
 import { BranchLocationCard, type LocatedBranch } from './BranchLocationCard';
 import { PositionNotice } from './PositionNotice';
 import { usePosition } from './use-position';

@@ -1,8 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CopyRow, ErrorNotice, Stack, Text } from '../../ui';
-import { useRevealAccountNumber, type BankAccount } from './queries';
+import { Button, CopyRow, ErrorNotice, Stack, Text } from '../../../ui';
+import { useRevealAccountNumber, type BankAccount } from '../queries';
 
 interface BankAccountDetailsProps {
   bankAccount: Pick<BankAccount, 'id' | 'holderName' | 'ifsc' | 'accountNumberLastFour'>;

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, QueryBoundary } from '../../ui';
-import { useSubscriber, type Subscriber } from '../subscribers/queries';
-import { BankAccountFormScreen } from './BankAccountFormScreen';
-import { useEnterBankAccount, type BankAccountInput } from './queries';
-import { useBankAccountForm } from './use-bank-account-form';
+import { Notice, QueryBoundary } from '../../../ui';
+import { useSubscriber, type Subscriber } from '../../subscribers/queries';
+import { BankAccountFormScreen } from '../BankAccountFormScreen';
+import { useEnterBankAccount, type BankAccountInput } from '../queries';
+import { useBankAccountForm } from '../use-bank-account-form';
 
 /** An operator enters the account of a subscriber who cannot sign in. */
 export function EnterBankAccountScreen() {

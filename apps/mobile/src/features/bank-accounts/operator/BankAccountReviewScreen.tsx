@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmptyState, Notice, QueryScreen, RowGroup } from '../../ui';
-import { useSubscriber, type Subscriber } from '../subscribers/queries';
-import { SubscriberLinkRow } from '../subscribers/SubscriberLinkRow';
-import { getBankAccountState } from './bank-account-state';
+import { Button, Card, EmptyState, Notice, QueryScreen, RowGroup } from '../../../ui';
+import { useSubscriber, type Subscriber } from '../../subscribers/queries';
+import { SubscriberLinkRow } from '../../subscribers/SubscriberLinkRow';
+import { getBankAccountState } from '../bank-account-state';
+import type { BankAccount } from '../queries';
 import { BankAccountDetails } from './BankAccountDetails';
 import { BankAccountReviewActions } from './BankAccountReviewActions';
-import type { BankAccount } from './queries';
 
 export function BankAccountReviewScreen() {
   const { t } = useTranslation();

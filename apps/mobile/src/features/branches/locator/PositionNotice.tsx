@@ -2,8 +2,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '../../device';
-import { Notice } from '../../ui';
+import { useDevice } from '../../../device';
+import { Notice } from '../../../ui';
 import type { Position } from './use-position';
 
 /** Says why no distances are shown, and how to get them. */

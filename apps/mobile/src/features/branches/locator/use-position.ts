@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useDevice } from '../../device';
+import { useDevice } from '../../../device';
 
 export type Position = ReturnType<typeof usePosition>;
 
