@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { MINUTE_MS } from '@chit/domain';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import helmet from 'helmet';
 
 import type { Context } from './context.ts';
 import { ApiError } from './errors/api-error.ts';
@@ -20,6 +20,9 @@ import { registerRoutes } from './modules/routes.ts';
 const MAXIMUM_JSON_BODY_BYTES = 64 * 1024;
 /** Long enough to receive the largest upload over a weak mobile connection. */
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** Built once. Fastify's helmet plugin would build it again for each request. */
+const setSecurityHeaders = helmet();
 
 interface ServerOptions {
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
@@ -47,12 +50,11 @@ export function buildServer(context: Context, { trustedProxies = [] }: ServerOpt
   });
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers({ 'x-request-id': request.id, 'cache-control': 'no-store' });
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
   registerRequestLog(app);
   registerConnectionDraining(app);
-  app.register(helmet);
   app.register(async (api: App) => {
     registerAccessControl(api, context);
     await registerRateLimit(api);

@@ -1,6 +1,6 @@
 import type { Configuration } from '../configuration.ts';
 import type { Adapters } from '../context.ts';
-import { createLogger } from '../observability/logger.ts';
+import { createBufferedOutput, createLogger } from '../observability/logger.ts';
 import { systemClock } from './clock.ts';
 import { createDiskFileStore } from './disk-file-store.ts';
 import { createExpoPushSender } from './expo-push-sender.ts';
@@ -16,7 +16,7 @@ async function createFileStore(options: Configuration['fileStorage']): Promise<F
 }
 
 export async function createProductionAdapters(configuration: Configuration): Promise<Adapters> {
-  const logger = createLogger(configuration.logLevel);
+  const logger = createLogger(configuration.logLevel, createBufferedOutput());
   return {
     clock: systemClock,
     logger,

@@ -6,8 +6,8 @@ import type { Transaction } from '../database/transaction.ts';
 /** Each kind of job has its own queue, so that a failing service delays only its own messages. */
 export interface Queue<Payload extends object = object> {
   name: string;
-  /** Bounds how late a job with `startAfter` starts. Other jobs start on a notification. */
-  pollingIntervalSeconds?: number;
+  /** Users are watching for the result. Other queues start no job while a process runs these. */
+  isUrgent?: boolean;
   /** A job still running after this long is considered stuck, and is retried. */
   timeoutSeconds?: number;
   /** Never set. It ties the payload type of `enqueueJob` to that of the handler. */

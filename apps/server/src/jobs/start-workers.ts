@@ -3,15 +3,23 @@ import type { Job as Delivery, JobResult } from 'pg-boss';
 import type { Context } from '../context.ts';
 import { JOBS } from '../modules/jobs.ts';
 import type { Job } from './job.ts';
+import { createPriorityGate, type PriorityGate } from './priority-gate.ts';
 
-const DEFAULT_POLLING_INTERVAL_SECONDS = 5;
+/** A notification or a timer starts each job on time. Polling only covers a lost notification. */
+const URGENT_POLLING_OPTIONS = { pollingIntervalSeconds: 0.5, notifyPollingIntervalSeconds: 3 };
 const BATCH_SIZE = 10;
 /** Per queue. Jobs share the connection pool with requests, so this stays well below its size. */
 const CONCURRENCY = 4;
 
-async function runBatch(context: Context, job: Job, batch: Delivery[]): Promise<JobResult[]> {
+async function runBatch(
+  context: Context,
+  gate: PriorityGate,
+  job: Job,
+  batch: Delivery[],
+): Promise<JobResult[]> {
   const results: JobResult[] = [];
   for (const { id, data } of batch) {
+    await gate.waitForAdmission(job.queue);
     try {
       await job.handle(context, data);
       results.push({ id, status: 'completed' });
@@ -25,8 +33,9 @@ async function runBatch(context: Context, job: Job, batch: Delivery[]): Promise<
 
 /** Runs every job in this process until `closeContext`. The context needs `hasWorkers: true`. */
 export async function startWorkers(context: Context): Promise<void> {
+  const gate = createPriorityGate();
   for (const job of JOBS) {
-    const { name, pollingIntervalSeconds = DEFAULT_POLLING_INTERVAL_SECONDS } = job.queue;
+    const { name, isUrgent } = job.queue;
     if (job.cron !== undefined) {
       await context.jobQueue.schedule(name, job.cron, {}, { tz: 'Asia/Kolkata', missed: 'once' });
     }
@@ -37,10 +46,9 @@ export async function startWorkers(context: Context): Promise<void> {
         burstWhenBatchFull: true,
         localConcurrency: job.cron === undefined ? CONCURRENCY : 1,
         perJobResults: true,
-        pollingIntervalSeconds,
-        notifyPollingIntervalSeconds: pollingIntervalSeconds,
+        ...(isUrgent && URGENT_POLLING_OPTIONS),
       },
-      (batch: Delivery[]) => runBatch(context, job, batch),
+      (batch: Delivery[]) => runBatch(context, gate, job, batch),
     );
   }
 }

@@ -2,8 +2,10 @@
  * A business date is a 'YYYY-MM-DD' string in India time, so two of them compare as strings.
  * The offset is fixed because dayjs's timezone plugin gives different results on Hermes and Node.
  */
-import dayjs, { type Dayjs } from 'dayjs';
+import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+
+import { DAY_MS, MINUTE_MS } from './durations.ts';
 
 dayjs.extend(utc);
 
@@ -16,9 +18,9 @@ export interface DateRange {
   toDate: string;
 }
 
-/** Returns a UTC value whose fields equal the wall clock in India at `time`. */
-function toIndiaClock(time: Date): Dayjs {
-  return dayjs.utc(time).add(INDIA_OFFSET_MINUTES, 'minute');
+/** Avoids dayjs's slow `format`, because every bid and every listed instalment needs a date. */
+function formatUtcDate(timeMs: number): string {
+  return new Date(timeMs).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Returns whether `text` is in 'YYYY-MM-DD' format and names a day that exists. */
@@ -27,12 +29,12 @@ export function isBusinessDate(text: string): boolean {
 }
 
 export function toBusinessDate(time: Date): string {
-  return toIndiaClock(time).format(DATE_FORMAT);
+  return formatUtcDate(time.getTime() + INDIA_OFFSET_MINUTES * MINUTE_MS);
 }
 
 /** Returns the time of day in India as 'HH:mm'. */
 export function toBusinessTime(time: Date): string {
-  return toIndiaClock(time).format('HH:mm');
+  return dayjs.utc(time).add(INDIA_OFFSET_MINUTES, 'minute').format('HH:mm');
 }
 
 /** Returns the instant at which it is `timeOfDay` ('HH:mm') on `date` in India. */
@@ -41,7 +43,7 @@ export function toInstant(date: string, timeOfDay: string): Date {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Clamps the day to the end of the resulting month. */

@@ -4,25 +4,16 @@ import {
   type AuctionEvent,
   type AuctionProgress,
   type AuctionResult,
-  type Bid,
 } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
-import type { Transaction } from '../../database/transaction.ts';
-import { buildPublishStatement } from '../realtime/publish-event.ts';
 import type { Auction } from './get-auction.ts';
+import { writeEvents, type AcceptedBid } from './write-events.ts';
 
 export const EVENT_PAGE_SIZE = 1000;
 /** Keeps a notification under PostgreSQL's limit of 8,000 bytes. */
 const MAXIMUM_EVENTS_PER_NOTIFICATION = 30;
-
-interface AcceptedBid extends Bid {
-  membershipId: string;
-  userId: string;
-  /** Null when the server bids for an advance bid. */
-  idempotencyKey: string | null;
-}
 
 /** A bid carries its bidder, whom the `bids` table records and the event omits. */
 export type NewEvent = Exclude<AuctionChange, { type: 'bid' }> | ({ type: 'bid' } & AcceptedBid);
@@ -33,66 +24,63 @@ function omitBidder(event: NewEvent): AuctionChange {
   return { type, ticketNumber, discountPaise, isAdvance: idempotencyKey === null };
 }
 
+function getProgress(auction: Auction): AuctionProgress {
+  return {
+    state: auction.state,
+    suspensionCause: auction.suspensionCause,
+    startsAt: auction.startsAt.toISOString(),
+    endsAt: auction.endsAt.toISOString(),
+    resetCount: auction.resetCount,
+    bidCount: auction.bidCount,
+    topDiscountPaise: auction.topDiscountPaise,
+    topTicketNumbers: auction.topTicketNumbers,
+    lastSequence: auction.lastSequence,
+  };
+}
+
+/** The auction's row has changed since it was read, or another transaction holds its lock. */
+export class AuctionChangedError extends Error {}
+
 /**
- * The only writer of an auction's state. `auction` is the row as its lock returned it, so call this
- * once for each lock. It is one statement, because round trips are most of a bid's cost.
+ * The only writer of an auction's state. It never waits for the row's lock: unless the caller holds
+ * that lock since reading `auction`, it may write nothing and throw `AuctionChangedError`.
  */
 export async function appendEvents(
-  transaction: Transaction,
+  context: Context,
   auction: Auction,
   newEvents: NewEvent[],
-  time = transaction.clock.getTime(),
+  time = context.clock.getTime(),
 ): Promise<void> {
   const createdAt = time.toISOString();
   const numberedEvents = newEvents.map((event, index) => ({
-    ...event,
     sequence: auction.lastSequence + index + 1,
+    createdAt,
+    ...event,
   }));
-  const bids = numberedEvents.filter(({ type }) => type === 'bid');
   const events = numberedEvents.map((event): AuctionEvent => ({
-    ...omitBidder(event),
     sequence: event.sequence,
     createdAt,
+    ...omitBidder(event),
   }));
-  const progress = events.reduce<AuctionProgress>(applyAuctionEvent, {
-    ...auction,
-    startsAt: auction.startsAt.toISOString(),
-    endsAt: auction.endsAt.toISOString(),
-  });
+  const progress = events.reduce(applyAuctionEvent, getProgress(auction));
+  const { id: auctionId, version } = auction;
 
-  await sql`
-    with updated_auction as (
-      update auctions set
-        state = ${progress.state}, suspension_cause = ${progress.suspensionCause},
-        starts_at = ${progress.startsAt}, ends_at = ${progress.endsAt},
-        reset_count = ${progress.resetCount}, bid_count = ${progress.bidCount},
-        top_discount_paise = ${progress.topDiscountPaise},
-        top_ticket_numbers = ${progress.topTicketNumbers}, last_sequence = ${progress.lastSequence}
-      where id = ${auction.id}
-    ),
-    inserted_events as (
-      insert into auction_events (auction_id, sequence, event)
-      select ${auction.id}, (event -> 'sequence')::integer, event
-      from jsonb_array_elements(${JSON.stringify(events)}) as event
-    ),
-    inserted_bids as (
-      insert into bids (
-        auction_id, created_at, sequence, membership_id, user_id, ticket_number, discount_paise,
-        idempotency_key
-      )
-      select ${auction.id}, ${createdAt}, bid.*
-      from jsonb_to_recordset(${JSON.stringify(bids)}) as bid (
-        sequence integer, "membershipId" uuid, "userId" uuid, "ticketNumber" integer,
-        "discountPaise" bigint, "idempotencyKey" uuid
-      )
-    )
-    ${buildPublishStatement({
+  const isWritten = await writeEvents(context, {
+    auctionId,
+    version,
+    events,
+    bids: numberedEvents.filter((event) => event.type === 'bid'),
+    notification: {
       type: 'auctionChanged',
-      auctionId: auction.id,
+      auctionId,
       lastSequence: progress.lastSequence,
       events: events.slice(0, MAXIMUM_EVENTS_PER_NOTIFICATION),
-    })}
-  `.execute(transaction.database);
+    },
+    ...progress,
+  });
+  if (!isWritten) {
+    throw new AuctionChangedError(`auction ${auctionId} is locked, or not at version ${version}`);
+  }
 }
 
 /** Serves both polling and a socket's replay. A `limit` of null returns every event. */

@@ -1,7 +1,8 @@
 import { sql, type Expression } from 'kysely';
 
 import type { Context } from '../../context.ts';
-import { precompileQuery, type DatabaseContext } from '../../database/precompile-query.ts';
+import type { DatabaseContext } from '../../database/batch-calls.ts';
+import { batchLookups } from '../../database/batch-lookups.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
 import type { Caller } from '../../security/caller.ts';
@@ -9,7 +10,7 @@ import { lockGroup } from '../groups/get-group.ts';
 
 export type Auction = Awaited<ReturnType<typeof getAuction>>;
 
-function selectAuction(context: DatabaseContext, auctionId: string) {
+export function selectAuction(context: DatabaseContext, auctionId: string | Expression<string>) {
   return context.database
     .selectFrom('auctions')
     .innerJoin('groups', 'groups.id', 'auctions.groupId')
@@ -19,6 +20,8 @@ function selectAuction(context: DatabaseContext, auctionId: string) {
       'chitValuePaise',
       'commissionBasisPoints',
       'capBasisPoints',
+      // PostgreSQL changes `xmin` on every update of the row.
+      sql<string>`auctions.xmin`.as('version'),
     ])
     .where('auctions.id', '=', auctionId);
 }
@@ -30,15 +33,11 @@ export function getAuction(context: Context, auctionId: string) {
   );
 }
 
-const lockAuctionRow = precompileQuery((context, { auctionId }: { auctionId: string }) =>
-  selectAuction(context, auctionId).forNoKeyUpdate('auctions'),
-);
-
 /** Serializes an auction's bids and events. Read the clock and other tables after it. */
-export async function lockAuction(transaction: Transaction, auctionId: string): Promise<Auction> {
-  const [auction] = await lockAuctionRow(transaction, { auctionId });
-  if (auction === undefined) throw createNotFoundError('auction', auctionId);
-  return auction;
+export function lockAuction(transaction: Transaction, auctionId: string): Promise<Auction> {
+  return selectAuction(transaction, auctionId)
+    .forNoKeyUpdate('auctions')
+    .executeTakeFirstOrThrow(() => createNotFoundError('auction', auctionId));
 }
 
 export async function lockAuctionWithGroup(transaction: Transaction, auctionId: string) {
@@ -54,11 +53,15 @@ export function buildMemberCondition(userId: string | Expression<string>) {
   )`;
 }
 
+const findAuctionForUser = batchLookups(
+  { auctionId: 'uuid', userId: 'uuid' },
+  (context, { auctionId, userId }) =>
+    selectAuction(context, auctionId).select(buildMemberCondition(userId).as('isMember')),
+);
+
 /** Only the group's current members and operators may read an auction. */
 export async function findVisibleAuction(context: Context, caller: Caller, auctionId: string) {
-  const auction = await selectAuction(context, auctionId)
-    .select(buildMemberCondition(caller.userId).as('isMember'))
-    .executeTakeFirst();
+  const auction = await findAuctionForUser(context, { auctionId, userId: caller.userId });
   return caller.role === 'operator' || auction?.isMember ? auction : undefined;
 }
 

@@ -3,7 +3,7 @@ import { hasMissedOpening, listTopBids } from '@chit/domain';
 import type { Transaction } from '../../database/transaction.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { createAlerts } from '../alerts/create-alerts.ts';
-import { buildAdvanceBidEvents, listBidders } from '../bids/bidders.ts';
+import { buildAdvanceBidEvents, getAuctionWithBidders } from '../bids/bidders.ts';
 import type { Group } from '../groups/get-group.ts';
 import { buildAuctionAlert, listMemberIds } from './alerts.ts';
 import { calculateEndTime } from './calendar.ts';
@@ -26,10 +26,10 @@ export async function openAuction(
 
   // The duration counts from now, so that a late opening costs the bidders no time.
   const endsAt = calculateEndTime(now, auction.durationSeconds);
-  const bidders = await listBidders(transaction, auction);
+  const auctionWithBidders = await getAuctionWithBidders(transaction, auction.id);
   await appendEvents(transaction, auction, [
     { type: 'opened', endsAt: endsAt.toISOString() },
-    ...buildAdvanceBidEvents(auction, listTopBids(auction), bidders),
+    ...buildAdvanceBidEvents(auctionWithBidders, listTopBids(auction)),
   ]);
   await enqueueJob(
     transaction,

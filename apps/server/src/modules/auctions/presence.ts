@@ -13,7 +13,7 @@ export interface RoomVisit {
 }
 
 /** Builds the table `visit (auction_id, user_id)`, with two parameters for any number of rows. */
-export function buildVisitTable(visits: RoomVisit[]) {
+function buildVisitTable(visits: RoomVisit[]) {
   return sql`unnest(
     ${visits.map(({ auctionId }) => auctionId)}::uuid[],
     ${visits.map(({ userId }) => userId)}::uuid[]

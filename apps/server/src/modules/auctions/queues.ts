@@ -15,7 +15,7 @@ export interface Reminder {
 
 export const TRANSITION_QUEUE: Queue<{ auctionId: string }> = {
   name: 'transition-auction',
-  pollingIntervalSeconds: 0.5,
+  isUrgent: true,
 };
 
 export const REMINDER_QUEUE: Queue<Reminder> = {

@@ -5,11 +5,11 @@ import {
   sumPaise,
   toBusinessDate,
 } from '@chit/domain';
-import type { NotNull } from 'kysely';
+import type { Expression, NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context.ts';
-import type { DatabaseContext } from '../../database/precompile-query.ts';
+import type { DatabaseContext } from '../../database/batch-calls.ts';
 import { buildUnpaidCondition } from '../instalments/queries.ts';
 
 /** Subscribers' current tickets, with the fields that `getBidIneligibility` needs. */
@@ -22,7 +22,10 @@ export function getOverdueCutoffDate({ clock }: Context): string {
   return getLatestOverdueDueDate(toBusinessDate(clock.getTime()));
 }
 
-export function selectTicketsWithCutoff(context: DatabaseContext, overdueCutoffDate: string) {
+export function selectTicketsWithCutoff(
+  context: DatabaseContext,
+  overdueCutoffDate: string | Expression<string>,
+) {
   return context.database
     .selectFrom('memberships')
     .select([

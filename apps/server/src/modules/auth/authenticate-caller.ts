@@ -1,32 +1,15 @@
-import type { Role } from '@chit/domain';
-import { sql } from 'kysely';
-
 import type { Context } from '../../context.ts';
-import { precompileQuery, type DatabaseContext } from '../../database/precompile-query.ts';
+import { batchLookups } from '../../database/batch-lookups.ts';
 import { ApiError } from '../../errors/api-error.ts';
 
-function selectSessionRoles(context: DatabaseContext) {
-  return context.database
+/** Returns the current role of the session's user, or undefined if the session is revoked. */
+export const findSession = batchLookups({ sessionId: 'uuid' }, ({ database }, { sessionId }) =>
+  database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'users.role']);
-}
-
-/** PostgreSQL reuses the plan for one id, but plans a statement with an array of ids every time. */
-const readSessionRole = precompileQuery((context, { sessionId }: { sessionId: string }) =>
-  selectSessionRoles(context).where('sessions.id', '=', sessionId),
+    .select('users.role')
+    .where('sessions.id', '=', sessionId),
 );
-
-/** Returns the current role of each session's user. A revoked session is absent. */
-export async function getRolesBySessionId(
-  context: Context,
-  sessionIds: string[],
-): Promise<Map<string, Role>> {
-  const sessions = await selectSessionRoles(context)
-    .where('sessions.id', '=', sql<string>`any(${sessionIds})`)
-    .execute();
-  return new Map(sessions.map(({ id, role }) => [id, role]));
-}
 
 /** Reads the session on every request, so that sign-out and a role change take effect at once. */
 export async function authenticateCaller(context: Context, accessToken: string) {
@@ -35,7 +18,7 @@ export async function authenticateCaller(context: Context, accessToken: string) 
     throw new ApiError('UNAUTHENTICATED', 'the access token is missing, invalid or expired');
   }
   const { userId, sessionId } = token;
-  const [session] = await readSessionRole(context, { sessionId });
+  const session = await findSession(context, { sessionId });
   if (session === undefined)
     throw new ApiError('UNAUTHENTICATED', `session ${sessionId} has ended`);
   return { userId, sessionId, role: session.role };

@@ -5,31 +5,35 @@ import {
   type Bid,
 } from '@chit/domain';
 import type { ErrorCode } from '@chit/locales';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import { precompileQuery } from '../../database/precompile-query.ts';
-import type { Transaction } from '../../database/transaction.ts';
-import { ApiError } from '../../errors/api-error.ts';
+import type { Context } from '../../context.ts';
+import type { DatabaseContext } from '../../database/batch-calls.ts';
+import { batchLookups } from '../../database/batch-lookups.ts';
+import { ApiError, createNotFoundError } from '../../errors/api-error.ts';
 import type { NewEvent } from '../auctions/event-log.ts';
-import type { Auction } from '../auctions/get-auction.ts';
+import { selectAuction, type Auction } from '../auctions/get-auction.ts';
 import {
   getOverdueCutoffDate,
   isEligibleTicket,
   selectTicketsWithCutoff,
 } from '../auctions/tickets.ts';
 
-type Bidder = Awaited<ReturnType<typeof listBidders>>[number];
+export type AuctionWithBidders = Awaited<ReturnType<typeof getAuctionWithBidders>>;
 
-type BidderFilter = {
-  auctionId: string;
-  liveMembershipId: string | null;
-  overdueCutoffDate: string;
-};
+const FILTER_TYPES = {
+  auctionId: 'uuid',
+  liveMembershipId: 'uuid',
+  overdueCutoffDate: 'date',
+} as const;
 
-const readBidders = precompileQuery((context, filter: BidderFilter) => {
+type BidderFilter = Record<keyof typeof FILTER_TYPES, Expression<string>>;
+
+function selectBidders(context: DatabaseContext, filter: BidderFilter) {
   const membershipIds = sql`array(
     select membership_id from advance_bids where auction_id = ${filter.auctionId}
-  ) || ${filter.liveMembershipId}::uuid`;
+  ) || ${filter.liveMembershipId}`;
   return selectTicketsWithCutoff(context, filter.overdueCutoffDate)
     .leftJoin('advanceBids', (join) =>
       join
@@ -39,25 +43,32 @@ const readBidders = precompileQuery((context, filter: BidderFilter) => {
     .select('maximumDiscountPaise')
     .where('memberships.id', '=', sql<string>`any(${membershipIds})`)
     .orderBy('advanceBids.id');
-});
+}
 
-/** Returns the tickets that have an advance bid, earliest first, and that of a live bidder. */
-export function listBidders(
-  transaction: Transaction,
-  auction: Auction,
+const findAuctionWithBidders = batchLookups(FILTER_TYPES, (context, filter) =>
+  selectAuction(context, filter.auctionId).select(
+    jsonArrayFrom(selectBidders(context, filter)).as('bidders'),
+  ),
+);
+
+/**
+ * `bidders` holds the tickets that have an advance bid, earliest first, and that of a live bidder.
+ * One statement reads both, so they are consistent without a lock.
+ */
+export async function getAuctionWithBidders(
+  context: Context,
+  auctionId: string,
   liveMembershipId: string | null = null,
 ) {
-  const overdueCutoffDate = getOverdueCutoffDate(transaction);
-  return readBidders(transaction, { auctionId: auction.id, liveMembershipId, overdueCutoffDate });
+  const filter = { auctionId, liveMembershipId, overdueCutoffDate: getOverdueCutoffDate(context) };
+  const auction = await findAuctionWithBidders(context, filter);
+  if (auction === undefined) throw createNotFoundError('auction', auctionId);
+  return auction;
 }
 
 /** Returns the bids with which the eligible advance bids answer `topBids`. */
-export function buildAdvanceBidEvents(
-  auction: Auction,
-  topBids: Bid[],
-  bidders: Bidder[],
-): NewEvent[] {
-  const advanceBids = bidders
+export function buildAdvanceBidEvents(auction: AuctionWithBidders, topBids: Bid[]): NewEvent[] {
+  const advanceBids = auction.bidders
     .filter(isEligibleTicket)
     .flatMap(({ membershipId, userId, ticketNumber, maximumDiscountPaise }) =>
       maximumDiscountPaise === null

@@ -8,13 +8,18 @@ import {
 } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
-import { runInTransaction, type Transaction } from '../../database/transaction.ts';
+import { runInTransaction } from '../../database/transaction.ts';
 import { isUniqueViolation } from '../../database/unique-violation.ts';
 import { ApiError, createNotFoundError } from '../../errors/api-error.ts';
 import type { Caller } from '../../security/caller.ts';
-import { appendEvents, type NewEvent } from '../auctions/event-log.ts';
+import { appendEvents, AuctionChangedError, type NewEvent } from '../auctions/event-log.ts';
 import { lockAuction, type Auction } from '../auctions/get-auction.ts';
-import { buildAdvanceBidEvents, createAmountError, listBidders } from './bidders.ts';
+import {
+  buildAdvanceBidEvents,
+  createAmountError,
+  getAuctionWithBidders,
+  type AuctionWithBidders,
+} from './bidders.ts';
 import type { BidInput } from './schemas.ts';
 
 type BidRequest = BidInput & { idempotencyKey: string };
@@ -33,18 +38,14 @@ function buildTimerEvents(auction: Auction, bidAt: Date): NewEvent[] {
   return [{ type: 'timerReset', endsAt: endsAt.toISOString(), resetCount: auction.resetCount + 1 }];
 }
 
-/** Three statements (lock, read, write), none of which reads the earlier bids. */
-async function acceptBid(
-  transaction: Transaction,
+/** Throws an `ApiError` if a rule refuses the bid. */
+function buildBidEvents(
+  auction: AuctionWithBidders,
   { userId }: Caller,
-  auctionId: string,
   { membershipId, discountPaise, idempotencyKey }: BidRequest,
-) {
-  const auction = await lockAuction(transaction, auctionId);
-  const now = transaction.clock.getTime();
-  const bidders = await listBidders(transaction, auction, membershipId);
-
-  const ticket = bidders.find((bidder) => bidder.membershipId === membershipId);
+  now: Date,
+): NewEvent[] {
+  const ticket = auction.bidders.find((bidder) => bidder.membershipId === membershipId);
   if (ticket?.userId !== userId || ticket.groupId !== auction.groupId) {
     throw createNotFoundError('membership', membershipId);
   }
@@ -58,13 +59,23 @@ async function acceptBid(
   const refusal = validateBid(calculateBidLimits(auction), topBids, bid);
   if (refusal !== null) throw createAmountError(refusal, auction, discountPaise);
 
-  const events: NewEvent[] = [
+  return [
     { type: 'bid', ...bid, membershipId, userId, idempotencyKey },
-    ...buildAdvanceBidEvents(auction, [...topBids, bid], bidders),
+    ...buildAdvanceBidEvents(auction, [...topBids, bid]),
     ...buildTimerEvents(auction, now),
   ];
-  await appendEvents(transaction, auction, events, now);
+}
+
+/** One read and one write. Throws `AuctionChangedError` if the auction changes between them. */
+async function acceptBid(context: Context, caller: Caller, auctionId: string, request: BidRequest) {
+  const auction = await getAuctionWithBidders(context, auctionId, request.membershipId);
+  const now = context.clock.getTime();
+  await appendEvents(context, auction, buildBidEvents(auction, caller, request, now), now);
   return { sequence: auction.lastSequence + 1 };
+}
+
+function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError || isUniqueViolation(error, 'bids_placed_once');
 }
 
 async function findOriginalBid(
@@ -91,7 +102,30 @@ async function findOriginalBid(
   return { sequence: bid.sequence };
 }
 
-/** Returns the sequence number of the bid's event. A retry gets that of the original bid. */
+async function placeBidUnderLock(
+  context: Context,
+  caller: Caller,
+  auctionId: string,
+  request: BidRequest,
+) {
+  try {
+    return await runInTransaction(context, async (transaction) => {
+      await lockAuction(transaction, auctionId);
+      return acceptBid(transaction, caller, auctionId, request);
+    });
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    // The rules never accept the same bid twice, so only a refused request can be a retry.
+    const originalBid = await findOriginalBid(context, caller, auctionId, request);
+    if (originalBid === null) throw error;
+    return originalBid;
+  }
+}
+
+/**
+ * Returns the sequence number of the bid's event. A retry gets that of the original bid.
+ * The first attempt has no transaction, so it shares its statements with other rooms' bids.
+ */
 export async function placeBid(
   context: Context,
   caller: Caller,
@@ -99,14 +133,10 @@ export async function placeBid(
   request: BidRequest,
 ): Promise<{ sequence: number }> {
   try {
-    return await runInTransaction(context, (transaction) =>
-      acceptBid(transaction, caller, auctionId, request),
-    );
+    return await acceptBid(context, caller, auctionId, request);
   } catch (error) {
-    if (!(error instanceof ApiError || isUniqueViolation(error, 'bids_placed_once'))) throw error;
-    // The rules never accept the same bid twice, so only a refused request can be a retry.
-    const originalBid = await findOriginalBid(context, caller, auctionId, request);
-    if (originalBid === null) throw error;
-    return originalBid;
+    // A refusal is final only under the lock: an uncommitted event may be extending the auction.
+    if (!(error instanceof AuctionChangedError || isRefusal(error))) throw error;
+    return placeBidUnderLock(context, caller, auctionId, request);
   }
 }

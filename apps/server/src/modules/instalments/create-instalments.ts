@@ -1,4 +1,5 @@
 import { calculateGrossInstalment } from '@chit/domain';
+import { sql } from 'kysely';
 
 import type { Transaction } from '../../database/transaction.ts';
 import type { Group } from '../groups/get-group.ts';
@@ -36,7 +37,7 @@ export async function createInstalments(
     )
     .execute();
 
-  for (const { id } of await tickets.where('excessPaise', '>', 0).execute()) {
+  for (const { id } of await tickets.where('excessPaise', '>', sql.lit(0)).execute()) {
     await allocateFunds(transaction, id);
   }
 }

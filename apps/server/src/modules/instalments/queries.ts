@@ -1,5 +1,5 @@
 import { getLatestOverdueDueDate, isOverdue, sumPaise, toBusinessDate } from '@chit/domain';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 
 import type { Context } from '../../context.ts';
 
@@ -38,7 +38,7 @@ export function buildOverdueCondition(time: Date) {
 }
 
 /** A condition on `memberships`: an instalment due on or before `latestDueDate` is unpaid. */
-export function buildUnpaidCondition(latestDueDate: string) {
+export function buildUnpaidCondition(latestDueDate: string | Expression<string>) {
   return sql<boolean>`exists (
     select from instalments
     where instalments.membership_id = memberships.id

@@ -17,8 +17,13 @@ export async function prepareTicketChange(
     .select('id')
     .where('groupId', '=', groupId)
     .where('state', '<>', 'Closed');
-  // A bid locks only its auction, so the group's lock alone would not exclude one.
-  await unsettledAuctions.forNoKeyUpdate().execute();
+  // A bid takes no group lock. This update locks the auctions and changes their versions, so that a
+  // bid that has already read the ticket reads it again after the commit.
+  await database
+    .updateTable('auctions')
+    .set((builder) => ({ lastSequence: builder.ref('lastSequence') }))
+    .where('id', 'in', unsettledAuctions)
+    .execute();
 
   const pendingPayment = await database
     .selectFrom('payments')

@@ -17,7 +17,10 @@ test('disconnects a client that has stopped reading', async () => {
     client.terminate();
     socketServer.close();
   });
-  const [[socket]] = await Promise.all([once(socketServer, 'connection'), once(client, 'open')]);
+  const [[socket, request]] = await Promise.all([
+    once(socketServer, 'connection'),
+    once(client, 'open'),
+  ]);
   client.pause();
 
   for (
@@ -25,7 +28,7 @@ test('disconnects a client that has stopped reading', async () => {
     count < MAXIMUM_MESSAGE_COUNT && socket.readyState === WebSocket.OPEN;
     count += 1
   ) {
-    broadcastMessage([{ socket }], MESSAGE);
+    broadcastMessage([{ socket, stream: request.socket }], MESSAGE);
   }
 
   expect(socket.readyState).toBe(WebSocket.CLOSING);

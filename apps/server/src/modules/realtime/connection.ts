@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+
 import { UNAUTHENTICATED_CLOSE_CODE, type ServerMessage } from '@chit/domain';
 import type { WebSocket } from '@fastify/websocket';
 
@@ -9,13 +11,30 @@ const MAXIMUM_BUFFERED_BYTES = 512 * 1024;
 /** A socket whose client has presented a valid access token. */
 export interface Connection extends AccessToken {
   socket: WebSocket;
+  /** The TCP connection under `socket`. */
+  stream: Writable;
+}
+
+const corkedStreams = new Set<Writable>();
+
+function uncorkStreams(): void {
+  for (const stream of corkedStreams) stream.uncork();
+  corkedStreams.clear();
+}
+
+/** Sends the messages of one turn of the event loop in one packet, as each costs a system call. */
+function corkUntilNextTurn(stream: Writable): void {
+  if (corkedStreams.size === 0) setImmediate(uncorkStreams);
+  if (!corkedStreams.has(stream)) stream.cork();
+  corkedStreams.add(stream);
 }
 
 export function broadcastMessage(connections: Iterable<Connection>, message: ServerMessage): void {
-  const payload = JSON.stringify(message);
-  for (const { socket } of connections) {
+  const payload = Buffer.from(JSON.stringify(message));
+  for (const { socket, stream } of connections) {
+    corkUntilNextTurn(stream);
     if (socket.bufferedAmount > MAXIMUM_BUFFERED_BYTES) socket.terminate();
-    else socket.send(payload);
+    else socket.send(payload, { binary: false });
   }
 }
 

@@ -15,16 +15,13 @@ export type ServerEvent =
   /** `events` may stop short of `lastSequence`; the receiver then reads the rest. */
   | { type: 'auctionChanged'; auctionId: string; lastSequence: number; events: AuctionEvent[] };
 
-/** The statement that publishes `event`, for a caller that prefixes it with its own writes. */
-export function buildPublishStatement(event: ServerEvent) {
-  return sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`;
-}
-
 export async function publishEvent(
   transaction: Pick<Transaction, 'database'>,
   event: ServerEvent,
 ): Promise<void> {
-  await buildPublishStatement(event).execute(transaction.database);
+  await sql`select pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.execute(
+    transaction.database,
+  );
 }
 
 /**

@@ -21,7 +21,7 @@ export async function registerSocket(app: App, context: Context): Promise<void> 
 
   await app.register(websocket, { options: { maxPayload: MAXIMUM_CLIENT_MESSAGE_BYTES } });
   // The token arrives in the first message, because a URL would put it in the proxies' logs.
-  app.get('/socket', { websocket: true, config: { access: 'public' } }, (socket) =>
-    serveSocket(context, hub, socket),
+  app.get('/socket', { websocket: true, config: { access: 'public' } }, (socket, request) =>
+    serveSocket(context, hub, { socket, stream: request.socket }),
   );
 }

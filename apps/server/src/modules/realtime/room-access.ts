@@ -1,11 +1,8 @@
-import { sql } from 'kysely';
-
 import type { Context } from '../../context.ts';
-import { buildMemberCondition, findVisibleAuction } from '../auctions/get-auction.ts';
-import { buildVisitTable, type RoomVisit } from '../auctions/presence.ts';
+import { findVisibleAuction } from '../auctions/get-auction.ts';
 import { broadcastMessage, type Connection } from './connection.ts';
-import { replayEvents } from './room-delivery.ts';
-import { convertToVisit, type Room, type RoomRegistry } from './room-registry.ts';
+import { replayMissedEvents } from './room-delivery.ts';
+import type { Room, RoomRegistry, Subscription } from './room-registry.ts';
 
 const MAXIMUM_ROOMS_PER_CONNECTION = 10;
 
@@ -13,6 +10,18 @@ const MAXIMUM_ROOMS_PER_CONNECTION = 10;
 function countLocalMembers({ subscriptions }: Room): number {
   const members = [...subscriptions].filter(({ isMember }) => isMember);
   return new Set(members.map(({ connection }) => connection.userId)).size;
+}
+
+/** Returns the auction if the subscriber may still read it, and otherwise ends the subscription. */
+async function recheckAccess(context: Context, rooms: RoomRegistry, subscription: Subscription) {
+  const { connection, room } = subscription;
+  const { auctionId } = room.status;
+  const auction = await findVisibleAuction(context, connection, auctionId);
+  if (auction === undefined) {
+    rooms.removeSubscription(subscription);
+    broadcastMessage([connection], { type: 'roomRefused', auctionId });
+  }
+  return auction;
 }
 
 export async function joinRoom(
@@ -29,26 +38,20 @@ export async function joinRoom(
     return;
   }
 
-  // Subscribed before the replay, so that an event that commits during the replay is not missed.
-  const deliveredSequence = Math.min(afterSequence, auction.lastSequence);
-  const { isMember } = auction;
-  const { room } = rooms.addSubscription(auctionId, { connection, deliveredSequence, isMember });
-  await replayEvents(context, room, deliveredSequence);
+  const subscription = rooms.addSubscription(auctionId, {
+    connection,
+    deliveredSequence: Math.min(afterSequence, auction.lastSequence),
+    isMember: auction.isMember,
+  });
+  // An event, or a change of her ticket, may have committed before the subscription existed.
+  const currentAuction = await recheckAccess(context, rooms, subscription);
+  if (currentAuction === undefined) return;
+  const { room } = subscription;
+  await replayMissedEvents(context, room, currentAuction.lastSequence);
 
   room.status.presentCount = Math.max(room.status.presentCount, countLocalMembers(room));
   const serverTime = context.clock.getTime().toISOString();
   broadcastMessage([connection], { type: 'roomJoined', ...room.status, serverTime });
-  // Her ticket may have changed between the access check and the subscription.
-  await removeFormerMembers(context, rooms, [connection]);
-}
-
-async function listFormerMembers(context: Context, visits: RoomVisit[]): Promise<RoomVisit[]> {
-  const { rows } = await sql<RoomVisit>`
-    select visit.* from ${buildVisitTable(visits)}
-    join auctions on auctions.id = visit.auction_id
-    where not ${buildMemberCondition(sql.ref<string>('visit.userId'))}
-  `.execute(context.database);
-  return rows;
 }
 
 /** Ends each subscription whose subscriber no longer holds a ticket of the auction's group. */
@@ -60,16 +63,10 @@ export async function removeFormerMembers(
   const subscriptions = connections
     .filter(({ role }) => role !== 'operator')
     .flatMap(rooms.listSubscriptions);
-  if (subscriptions.length === 0) return;
   try {
-    const formerMembers = await listFormerMembers(context, subscriptions.map(convertToVisit));
-    for (const subscription of subscriptions) {
-      const { auctionId, userId } = convertToVisit(subscription);
-      if (formerMembers.some((visit) => visit.auctionId === auctionId && visit.userId === userId)) {
-        rooms.removeSubscription(subscription);
-        broadcastMessage([subscription.connection], { type: 'roomRefused', auctionId });
-      }
-    }
+    await Promise.all(
+      subscriptions.map((subscription) => recheckAccess(context, rooms, subscription)),
+    );
   } catch (error) {
     context.logger.warn(error, 'closing connections whose memberships could not be checked');
     for (const { connection } of subscriptions) connection.socket.terminate();

@@ -26,11 +26,7 @@ export function deliverEvents({ status, subscriptions }: Room, events: AuctionEv
 }
 
 /** Delivers every stored event after `afterSequence`. */
-export async function replayEvents(
-  context: Context,
-  room: Room,
-  afterSequence: number,
-): Promise<void> {
+async function replayEvents(context: Context, room: Room, afterSequence: number): Promise<void> {
   const events = await listEvents(context, room.status.auctionId, { afterSequence });
   deliverEvents(room, events);
   if (events.length === EVENT_PAGE_SIZE) {

@@ -3,7 +3,7 @@ import type { RoomStatus } from '@chit/domain';
 import type { Connection } from './connection.ts';
 
 /** One connection's subscription to one auction. */
-interface Subscription {
+export interface Subscription {
   connection: Connection;
   room: Room;
   /** The client has, or has been sent, every event up to this sequence number. */

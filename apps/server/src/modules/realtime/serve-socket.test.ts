@@ -8,7 +8,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 
 import { runInTransaction } from '../../database/transaction.ts';
 import { publishEvent } from './publish-event.ts';
-import { PING_INTERVAL_MS } from './start-heartbeats.ts';
+import { PING_INTERVAL_MS } from './start-pings.ts';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;

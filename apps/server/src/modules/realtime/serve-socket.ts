@@ -6,7 +6,7 @@ import { broadcastMessage, closeUnauthenticatedSocket, type Connection } from '.
 import { readMessages, type MessageStream } from './read-messages.ts';
 import { joinRoom } from './room-access.ts';
 import type { SocketHub } from './socket-hub.ts';
-import { startHeartbeats } from './start-heartbeats.ts';
+import { startPings } from './start-pings.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const MAXIMUM_CONNECTIONS_PER_USER = 10;
@@ -35,7 +35,8 @@ async function serveConnection(
   const unchangedMs =
     connection.role === 'operator' ? 0 : hub.recentChanges.getUnchangedMs(connection.userId);
   broadcastMessage([connection], { type: 'ready', unchangedMs });
-  const stopHeartbeats = startHeartbeats(context, hub, connection);
+  const stopHeartbeats = hub.heartbeats.startHeartbeats(connection);
+  const stopPings = startPings(connection.socket);
   try {
     for await (const message of messages) {
       if (message.type === 'joinRoom') await joinRoom(context, rooms, connection, message);
@@ -43,6 +44,7 @@ async function serveConnection(
     }
   } finally {
     stopHeartbeats();
+    stopPings();
     rooms.listSubscriptions(connection).forEach(rooms.removeSubscription);
     connections.removeConnection(connection);
   }
@@ -51,13 +53,13 @@ async function serveConnection(
 export async function serveSocket(
   context: Context,
   hub: SocketHub,
-  socket: WebSocket,
+  { socket, stream }: Pick<Connection, 'socket' | 'stream'>,
 ): Promise<void> {
   try {
     const messages = readMessages(socket);
     const token = await readAccessToken(context, socket, messages);
     if (token === null) closeUnauthenticatedSocket(socket);
-    else await serveConnection(context, hub, { ...token, socket }, messages);
+    else await serveConnection(context, hub, { socket, stream, ...token }, messages);
   } catch (error) {
     context.logger.warn(error, 'socket failed');
     socket.terminate();

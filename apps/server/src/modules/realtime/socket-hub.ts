@@ -5,6 +5,7 @@ import { closeRevokedConnections } from './close-revoked-connections.ts';
 import { createConnectionRegistry } from './connection-registry.ts';
 import { broadcastMessage } from './connection.ts';
 import { startEventListener } from './event-listener.ts';
+import { createHeartbeatSender } from './heartbeat-sender.ts';
 import { createInvalidationThrottle } from './invalidation-throttle.ts';
 import type { ServerEvent } from './publish-event.ts';
 import { createRecentChanges } from './recent-changes.ts';
@@ -22,6 +23,7 @@ export async function startSocketHub(context: Context) {
   const rooms = createRoomRegistry();
   const recentChanges = createRecentChanges();
   const sendThrottledInvalidation = createInvalidationThrottle();
+  const heartbeats = createHeartbeatSender(context, rooms, () => listener.isListening());
 
   async function routeEvent(event: ServerEvent): Promise<void> {
     switch (event.type) {
@@ -46,6 +48,7 @@ export async function startSocketHub(context: Context) {
         if (room === undefined) break;
         deliverEvents(room, event.events);
         await replayMissedEvents(context, room, event.lastSequence);
+        heartbeats.sendEarlyHeartbeats(room);
         break;
       }
     }
@@ -66,5 +69,5 @@ export async function startSocketHub(context: Context) {
     },
     onListening: recoverMissedEvents,
   });
-  return { processId, connections, rooms, recentChanges, listener };
+  return { processId, connections, rooms, recentChanges, heartbeats, listener };
 }
