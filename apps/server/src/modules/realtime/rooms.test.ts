@@ -196,3 +196,13 @@ test('records a watching member as present for the minutes', async () => {
 
   await expect.poll(readAttendanceAfterInterval, POLL_OPTIONS).toEqual([{ ticketNumber: 2 }]);
 });
+
+test('sends a heartbeat that is due soon together with an event', async () => {
+  const client = await enterRoom(watcher);
+  const heartbeat = client.waitForMessage('heartbeat');
+  server.clock.advanceTime(HEARTBEAT_INTERVAL_MS / 2);
+
+  await submitBid(bidder, auction, 40_000_00);
+
+  expect((await heartbeat).rooms).toMatchObject([{ auctionId: auction.id, lastSequence: 2 }]);
+});

@@ -1,0 +1,117 @@
+import { createLiveAuction, readRoom, submitBid } from '@chit/test/factories/auctions.ts';
+import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
+import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { describe, expect, test } from 'vitest';
+
+import { runInTransaction } from '../../database/transaction.ts';
+import { appendEvents, AuctionChangedError } from '../auctions/event-log.ts';
+import { lockMembership } from '../memberships/get-membership.ts';
+import { prepareTicketChange } from '../memberships/prepare-ticket-change.ts';
+import { placeBid } from './place-bid.ts';
+
+const server = await setUpTestServer();
+
+async function createRoom() {
+  const group = await createRunningGroup(server, { vacantCount: 3 });
+  const [bidder, rival] = group.members;
+  return { auction: await createLiveAuction(server, group), bidder, rival };
+}
+
+/** Calls the command directly, so that concurrent calls always fall into one batch. */
+function placeBidDirectly(
+  { auction, bidder },
+  discountPaise,
+  idempotencyKey = crypto.randomUUID(),
+) {
+  const { membershipId } = bidder;
+  return placeBid(server.context, bidder, auction.id, {
+    membershipId,
+    discountPaise,
+    idempotencyKey,
+  });
+}
+
+/** Writes a bid that was checked against `auction` as it was when the room opened. */
+function writeCheckedBid({ auction, bidder: { membershipId, userId } }) {
+  const bid = { membershipId, userId, ticketNumber: 1, discountPaise: 40_000_00 };
+  return appendEvents(server.context, auction, [
+    { type: 'bid', ...bid, idempotencyKey: crypto.randomUUID() },
+  ]);
+}
+
+describe('a bid that was checked without the lock', () => {
+  test('is written when nothing has changed', async () => {
+    const room = await createRoom();
+
+    await writeCheckedBid(room);
+
+    expect((await readRoom(room.bidder, room.auction)).topDiscountPaise).toBe(40_000_00);
+  });
+
+  test('is not written after another bid', async () => {
+    const room = await createRoom();
+    await submitBid(room.rival, room.auction, 50_000_00);
+
+    await expect(writeCheckedBid(room)).rejects.toThrow(AuctionChangedError);
+  });
+
+  test('is not written after a change of its ticket', async () => {
+    const room = await createRoom();
+    await runInTransaction(server.context, async (transaction) => {
+      const { membership } = await lockMembership(
+        transaction,
+        room.bidder,
+        room.bidder.membershipId,
+      );
+      await prepareTicketChange(transaction, membership);
+    });
+
+    await expect(writeCheckedBid(room)).rejects.toThrow(AuctionChangedError);
+  });
+});
+
+describe('bids in one batch', () => {
+  test('each reach their own room', async () => {
+    const rooms = [await createRoom(), await createRoom()];
+
+    await Promise.all([
+      placeBidDirectly(rooms[0], 40_000_00),
+      placeBidDirectly(rooms[1], 50_000_00),
+    ]);
+
+    const auctions = await Promise.all(
+      rooms.map(({ bidder, auction }) => readRoom(bidder, auction)),
+    );
+    expect(auctions).toMatchObject([
+      { topDiscountPaise: 40_000_00 },
+      { topDiscountPaise: 50_000_00 },
+    ]);
+  });
+
+  test('are accepted in their order of arrival within a room', async () => {
+    const room = await createRoom();
+
+    const results = await Promise.all([
+      placeBidDirectly(room, 40_000_00),
+      placeBidDirectly({ ...room, bidder: room.rival }, 50_000_00),
+    ]);
+
+    expect(results).toEqual([{ sequence: 2 }, { sequence: 3 }]);
+  });
+
+  test('are accepted although another bidder reuses her idempotency key', async () => {
+    const rooms = [await createRoom(), await createRoom()];
+    const idempotencyKey = crypto.randomUUID();
+    await placeBidDirectly(rooms[0], 40_000_00, idempotencyKey);
+
+    const results = await Promise.allSettled([
+      placeBidDirectly(rooms[0], 50_000_00, idempotencyKey),
+      placeBidDirectly(rooms[1], 40_000_00),
+    ]);
+
+    expect(results).toMatchObject([
+      { reason: { code: 'IDEMPOTENCY_KEY_REUSED' } },
+      { value: { sequence: 2 } },
+    ]);
+  });
+});
