@@ -28,7 +28,7 @@ const CERTIFICATES = [
   { type: 'CC', title: 'Commencement certificate' },
 ] as const;
 
-function generateBankReference(): string {
+export function generateBankReference(): string {
   return String(randomInt(700_000_000_000, 800_000_000_000));
 }
 

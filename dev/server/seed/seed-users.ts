@@ -14,6 +14,7 @@ const GIVEN_NAMES = [
   'Arun', 'Meena', 'Farhan', 'Kavitha', 'Joseph', 'Divya', 'Suresh', 'Anitha', 'Prakash',
 ];
 const FAMILY_NAMES = ['Kumar', 'Nair', 'Reddy', 'Pillai', 'Shetty', 'Krishnan'];
+const APPLICANT_COUNT = 3;
 
 interface Person {
   phone: string;
@@ -21,9 +22,12 @@ interface Person {
   email?: string;
 }
 
-export const SIMULATED_PEOPLE: Person[] = FAMILY_NAMES.flatMap((familyName) =>
+const SIMULATED_PEOPLE: Person[] = FAMILY_NAMES.flatMap((familyName) =>
   GIVEN_NAMES.map((givenName) => `${givenName} ${familyName}`),
 ).map((name, index) => ({ name, phone: `${SIMULATED_PHONE_PREFIX}${100 + index}` }));
+
+export const APPLICANTS = SIMULATED_PEOPLE.slice(0, APPLICANT_COUNT);
+export const MEMBERS = SIMULATED_PEOPLE.slice(APPLICANT_COUNT);
 
 export async function registerUser(context: Context, { phone, ...profile }: Person) {
   const user: Caller = { userId: await findOrCreateUser(context, { phone }), role: 'subscriber' };

@@ -7,7 +7,7 @@ import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
 
 import { runSimulationStep } from '../simulator/simulate-members.ts';
-import { DEMO_SUBSCRIBER } from './demo-users.ts';
+import { DEMO_OPERATOR, DEMO_SUBSCRIBER } from './demo-users.ts';
 import { seedDatabase } from './seed.ts';
 
 const server = await setUpTestServer();
@@ -39,6 +39,22 @@ test('gives the demo subscriber an NPS, an SB and a PS ticket', async () => {
     .execute();
 
   expect(new Set(tickets.map(({ status }) => status))).toEqual(new Set(['NPS', 'SB', 'PS']));
+});
+
+test('leaves bank credits and a service request for the demo operator', async () => {
+  const operator = await findUserByPhone(server.context, DEMO_OPERATOR.phone);
+  const session = await createSession(server.context, { userId: operator.id, role: operator.role });
+
+  const { data } = await createApiClient(server.app, () => session.accessToken).get(
+    '/operator/home',
+  );
+
+  expect(data.queues).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ type: 'BankCredits', count: 2 }),
+      expect.objectContaining({ type: 'ServiceRequests', count: 1 }),
+    ]),
+  );
 });
 
 test('lets her bid against simulated members, also after 90 days without a server', async () => {

@@ -5,9 +5,6 @@ import { createBranch } from '@chit/server/modules/branches/commands.ts';
 import { saveCompanySettings } from '@chit/server/modules/company/save-company-settings.ts';
 import { addOperator } from '@chit/server/modules/operators/commands.ts';
 import { grantOperatorRole } from '@chit/server/modules/operators/roles.ts';
-import { getInstalmentQuote } from '@chit/server/modules/payments/instalment-quote.ts';
-import { reportPaymentAttempt } from '@chit/server/modules/payments/report-payment.ts';
-import { startPayment } from '@chit/server/modules/payments/start-payment.ts';
 import { createPlan } from '@chit/server/modules/plans/commands.ts';
 import type { Caller } from '@chit/server/security/caller.ts';
 
@@ -21,17 +18,12 @@ import {
 } from './demo-catalogue.ts';
 import { DEMO_OPERATOR, DEMO_SUBSCRIBER } from './demo-users.ts';
 import { prepareGroup } from './seed-group.ts';
-import {
-  registerApplicant,
-  registerSubscriber,
-  registerUser,
-  SIMULATED_PEOPLE,
-} from './seed-users.ts';
+import { seedQueues } from './seed-queues.ts';
+import { MEMBERS, registerSubscriber, registerUser } from './seed-users.ts';
 import type { Seeder, SeedStep } from './seeder.ts';
 import { uploadSpecimenPdf } from './specimens.ts';
 
 const HISTORY_MONTH_COUNT = 12;
-const APPLICANT_COUNT = 3;
 const UNREAD_ALERT_DAY_COUNT = 9;
 const SECOND_OPERATOR = { phone: '+919000000003', name: 'Revathi Menon' };
 
@@ -60,7 +52,7 @@ async function seedSubscribers(context: Context, operator: Caller) {
     email: 'lakshmi@example.com',
   });
   const members: Caller[] = [];
-  for (const person of SIMULATED_PEOPLE.slice(APPLICANT_COUNT)) {
+  for (const person of MEMBERS) {
     members.push(await registerSubscriber(context, operator, person));
   }
   return { demoSubscriber, members, defaulterIds: members.slice(3, 5).map(({ userId }) => userId) };
@@ -89,25 +81,6 @@ async function preparePlan(seeder: Seeder, { groups, ...plan }: DemoPlan): Promi
     steps.push(...(await prepareGroup(seeder, group, { planId, branchId })));
   }
   return steps;
-}
-
-/** Leaves KYC submissions, bank accounts and a payment in the operator's queues. */
-async function seedQueues({ context, demoSubscriber }: Seeder): Promise<void> {
-  for (const person of SIMULATED_PEOPLE.slice(0, APPLICANT_COUNT)) {
-    await registerApplicant(context, person);
-  }
-  const ticket = await context.database
-    .selectFrom('memberships')
-    .select('id')
-    .where('userId', '=', demoSubscriber.userId)
-    .where('status', '=', 'SB')
-    .executeTakeFirstOrThrow();
-  const { payablePaise } = await getInstalmentQuote(context, demoSubscriber, ticket.id);
-  const payment = await startPayment(context, demoSubscriber, ticket.id, {
-    method: 'Upi',
-    amountPaise: payablePaise,
-  });
-  await reportPaymentAttempt(context, demoSubscriber, payment.id, 'Upi');
 }
 
 /** The history's push messages and emails would otherwise all be sent at start-up. */
