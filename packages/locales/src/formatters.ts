@@ -2,6 +2,7 @@ import { formatRupees, formatTicketNumber, type Language } from '@chit/domain';
 
 import { DATE_STYLES, formatDate } from './format-date.ts';
 import { formatLakhs, formatPercent } from './format-number.ts';
+import { translateReason } from './translate-reason.ts';
 
 type Formatter = (value: never, language: Language) => string;
 
@@ -16,5 +17,6 @@ export const FORMATTERS: Record<string, Formatter> = {
   lakhs: formatLakhs,
   percent: formatPercent,
   ticket: formatTicketNumber,
+  presetReason: translateReason,
   ...Object.fromEntries(DATE_FORMATTERS),
 };

@@ -9,3 +9,4 @@ export { describeLedgerEntry } from './describe-ledger-entry.ts';
 export * from './describe-payment.ts';
 export * from './describe-payout.ts';
 export * from './describe-work-queue.ts';
+export { translateReason } from './translate-reason.ts';

@@ -25,7 +25,10 @@ export function CancelGroupSheet({ group, onClose }: { group: Group; onClose: ()
           : undefined
       }
       message={t('groups.cancellation.effect')}
-      reasons={[t('groups.cancellation.tooFewSubscribers'), t('groups.cancellation.notPermitted')]}
+      reasons={[
+        t('groups.cancellation.reasons.tooFewSubscribers'),
+        t('groups.cancellation.reasons.notPermitted'),
+      ]}
       confirmLabel={t('groups.cancellation.action')}
       cancelLabel={t('ui.actions.back')}
       busy={cancelGroup.isPending}

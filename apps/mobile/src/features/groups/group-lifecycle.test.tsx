@@ -92,7 +92,9 @@ test('cancels an Open group with a reason', async () => {
   await renderAsOperator(server, `/operator/groups/${group.id}`);
 
   await fireEvent.press(await screen.findByText(t('groups.cancellation.action')));
-  await fireEvent.press(await screen.findByText(t('groups.cancellation.tooFewSubscribers')));
+  await fireEvent.press(
+    await screen.findByText(t('groups.cancellation.reasons.tooFewSubscribers')),
+  );
   await fireEvent.press(screen.getByTestId('confirm-sheet-button'));
 
   expect(await screen.findByText(t('ui.groupStatus.Cancelled'))).toBeOnTheScreen();

@@ -1,28 +1,24 @@
+import { translateReason } from '@chit/locales';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, ReasonSheet } from '../../ui';
-import { translateReason } from '../subscribers/translate-reason';
-import { useRejectPayment, useReversePayment } from './queries';
+import { type OperatorPayment, useRejectPayment, useReversePayment } from './queries';
 import { useActionSheet, type ActionSheetProps } from './use-action-sheet';
 
-const REJECTION_KEYS = [
-  'operatorPayments.reject.notInStatement',
-  'operatorPayments.reject.wrongReference',
-  'operatorPayments.reject.duplicate',
-] as const;
-const REVERSAL_KEYS = [
-  'operatorPayments.reverse.chequeBounced',
-  'operatorPayments.reverse.wrongConfirmation',
-  'operatorPayments.reverse.wrongAmount',
-] as const;
+const REJECTION_REASONS = ['notInStatement', 'wrongReference', 'duplicate'] as const;
+const REVERSAL_REASONS = ['chequeBounced', 'wrongConfirmation', 'wrongAmount'] as const;
+
+function translateForPayer(reason: string, { language }: OperatorPayment): string {
+  return language === null ? reason : translateReason(reason, language);
+}
 
 export function RejectPaymentSheet(props: ActionSheetProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const reject = useRejectPayment();
   const { path, sheetProps, onSuccess } = useActionSheet(props, reject, 'reject');
 
   function rejectPayment(text: string) {
-    const reason = translateReason(i18n, text, REJECTION_KEYS, props.payment.language);
+    const reason = translateForPayer(text, props.payment);
     reject.mutate({ path, body: { reason } }, { onSuccess });
   }
 
@@ -30,23 +26,23 @@ export function RejectPaymentSheet(props: ActionSheetProps) {
     <ReasonSheet
       {...sheetProps}
       message={t('operatorPayments.reject.effect', { amountPaise: props.payment.amountPaise })}
-      reasons={REJECTION_KEYS.map((key) => t(key))}
+      reasons={REJECTION_REASONS.map((key) => t(`operatorPayments.reject.reasons.${key}`))}
       onConfirm={rejectPayment}
     />
   );
 }
 
 export function ReversePaymentSheet(props: ActionSheetProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { amountPaise, method, isJoining, isRefundable } = props.payment;
   const reverse = useReversePayment();
   const { path, sheetProps, onSuccess } = useActionSheet(props, reverse, 'reverse');
-  const reasonKeys = REVERSAL_KEYS.filter(
-    (key) => key !== 'operatorPayments.reverse.chequeBounced' || method === 'Cheque',
+  const reasonKeys = REVERSAL_REASONS.filter(
+    (key) => key !== 'chequeBounced' || method === 'Cheque',
   );
 
   function reversePayment(text: string) {
-    const reason = translateReason(i18n, text, REVERSAL_KEYS, props.payment.language);
+    const reason = translateForPayer(text, props.payment);
     reverse.mutate({ path, body: { reason } }, { onSuccess });
   }
 
@@ -54,7 +50,7 @@ export function ReversePaymentSheet(props: ActionSheetProps) {
     <ReasonSheet
       {...sheetProps}
       message={t('operatorPayments.reverse.effect', { amountPaise })}
-      reasons={reasonKeys.map((key) => t(key))}
+      reasons={reasonKeys.map((key) => t(`operatorPayments.reverse.reasons.${key}`))}
       onConfirm={reversePayment}
     >
       {isJoining && !isRefundable && (

@@ -20,7 +20,7 @@ async function getOutstandingPaise({ api, membershipId }) {
 test('reverses a payment with a reason, and its instalment reopens', async () => {
   const { server, member, user } = await setUpDues();
   const payment = await confirmAsOperator(server, await createPendingPayment(server, member));
-  const reason = t('operatorPayments.reverse.wrongConfirmation');
+  const reason = t('operatorPayments.reverse.reasons.wrongConfirmation');
   await renderApp({ server, user, path: `/operator/payments/${payment.id}` });
 
   await fireEvent.press(await screen.findByText(t('operatorPayments.reverse.action')));

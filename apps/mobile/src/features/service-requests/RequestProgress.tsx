@@ -1,5 +1,5 @@
 import { formatPhoneNumber } from '@chit/domain';
-import { formatDate } from '@chit/locales';
+import { formatDate, translateReason } from '@chit/locales';
 import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../session';
@@ -52,7 +52,10 @@ function useSteps({ request, isRecipient }: RequestProgressProps): TimelineStep[
   } else {
     steps.push({
       title: t(`serviceRequests.outcomes.${rejectionCause ?? request.type}`),
-      subtitle: request.rejectionReason ?? formatInstant(closedAt),
+      subtitle:
+        request.rejectionReason === null
+          ? formatInstant(closedAt)
+          : translateReason(request.rejectionReason, language),
       state: rejectionCause === null ? 'done' : 'failed',
     });
   }

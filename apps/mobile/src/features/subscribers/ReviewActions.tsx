@@ -1,3 +1,4 @@
+import { translateReason } from '@chit/locales';
 import { useMutation } from '@tanstack/react-query';
 import type { ParseKeys } from 'i18next';
 import { useState } from 'react';
@@ -15,7 +16,6 @@ import {
   ReasonSheet,
   useToast,
 } from '../../ui';
-import { translateReason } from './translate-reason';
 
 interface Decision {
   title: string;
@@ -37,7 +37,7 @@ interface ReviewActionsProps {
 
 /** Approve and Reject, with their sheets. Key it by the item's id, so a replaced item closes them. */
 export function ReviewActions({ owner, approval, rejection, staysOnScreen }: ReviewActionsProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const toast = useToast();
   const isOnline = useIsOnline();
   const operator = useCurrentUser();
@@ -63,7 +63,7 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
   }
 
   function rejectItem(reason: string) {
-    const sentReason = translateReason(i18n, reason, rejection.reasonKeys, owner.language);
+    const sentReason = translateReason(reason, owner.language);
     review.mutate({ ...rejection, sendDecision: () => rejection.sendDecision(sentReason) });
   }
 

@@ -77,14 +77,14 @@ export const bankAccounts = {
     },
     bankAccountRejected: {
       title: 'Please correct your bank account',
-      body: 'The account ending in {{accountNumberLastFour}} was not accepted: {{reason}}',
+      body: 'The account ending in {{accountNumberLastFour}} was not accepted: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     bankAccountEntered: 'Entered the bank account ending in {{accountNumberLastFour}}',
     bankAccountVerified: 'Verified the bank account ending in {{accountNumberLastFour}}',
     bankAccountRejected:
-      'Rejected the bank account ending in {{accountNumberLastFour}}: {{reason}}',
+      'Rejected the bank account ending in {{accountNumberLastFour}}: {{reason, presetReason}}',
     accountNumberViewed:
       'Viewed the full number of the account ending in {{accountNumberLastFour}}',
   },

@@ -92,8 +92,10 @@ export const groups = {
     effect:
       'Every payment must be refunded in full. Subscribers see your reason. This cannot be undone.',
     refund: 'To refund',
-    tooFewSubscribers: 'Too few subscribers joined',
-    notPermitted: 'The Registrar did not permit it to start',
+    reasons: {
+      tooFewSubscribers: 'Too few subscribers joined',
+      notPermitted: 'The Registrar did not permit it to start',
+    },
     done: 'The group is cancelled',
   },
   certificates: {
@@ -171,7 +173,7 @@ export const groups = {
     },
     groupCancelled: {
       title: '{{planName}} will not start',
-      body: 'Group {{groupCode}} is cancelled. All that you paid will be refunded. Reason: {{reason}}',
+      body: 'Group {{groupCode}} is cancelled. All that you paid will be refunded. Reason: {{reason, presetReason}}',
     },
   },
   auditMessages: {
@@ -180,7 +182,7 @@ export const groups = {
     groupOpened: 'Opened group {{groupCode}} for joining',
     groupStarted: 'Started group {{groupCode}}',
     groupClosed: 'Closed group {{groupCode}}',
-    groupCancelled: 'Cancelled group {{groupCode}}: {{reason}}',
+    groupCancelled: 'Cancelled group {{groupCode}}: {{reason, presetReason}}',
     groupCertificateIssued: 'Uploaded the {{certificateType}} of {{groupCode}}',
     membershipCertificateIssued:
       'Uploaded the {{certificateType}} of {{groupCode}}, ticket {{ticketNumber}}',

@@ -115,11 +115,11 @@ export const kyc = {
   },
   alertMessages: {
     kycApproved: { title: 'KYC verified', body: 'The branch has checked and accepted your KYC.' },
-    kycRejected: { title: 'Please send your KYC again', body: 'Reason: {{reason}}' },
+    kycRejected: { title: 'Please send your KYC again', body: 'Reason: {{reason, presetReason}}' },
   },
   auditMessages: {
     kycImageViewed: 'Viewed a KYC photo',
     kycApproved: 'Approved KYC',
-    kycRejected: 'Rejected KYC: {{reason}}',
+    kycRejected: 'Rejected KYC: {{reason, presetReason}}',
   },
 };

@@ -154,7 +154,7 @@ export const operatorAuctions = {
     },
     auctionRescheduled: {
       title: '{{groupCode}} auction has a new date',
-      body: 'It is now on {{startsAt, dateTime}}. Any bids made still stand. Reason: {{reason}}',
+      body: 'It is now on {{startsAt, dateTime}}. Any bids made still stand. Reason: {{reason, presetReason}}',
     },
     auctionInterrupted: {
       title: '{{groupCode}} auction has a new date',
@@ -175,6 +175,6 @@ export const operatorAuctions = {
     auctionCalendarScheduled:
       'Scheduled {{auctionCount}} auctions of {{groupCode}}, from month {{monthNumber}} on {{startsAt, dateTime}}',
     auctionRescheduled:
-      'Moved the auction of {{groupCode}}, month {{monthNumber}}, to {{startsAt, dateTime}}: {{reason}}',
+      'Moved the auction of {{groupCode}}, month {{monthNumber}}, to {{startsAt, dateTime}}: {{reason, presetReason}}',
   },
 };

@@ -26,7 +26,7 @@ export const operatorPayments = {
     stillConfirmable: 'You can still confirm it if you find the money.',
     Expired: 'Not confirmed in time',
     Cancelled: 'Cancelled',
-    Rejected: 'Rejected: {{reason}}',
+    Rejected: 'Rejected: {{reason, presetReason}}',
   },
   form: {
     amount: 'Amount received',
@@ -48,9 +48,11 @@ export const operatorPayments = {
     action: 'Reject payment',
     effect:
       'The payment of {{amountPaise, rupees}} fails, and any ticket held for it is released. The subscriber sees your reason.',
-    notInStatement: 'Not in the bank statement',
-    wrongReference: 'The UTR belongs to another payment',
-    duplicate: 'Entered twice',
+    reasons: {
+      notInStatement: 'Not in the bank statement',
+      wrongReference: 'The UTR belongs to another payment',
+      duplicate: 'Entered twice',
+    },
     done: 'Payment rejected',
   },
   reverse: {
@@ -59,9 +61,11 @@ export const operatorPayments = {
     effect:
       '{{amountPaise, rupees}} is taken back in the ledger, and any instalment that it paid reopens. This cannot be undone.',
     joiningEffect: 'The subscriber keeps the ticket, and owes this amount again.',
-    chequeBounced: 'Cheque bounced',
-    wrongConfirmation: 'Confirmed by mistake',
-    wrongAmount: 'Wrong amount entered',
+    reasons: {
+      chequeBounced: 'Cheque bounced',
+      wrongConfirmation: 'Confirmed by mistake',
+      wrongAmount: 'Wrong amount entered',
+    },
     done: 'Payment reversed',
   },
   counter: {
@@ -92,7 +96,9 @@ export const operatorPayments = {
   auditMessages: {
     paymentConfirmed: 'Confirmed payment {{reference}} of {{amountPaise, rupees}}',
     paymentRecorded: 'Recorded payment {{reference}} of {{amountPaise, rupees}} at the counter',
-    paymentRejected: 'Rejected payment {{reference}} of {{amountPaise, rupees}}: {{reason}}',
-    paymentReversed: 'Reversed payment {{reference}} of {{amountPaise, rupees}}: {{reason}}',
+    paymentRejected:
+      'Rejected payment {{reference}} of {{amountPaise, rupees}}: {{reason, presetReason}}',
+    paymentReversed:
+      'Reversed payment {{reference}} of {{amountPaise, rupees}}: {{reason, presetReason}}',
   },
 };

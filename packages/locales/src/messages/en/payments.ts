@@ -121,7 +121,7 @@ export const payments = {
     Expired: 'The branch did not find this payment in time.',
     Cancelled: 'This payment was cancelled.',
     Rejected: 'The branch could not confirm this payment.',
-    reason: 'Reason: {{reason}}',
+    reason: 'Reason: {{reason, presetReason}}',
     referenceLabel: 'Did the money leave your account?',
     payAgain: 'Pay again',
     joinAgain: 'Join again',
@@ -160,7 +160,7 @@ export const payments = {
     reversedTitle: 'Payment receipt: REVERSED',
     reversedAmount: 'Amount reversed',
     reversed:
-      'Reversed on {{reversedAt, date}}. This is no longer proof of payment. Reason: {{reason}}',
+      'Reversed on {{reversedAt, date}}. This is no longer proof of payment. Reason: {{reason, presetReason}}',
     refundable: 'Not applied to a ticket. Refundable in full.',
     footer: 'This receipt is made by computer and needs no signature.',
   },
@@ -211,11 +211,11 @@ export const payments = {
     },
     paymentRejected: {
       title: 'Payment not received',
-      body: 'The branch could not confirm {{amountPaise, rupees}} for {{planName}}. Reason: {{reason}}',
+      body: 'The branch could not confirm {{amountPaise, rupees}} for {{planName}}. Reason: {{reason, presetReason}}',
     },
     paymentReversed: {
       title: 'Payment reversed',
-      body: 'The branch reversed {{amountPaise, rupees}} for {{planName}}. Reason: {{reason}}',
+      body: 'The branch reversed {{amountPaise, rupees}} for {{planName}}. Reason: {{reason, presetReason}}',
     },
     instalmentReopened: {
       title: 'An earlier payment was reversed',

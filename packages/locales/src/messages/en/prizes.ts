@@ -31,7 +31,7 @@ export const prizes = {
     accepted: 'Surety accepted',
     acceptedOn: 'Sent {{submittedAt, shortDate}} · accepted {{reviewedAt, date}}',
     rejected: 'Surety not accepted',
-    rejectedOn: 'Rejected {{reviewedAt, date}}: {{rejectionReason}}',
+    rejectedOn: 'Rejected {{reviewedAt, date}}: {{rejectionReason, presetReason}}',
     notNeeded: 'No surety is due',
     payment: 'Payment to the bank account',
     paymentTo: 'Payment to {{account}}',
@@ -150,7 +150,7 @@ export const prizes = {
     },
     suretyRejected: {
       title: 'Please give surety again',
-      body: 'Your surety for {{groupCode}} was not accepted: {{reason}}',
+      body: 'Your surety for {{groupCode}} was not accepted: {{reason, presetReason}}',
     },
     prizePaid: {
       title: 'Your {{groupCode}} prize is paid',
@@ -164,7 +164,8 @@ export const prizes = {
   auditMessages: {
     suretyEntered: 'Entered surety for ticket {{ticketNumber, ticket}}',
     suretyAccepted: 'Accepted the surety of ticket {{ticketNumber, ticket}}',
-    suretyRejected: 'Rejected the surety of ticket {{ticketNumber, ticket}}: {{reason}}',
+    suretyRejected:
+      'Rejected the surety of ticket {{ticketNumber, ticket}}: {{reason, presetReason}}',
     prizePaid: 'Paid {{transferPaise, rupees}} as the prize of ticket {{ticketNumber, ticket}}',
     prizeSetOff:
       'Applied the prize of ticket {{ticketNumber, ticket}}, {{setOffPaise, rupees}}, to its dues',

@@ -160,12 +160,12 @@ export const serviceRequests = {
     },
     serviceRequestRejected: {
       title: 'Your request was rejected',
-      body: 'Reason: {{reason}}',
+      body: 'Reason: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     serviceRequestReviewStarted: 'Started reviewing a service request',
-    serviceRequestRejected: 'Rejected a service request: {{reason}}',
+    serviceRequestRejected: 'Rejected a service request: {{reason, presetReason}}',
     ticketTransferred: 'Transferred {{groupCode}} ticket {{ticketNumber}} to {{recipientName}}',
     pledgeReleased: 'Released the pledge on {{groupCode}} ticket {{ticketNumber}}',
     numberChangeRequested: 'Started a lost-SIM change to the number ending in {{phoneLastFour}}',

@@ -29,7 +29,7 @@ export const settlements = {
       advanceBid: 'Advance bid',
       timerReset: 'Timer reset',
       interrupted: 'Moved to {{startsAt, dateTime}} after a service outage',
-      rescheduled: 'Moved to {{startsAt, dateTime}}: {{reason}}',
+      rescheduled: 'Moved to {{startsAt, dateTime}}: {{reason, presetReason}}',
       suspended: 'Held over for a new date',
       tied: 'Tie at the cap',
       closed: 'Result declared',

@@ -75,13 +75,14 @@ export const bankAccounts = {
     },
     bankAccountRejected: {
       title: 'कृपया बैंक खाता सुधारें',
-      body: '{{accountNumberLastFour}} वाला खाता मंज़ूर नहीं हुआ: {{reason}}',
+      body: '{{accountNumberLastFour}} वाला खाता मंज़ूर नहीं हुआ: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     bankAccountEntered: '{{accountNumberLastFour}} वाला बैंक खाता दर्ज किया',
     bankAccountVerified: '{{accountNumberLastFour}} वाला बैंक खाता सत्यापित किया',
-    bankAccountRejected: '{{accountNumberLastFour}} वाला बैंक खाता नामंज़ूर किया: {{reason}}',
+    bankAccountRejected:
+      '{{accountNumberLastFour}} वाला बैंक खाता नामंज़ूर किया: {{reason, presetReason}}',
     accountNumberViewed: '{{accountNumberLastFour}} वाले खाते का पूरा नंबर देखा',
   },
 };

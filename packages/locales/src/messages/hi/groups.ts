@@ -87,8 +87,10 @@ export const groups = {
     question: '{{groupCode}} रद्द करें?',
     effect: 'हर भुगतान पूरा लौटाना होगा। सदस्यों को आपका कारण दिखेगा। इसे पलटा नहीं जा सकता।',
     refund: 'लौटाना है',
-    tooFewSubscribers: 'पर्याप्त सदस्य नहीं जुड़े',
-    notPermitted: 'रजिस्ट्रार ने शुरू करने की अनुमति नहीं दी',
+    reasons: {
+      tooFewSubscribers: 'पर्याप्त सदस्य नहीं जुड़े',
+      notPermitted: 'रजिस्ट्रार ने शुरू करने की अनुमति नहीं दी',
+    },
     done: 'ग्रुप रद्द हो गया',
   },
   certificates: {
@@ -166,7 +168,7 @@ export const groups = {
     },
     groupCancelled: {
       title: '{{planName}} शुरू नहीं होगी',
-      body: 'ग्रुप {{groupCode}} रद्द हो गया है। आपका पूरा पैसा लौटाया जाएगा। कारण: {{reason}}',
+      body: 'ग्रुप {{groupCode}} रद्द हो गया है। आपका पूरा पैसा लौटाया जाएगा। कारण: {{reason, presetReason}}',
     },
   },
   auditMessages: {
@@ -175,7 +177,7 @@ export const groups = {
     groupOpened: 'ग्रुप {{groupCode}} जुड़ने के लिए खोला',
     groupStarted: 'ग्रुप {{groupCode}} शुरू किया',
     groupClosed: 'ग्रुप {{groupCode}} बंद किया',
-    groupCancelled: 'ग्रुप {{groupCode}} रद्द किया: {{reason}}',
+    groupCancelled: 'ग्रुप {{groupCode}} रद्द किया: {{reason, presetReason}}',
     groupCertificateIssued: '{{groupCode}} का {{certificateType}} अपलोड किया',
     membershipCertificateIssued:
       '{{groupCode}}, टिकट {{ticketNumber}} का {{certificateType}} अपलोड किया',

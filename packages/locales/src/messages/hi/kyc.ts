@@ -118,12 +118,12 @@ export const kyc = {
     },
     kycRejected: {
       title: 'कृपया KYC फिर से भेजें',
-      body: 'कारण: {{reason}}',
+      body: 'कारण: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     kycImageViewed: 'KYC की फ़ोटो देखी',
     kycApproved: 'KYC मंज़ूर किया',
-    kycRejected: 'KYC नामंज़ूर किया: {{reason}}',
+    kycRejected: 'KYC नामंज़ूर किया: {{reason, presetReason}}',
   },
 };

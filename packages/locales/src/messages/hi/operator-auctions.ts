@@ -162,7 +162,7 @@ export const operatorAuctions = {
     },
     auctionRescheduled: {
       title: '{{groupCode}} की नीलामी की तारीख बदली',
-      body: 'अब यह {{startsAt, dateTime}} को होगी। लग चुकी बोलियाँ मान्य रहेंगी। कारण: {{reason}}',
+      body: 'अब यह {{startsAt, dateTime}} को होगी। लग चुकी बोलियाँ मान्य रहेंगी। कारण: {{reason, presetReason}}',
     },
     auctionInterrupted: {
       title: '{{groupCode}} की नीलामी की नई तारीख',
@@ -183,6 +183,6 @@ export const operatorAuctions = {
     auctionCalendarScheduled:
       '{{groupCode}} की {{auctionCount}} नीलामियाँ तय कीं, महीना {{monthNumber}} ({{startsAt, dateTime}}) से',
     auctionRescheduled:
-      '{{groupCode}}, महीना {{monthNumber}} की नीलामी का समय बदलकर {{startsAt, dateTime}} किया: {{reason}}',
+      '{{groupCode}}, महीना {{monthNumber}} की नीलामी का समय बदलकर {{startsAt, dateTime}} किया: {{reason, presetReason}}',
   },
 };

@@ -24,7 +24,7 @@ export const operatorPayments = {
     stillConfirmable: 'पैसे मिल जाएँ तो अब भी पुष्टि कर सकते हैं।',
     Expired: 'समय पर पुष्टि नहीं हुई',
     Cancelled: 'रद्द',
-    Rejected: 'नामंज़ूर: {{reason}}',
+    Rejected: 'नामंज़ूर: {{reason, presetReason}}',
   },
   form: {
     amount: 'प्राप्त राशि',
@@ -46,9 +46,11 @@ export const operatorPayments = {
     action: 'भुगतान नामंज़ूर करें',
     effect:
       '{{amountPaise, rupees}} का भुगतान असफल होगा, और उसके लिए रोका टिकट छूट जाएगा। सदस्य को आपका कारण दिखेगा।',
-    notInStatement: 'बैंक स्टेटमेंट में नहीं है',
-    wrongReference: 'UTR किसी दूसरे भुगतान का है',
-    duplicate: 'दो बार दर्ज हुआ',
+    reasons: {
+      notInStatement: 'बैंक स्टेटमेंट में नहीं है',
+      wrongReference: 'UTR किसी दूसरे भुगतान का है',
+      duplicate: 'दो बार दर्ज हुआ',
+    },
     done: 'भुगतान नामंज़ूर हुआ',
   },
   reverse: {
@@ -57,9 +59,11 @@ export const operatorPayments = {
     effect:
       'पासबुक से {{amountPaise, rupees}} वापस लिए जाएँगे, और इससे भरी किस्त फिर देय होगी। इसे बदला नहीं जा सकता।',
     joiningEffect: 'टिकट सदस्य का ही रहेगा, और यह राशि फिर देनी होगी।',
-    chequeBounced: 'चेक बाउंस हुआ',
-    wrongConfirmation: 'गलती से पुष्टि हुई',
-    wrongAmount: 'गलत राशि दर्ज हुई',
+    reasons: {
+      chequeBounced: 'चेक बाउंस हुआ',
+      wrongConfirmation: 'गलती से पुष्टि हुई',
+      wrongAmount: 'गलत राशि दर्ज हुई',
+    },
     done: 'भुगतान पलटा गया',
   },
   counter: {
@@ -90,7 +94,9 @@ export const operatorPayments = {
   auditMessages: {
     paymentConfirmed: '{{amountPaise, rupees}} के भुगतान {{reference}} की पुष्टि की',
     paymentRecorded: 'काउंटर पर {{amountPaise, rupees}} का भुगतान {{reference}} दर्ज किया',
-    paymentRejected: '{{amountPaise, rupees}} का भुगतान {{reference}} नामंज़ूर किया: {{reason}}',
-    paymentReversed: '{{amountPaise, rupees}} का भुगतान {{reference}} पलटा: {{reason}}',
+    paymentRejected:
+      '{{amountPaise, rupees}} का भुगतान {{reference}} नामंज़ूर किया: {{reason, presetReason}}',
+    paymentReversed:
+      '{{amountPaise, rupees}} का भुगतान {{reference}} पलटा: {{reason, presetReason}}',
   },
 };

@@ -117,7 +117,7 @@ export const payments = {
     Expired: 'शाखा को यह भुगतान समय पर नहीं मिला।',
     Cancelled: 'यह भुगतान रद्द किया गया।',
     Rejected: 'शाखा इस भुगतान की पुष्टि नहीं कर सकी।',
-    reason: 'कारण: {{reason}}',
+    reason: 'कारण: {{reason, presetReason}}',
     referenceLabel: 'क्या खाते से पैसे कट गए?',
     payAgain: 'फिर से भुगतान करें',
     joinAgain: 'फिर से जुड़ें',
@@ -155,7 +155,8 @@ export const payments = {
     amount: 'प्राप्त राशि',
     reversedTitle: 'भुगतान की रसीद: पलटी गई',
     reversedAmount: 'पलटी गई राशि',
-    reversed: '{{reversedAt, date}} को पलटा गया। यह अब भुगतान का प्रमाण नहीं है। कारण: {{reason}}',
+    reversed:
+      '{{reversedAt, date}} को पलटा गया। यह अब भुगतान का प्रमाण नहीं है। कारण: {{reason, presetReason}}',
     refundable: 'किसी टिकट में जमा नहीं। पूरी राशि रिफ़ंड होगी।',
     footer: 'यह रसीद कंप्यूटर से बनी है, हस्ताक्षर की ज़रूरत नहीं।',
   },
@@ -203,11 +204,11 @@ export const payments = {
     },
     paymentRejected: {
       title: 'भुगतान नहीं मिला',
-      body: 'शाखा {{planName}} के {{amountPaise, rupees}} की पुष्टि नहीं कर सकी। कारण: {{reason}}',
+      body: 'शाखा {{planName}} के {{amountPaise, rupees}} की पुष्टि नहीं कर सकी। कारण: {{reason, presetReason}}',
     },
     paymentReversed: {
       title: 'भुगतान पलटा गया',
-      body: 'शाखा ने {{planName}} के {{amountPaise, rupees}} पलट दिए। कारण: {{reason}}',
+      body: 'शाखा ने {{planName}} के {{amountPaise, rupees}} पलट दिए। कारण: {{reason, presetReason}}',
     },
     instalmentReopened: {
       title: 'एक पुराना भुगतान पलटा गया',

@@ -29,7 +29,7 @@ export const prizes = {
     accepted: 'ज़मानत मंज़ूर',
     acceptedOn: '{{submittedAt, shortDate}} को भेजी · {{reviewedAt, date}} को मंज़ूर',
     rejected: 'ज़मानत मंज़ूर नहीं हुई',
-    rejectedOn: '{{reviewedAt, date}} को नामंज़ूर: {{rejectionReason}}',
+    rejectedOn: '{{reviewedAt, date}} को नामंज़ूर: {{rejectionReason, presetReason}}',
     notNeeded: 'ज़मानत की ज़रूरत नहीं',
     payment: 'बैंक खाते में भुगतान',
     paymentTo: '{{account}} में भुगतान',
@@ -144,7 +144,7 @@ export const prizes = {
     },
     suretyRejected: {
       title: 'कृपया फिर से ज़मानत दें',
-      body: '{{groupCode}} के लिए आपकी ज़मानत मंज़ूर नहीं हुई: {{reason}}',
+      body: '{{groupCode}} के लिए आपकी ज़मानत मंज़ूर नहीं हुई: {{reason, presetReason}}',
     },
     prizePaid: {
       title: 'आपकी {{groupCode}} की इनामी राशि भेज दी गई',
@@ -158,7 +158,7 @@ export const prizes = {
   auditMessages: {
     suretyEntered: 'टिकट {{ticketNumber, ticket}} की ज़मानत दर्ज की',
     suretyAccepted: 'टिकट {{ticketNumber, ticket}} की ज़मानत मंज़ूर की',
-    suretyRejected: 'टिकट {{ticketNumber, ticket}} की ज़मानत नामंज़ूर की: {{reason}}',
+    suretyRejected: 'टिकट {{ticketNumber, ticket}} की ज़मानत नामंज़ूर की: {{reason, presetReason}}',
     prizePaid: 'टिकट {{ticketNumber, ticket}} की इनामी राशि {{transferPaise, rupees}} दी',
     prizeSetOff:
       'टिकट {{ticketNumber, ticket}} की इनामी राशि {{setOffPaise, rupees}} बकाया में जमा की',

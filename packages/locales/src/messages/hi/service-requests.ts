@@ -167,12 +167,12 @@ export const serviceRequests = {
     },
     serviceRequestRejected: {
       title: 'आपका अनुरोध नामंज़ूर हुआ',
-      body: 'कारण: {{reason}}',
+      body: 'कारण: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     serviceRequestReviewStarted: 'सेवा अनुरोध की जाँच शुरू की',
-    serviceRequestRejected: 'सेवा अनुरोध नामंज़ूर किया: {{reason}}',
+    serviceRequestRejected: 'सेवा अनुरोध नामंज़ूर किया: {{reason, presetReason}}',
     ticketTransferred: '{{groupCode}} का टिकट {{ticketNumber}} {{recipientName}} को ट्रांसफ़र किया',
     pledgeReleased: '{{groupCode}} के टिकट {{ticketNumber}} की गिरवी छोड़ी',
     numberChangeRequested: 'SIM खोने पर {{phoneLastFour}} पर खत्म होने वाले नंबर का बदलाव शुरू किया',

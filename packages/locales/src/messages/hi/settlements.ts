@@ -29,7 +29,7 @@ export const settlements = {
       advanceBid: 'अग्रिम बोली',
       timerReset: 'समय बढ़ाया गया',
       interrupted: 'सेवा ठप होने से नई तारीख: {{startsAt, dateTime}}',
-      rescheduled: 'समय बदलकर {{startsAt, dateTime}} किया गया: {{reason}}',
+      rescheduled: 'समय बदलकर {{startsAt, dateTime}} किया गया: {{reason, presetReason}}',
       suspended: 'नई तारीख के लिए रोकी गई',
       tied: 'अधिकतम सीमा पर बराबरी',
       closed: 'नतीजा घोषित',

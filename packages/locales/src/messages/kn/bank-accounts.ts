@@ -75,13 +75,14 @@ export const bankAccounts = {
     },
     bankAccountRejected: {
       title: 'ದಯವಿಟ್ಟು ಬ್ಯಾಂಕ್ ಖಾತೆ ತಿದ್ದಿ',
-      body: '{{accountNumberLastFour}}ರಲ್ಲಿ ಕೊನೆಯಾಗುವ ಖಾತೆಯನ್ನು ಒಪ್ಪಲಿಲ್ಲ: {{reason}}',
+      body: '{{accountNumberLastFour}}ರಲ್ಲಿ ಕೊನೆಯಾಗುವ ಖಾತೆಯನ್ನು ಒಪ್ಪಲಿಲ್ಲ: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     bankAccountEntered: '{{accountNumberLastFour}}ರಲ್ಲಿ ಕೊನೆಯಾಗುವ ಬ್ಯಾಂಕ್ ಖಾತೆ ನಮೂದಿಸಿದರು',
     bankAccountVerified: '{{accountNumberLastFour}}ರಲ್ಲಿ ಕೊನೆಯಾಗುವ ಬ್ಯಾಂಕ್ ಖಾತೆ ದೃಢೀಕರಿಸಿದರು',
-    bankAccountRejected: '{{accountNumberLastFour}}ರಲ್ಲಿ ಕೊನೆಯಾಗುವ ಬ್ಯಾಂಕ್ ಖಾತೆ ತಿರಸ್ಕರಿಸಿದರು: {{reason}}',
+    bankAccountRejected:
+      '{{accountNumberLastFour}}ರಲ್ಲಿ ಕೊನೆಯಾಗುವ ಬ್ಯಾಂಕ್ ಖಾತೆ ತಿರಸ್ಕರಿಸಿದರು: {{reason, presetReason}}',
     accountNumberViewed: '{{accountNumberLastFour}}ರಲ್ಲಿ ಕೊನೆಯಾಗುವ ಖಾತೆಯ ಪೂರ್ಣ ಸಂಖ್ಯೆ ನೋಡಿದರು',
   },
 };

@@ -87,8 +87,10 @@ export const groups = {
     question: '{{groupCode}} ರದ್ದುಮಾಡಬೇಕೇ?',
     effect: 'ಪ್ರತಿ ಪಾವತಿಯನ್ನು ಪೂರ್ತಿ ಮರುಪಾವತಿಸಬೇಕು. ನಿಮ್ಮ ಕಾರಣ ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ. ಇದನ್ನು ಬದಲಿಸಲಾಗದು.',
     refund: 'ಮರುಪಾವತಿಸಬೇಕು',
-    tooFewSubscribers: 'ಸಾಕಷ್ಟು ಸದಸ್ಯರು ಸೇರಲಿಲ್ಲ',
-    notPermitted: 'ಆರಂಭಿಸಲು ರಿಜಿಸ್ಟ್ರಾರ್ ಅನುಮತಿ ನೀಡಲಿಲ್ಲ',
+    reasons: {
+      tooFewSubscribers: 'ಸಾಕಷ್ಟು ಸದಸ್ಯರು ಸೇರಲಿಲ್ಲ',
+      notPermitted: 'ಆರಂಭಿಸಲು ರಿಜಿಸ್ಟ್ರಾರ್ ಅನುಮತಿ ನೀಡಲಿಲ್ಲ',
+    },
     done: 'ಗುಂಪು ರದ್ದಾಗಿದೆ',
   },
   certificates: {
@@ -166,7 +168,7 @@ export const groups = {
     },
     groupCancelled: {
       title: '{{planName}} ಆರಂಭವಾಗುವುದಿಲ್ಲ',
-      body: 'ಗುಂಪು {{groupCode}} ರದ್ದಾಗಿದೆ. ನೀವು ಪಾವತಿಸಿದ್ದೆಲ್ಲ ಮರುಪಾವತಿಯಾಗುತ್ತದೆ. ಕಾರಣ: {{reason}}',
+      body: 'ಗುಂಪು {{groupCode}} ರದ್ದಾಗಿದೆ. ನೀವು ಪಾವತಿಸಿದ್ದೆಲ್ಲ ಮರುಪಾವತಿಯಾಗುತ್ತದೆ. ಕಾರಣ: {{reason, presetReason}}',
     },
   },
   auditMessages: {
@@ -175,7 +177,7 @@ export const groups = {
     groupOpened: 'ಗುಂಪು {{groupCode}} ಸೇರ್ಪಡೆಗೆ ತೆರೆದರು',
     groupStarted: 'ಗುಂಪು {{groupCode}} ಆರಂಭಿಸಿದರು',
     groupClosed: 'ಗುಂಪು {{groupCode}} ಮುಗಿಸಿದರು',
-    groupCancelled: 'ಗುಂಪು {{groupCode}} ರದ್ದುಮಾಡಿದರು: {{reason}}',
+    groupCancelled: 'ಗುಂಪು {{groupCode}} ರದ್ದುಮಾಡಿದರು: {{reason, presetReason}}',
     groupCertificateIssued: '{{groupCode}} ಗುಂಪಿನ {{certificateType}} ಅಪ್‌ಲೋಡ್ ಮಾಡಿದರು',
     membershipCertificateIssued:
       '{{groupCode}}, ಟಿಕೆಟ್ {{ticketNumber}} ರ {{certificateType}} ಅಪ್‌ಲೋಡ್ ಮಾಡಿದರು',

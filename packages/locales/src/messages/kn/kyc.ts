@@ -118,12 +118,12 @@ export const kyc = {
     },
     kycRejected: {
       title: 'ದಯವಿಟ್ಟು KYC ಮತ್ತೆ ಕಳುಹಿಸಿ',
-      body: 'ಕಾರಣ: {{reason}}',
+      body: 'ಕಾರಣ: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     kycImageViewed: 'KYC ಫೋಟೋ ನೋಡಿದರು',
     kycApproved: 'KYC ಅನುಮೋದಿಸಿದರು',
-    kycRejected: 'KYC ತಿರಸ್ಕರಿಸಿದರು: {{reason}}',
+    kycRejected: 'KYC ತಿರಸ್ಕರಿಸಿದರು: {{reason, presetReason}}',
   },
 };

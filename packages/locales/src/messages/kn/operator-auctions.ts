@@ -163,7 +163,7 @@ export const operatorAuctions = {
     },
     auctionRescheduled: {
       title: '{{groupCode}} ಹರಾಜಿನ ದಿನಾಂಕ ಬದಲಾಗಿದೆ',
-      body: 'ಹೊಸ ಸಮಯ {{startsAt, dateTime}}. ಈವರೆಗಿನ ಬಿಡ್‌ಗಳು ಮಾನ್ಯ. ಕಾರಣ: {{reason}}',
+      body: 'ಹೊಸ ಸಮಯ {{startsAt, dateTime}}. ಈವರೆಗಿನ ಬಿಡ್‌ಗಳು ಮಾನ್ಯ. ಕಾರಣ: {{reason, presetReason}}',
     },
     auctionInterrupted: {
       title: '{{groupCode}} ಹರಾಜಿಗೆ ಹೊಸ ದಿನಾಂಕ',
@@ -184,6 +184,6 @@ export const operatorAuctions = {
     auctionCalendarScheduled:
       '{{groupCode}} ಗುಂಪಿನ {{auctionCount}} ಹರಾಜುಗಳನ್ನು ತಿಂಗಳು {{monthNumber}} ({{startsAt, dateTime}}) ರಿಂದ ನಿಗದಿಪಡಿಸಿದರು',
     auctionRescheduled:
-      '{{groupCode}}, ತಿಂಗಳು {{monthNumber}}ರ ಹರಾಜನ್ನು {{startsAt, dateTime}}ಕ್ಕೆ ಬದಲಿಸಿದರು: {{reason}}',
+      '{{groupCode}}, ತಿಂಗಳು {{monthNumber}}ರ ಹರಾಜನ್ನು {{startsAt, dateTime}}ಕ್ಕೆ ಬದಲಿಸಿದರು: {{reason, presetReason}}',
   },
 };

@@ -24,7 +24,7 @@ export const operatorPayments = {
     stillConfirmable: 'ಹಣ ಸಿಕ್ಕರೆ ಈಗಲೂ ಖಚಿತಪಡಿಸಬಹುದು.',
     Expired: 'ಸಮಯಕ್ಕೆ ಖಚಿತವಾಗಲಿಲ್ಲ',
     Cancelled: 'ರದ್ದಾಗಿದೆ',
-    Rejected: 'ತಿರಸ್ಕರಿಸಲಾಗಿದೆ: {{reason}}',
+    Rejected: 'ತಿರಸ್ಕರಿಸಲಾಗಿದೆ: {{reason, presetReason}}',
   },
   form: {
     amount: 'ಸ್ವೀಕರಿಸಿದ ಮೊತ್ತ',
@@ -46,9 +46,11 @@ export const operatorPayments = {
     action: 'ಪಾವತಿ ತಿರಸ್ಕರಿಸಿ',
     effect:
       '{{amountPaise, rupees}} ಪಾವತಿ ವಿಫಲವಾಗುತ್ತದೆ, ಕಾಯ್ದಿರಿಸಿದ ಟಿಕೆಟ್ ಬಿಡುಗಡೆಯಾಗುತ್ತದೆ. ನಿಮ್ಮ ಕಾರಣ ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ.',
-    notInStatement: 'ಬ್ಯಾಂಕ್ ಸ್ಟೇಟ್‌ಮೆಂಟ್‌ನಲ್ಲಿ ಇಲ್ಲ',
-    wrongReference: 'UTR ಬೇರೆ ಪಾವತಿಯದು',
-    duplicate: 'ಎರಡು ಬಾರಿ ದಾಖಲಾಗಿದೆ',
+    reasons: {
+      notInStatement: 'ಬ್ಯಾಂಕ್ ಸ್ಟೇಟ್‌ಮೆಂಟ್‌ನಲ್ಲಿ ಇಲ್ಲ',
+      wrongReference: 'UTR ಬೇರೆ ಪಾವತಿಯದು',
+      duplicate: 'ಎರಡು ಬಾರಿ ದಾಖಲಾಗಿದೆ',
+    },
     done: 'ಪಾವತಿ ತಿರಸ್ಕರಿಸಲಾಗಿದೆ',
   },
   reverse: {
@@ -57,9 +59,11 @@ export const operatorPayments = {
     effect:
       'ಪಾಸ್‌ಬುಕ್‌ನಿಂದ {{amountPaise, rupees}} ಹಿಂಪಡೆಯಲಾಗುತ್ತದೆ, ಅದರಿಂದ ಕಟ್ಟಿದ ಕಂತು ಮತ್ತೆ ಬಾಕಿಯಾಗುತ್ತದೆ. ಇದನ್ನು ಬದಲಿಸಲಾಗದು.',
     joiningEffect: 'ಟಿಕೆಟ್ ಸದಸ್ಯರ ಬಳಿಯೇ ಇರುತ್ತದೆ. ಈ ಮೊತ್ತ ಮತ್ತೆ ಪಾವತಿಸಬೇಕು.',
-    chequeBounced: 'ಚೆಕ್ ಬೌನ್ಸ್ ಆಗಿದೆ',
-    wrongConfirmation: 'ತಪ್ಪಾಗಿ ಖಚಿತಪಡಿಸಲಾಗಿದೆ',
-    wrongAmount: 'ತಪ್ಪು ಮೊತ್ತ ದಾಖಲಾಗಿದೆ',
+    reasons: {
+      chequeBounced: 'ಚೆಕ್ ಬೌನ್ಸ್ ಆಗಿದೆ',
+      wrongConfirmation: 'ತಪ್ಪಾಗಿ ಖಚಿತಪಡಿಸಲಾಗಿದೆ',
+      wrongAmount: 'ತಪ್ಪು ಮೊತ್ತ ದಾಖಲಾಗಿದೆ',
+    },
     done: 'ಪಾವತಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ',
   },
   counter: {
@@ -90,7 +94,8 @@ export const operatorPayments = {
   auditMessages: {
     paymentConfirmed: '{{amountPaise, rupees}} ಪಾವತಿ {{reference}} ಖಚಿತಪಡಿಸಿದರು',
     paymentRecorded: 'ಕೌಂಟರ್‌ನಲ್ಲಿ {{amountPaise, rupees}} ಪಾವತಿ {{reference}} ದಾಖಲಿಸಿದರು',
-    paymentRejected: '{{amountPaise, rupees}} ಪಾವತಿ {{reference}} ತಿರಸ್ಕರಿಸಿದರು: {{reason}}',
-    paymentReversed: '{{amountPaise, rupees}} ಪಾವತಿ {{reference}} ಹಿಂಪಡೆದರು: {{reason}}',
+    paymentRejected:
+      '{{amountPaise, rupees}} ಪಾವತಿ {{reference}} ತಿರಸ್ಕರಿಸಿದರು: {{reason, presetReason}}',
+    paymentReversed: '{{amountPaise, rupees}} ಪಾವತಿ {{reference}} ಹಿಂಪಡೆದರು: {{reason, presetReason}}',
   },
 };

@@ -117,7 +117,7 @@ export const payments = {
     Expired: 'ಈ ಪಾವತಿ ಸಮಯಕ್ಕೆ ಶಾಖೆಗೆ ಸಿಗಲಿಲ್ಲ.',
     Cancelled: 'ಈ ಪಾವತಿ ರದ್ದಾಗಿದೆ.',
     Rejected: 'ಶಾಖೆಗೆ ಈ ಪಾವತಿ ಖಚಿತಪಡಿಸಲು ಆಗಲಿಲ್ಲ.',
-    reason: 'ಕಾರಣ: {{reason}}',
+    reason: 'ಕಾರಣ: {{reason, presetReason}}',
     referenceLabel: 'ಖಾತೆಯಿಂದ ಹಣ ಕಡಿತವಾಯಿತೇ?',
     payAgain: 'ಮತ್ತೆ ಪಾವತಿಸಿ',
     joinAgain: 'ಮತ್ತೆ ಸೇರಿ',
@@ -154,7 +154,8 @@ export const payments = {
     amount: 'ಸ್ವೀಕರಿಸಿದ ಮೊತ್ತ',
     reversedTitle: 'ಪಾವತಿ ರಸೀದಿ: ಹಿಂಪಡೆಯಲಾಗಿದೆ',
     reversedAmount: 'ಹಿಂಪಡೆದ ಮೊತ್ತ',
-    reversed: '{{reversedAt, date}} ರಂದು ಹಿಂಪಡೆಯಲಾಗಿದೆ. ಇದು ಇನ್ನು ಪಾವತಿಯ ಪುರಾವೆಯಲ್ಲ. ಕಾರಣ: {{reason}}',
+    reversed:
+      '{{reversedAt, date}} ರಂದು ಹಿಂಪಡೆಯಲಾಗಿದೆ. ಇದು ಇನ್ನು ಪಾವತಿಯ ಪುರಾವೆಯಲ್ಲ. ಕಾರಣ: {{reason, presetReason}}',
     refundable: 'ಯಾವ ಟಿಕೆಟ್‌ಗೂ ಜಮೆಯಾಗಿಲ್ಲ. ಪೂರ್ತಿ ಮರುಪಾವತಿ ಆಗುತ್ತದೆ.',
     footer: 'ಇದು ಕಂಪ್ಯೂಟರ್ ರಸೀದಿ. ಸಹಿ ಬೇಕಿಲ್ಲ.',
   },
@@ -202,11 +203,11 @@ export const payments = {
     },
     paymentRejected: {
       title: 'ಪಾವತಿ ಸಿಕ್ಕಿಲ್ಲ',
-      body: '{{planName}} ಗಾಗಿ {{amountPaise, rupees}} ಖಚಿತಪಡಿಸಲು ಶಾಖೆಗೆ ಆಗಲಿಲ್ಲ. ಕಾರಣ: {{reason}}',
+      body: '{{planName}} ಗಾಗಿ {{amountPaise, rupees}} ಖಚಿತಪಡಿಸಲು ಶಾಖೆಗೆ ಆಗಲಿಲ್ಲ. ಕಾರಣ: {{reason, presetReason}}',
     },
     paymentReversed: {
       title: 'ಪಾವತಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ',
-      body: '{{planName}} ಗಾಗಿ {{amountPaise, rupees}} ಅನ್ನು ಶಾಖೆ ಹಿಂಪಡೆದಿದೆ. ಕಾರಣ: {{reason}}',
+      body: '{{planName}} ಗಾಗಿ {{amountPaise, rupees}} ಅನ್ನು ಶಾಖೆ ಹಿಂಪಡೆದಿದೆ. ಕಾರಣ: {{reason, presetReason}}',
     },
     instalmentReopened: {
       title: 'ಹಿಂದಿನ ಪಾವತಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ',

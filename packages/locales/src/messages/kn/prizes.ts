@@ -29,7 +29,7 @@ export const prizes = {
     accepted: 'ಜಾಮೀನು ಒಪ್ಪಲಾಗಿದೆ',
     acceptedOn: 'ಕಳುಹಿಸಿದ್ದು {{submittedAt, shortDate}} · ಒಪ್ಪಿಗೆ {{reviewedAt, date}}',
     rejected: 'ಜಾಮೀನು ಒಪ್ಪಲಾಗಿಲ್ಲ',
-    rejectedOn: 'ತಿರಸ್ಕರಿಸಿದ್ದು {{reviewedAt, date}}: {{rejectionReason}}',
+    rejectedOn: 'ತಿರಸ್ಕರಿಸಿದ್ದು {{reviewedAt, date}}: {{rejectionReason, presetReason}}',
     notNeeded: 'ಜಾಮೀನು ಬೇಕಿಲ್ಲ',
     payment: 'ಬ್ಯಾಂಕ್ ಖಾತೆಗೆ ಪಾವತಿ',
     paymentTo: '{{account}} ಖಾತೆಗೆ ಪಾವತಿ',
@@ -144,7 +144,7 @@ export const prizes = {
     },
     suretyRejected: {
       title: 'ದಯವಿಟ್ಟು ಮತ್ತೆ ಜಾಮೀನು ನೀಡಿ',
-      body: '{{groupCode}} ಚೀಟಿಗೆ ನಿಮ್ಮ ಜಾಮೀನು ಒಪ್ಪಲಾಗಿಲ್ಲ: {{reason}}',
+      body: '{{groupCode}} ಚೀಟಿಗೆ ನಿಮ್ಮ ಜಾಮೀನು ಒಪ್ಪಲಾಗಿಲ್ಲ: {{reason, presetReason}}',
     },
     prizePaid: {
       title: 'ನಿಮ್ಮ {{groupCode}} ಬಹುಮಾನ ಪಾವತಿಸಲಾಗಿದೆ',
@@ -158,7 +158,7 @@ export const prizes = {
   auditMessages: {
     suretyEntered: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಜಾಮೀನು ದಾಖಲಿಸಿದರು',
     suretyAccepted: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಜಾಮೀನು ಒಪ್ಪಿದರು',
-    suretyRejected: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಜಾಮೀನು ತಿರಸ್ಕರಿಸಿದರು: {{reason}}',
+    suretyRejected: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಜಾಮೀನು ತಿರಸ್ಕರಿಸಿದರು: {{reason, presetReason}}',
     prizePaid: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಬಹುಮಾನವಾಗಿ {{transferPaise, rupees}} ಪಾವತಿಸಿದರು',
     prizeSetOff: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಬಹುಮಾನ {{setOffPaise, rupees}} ಬಾಕಿಗೆ ಜಮೆ ಮಾಡಿದರು',
   },

@@ -167,12 +167,12 @@ export const serviceRequests = {
     },
     serviceRequestRejected: {
       title: 'ನಿಮ್ಮ ವಿನಂತಿ ತಿರಸ್ಕೃತವಾಗಿದೆ',
-      body: 'ಕಾರಣ: {{reason}}',
+      body: 'ಕಾರಣ: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     serviceRequestReviewStarted: 'ಸೇವಾ ವಿನಂತಿಯ ಪರಿಶೀಲನೆ ಆರಂಭಿಸಿದರು',
-    serviceRequestRejected: 'ಸೇವಾ ವಿನಂತಿ ತಿರಸ್ಕರಿಸಿದರು: {{reason}}',
+    serviceRequestRejected: 'ಸೇವಾ ವಿನಂತಿ ತಿರಸ್ಕರಿಸಿದರು: {{reason, presetReason}}',
     ticketTransferred: '{{groupCode}} ಟಿಕೆಟ್ {{ticketNumber}} ಅನ್ನು {{recipientName}} ಅವರಿಗೆ ವರ್ಗಾಯಿಸಿದರು',
     pledgeReleased: '{{groupCode}} ಟಿಕೆಟ್ {{ticketNumber}} ಅಡಮಾನ ಬಿಡುಗಡೆ ಮಾಡಿದರು',
     numberChangeRequested: 'SIM ಕಳೆದ ಕಾರಣ ಕೊನೆಯಲ್ಲಿ {{phoneLastFour}} ಇರುವ ಸಂಖ್ಯೆಗೆ ಬದಲಾವಣೆ ಆರಂಭಿಸಿದರು',

@@ -29,7 +29,7 @@ export const settlements = {
       advanceBid: 'ಮುಂಗಡ ಬಿಡ್',
       timerReset: 'ಸಮಯ ವಿಸ್ತರಿಸಲಾಯಿತು',
       interrupted: 'ಸೇವೆ ಸ್ಥಗಿತದಿಂದ ಹೊಸ ದಿನಾಂಕ: {{startsAt, dateTime}}',
-      rescheduled: '{{startsAt, dateTime}}ಕ್ಕೆ ಬದಲಿಸಲಾಗಿದೆ: {{reason}}',
+      rescheduled: '{{startsAt, dateTime}}ಕ್ಕೆ ಬದಲಿಸಲಾಗಿದೆ: {{reason, presetReason}}',
       suspended: 'ಹೊಸ ದಿನಾಂಕಕ್ಕಾಗಿ ತಡೆಹಿಡಿಯಲಾಗಿದೆ',
       tied: 'ಗರಿಷ್ಠ ಮಿತಿಯಲ್ಲಿ ಸಮಬಲ',
       closed: 'ಫಲಿತಾಂಶ ಘೋಷಣೆ',

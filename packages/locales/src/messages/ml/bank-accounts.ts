@@ -75,13 +75,14 @@ export const bankAccounts = {
     },
     bankAccountRejected: {
       title: 'ബാങ്ക് അക്കൗണ്ട് തിരുത്തുക',
-      body: '{{accountNumberLastFour}}-ൽ അവസാനിക്കുന്ന അക്കൗണ്ട് സ്വീകരിച്ചില്ല: {{reason}}',
+      body: '{{accountNumberLastFour}}-ൽ അവസാനിക്കുന്ന അക്കൗണ്ട് സ്വീകരിച്ചില്ല: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     bankAccountEntered: '{{accountNumberLastFour}}-ൽ അവസാനിക്കുന്ന ബാങ്ക് അക്കൗണ്ട് ചേർത്തു',
     bankAccountVerified: '{{accountNumberLastFour}}-ൽ അവസാനിക്കുന്ന ബാങ്ക് അക്കൗണ്ട് സ്ഥിരീകരിച്ചു',
-    bankAccountRejected: '{{accountNumberLastFour}}-ൽ അവസാനിക്കുന്ന ബാങ്ക് അക്കൗണ്ട് നിരസിച്ചു: {{reason}}',
+    bankAccountRejected:
+      '{{accountNumberLastFour}}-ൽ അവസാനിക്കുന്ന ബാങ്ക് അക്കൗണ്ട് നിരസിച്ചു: {{reason, presetReason}}',
     accountNumberViewed: '{{accountNumberLastFour}}-ൽ അവസാനിക്കുന്ന അക്കൗണ്ടിന്റെ മുഴുവൻ നമ്പർ കണ്ടു',
   },
 };

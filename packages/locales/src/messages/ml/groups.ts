@@ -88,8 +88,10 @@ export const groups = {
     question: '{{groupCode}} റദ്ദാക്കണോ?',
     effect: 'അടച്ച തുക മുഴുവൻ തിരികെ നൽകണം. കാരണം അംഗങ്ങൾ കാണും. ഇത് പിന്നീട് മാറ്റാനാകില്ല.',
     refund: 'റീഫണ്ട് തുക',
-    tooFewSubscribers: 'വേണ്ടത്ര അംഗങ്ങൾ ചേർന്നില്ല',
-    notPermitted: 'തുടങ്ങാൻ രജിസ്ട്രാർ അനുമതി നൽകിയില്ല',
+    reasons: {
+      tooFewSubscribers: 'വേണ്ടത്ര അംഗങ്ങൾ ചേർന്നില്ല',
+      notPermitted: 'തുടങ്ങാൻ രജിസ്ട്രാർ അനുമതി നൽകിയില്ല',
+    },
     done: 'ഗ്രൂപ്പ് റദ്ദാക്കി',
   },
   certificates: {
@@ -167,7 +169,7 @@ export const groups = {
     },
     groupCancelled: {
       title: '{{planName}} തുടങ്ങില്ല',
-      body: 'ഗ്രൂപ്പ് {{groupCode}} റദ്ദാക്കി. അടച്ച തുക മുഴുവൻ തിരികെ നൽകും. കാരണം: {{reason}}',
+      body: 'ഗ്രൂപ്പ് {{groupCode}} റദ്ദാക്കി. അടച്ച തുക മുഴുവൻ തിരികെ നൽകും. കാരണം: {{reason, presetReason}}',
     },
   },
   auditMessages: {
@@ -176,7 +178,7 @@ export const groups = {
     groupOpened: 'ഗ്രൂപ്പ് {{groupCode}} ചേരാനായി തുറന്നു',
     groupStarted: 'ഗ്രൂപ്പ് {{groupCode}} തുടങ്ങി',
     groupClosed: 'ഗ്രൂപ്പ് {{groupCode}} അവസാനിപ്പിച്ചു',
-    groupCancelled: 'ഗ്രൂപ്പ് {{groupCode}} റദ്ദാക്കി: {{reason}}',
+    groupCancelled: 'ഗ്രൂപ്പ് {{groupCode}} റദ്ദാക്കി: {{reason, presetReason}}',
     groupCertificateIssued: '{{groupCode}} ഗ്രൂപ്പിന്റെ {{certificateType}} അപ്‌ലോഡ് ചെയ്തു',
     membershipCertificateIssued:
       '{{groupCode}}, ടിക്കറ്റ് {{ticketNumber}} ന്റെ {{certificateType}} അപ്‌ലോഡ് ചെയ്തു',

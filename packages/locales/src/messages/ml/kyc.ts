@@ -118,12 +118,12 @@ export const kyc = {
     },
     kycRejected: {
       title: 'KYC വീണ്ടും അയയ്ക്കുക',
-      body: 'കാരണം: {{reason}}',
+      body: 'കാരണം: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     kycImageViewed: 'KYC ഫോട്ടോ കണ്ടു',
     kycApproved: 'KYC അംഗീകരിച്ചു',
-    kycRejected: 'KYC നിരസിച്ചു: {{reason}}',
+    kycRejected: 'KYC നിരസിച്ചു: {{reason, presetReason}}',
   },
 };

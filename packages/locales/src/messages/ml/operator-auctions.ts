@@ -165,7 +165,7 @@ export const operatorAuctions = {
     },
     auctionRescheduled: {
       title: '{{groupCode}} ലേലത്തിന്റെ തീയതി മാറ്റി',
-      body: 'പുതിയ സമയം {{startsAt, dateTime}}. ഇതുവരെയുള്ള വിളികൾ നിലനിൽക്കും. കാരണം: {{reason}}',
+      body: 'പുതിയ സമയം {{startsAt, dateTime}}. ഇതുവരെയുള്ള വിളികൾ നിലനിൽക്കും. കാരണം: {{reason, presetReason}}',
     },
     auctionInterrupted: {
       title: '{{groupCode}} ലേലത്തിന് പുതിയ തീയതി',
@@ -186,6 +186,6 @@ export const operatorAuctions = {
     auctionCalendarScheduled:
       '{{groupCode}}-ലെ {{auctionCount}} ലേലങ്ങൾ മാസം {{monthNumber}} ({{startsAt, dateTime}}) മുതൽ നിശ്ചയിച്ചു',
     auctionRescheduled:
-      '{{groupCode}}, മാസം {{monthNumber}}-ന്റെ ലേലം {{startsAt, dateTime}}-ലേക്ക് മാറ്റി: {{reason}}',
+      '{{groupCode}}, മാസം {{monthNumber}}-ന്റെ ലേലം {{startsAt, dateTime}}-ലേക്ക് മാറ്റി: {{reason, presetReason}}',
   },
 };

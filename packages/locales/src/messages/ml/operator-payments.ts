@@ -24,7 +24,7 @@ export const operatorPayments = {
     stillConfirmable: 'പണം കണ്ടെത്തിയാൽ ഇനിയും സ്ഥിരീകരിക്കാം.',
     Expired: 'സമയത്ത് സ്ഥിരീകരിച്ചില്ല',
     Cancelled: 'റദ്ദാക്കി',
-    Rejected: 'നിരസിച്ചു: {{reason}}',
+    Rejected: 'നിരസിച്ചു: {{reason, presetReason}}',
   },
   form: {
     amount: 'ലഭിച്ച തുക',
@@ -46,9 +46,11 @@ export const operatorPayments = {
     action: 'പേയ്മെന്റ് നിരസിക്കുക',
     effect:
       '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് പരാജയപ്പെടും, മാറ്റിവച്ച ടിക്കറ്റ് ഒഴിവാകും. കാരണം അംഗത്തിന് കാണാം.',
-    notInStatement: 'ബാങ്ക് സ്റ്റേറ്റ്മെന്റിൽ ഇല്ല',
-    wrongReference: 'UTR മറ്റൊരു പേയ്മെന്റിന്റേത്',
-    duplicate: 'രണ്ടുവട്ടം ചേർത്തു',
+    reasons: {
+      notInStatement: 'ബാങ്ക് സ്റ്റേറ്റ്മെന്റിൽ ഇല്ല',
+      wrongReference: 'UTR മറ്റൊരു പേയ്മെന്റിന്റേത്',
+      duplicate: 'രണ്ടുവട്ടം ചേർത്തു',
+    },
     done: 'പേയ്മെന്റ് നിരസിച്ചു',
   },
   reverse: {
@@ -57,9 +59,11 @@ export const operatorPayments = {
     effect:
       'പാസ്ബുക്കിൽ നിന്ന് {{amountPaise, rupees}} തിരിച്ചെടുക്കും. അടച്ച തവണ വീണ്ടും ബാക്കിയാകും. ഇത് മാറ്റാനാവില്ല.',
     joiningEffect: 'ടിക്കറ്റ് അംഗത്തിന് തന്നെ. ഈ തുക വീണ്ടും അടയ്ക്കണം.',
-    chequeBounced: 'ചെക്ക് മടങ്ങി',
-    wrongConfirmation: 'തെറ്റായി സ്ഥിരീകരിച്ചു',
-    wrongAmount: 'തെറ്റായ തുക ചേർത്തു',
+    reasons: {
+      chequeBounced: 'ചെക്ക് മടങ്ങി',
+      wrongConfirmation: 'തെറ്റായി സ്ഥിരീകരിച്ചു',
+      wrongAmount: 'തെറ്റായ തുക ചേർത്തു',
+    },
     done: 'പേയ്മെന്റ് അസാധുവാക്കി',
   },
   counter: {
@@ -90,7 +94,9 @@ export const operatorPayments = {
   auditMessages: {
     paymentConfirmed: '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} സ്ഥിരീകരിച്ചു',
     paymentRecorded: 'കൗണ്ടറിൽ {{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} ചേർത്തു',
-    paymentRejected: '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} നിരസിച്ചു: {{reason}}',
-    paymentReversed: '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} അസാധുവാക്കി: {{reason}}',
+    paymentRejected:
+      '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} നിരസിച്ചു: {{reason, presetReason}}',
+    paymentReversed:
+      '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} അസാധുവാക്കി: {{reason, presetReason}}',
   },
 };

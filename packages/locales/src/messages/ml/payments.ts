@@ -117,7 +117,7 @@ export const payments = {
     Expired: 'ഈ പേയ്മെന്റ് ശാഖ സമയത്ത് കണ്ടെത്തിയില്ല.',
     Cancelled: 'ഈ പേയ്മെന്റ് റദ്ദാക്കി.',
     Rejected: 'ശാഖയ്ക്ക് ഇത് സ്ഥിരീകരിക്കാൻ കഴിഞ്ഞില്ല.',
-    reason: 'കാരണം: {{reason}}',
+    reason: 'കാരണം: {{reason, presetReason}}',
     referenceLabel: 'അക്കൗണ്ടിൽ നിന്ന് പണം പോയോ?',
     payAgain: 'വീണ്ടും അടയ്ക്കുക',
     joinAgain: 'വീണ്ടും ചേരുക',
@@ -154,7 +154,8 @@ export const payments = {
     amount: 'ലഭിച്ച തുക',
     reversedTitle: 'പേയ്മെന്റ് രസീത്: അസാധു',
     reversedAmount: 'അസാധുവാക്കിയ തുക',
-    reversed: '{{reversedAt, date}} ന് അസാധുവാക്കി. ഇത് ഇനി പണം അടച്ചതിന് തെളിവല്ല. കാരണം: {{reason}}',
+    reversed:
+      '{{reversedAt, date}} ന് അസാധുവാക്കി. ഇത് ഇനി പണം അടച്ചതിന് തെളിവല്ല. കാരണം: {{reason, presetReason}}',
     refundable: 'ഒരു ടിക്കറ്റിലും വരവ് വച്ചിട്ടില്ല. മുഴുവനും റീഫണ്ട് ചെയ്യും.',
     footer: 'ഇത് കമ്പ്യൂട്ടർ രസീതാണ്. ഒപ്പ് ആവശ്യമില്ല.',
   },
@@ -204,11 +205,11 @@ export const payments = {
     },
     paymentRejected: {
       title: 'പണം ലഭിച്ചില്ല',
-      body: '{{planName}} നുള്ള {{amountPaise, rupees}} സ്ഥിരീകരിക്കാൻ ശാഖയ്ക്ക് കഴിഞ്ഞില്ല. കാരണം: {{reason}}',
+      body: '{{planName}} നുള്ള {{amountPaise, rupees}} സ്ഥിരീകരിക്കാൻ ശാഖയ്ക്ക് കഴിഞ്ഞില്ല. കാരണം: {{reason, presetReason}}',
     },
     paymentReversed: {
       title: 'പേയ്മെന്റ് അസാധുവാക്കി',
-      body: '{{planName}} നുള്ള {{amountPaise, rupees}} ശാഖ അസാധുവാക്കി. കാരണം: {{reason}}',
+      body: '{{planName}} നുള്ള {{amountPaise, rupees}} ശാഖ അസാധുവാക്കി. കാരണം: {{reason, presetReason}}',
     },
     instalmentReopened: {
       title: 'പഴയ പേയ്മെന്റ് അസാധുവാക്കി',

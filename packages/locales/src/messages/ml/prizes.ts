@@ -30,7 +30,7 @@ export const prizes = {
     accepted: 'ജാമ്യം സ്വീകരിച്ചു',
     acceptedOn: 'അയച്ചത് {{submittedAt, shortDate}} · സ്വീകരിച്ചത് {{reviewedAt, date}}',
     rejected: 'ജാമ്യം സ്വീകരിച്ചില്ല',
-    rejectedOn: 'നിരസിച്ചത് {{reviewedAt, date}}: {{rejectionReason}}',
+    rejectedOn: 'നിരസിച്ചത് {{reviewedAt, date}}: {{rejectionReason, presetReason}}',
     notNeeded: 'ജാമ്യം വേണ്ട',
     payment: 'തുക ബാങ്ക് അക്കൗണ്ടിലേക്ക്',
     paymentTo: 'തുക {{account}} അക്കൗണ്ടിലേക്ക്',
@@ -145,7 +145,7 @@ export const prizes = {
     },
     suretyRejected: {
       title: 'ദയവായി വീണ്ടും ജാമ്യം നൽകുക',
-      body: '{{groupCode}} ചിട്ടിക്കുള്ള ജാമ്യം സ്വീകരിച്ചില്ല: {{reason}}',
+      body: '{{groupCode}} ചിട്ടിക്കുള്ള ജാമ്യം സ്വീകരിച്ചില്ല: {{reason, presetReason}}',
     },
     prizePaid: {
       title: 'നിങ്ങളുടെ {{groupCode}} ചിട്ടിത്തുക നൽകി',
@@ -159,7 +159,7 @@ export const prizes = {
   auditMessages: {
     suretyEntered: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ജാമ്യം ചേർത്തു',
     suretyAccepted: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ജാമ്യം സ്വീകരിച്ചു',
-    suretyRejected: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ജാമ്യം നിരസിച്ചു: {{reason}}',
+    suretyRejected: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ജാമ്യം നിരസിച്ചു: {{reason, presetReason}}',
     prizePaid: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ചിട്ടിത്തുക {{transferPaise, rupees}} നൽകി',
     prizeSetOff:
       'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ചിട്ടിത്തുക {{setOffPaise, rupees}} കുടിശ്ശികയിൽ വരവുവച്ചു',

@@ -166,12 +166,12 @@ export const serviceRequests = {
     },
     serviceRequestRejected: {
       title: 'നിങ്ങളുടെ അപേക്ഷ നിരസിച്ചു',
-      body: 'കാരണം: {{reason}}',
+      body: 'കാരണം: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     serviceRequestReviewStarted: 'സേവന അപേക്ഷയുടെ പരിശോധന തുടങ്ങി',
-    serviceRequestRejected: 'സേവന അപേക്ഷ നിരസിച്ചു: {{reason}}',
+    serviceRequestRejected: 'സേവന അപേക്ഷ നിരസിച്ചു: {{reason, presetReason}}',
     ticketTransferred: '{{groupCode}} ടിക്കറ്റ് {{ticketNumber}} {{recipientName}} എന്നയാൾക്ക് കൈമാറി',
     pledgeReleased: '{{groupCode}} ടിക്കറ്റ് {{ticketNumber}}-ന്റെ ഈട് ഒഴിവാക്കി',
     numberChangeRequested: 'SIM നഷ്ടമായതിനാൽ {{phoneLastFour}}-ൽ അവസാനിക്കുന്ന നമ്പറിലേക്ക് മാറ്റം തുടങ്ങി',

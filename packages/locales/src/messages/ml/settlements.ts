@@ -29,7 +29,7 @@ export const settlements = {
       advanceBid: 'മുൻകൂർ വിളി',
       timerReset: 'സമയം നീട്ടി',
       interrupted: 'സേവനം തടസ്സപ്പെട്ടതിനാൽ പുതിയ തീയതി: {{startsAt, dateTime}}',
-      rescheduled: '{{startsAt, dateTime}}-ലേക്ക് മാറ്റി: {{reason}}',
+      rescheduled: '{{startsAt, dateTime}}-ലേക്ക് മാറ്റി: {{reason, presetReason}}',
       suspended: 'പുതിയ തീയതിക്കായി നിർത്തിവെച്ചു',
       tied: 'പരമാവധി പരിധിയിൽ സമനില',
       closed: 'ഫലം പ്രഖ്യാപിച്ചു',

@@ -78,13 +78,14 @@ export const bankAccounts = {
     },
     bankAccountRejected: {
       title: 'வங்கிக் கணக்கைத் திருத்துங்கள்',
-      body: '{{accountNumberLastFour}} என முடியும் கணக்கு ஏற்கப்படவில்லை: {{reason}}',
+      body: '{{accountNumberLastFour}} என முடியும் கணக்கு ஏற்கப்படவில்லை: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     bankAccountEntered: '{{accountNumberLastFour}} என முடியும் வங்கிக் கணக்கை உள்ளிட்டார்',
     bankAccountVerified: '{{accountNumberLastFour}} என முடியும் வங்கிக் கணக்கைச் சரிபார்த்தார்',
-    bankAccountRejected: '{{accountNumberLastFour}} என முடியும் வங்கிக் கணக்கை நிராகரித்தார்: {{reason}}',
+    bankAccountRejected:
+      '{{accountNumberLastFour}} என முடியும் வங்கிக் கணக்கை நிராகரித்தார்: {{reason, presetReason}}',
     accountNumberViewed: '{{accountNumberLastFour}} என முடியும் கணக்கின் முழு எண்ணைப் பார்த்தார்',
   },
 };

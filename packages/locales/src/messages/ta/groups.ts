@@ -90,8 +90,10 @@ export const groups = {
     effect:
       'செலுத்திய பணம் முழுவதும் திருப்பித் தர வேண்டும். உங்கள் காரணம் உறுப்பினர்களுக்குத் தெரியும். இதை மாற்ற முடியாது.',
     refund: 'திருப்பித் தர வேண்டியது',
-    tooFewSubscribers: 'போதிய உறுப்பினர்கள் சேரவில்லை',
-    notPermitted: 'தொடங்கப் பதிவாளர் அனுமதி தரவில்லை',
+    reasons: {
+      tooFewSubscribers: 'போதிய உறுப்பினர்கள் சேரவில்லை',
+      notPermitted: 'தொடங்கப் பதிவாளர் அனுமதி தரவில்லை',
+    },
     done: 'குழு ரத்தானது',
   },
   certificates: {
@@ -169,7 +171,7 @@ export const groups = {
     },
     groupCancelled: {
       title: '{{planName}} தொடங்காது',
-      body: 'குழு {{groupCode}} ரத்தானது. நீங்கள் செலுத்தியது முழுவதும் திருப்பித் தரப்படும். காரணம்: {{reason}}',
+      body: 'குழு {{groupCode}} ரத்தானது. நீங்கள் செலுத்தியது முழுவதும் திருப்பித் தரப்படும். காரணம்: {{reason, presetReason}}',
     },
   },
   auditMessages: {
@@ -178,7 +180,7 @@ export const groups = {
     groupOpened: '{{groupCode}} குழுவின் சேர்க்கையைத் திறந்தார்',
     groupStarted: '{{groupCode}} குழுவைத் தொடங்கினார்',
     groupClosed: '{{groupCode}} குழுவை முடித்தார்',
-    groupCancelled: '{{groupCode}} குழுவை ரத்து செய்தார்: {{reason}}',
+    groupCancelled: '{{groupCode}} குழுவை ரத்து செய்தார்: {{reason, presetReason}}',
     groupCertificateIssued: '{{groupCode}} குழுவின் {{certificateType}} பதிவேற்றினார்',
     membershipCertificateIssued:
       '{{groupCode}}, டிக்கெட் {{ticketNumber}}-இன் {{certificateType}} பதிவேற்றினார்',

@@ -121,12 +121,12 @@ export const kyc = {
     },
     kycRejected: {
       title: 'KYC-ஐ மீண்டும் அனுப்புங்கள்',
-      body: 'காரணம்: {{reason}}',
+      body: 'காரணம்: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     kycImageViewed: 'KYC படத்தைப் பார்த்தார்',
     kycApproved: 'KYC-ஐ ஏற்றார்',
-    kycRejected: 'KYC-ஐ நிராகரித்தார்: {{reason}}',
+    kycRejected: 'KYC-ஐ நிராகரித்தார்: {{reason, presetReason}}',
   },
 };

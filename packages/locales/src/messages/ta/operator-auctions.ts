@@ -165,7 +165,7 @@ export const operatorAuctions = {
     },
     auctionRescheduled: {
       title: '{{groupCode}} ஏலத் தேதி மாற்றப்பட்டது',
-      body: 'புதிய நேரம் {{startsAt, dateTime}}. இதுவரை கேட்டவை செல்லும். காரணம்: {{reason}}',
+      body: 'புதிய நேரம் {{startsAt, dateTime}}. இதுவரை கேட்டவை செல்லும். காரணம்: {{reason, presetReason}}',
     },
     auctionInterrupted: {
       title: '{{groupCode}} ஏலத்துக்குப் புதிய தேதி',
@@ -186,6 +186,6 @@ export const operatorAuctions = {
     auctionCalendarScheduled:
       '{{groupCode}} குழுவின் {{auctionCount}} ஏலங்களுக்கு மாதம் {{monthNumber}} ({{startsAt, dateTime}}) முதல் தேதி குறித்தார்',
     auctionRescheduled:
-      '{{groupCode}}, மாதம் {{monthNumber}} ஏலத்தை {{startsAt, dateTime}} மணிக்கு மாற்றினார்: {{reason}}',
+      '{{groupCode}}, மாதம் {{monthNumber}} ஏலத்தை {{startsAt, dateTime}} மணிக்கு மாற்றினார்: {{reason, presetReason}}',
   },
 };

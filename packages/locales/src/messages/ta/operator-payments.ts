@@ -25,7 +25,7 @@ export const operatorPayments = {
     stillConfirmable: 'பணம் கிடைத்தால் இப்போதும் உறுதிசெய்யலாம்.',
     Expired: 'நேரத்தில் உறுதியாகவில்லை',
     Cancelled: 'ரத்தானது',
-    Rejected: 'நிராகரிப்பு: {{reason}}',
+    Rejected: 'நிராகரிப்பு: {{reason, presetReason}}',
   },
   form: {
     amount: 'பெற்ற தொகை',
@@ -47,9 +47,11 @@ export const operatorPayments = {
     action: 'செலுத்தலை நிராகரியுங்கள்',
     effect:
       '{{amountPaise, rupees}} செலுத்தல் தோல்வியாகும், அதற்கு ஒதுக்கிய டிக்கெட் விடுவிக்கப்படும். உங்கள் காரணம் உறுப்பினருக்குத் தெரியும்.',
-    notInStatement: 'வங்கி ஸ்டேட்மென்ட்டில் இல்லை',
-    wrongReference: 'UTR வேறு செலுத்தலுக்கு உரியது',
-    duplicate: 'இருமுறை பதிவானது',
+    reasons: {
+      notInStatement: 'வங்கி ஸ்டேட்மென்ட்டில் இல்லை',
+      wrongReference: 'UTR வேறு செலுத்தலுக்கு உரியது',
+      duplicate: 'இருமுறை பதிவானது',
+    },
     done: 'செலுத்தல் நிராகரிக்கப்பட்டது',
   },
   reverse: {
@@ -58,9 +60,11 @@ export const operatorPayments = {
     effect:
       'பாஸ்புக்கில் {{amountPaise, rupees}} திரும்ப எடுக்கப்படும், அது செலுத்திய தவணை மீண்டும் நிலுவையாகும். இதை மாற்ற முடியாது.',
     joiningEffect: 'டிக்கெட் உறுப்பினரிடமே இருக்கும். இந்தத் தொகையை மீண்டும் செலுத்த வேண்டும்.',
-    chequeBounced: 'காசோலை திரும்பியது',
-    wrongConfirmation: 'தவறாக உறுதிசெய்யப்பட்டது',
-    wrongAmount: 'தவறான தொகை பதிவானது',
+    reasons: {
+      chequeBounced: 'காசோலை திரும்பியது',
+      wrongConfirmation: 'தவறாக உறுதிசெய்யப்பட்டது',
+      wrongAmount: 'தவறான தொகை பதிவானது',
+    },
     done: 'பதிவு ரத்தானது',
   },
   counter: {
@@ -91,7 +95,9 @@ export const operatorPayments = {
   auditMessages: {
     paymentConfirmed: '{{amountPaise, rupees}} செலுத்தல் {{reference}}-ஐ உறுதிசெய்தார்',
     paymentRecorded: 'கவுண்டரில் {{amountPaise, rupees}} வரவு {{reference}}-ஐப் பதிவு செய்தார்',
-    paymentRejected: '{{amountPaise, rupees}} செலுத்தல் {{reference}}-ஐ நிராகரித்தார்: {{reason}}',
-    paymentReversed: '{{amountPaise, rupees}} பதிவு {{reference}}-ஐ ரத்து செய்தார்: {{reason}}',
+    paymentRejected:
+      '{{amountPaise, rupees}} செலுத்தல் {{reference}}-ஐ நிராகரித்தார்: {{reason, presetReason}}',
+    paymentReversed:
+      '{{amountPaise, rupees}} பதிவு {{reference}}-ஐ ரத்து செய்தார்: {{reason, presetReason}}',
   },
 };

@@ -122,7 +122,7 @@ export const payments = {
     Expired: 'இந்தப் பணம் உரிய நேரத்தில் கிளைக்குக் கிடைக்கவில்லை.',
     Cancelled: 'இந்தச் செலுத்தல் ரத்தானது.',
     Rejected: 'கிளையால் இதை உறுதிசெய்ய முடியவில்லை.',
-    reason: 'காரணம்: {{reason}}',
+    reason: 'காரணம்: {{reason, presetReason}}',
     referenceLabel: 'கணக்கிலிருந்து பணம் போய்விட்டதா?',
     payAgain: 'மீண்டும் செலுத்துங்கள்',
     joinAgain: 'மீண்டும் சேருங்கள்',
@@ -161,7 +161,7 @@ export const payments = {
     reversedTitle: 'பண ரசீது: ரத்தானது',
     reversedAmount: 'ரத்தான தொகை',
     reversed:
-      '{{reversedAt, date}} அன்று பதிவு ரத்தானது. இது இனி பணம் செலுத்தியதற்கான சான்று அல்ல. காரணம்: {{reason}}',
+      '{{reversedAt, date}} அன்று பதிவு ரத்தானது. இது இனி பணம் செலுத்தியதற்கான சான்று அல்ல. காரணம்: {{reason, presetReason}}',
     refundable: 'எந்த டிக்கெட்டிலும் வரவு வைக்கவில்லை. முழுவதும் திருப்பித் தரப்படும்.',
     footer: 'இது கணினி ரசீது. கையெழுத்து தேவையில்லை.',
   },
@@ -212,11 +212,11 @@ export const payments = {
     },
     paymentRejected: {
       title: 'பணம் கிடைக்கவில்லை',
-      body: '{{planName}} சீட்டுக்கான {{amountPaise, rupees}}-ஐக் கிளையால் உறுதிசெய்ய முடியவில்லை. காரணம்: {{reason}}',
+      body: '{{planName}} சீட்டுக்கான {{amountPaise, rupees}}-ஐக் கிளையால் உறுதிசெய்ய முடியவில்லை. காரணம்: {{reason, presetReason}}',
     },
     paymentReversed: {
       title: 'பணப் பதிவு ரத்தானது',
-      body: '{{planName}} சீட்டுக்கான {{amountPaise, rupees}} பதிவைக் கிளை ரத்து செய்தது. காரணம்: {{reason}}',
+      body: '{{planName}} சீட்டுக்கான {{amountPaise, rupees}} பதிவைக் கிளை ரத்து செய்தது. காரணம்: {{reason, presetReason}}',
     },
     instalmentReopened: {
       title: 'முந்தைய பணப் பதிவு ரத்தானது',

@@ -29,7 +29,7 @@ export const prizes = {
     accepted: 'ஜாமீன் ஏற்கப்பட்டது',
     acceptedOn: 'அனுப்பியது {{submittedAt, shortDate}} · ஏற்றது {{reviewedAt, date}}',
     rejected: 'ஜாமீன் ஏற்கப்படவில்லை',
-    rejectedOn: 'நிராகரித்தது {{reviewedAt, date}}: {{rejectionReason}}',
+    rejectedOn: 'நிராகரித்தது {{reviewedAt, date}}: {{rejectionReason, presetReason}}',
     notNeeded: 'ஜாமீன் தேவையில்லை',
     payment: 'வங்கிக் கணக்குக்குப் பட்டுவாடா',
     paymentTo: '{{account}} கணக்குக்குப் பட்டுவாடா',
@@ -145,7 +145,7 @@ export const prizes = {
     },
     suretyRejected: {
       title: 'மீண்டும் ஜாமீன் கொடுங்கள்',
-      body: '{{groupCode}} சீட்டுக்கான உங்கள் ஜாமீன் ஏற்கப்படவில்லை: {{reason}}',
+      body: '{{groupCode}} சீட்டுக்கான உங்கள் ஜாமீன் ஏற்கப்படவில்லை: {{reason, presetReason}}',
     },
     prizePaid: {
       title: 'உங்கள் {{groupCode}} பரிசுத் தொகை வழங்கப்பட்டது',
@@ -159,7 +159,7 @@ export const prizes = {
   auditMessages: {
     suretyEntered: 'டிக்கெட் {{ticketNumber, ticket}} ஜாமீனைப் பதிந்தார்',
     suretyAccepted: 'டிக்கெட் {{ticketNumber, ticket}} ஜாமீனை ஏற்றார்',
-    suretyRejected: 'டிக்கெட் {{ticketNumber, ticket}} ஜாமீனை நிராகரித்தார்: {{reason}}',
+    suretyRejected: 'டிக்கெட் {{ticketNumber, ticket}} ஜாமீனை நிராகரித்தார்: {{reason, presetReason}}',
     prizePaid: 'டிக்கெட் {{ticketNumber, ticket}} பரிசுத் தொகையாக {{transferPaise, rupees}} வழங்கினார்',
     prizeSetOff:
       'டிக்கெட் {{ticketNumber, ticket}} பரிசுத் தொகை {{setOffPaise, rupees}} நிலுவையில் வரவு வைத்தார்',

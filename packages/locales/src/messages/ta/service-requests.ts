@@ -167,12 +167,12 @@ export const serviceRequests = {
     },
     serviceRequestRejected: {
       title: 'உங்கள் கோரிக்கை ஏற்கப்படவில்லை',
-      body: 'காரணம்: {{reason}}',
+      body: 'காரணம்: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     serviceRequestReviewStarted: 'சேவைக் கோரிக்கையின் பரிசீலனையைத் தொடங்கினார்',
-    serviceRequestRejected: 'சேவைக் கோரிக்கையை நிராகரித்தார்: {{reason}}',
+    serviceRequestRejected: 'சேவைக் கோரிக்கையை நிராகரித்தார்: {{reason, presetReason}}',
     ticketTransferred:
       '{{groupCode}} டிக்கெட் {{ticketNumber}}-ஐ {{recipientName}} பெயருக்கு மாற்றினார்',
     pledgeReleased: '{{groupCode}} டிக்கெட் {{ticketNumber}} அடமானத்தை விடுவித்தார்',

@@ -29,7 +29,7 @@ export const settlements = {
       advanceBid: 'முன்பதிவு ஏலம்',
       timerReset: 'நேரம் நீட்டிக்கப்பட்டது',
       interrupted: 'சேவைத் தடையால் புதிய தேதி: {{startsAt, dateTime}}',
-      rescheduled: '{{startsAt, dateTime}} மணிக்கு மாற்றப்பட்டது: {{reason}}',
+      rescheduled: '{{startsAt, dateTime}} மணிக்கு மாற்றப்பட்டது: {{reason, presetReason}}',
       suspended: 'புதிய தேதிக்காக நிறுத்தி வைக்கப்பட்டது',
       tied: 'உச்ச வரம்பில் சமநிலை',
       closed: 'முடிவு அறிவிக்கப்பட்டது',

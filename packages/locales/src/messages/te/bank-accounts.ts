@@ -75,13 +75,14 @@ export const bankAccounts = {
     },
     bankAccountRejected: {
       title: 'దయచేసి బ్యాంక్ ఖాతా సరిచేయండి',
-      body: '{{accountNumberLastFour}}తో ముగిసే ఖాతా ఆమోదం పొందలేదు: {{reason}}',
+      body: '{{accountNumberLastFour}}తో ముగిసే ఖాతా ఆమోదం పొందలేదు: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     bankAccountEntered: '{{accountNumberLastFour}}తో ముగిసే బ్యాంక్ ఖాతా నమోదు చేశారు',
     bankAccountVerified: '{{accountNumberLastFour}}తో ముగిసే బ్యాంక్ ఖాతా ధృవీకరించారు',
-    bankAccountRejected: '{{accountNumberLastFour}}తో ముగిసే బ్యాంక్ ఖాతా తిరస్కరించారు: {{reason}}',
+    bankAccountRejected:
+      '{{accountNumberLastFour}}తో ముగిసే బ్యాంక్ ఖాతా తిరస్కరించారు: {{reason, presetReason}}',
     accountNumberViewed: '{{accountNumberLastFour}}తో ముగిసే ఖాతా పూర్తి నంబర్ చూశారు',
   },
 };

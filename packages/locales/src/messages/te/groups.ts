@@ -87,8 +87,10 @@ export const groups = {
     question: '{{groupCode}} రద్దు చేయాలా?',
     effect: 'ప్రతి చెల్లింపూ పూర్తిగా రీఫండ్ చేయాలి. మీ కారణం సభ్యులకు కనిపిస్తుంది. దీన్ని మార్చలేరు.',
     refund: 'రీఫండ్ చేయాలి',
-    tooFewSubscribers: 'తగినంత మంది చేరలేదు',
-    notPermitted: 'ప్రారంభానికి రిజిస్ట్రార్ అనుమతి ఇవ్వలేదు',
+    reasons: {
+      tooFewSubscribers: 'తగినంత మంది చేరలేదు',
+      notPermitted: 'ప్రారంభానికి రిజిస్ట్రార్ అనుమతి ఇవ్వలేదు',
+    },
     done: 'గ్రూప్ రద్దయింది',
   },
   certificates: {
@@ -166,7 +168,7 @@ export const groups = {
     },
     groupCancelled: {
       title: '{{planName}} ప్రారంభం కాదు',
-      body: 'గ్రూప్ {{groupCode}} రద్దయింది. మీరు చెల్లించినదంతా రీఫండ్ అవుతుంది. కారణం: {{reason}}',
+      body: 'గ్రూప్ {{groupCode}} రద్దయింది. మీరు చెల్లించినదంతా రీఫండ్ అవుతుంది. కారణం: {{reason, presetReason}}',
     },
   },
   auditMessages: {
@@ -175,7 +177,7 @@ export const groups = {
     groupOpened: 'గ్రూప్ {{groupCode}}ను చేరికలకు తెరిచారు',
     groupStarted: 'గ్రూప్ {{groupCode}} ప్రారంభించారు',
     groupClosed: 'గ్రూప్ {{groupCode}} ముగించారు',
-    groupCancelled: 'గ్రూప్ {{groupCode}} రద్దు చేశారు: {{reason}}',
+    groupCancelled: 'గ్రూప్ {{groupCode}} రద్దు చేశారు: {{reason, presetReason}}',
     groupCertificateIssued: '{{groupCode}} గ్రూప్ {{certificateType}} అప్‌లోడ్ చేశారు',
     membershipCertificateIssued:
       '{{groupCode}}, టికెట్ {{ticketNumber}}కు {{certificateType}} అప్‌లోడ్ చేశారు',

@@ -117,12 +117,12 @@ export const kyc = {
     },
     kycRejected: {
       title: 'దయచేసి KYC మళ్లీ పంపండి',
-      body: 'కారణం: {{reason}}',
+      body: 'కారణం: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     kycImageViewed: 'KYC ఫోటో చూశారు',
     kycApproved: 'KYC ఆమోదించారు',
-    kycRejected: 'KYC తిరస్కరించారు: {{reason}}',
+    kycRejected: 'KYC తిరస్కరించారు: {{reason, presetReason}}',
   },
 };

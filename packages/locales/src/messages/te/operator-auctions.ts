@@ -161,7 +161,7 @@ export const operatorAuctions = {
     },
     auctionRescheduled: {
       title: '{{groupCode}} వేలం తేదీ మారింది',
-      body: 'కొత్త సమయం {{startsAt, dateTime}}. ఇప్పటి వరకు పాడిన పాటలు చెల్లుతాయి. కారణం: {{reason}}',
+      body: 'కొత్త సమయం {{startsAt, dateTime}}. ఇప్పటి వరకు పాడిన పాటలు చెల్లుతాయి. కారణం: {{reason, presetReason}}',
     },
     auctionInterrupted: {
       title: '{{groupCode}} వేలానికి కొత్త తేదీ',
@@ -181,6 +181,6 @@ export const operatorAuctions = {
     auctionCalendarScheduled:
       '{{groupCode}} గ్రూప్‌లో {{auctionCount}} వేలాలను నెల {{monthNumber}} ({{startsAt, dateTime}}) నుంచి ఖరారు చేశారు',
     auctionRescheduled:
-      '{{groupCode}}, నెల {{monthNumber}} వేలం తేదీని {{startsAt, dateTime}}కు మార్చారు: {{reason}}',
+      '{{groupCode}}, నెల {{monthNumber}} వేలం తేదీని {{startsAt, dateTime}}కు మార్చారు: {{reason, presetReason}}',
   },
 };

@@ -24,7 +24,7 @@ export const operatorPayments = {
     stillConfirmable: 'డబ్బు కనిపిస్తే ఇప్పుడు కూడా నిర్ధారించవచ్చు.',
     Expired: 'సమయానికి నిర్ధారణ కాలేదు',
     Cancelled: 'రద్దయింది',
-    Rejected: 'తిరస్కరించారు: {{reason}}',
+    Rejected: 'తిరస్కరించారు: {{reason, presetReason}}',
   },
   form: {
     amount: 'అందిన మొత్తం',
@@ -46,9 +46,11 @@ export const operatorPayments = {
     action: 'చెల్లింపు తిరస్కరించండి',
     effect:
       '{{amountPaise, rupees}} చెల్లింపు విఫలమవుతుంది, దాని కోసం ఉంచిన టికెట్ విడుదల అవుతుంది. మీ కారణం సభ్యులకు కనిపిస్తుంది.',
-    notInStatement: 'బ్యాంక్ స్టేట్‌మెంట్‌లో లేదు',
-    wrongReference: 'UTR వేరే చెల్లింపుది',
-    duplicate: 'రెండుసార్లు నమోదైంది',
+    reasons: {
+      notInStatement: 'బ్యాంక్ స్టేట్‌మెంట్‌లో లేదు',
+      wrongReference: 'UTR వేరే చెల్లింపుది',
+      duplicate: 'రెండుసార్లు నమోదైంది',
+    },
     done: 'చెల్లింపు తిరస్కరించారు',
   },
   reverse: {
@@ -57,9 +59,11 @@ export const operatorPayments = {
     effect:
       'పాస్‌బుక్ నుండి {{amountPaise, rupees}} వెనక్కి తీస్తారు, దానితో చెల్లించిన వాయిదా మళ్ళీ బాకీ అవుతుంది. దీన్ని మార్చలేరు.',
     joiningEffect: 'టికెట్ సభ్యుల దగ్గరే ఉంటుంది. ఈ మొత్తం మళ్ళీ చెల్లించాలి.',
-    chequeBounced: 'చెక్కు బౌన్స్ అయింది',
-    wrongConfirmation: 'పొరపాటున నిర్ధారించారు',
-    wrongAmount: 'తప్పు మొత్తం నమోదైంది',
+    reasons: {
+      chequeBounced: 'చెక్కు బౌన్స్ అయింది',
+      wrongConfirmation: 'పొరపాటున నిర్ధారించారు',
+      wrongAmount: 'తప్పు మొత్తం నమోదైంది',
+    },
     done: 'చెల్లింపు రివర్స్ అయింది',
   },
   counter: {
@@ -90,7 +94,9 @@ export const operatorPayments = {
   auditMessages: {
     paymentConfirmed: '{{amountPaise, rupees}} చెల్లింపు {{reference}} నిర్ధారించారు',
     paymentRecorded: 'కౌంటర్‌లో {{amountPaise, rupees}} చెల్లింపు {{reference}} నమోదు చేశారు',
-    paymentRejected: '{{amountPaise, rupees}} చెల్లింపు {{reference}} తిరస్కరించారు: {{reason}}',
-    paymentReversed: '{{amountPaise, rupees}} చెల్లింపు {{reference}} రివర్స్ చేశారు: {{reason}}',
+    paymentRejected:
+      '{{amountPaise, rupees}} చెల్లింపు {{reference}} తిరస్కరించారు: {{reason, presetReason}}',
+    paymentReversed:
+      '{{amountPaise, rupees}} చెల్లింపు {{reference}} రివర్స్ చేశారు: {{reason, presetReason}}',
   },
 };

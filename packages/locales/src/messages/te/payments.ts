@@ -117,7 +117,7 @@ export const payments = {
     Expired: 'ఈ చెల్లింపు సమయానికి బ్రాంచ్‌కు కనిపించలేదు.',
     Cancelled: 'ఈ చెల్లింపు రద్దయింది.',
     Rejected: 'బ్రాంచ్ ఈ చెల్లింపును నిర్ధారించలేకపోయింది.',
-    reason: 'కారణం: {{reason}}',
+    reason: 'కారణం: {{reason, presetReason}}',
     referenceLabel: 'ఖాతా నుండి డబ్బు కట్ అయిందా?',
     payAgain: 'మళ్ళీ చెల్లించండి',
     joinAgain: 'మళ్ళీ చేరండి',
@@ -154,7 +154,8 @@ export const payments = {
     amount: 'అందిన మొత్తం',
     reversedTitle: 'చెల్లింపు రసీదు: రివర్స్ అయింది',
     reversedAmount: 'రివర్స్ అయిన మొత్తం',
-    reversed: '{{reversedAt, date}} న రివర్స్ అయింది. ఇది ఇక చెల్లింపుకు రుజువు కాదు. కారణం: {{reason}}',
+    reversed:
+      '{{reversedAt, date}} న రివర్స్ అయింది. ఇది ఇక చెల్లింపుకు రుజువు కాదు. కారణం: {{reason, presetReason}}',
     refundable: 'ఏ టికెట్‌కూ జమ కాలేదు. పూర్తిగా రీఫండ్ అవుతుంది.',
     footer: 'ఇది కంప్యూటర్ రసీదు. సంతకం అవసరం లేదు.',
   },
@@ -201,11 +202,11 @@ export const payments = {
     },
     paymentRejected: {
       title: 'చెల్లింపు అందలేదు',
-      body: '{{planName}} కోసం {{amountPaise, rupees}} ను బ్రాంచ్ నిర్ధారించలేకపోయింది. కారణం: {{reason}}',
+      body: '{{planName}} కోసం {{amountPaise, rupees}} ను బ్రాంచ్ నిర్ధారించలేకపోయింది. కారణం: {{reason, presetReason}}',
     },
     paymentReversed: {
       title: 'చెల్లింపు రివర్స్ అయింది',
-      body: '{{planName}} కోసం {{amountPaise, rupees}} ను బ్రాంచ్ రివర్స్ చేసింది. కారణం: {{reason}}',
+      body: '{{planName}} కోసం {{amountPaise, rupees}} ను బ్రాంచ్ రివర్స్ చేసింది. కారణం: {{reason, presetReason}}',
     },
     instalmentReopened: {
       title: 'పాత చెల్లింపు రివర్స్ అయింది',

@@ -29,7 +29,7 @@ export const prizes = {
     accepted: 'ష్యూరిటీ ఆమోదించారు',
     acceptedOn: 'పంపినది {{submittedAt, shortDate}} · ఆమోదం {{reviewedAt, date}}',
     rejected: 'ష్యూరిటీ ఆమోదించలేదు',
-    rejectedOn: 'తిరస్కరణ {{reviewedAt, date}}: {{rejectionReason}}',
+    rejectedOn: 'తిరస్కరణ {{reviewedAt, date}}: {{rejectionReason, presetReason}}',
     notNeeded: 'ష్యూరిటీ అవసరం లేదు',
     payment: 'బ్యాంక్ ఖాతాకు చెల్లింపు',
     paymentTo: '{{account}} ఖాతాకు చెల్లింపు',
@@ -144,7 +144,7 @@ export const prizes = {
     },
     suretyRejected: {
       title: 'దయచేసి మళ్లీ ష్యూరిటీ ఇవ్వండి',
-      body: '{{groupCode}} కోసం మీ ష్యూరిటీ ఆమోదించలేదు: {{reason}}',
+      body: '{{groupCode}} కోసం మీ ష్యూరిటీ ఆమోదించలేదు: {{reason, presetReason}}',
     },
     prizePaid: {
       title: 'మీ {{groupCode}} ప్రైజ్ మొత్తం చెల్లించారు',
@@ -158,7 +158,7 @@ export const prizes = {
   auditMessages: {
     suretyEntered: 'టికెట్ {{ticketNumber, ticket}} ష్యూరిటీ నమోదు చేశారు',
     suretyAccepted: 'టికెట్ {{ticketNumber, ticket}} ష్యూరిటీ ఆమోదించారు',
-    suretyRejected: 'టికెట్ {{ticketNumber, ticket}} ష్యూరిటీ తిరస్కరించారు: {{reason}}',
+    suretyRejected: 'టికెట్ {{ticketNumber, ticket}} ష్యూరిటీ తిరస్కరించారు: {{reason, presetReason}}',
     prizePaid: 'టికెట్ {{ticketNumber, ticket}} ప్రైజ్‌గా {{transferPaise, rupees}} చెల్లించారు',
     prizeSetOff: 'టికెట్ {{ticketNumber, ticket}} ప్రైజ్ {{setOffPaise, rupees}} బకాయికి జమ చేశారు',
   },

@@ -164,12 +164,12 @@ export const serviceRequests = {
     },
     serviceRequestRejected: {
       title: 'మీ అభ్యర్థనను తిరస్కరించారు',
-      body: 'కారణం: {{reason}}',
+      body: 'కారణం: {{reason, presetReason}}',
     },
   },
   auditMessages: {
     serviceRequestReviewStarted: 'సేవా అభ్యర్థన పరిశీలన మొదలుపెట్టారు',
-    serviceRequestRejected: 'సేవా అభ్యర్థనను తిరస్కరించారు: {{reason}}',
+    serviceRequestRejected: 'సేవా అభ్యర్థనను తిరస్కరించారు: {{reason, presetReason}}',
     ticketTransferred: '{{groupCode}} టికెట్ {{ticketNumber}}ను {{recipientName}} పేరుకు బదిలీ చేశారు',
     pledgeReleased: '{{groupCode}} టికెట్ {{ticketNumber}} తాకట్టు విడుదల చేశారు',
     numberChangeRequested: 'SIM పోయినందున చివర {{phoneLastFour}} ఉన్న నంబర్‌కు మార్పు మొదలుపెట్టారు',

@@ -29,7 +29,7 @@ export const settlements = {
       advanceBid: 'ముందస్తు పాట',
       timerReset: 'సమయం పొడిగించారు',
       interrupted: 'సేవలో అంతరాయం వల్ల కొత్త తేదీ: {{startsAt, dateTime}}',
-      rescheduled: 'వేలం తేదీ {{startsAt, dateTime}}కు మారింది: {{reason}}',
+      rescheduled: 'వేలం తేదీ {{startsAt, dateTime}}కు మారింది: {{reason, presetReason}}',
       suspended: 'కొత్త తేదీ కోసం నిలిపారు',
       tied: 'గరిష్ఠ పరిమితి వద్ద టై',
       closed: 'ఫలితం ప్రకటించారు',

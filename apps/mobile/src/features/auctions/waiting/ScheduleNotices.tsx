@@ -1,15 +1,18 @@
+import { translateReason } from '@chit/locales';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
 
+import { useAppLanguage } from '../../../session';
 import { Notice } from '../../../ui';
 import type { RoomState } from '../room/room-state';
 
 /** Explains a suspension or a new start time, and the bids that were placed before it. */
 export function ScheduleNotices({ room: { auction, events } }: { room: RoomState }) {
   const { t } = useTranslation();
+  const { language } = useAppLanguage();
   const { suspensionCause, startsAt, topDiscountPaise } = auction;
   const rescheduling = events.filter((event) => event.type === 'rescheduled').at(-1);
 
@@ -28,7 +31,11 @@ export function ScheduleNotices({ room: { auction, events } }: { room: RoomState
           tone="warning"
           icon={CalendarClock}
           title={t('auctionRoom.movedTo', { startsAt })}
-          message={rescheduling.reason ?? t('auctionRoom.waiting.outage')}
+          message={
+            rescheduling.reason === null
+              ? t('auctionRoom.waiting.outage')
+              : translateReason(rescheduling.reason, language)
+          }
         />
       )}
       {topDiscountPaise !== null && (

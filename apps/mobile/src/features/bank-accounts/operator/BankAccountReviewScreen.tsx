@@ -1,6 +1,8 @@
+import { translateReason } from '@chit/locales';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useAppLanguage } from '../../../session';
 import { Button, Card, EmptyState, Notice, QueryScreen, RowGroup } from '../../../ui';
 import { useSubscriber, type Subscriber } from '../../subscribers/queries';
 import { SubscriberLinkRow } from '../../subscribers/SubscriberLinkRow';
@@ -89,13 +91,18 @@ function normalizeName(name: string): string {
 
 function ReviewNotice({ bankAccount, userName }: { bankAccount: BankAccount; userName: string }) {
   const { t } = useTranslation();
+  const { language } = useAppLanguage();
   const { verifiedAt, rejectionReason, holderName } = bankAccount;
 
   if (verifiedAt !== null)
     return <Notice tone="success" message={t('bankAccounts.review.verifiedAt', { verifiedAt })} />;
   if (rejectionReason !== null)
     return (
-      <Notice tone="danger" title={t('bankAccounts.states.Rejected')} message={rejectionReason} />
+      <Notice
+        tone="danger"
+        title={t('bankAccounts.states.Rejected')}
+        message={translateReason(rejectionReason, language)}
+      />
     );
   return (
     <>

@@ -1,4 +1,4 @@
-import { formatDate } from '@chit/locales';
+import { formatDate, translateReason } from '@chit/locales';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -61,6 +61,7 @@ export function KycReviewScreen() {
 
 function ResultNotice({ review }: { review: KycReview }) {
   const { t } = useTranslation();
+  const { language } = useAppLanguage();
   const { reviewedAt, reviewerName: name, user } = review;
 
   if (reviewedAt === null) return null;
@@ -69,7 +70,7 @@ function ResultNotice({ review }: { review: KycReview }) {
   return (
     <Notice
       tone="danger"
-      title={user.kycReason}
+      title={translateReason(user.kycReason, language)}
       message={t('kyc.review.rejectedBy', { name, reviewedAt })}
     />
   );
