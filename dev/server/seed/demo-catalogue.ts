@@ -53,6 +53,9 @@ export interface DemoPlan {
 
 export const COMMISSION_BASIS_POINTS = 500;
 
+/** The simulator opens auctions only in groups whose registration number starts with this. */
+export const DEMO_REGISTRATION_PREFIX = 'DEMO/';
+
 // prettier-ignore
 export const PLANS: DemoPlan[] = [
   {

@@ -12,7 +12,7 @@ import { closeGroup, startGroup } from '@chit/server/modules/groups/lifecycle.ts
 import { settleDueMonths } from '@chit/server/modules/settlements/settle-due-months.ts';
 
 import { collectDues, enterSurety, openNewGroup, payWinner, sellTickets } from './branch-work.ts';
-import type { DemoGroup } from './demo-catalogue.ts';
+import { DEMO_REGISTRATION_PREFIX, type DemoGroup } from './demo-catalogue.ts';
 import { seedAuction } from './seed-auction.ts';
 import type { Seeder, SeedStep } from './seeder.ts';
 
@@ -111,7 +111,7 @@ export async function prepareGroup(
     code,
     startDate,
     foremanMonthNumber,
-    registrationNumber: `DEMO/${code}/${startDate.slice(0, 4)}`,
+    registrationNumber: `${DEMO_REGISTRATION_PREFIX}${code}/${startDate.slice(0, 4)}`,
     capBasisPoints: MAXIMUM_CAP_BASIS_POINTS,
   });
   const group = { ...demoGroup, ...(await getGroup(context, groupId)) };

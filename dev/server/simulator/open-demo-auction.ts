@@ -8,11 +8,12 @@ import { startGroup } from '@chit/server/modules/groups/lifecycle.ts';
 import type { Caller } from '@chit/server/security/caller.ts';
 
 import { collectDues, openNewGroup, sellTickets } from '../seed/branch-work.ts';
+import { DEMO_REGISTRATION_PREFIX } from '../seed/demo-catalogue.ts';
 import { SIMULATED_PHONE_PREFIX } from '../seed/demo-users.ts';
 
 const START_DELAY_MS = 3000;
 
-/** Finds a group in which she has not won, and whose current month can get an auction. */
+/** Finds a group in which `subscriber` has not won, and whose current month can get an auction. */
 async function findAuctionableGroup(context: Context, subscriber: Caller) {
   const tickets = await selectSubscriberTickets(context)
     .innerJoin('groups', 'groups.id', 'memberships.groupId')
@@ -20,6 +21,7 @@ async function findAuctionableGroup(context: Context, subscriber: Caller) {
     .where('memberships.status', '=', 'NPS')
     .where('isPledged', '=', false)
     .where('groups.status', '=', 'Running')
+    .where('groups.registrationNumber', 'like', `${DEMO_REGISTRATION_PREFIX}%`)
     .where('groups.id', 'not in', ({ selectFrom }) =>
       selectFrom('auctions').select('auctions.groupId').where('state', '<>', 'Closed'),
     )
@@ -29,7 +31,7 @@ async function findAuctionableGroup(context: Context, subscriber: Caller) {
   return groups.find((group) => listAuctionMonths(group).includes(group.settledMonthCount + 1));
 }
 
-/** Starts another group like the seed's largest, for when she has won in all of hers. */
+/** Starts another group like the seed's largest, once `subscriber` has no NPS ticket left. */
 async function startDemoGroup(context: Context, operator: Caller, subscriber: Caller) {
   const { database, clock } = context;
   const { planId, branchId, memberCount, groupCount } = await database
@@ -44,7 +46,7 @@ async function startDemoGroup(context: Context, operator: Caller, subscriber: Ca
     planId,
     branchId,
     code,
-    registrationNumber: `DEMO/${code}`,
+    registrationNumber: `${DEMO_REGISTRATION_PREFIX}${code}`,
     startDate: toBusinessDate(clock.getTime()),
     capBasisPoints: MAXIMUM_CAP_BASIS_POINTS,
     foremanMonthNumber: null,

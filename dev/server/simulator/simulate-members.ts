@@ -20,7 +20,7 @@ async function findCaller(context: Context, phone: string): Promise<Caller | und
   return user && { userId: user.id, role: user.role };
 }
 
-/** She has used the app lately, and none of her groups has an auction around now. */
+/** True if `userId` has an active session, and no auction within `AUCTION_GAP_MS` of now. */
 async function needsDemoAuction({ database, clock }: Context, { userId }: Caller) {
   const nowMs = clock.getTime().getTime();
   const activeSession = await database
