@@ -14,6 +14,7 @@ export const DATE_STYLES = [
   'date',
   'shortDate',
   'weekdayDate',
+  'fullDate',
   'monthYear',
   'month',
   'time',
@@ -79,6 +80,8 @@ export function formatDate(
       return `${day} ${shortMonth}`;
     case 'weekdayDate':
       return `${weekday} ${day} ${shortMonth}`;
+    case 'fullDate':
+      return `${weekday} ${day} ${shortMonth} ${year}`;
     case 'monthYear':
       return `${month} ${year}`;
     case 'month':

@@ -51,7 +51,7 @@ export { ToastProvider, useToast } from './feedback/Toast';
 export * from './forms/ChoiceFields';
 export { CodeField } from './forms/CodeField';
 export { FieldLayout, type FieldProps } from './forms/FieldLayout';
-export { FieldSection } from './forms/FieldSection';
+export { FieldCard, FieldSection } from './forms/FieldSection';
 export { FocusTarget } from './forms/FocusTarget';
 export * from './forms/FormattedFields';
 export {
@@ -60,6 +60,7 @@ export {
   formatPercentInput,
   formatTimeInput,
 } from './forms/input-formats';
+export { ReasonField } from './forms/ReasonField';
 export * from './forms/rules';
 export { TextField } from './forms/TextField';
 export { TimeField } from './forms/TimeField';

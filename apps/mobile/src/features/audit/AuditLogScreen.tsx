@@ -34,7 +34,7 @@ export function AuditLogScreen() {
           <Row wrap>
             <TopicFilter value={topic} onChange={setTopic} />
             <OperatorFilter value={operatorId} onChange={setOperatorId} />
-            <GroupFilter group={group} onChange={setGroup} />
+            <GroupFilter compact group={group} onChange={setGroup} />
             <DateFilter value={date} onChange={setDate} />
           </Row>
         </>

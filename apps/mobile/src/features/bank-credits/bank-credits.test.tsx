@@ -38,6 +38,15 @@ test('imports a picked statement through its preview and progress to the result'
   expect((await member.api.get(`/payments/${payment.id}`)).data.state).toBe('Confirmed');
 });
 
+test('shows no tab for a statement whose rows all have one outcome', async () => {
+  const statement = buildStatement([{ text: 'INTEREST', amountPaise: 120_00 }]);
+
+  await pickStatement(await startTestServer(), statement);
+
+  expect(await screen.findByText('INTEREST')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: t('bankCredits.outcome.Review') })).toBeNull();
+});
+
 test('says that the picked file is a PDF', async () => {
   await pickStatement(await startTestServer(), '%PDF-1.7');
 

@@ -1,16 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Row, Select, type Option } from '../../ui';
+import { Select, type Option } from '../../ui';
 import { useBranches } from './queries';
 
 interface BranchFilterProps {
   /** Undefined selects every branch. */
   branchId: string | undefined;
   onChange: (branchId: string | undefined) => void;
+  /** Shows a pill with this icon in place of a field. */
+  icon?: LucideIcon;
 }
 
 /** Renders nothing until the company has more than one branch. */
-export function BranchFilter({ branchId, onChange }: BranchFilterProps) {
+export function BranchFilter({ branchId, onChange, icon }: BranchFilterProps) {
   const { t } = useTranslation();
   const branches = useBranches().data?.items ?? [];
   if (branches.length < 2) return null;
@@ -20,14 +23,13 @@ export function BranchFilter({ branchId, onChange }: BranchFilterProps) {
     ...branches.map(({ id, name, city }) => ({ value: id, label: name, description: city })),
   ];
   return (
-    <Row>
-      <Select
-        compact
-        label={t('groups.branch')}
-        options={options}
-        value={branchId}
-        onChange={onChange}
-      />
-    </Row>
+    <Select
+      compact={icon !== undefined}
+      icon={icon}
+      label={t('groups.branch')}
+      options={options}
+      value={branchId}
+      onChange={onChange}
+    />
   );
 }

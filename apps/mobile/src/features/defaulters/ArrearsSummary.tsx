@@ -1,7 +1,8 @@
-import { formatRupees, sumPaise } from '@chit/domain';
+import { sumPaise } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { AmountHeading, DetailRow, Divider, Skeleton, SummaryCard } from '../../ui';
+import { AmountHeading, Skeleton, SummaryCard } from '../../ui';
+import { AmountLines } from '../payouts/AmountLines';
 import { useArrearsTotals } from './queries';
 
 /** Heads the list of defaulters, which reports any failure to load. */
@@ -19,14 +20,12 @@ export function ArrearsSummary({ branchId }: { branchId: string | undefined }) {
         label={t('defaulters.total', { count })}
         amountPaise={sumPaise(bands.map(({ overduePaise }) => overduePaise))}
       />
-      <Divider dashed />
-      {bands.map(({ ageBand, overduePaise }) => (
-        <DetailRow
-          key={ageBand}
-          label={t(`defaulters.ageBand.${ageBand}`)}
-          value={formatRupees(overduePaise)}
-        />
-      ))}
+      <AmountLines
+        lines={bands.map(({ ageBand, overduePaise }) => ({
+          label: t(`defaulters.ageBand.${ageBand}`),
+          amountPaise: overduePaise,
+        }))}
+      />
     </SummaryCard>
   );
 }

@@ -86,12 +86,12 @@ function DefaulterStatus({ defaulter }: { defaulter: Defaulter }) {
         title={t('defaulters.stage.Removed')}
         message={t('defaulters.removal.vacated', { removedAt })}
         action={{
-          label: t('explore.vacancies.title'),
-          onPress: () => router.push('/vacant-tickets'),
-        }}
-        secondaryAction={{
           label: t('defaulters.removal.viewRefund'),
           onPress: () => router.push(`/operator/refunds/${membershipId}`),
+        }}
+        secondaryAction={{
+          label: t('explore.vacancies.title'),
+          onPress: () => router.push('/vacant-tickets'),
         }}
       />
     );

@@ -17,9 +17,16 @@ import type { Defaulter } from './queries';
 /** The steps of a removal or, for a ticket that cannot be removed, who else can pay. */
 export function RemovalProgress({ defaulter }: { defaulter: Defaulter }) {
   const { t } = useTranslation();
-  const { stage, removalNoticeAt } = defaulter;
+  const { stage, membershipId, removalNoticeAt } = defaulter;
 
-  if (stage === 'Pledged') return <Notice message={t('errors.REMOVAL_OF_PLEDGED_TICKET')} />;
+  if (stage === 'Pledged') {
+    return (
+      <Notice
+        message={t('errors.REMOVAL_OF_PLEDGED_TICKET')}
+        onPress={() => router.push(`/operator/memberships/${membershipId}`)}
+      />
+    );
+  }
   if (stage === 'Prized') {
     return (
       <>

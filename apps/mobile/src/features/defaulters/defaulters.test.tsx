@@ -88,3 +88,18 @@ test("opens the counter for a prized defaulter's guarantor", async () => {
 
   expect(await screen.findByDisplayValue(GUARANTORS[0].name)).toBeOnTheScreen();
 });
+
+test("leads from a pledged defaulter to the release of her ticket's pledge", async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDefaulter(server);
+  await server.database
+    .updateTable('memberships')
+    .set({ isPledged: true })
+    .where('id', '=', member.membershipId)
+    .execute();
+  await renderDefaulter(server, member);
+
+  await fireEvent.press(await screen.findByText(t('errors.REMOVAL_OF_PLEDGED_TICKET')));
+
+  expect(await screen.findByText(t('groups.ticket.releasePledge'))).toBeOnTheScreen();
+});

@@ -7,15 +7,12 @@ import {
   type ResponseBody,
   type ResponseItem,
 } from '../../api';
+import type { QueueFilter } from '../queues/use-queue-filter';
 
 export type ListedDefaulter = ResponseItem<'/operator/defaulters'>;
 export type Defaulter = ResponseBody<'get', '/operator/defaulters/{membershipId}'>;
 
-export function useDefaulters(query: {
-  ageBand?: ArrearsAgeBand;
-  search?: string;
-  branchId?: string;
-}) {
+export function useDefaulters(query: QueueFilter & { ageBand?: ArrearsAgeBand }) {
   return usePagedQuery('/operator/defaulters', { query }, { keepsPreviousData: true });
 }
 

@@ -1,4 +1,5 @@
 import { useCommand, usePagedQuery, type RequestBody, type ResponseBody } from '../../api';
+import type { QueueFilter } from '../queues/use-queue-filter';
 
 type Preview = ResponseBody<'post', '/operator/group-imports/preview'>;
 export type PreviewGroup = NonNullable<Preview['group']>;
@@ -15,7 +16,7 @@ export function useImportGroup() {
   return useCommand('post', '/operator/group-imports');
 }
 
-export function useMatchQueue(query: { search?: string; branchId?: string }) {
+export function useMatchQueue(query: QueueFilter) {
   return usePagedQuery('/operator/imported-holders', { query }, { keepsPreviousData: true });
 }
 

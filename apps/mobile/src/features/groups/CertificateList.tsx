@@ -1,9 +1,10 @@
 import type { CertificateType } from '@chit/domain';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, Row, RowGroup } from '../../ui';
+import { IconButton, ListRow, Row, RowGroup, SPACING, Stack } from '../../ui';
 import { getStoredFilePath, openDocument } from '../documents';
 import type { Group } from './queries';
 
@@ -54,30 +55,25 @@ function CertificateRow({ type, certificate, onUpload }: CertificateRowProps) {
     );
   }
   return (
-    <ListRow
-      icon={FileCheck}
-      tone="success"
-      title={title}
-      subtitle={t('groups.certificates.uploadedOn', { issuedAt: certificate.issuedAt })}
-    >
-      <Row wrap gap="lg">
-        <Button
-          variant="text"
-          compact
-          label={t('ui.actions.view')}
-          accessibilityLabel={`${t('ui.actions.view')}: ${title}`}
+    <Row gap="none" style={{ paddingRight: SPACING.sm }}>
+      <Stack flex>
+        <ListRow
+          icon={FileCheck}
+          tone="success"
+          title={title}
+          subtitle={t('groups.certificates.uploadedOn', { issuedAt: certificate.issuedAt })}
           onPress={() =>
             openDocument({ path: getStoredFilePath(certificate.fileId), title, fileName: type })
           }
+          chevron={false}
         />
-        <Button
-          variant="text"
-          compact
-          label={t('documents.upload.replace')}
-          accessibilityLabel={`${t('documents.upload.replace')}: ${title}`}
-          onPress={onUpload}
-        />
-      </Row>
-    </ListRow>
+      </Stack>
+      <IconButton
+        icon={Pencil}
+        color="primary"
+        label={`${t('documents.upload.replace')}: ${title}`}
+        onPress={onUpload}
+      />
+    </Row>
   );
 }

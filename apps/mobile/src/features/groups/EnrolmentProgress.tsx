@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { ProgressBar, Stack, Text } from '../../ui';
+import { type ColorName, ProgressBar, Stack, Text } from '../../ui';
 
 interface EnrolmentProgressProps {
   memberCount: number;
   vacantTicketCount: number;
+  color?: ColorName;
 }
 
-export function EnrolmentProgress({ memberCount, vacantTicketCount }: EnrolmentProgressProps) {
+export function EnrolmentProgress({
+  memberCount,
+  vacantTicketCount,
+  color,
+}: EnrolmentProgressProps) {
   const { t } = useTranslation();
   const takenCount = memberCount - vacantTicketCount;
   const label = t('groups.ticketsTaken', { takenCount, memberCount });
@@ -15,7 +20,7 @@ export function EnrolmentProgress({ memberCount, vacantTicketCount }: EnrolmentP
   return (
     <Stack gap="xs">
       <Text weight="semibold">{label}</Text>
-      <ProgressBar fraction={takenCount / memberCount} accessibilityLabel={label} />
+      <ProgressBar color={color} fraction={takenCount / memberCount} accessibilityLabel={label} />
     </Stack>
   );
 }

@@ -14,11 +14,12 @@ interface GroupFilterProps {
   group: GroupChoice | undefined;
   /** Limits the options to one branch. */
   branchId?: string;
+  compact?: boolean;
   onChange: (group: GroupChoice | undefined) => void;
 }
 
 /** Offers the first page of groups, with a search field for the rest. */
-export function GroupFilter({ group, branchId, onChange }: GroupFilterProps) {
+export function GroupFilter({ group, branchId, compact, onChange }: GroupFilterProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
@@ -36,7 +37,7 @@ export function GroupFilter({ group, branchId, onChange }: GroupFilterProps) {
   ];
   return (
     <Select
-      compact
+      compact={compact}
       label={t('records.columns.group')}
       options={options}
       value={group}

@@ -5,18 +5,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ButtonRow,
-  ListScreen,
-  Row,
-  SearchField,
-  Select,
-  useSearch,
-  type Option,
-} from '../../ui';
-import { BranchFilter } from '../branches/BranchFilter';
-import { useBranchFilter } from '../branches/use-branch-filter';
+import { Button, ButtonRow, Row, Select, type Option } from '../../ui';
+import { QueueScreen } from '../queues/QueueScreen';
+import { useQueueFilter } from '../queues/use-queue-filter';
 import { GroupCard } from './GroupCard';
 import { useGroups } from './queries';
 
@@ -24,10 +15,8 @@ export function GroupListScreen() {
   const { t } = useTranslation();
   const parameters = useLocalSearchParams();
   const [status, setStatus] = useState(GROUP_STATUSES.find((name) => name === parameters.status));
-  const [branchId, setBranchId] = useBranchFilter();
-  const isFiltered = status !== undefined || branchId !== undefined;
-  const { search, fieldProps, empty } = useSearch(
-    isFiltered
+  const { filter, filterProps } = useQueueFilter(
+    status !== undefined
       ? { illustration: 'search', title: t('ui.noResults.title') }
       : {
           illustration: 'coinCircle',
@@ -35,7 +24,7 @@ export function GroupListScreen() {
           message: t('groups.empty.message'),
         },
   );
-  const groups = useGroups({ search, status, branchId });
+  const groups = useGroups({ status, ...filter });
 
   const statusOptions: Option<GroupStatus | undefined>[] = [
     { value: undefined, label: t('groups.allStatuses') },
@@ -43,27 +32,24 @@ export function GroupListScreen() {
   ];
 
   return (
-    <ListScreen
+    <QueueScreen
+      {...filterProps}
       title={t('groups.title')}
+      searchLabel={t('groups.search')}
       query={groups}
       getItemKey={({ id }) => id}
       renderItem={(group) => <GroupCard group={group} />}
       header={
-        <>
-          <SearchField label={t('groups.search')} {...fieldProps} />
-          <Row wrap>
-            <Select
-              compact
-              label={t('groups.status')}
-              options={statusOptions}
-              value={status}
-              onChange={setStatus}
-            />
-            <BranchFilter branchId={branchId} onChange={setBranchId} />
-          </Row>
-        </>
+        <Row>
+          <Select
+            compact
+            label={t('groups.status')}
+            options={statusOptions}
+            value={status}
+            onChange={setStatus}
+          />
+        </Row>
       }
-      empty={empty}
       footer={
         <ButtonRow>
           <Button

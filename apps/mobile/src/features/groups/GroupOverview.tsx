@@ -27,15 +27,14 @@ export function GroupOverview({ group }: { group: Group }) {
       <SummaryCard>
         <AmountHeading label={t('plans.terms.chitValue')} amountPaise={group.chitValuePaise} />
         <InstalmentStats terms={group} />
-      </SummaryCard>
-      {(status === 'Open' || status === 'Full') && (
-        <Card>
+        {(status === 'Open' || status === 'Full') && (
           <EnrolmentProgress
+            color="accent"
             memberCount={group.memberCount}
             vacantTicketCount={filterRoster(group.roster, 'vacant').length}
           />
-        </Card>
-      )}
+        )}
+      </SummaryCard>
       {status === 'Running' && <CollectionCard group={group} />}
       {needsDocuments && (
         <Notice

@@ -47,8 +47,8 @@ export function RosterRow(props: RosterRowProps) {
       title={describeHolder(t, entry)}
       subtitle={account.text}
       subtitleColor={account.color}
-      trailing={!entry.isVacant && <TicketStatusChip entry={entry} />}
-      chevron={false}
+      trailing={!entry.isVacant && <TicketStatusChip compact entry={entry} />}
+      chevron
       onPress={() => router.push(`/operator/memberships/${entry.id}`)}
     />
   );

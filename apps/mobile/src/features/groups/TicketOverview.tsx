@@ -6,7 +6,7 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { AmountHeading, Card, ListRow, Notice, RowGroup, Stat, StatRow } from '../../ui';
+import { AmountHeading, ListRow, Notice, RowGroup, Stat, StatRow, SummaryCard } from '../../ui';
 import { describeHolder } from './describe-holder';
 import { PledgeNotice } from './PledgeNotice';
 import type { Ticket } from './queries';
@@ -38,7 +38,7 @@ function DuesCard({ ticket }: { ticket: Ticket }) {
     sumPaise(ticket.instalments.map((instalment) => instalment.paidPaise)) + excessPaise;
 
   return (
-    <Card>
+    <SummaryCard>
       <AmountHeading
         label={t(isVacant ? 'explore.arrears.total' : 'groups.toCollect')}
         amountPaise={ticket.outstandingPaise}
@@ -56,7 +56,7 @@ function DuesCard({ ticket }: { ticket: Ticket }) {
           )}
         </StatRow>
       )}
-    </Card>
+    </SummaryCard>
   );
 }
 

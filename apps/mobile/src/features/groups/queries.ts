@@ -7,6 +7,7 @@ import {
   type ResponseBody,
   type ResponseItem,
 } from '../../api';
+import type { QueueFilter } from '../queues/use-queue-filter';
 
 export type GroupSummary = ResponseItem<'/operator/groups'>;
 export type Group = ResponseBody<'get', '/operator/groups/{groupId}'>;
@@ -14,7 +15,7 @@ export type RosterEntry = Group['roster'][number];
 export type Ticket = ResponseBody<'get', '/operator/memberships/{membershipId}'>;
 export type GroupTransition = 'open' | 'start' | 'close';
 
-export function useGroups(query: { search?: string; status?: GroupStatus; branchId?: string }) {
+export function useGroups(query: QueueFilter & { status?: GroupStatus }) {
   return usePagedQuery('/operator/groups', { query }, { keepsPreviousData: true });
 }
 

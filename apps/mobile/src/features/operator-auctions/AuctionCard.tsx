@@ -1,7 +1,8 @@
 import { ClosedAuctionCard } from './ClosedAuctionCard';
 import { LiveAuctionCard } from './LiveAuctionCard';
 import type { MonitoredAuction } from './queries';
-import { SuspendedAuctionCard, UpcomingAuctionCard } from './ScheduledAuctionCards';
+import { SuspendedAuctionCard } from './SuspendedAuctionCard';
+import { UpcomingAuctionCard } from './UpcomingAuctionCard';
 
 export function AuctionCard({ auction }: { auction: MonitoredAuction }) {
   const { result, state, suspensionCause } = auction;

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterTabs, ListScreen, Notice, SearchField, useSearch } from '../../ui';
-import { BranchFilter } from '../branches/BranchFilter';
-import { useBranchFilter } from '../branches/use-branch-filter';
+import { FilterTabs, Notice } from '../../ui';
+import { QueueScreen } from '../queues/QueueScreen';
+import { useQueueFilter } from '../queues/use-queue-filter';
 import { AuctionCard } from './AuctionCard';
 import {
   useMonitorCounts,
@@ -22,26 +22,22 @@ export function AuctionMonitorScreen() {
   const parameters = useLocalSearchParams();
   const [tab, setTab] = useState(TABS.find((name) => name === parameters.tab) ?? 'unsettled');
   const showsGroups = tab === 'unscheduled';
-  const [branchId, setBranchId] = useBranchFilter();
-  const { search, fieldProps, empty } = useSearch({
+  const { filter, filterProps } = useQueueFilter({
     illustration: showsGroups ? 'success' : 'auction',
     title: t(`operatorAuctions.empty.${tab}.title`),
     message: t(`operatorAuctions.empty.${tab}.message`),
   });
-  const filter = { search, branchId };
   const auctions = useMonitoredAuctions(showsGroups ? 'unsettled' : tab, filter, !showsGroups);
   const groups = useUnscheduledGroups(filter, showsGroups);
-  const unscheduledGroupCount = useMonitorCounts(branchId).data?.unscheduledGroupCount ?? 0;
+  const unscheduledGroupCount = useMonitorCounts(filter.branchId).data?.unscheduledGroupCount ?? 0;
 
   const header = (
     <>
-      <SearchField label={t('groups.search')} {...fieldProps} />
       <FilterTabs
         options={TABS.map((value) => ({ value, label: t(`operatorAuctions.tabs.${value}`) }))}
         value={tab}
         onChange={setTab}
       />
-      <BranchFilter branchId={branchId} onChange={setBranchId} />
       {tab === 'unsettled' && unscheduledGroupCount > 0 && (
         <Notice
           tone="warning"
@@ -53,8 +49,10 @@ export function AuctionMonitorScreen() {
   );
 
   return (
-    <ListScreen<MonitoredAuction | UnscheduledGroup>
+    <QueueScreen<MonitoredAuction | UnscheduledGroup>
+      {...filterProps}
       title={t('operatorAuctions.title')}
+      searchLabel={t('groups.search')}
       header={header}
       query={showsGroups ? groups : auctions}
       layout={showsGroups ? 'joined' : 'cards'}
@@ -62,7 +60,6 @@ export function AuctionMonitorScreen() {
       renderItem={(item) =>
         'state' in item ? <AuctionCard auction={item} /> : <UnscheduledGroupRow group={item} />
       }
-      empty={empty}
     />
   );
 }

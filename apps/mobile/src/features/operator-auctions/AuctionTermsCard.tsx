@@ -1,7 +1,7 @@
 import { formatRupees } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DetailRow, Divider, LiveBadge } from '../../ui';
+import { Divider, LiveBadge, Stat, StatRow, SummaryCard } from '../../ui';
 import type { Auction } from '../auctions/queries';
 import { AuctionHeading } from './AuctionHeading';
 
@@ -11,19 +11,22 @@ export function AuctionTermsCard({ auction }: { auction: Auction }) {
   const { state, startsAt, topDiscountPaise } = auction;
 
   return (
-    <Card gap="sm">
+    <SummaryCard gap="sm">
       <AuctionHeading auction={auction} badge={state === 'Live' && <LiveBadge />} />
       <Divider dashed />
-      <DetailRow
-        label={t('operatorAuctions.card.scheduledFor')}
-        value={t('operatorAuctions.startTime', { startsAt })}
-      />
-      {topDiscountPaise !== null && (
-        <DetailRow
-          label={t('operatorAuctions.card.topDiscount')}
-          value={formatRupees(topDiscountPaise)}
+      <StatRow>
+        <Stat
+          label={t('operatorAuctions.card.scheduledFor')}
+          value={t('operatorAuctions.startTime', { startsAt })}
         />
-      )}
-    </Card>
+        {topDiscountPaise !== null && (
+          <Stat
+            label={t('operatorAuctions.card.topDiscount')}
+            value={formatRupees(topDiscountPaise)}
+            color="accent"
+          />
+        )}
+      </StatRow>
+    </SummaryCard>
   );
 }

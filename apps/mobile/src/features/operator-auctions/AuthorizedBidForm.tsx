@@ -7,6 +7,7 @@ import {
   Button,
   ConfirmSheet,
   DetailRow,
+  FieldCard,
   Notice,
   Screen,
   SelectField,
@@ -87,21 +88,23 @@ export function AuthorizedBidForm({
       }
     >
       <AuctionTermsCard auction={auction} />
-      <SelectField
-        control={control}
-        name="membershipId"
-        label={t('operatorAuctions.advanceBid.ticket')}
-        options={ticketOptions}
-      />
-      <AmountField
-        control={control}
-        name="maximumDiscountPaise"
-        label={t('operatorAuctions.advanceBid.maximum')}
-        hint={t('operatorAuctions.advanceBid.maximumHint', {
-          minimumBidPaise,
-          capPaise: limits.capPaise,
-        })}
-      />
+      <FieldCard>
+        <SelectField
+          control={control}
+          name="membershipId"
+          label={t('operatorAuctions.advanceBid.ticket')}
+          options={ticketOptions}
+        />
+        <AmountField
+          control={control}
+          name="maximumDiscountPaise"
+          label={t('operatorAuctions.advanceBid.maximum')}
+          hint={t('operatorAuctions.advanceBid.maximumHint', {
+            minimumBidPaise,
+            capPaise: limits.capPaise,
+          })}
+        />
+      </FieldCard>
       <FileUploadField
         control={control}
         name="authorityFileId"
@@ -120,6 +123,10 @@ export function AuthorizedBidForm({
         onConfirm={submitAdvanceBid}
       >
         <Stack gap="sm">
+          <DetailRow
+            label={t('auctions.groupMonth', auction)}
+            value={t('operatorAuctions.startTime', { startsAt: auction.startsAt })}
+          />
           {selectedTicket && (
             <DetailRow
               label={t('operatorAuctions.advanceBid.ticket')}

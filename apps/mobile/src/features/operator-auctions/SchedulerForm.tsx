@@ -16,15 +16,16 @@ import {
   ConfirmSheet,
   DATE_RULE,
   DateField,
+  FieldCard,
   formatDateInput,
   formatTimeInput,
+  type FormOutput,
   Screen,
   TIME_RULE,
   TimeField,
   useConfirmedSubmission,
   useConflictDetection,
   useValidatedForm,
-  type FormOutput,
 } from '../../ui';
 import { findStartRefusal, listUnscheduledMonths, suggestStart } from './calendar';
 import { CalendarPreview } from './CalendarPreview';
@@ -122,15 +123,17 @@ export function SchedulerForm({ schedule, monthNumber, onConflict }: SchedulerFo
           ]}
         />
       )}
-      <DateField
-        control={control}
-        name="date"
-        label={t('operatorAuctions.scheduler.date', { monthNumber })}
-        hint={t('operatorAuctions.scheduler.dateHint', {
-          dueDate: calculateDueDate(group.startDate, monthNumber),
-        })}
-      />
-      <TimeField control={control} name="time" label={t('operatorAuctions.time')} />
+      <FieldCard>
+        <DateField
+          control={control}
+          name="date"
+          label={t('operatorAuctions.scheduler.date', { monthNumber })}
+          hint={t('operatorAuctions.scheduler.dateHint', {
+            dueDate: calculateDueDate(group.startDate, monthNumber),
+          })}
+        />
+        <TimeField control={control} name="time" label={t('operatorAuctions.time')} />
+      </FieldCard>
       <ChoiceField
         control={control}
         name="durationSeconds"

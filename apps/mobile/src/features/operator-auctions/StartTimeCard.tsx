@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SummaryCard, Text } from '../../ui';
 
-/** Restates a typed date with its weekday, so that a wrong day or a Sunday is noticed. */
+/** Restates a typed date with its weekday, so that a typing error or a Sunday is noticed. */
 export function StartTimeCard({ label, startsAt }: { label: string; startsAt: Date }) {
   const { t } = useTranslation();
   const parameters = { startsAt: startsAt.toISOString() };

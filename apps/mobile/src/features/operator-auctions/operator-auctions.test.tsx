@@ -85,22 +85,38 @@ test('reschedules an auction with a reason', async () => {
   expect(await screen.findByText(/^Saturday 16.Jan, 6:00.pm$/)).toBeOnTheScreen();
 });
 
+async function fillAdvanceBid(device, member) {
+  const content = await getSamplePdf();
+  device.state.nextPickedFile = { name: 'authority.pdf', mimeType: 'application/pdf', content };
+  await pressText('Advance bid');
+  await pressText(t('ui.actions.choose'));
+  await pressText(new RegExp(`· ${member.name}$`));
+  await fillField('Maximum discount', '60,000');
+  await pressText(t('documents.upload.choose'));
+  await screen.findByText(t('documents.upload.done'));
+}
+
 test('enters an advance bid on written authority', async () => {
   const { server, group, openMonitor } = await setUpGroup();
   const auction = await scheduleAuction(server, group);
   const { device } = await openMonitor();
-  const content = await getSamplePdf();
-  device.state.nextPickedFile = { name: 'authority.pdf', mimeType: 'application/pdf', content };
 
-  await pressText('Advance bid');
-  await pressText(t('ui.actions.choose'));
-  await pressText(`02 · ${group.members[1].name}`);
-  await fillField('Maximum discount', '60,000');
-  await pressText(t('documents.upload.choose'));
-  await screen.findByText(t('documents.upload.done'));
+  await fillAdvanceBid(device, group.members[1]);
   await submitAndConfirm();
 
   await screen.findByText('Advance bid entered');
   const { advanceBid } = await readRoom(group.members[1], auction);
   expect(advanceBid).toMatchObject({ maximumDiscountPaise: 60_000_00, isEnteredByOperator: true });
+});
+
+test('names the auction in the confirmation of an advance bid', async () => {
+  const { server, group, openMonitor } = await setUpGroup();
+  await scheduleAuction(server, group);
+  const { device } = await openMonitor();
+
+  await fillAdvanceBid(device, group.members[1]);
+  await pressText(t('ui.actions.continue'));
+
+  const auctionName = t('auctions.groupMonth', { groupCode: 'SV-12', monthNumber: 1 });
+  expect(await screen.findByText(auctionName)).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
   type ResponseBody,
   type ResponseItem,
 } from '../../api';
+import type { QueueFilter } from '../queues/use-queue-filter';
 
 /** A bid reaches only its own room's sockets, so a screen that summarizes Live rooms polls. */
 const LIVE_REFETCH_INTERVAL_MS = 3000;
@@ -15,11 +16,6 @@ export type MonitoredAuction = ResponseItem<'/operator/auctions'>;
 export type UnscheduledGroup = ResponseItem<'/operator/unscheduled-groups'>;
 export type GroupSchedule = ResponseBody<'get', '/operator/groups/{groupId}/auctions'>;
 export type AuctionTicket = ResponseItem<'/operator/auctions/{auctionId}/tickets'>;
-
-interface GroupFilter {
-  search?: string;
-  branchId?: string;
-}
 
 export function useMonitorCounts(branchId: string | undefined) {
   return useApiQuery('/operator/auction-counts', { query: { branchId } });
@@ -33,7 +29,7 @@ function useLiveRefetchInterval(branchId?: string) {
 
 export function useMonitoredAuctions(
   filter: 'unsettled' | 'closed',
-  { search, branchId }: GroupFilter,
+  { search, branchId }: QueueFilter,
   enabled: boolean,
 ) {
   const liveRefetchInterval = useLiveRefetchInterval(branchId);
@@ -45,7 +41,7 @@ export function useMonitoredAuctions(
   );
 }
 
-export function useUnscheduledGroups({ search, branchId }: GroupFilter, enabled: boolean) {
+export function useUnscheduledGroups({ search, branchId }: QueueFilter, enabled: boolean) {
   return usePagedQuery(
     '/operator/unscheduled-groups',
     { query: { search, branchId } },

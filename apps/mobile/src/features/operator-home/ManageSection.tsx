@@ -15,20 +15,25 @@ import { openFilteredList } from '../branches/use-branch-filter';
 
 const LINK_GROUPS = [
   [
-    { titleKey: 'subscribers.title', icon: Users, page: 'subscribers' },
-    { titleKey: 'groups.title', icon: Ticket, page: 'groups' },
-    { titleKey: 'plans.title', icon: Layers, page: 'plans' },
-    { titleKey: 'operatorAuctions.title', icon: Gavel, page: 'auctions' },
-    { titleKey: 'operatorHome.manage.groupImport', icon: FileSpreadsheet, page: 'group-import' },
+    { titleKey: 'subscribers.title', icon: Users, tone: 'info', page: 'subscribers' },
+    { titleKey: 'groups.title', icon: Ticket, tone: 'primary', page: 'groups' },
+    { titleKey: 'plans.title', icon: Layers, tone: 'primary', page: 'plans' },
+    { titleKey: 'operatorAuctions.title', icon: Gavel, tone: 'warning', page: 'auctions' },
+    {
+      titleKey: 'operatorHome.manage.groupImport',
+      icon: FileSpreadsheet,
+      tone: 'primary',
+      page: 'group-import',
+    },
   ],
   [
-    { titleKey: 'records.title', icon: BookOpen, page: 'records' },
-    { titleKey: 'records.audit.title', icon: ScrollText, page: 'audit-log' },
+    { titleKey: 'records.title', icon: BookOpen, tone: 'info', page: 'records' },
+    { titleKey: 'records.audit.title', icon: ScrollText, tone: 'warning', page: 'audit-log' },
   ],
   [
-    { titleKey: 'company.title', icon: Building2, page: 'company' },
-    { titleKey: 'branches.title', icon: MapPin, page: 'branches' },
-    { titleKey: 'operators.title', icon: ShieldCheck, page: 'operators' },
+    { titleKey: 'company.title', icon: Building2, tone: 'neutral', page: 'company' },
+    { titleKey: 'branches.title', icon: MapPin, tone: 'neutral', page: 'branches' },
+    { titleKey: 'operators.title', icon: ShieldCheck, tone: 'neutral', page: 'operators' },
   ],
 ] as const;
 
@@ -39,10 +44,11 @@ export function ManageSection({ branchId }: { branchId: string | null }) {
     <Section title={t('operatorHome.manage.title')}>
       {LINK_GROUPS.map((links) => (
         <RowGroup key={links[0].page}>
-          {links.map(({ titleKey, icon, page }) => (
+          {links.map(({ titleKey, icon, tone, page }) => (
             <ListRow
               key={page}
               icon={icon}
+              tone={tone}
               title={t(titleKey)}
               onPress={() => openFilteredList(`/operator/${page}`, branchId)}
             />

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Mail from 'lucide-react-native/icons/mail';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
 import { Button, ButtonRow, IconButton, Notice, QueryScreen } from '../../ui';
-import { BranchFilter } from '../branches/BranchFilter';
+import { useBranchHeader } from '../queues/use-branch-header';
 import { CollectionCard } from './CollectionCard';
 import { ManageSection } from './ManageSection';
 import { useOperatorHome, type OperatorHome } from './queries';
@@ -19,18 +21,25 @@ export function OperatorHomeScreen() {
   const { email } = useCurrentUser();
   const { branch, selectBranch, isRestoring } = useStoredBranch();
   const query = useOperatorHome(branch, { enabled: !isRestoring });
+  const { branchName, branchButton } = useBranchHeader(
+    query.data?.branchId ?? undefined,
+    selectBranch,
+  );
 
   return (
     <QueryScreen
       query={query}
       title={t('settings.more.branchDesk')}
-      subtitle={query.data && t('operatorHome.today', { today: query.data.today })}
+      subtitle={query.data && (branchName ?? t('operatorHome.today', { today: query.data.today }))}
       headerRight={
-        <IconButton
-          icon={Search}
-          label={t('ui.actions.search')}
-          onPress={() => router.push('/operator/subscribers')}
-        />
+        <>
+          {query.data && branchButton}
+          <IconButton
+            icon={Search}
+            label={t('ui.actions.search')}
+            onPress={() => router.push('/operator/subscribers')}
+          />
+        </>
       }
       skeleton={['summary', 'heading', 'rows', 'heading', 'row']}
       footer={({ setup }) =>
@@ -40,17 +49,11 @@ export function OperatorHomeScreen() {
       {(home) => (
         <>
           {isSetupComplete(home.setup) ? (
-            <>
-              <BranchFilter branchId={home.branchId ?? undefined} onChange={selectBranch} />
-              <CollectionCard home={home} />
-            </>
+            <CollectionCard home={home} />
           ) : (
             <SetupChecklist setup={home.setup} />
           )}
-          <WaitingQueues home={home} />
-          {home.setup.hasGroup && (
-            <TodaysAuctions auctions={home.auctions} branchId={home.branchId} />
-          )}
+          <TodaysWork home={home} />
           {isSetupComplete(home.setup) && !home.setup.hasSecondOperator && (
             <Notice
               tone="warning"
@@ -79,16 +82,34 @@ function isSetupComplete({ hasCompany, hasGroup }: OperatorHome['setup']): boole
   return hasCompany && hasGroup;
 }
 
+/** A Live auction lasts only minutes, so it comes before the queues. */
+function TodaysWork({ home }: { home: OperatorHome }) {
+  const hasLiveAuction = home.auctions.some(({ state }) => state === 'Live');
+  const auctions = <TodaysAuctions auctions={home.auctions} branchId={home.branchId} />;
+
+  return (
+    <>
+      {hasLiveAuction && auctions}
+      <WaitingQueues home={home} />
+      {!hasLiveAuction && home.setup.hasGroup && auctions}
+    </>
+  );
+}
+
 function PaymentButtons() {
   const { t } = useTranslation();
   return (
     <ButtonRow>
       <Button
         variant="secondary"
+        compact
+        icon={IndianRupee}
         label={t('operatorPayments.counter.title')}
         onPress={() => router.push('/operator/record-payment')}
       />
       <Button
+        compact
+        icon={FileUp}
         label={t('operatorHome.matchStatement')}
         onPress={() => router.push('/operator/statement-import')}
       />

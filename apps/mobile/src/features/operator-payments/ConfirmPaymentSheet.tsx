@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, formatAmountInput, Notice } from '../../ui';
 import { DifferenceNotice } from './DifferenceNotice';
 import { useConfirmPayment } from './queries';
-import { useReceivedPaymentForm } from './received-payment-form';
+import { useReceivedPaymentForm } from './use-received-payment-form';
 import { ReceivedPaymentFields } from './ReceivedPaymentFields';
 import { useActionSheet, type ActionSheetProps } from './use-action-sheet';
 

@@ -1,7 +1,17 @@
 import { formatPhoneNumber } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Card, Chip, Row, Section, Stack, SummaryCard, Text, TicketBadge } from '../../ui';
+import {
+  AmountHeading,
+  Card,
+  Chip,
+  Row,
+  Section,
+  Stack,
+  SummaryCard,
+  Text,
+  TicketBadge,
+} from '../../ui';
 import { PaymentBreakdown, PaymentRows, type InstalmentQuote } from '../payments';
 
 /** Whose ticket it is, what it owes, and what she has already started to pay. */
@@ -24,10 +34,10 @@ export function CounterDues({ quote }: { quote: InstalmentQuote }) {
           </Stack>
         </Row>
         <Stack>
-          <Text variant="caption" color="textMuted">
-            {t('operatorPayments.counter.outstanding')}
-          </Text>
-          <Amount variant="display" amountPaise={outstandingPaise} />
+          <AmountHeading
+            label={t('operatorPayments.counter.outstanding')}
+            amountPaise={outstandingPaise}
+          />
           {overduePaise > 0 && (
             <Chip tone="danger" label={t('operatorPayments.counter.overdue', { overduePaise })} />
           )}

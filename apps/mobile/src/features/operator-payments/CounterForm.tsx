@@ -21,7 +21,7 @@ import type { InstalmentQuote } from '../payments';
 import { CounterDues } from './CounterDues';
 import { DifferenceNotice } from './DifferenceNotice';
 import { useRecordPayment } from './queries';
-import { useReceivedPaymentForm, type ReceivedPaymentControl } from './received-payment-form';
+import { useReceivedPaymentForm, type ReceivedPaymentControl } from './use-received-payment-form';
 import { ReceivedPaymentFields } from './ReceivedPaymentFields';
 
 interface CounterFormProps {

@@ -2,17 +2,16 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FilterTabs, ListScreen, SearchField, useSearch, type Option } from '../../ui';
-import { BranchFilter } from '../branches/BranchFilter';
-import { useBranchFilter } from '../branches/use-branch-filter';
+import { Button, FilterTabs, type Option } from '../../ui';
+import { QueueScreen } from '../queues/QueueScreen';
+import { useQueueFilter } from '../queues/use-queue-filter';
 import { usePaymentQueue, type QueueState } from './queries';
 import { QueuedPaymentCard } from './QueuedPaymentCard';
 
 export function PaymentQueueScreen() {
   const { t } = useTranslation();
   const [state, setState] = useState<QueueState>('Unconfirmed');
-  const [branchId, setBranchId] = useBranchFilter();
-  const { search, fieldProps, empty } = useSearch(
+  const { filter, filterProps } = useQueueFilter(
     state === 'Unconfirmed'
       ? {
           illustration: 'inbox',
@@ -21,7 +20,7 @@ export function PaymentQueueScreen() {
         }
       : { illustration: 'inbox', title: t('operatorPayments.queue.emptyHistoryTitle') },
   );
-  const query = usePaymentQueue({ state, search, branchId });
+  const query = usePaymentQueue({ state, ...filter });
 
   const tabs: Option<QueueState>[] = [
     { value: 'Unconfirmed', label: t('operatorPayments.queue.waiting') },
@@ -31,20 +30,15 @@ export function PaymentQueueScreen() {
   ];
 
   return (
-    <ListScreen
+    <QueueScreen
+      {...filterProps}
       title={t('operatorPayments.queue.title')}
+      searchLabel={t('operatorPayments.queue.search')}
       query={query}
       skeleton={['ticket', 'ticket', 'ticket']}
-      header={
-        <>
-          <SearchField label={t('operatorPayments.queue.search')} {...fieldProps} />
-          <FilterTabs options={tabs} value={state} onChange={setState} />
-          <BranchFilter branchId={branchId} onChange={setBranchId} />
-        </>
-      }
+      header={<FilterTabs options={tabs} value={state} onChange={setState} />}
       getItemKey={(payment) => payment.id}
       renderItem={(payment) => <QueuedPaymentCard payment={payment} />}
-      empty={empty}
       footer={
         <Button
           label={t('operatorPayments.counter.title')}

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField, ChoiceField, TextField } from '../../ui';
-import { type ReceivedPaymentControl } from './received-payment-form';
+import { type ReceivedPaymentControl } from './use-received-payment-form';
 
 interface ReceivedPaymentFieldsProps {
   control: ReceivedPaymentControl;

@@ -1,30 +1,24 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen, SearchField, useSearch } from '../../ui';
+import { ListScreen } from '../../ui';
 import { PayableTicketRow } from './PayableTicketRow';
-import { usePayableTickets, type PayableTicket } from './queries';
+import type { PayableTicket } from './queries';
+import { useTicketSearch } from './use-ticket-search';
 
 export function TicketSearch() {
   const { t } = useTranslation();
-  const { search, fieldProps, empty } = useSearch({
-    illustration: 'search',
-    title: t('operatorPayments.counter.promptTitle'),
-    message: t('operatorPayments.counter.promptMessage'),
-  });
-  const query = usePayableTickets(search ?? '');
+  const { searchField, listProps } = useTicketSearch();
 
   return (
     <ListScreen
+      {...listProps}
       title={t('operatorPayments.counter.title')}
-      query={search === undefined ? { ...query, data: [] } : query}
       layout="joined"
-      header={<SearchField label={t('operatorPayments.counter.search')} {...fieldProps} />}
-      getItemKey={(ticket) => ticket.membershipId}
+      header={searchField}
       renderItem={(ticket) => (
         <PayableTicketRow ticket={ticket} onPress={() => router.push(getCounterPath(ticket))} />
       )}
-      empty={empty}
     />
   );
 }

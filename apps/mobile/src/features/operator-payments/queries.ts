@@ -5,13 +5,14 @@ import {
   type ResponseBody,
   type ResponseItem,
 } from '../../api';
+import type { QueueFilter } from '../queues/use-queue-filter';
 
 export type OperatorPayment = ResponseBody<'get', '/operator/payments/{paymentId}'>;
 export type QueuedPayment = ResponseItem<'/operator/payments'>;
 export type PayableTicket = ResponseItem<'/operator/payable-tickets'>;
 export type QueueState = 'Unconfirmed' | 'Confirmed' | 'Failed' | 'Reversed';
 
-export function usePaymentQueue(query: { state: QueueState; search?: string; branchId?: string }) {
+export function usePaymentQueue(query: QueueFilter & { state: QueueState }) {
   return usePagedQuery('/operator/payments', { query }, { keepsPreviousData: true });
 }
 

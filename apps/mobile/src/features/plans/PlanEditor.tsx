@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AmountField,
-  Card,
   EditorScreen,
+  FieldCard,
   MultiChoiceField,
   Notice,
   PercentField,
@@ -38,7 +38,7 @@ export function PlanEditor({ plan }: { plan?: Plan }) {
       command={plan ? updatePlan : createPlan}
       onSave={savePlan}
     >
-      <Card gap="lg">
+      <FieldCard>
         <TextField
           control={control}
           name="name"
@@ -66,7 +66,7 @@ export function PlanEditor({ plan }: { plan?: Plan }) {
           label={t('plans.terms.commission')}
           readOnly={isFrozen}
         />
-      </Card>
+      </FieldCard>
       <InstalmentPreview control={control} plan={plan} isSubmitted={formState.isSubmitted} />
       <MultiChoiceField
         control={control}

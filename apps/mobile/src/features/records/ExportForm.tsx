@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../api';
 import { useIsOnline } from '../../device';
-import { Button, ButtonRow, ErrorNotice, ListRow, Row, RowGroup, Screen, Section } from '../../ui';
+import { Button, ButtonRow, ErrorNotice, FieldSection, IntroductionCard, Screen } from '../../ui';
 import { BranchFilter } from '../branches/BranchFilter';
 import { GroupFilter, type GroupChoice } from '../groups/GroupFilter';
 import { EXPORT_ICONS } from './export-icons';
@@ -68,19 +68,15 @@ export function ExportForm({ exportType, initialGroup }: ExportFormProps) {
 
   return (
     <Screen title={t(`records.exports.${exportType}.title`)} footer={footer}>
-      <RowGroup>
-        <ListRow
-          icon={EXPORT_ICONS[exportType]}
-          title={t(`records.exports.${exportType}.hint`)}
-          subtitle={t('records.exports.limits')}
-        />
-      </RowGroup>
-      <Section title={t('records.exports.scope')}>
-        <Row wrap>
-          <BranchFilter branchId={branchId} onChange={selectBranch} />
-          <GroupFilter branchId={branchId} group={group} onChange={setGroup} />
-        </Row>
-      </Section>
+      <IntroductionCard
+        icon={EXPORT_ICONS[exportType]}
+        title={t(`records.exports.${exportType}.hint`)}
+        message={t('records.exports.limits')}
+      />
+      <FieldSection title={t('records.exports.scope')}>
+        <BranchFilter branchId={branchId} onChange={selectBranch} />
+        <GroupFilter branchId={branchId} group={group} onChange={setGroup} />
+      </FieldSection>
       {hasDateRange(exportType) && <RangeFields form={form} today={today} />}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { addMonths, getMonthRange, parseDate } from '@chit/domain';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChoiceChip, DateField, Row, Section } from '../../ui';
+import { ChoiceChip, DateField, FieldCard, Row, Section } from '../../ui';
 import { formatRangeInput, type RangeForm } from './use-range-form';
 
 function listPeriods(today: string) {
@@ -37,7 +37,7 @@ export function RangeFields({
           />
         ))}
       </Row>
-      <Card>
+      <FieldCard>
         <DateField control={control} name="fromDate" label={t('records.exports.fromDate')} />
         <DateField
           control={control}
@@ -45,7 +45,7 @@ export function RangeFields({
           label={t('records.exports.toDate')}
           hint={t('records.exports.rangeLimit')}
         />
-      </Card>
+      </FieldCard>
     </Section>
   );
 }

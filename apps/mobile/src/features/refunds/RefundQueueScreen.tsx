@@ -3,47 +3,32 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  CardFooter,
-  Chip,
-  FilterTabs,
-  ListScreen,
-  Row,
-  SearchField,
-  useSearch,
-} from '../../ui';
-import { BranchFilter } from '../branches/BranchFilter';
-import { useBranchFilter } from '../branches/use-branch-filter';
+import { Card, CardFooter, Chip, FilterTabs } from '../../ui';
 import { TicketAmountHeading } from '../payouts/TicketAmountHeading';
+import { QueueScreen } from '../queues/QueueScreen';
+import { useQueueFilter } from '../queues/use-queue-filter';
 import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
 import { useRefundQueue, type QueuedRefund } from './queries';
 
 export function RefundQueueScreen() {
   const { t } = useTranslation();
   const [state, setState] = useState<RefundState>('Due');
-  const [branchId, setBranchId] = useBranchFilter();
-  const { search, fieldProps, empty } = useSearch({
+  const { filter, filterProps } = useQueueFilter({
     illustration: 'inbox',
     title: t('refunds.emptyTitle'),
     message: t('refunds.emptyMessage'),
   });
-  const query = useRefundQueue({ state, search, branchId });
+  const query = useRefundQueue({ state, ...filter });
   const tabs = REFUND_STATES.map((value) => ({ value, label: t(`refunds.state.${value}`) }));
 
   return (
-    <ListScreen
+    <QueueScreen
+      {...filterProps}
       title={t('refunds.title')}
+      searchLabel={t('subscribers.search')}
       query={query}
       skeleton={['ticket', 'ticket', 'ticket']}
-      header={
-        <>
-          <SearchField label={t('subscribers.search')} {...fieldProps} />
-          <FilterTabs options={tabs} value={state} onChange={setState} />
-          <BranchFilter branchId={branchId} onChange={setBranchId} />
-        </>
-      }
-      empty={empty}
+      header={<FilterTabs options={tabs} value={state} onChange={setState} />}
       getItemKey={({ refundId, sourceId }) => refundId ?? sourceId}
       renderItem={(refund) => (
         <Card gap="sm" onPress={() => router.push(`/operator/refunds/${refund.sourceId}`)}>
@@ -52,9 +37,7 @@ export function RefundQueueScreen() {
             amountPaise={refund.amountPaise}
             caption={refund.groupCode}
           />
-          <Row>
-            <RefundTimeChip refund={refund} />
-          </Row>
+          <RefundTimeChip refund={refund} />
           <CardFooter text={t(`refunds.cause.${refund.cause}`)} />
         </Card>
       )}

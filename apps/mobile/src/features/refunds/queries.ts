@@ -7,6 +7,7 @@ import {
   type ResponseBody,
   type ResponseItem,
 } from '../../api';
+import type { QueueFilter } from '../queues/use-queue-filter';
 
 export type RefundSource = ResponseBody<'get', '/refund-sources/{sourceId}'>;
 export type UnpaidRefund = NonNullable<RefundSource['unpaidRefund']>;
@@ -21,7 +22,7 @@ export function useOperatorRefundSource(sourceId: string) {
   return useApiQuery('/refund-sources/{sourceId}', { path: { sourceId } }, { isPersisted: false });
 }
 
-export function useRefundQueue(query: { state: RefundState; search?: string; branchId?: string }) {
+export function useRefundQueue(query: QueueFilter & { state: RefundState }) {
   return usePagedQuery('/operator/refunds', { query }, { keepsPreviousData: true });
 }
 

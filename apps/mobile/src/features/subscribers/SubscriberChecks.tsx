@@ -4,7 +4,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
 
-import { KycBadge, ListRow, RowGroup, Section } from '../../ui';
+import { ListRow, RowGroup, Section } from '../../ui';
 import { BankAccountStateChip } from '../bank-accounts/BankAccountStateChip';
 import type { Subscriber } from './queries';
 
@@ -22,8 +22,6 @@ export function SubscriberChecks({ subscriber }: { subscriber: Subscriber }) {
             icon={ScanFace}
             title={t(`ui.idType.${kycSubmission.idType}`)}
             subtitle={`•••• ${kycSubmission.idNumberLastFour}`}
-            trailing={<KycBadge state={kycState} />}
-            chevron
             onPress={() => router.push(`/operator/kyc/${id}`)}
           />
         )}

@@ -1,16 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Chip,
-  GroupStatusChip,
-  ListRow,
-  MembershipStatusChip,
-  RowSection,
-  Text,
-  TicketBadge,
-  useIsRowWidthLimited,
-} from '../../ui';
+import { GroupStatusChip, ListRow, RowSection, Text, TicketBadge } from '../../ui';
+import { TicketStatusChip } from '../groups/TicketStatusChip';
 import type { Subscriber } from './queries';
 
 type Ticket = Subscriber['tickets'][number];
@@ -29,7 +21,6 @@ export function SubscriberTickets({ subscriber }: { subscriber: Subscriber }) {
 
 function TicketRow({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
-  const isWidthLimited = useIsRowWidthLimited();
   const { groupCode, chitValuePaise, isOverdue, outstandingPaise: amountPaise } = ticket;
 
   return (
@@ -37,7 +28,13 @@ function TicketRow({ ticket }: { ticket: Ticket }) {
       leading={<TicketBadge ticketNumber={ticket.ticketNumber} />}
       title={ticket.planName}
       subtitle={t('subscribers.tickets.summary', { groupCode, chitValuePaise })}
-      chevron={!isWidthLimited}
+      trailing={
+        ticket.groupStatus === 'Running' || ticket.removedAt !== null ? (
+          <TicketStatusChip compact entry={ticket} />
+        ) : (
+          <GroupStatusChip status={ticket.groupStatus} />
+        )
+      }
       onPress={() => router.push(`/operator/memberships/${ticket.membershipId}`)}
     >
       {amountPaise > 0 && (
@@ -47,16 +44,6 @@ function TicketRow({ ticket }: { ticket: Ticket }) {
           })}
         </Text>
       )}
-      <TicketStatusChip ticket={ticket} />
     </ListRow>
   );
-}
-
-function TicketStatusChip({ ticket }: { ticket: Ticket }) {
-  const { t } = useTranslation();
-
-  if (ticket.removedAt !== null)
-    return <Chip tone="danger" label={t('subscribers.tickets.removed')} />;
-  if (ticket.groupStatus !== 'Running') return <GroupStatusChip status={ticket.groupStatus} />;
-  return <MembershipStatusChip status={ticket.status} />;
 }

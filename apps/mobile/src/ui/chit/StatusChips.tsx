@@ -59,9 +59,16 @@ export function KycBadge({ state }: { state: KycState }) {
   );
 }
 
-export function MembershipStatusChip({ status }: { status: MembershipStatus }) {
+interface MembershipStatusChipProps {
+  status: MembershipStatus;
+  /** Omits the explanation of the trade's abbreviation, in an operator's long list. */
+  compact?: boolean;
+}
+
+export function MembershipStatusChip({ status, compact = false }: MembershipStatusChipProps) {
   const { t } = useTranslation();
-  return <Chip label={t(`ui.membershipStatus.${status}`)} tone={MEMBERSHIP_TONES[status]} />;
+  const label = compact ? status : t(`ui.membershipStatus.${status}`);
+  return <Chip label={label} tone={MEMBERSHIP_TONES[status]} />;
 }
 
 export function GroupStatusChip({ status }: { status: GroupStatus }) {

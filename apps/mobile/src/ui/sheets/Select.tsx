@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,8 @@ interface SelectProps<Value> {
   onChange: (value: Value) => void;
   /** A pill, for a list's filter. */
   compact?: boolean;
+  /** Replaces the selected option's label in a `compact` pill, where the screen shows that label. */
+  icon?: LucideIcon;
   invalid?: boolean;
   /** Shown in the sheet above the options, such as a search field. */
   children?: ReactNode;
@@ -33,6 +36,7 @@ export function Select<Value>({
   value,
   onChange,
   compact = false,
+  icon,
   invalid = false,
   children,
 }: SelectProps<Value>) {
@@ -56,6 +60,7 @@ export function Select<Value>({
         style={[
           styles.box,
           compact && styles.compact,
+          icon && styles.withIcon,
           {
             backgroundColor: colors.surface,
             borderColor: compact ? colors.border : colors.controlBorder,
@@ -63,13 +68,17 @@ export function Select<Value>({
           invalid && { borderWidth: 2, borderColor: colors.danger },
         ]}
       >
-        <Text
-          variant={compact ? 'caption' : 'heading'}
-          weight={compact ? 'semibold' : 'medium'}
-          color={selectedOption ? 'text' : 'textMuted'}
-        >
-          {selectedOption?.label ?? t('ui.actions.choose')}
-        </Text>
+        {icon ? (
+          <Icon icon={icon} color="primary" />
+        ) : (
+          <Text
+            variant={compact ? 'caption' : 'heading'}
+            weight={compact ? 'semibold' : 'medium'}
+            color={selectedOption ? 'text' : 'textMuted'}
+          >
+            {selectedOption?.label ?? t('ui.actions.choose')}
+          </Text>
+        )}
         <Icon icon={ChevronDown} />
       </Touchable>
       <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
@@ -105,4 +114,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   compact: { minHeight: TOUCH_TARGET_DP, borderRadius: RADII.xl },
+  withIcon: { gap: 0, paddingHorizontal: SPACING.sm },
 });

@@ -3,7 +3,7 @@ export const operatorAuctions = {
   month: 'Month {{monthNumber}}',
   time: 'Start time (India)',
   startTime: '{{startsAt, dateTime}}',
-  startDay: '{{startsAt, weekdayDate}}',
+  startDay: '{{startsAt, fullDate}}',
   startTimeOfDay: '{{startsAt, time}}',
   tabs: { unsettled: 'Live and next', unscheduled: 'To schedule', closed: 'Closed' },
   unscheduledGroups_one: '{{count}} running group has no auction date',
@@ -46,7 +46,6 @@ export const operatorAuctions = {
     setNewDate: 'Set a new date',
   },
   calendar: {
-    title: 'Auction calendar',
     tabs: { upcoming: 'Months to come', settled: 'Results' },
     monthPrize: 'Month {{monthNumber}} · {{prizePaise, rupees}}',
     datedMethod: '{{date, date}} · {{method}}',
@@ -88,6 +87,7 @@ export const operatorAuctions = {
   },
   reschedule: {
     title: 'Change auction date',
+    reasonTitle: 'Why is the date changing?',
     date: 'New date',
     dateHint: 'An earlier date must give members {{hourCount}} hours’ notice.',
     reasonHint: 'Members see this, and it goes in the minutes.',

@@ -33,7 +33,7 @@ export const operatorHome = {
   },
   blockingPayments_one: "{{count}} blocks a bid in today's auctions",
   blockingPayments_other: "{{count}} block a bid in today's auctions",
-  latePrizes: '{{lateCount}} past the payout period',
+  latePrizes: '{{lateCount}} delayed by the branch',
   requests: {
     Transfer_one: '{{count}} transfer',
     Transfer_other: '{{count}} transfers',

@@ -81,7 +81,7 @@ export const prizes = {
   },
   queue: {
     title: 'Prizes and sureties',
-    late: 'Past the payout period',
+    late: 'Delayed by the branch',
     won: 'Won {{wonAt, date}}',
     emptyTitle: 'No prizes here',
     emptyMessage: 'A prize joins the queue as soon as its month has a winner.',

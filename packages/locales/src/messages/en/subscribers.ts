@@ -34,7 +34,6 @@ export const subscribers = {
     summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
     due: '{{amountPaise, rupees}} to pay',
     overdue: 'Overdue · {{amountPaise, rupees}} to pay',
-    removed: 'Removed',
   },
   payments: {
     title: 'Payments',

@@ -3,7 +3,7 @@ export const operatorAuctions = {
   month: 'महीना {{monthNumber}}',
   time: 'शुरू होने का समय (भारत)',
   startTime: '{{startsAt, dateTime}}',
-  startDay: '{{startsAt, weekdayDate}}',
+  startDay: '{{startsAt, fullDate}}',
   startTimeOfDay: '{{startsAt, time}}',
   tabs: {
     unsettled: 'लाइव और अगली',
@@ -52,7 +52,6 @@ export const operatorAuctions = {
     setNewDate: 'नई तारीख तय करें',
   },
   calendar: {
-    title: 'नीलामी कैलेंडर',
     tabs: {
       upcoming: 'आने वाले महीने',
       settled: 'नतीजे',
@@ -97,6 +96,7 @@ export const operatorAuctions = {
   },
   reschedule: {
     title: 'नीलामी की तारीख बदलें',
+    reasonTitle: 'तारीख क्यों बदल रही है?',
     date: 'नई तारीख',
     dateHint: 'नीलामी पहले करनी हो तो सदस्यों को {{hourCount}} घंटे पहले सूचना मिलनी चाहिए।',
     reasonHint: 'यह सदस्यों को दिखेगा और कार्यवृत्त में दर्ज होगा।',

@@ -33,7 +33,7 @@ export const operatorHome = {
   },
   blockingPayments_one: '{{count}} से आज की नीलामी में बोली रुकी है',
   blockingPayments_other: '{{count}} से आज की नीलामी में बोली रुकी है',
-  latePrizes: '{{lateCount}} की भुगतान अवधि निकल गई',
+  latePrizes: 'शाखा से देरी: {{lateCount}}',
   requests: {
     Transfer_one: '{{count}} ट्रांसफ़र',
     Transfer_other: '{{count}} ट्रांसफ़र',

@@ -32,7 +32,6 @@ export const subscribers = {
     summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
     due: '{{amountPaise, rupees}} देय',
     overdue: 'बकाया · {{amountPaise, rupees}} देय',
-    removed: 'हटाया गया',
   },
   payments: {
     title: 'भुगतान',

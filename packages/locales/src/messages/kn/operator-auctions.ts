@@ -3,7 +3,7 @@ export const operatorAuctions = {
   month: 'ತಿಂಗಳು {{monthNumber}}',
   time: 'ಆರಂಭದ ಸಮಯ (ಭಾರತ)',
   startTime: '{{startsAt, dateTime}}',
-  startDay: '{{startsAt, weekdayDate}}',
+  startDay: '{{startsAt, fullDate}}',
   startTimeOfDay: '{{startsAt, time}}',
   tabs: {
     unsettled: 'ಲೈವ್, ಮುಂದಿನವು',
@@ -53,7 +53,6 @@ export const operatorAuctions = {
     setNewDate: 'ಹೊಸ ದಿನಾಂಕ ನಿಗದಿಪಡಿಸಿ',
   },
   calendar: {
-    title: 'ಹರಾಜು ವೇಳಾಪಟ್ಟಿ',
     tabs: {
       upcoming: 'ಮುಂದಿನ ತಿಂಗಳುಗಳು',
       settled: 'ಫಲಿತಾಂಶಗಳು',
@@ -97,6 +96,7 @@ export const operatorAuctions = {
   },
   reschedule: {
     title: 'ಹರಾಜು ದಿನಾಂಕ ಬದಲಿಸಿ',
+    reasonTitle: 'ದಿನಾಂಕ ಏಕೆ ಬದಲಾಗುತ್ತಿದೆ?',
     date: 'ಹೊಸ ದಿನಾಂಕ',
     dateHint: 'ಮೊದಲೇ ನಡೆಸಲು ಸದಸ್ಯರಿಗೆ {{hourCount}} ಗಂಟೆ ಮುಂಚೆ ಸೂಚನೆ ಸಿಗಬೇಕು.',
     reasonHint: 'ಇದು ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ, ನಡಾವಳಿಯಲ್ಲೂ ದಾಖಲಾಗುತ್ತದೆ.',

@@ -33,7 +33,7 @@ export const operatorHome = {
   },
   blockingPayments_one: '{{count}} ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆಯುತ್ತಿದೆ',
   blockingPayments_other: '{{count}} ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆಯುತ್ತಿವೆ',
-  latePrizes: 'ಪಾವತಿ ಅವಧಿ ಮೀರಿದವು: {{lateCount}}',
+  latePrizes: 'ಶಾಖೆಯಲ್ಲಿ ವಿಳಂಬ: {{lateCount}}',
   requests: {
     Transfer_one: '{{count}} ವರ್ಗಾವಣೆ',
     Transfer_other: '{{count}} ವರ್ಗಾವಣೆಗಳು',

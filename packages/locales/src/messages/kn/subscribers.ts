@@ -32,7 +32,6 @@ export const subscribers = {
     summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
     due: '{{amountPaise, rupees}} ಪಾವತಿಸಬೇಕು',
     overdue: 'ಅವಧಿ ಮೀರಿದೆ · {{amountPaise, rupees}} ಪಾವತಿಸಬೇಕು',
-    removed: 'ತೆಗೆದುಹಾಕಲಾಗಿದೆ',
   },
   payments: {
     title: 'ಪಾವತಿಗಳು',

@@ -3,7 +3,7 @@ export const operatorAuctions = {
   month: 'മാസം {{monthNumber}}',
   time: 'തുടങ്ങുന്ന സമയം (ഇന്ത്യ)',
   startTime: '{{startsAt, dateTime}}',
-  startDay: '{{startsAt, weekdayDate}}',
+  startDay: '{{startsAt, fullDate}}',
   startTimeOfDay: '{{startsAt, time}}',
   tabs: {
     unsettled: 'ലൈവ്, അടുത്തവ',
@@ -54,7 +54,6 @@ export const operatorAuctions = {
     setNewDate: 'പുതിയ തീയതി നൽകുക',
   },
   calendar: {
-    title: 'ലേല കലണ്ടർ',
     tabs: {
       upcoming: 'വരുന്നവ',
       settled: 'ഫലങ്ങൾ',
@@ -99,6 +98,7 @@ export const operatorAuctions = {
   },
   reschedule: {
     title: 'ലേല തീയതി മാറ്റുക',
+    reasonTitle: 'തീയതി മാറ്റുന്നത് എന്തിന്?',
     date: 'പുതിയ തീയതി',
     dateHint: 'നേരത്തെ ആക്കാൻ അംഗങ്ങളെ {{hourCount}} മണിക്കൂർ മുമ്പ് അറിയിക്കണം.',
     reasonHint: 'ഇത് അംഗങ്ങൾ കാണും, മിനിറ്റ്സിലും ചേർക്കും.',

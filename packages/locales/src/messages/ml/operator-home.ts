@@ -33,7 +33,7 @@ export const operatorHome = {
   },
   blockingPayments_one: '{{count}} എണ്ണം ഇന്നത്തെ ലേലത്തിൽ വിളി തടയുന്നു',
   blockingPayments_other: '{{count}} എണ്ണം ഇന്നത്തെ ലേലത്തിൽ വിളി തടയുന്നു',
-  latePrizes: '{{lateCount}} എണ്ണം നൽകേണ്ട സമയം കഴിഞ്ഞു',
+  latePrizes: 'ശാഖയിൽ വൈകിയവ: {{lateCount}}',
   requests: {
     Transfer_one: '{{count}} കൈമാറ്റം',
     Transfer_other: '{{count}} കൈമാറ്റം',

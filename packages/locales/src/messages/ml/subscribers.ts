@@ -32,7 +32,6 @@ export const subscribers = {
     summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
     due: '{{amountPaise, rupees}} അടയ്ക്കാനുണ്ട്',
     overdue: 'മുടങ്ങി · {{amountPaise, rupees}} അടയ്ക്കാനുണ്ട്',
-    removed: 'ഒഴിവാക്കി',
   },
   payments: {
     title: 'പേയ്മെന്റുകൾ',

@@ -3,7 +3,7 @@ export const operatorAuctions = {
   month: 'மாதம் {{monthNumber}}',
   time: 'தொடங்கும் நேரம் (இந்தியா)',
   startTime: '{{startsAt, dateTime}}',
-  startDay: '{{startsAt, weekdayDate}}',
+  startDay: '{{startsAt, fullDate}}',
   startTimeOfDay: '{{startsAt, time}}',
   tabs: {
     unsettled: 'லைவ், அடுத்தவை',
@@ -53,7 +53,6 @@ export const operatorAuctions = {
     setNewDate: 'புதிய தேதி குறியுங்கள்',
   },
   calendar: {
-    title: 'ஏல அட்டவணை',
     tabs: {
       upcoming: 'வரும் மாதங்கள்',
       settled: 'முடிவுகள்',
@@ -98,6 +97,7 @@ export const operatorAuctions = {
   },
   reschedule: {
     title: 'ஏலத் தேதி மாற்றம்',
+    reasonTitle: 'ஏன் தேதி மாறுகிறது?',
     date: 'புதிய தேதி',
     dateHint: 'முன்கூட்டி நடத்த, உறுப்பினர்களுக்கு {{hourCount}} மணி நேர அவகாசம் வேண்டும்.',
     reasonHint: 'இதை உறுப்பினர்கள் பார்ப்பார்கள். ஏலக் குறிப்பிலும் இடம்பெறும்.',

@@ -33,7 +33,7 @@ export const operatorHome = {
   },
   blockingPayments_one: '{{count}} இன்று ஏலம் கேட்பதைத் தடுக்கிறது',
   blockingPayments_other: '{{count}} இன்று ஏலம் கேட்பதைத் தடுக்கின்றன',
-  latePrizes: 'பட்டுவாடா காலம் கடந்தவை: {{lateCount}}',
+  latePrizes: 'கிளையில் தாமதம்: {{lateCount}}',
   requests: {
     Transfer_one: '{{count}} பெயர் மாற்றம்',
     Transfer_other: '{{count}} பெயர் மாற்றங்கள்',

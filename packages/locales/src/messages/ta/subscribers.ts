@@ -33,7 +33,6 @@ export const subscribers = {
     summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
     due: '{{amountPaise, rupees}} செலுத்த வேண்டும்',
     overdue: 'கெடு தாண்டியது · {{amountPaise, rupees}} பாக்கி',
-    removed: 'நீக்கப்பட்டது',
   },
   payments: {
     title: 'செலுத்திய பணம்',

@@ -3,7 +3,7 @@ export const operatorAuctions = {
   month: 'నెల {{monthNumber}}',
   time: 'ప్రారంభ సమయం (భారత్)',
   startTime: '{{startsAt, dateTime}}',
-  startDay: '{{startsAt, weekdayDate}}',
+  startDay: '{{startsAt, fullDate}}',
   startTimeOfDay: '{{startsAt, time}}',
   tabs: {
     unsettled: 'లైవ్, రాబోయేవి',
@@ -52,7 +52,6 @@ export const operatorAuctions = {
     setNewDate: 'కొత్త తేదీ పెట్టండి',
   },
   calendar: {
-    title: 'వేలం క్యాలెండర్',
     tabs: {
       upcoming: 'రాబోయే నెలలు',
       settled: 'ఫలితాలు',
@@ -96,6 +95,7 @@ export const operatorAuctions = {
   },
   reschedule: {
     title: 'వేలం తేదీ మార్చండి',
+    reasonTitle: 'తేదీ ఎందుకు మారుతోంది?',
     date: 'కొత్త తేదీ',
     dateHint: 'ముందు తేదీకి మార్చాలంటే సభ్యులకు {{hourCount}} గంటల గడువు ఇవ్వాలి.',
     reasonHint: 'ఇది సభ్యులకు కనిపిస్తుంది, మినిట్స్‌లో నమోదవుతుంది.',

@@ -33,7 +33,7 @@ export const operatorHome = {
   },
   blockingPayments_one: '{{count}} నేటి వేలంలో పాటను ఆపుతోంది',
   blockingPayments_other: '{{count}} నేటి వేలంలో పాటను ఆపుతున్నాయి',
-  latePrizes: 'చెల్లింపు గడువు దాటినవి: {{lateCount}}',
+  latePrizes: 'బ్రాంచ్‌లో ఆలస్యం: {{lateCount}}',
   requests: {
     Transfer_one: '{{count}} బదిలీ',
     Transfer_other: '{{count}} బదిలీలు',

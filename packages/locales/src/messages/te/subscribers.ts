@@ -32,7 +32,6 @@ export const subscribers = {
     summary: '{{groupCode}} · {{chitValuePaise, lakhs}}',
     due: '{{amountPaise, rupees}} చెల్లించాలి',
     overdue: 'గడువు దాటింది · {{amountPaise, rupees}} చెల్లించాలి',
-    removed: 'తొలగించారు',
   },
   payments: {
     title: 'చెల్లింపులు',

@@ -3,35 +3,29 @@ import { router } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Chip, ListRow, ListScreen, Row, SearchField, useSearch } from '../../../ui';
-import { BranchFilter } from '../../branches/BranchFilter';
-import { useBranchFilter } from '../../branches/use-branch-filter';
+import { Avatar, Chip, ListRow, Row } from '../../../ui';
+import { QueueScreen } from '../../queues/QueueScreen';
+import { useQueueFilter } from '../../queues/use-queue-filter';
 import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
 import { useBankAccountQueue, type QueuedBankAccount } from '../queries';
 
 export function BankAccountQueueScreen() {
   const { t } = useTranslation();
-  const [branchId, setBranchId] = useBranchFilter();
-  const { search, fieldProps, empty } = useSearch({
+  const { filter, filterProps } = useQueueFilter({
     illustration: 'inbox',
     title: t('bankAccounts.queue.emptyTitle'),
     message: t('bankAccounts.queue.emptyMessage'),
   });
-  const query = useBankAccountQueue({ search, branchId });
+  const query = useBankAccountQueue(filter);
 
   return (
-    <ListScreen
+    <QueueScreen
+      {...filterProps}
       title={t('bankAccounts.queue.title')}
-      subtitle={t('bankAccounts.queue.subtitle')}
+      searchLabel={t('subscribers.searchPeople')}
+      description={t('bankAccounts.queue.subtitle')}
       query={query}
       layout="joined"
-      header={
-        <>
-          <SearchField label={t('subscribers.searchPeople')} {...fieldProps} />
-          <BranchFilter branchId={branchId} onChange={setBranchId} />
-        </>
-      }
-      empty={empty}
       getItemKey={({ id }) => id}
       renderItem={(bankAccount) => <QueueRow bankAccount={bankAccount} />}
     />

@@ -35,6 +35,10 @@ export function ImportPreview({ statement }: { statement: StatementImport }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const rows = usePreviewRows(statement.id, category);
   const confirmation = useConfirmImport();
+  const matchedAmount = {
+    label: t('bankCredits.preview.amount'),
+    amountPaise: statement.matchedPaise,
+  };
 
   const footer =
     statement.creditCount > 0 ? (
@@ -77,7 +81,7 @@ export function ImportPreview({ statement }: { statement: StatementImport }) {
       <ConfirmSheet
         visible={isConfirming}
         title={t('bankCredits.preview.action')}
-        amount={{ label: t('bankCredits.preview.amount'), amountPaise: statement.matchedPaise }}
+        amount={statement.matchedCount > 0 ? matchedAmount : undefined}
         message={t('bankCredits.preview.confirmMessage')}
         confirmLabel={t('ui.actions.confirm')}
         busy={confirmation.isPending}

@@ -29,7 +29,7 @@ export function ImportResult({ statement }: { statement: StatementImport }) {
     <Screen title={t('bankCredits.upload.title')} subtitle={statement.fileName} footer={footer}>
       <SuccessView
         title={t('bankCredits.result.title')}
-        amountPaise={statement.matchedPaise}
+        amountPaise={statement.matchedCount > 0 ? statement.matchedPaise : undefined}
         message={t('bankCredits.result.confirmed', { count: statement.matchedCount })}
       />
       <RowCountsCard statement={statement} />

@@ -53,7 +53,13 @@ export function PreviewHeader({ statement, category, onCategoryChange }: Preview
           onPress={() => onCategoryChange('Unreadable')}
         />
       )}
-      <FilterTabs options={tabs} value={category} onChange={onCategoryChange} />
+      {tabs.length > 1 ? (
+        <FilterTabs options={tabs} value={category} onChange={onCategoryChange} />
+      ) : (
+        <Text role="heading" variant="heading">
+          {t(`bankCredits.outcome.${category}`)}
+        </Text>
+      )}
       <Text variant="caption" color="textMuted">
         {t(`bankCredits.preview.hints.${category}`)}
       </Text>

@@ -14,7 +14,7 @@ export function RowCountsCard({ statement }: { statement: StatementImport }) {
         <DetailRow
           key={category}
           label={t(`bankCredits.outcome.${category}`)}
-          value={String(rowCounts[category])}
+          value={rowCounts[category]}
         />
       ))}
     </Card>

@@ -1,17 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ListScreen,
-  Notice,
-  QueryBoundary,
-  RowGroup,
-  Screen,
-  SearchField,
-  useSearch,
-} from '../../../ui';
+import { ListScreen, Notice, QueryBoundary, RowGroup, Screen } from '../../../ui';
 import { PayableTicketRow } from '../../operator-payments/PayableTicketRow';
-import { usePayableTickets, type PayableTicket } from '../../operator-payments/queries';
+import type { PayableTicket } from '../../operator-payments/queries';
+import { useTicketSearch } from '../../operator-payments/use-ticket-search';
 import { CreditPaymentRow } from '../CreditPaymentRow';
 import { CreditSummary } from '../CreditSummary';
 import { useCredit, type BankCredit } from '../queries';
@@ -21,12 +14,7 @@ export function PayerSearchScreen() {
   const { t } = useTranslation();
   const { creditId } = useLocalSearchParams<{ creditId: string }>();
   const creditQuery = useCredit(creditId);
-  const { search, fieldProps, empty } = useSearch({
-    illustration: 'search',
-    title: t('operatorPayments.counter.promptTitle'),
-    message: t('operatorPayments.counter.promptMessage'),
-  });
-  const tickets = usePayableTickets(search ?? '');
+  const { searchField, listProps } = useTicketSearch();
   const { openAssignment, assignmentSheet } = useAssignment(() =>
     router.dismissTo('/operator/bank-credits'),
   );
@@ -58,18 +46,16 @@ export function PayerSearchScreen() {
     }
     return (
       <ListScreen
+        {...listProps}
         title={title}
-        query={search === undefined ? { ...creditQuery, data: [] } : tickets}
         layout="joined"
         header={
           <>
             {summary}
-            <SearchField label={t('operatorPayments.counter.search')} {...fieldProps} />
+            {searchField}
           </>
         }
-        getItemKey={(ticket) => ticket.membershipId}
         renderItem={(ticket) => renderTicket(credit, ticket)}
-        empty={empty}
       />
     );
   }

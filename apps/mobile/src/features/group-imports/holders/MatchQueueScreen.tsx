@@ -1,35 +1,29 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, ListRow, ListScreen, SearchField, useSearch } from '../../../ui';
-import { BranchFilter } from '../../branches/BranchFilter';
-import { useBranchFilter } from '../../branches/use-branch-filter';
+import { Avatar, ListRow } from '../../../ui';
+import { QueueScreen } from '../../queues/QueueScreen';
+import { useQueueFilter } from '../../queues/use-queue-filter';
 import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
 import { useMatchQueue } from '../queries';
 
 export function MatchQueueScreen() {
   const { t } = useTranslation();
-  const [branchId, setBranchId] = useBranchFilter();
-  const { search, fieldProps, empty } = useSearch({
+  const { filter, filterProps } = useQueueFilter({
     illustration: 'inbox',
     title: t('groupImports.queue.emptyTitle'),
     message: t('groupImports.queue.emptyMessage'),
   });
-  const query = useMatchQueue({ search, branchId });
+  const query = useMatchQueue(filter);
 
   return (
-    <ListScreen
+    <QueueScreen
+      {...filterProps}
       title={t('groupImports.queue.title')}
-      subtitle={t('groupImports.queue.subtitle')}
+      searchLabel={t('subscribers.searchPeople')}
+      description={t('groupImports.queue.subtitle')}
       query={query}
       layout="joined"
-      header={
-        <>
-          <SearchField label={t('subscribers.searchPeople')} {...fieldProps} />
-          <BranchFilter branchId={branchId} onChange={setBranchId} />
-        </>
-      }
-      empty={empty}
       getItemKey={({ userId }) => userId}
       renderItem={({ userId, name, candidateName, waitingSince }) => (
         <ListRow

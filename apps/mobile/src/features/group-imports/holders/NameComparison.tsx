@@ -1,7 +1,7 @@
 import { formatPhoneNumber } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, KycBadge, Row, Stack, SummaryCard, Text } from '../../../ui';
+import { Divider, KycBadge, Stack, SummaryCard, Text } from '../../../ui';
 import type { Subscriber } from '../../subscribers/queries';
 
 export function NameComparison({ holder }: { holder: Subscriber }) {
@@ -27,9 +27,7 @@ export function NameComparison({ holder }: { holder: Subscriber }) {
               </Text>
               <Text variant="title">{matchCandidate.name}</Text>
             </Stack>
-            <Row>
-              <KycBadge state={matchCandidate.kycState} />
-            </Row>
+            <KycBadge state={matchCandidate.kycState} />
           </Stack>
         </>
       )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ListRow, Row, TicketBadge } from '../../../ui';
+import { Chip, ListRow, TicketBadge } from '../../../ui';
 import type { PreviewGroup } from '../queries';
 
 export function PastMonthRow({ month }: { month: PreviewGroup['months'][number] }) {
@@ -16,11 +16,7 @@ export function PastMonthRow({ month }: { month: PreviewGroup['months'][number] 
           : t('groupImports.preview.monthResult', month)
       }
     >
-      {!month.isPrizePaid && (
-        <Row>
-          <Chip tone="warning" label={t('groupImports.preview.prizeUnpaid')} />
-        </Row>
-      )}
+      {!month.isPrizePaid && <Chip tone="warning" label={t('groupImports.preview.prizeUnpaid')} />}
     </ListRow>
   );
 }

@@ -4,20 +4,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  CardFooter,
-  Chip,
-  FilterTabs,
-  ListScreen,
-  Row,
-  SearchField,
-  useSearch,
-  type Option,
-} from '../../../ui';
-import { BranchFilter } from '../../branches/BranchFilter';
-import { useBranchFilter } from '../../branches/use-branch-filter';
+import { Card, CardFooter, Chip, FilterTabs, Row, type Option } from '../../../ui';
 import { TicketAmountHeading } from '../../payouts/TicketAmountHeading';
+import { QueueScreen } from '../../queues/QueueScreen';
+import { useQueueFilter } from '../../queues/use-queue-filter';
 import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
 import { usePrizeQueue, type QueuedPrize } from '../queries';
 import { PrizeStageChip } from './PrizeStageChip';
@@ -27,31 +17,25 @@ const TAB_STAGES = ['Payable', 'SuretyReview', 'Paid', 'SuretyNeeded'] as const;
 export function PrizeQueueScreen() {
   const { t } = useTranslation();
   const [stage, setStage] = useState<PrizeStage>();
-  const [branchId, setBranchId] = useBranchFilter();
-  const { search, fieldProps, empty } = useSearch({
+  const { filter, filterProps } = useQueueFilter({
     illustration: 'inbox',
     title: t('prizes.queue.emptyTitle'),
     message: t('prizes.queue.emptyMessage'),
   });
-  const query = usePrizeQueue({ stage, search, branchId });
+  const query = usePrizeQueue({ stage, ...filter });
   const tabs: Option<PrizeStage | undefined>[] = [
     { value: undefined, label: t('operatorPayments.queue.waiting') },
     ...TAB_STAGES.map((value) => ({ value, label: t(`prizes.stage.${value}`) })),
   ];
 
   return (
-    <ListScreen
+    <QueueScreen
+      {...filterProps}
       title={t('prizes.queue.title')}
+      searchLabel={t('subscribers.search')}
       query={query}
       skeleton={['ticket', 'ticket', 'ticket']}
-      header={
-        <>
-          <SearchField label={t('subscribers.search')} {...fieldProps} />
-          <FilterTabs options={tabs} value={stage} onChange={setStage} />
-          <BranchFilter branchId={branchId} onChange={setBranchId} />
-        </>
-      }
-      empty={empty}
+      header={<FilterTabs options={tabs} value={stage} onChange={setStage} />}
       getItemKey={({ membershipId }) => membershipId}
       renderItem={(prize) => <QueuedPrizeCard prize={prize} />}
     />

@@ -7,6 +7,7 @@ import {
   buildTextRule,
   CheckboxField,
   CONSENT_RULE,
+  FieldCard,
   KycBadge,
   Notice,
   PhoneField,
@@ -80,23 +81,25 @@ function LostSimForm({ subscriber }: { subscriber: Subscriber }) {
         message={t('serviceRequests.lostSim.instructions')}
         action={subscriber.kycSubmission === null ? undefined : kycAction}
       />
-      <TextField
-        control={control}
-        name="details"
-        label={t('serviceRequests.lostSim.check')}
-        hint={t('serviceRequests.lostSim.checkHint')}
-      />
-      <PhoneField
-        control={control}
-        name="phone"
-        label={t('serviceRequests.fields.newPhone')}
-        hint={t('serviceRequests.fields.newPhoneHint')}
-      />
-      <CheckboxField
-        control={control}
-        name="isIdentityChecked"
-        label={t('serviceRequests.lostSim.declaration')}
-      />
+      <FieldCard>
+        <TextField
+          control={control}
+          name="details"
+          label={t('serviceRequests.lostSim.check')}
+          hint={t('serviceRequests.lostSim.checkHint')}
+        />
+        <PhoneField
+          control={control}
+          name="phone"
+          label={t('serviceRequests.fields.newPhone')}
+          hint={t('serviceRequests.fields.newPhoneHint')}
+        />
+        <CheckboxField
+          control={control}
+          name="isIdentityChecked"
+          label={t('serviceRequests.lostSim.declaration')}
+        />
+      </FieldCard>
       {change && (
         <NewNumberCodeSheet
           phone={change.phone}

@@ -5,18 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../../session';
-import {
-  Chip,
-  FilterTabs,
-  ListRow,
-  ListScreen,
-  Row,
-  SearchField,
-  useSearch,
-  type Option,
-} from '../../../ui';
-import { BranchFilter } from '../../branches/BranchFilter';
-import { useBranchFilter } from '../../branches/use-branch-filter';
+import { Chip, FilterTabs, ListRow, Row, type Option } from '../../../ui';
+import { QueueScreen } from '../../queues/QueueScreen';
+import { useQueueFilter } from '../../queues/use-queue-filter';
 import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
 import { describeSubject, isAwaitingRecipient } from '../describe-request';
 import type { RequestSummary } from '../queries';
@@ -26,14 +17,13 @@ import { useRequestQueue } from './queries';
 
 export function RequestQueueScreen() {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<RequestQueueFilter>('Waiting');
-  const [branchId, setBranchId] = useBranchFilter();
-  const { search, fieldProps, empty } = useSearch({
+  const [tab, setTab] = useState<RequestQueueFilter>('Waiting');
+  const { filter, filterProps } = useQueueFilter({
     illustration: 'inbox',
     title: t('serviceRequests.operator.emptyTitle'),
     message: t('serviceRequests.operator.emptyMessage'),
   });
-  const query = useRequestQueue({ filter, search, branchId });
+  const query = useRequestQueue({ filter: tab, ...filter });
   const tabs: Option<RequestQueueFilter>[] = [
     { value: 'Waiting', label: t('serviceRequests.operator.waiting') },
     { value: 'Done', label: t('ui.serviceRequestState.Done') },
@@ -41,20 +31,15 @@ export function RequestQueueScreen() {
   ];
 
   return (
-    <ListScreen
+    <QueueScreen
+      {...filterProps}
       title={t('serviceRequests.title')}
+      searchLabel={t('subscribers.search')}
       query={query}
       layout="joined"
-      header={
-        <>
-          <SearchField label={t('subscribers.search')} {...fieldProps} />
-          <FilterTabs options={tabs} value={filter} onChange={setFilter} />
-          <BranchFilter branchId={branchId} onChange={setBranchId} />
-        </>
-      }
+      header={<FilterTabs options={tabs} value={tab} onChange={setTab} />}
       getItemKey={({ id }) => id}
       renderItem={(request) => <QueuedRequestRow request={request} />}
-      empty={empty}
     />
   );
 }

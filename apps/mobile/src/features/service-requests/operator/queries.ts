@@ -1,16 +1,11 @@
 import type { RequestQueueFilter } from '@chit/domain';
 
 import { useApiQuery, useCommand, usePagedQuery, type ResponseBody } from '../../../api';
+import type { QueueFilter } from '../../queues/use-queue-filter';
 
 export type OperatorRequest = ResponseBody<'get', '/operator/service-requests/{requestId}'>;
 
-interface QueueQuery {
-  filter: RequestQueueFilter;
-  search?: string;
-  branchId?: string;
-}
-
-export function useRequestQueue(query: QueueQuery) {
+export function useRequestQueue(query: QueueFilter & { filter: RequestQueueFilter }) {
   return usePagedQuery('/operator/service-requests', { query }, { keepsPreviousData: true });
 }
 

@@ -1,1 +1,1 @@
-export { GroupCalendarScreen as default } from '../../../../../features/operator-auctions/GroupCalendarScreen';
+export { GroupScheduleScreen as default } from '../../../../../features/operator-auctions/GroupScheduleScreen';

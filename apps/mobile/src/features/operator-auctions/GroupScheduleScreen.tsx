@@ -39,7 +39,7 @@ function ScheduleButton({ schedule }: { schedule: GroupSchedule }) {
   );
 }
 
-export function GroupCalendarScreen() {
+export function GroupScheduleScreen() {
   const { t } = useTranslation();
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const [tab, setTab] = useState<Tab>('upcoming');
@@ -64,7 +64,7 @@ export function GroupCalendarScreen() {
 
   return (
     <ListScreen
-      title={t('operatorAuctions.calendar.title')}
+      title={t('groups.schedule.title')}
       subtitle={schedule && `${schedule.group.code} · ${schedule.group.planName}`}
       header={header}
       layout="joined"

@@ -1,6 +1,4 @@
-import type { SuspensionCause } from '@chit/domain';
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
@@ -39,32 +37,6 @@ export function UpcomingAuctionCard({ auction }: { auction: MonitoredAuction }) 
           onPress={() => router.push(`/operator/auctions/${id}/advance-bid`)}
         />
       </ButtonRow>
-    </Card>
-  );
-}
-
-export function SuspendedAuctionCard({
-  auction,
-  cause,
-}: {
-  auction: MonitoredAuction;
-  cause: SuspensionCause;
-}) {
-  const { t } = useTranslation();
-
-  return (
-    <Card>
-      <AuctionHeading
-        auction={auction}
-        badge={<Chip tone="danger" label={t('operatorAuctions.card.suspended')} />}
-      />
-      <Text>{t(`operatorAuctions.suspensionCauses.${cause}`)}</Text>
-      <Button
-        compact
-        icon={CalendarClock}
-        label={t('operatorAuctions.actions.setNewDate')}
-        onPress={() => router.push(`/operator/auctions/${auction.id}/reschedule`)}
-      />
     </Card>
   );
 }

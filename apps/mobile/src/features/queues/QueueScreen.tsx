@@ -1,0 +1,50 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { ListScreen, SearchField, Text } from '../../ui';
+import { useBranchHeader } from './use-branch-header';
+import type { useQueueFilter } from './use-queue-filter';
+
+type ListProps<Item> = Omit<ComponentProps<typeof ListScreen<Item>>, 'subtitle' | 'headerRight'>;
+type FilterProps = ReturnType<typeof useQueueFilter>['filterProps'];
+
+interface QueueScreenProps<Item> extends ListProps<Item>, FilterProps {
+  searchLabel: string;
+  /** Shown above the search field; `header` is shown under it. */
+  summary?: ReactNode;
+  /** Says what the list holds, or how it is ordered. */
+  description?: string;
+}
+
+/** An operator's list, filtered by branch and by a search. */
+export function QueueScreen<Item>({
+  branchId,
+  onBranchChange,
+  searchLabel,
+  searchFieldProps,
+  summary,
+  header,
+  description,
+  ...listProps
+}: QueueScreenProps<Item>) {
+  const { branchName, branchButton } = useBranchHeader(branchId, onBranchChange);
+
+  return (
+    <ListScreen
+      {...listProps}
+      subtitle={branchName}
+      headerRight={branchButton}
+      header={
+        <>
+          {summary}
+          <SearchField label={searchLabel} {...searchFieldProps} />
+          {header}
+          {description !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {description}
+            </Text>
+          )}
+        </>
+      }
+    />
+  );
+}
