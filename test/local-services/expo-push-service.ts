@@ -14,8 +14,8 @@ interface ExpoMessage {
   data: Record<string, string>;
 }
 
-const createErrorResponse = (status: number, code: string) =>
-  createJsonResponse(status, { errors: [{ code, message: code }] });
+const createErrorResponse = (status: number, code: string, details?: object) =>
+  createJsonResponse(status, { errors: [{ code, message: code, details }] });
 
 const createMessageError = (token: string, error: string) => ({
   status: 'error',
@@ -31,6 +31,8 @@ export async function startExpoPushService() {
   const messages: ExpoMessage[] = [];
   const ticketErrorsByToken = new Map<string, string>();
   const receiptErrorsByToken = new Map<string, string>();
+  /** Tokens of another project, for which the access token is not valid. */
+  const foreignTokens = new Set<string>();
   const receiptsById = new Map<string, object>();
 
   function createTicket(message: ExpoMessage) {
@@ -49,6 +51,14 @@ export async function startExpoPushService() {
     if (batch.length > MAXIMUM_MESSAGES_PER_REQUEST) {
       return createErrorResponse(400, 'PUSH_TOO_MANY_NOTIFICATIONS');
     }
+    const tokensByProject = Object.groupBy(
+      batch.map(({ to }) => to),
+      (token) => (foreignTokens.has(token) ? '@other/app' : '@example/chit'),
+    );
+    if (Object.keys(tokensByProject).length > 1) {
+      return createErrorResponse(400, 'PUSH_TOO_MANY_EXPERIENCE_IDS', tokensByProject);
+    }
+    if ('@other/app' in tokensByProject) return createErrorResponse(403, 'UNAUTHORIZED');
     return createJsonResponse(200, { data: batch.map(createTicket) });
   }
 
@@ -74,6 +84,7 @@ export async function startExpoPushService() {
     messages,
     ticketErrorsByToken,
     receiptErrorsByToken,
+    foreignTokens,
     adapterOptions: { accessToken: ACCESS_TOKEN },
     environment: { EXPO_BASE_URL: service.url, EXPO_ACCESS_TOKEN: ACCESS_TOKEN },
   };

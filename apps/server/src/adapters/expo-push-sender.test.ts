@@ -62,6 +62,15 @@ describe('sendMessages', () => {
     expect(results.filter(({ status }) => status === 'accepted')).toHaveLength(250);
   });
 
+  test('fails only the message whose token belongs to another Expo project', async () => {
+    const messages = [createMessage(), createMessage(), createMessage()];
+    service.foreignTokens.add(messages[1].token);
+
+    const results = await createSender().sendMessages(messages);
+
+    expect(results.map(({ status }) => status)).toEqual(['accepted', 'failed', 'accepted']);
+  });
+
   test('retries after HTTP 429', async () => {
     service.queueResponse({ status: 429 });
 

@@ -5,6 +5,8 @@ import {
   type ExpoPushReceipt,
   type ExpoPushTicket,
 } from 'expo-server-sdk';
+import { Type } from 'typebox';
+import Value from 'typebox/value';
 import { Agent } from 'undici';
 
 import { callService } from './call-service.ts';
@@ -17,6 +19,12 @@ export interface ExpoPushOptions {
 }
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+
+/** Expo's refusal of a request with tokens of several projects. `details` lists them by project. */
+const MixedProjectsError = Type.Object({
+  code: Type.Literal('PUSH_TOO_MANY_EXPERIENCE_IDS'),
+  details: Type.Record(Type.String(), Type.Array(Type.String())),
+});
 
 export function createExpoPushSender(options: ExpoPushOptions): PushSender {
   const { accessToken, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
@@ -34,10 +42,7 @@ export function createExpoPushSender(options: ExpoPushOptions): PushSender {
     async sendMessages(messages) {
       const results: PushResult[] = [];
       for (const chunk of expo.chunkPushNotifications(messages.map(buildExpoMessage))) {
-        const tickets = await callService('Expo push request', () =>
-          expo.sendPushNotificationsAsync(chunk),
-        );
-        results.push(...tickets.map(convertTicket));
+        results.push(...(await callService('Expo push request', () => sendChunk(expo, chunk))));
       }
       return results;
     },
@@ -55,6 +60,36 @@ export function createExpoPushSender(options: ExpoPushOptions): PushSender {
       return receiptsById;
     },
   };
+}
+
+/** Any user can register a token of another Expo project, which must not block others' messages. */
+async function sendChunk(expo: Expo, messages: ExpoPushMessage[]): Promise<PushResult[]> {
+  try {
+    return (await expo.sendPushNotificationsAsync(messages)).map(convertTicket);
+  } catch (error) {
+    if (!Value.Check(MixedProjectsError, error)) throw error;
+    return sendByProject(expo, messages, error.details);
+  }
+}
+
+/** A failed request fails only its own messages: a rejection would repeat the accepted ones. */
+async function sendByProject(
+  expo: Expo,
+  messages: ExpoPushMessage[],
+  tokensByProject: Record<string, string[]>,
+): Promise<PushResult[]> {
+  const batches = Map.groupBy(messages, ({ to }) =>
+    Object.values(tokensByProject).findIndex((tokens) => tokens.includes(String(to))),
+  );
+  const ticketsByMessage = new Map<ExpoPushMessage, ExpoPushTicket | undefined>();
+  for (const batch of batches.values()) {
+    const tickets = await expo.sendPushNotificationsAsync(batch).catch(() => []);
+    batch.forEach((message, index) => ticketsByMessage.set(message, tickets[index]));
+  }
+  return messages.map((message) => {
+    const ticket = ticketsByMessage.get(message);
+    return ticket ? convertTicket(ticket) : { status: 'failed', reason: 'ProjectRequestFailed' };
+  });
 }
 
 function buildExpoMessage({ token, title, body, channelId, data }: PushMessage): ExpoPushMessage {
