@@ -12,6 +12,7 @@ export default defineConfig({
     isolate: false,
     fsModuleCache: true,
     maxWorkers: Math.min(availableParallelism(), MAXIMUM_WORKER_COUNT),
+    env: { NODE_EXTRA_CA_CERTS: `${import.meta.dirname}/test/fixtures/tls/certificate.pem` },
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

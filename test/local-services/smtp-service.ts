@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -5,17 +7,24 @@ import { startLocalService } from './local-service.ts';
 
 const CREDENTIALS = { username: 'localSmtpUser', password: 'localSmtpPassword' };
 const FROM = 'Example Chits <receipts@example.com>';
+/** Self-signed for 127.0.0.1. Only the test workers trust it, through vitest.config.ts. */
+const CERTIFICATE = readFileSync(new URL('../fixtures/tls/certificate.pem', import.meta.url));
+const PRIVATE_KEY = readFileSync(new URL('../fixtures/tls/key.pem', import.meta.url));
 
 const createSmtpError = (responseCode: number, message: string) =>
   Object.assign(new Error(message), { responseCode });
 
-/** Serves authenticated SMTP without TLS. `recipients` holds the envelope's addresses. */
-export async function startSmtpService() {
-  const messages: (ParsedMail & { recipients: string[] })[] = [];
-  const unknownRecipients = new Set<string>();
+/** Serves authenticated SMTP. `recipients` holds the envelope's addresses. */
+export async function startSmtpService(security: 'starttls' | 'tls' | 'none' = 'none') {
+  const messages: (ParsedMail & { recipients: string[]; isEncrypted: boolean })[] = [];
+  /** The text of the 550 reply to RCPT TO. */
+  const refusalsByRecipient = new Map<string, string>();
 
   const smtpServer = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    secure: security === 'tls',
+    cert: CERTIFICATE,
+    key: PRIVATE_KEY,
+    disabledCommands: security === 'none' ? ['STARTTLS'] : [],
     allowInsecureAuth: true,
     disableReverseLookup: true,
     onConnect(session, callback) {
@@ -26,12 +35,13 @@ export async function startSmtpService() {
       callback(isValid ? null : createSmtpError(535, 'Invalid credentials'), { user: username });
     },
     onRcptTo({ address }, session, callback) {
-      callback(unknownRecipients.has(address) ? createSmtpError(550, `No user ${address}`) : null);
+      const refusal = refusalsByRecipient.get(address);
+      callback(refusal ? createSmtpError(550, refusal) : null);
     },
     onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       simpleParser(stream).then((message) => {
-        messages.push({ ...message, recipients });
+        messages.push({ ...message, recipients, isEncrypted: session.secure });
         callback();
       }, callback);
     },
@@ -44,12 +54,12 @@ export async function startSmtpService() {
   return {
     ...service,
     messages,
-    unknownRecipients,
-    adapterOptions: { host, port, security: 'none' as const, credentials: CREDENTIALS, from: FROM },
+    refusalsByRecipient,
+    adapterOptions: { host, port, security, credentials: CREDENTIALS, from: FROM },
     environment: {
       SMTP_HOST: host,
       SMTP_PORT: String(port),
-      SMTP_SECURITY: 'none',
+      SMTP_SECURITY: security,
       SMTP_USERNAME: CREDENTIALS.username,
       SMTP_PASSWORD: CREDENTIALS.password,
       MAIL_FROM: FROM,

@@ -26,6 +26,11 @@ function createSender(options = {}) {
   return createSmtpMailSender({ ...service.adapterOptions, ...options }, logger);
 }
 
+async function restartService(security) {
+  await service.stop();
+  service = await startSmtpService(security);
+}
+
 test('delivers a message in Indian scripts unchanged', async () => {
   await createSender().sendMail(MESSAGE);
 
@@ -72,6 +77,22 @@ test.each(['starttls', 'tls'])(
   },
 );
 
+test.each(['starttls', 'tls'])('delivers over TLS in mode %s', async (security) => {
+  await restartService(security);
+
+  await createSender().sendMail(MESSAGE);
+
+  expect(service.messages).toMatchObject([{ subject: MESSAGE.subject, isEncrypted: true }]);
+});
+
+// Not in mode tls: there, an aborted handshake crashes the process that runs smtp-server.
+test('sends nothing to a server whose certificate is for another host', async () => {
+  await restartService('starttls');
+
+  await expect(createSender({ host: 'localhost' }).sendMail(MESSAGE)).rejects.toThrow('ESOCKET');
+  expect(service.messages).toEqual([]);
+});
+
 test('rejects when authentication fails', async () => {
   const sender = createSender({ credentials: { username: 'unknown', password: 'incorrect' } });
 
@@ -79,13 +100,19 @@ test('rejects when authentication fails', async () => {
 });
 
 test('resolves for a permanently refused recipient, so that the job is not retried', async () => {
-  service.unknownRecipients.add(MESSAGE.to);
+  service.refusalsByRecipient.set(MESSAGE.to, `5.1.1 No user ${MESSAGE.to}`);
 
   await expect(createSender().sendMail(MESSAGE)).resolves.toBeUndefined();
 });
 
+test('rejects when the server refuses to relay, so that the job is retried', async () => {
+  service.refusalsByRecipient.set(MESSAGE.to, '5.7.1 Relaying denied');
+
+  await expect(createSender().sendMail(MESSAGE)).rejects.toThrow('responseCode=550');
+});
+
 test('logs a refused recipient without quoting the address', async () => {
-  service.unknownRecipients.add(MESSAGE.to);
+  service.refusalsByRecipient.set(MESSAGE.to, `5.1.1 No user ${MESSAGE.to}`);
 
   await createSender().sendMail(MESSAGE);
 

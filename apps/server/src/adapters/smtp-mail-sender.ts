@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 import type { Logger } from 'pino';
-import { Type } from 'typebox';
+import { Type, type Static } from 'typebox';
 import Value from 'typebox/value';
 
 import { callService } from './call-service.ts';
@@ -25,7 +25,16 @@ const DEFAULT_TIMEOUT_MS = 30_000;
 const RecipientRefusal = Type.Object({
   command: Type.Literal('RCPT TO'),
   responseCode: Type.Integer({ minimum: 500 }),
+  response: Type.String(),
 });
+
+/** Replies to RCPT TO that refuse the sender, such as "554 5.7.1 Relay access denied". */
+const SENDER_REFUSAL_PATTERN = /^(530|\d{3}[ -]5\.7\.)/;
+
+/** A refused sender is a configuration error, so its mail is retried until that is corrected. */
+function isRecipientRefusal(error: unknown): error is Static<typeof RecipientRefusal> {
+  return Value.Check(RecipientRefusal, error) && !SENDER_REFUSAL_PATTERN.test(error.response);
+}
 
 export function createSmtpMailSender(options: SmtpOptions, logger: Logger): MailSender {
   const { host, port, security, credentials, from, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
@@ -51,7 +60,7 @@ export function createSmtpMailSender(options: SmtpOptions, logger: Logger): Mail
         try {
           await transport.sendMail({ from, to: recipient, subject, text, html, attachments });
         } catch (error) {
-          if (!Value.Check(RecipientRefusal, error)) throw error;
+          if (!isRecipientRefusal(error)) throw error;
           logger.warn({ responseCode: error.responseCode }, 'SMTP server refused the recipient');
         }
       });
