@@ -21,8 +21,9 @@ export function createEnvironmentReader(environment: Environment) {
   function readOptional(name: string, rule?: VariableRule): string | undefined {
     const value = environment[name];
     if (value === undefined || value.trim() === '') return undefined;
-    if (rule && !Value.Check(rule.schema, value))
+    if (rule && !Value.Check(rule.schema, value)) {
       errors.push(`${name} must be ${rule.requirement}`);
+    }
     return value;
   }
 

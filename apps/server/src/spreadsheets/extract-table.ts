@@ -91,8 +91,9 @@ function createMissingHeaderError(sheets: Sheet[], matcher: HeaderMatcher): ApiE
   const rows = sheets.flatMap((sheet) =>
     sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => row.cells),
   );
-  if (rows.length === 0)
+  if (rows.length === 0) {
     return new ApiError('SPREADSHEET_EMPTY', 'file is empty: every row is blank');
+  }
   // SheetJS reads any unrecognized binary format as text.
   if (rows.flat().some((cell) => /(?!\s)\p{Control}/u.test(cell))) {
     return new ApiError('SPREADSHEET_CORRUPT', 'file is corrupt or in an unknown binary format');

@@ -53,8 +53,9 @@ export class HeaderMatcher {
   isHeader(cells: string[]): boolean {
     // Called for every row of a file, most of which are rejected here: no column name has a digit.
     const textCells = cells.filter((cell) => cell !== '' && !/\d/.test(cell));
-    if (this.#layout.requiredColumnSets.every(({ length }) => textCells.length < length))
+    if (this.#layout.requiredColumnSets.every(({ length }) => textCells.length < length)) {
       return false;
+    }
 
     const headings = textCells.map(normalizeColumnName);
     return this.#layout.requiredColumnSets.some((columns) =>

@@ -33,8 +33,9 @@ export function parseAmountCell(text = ''): number | null {
 /** Like `parseAmountCell`, but a minus sign, parentheses or "Dr" make the result negative. */
 export function parseSignedAmountCell(text = ''): number | null {
   const negativeText = removeSign(text, NEGATIVE_FORMATS);
-  if (negativeText === undefined)
+  if (negativeText === undefined) {
     return parseAmountCell(removeSign(text, POSITIVE_FORMATS) ?? text);
+  }
   const amountPaise = parseAmountCell(negativeText);
   return amountPaise === null || amountPaise === 0 ? amountPaise : -amountPaise;
 }

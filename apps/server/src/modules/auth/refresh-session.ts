@@ -51,7 +51,8 @@ export async function refreshSession(context: Context, refreshToken: string) {
   const tokens = await runInTransaction(context, (transaction) =>
     rotateToken(transaction, token.sessionId, token.serial),
   );
-  if (tokens === null)
+  if (tokens === null) {
     throw new ApiError('UNAUTHENTICATED', `session ${token.sessionId} has ended`);
+  }
   return tokens;
 }

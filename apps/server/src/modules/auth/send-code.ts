@@ -29,7 +29,10 @@ async function storeCode(transaction: Transaction, phone: string, code: string) 
     if (resendAfterMs > 0) return { codeId: null, resendAfterMs };
   }
   if (recentCodes.length >= MAXIMUM_CODES_PER_WINDOW) {
-    throw new ApiError('RATE_LIMITED', `phone got ${recentCodes.length} codes within 24 hours`);
+    throw new ApiError(
+      'RATE_LIMITED',
+      `phone received ${recentCodes.length} codes within 24 hours`,
+    );
   }
 
   const { id } = await transaction.database

@@ -18,7 +18,7 @@ export function registerHealthRoutes(app: App, context: Context): void {
     try {
       await sql`select 1`.execute(context.database);
     } catch {
-      throw new ApiError('SERVICE_UNAVAILABLE', 'the database does not answer');
+      throw new ApiError('SERVICE_UNAVAILABLE', 'the database is unreachable');
     }
     return { status: 'ok' };
   });

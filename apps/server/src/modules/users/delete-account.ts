@@ -47,8 +47,9 @@ export async function deleteAccount(context: Context, { userId }: Caller, code: 
   return redeemCode(context, { phone, code }, async (transaction) => {
     await lockUser(transaction, userId);
     const { refusal, hasFinancialRecords } = await previewDeletion(transaction, userId);
-    if (refusal !== null)
+    if (refusal !== null) {
       throw new ApiError(refusal, `user ${userId} cannot be deleted: ${refusal}`);
+    }
 
     await eraseAccountData(transaction, userId);
     if (!hasFinancialRecords) await eraseIdentity(transaction, userId);

@@ -88,8 +88,9 @@ function parsePrize(
   const isPrizePaid = YES.test(cells.isPrizePaid ?? '');
 
   const isPrized = hasPrizedMonth || isPrizePaid || (discountPaise ?? 0) > 0;
-  if (isPrized && prizedMonthNumber === null)
+  if (isPrized && prizedMonthNumber === null) {
     reportProblem('prizedMonthNumber', 'CELL_INTEGER_INVALID');
+  }
 
   // The foreman's reserved month has no auction, and so no discount.
   const isDiscountRequired = hasPrizedMonth && holder.kind !== 'foreman';
