@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
+import { getTranslator } from '@chit/locales';
 import type { Context } from '@chit/server/context.ts';
 import type { FilePurpose } from '@chit/server/database/schema.generated.ts';
 import { renderPdf } from '@chit/server/documents/render-pdf.ts';
-import { getDocumentIssuer } from '@chit/server/modules/company/get-company-settings.ts';
+import { getDocumentIssuer } from '@chit/server/modules/company/get-document-issuer.ts';
 import { storeFile } from '@chit/server/modules/files/file-storage.ts';
 import type { Caller } from '@chit/server/security/caller.ts';
 
@@ -25,7 +26,7 @@ export async function uploadSpecimenPdf(
 ) {
   const bytes = await renderPdf({
     language: 'en',
-    issuer: await getDocumentIssuer(context),
+    issuer: await getDocumentIssuer(context, getTranslator('en')),
     title,
     subtitle: 'Specimen',
     blocks: [

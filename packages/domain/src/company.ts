@@ -29,3 +29,8 @@ export function parseMerchantCode(text: string): string | null {
 export function parseHelplineNumber(text: string): string | null {
   return parseIdentifier(text.replace(/[().]/g, ''), /^(18[06]0\d{4,9}|(\+91|0)?[1-9]\d{9})$/);
 }
+
+/** Groups the digits of an 1800 or 1860 number, as in 1800 123 4567. */
+export function formatHelplineNumber(digits: string): string {
+  return digits.replace(/^(18\d\d)(\d{2,4})(\d{4})$/, '$1 $2 $3');
+}

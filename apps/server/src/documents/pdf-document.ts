@@ -1,34 +1,23 @@
-import type { Language } from '@chit/domain';
-
-export interface DocumentField {
-  label: string;
-  value: string;
-}
+import type { ContentBlock, DocumentContent } from './document-content.ts';
 
 interface PdfColumn {
   label: string;
-  /** A right-aligned column holds numbers, so its cells never wrap. */
   align?: 'left' | 'right';
-  /** Gives a column of free text a larger share of the page. */
+  /** Takes the remaining width, and wraps its cells. Any other column fits its widest cell. */
   isWide?: boolean;
 }
 
-export type PdfBlock =
-  | { type: 'amount'; label: string; amountPaise: number; note?: string }
-  | { type: 'fields'; rows: DocumentField[] }
-  | { type: 'table'; columns: PdfColumn[]; rows: string[][]; totalRow?: string[] }
-  | { type: 'heading'; text: string }
-  | { type: 'paragraph'; text: string }
-  | { type: 'signatures'; labels: string[] };
+export type PdfCell = string | { amountPaise: number };
 
-/** Every string is printed literally, so the caller translates and formats it. */
-export interface PdfDocument {
-  language: Language;
-  /** `details` are the letterhead's lines, such as the address and the GST number. */
-  issuer: { name: string; details: string[] };
-  title: string;
+export type PdfBlock =
+  | ContentBlock
+  | { type: 'table'; columns: PdfColumn[]; rows: PdfCell[][]; totalRow?: PdfCell[] }
+  /** `declaration` stays on the page of the signatures. */
+  | { type: 'signatures'; labels: string[]; declaration?: string };
+
+export interface PdfDocument extends DocumentContent<PdfBlock> {
+  /** Identifies the document, also in the header of each later page. */
   subtitle?: string;
-  blocks: PdfBlock[];
   /** Repeated on every page, beside the page number. */
   footer?: string;
 }

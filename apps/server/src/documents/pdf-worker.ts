@@ -1,9 +1,11 @@
-/** Worker thread entry point: receives a document as JSON and responds with the PDF's bytes. */
+/** Worker thread entry point: receives a document as JSON and posts a `PdfResponse`. */
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parentPort } from 'node:worker_threads';
 
 import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
+
+export type PdfResponse = { bytes: Uint8Array } | { diagnostics: string };
 
 const FONT_SCRIPTS = ['Latin', 'Devanagari', 'Tamil', 'Telugu', 'Kannada', 'Malayalam'];
 const FONT_WEIGHTS = ['400Regular', '600SemiBold'];
@@ -21,11 +23,19 @@ const fontBlobs = FONT_SCRIPTS.flatMap((script) =>
 );
 const compiler = NodeCompiler.create({ workspace: templateDirectory, fontArgs: [{ fontBlobs }] });
 
+/** Never throws, which would end the worker and unload the native compiler. */
+function compileDocument(documentJson: string): PdfResponse {
+  try {
+    const mainFilePath = join(templateDirectory, 'document.typ');
+    return { bytes: compiler.pdf({ mainFilePath, inputs: { document: documentJson } }) };
+  } catch (error) {
+    // The compiler's error has its diagnostics in `code`, and an empty `message`.
+    return { diagnostics: String((error as NodeJS.ErrnoException).code) };
+  } finally {
+    compiler.evictCache(CACHE_MAXIMUM_AGE);
+  }
+}
+
 parentPort?.on('message', (documentJson: string) => {
-  const bytes = compiler.pdf({
-    mainFilePath: join(templateDirectory, 'document.typ'),
-    inputs: { document: documentJson },
-  });
-  compiler.evictCache(CACHE_MAXIMUM_AGE);
-  parentPort?.postMessage(bytes);
+  parentPort?.postMessage(compileDocument(documentJson));
 });

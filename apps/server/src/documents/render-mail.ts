@@ -1,83 +1,111 @@
-import type { Language } from '@chit/domain';
+import { formatRupees } from '@chit/domain';
 
-import type { DocumentField } from './pdf-document.ts';
+import type { ContentBlock, DocumentContent, DocumentField } from './document-content.ts';
+import { MAIL_STYLES } from './mail-styles.ts';
 
-/** Every string is shown literally, so the caller translates and formats it. */
-export interface MailContent {
-  language?: Language;
-  issuerName?: string;
-  heading: string;
-  paragraphs: string[];
-  rows?: DocumentField[];
+interface CountRow {
+  label: string;
+  count: number;
+  note: string;
 }
 
-/** Many mail clients discard style sheets, so every element carries its style inline. */
-const STYLES = {
-  body: 'margin:0;padding:24px 12px;background:#F7F5F0;color:#13211D;font:16px/1.6 system-ui,Roboto,Arial,sans-serif;word-break:break-word',
-  card: 'max-width:560px;margin:0 auto;background:#FFFFFF;border:1px solid #E6E2D8;border-radius:20px;overflow:hidden',
-  header: 'padding:24px;background:#0C5446',
-  issuer: 'margin:0 0 4px;color:#F4BE4F;font-weight:600',
-  heading: 'margin:0;color:#FFFFFF;font-size:24px;line-height:1.4;font-weight:600',
-  content: 'padding:24px 24px 12px',
-  paragraph: 'margin:0 0 16px',
-  table: 'width:100%;border-collapse:collapse;table-layout:fixed',
-  label:
-    'padding:12px 12px 12px 0;border-top:1px solid #E6E2D8;color:#56645F;font-weight:400;text-align:left;vertical-align:top',
-  value:
-    'padding:12px 0;border-top:1px solid #E6E2D8;font-weight:600;text-align:right;vertical-align:top',
-};
+export type MailBlock = ContentBlock | { type: 'counts'; rows: CountRow[] };
+export type MailContent = DocumentContent<MailBlock>;
 
 function escapeHtml(text: string): string {
   return text
     .replaceAll('&', '&amp;')
     .replaceAll('<', '&lt;')
     .replaceAll('>', '&gt;')
-    .replaceAll('"', '&quot;')
-    .replaceAll('\n', '<br>');
+    .replaceAll('"', '&quot;');
 }
 
-function renderParagraph(text: string, style: string): string {
-  return `<p style="${style}">${escapeHtml(text)}</p>`;
+/** Returns no element for absent or empty `text`. */
+function renderElement(tagName: string, style: string, text: string | undefined): string {
+  return text ? `<${tagName} style="${style}">${escapeHtml(text)}</${tagName}>` : '';
 }
 
-function renderRow({ label, value }: DocumentField): string {
+function renderField({ label, value }: DocumentField): string {
+  const labelHtml = renderElement('div', MAIL_STYLES.fieldLabel, label);
+  const valueHtml = renderElement('div', MAIL_STYLES.fieldValue, value);
+  return `<div style="${MAIL_STYLES.row}">${labelHtml}${valueHtml}</div>`;
+}
+
+function renderCountRow({ label, count, note }: CountRow): string {
   return `<tr>
-    <th scope="row" style="${STYLES.label}">${escapeHtml(label)}</th>
-    <td style="${STYLES.value}">${escapeHtml(value)}</td>
+    <td style="${MAIL_STYLES.row}">
+      ${escapeHtml(label)}${renderElement('div', MAIL_STYLES.note, note)}
+    </td>
+    <td style="${MAIL_STYLES.count}">${count}</td>
   </tr>`;
 }
 
-function renderHtml({
-  language = 'en',
-  issuerName,
-  heading,
-  paragraphs,
-  rows = [],
-}: MailContent): string {
+function renderHtmlBlock(block: MailBlock): string {
+  switch (block.type) {
+    case 'amount': {
+      const amountStyle = block.isVoid ? MAIL_STYLES.voidAmount : MAIL_STYLES.amount;
+      return `<div style="${MAIL_STYLES.paragraph}">
+        ${renderElement('div', MAIL_STYLES.mutedText, block.label)}
+        ${renderElement('div', amountStyle, formatRupees(block.amountPaise))}
+        ${renderElement('div', MAIL_STYLES.mutedText, block.note)}
+      </div>`;
+    }
+    case 'fields':
+      return `<div style="${MAIL_STYLES.list}">${block.rows.map(renderField).join('\n')}</div>`;
+    case 'counts':
+      return `<table style="${MAIL_STYLES.list}">${block.rows.map(renderCountRow).join('')}</table>`;
+    case 'heading':
+      return renderElement('h2', MAIL_STYLES.heading, block.text);
+    case 'paragraph':
+    case 'warning':
+      return renderElement('p', MAIL_STYLES[block.type], block.text);
+  }
+}
+
+/** The layout is a table, because Outlook applies padding to table cells only. */
+function renderHtml({ language, issuer, title, blocks }: MailContent): string {
+  const footerLines = [issuer.name, ...issuer.details].map(escapeHtml);
   return `<!doctype html>
 <html lang="${language}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
   </head>
-  <body style="${STYLES.body}">
-    <div style="${STYLES.card}">
-      <div style="${STYLES.header}">
-        ${issuerName ? renderParagraph(issuerName, STYLES.issuer) : ''}
-        <h1 style="${STYLES.heading}">${escapeHtml(heading)}</h1>
-      </div>
-      <div style="${STYLES.content}">
-        ${paragraphs.map((text) => renderParagraph(text, STYLES.paragraph)).join('\n')}
-        <table style="${STYLES.table}">${rows.map(renderRow).join('\n')}</table>
-      </div>
-    </div>
+  <body style="${MAIL_STYLES.body}">
+    <table role="presentation" align="center" cellspacing="0" style="${MAIL_STYLES.card}">
+      <tr><td style="${MAIL_STYLES.header}">
+        ${renderElement('p', MAIL_STYLES.issuer, issuer.name)}
+        ${renderElement('h1', MAIL_STYLES.title, title)}
+      </td></tr>
+      <tr><td style="${MAIL_STYLES.content}">${blocks.map(renderHtmlBlock).join('\n')}</td></tr>
+      <tr><td style="${MAIL_STYLES.footer}">${footerLines.join('<br>')}</td></tr>
+    </table>
   </body>
 </html>`;
 }
 
-function renderText({ issuerName, heading, paragraphs, rows = [] }: MailContent): string {
-  const rowLines = rows.map(({ label, value }) => `${label}: ${value}`).join('\n');
-  return [heading, ...paragraphs, rowLines, issuerName].filter(Boolean).join('\n\n');
+function renderTextRow(label: string, value: string | number, note?: string): string {
+  return note ? `${label}: ${value}\n${note}` : `${label}: ${value}`;
+}
+
+function renderTextBlock(block: MailBlock): string {
+  switch (block.type) {
+    case 'amount':
+      return renderTextRow(block.label, formatRupees(block.amountPaise), block.note);
+    case 'fields':
+      return block.rows.map((row) => renderTextRow(row.label, row.value)).join('\n');
+    case 'counts':
+      return block.rows.map((row) => renderTextRow(row.label, row.count, row.note)).join('\n');
+    case 'heading':
+    case 'paragraph':
+    case 'warning':
+      return block.text;
+  }
+}
+
+function renderText({ issuer, title, blocks }: MailContent): string {
+  const footer = [issuer.name, ...issuer.details].join('\n');
+  return [title, ...blocks.map(renderTextBlock), footer].join('\n\n');
 }
 
 export function renderMail(content: MailContent): { text: string; html: string } {

@@ -38,6 +38,7 @@ test.each([
   },
   { block: { type: 'heading', text: 'Nominee' }, expected: 'Nominee' },
   { block: { type: 'paragraph', text: 'She pays monthly.' }, expected: 'She pays monthly.' },
+  { block: { type: 'warning', text: 'Reversed.' }, expected: 'Reversed.' },
   { block: { type: 'signatures', labels: ['Foreman', 'Witness'] }, expected: 'Foreman Witness' },
   {
     block: { ...LONG_TABLE, rows: [], totalRow: ['Total', '₹0'] },
@@ -84,6 +85,33 @@ test("repeats a long table's header on every page", async () => {
   expect(pages.map((page) => page.includes('Details Amount'))).toEqual([true, true, true]);
 });
 
+test("prints a table's amounts with two decimal places", async () => {
+  const pdf = await renderBlock({ ...LONG_TABLE, rows: [['Month 1', { amountPaise: 9_000_00 }]] });
+
+  expect(await readPdfText(pdf)).toContain('Month 1 ₹9,000.00');
+});
+
+// The first page holds 24 rows.
+test.each([23, 24, 25])('keeps the total on the page of the last of %i rows', async (rowCount) => {
+  const rows = LONG_TABLE.rows.slice(0, rowCount);
+
+  const pdf = await renderBlock({ ...LONG_TABLE, rows, totalRow: ['Total', '₹0'] });
+
+  expect((await readPdfPages(pdf)).at(-1)).toContain(`Month ${rowCount} ₹9,000 Total`);
+});
+
+test('identifies the document on a later page', async () => {
+  const pdf = await renderPdf({ ...DOCUMENT, subtitle: 'No. 412', blocks: [LONG_TABLE] });
+
+  expect((await readPdfPages(pdf)).at(-1)).toContain('Sample Chits Receipt · No. 412');
+});
+
+test('fits a value with 150 line breaks on one page', async () => {
+  const pages = await readPdfPages(await renderField(`${'a\n'.repeat(150)}End`));
+
+  expect(pages).toEqual([expect.stringContaining('a End')]);
+});
+
 test('numbers every page', async () => {
   const pages = await readPdfPages(await renderBlock(LONG_TABLE));
 
@@ -94,6 +122,10 @@ test('rejects a table row with a missing cell', async () => {
   await expect(renderBlock({ ...LONG_TABLE, rows: [['Month 1']] })).rejects.toThrow(
     'must have 2 cells',
   );
+});
+
+test("rejects with the compiler's diagnostics", async () => {
+  await expect(renderBlock({ type: 'unknown' })).rejects.toThrow('does not contain key "unknown"');
 });
 
 test('returns each concurrent caller its own document', async () => {

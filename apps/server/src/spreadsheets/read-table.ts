@@ -1,9 +1,9 @@
 import { ApiError } from '../errors/api-error.ts';
+import { createTaskQueue } from '../threads/task-queue.ts';
 import { iterateCooperatively } from './iterate-cooperatively.ts';
 import { MAXIMUM_SPREADSHEET_BYTES, MAXIMUM_SPREADSHEET_MEGABYTES } from './limits.ts';
 import { runWorker, type WorkerLimits } from './run-worker.ts';
 import type { Table, TableLayout, TableRow } from './table.ts';
-import { createTaskQueue } from './task-queue.ts';
 
 const DEFAULT_WORKER_LIMITS: WorkerLimits = {
   timeoutMs: 30_000,

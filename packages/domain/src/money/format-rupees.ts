@@ -17,11 +17,15 @@ function groupDigits(digits: string): string {
   return digits.replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
 }
 
+/** Returns '₹4,25,000.00', for a column of amounts whose decimal points must align. */
+export function formatRupeesWithPaise(amountPaise: number): string {
+  const { sign, rupees, paise } = splitAmount(amountPaise);
+  return `${sign}₹${groupDigits(rupees)}.${paise}`;
+}
+
 /** Returns '₹4,25,000', '₹7,983.34' or '-₹500'. */
 export function formatRupees(amountPaise: number): string {
-  const { sign, rupees, paise } = splitAmount(amountPaise);
-  const fraction = paise === '00' ? '' : `.${paise}`;
-  return `${sign}₹${groupDigits(rupees)}${fraction}`;
+  return formatRupeesWithPaise(amountPaise).replace(/\.00$/, '');
 }
 
 /** Returns '9000.00', the form that UPI links and spreadsheets parse. */

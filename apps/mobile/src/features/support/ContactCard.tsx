@@ -1,4 +1,4 @@
-import { buildWhatsAppLink, formatPhoneNumber } from '@chit/domain';
+import { buildWhatsAppLink, formatHelplineNumber, formatPhoneNumber } from '@chit/domain';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +8,11 @@ import { Button, ButtonRow, Stack, SummaryCard, Text } from '../../ui';
 import type { Company } from './queries';
 import { useOpenLink } from './use-open-link';
 
-/** Groups the digits as in 1800 123 4567. */
-function formatTollFreeNumber(digits: string): string {
-  return digits.replace(/^(18\d\d)(\d{2,4})(\d{4})$/, '$1 $2 $3');
-}
-
 export function ContactCard({ company }: { company: Company }) {
   const { t } = useTranslation();
   const { name, phone } = useCurrentUser();
   const openLink = useOpenLink();
-  const tollFreeNumber = formatTollFreeNumber(company.tollFreeNumber);
+  const tollFreeNumber = formatHelplineNumber(company.tollFreeNumber);
 
   function startCall() {
     return openLink(

@@ -1,28 +1,39 @@
 // One function for each variant of PdfBlock in pdf-document.ts.
 #import "theme.typ": border, colors
 
-#let render-amount(data) = block(
+#let render-amount(data) = {
+  let is-void = data.at("isVoid", default: false)
+  show: block.with(
+    width: 100%,
+    inset: (x: 20pt, y: 18pt),
+    radius: 14pt,
+    fill: if is-void { colors.text-muted } else { colors.summary },
+    clip: true,
+    breakable: false,
+  )
+  for radius in (22pt, 42pt, 62pt, 82pt) {
+    let ring = circle(radius: radius, stroke: 0.6pt + colors.accent.transparentize(70%))
+    place(top + right, dx: radius - 24pt, dy: 8pt - radius, ring)
+  }
+  set text(fill: colors.primary-subtle)
+  set par(spacing: 8pt)
+  set strike(stroke: 1.5pt, offset: -0.32em)
+  show "₹": set text(weight: 400)
+  let amount = if is-void { strike(data.amount) } else { data.amount }
+  par(text(size: 1.1em, data.label))
+  par(text(size: 34pt, weight: 600, fill: white, amount))
+  if "note" in data { par(text(fill: colors.accent, data.note)) }
+}
+
+#let render-warning(data) = block(
   width: 100%,
-  inset: (x: 20pt, y: 18pt),
+  inset: (x: 20pt, y: 14pt),
   radius: 14pt,
-  fill: colors.summary,
-  clip: true,
-  breakable: false,
-  {
-    for radius in (22pt, 42pt, 62pt, 82pt) {
-      let ring = circle(radius: radius, stroke: 0.6pt + colors.accent.transparentize(70%))
-      place(top + right, dx: radius - 24pt, dy: 8pt - radius, ring)
-    }
-    set text(fill: colors.primary-subtle)
-    set par(spacing: 8pt)
-    show "₹": set text(weight: 400)
-    par(text(size: 1.1em, data.label))
-    par(text(size: 34pt, weight: 600, fill: white, data.amount))
-    if "note" in data { par(text(fill: colors.accent, data.note)) }
-  },
+  fill: colors.danger-subtle,
+  text(fill: colors.danger, weight: 600, data.text),
 )
 
-#let render-fields(data) = table(
+#let render-fields(data) = block(breakable: false, table(
   columns: (1fr, 2fr),
   inset: (left: 0pt, right: 8pt, y: 7pt),
   stroke: (_, row-index) => if row-index > 0 { (top: border) },
@@ -30,65 +41,60 @@
     .rows
     .map(row => (text(fill: colors.text-muted, row.label), text(weight: 600, row.value)))
     .flatten(),
-)
+))
 
-// Numbers get the width that they need, and text shares the rest in proportion to its length.
-// Only a column's longest string is measured, so that long tables stay fast.
-#let calculate-column-width(column, cells) = {
-  let measure-longest(strings) = {
-    let longest = strings.sorted(key: string => string.len()).last(default: "")
-    measure(text(weight: 600, longest)).width
-  }
-  let width = calc.max(measure-longest(cells), measure-longest(column.label.split())) + 16pt
-  if column.at("align", default: "left") == "right" { return width }
-
-  let maximum-width = if column.at("isWide", default: false) { 200pt } else { 130pt }
-  calc.min(width, maximum-width).pt() * 1fr
-}
-
+// Each row starts with an empty cell of no width. In the last row it also spans the total, so that
+// a page break cannot separate the two.
 #let render-table(data) = {
   set text(size: 0.9em, number-width: "tabular")
-  let total-rows = if "totalRow" in data { (data.totalRow,) } else { () }
+  set table.cell(breakable: false)
+  let render-anchor-cell = table.cell.with(inset: 0pt, none)
   let render-header-cell(column) = table.cell(
     fill: colors.primary-subtle,
     text(weight: 600, fill: colors.primary, column.label),
   )
-  let render-total-cell(value) = table.cell(fill: colors.background, text(weight: 600, value))
-  set table.cell(breakable: false)
+  let render-row((index, cells)) = {
+    let precedes-total = "totalRow" in data and index == data.rows.len() - 1
+    (render-anchor-cell(rowspan: if precedes-total { 2 } else { 1 }), ..cells)
+  }
+  let render-total-cell((index, value)) = table.cell(
+    x: index + 1,
+    y: data.rows.len() + 1,
+    fill: colors.background,
+    text(weight: 600, value),
+  )
+  let is-right-aligned(column) = column.at("align", default: "left") == "right"
+  let is-wide(column) = column.at("isWide", default: false)
 
-  context table(
-    columns: data
-      .columns
-      .enumerate()
-      .map(((index, column)) => {
-        calculate-column-width(column, (data.rows + total-rows).map(row => row.at(index)))
-      }),
-    align: data.columns.map(column => {
-      if column.at("align", default: "left") == "right" { right } else { left }
-    }),
-    inset: (x: 6pt, y: 6.5pt),
+  table(
+    columns: (0pt, ..data.columns.map(column => if is-wide(column) { 1fr } else { auto })),
+    align: (left, ..data.columns.map(column => if is-right-aligned(column) { right } else { left })),
+    inset: (x: 8pt, y: 6.5pt),
     stroke: (_, _) => (bottom: border),
-    table.header(..data.columns.map(render-header-cell)),
-    ..data.rows.flatten(),
-    ..total-rows.flatten().map(render-total-cell),
+    table.header(render-anchor-cell(), ..data.columns.map(render-header-cell)),
+    ..data.rows.enumerate().map(render-row).flatten(),
+    ..data.at("totalRow", default: ()).enumerate().map(render-total-cell),
   )
 }
 
-#let render-signatures(data) = grid(
-  columns: (1fr, 1fr, 1fr),
-  column-gutter: 24pt,
-  ..data.labels.map(label => block(breakable: false, inset: (top: 44pt), stack(
-    spacing: 7pt,
-    line(length: 100%, stroke: 0.6pt + colors.text-muted),
+#let render-signatures(data) = block(breakable: false, above: 22pt, {
+  let width = calc.min(32%, 90% / data.labels.len())
+  let render-signature(label) = block(
+    width: width,
+    inset: (top: 7pt),
+    stroke: (top: 0.6pt + colors.text-muted),
     text(size: 0.9em, fill: colors.text-muted, label),
-  ))),
-)
+  )
+  if "declaration" in data { par(data.declaration) }
+  pad(top: 40pt, stack(dir: ltr, spacing: 1fr, ..data.labels.map(render-signature)))
+})
 
 #let block-renderers = (
   amount: render-amount,
   fields: render-fields,
-  table: render-table,
   heading: data => heading(level: 2, data.text),
   paragraph: data => par(data.text),
+  warning: render-warning,
+  table: render-table,
   signatures: render-signatures,
 )

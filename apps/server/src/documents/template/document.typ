@@ -4,7 +4,6 @@
 
 #let data = json(bytes(sys.inputs.document))
 #let is-latin = data.language == "en"
-#let maximum-portrait-column-count = 7
 
 #set document(title: data.title, author: data.issuer.name)
 
@@ -29,20 +28,23 @@
 // A long word has no break opportunity and would overflow the page. A SHA-256 hash is set smaller
 // instead of being broken, so that it can be copied in one piece.
 #show regex("[[:alnum:]@._]{30,}"): word => {
-  if word.text.contains(regex("^[0-9a-f]{64}\\.?$")) { return text(size: 8.5pt, word) }
+  if word.text.contains(regex("^[0-9a-f]{64}$")) { return text(size: 8.5pt, ligatures: false, word) }
   word.text.clusters().join(sym.zws)
 }
 
 #set page(
   paper: "a4",
-  flipped: data.blocks.any(item => {
-    item.type == "table" and item.columns.len() > maximum-portrait-column-count
-  }),
-  margin: (x: 18mm, top: 22mm, bottom: 26mm),
+  margin: (x: 18mm, top: 25mm, bottom: 24mm),
   background: place(top, rect(width: 100%, height: 7pt, fill: colors.primary)),
   header: context if here().page() > 1 {
     set text(size: 8.5pt, fill: colors.text-muted)
-    grid(columns: (1fr, 1fr), align: (left, right), data.issuer.name, data.title)
+    set par(leading: 0.55em)
+    grid(
+      columns: (1fr, 1fr),
+      column-gutter: 16pt,
+      align: (left + bottom, right + bottom),
+      data.issuer.name, data.title + if "subtitle" in data { " · " + data.subtitle },
+    )
   },
   footer: context {
     set text(size: 8.5pt, fill: colors.text-muted)
@@ -63,7 +65,7 @@
   stroke: (bottom: border),
   emblem,
   {
-    set par(spacing: 6pt)
+    set par(spacing: 6pt, leading: 6pt)
     par(text(size: 16pt, weight: 600, fill: colors.primary, data.issuer.name))
     for detail in data.issuer.details { par(text(size: 9pt, fill: colors.text-muted, detail)) }
   },

@@ -7,6 +7,8 @@
   primary-subtle: rgb("#E0F0EA"),
   accent: rgb("#F4BE4F"),
   on-accent: rgb("#2B1D00"),
+  danger: rgb("#B02A1C"),
+  danger-subtle: rgb("#FCE5E1"),
   summary: gradient.linear(rgb("#0D5B4B"), rgb("#083A31"), space: rgb),
 )
 

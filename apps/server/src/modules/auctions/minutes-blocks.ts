@@ -24,9 +24,10 @@ interface Minutes {
   winner: TicketHolder;
 }
 
+/** The no-break space keeps a ticket's number on the line of its holder's name. */
 function formatHolder({ ticketNumber, name }: TicketHolder): string {
   const ticket = formatTicketNumber(ticketNumber);
-  return name === null ? ticket : `${ticket} (${name})`;
+  return name === null ? ticket : `${ticket}\u00A0(${name})`;
 }
 
 function describeEvent(t: Translator, event: AuctionEvent): string {
@@ -42,6 +43,7 @@ function buildSummary(t: Translator, minutes: Minutes): PdfBlock[] {
   const { auction, group, events, result, winner } = minutes;
   const openedAt = events.findLast(({ type }) => type === 'opened')?.createdAt;
   const values = [
+    ['plan', group.planName],
     ['registrationNumber', group.registrationNumber ?? ''],
     ['instalmentNumber', `${auction.monthNumber} / ${group.memberCount}`],
     ['openedAt', t('settlements.minutes.timestamp', { time: openedAt })],
@@ -65,13 +67,18 @@ function buildSummary(t: Translator, minutes: Minutes): PdfBlock[] {
 
 function buildDraw(t: Translator, { auction, result }: Minutes): PdfBlock[] {
   if (result.method === 'HighestBid') return [];
-  const tickets = result.candidateTicketNumbers.map(formatTicketNumber).join(', ');
+  const values = [
+    ['drawTickets', result.candidateTicketNumbers.map(formatTicketNumber).join(', ')],
+    ['auctionId', auction.id],
+    ['seedHash', auction.seedHash],
+    ['seed', result.seedHex],
+  ] as const;
   return [
     { type: 'heading', text: t('settlements.minutes.draw') },
-    { type: 'paragraph', text: t('settlements.minutes.drawTickets', { tickets }) },
-    { type: 'paragraph', text: t('settlements.minutes.auctionId', { auctionId: auction.id }) },
-    { type: 'paragraph', text: t('settlements.minutes.seedHash', { seedHash: auction.seedHash }) },
-    { type: 'paragraph', text: t('settlements.minutes.seed', { seedHex: result.seedHex }) },
+    {
+      type: 'fields',
+      rows: values.map(([key, value]) => ({ label: t(`settlements.minutes.${key}`), value })),
+    },
   ];
 }
 
@@ -86,7 +93,7 @@ function buildProceedings(t: Translator, { events, presentTickets }: Minutes): P
     {
       type: 'table',
       columns: [
-        { label: t('settlements.minutes.time'), isWide: true },
+        { label: t('settlements.minutes.time') },
         { label: t('settlements.minutes.event'), isWide: true },
         { label: t('settlements.minutes.ticket'), align: 'right' },
         { label: t('settlements.minutes.discount'), align: 'right' },
@@ -101,15 +108,25 @@ function buildProceedings(t: Translator, { events, presentTickets }: Minutes): P
   ];
 }
 
-export function buildMinutesBlocks(t: Translator, minutes: Minutes): PdfBlock[] {
+function buildSignatures(t: Translator, { auction, result, winner }: Minutes): PdfBlock {
   const witness = t('settlements.minutes.witness');
+  return {
+    type: 'signatures',
+    declaration: t('settlements.minutes.declaration', {
+      groupCode: auction.groupCode,
+      monthNumber: auction.monthNumber,
+      ticketNumber: winner.ticketNumber,
+      discountPaise: result.discountPaise,
+    }),
+    labels: [t('settlements.minutes.foreman'), t('settlements.minutes.prized'), witness, witness],
+  };
+}
+
+export function buildMinutesBlocks(t: Translator, minutes: Minutes): PdfBlock[] {
   return [
     ...buildSummary(t, minutes),
     ...buildProceedings(t, minutes),
     ...buildDraw(t, minutes),
-    {
-      type: 'signatures',
-      labels: [t('settlements.minutes.foreman'), t('settlements.minutes.prized'), witness, witness],
-    },
+    buildSignatures(t, minutes),
   ];
 }

@@ -5,7 +5,7 @@ import { renderPdf } from '../../documents/render-pdf.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import type { DownloadFile } from '../../http/file-response.ts';
 import type { Caller } from '../../security/caller.ts';
-import { getDocumentIssuer } from '../company/get-company-settings.ts';
+import { getDocumentIssuer } from '../company/get-document-issuer.ts';
 import { getGroup } from '../groups/get-group.ts';
 import { getUser } from '../users/queries.ts';
 import { findResult, listEvents } from './event-log.ts';
@@ -52,9 +52,8 @@ export async function renderMinutes(
   if (result === null) {
     throw new ApiError('MINUTES_NOT_READY', `auction ${auctionId} is ${auction.state}, not Closed`);
   }
-  const [{ language }, issuer, group, events, presentTickets, winner] = await Promise.all([
+  const [{ language }, group, events, presentTickets, winner] = await Promise.all([
     getUser(context, caller.userId),
-    getDocumentIssuer(context),
     getGroup(context, auction.groupId),
     listEvents(context, auctionId, { limit: null }),
     listPresentTickets(context, auctionId),
@@ -68,13 +67,9 @@ export async function renderMinutes(
   const { groupCode, monthNumber } = auction;
   const bytes = await renderPdf({
     language,
-    issuer,
+    issuer: await getDocumentIssuer(context, t, group.id),
     title: t('settlements.minutes.title'),
-    subtitle: t('settlements.minutes.subtitle', {
-      planName: group.planName,
-      groupCode,
-      monthNumber,
-    }),
+    subtitle: t('settlements.minutes.subtitle', { groupCode, monthNumber }),
     footer: t(isOperatorCopy ? 'settlements.minutes.officeCopy' : 'settlements.minutes.memberCopy'),
     blocks: buildMinutesBlocks(t, {
       auction,

@@ -12,9 +12,3 @@ export async function getCompanySettings(context: Context) {
   }
   return settings;
 }
-
-/** The letterhead of every PDF. */
-export async function getDocumentIssuer(context: Context) {
-  const { name, gstNumber, tollFreeNumber } = await getCompanySettings(context);
-  return { name, details: [`GSTIN ${gstNumber}`, tollFreeNumber] };
-}

@@ -106,6 +106,32 @@ test('prints the filtered entries and their total in the statement', async () =>
   expect(text).not.toContain('Instalment');
 });
 
+test('prints each ticket in a table of its own in the statement', async () => {
+  const { group, member } = await createGroupWithDues(server);
+  await addMember(server, group.id, member);
+
+  const text = await readPdfText((await member.api.get('/ledger/statement')).data);
+
+  expect(text).toMatch(/Ticket 1 .*Total ₹11,500.00 .*Ticket 3 .*Total ₹20,000.00/);
+});
+
+test('prints money that belongs to no ticket under its own heading in the statement', async () => {
+  const user = await createSubscriber(server);
+  await createUnappliedPayment(server, user);
+
+  const text = await readPdfText((await user.api.get('/ledger/statement')).data);
+
+  expect(text).toContain('Not applied to a ticket Date Particulars');
+});
+
+test('states that a statement has no entries', async () => {
+  const { member } = await createGroupWithDues(server);
+
+  const text = await readPdfText((await member.api.get('/ledger/statement?type=Refund')).data);
+
+  expect(text).toContain('No matching entries');
+});
+
 test('explains the entries of a prize', async () => {
   const { winner } = await createGroupWithWinner(server);
   await createAcceptedSurety(server, winner);

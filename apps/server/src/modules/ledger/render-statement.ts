@@ -1,22 +1,16 @@
-import {
-  formatPhoneNumber,
-  formatRupees,
-  sumPaise,
-  toBusinessDate,
-  type Language,
-} from '@chit/domain';
-import { describeLedgerEntry, formatDate, getTranslator, type Translator } from '@chit/locales';
+import { formatPhoneNumber, toBusinessDate } from '@chit/domain';
+import { getTranslator } from '@chit/locales';
 
 import type { Context } from '../../context.ts';
-import type { PdfBlock } from '../../documents/pdf-document.ts';
 import { renderPdf } from '../../documents/render-pdf.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import type { DownloadFile } from '../../http/file-response.ts';
 import { getOwnChit } from '../chits/select-chits.ts';
-import { getDocumentIssuer } from '../company/get-company-settings.ts';
+import { getDocumentIssuer } from '../company/get-document-issuer.ts';
 import { getUser } from '../users/queries.ts';
 import { listOwnEntries, type OwnEntry } from './list-own-entries.ts';
 import type { LedgerFilter } from './schemas.ts';
+import { buildAccountBlocks } from './statement-blocks.ts';
 
 /** The whole terms of about thirty 50-month chits. */
 const MAXIMUM_ENTRY_COUNT = 3000;
@@ -32,34 +26,6 @@ async function listStatementEntries(context: Context, userId: string, filter: Le
   return page.items.toReversed();
 }
 
-function describeParticulars(t: Translator, entry: OwnEntry): string {
-  const text = `${t(`ui.ledgerEntryType.${entry.type}`)} · ${describeLedgerEntry(t, entry)}`;
-  return entry.isCorrection ? `${t('ledger.correction')} · ${text}` : text;
-}
-
-function buildEntryTable(language: Language, entries: OwnEntry[]): PdfBlock {
-  const t = getTranslator(language);
-  const totalPaise = sumPaise(entries.map(({ amountPaise }) => amountPaise));
-  return {
-    type: 'table',
-    columns: [
-      { label: t('ledger.date') },
-      { label: t('payments.fields.ticket') },
-      { label: t('ledger.statement.particulars'), isWide: true },
-      { label: t('ledger.statement.amount'), align: 'right' },
-      { label: t('ledger.balance'), align: 'right' },
-    ],
-    rows: entries.map((entry) => [
-      formatDate(entry.postedAt, language),
-      entry.ticketNumber === null ? entry.groupCode : `${entry.groupCode} / ${entry.ticketNumber}`,
-      describeParticulars(t, entry),
-      formatRupees(entry.amountPaise),
-      formatRupees(entry.balancePaise),
-    ]),
-    totalRow: ['', '', t('ledger.statement.total'), formatRupees(totalPaise), ''],
-  };
-}
-
 /** Her entries that match `filter`, oldest first, as a PDF in her language. */
 export async function renderStatement(
   context: Context,
@@ -73,10 +39,8 @@ export async function renderStatement(
   const t = getTranslator(language);
   const now = context.clock.getTime();
   const fields = [
-    {
-      label: t('payments.fields.subscriber'),
-      value: `${name ?? ''} · ${formatPhoneNumber(phone)}`,
-    },
+    { label: t('payments.fields.subscriber'), value: name ?? '' },
+    { label: t('records.columns.phone'), value: formatPhoneNumber(phone) },
     {
       label: t('payments.fields.chit'),
       value: chit ? t('chits.name', chit) : t('ledger.allChits'),
@@ -89,14 +53,11 @@ export async function renderStatement(
 
   const bytes = await renderPdf({
     language,
-    issuer: await getDocumentIssuer(context),
+    issuer: await getDocumentIssuer(context, t, chit?.groupId),
     title: t('ledger.statement.title'),
-    subtitle: formatDate(now, language, 'dateTime'),
-    blocks: [
-      { type: 'fields', rows: fields },
-      buildEntryTable(language, entries),
-      { type: 'paragraph', text: t('ledger.balanceExplanation') },
-    ],
+    subtitle: t('ledger.statement.subtitle', { now }),
+    blocks: [{ type: 'fields', rows: fields }, ...buildAccountBlocks(language, entries)],
+    footer: t('ledger.statement.footer'),
   });
   const fileName = `statement-${toBusinessDate(now)}.pdf`;
   return { fileName, contentType: 'application/pdf', bytes };

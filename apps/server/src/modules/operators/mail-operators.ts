@@ -11,7 +11,7 @@ import { OPERATOR_MAIL_QUEUE } from './queues.ts';
 export async function mailOperators(
   transaction: Transaction,
   deduplicationKey: string,
-  buildContent: (t: Translator) => MailContent,
+  buildContent: (t: Translator) => Pick<MailContent, 'title' | 'blocks'>,
 ): Promise<void> {
   const mailing = await transaction.database
     .insertInto('operatorMailings')
@@ -21,14 +21,15 @@ export async function mailOperators(
     .executeTakeFirst();
   if (mailing === undefined) return;
 
-  const issuerName = (await findCompanySettings(transaction))?.name;
+  const company = await findCompanySettings(transaction);
+  const issuer = { name: company?.name ?? '', details: [] };
   for (const { email, language } of await listOperators(transaction)) {
     if (email === null) continue;
     const content = buildContent(getTranslator(language));
     await enqueueJob(transaction, OPERATOR_MAIL_QUEUE, {
       to: email,
-      subject: content.heading,
-      ...renderMail({ ...content, language, issuerName }),
+      subject: content.title,
+      ...renderMail({ ...content, language, issuer }),
     });
   }
 }

@@ -1,13 +1,14 @@
-import { formatRupees, formatTicketNumber, type Language } from '@chit/domain';
+import type { Language } from '@chit/domain';
 import { getTranslator, listTransferFields, type Transfer, type Translator } from '@chit/locales';
 
 import type { Context } from '../../context.ts';
 import type { PdfBlock } from '../../documents/pdf-document.ts';
 import { renderPdf } from '../../documents/render-pdf.ts';
 import type { DownloadFile } from '../../http/file-response.ts';
-import { getDocumentIssuer } from '../company/get-company-settings.ts';
+import { getDocumentIssuer } from '../company/get-document-issuer.ts';
 
 interface VoucherTicket {
+  groupId: string;
   groupCode: string;
   ticketNumber: number;
   userId: string | null;
@@ -37,7 +38,7 @@ export async function renderVoucher(
   const language = ticket.language ?? 'en';
   const t = getTranslator(language);
   const { title, numberPrefix, transfer, transferPaise, note, lines } = buildContent(t);
-  const issuer = await getDocumentIssuer(context);
+  const issuer = await getDocumentIssuer(context, t, ticket.groupId);
   const voucherNumber = formatVoucherNumber(numberPrefix, transfer.voucherNumber);
   const payeeName = ticket.userId === null ? issuer.name : ticket.userName;
 
@@ -48,7 +49,7 @@ export async function renderVoucher(
       rows: [
         { label: t('prizes.voucher.payee'), value: payeeName ?? '' },
         { label: t('prizes.voucher.group'), value: ticket.groupCode },
-        { label: t('prizes.voucher.ticket'), value: formatTicketNumber(ticket.ticketNumber) },
+        { label: t('prizes.voucher.ticket'), value: String(ticket.ticketNumber) },
         ...listTransferFields(t, transfer),
       ],
     },
@@ -58,8 +59,8 @@ export async function renderVoucher(
         { label: t('prizes.voucher.item'), isWide: true },
         { label: t('prizes.voucher.amount'), align: 'right' },
       ],
-      rows: lines.map(({ label, amountPaise }) => [label, formatRupees(amountPaise)]),
-      totalRow: [t('prizes.amounts.transferred'), formatRupees(transferPaise)],
+      rows: lines.map(({ label, amountPaise }) => [label, { amountPaise }]),
+      totalRow: [t('prizes.amounts.transferred'), { amountPaise: transferPaise }],
     },
     { type: 'signatures', labels: [t('prizes.voucher.company'), t('prizes.voucher.recipient')] },
   ];

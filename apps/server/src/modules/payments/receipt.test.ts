@@ -75,6 +75,14 @@ test.each(['=1+1 <b> #x', 'कमल', 'கமல', 'కమల', 'ಕಮಲ', '�
   },
 );
 
+test("prints the branch's address and the helpline in the letterhead", async () => {
+  const { member, payment } = await setUpReceipt();
+
+  const text = await readReceiptText(member, payment);
+
+  expect(text).toMatch(/Usman Road, T. Nagar, Chennai .* Helpline 1800 000 0000/);
+});
+
 test('marks the receipt of a reversed payment', async () => {
   const { member, payment } = await setUpReceipt();
   const operator = await createOperator(server);

@@ -2,9 +2,14 @@ import { toBusinessDate } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
+import type { MailBlock } from '../../documents/render-mail.ts';
 import { verifyLedger, type LedgerViolation } from '../ledger/verify-ledger.ts';
 import { alertOperators } from '../operators/alert-operators.ts';
 import { mailOperators } from '../operators/mail-operators.ts';
+
+function buildViolationBlock({ description, sampleIds }: LedgerViolation): MailBlock {
+  return { type: 'paragraph', text: `Violated: ${description}: ${sampleIds.join(', ')}` };
+}
 
 async function reportViolations(transaction: Transaction, violations: LedgerViolation[]) {
   transaction.logger.error({ violations }, 'ledger invariants are violated');
@@ -16,12 +21,12 @@ async function reportViolations(transaction: Transaction, violations: LedgerViol
     deduplicationKey,
   });
   await mailOperators(transaction, deduplicationKey, (t) => ({
-    heading: t('alertMessages.ledgerCheckFailed.title'),
-    paragraphs: [t('alertMessages.ledgerCheckFailed.body')],
-    rows: violations.map(({ description, sampleIds }) => ({
-      label: description,
-      value: sampleIds.join('\n'),
-    })),
+    title: t('alertMessages.ledgerCheckFailed.title'),
+    blocks: [
+      { type: 'warning', text: t('alertMessages.ledgerCheckFailed.body') },
+      { type: 'heading', text: t('records.ledgerCheck.technicalDetails') },
+      ...violations.map(buildViolationBlock),
+    ],
   }));
 }
 

@@ -28,10 +28,11 @@ export const agreements = {
   ended: 'This chit has ended, so there is nothing to sign',
   record: {
     title: 'Record of consent',
+    nomineeRelationship: "Nominee's relationship",
     phone: 'Confirmed by an OTP sent to',
     signedAt: 'Consent given on',
     time: '{{signedAt, date}}, {{signedAt, timeWithSeconds}} IST',
-    textHash: 'SHA-256 of the clauses above: {{textHash}}',
+    textHash: 'SHA-256 of the clauses above',
     footer: 'This is a record of consent by OTP. It is not a certified electronic signature.',
   },
   clauses: {

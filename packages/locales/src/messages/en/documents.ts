@@ -1,6 +1,7 @@
 export const documents = {
   title: 'Document',
   page: 'Page {{pageNumber}} of {{pageCount}}',
+  letterhead: 'GSTIN {{gstNumber}} · Helpline {{helplineNumber}}',
   saveToPhone: 'Save to phone',
   saved: 'Saved to your phone',
   reloadImage: 'Tap to load again',

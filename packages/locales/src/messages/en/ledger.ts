@@ -40,9 +40,12 @@ export const ledger = {
   statement: {
     action: 'Statement',
     title: 'Ledger statement',
+    subtitle: 'As on {{now, dateTime}}',
     particulars: 'Particulars',
-    amount: 'Amount',
+    debit: 'Debit',
+    credit: 'Credit',
     total: 'Total',
+    footer: 'This statement is made by computer and needs no signature.',
   },
   errors: {
     LEDGER_STATEMENT_TOO_LONG: 'This is too long for one statement. Choose one chit at a time.',

@@ -162,6 +162,7 @@ export const payments = {
     reversed:
       'Reversed on {{reversedAt, date}}. This is no longer proof of payment. Reason: {{reason, presetReason}}',
     refundable: 'Not applied to a ticket. Refundable in full.',
+    attached: 'Your receipt is attached as a PDF.',
     footer: 'This receipt is made by computer and needs no signature.',
   },
   errors: {

@@ -5,6 +5,7 @@ export const records = {
     pending: 'The accounts are checked every night. The first check has not run yet.',
     passed: 'All accounts add up',
     checkedAt: 'Checked every night, last on {{checkedAt, date}}',
+    technicalDetails: 'Technical details to pass on',
   },
   exports: {
     title: 'Lists for Excel',

@@ -28,10 +28,11 @@ export const agreements = {
   ended: 'यह चिट समाप्त हो गई, साइन करने को कुछ नहीं है',
   record: {
     title: 'सहमति का रिकॉर्ड',
+    nomineeRelationship: 'नॉमिनी से रिश्ता',
     phone: 'पुष्टि का OTP इस नंबर पर भेजा',
     signedAt: 'सहमति का समय',
     time: '{{signedAt, date}}, {{signedAt, timeWithSeconds}} IST',
-    textHash: 'ऊपर की शर्तों का SHA-256: {{textHash}}',
+    textHash: 'ऊपर की शर्तों का SHA-256',
     footer: 'यह OTP से दी गई सहमति का रिकॉर्ड है, प्रमाणित इलेक्ट्रॉनिक हस्ताक्षर नहीं।',
   },
   clauses: {

@@ -1,6 +1,7 @@
 export const documents = {
   title: 'दस्तावेज़',
   page: 'पेज {{pageNumber}} / {{pageCount}}',
+  letterhead: 'GSTIN {{gstNumber}} · हेल्पलाइन {{helplineNumber}}',
   saveToPhone: 'फ़ोन में सेव करें',
   saved: 'आपके फ़ोन में सेव हो गया',
   reloadImage: 'फिर से लोड करने के लिए छुएँ',

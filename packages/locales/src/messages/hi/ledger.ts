@@ -40,9 +40,12 @@ export const ledger = {
   statement: {
     action: 'स्टेटमेंट',
     title: 'पासबुक स्टेटमेंट',
+    subtitle: '{{now, dateTime}} तक',
     particulars: 'विवरण',
-    amount: 'राशि',
+    debit: 'नामे',
+    credit: 'जमा',
     total: 'कुल',
+    footer: 'यह स्टेटमेंट कंप्यूटर से बना है, हस्ताक्षर की ज़रूरत नहीं।',
   },
   errors: {
     LEDGER_STATEMENT_TOO_LONG: 'यह एक स्टेटमेंट के लिए बहुत लंबा है। एक बार में एक चिट चुनें।',

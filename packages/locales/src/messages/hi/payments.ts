@@ -158,6 +158,7 @@ export const payments = {
     reversed:
       '{{reversedAt, date}} को पलटा गया। यह अब भुगतान का प्रमाण नहीं है। कारण: {{reason, presetReason}}',
     refundable: 'किसी टिकट में जमा नहीं। पूरी राशि रिफ़ंड होगी।',
+    attached: 'आपकी रसीद की PDF साथ में लगी है।',
     footer: 'यह रसीद कंप्यूटर से बनी है, हस्ताक्षर की ज़रूरत नहीं।',
   },
   errors: {

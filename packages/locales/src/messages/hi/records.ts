@@ -5,6 +5,7 @@ export const records = {
     pending: 'खातों की जाँच हर रात होती है। पहली जाँच अभी नहीं हुई है।',
     passed: 'सभी खातों का हिसाब सही है',
     checkedAt: 'हर रात जाँच होती है। पिछली जाँच: {{checkedAt, date}}',
+    technicalDetails: 'आगे भेजने के लिए तकनीकी विवरण (अंग्रेज़ी में)',
   },
   exports: {
     title: 'Excel के लिए सूचियाँ',

@@ -28,10 +28,11 @@ export const agreements = {
   ended: 'ಚೀಟಿ ಮುಗಿದಿದೆ, ಸಹಿ ಬೇಕಿಲ್ಲ',
   record: {
     title: 'ಸಮ್ಮತಿಯ ದಾಖಲೆ',
+    nomineeRelationship: 'ನಾಮಿನಿಯೊಂದಿಗೆ ಸಂಬಂಧ',
     phone: 'ದೃಢೀಕರಣದ OTP ಕಳುಹಿಸಿದ ಸಂಖ್ಯೆ',
     signedAt: 'ಸಮ್ಮತಿ ನೀಡಿದ ಸಮಯ',
     time: '{{signedAt, date}}, {{signedAt, timeWithSeconds}} IST',
-    textHash: 'ಮೇಲಿನ ಷರತ್ತುಗಳ SHA-256: {{textHash}}',
+    textHash: 'ಮೇಲಿನ ಷರತ್ತುಗಳ SHA-256',
     footer: 'ಇದು OTP ಮೂಲಕ ನೀಡಿದ ಸಮ್ಮತಿಯ ದಾಖಲೆ. ಪ್ರಮಾಣೀಕೃತ ಎಲೆಕ್ಟ್ರಾನಿಕ್ ಸಹಿಯಲ್ಲ.',
   },
   clauses: {

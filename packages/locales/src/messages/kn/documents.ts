@@ -1,6 +1,7 @@
 export const documents = {
   title: 'ದಾಖಲೆ',
   page: 'ಪುಟ {{pageNumber}} / {{pageCount}}',
+  letterhead: 'GSTIN {{gstNumber}} · ಸಹಾಯವಾಣಿ {{helplineNumber}}',
   saveToPhone: 'ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಿ',
   saved: 'ನಿಮ್ಮ ಫೋನ್‌ನಲ್ಲಿ ಉಳಿಸಲಾಗಿದೆ',
   reloadImage: 'ಮತ್ತೆ ಲೋಡ್ ಮಾಡಲು ಒತ್ತಿ',

@@ -40,9 +40,12 @@ export const ledger = {
   statement: {
     action: 'ಸ್ಟೇಟ್‌ಮೆಂಟ್',
     title: 'ಪಾಸ್‌ಬುಕ್ ಸ್ಟೇಟ್‌ಮೆಂಟ್',
+    subtitle: '{{now, dateTime}} ವರೆಗೆ',
     particulars: 'ವಿವರ',
-    amount: 'ಮೊತ್ತ',
+    debit: 'ಖರ್ಚು',
+    credit: 'ಜಮೆ',
     total: 'ಒಟ್ಟು',
+    footer: 'ಇದು ಕಂಪ್ಯೂಟರ್ ಸ್ಟೇಟ್‌ಮೆಂಟ್. ಸಹಿ ಬೇಕಿಲ್ಲ.',
   },
   errors: {
     LEDGER_STATEMENT_TOO_LONG: 'ಒಂದು ಸ್ಟೇಟ್‌ಮೆಂಟ್‌ಗೆ ಇದು ತುಂಬಾ ಉದ್ದ. ಒಂದೊಂದೇ ಚೀಟಿ ಆರಿಸಿ.',

@@ -157,6 +157,7 @@ export const payments = {
     reversed:
       '{{reversedAt, date}} ರಂದು ಹಿಂಪಡೆಯಲಾಗಿದೆ. ಇದು ಇನ್ನು ಪಾವತಿಯ ಪುರಾವೆಯಲ್ಲ. ಕಾರಣ: {{reason, presetReason}}',
     refundable: 'ಯಾವ ಟಿಕೆಟ್‌ಗೂ ಜಮೆಯಾಗಿಲ್ಲ. ಪೂರ್ತಿ ಮರುಪಾವತಿ ಆಗುತ್ತದೆ.',
+    attached: 'ನಿಮ್ಮ ರಸೀದಿಯನ್ನು PDF ಆಗಿ ಲಗತ್ತಿಸಲಾಗಿದೆ.',
     footer: 'ಇದು ಕಂಪ್ಯೂಟರ್ ರಸೀದಿ. ಸಹಿ ಬೇಕಿಲ್ಲ.',
   },
   errors: {

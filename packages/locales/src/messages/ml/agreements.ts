@@ -28,10 +28,11 @@ export const agreements = {
   ended: 'ചിട്ടി കഴിഞ്ഞു, ഇനി ഒപ്പിടേണ്ട',
   record: {
     title: 'സമ്മത രേഖ',
+    nomineeRelationship: 'നോമിനിയുടെ ബന്ധം',
     phone: 'ഉറപ്പാക്കാൻ OTP അയച്ച നമ്പർ',
     signedAt: 'സമ്മതം നൽകിയ സമയം',
     time: '{{signedAt, date}}, {{signedAt, timeWithSeconds}} IST',
-    textHash: 'മുകളിലെ വ്യവസ്ഥകളുടെ SHA-256: {{textHash}}',
+    textHash: 'മുകളിലെ വ്യവസ്ഥകളുടെ SHA-256',
     footer: 'ഇത് OTP വഴി നൽകിയ സമ്മതത്തിന്റെ രേഖയാണ്. അംഗീകൃത ഇലക്ട്രോണിക് ഒപ്പല്ല.',
   },
   clauses: {

@@ -1,6 +1,7 @@
 export const documents = {
   title: 'രേഖ',
   page: 'പേജ് {{pageNumber}} / {{pageCount}}',
+  letterhead: 'GSTIN {{gstNumber}} · ഹെൽപ്പ്‌ലൈൻ {{helplineNumber}}',
   saveToPhone: 'സേവ് ചെയ്യുക',
   saved: 'ഫോണിൽ സേവ് ചെയ്തു',
   reloadImage: 'വീണ്ടും ലോഡ് ചെയ്യാൻ തൊടുക',

@@ -40,9 +40,12 @@ export const ledger = {
   statement: {
     action: 'സ്റ്റേറ്റ്മെന്റ്',
     title: 'പാസ്ബുക്ക് സ്റ്റേറ്റ്മെന്റ്',
+    subtitle: '{{now, dateTime}} വരെ',
     particulars: 'വിവരം',
-    amount: 'തുക',
+    debit: 'ഡെബിറ്റ്',
+    credit: 'ക്രെഡിറ്റ്',
     total: 'ആകെ',
+    footer: 'ഇത് കമ്പ്യൂട്ടർ സ്റ്റേറ്റ്മെന്റാണ്. ഒപ്പ് ആവശ്യമില്ല.',
   },
   errors: {
     LEDGER_STATEMENT_TOO_LONG: 'ഒരു സ്റ്റേറ്റ്മെന്റിൽ ഇത്രയും കൊള്ളില്ല. ഓരോ ചിട്ടിയായി എടുക്കുക.',

@@ -28,10 +28,11 @@ export const agreements = {
   ended: 'சீட்டு முடிந்ததால் கையெழுத்து தேவையில்லை',
   record: {
     title: 'சம்மதப் பதிவு',
+    nomineeRelationship: 'நாமினியுடன் உறவு',
     phone: 'உறுதிப்படுத்த OTP அனுப்பிய எண்',
     signedAt: 'சம்மதித்த நேரம்',
     time: '{{signedAt, date}}, {{signedAt, timeWithSeconds}} IST',
-    textHash: 'மேலுள்ள பிரிவுகளின் SHA-256: {{textHash}}',
+    textHash: 'மேலுள்ள பிரிவுகளின் SHA-256',
     footer: 'இது OTP மூலம் அளித்த சம்மதத்தின் பதிவு. சான்றளித்த மின் கையெழுத்து அல்ல.',
   },
   clauses: {

@@ -1,6 +1,7 @@
 export const documents = {
   title: 'ஆவணம்',
   page: 'பக்கம் {{pageNumber}} / {{pageCount}}',
+  letterhead: 'GSTIN {{gstNumber}} · உதவி எண் {{helplineNumber}}',
   saveToPhone: 'பதிவிறக்கு',
   saved: 'ஃபோனில் சேமிக்கப்பட்டது',
   reloadImage: 'மீண்டும் ஏற்றத் தொடுங்கள்',

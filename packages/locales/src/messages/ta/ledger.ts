@@ -40,9 +40,12 @@ export const ledger = {
   statement: {
     action: 'அறிக்கை',
     title: 'கணக்கு அறிக்கை',
+    subtitle: '{{now, dateTime}} நிலவரப்படி',
     particulars: 'விவரம்',
-    amount: 'தொகை',
+    debit: 'பற்று',
+    credit: 'வரவு',
     total: 'மொத்தம்',
+    footer: 'இது கணினி அறிக்கை. கையெழுத்து தேவையில்லை.',
   },
   errors: {
     LEDGER_STATEMENT_TOO_LONG: 'ஒரே அறிக்கைக்கு இது மிக நீளம். ஒவ்வொரு சீட்டாகத் தேர்ந்தெடுங்கள்.',

@@ -27,10 +27,11 @@ export const agreements = {
   ended: 'చిట్టీ ముగిసింది, సంతకం అవసరం లేదు',
   record: {
     title: 'సమ్మతి రికార్డు',
+    nomineeRelationship: 'నామినీతో సంబంధం',
     phone: 'నిర్ధారణ OTP పంపిన నంబర్',
     signedAt: 'సమ్మతి ఇచ్చిన సమయం',
     time: '{{signedAt, date}}, {{signedAt, timeWithSeconds}} IST',
-    textHash: 'పై షరతుల SHA-256: {{textHash}}',
+    textHash: 'పై షరతుల SHA-256',
     footer: 'ఇది OTP తో ఇచ్చిన సమ్మతి రికార్డు. ధృవీకృత ఎలక్ట్రానిక్ సంతకం కాదు.',
   },
   clauses: {

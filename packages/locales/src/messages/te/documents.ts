@@ -1,6 +1,7 @@
 export const documents = {
   title: 'పత్రం',
   page: 'పేజీ {{pageNumber}} / {{pageCount}}',
+  letterhead: 'GSTIN {{gstNumber}} · హెల్ప్‌లైన్ {{helplineNumber}}',
   saveToPhone: 'ఫోన్‌లో సేవ్ చేయండి',
   saved: 'మీ ఫోన్‌లో సేవ్ అయింది',
   reloadImage: 'మళ్లీ లోడ్ చేయడానికి నొక్కండి',

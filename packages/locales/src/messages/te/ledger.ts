@@ -40,9 +40,12 @@ export const ledger = {
   statement: {
     action: 'స్టేట్‌మెంట్',
     title: 'పాస్‌బుక్ స్టేట్‌మెంట్',
+    subtitle: '{{now, dateTime}} నాటికి',
     particulars: 'వివరాలు',
-    amount: 'మొత్తం',
+    debit: 'డెబిట్',
+    credit: 'జమ',
     total: 'మొత్తం కలిపి',
+    footer: 'ఇది కంప్యూటర్ స్టేట్‌మెంట్. సంతకం అవసరం లేదు.',
   },
   errors: {
     LEDGER_STATEMENT_TOO_LONG: 'ఒక స్టేట్‌మెంట్‌కు ఇది చాలా పెద్దది. ఒక్కో చిట్టీని ఎంచుకోండి.',

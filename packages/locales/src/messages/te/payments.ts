@@ -157,6 +157,7 @@ export const payments = {
     reversed:
       '{{reversedAt, date}} న రివర్స్ అయింది. ఇది ఇక చెల్లింపుకు రుజువు కాదు. కారణం: {{reason, presetReason}}',
     refundable: 'ఏ టికెట్‌కూ జమ కాలేదు. పూర్తిగా రీఫండ్ అవుతుంది.',
+    attached: 'మీ రసీదును PDF గా జత చేశాం.',
     footer: 'ఇది కంప్యూటర్ రసీదు. సంతకం అవసరం లేదు.',
   },
   errors: {

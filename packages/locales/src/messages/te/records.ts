@@ -5,6 +5,7 @@ export const records = {
     pending: 'ఖాతాల తనిఖీ ప్రతి రాత్రి జరుగుతుంది. మొదటి తనిఖీ ఇంకా జరగలేదు.',
     passed: 'అన్ని ఖాతాలు సరిపోయాయి',
     checkedAt: 'ప్రతి రాత్రి తనిఖీ. చివరిసారి: {{checkedAt, date}}',
+    technicalDetails: 'వారికి పంపాల్సిన సాంకేతిక వివరాలు (ఇంగ్లీష్‌లో)',
   },
   exports: {
     title: 'Excel జాబితాలు',
