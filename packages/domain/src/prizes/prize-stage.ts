@@ -1,4 +1,4 @@
-import { addDays, toBusinessDate } from '../dates/business-date.ts';
+import { addDays, toBusinessDate, toInstant } from '../dates/business-date.ts';
 
 /** A rejected surety returns its prize to SuretyNeeded. */
 export const PRIZE_STAGES = ['SuretyNeeded', 'SuretyReview', 'Payable', 'Paid'] as const;
@@ -9,6 +9,11 @@ export function calculatePayoutDeadline(startedAt: Date, payoutPeriodDays: numbe
   return addDays(toBusinessDate(startedAt), payoutPeriodDays);
 }
 
+/** Returns the cutoff for SQL: a payout period that began before it has ended by `today`. */
+export function calculateLatePrizeCutoff(payoutPeriodDays: number, today: string): Date {
+  return toInstant(addDays(today, -payoutPeriodDays), '00:00');
+}
+
 /** Whether the company has kept a prize in its current stage for longer than the payout period. */
 export function isPrizeLate(
   { stage, stageStartedAt }: { stage: PrizeStage; stageStartedAt: Date },
@@ -16,5 +21,5 @@ export function isPrizeLate(
   today: string,
 ): boolean {
   if (stage !== 'SuretyReview' && stage !== 'Payable') return false;
-  return today > calculatePayoutDeadline(stageStartedAt, payoutPeriodDays);
+  return stageStartedAt < calculateLatePrizeCutoff(payoutPeriodDays, today);
 }

@@ -7,6 +7,7 @@ import { readPage, type PageRequest } from '../../http/pagination.ts';
 import { getGroup } from '../groups/get-group.ts';
 import { buildGroupFilterCondition, type GroupFilter } from '../groups/group-filter.ts';
 import { listMonthResults } from '../settlements/queries.ts';
+import { selectArrears } from '../summaries/select-arrears.ts';
 import { getAuction } from './get-auction.ts';
 import { buildPresentCount } from './presence.ts';
 import { selectFilteredSummaries, selectSummaries, selectUnsettledSummaries } from './summaries.ts';
@@ -23,7 +24,20 @@ async function addEligibleCounts<Item extends { groupId: string }>(
 ) {
   if (auctions.length === 0) return [];
   const groupIds = auctions.map(({ groupId }) => groupId);
-  const tickets = await selectSubscriberTickets(context).where('groupId', 'in', groupIds).execute();
+  const overdueIds = selectArrears(context)
+    .select(sql<string>`unnest(membership_ids)`.as('id'))
+    .where(sql<boolean>`group_id = any(${groupIds})`);
+  // The summary replaces a lookup of each ticket's instalments, and a page has up to thousands.
+  const tickets = await selectSubscriberTickets(context)
+    .clearSelect()
+    .select((builder) => [
+      'groupId',
+      'status',
+      'isPledged',
+      builder('id', 'in', overdueIds).$castTo<boolean>().as('isOverdue'),
+    ])
+    .where(sql<boolean>`group_id = any(${groupIds})`)
+    .execute();
   const ticketsByGroupId = Map.groupBy(tickets.filter(isEligibleTicket), ({ groupId }) => groupId);
   return auctions.map((auction) => ({
     ...auction,
@@ -65,19 +79,12 @@ export async function listTodaysAuctions(context: Context, filter: { branchId?: 
 export function selectUnscheduledGroups(context: Context) {
   return context.database
     .selectFrom('groups')
-    .where('groups.status', '=', 'Running')
+    .where(
+      sql<boolean>`groups.id in (select group_id from stored_running_groups where not has_unsettled_auction)`,
+    )
     .where(
       sql<boolean>`settled_month_count < groups.member_count
         - case when foreman_month_number = groups.member_count - 1 then 2 else 1 end`,
-    )
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('auctions')
-            .whereRef('auctions.groupId', '=', 'groups.id')
-            .whereRef('auctions.monthNumber', '>', 'groups.settledMonthCount'),
-        ),
-      ),
     );
 }
 

@@ -53,10 +53,13 @@ export function selectFilteredSummaries(context: Context, filter: AuctionFilter)
     .orderBy('auctions.id', direction);
 }
 
-/** Live auctions come first, as `auction_state` sorts Live after Scheduled. */
+/**
+ * Live auctions come first, as `auction_state` sorts Live after Scheduled. Closed sorts last, so `<`
+ * starts the index scan after the Closed auctions, all of which `<>` would read.
+ */
 export function selectUnsettledSummaries(context: Context) {
   return selectSummaries(context)
-    .where('auctions.state', '<>', 'Closed')
+    .where('auctions.state', '<', 'Closed')
     .orderBy('auctions.state', 'desc')
     .orderBy('auctions.startsAt')
     .orderBy('auctions.id');

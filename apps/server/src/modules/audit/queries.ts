@@ -1,11 +1,13 @@
-import { listAuditActions } from '@chit/locales';
-import { sql } from 'kysely';
+import { listAuditActions, type AuditTopic } from '@chit/locales';
+import { sql, type Expression } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { buildDateRangeCondition } from '../../database/date-range.ts';
 import { readLogPage } from '../../http/pagination.ts';
 import { listMatchingUserIds } from '../payments/search-conditions.ts';
 import type { AuditQuery } from './schemas.ts';
+
+const DEFAULT_PAGE_SIZE = 30;
 
 function selectAuditEntries(context: Context) {
   return context.database
@@ -22,21 +24,50 @@ function selectAuditEntries(context: Context) {
     ]);
 }
 
-export async function listAuditEntries(context: Context, filter: AuditQuery) {
-  const { search, topic, operatorId, groupId, date } = filter;
-  let query = selectAuditEntries(context);
-  if (topic !== undefined) query = query.where('entries.action', 'in', listAuditActions(topic));
-  if (operatorId !== undefined) query = query.where('entries.operatorId', '=', operatorId);
-  if (groupId !== undefined) query = query.where('entries.groupId', '=', groupId);
+/** A condition on `entries`, for every filter but the topic. */
+async function buildFilterCondition(context: Context, filter: AuditQuery) {
+  const { search, operatorId, groupId, date } = filter;
+  const conditions = [sql`true`];
+  if (operatorId !== undefined) conditions.push(sql`entries.operator_id = ${operatorId}`);
+  if (groupId !== undefined) conditions.push(sql`entries.group_id = ${groupId}`);
   if (date !== undefined) {
-    const range = { fromDate: date, toDate: date };
-    query = query.where(buildDateRangeCondition('entries.createdAt', range));
+    conditions.push(buildDateRangeCondition('entries.createdAt', { fromDate: date, toDate: date }));
   }
   if (search !== undefined) {
     const userIds = await listMatchingUserIds(context, search);
-    query = query.where(
-      sql<boolean>`(entries.user_id = any(${userIds}) or entries.operator_id = any(${userIds}))`,
+    conditions.push(
+      sql`(entries.user_id = any(${userIds}) or entries.operator_id = any(${userIds}))`,
     );
   }
-  return readLogPage(query, 'entries.id', filter);
+  return sql<boolean>`${sql.join(conditions, sql` and `)}`;
+}
+
+/**
+ * Narrows `filterCondition` to one page of each of the topic's actions. With `=` for `between`, the
+ * planner could drop `action` from the order, and scan the whole log by id for a rare action.
+ */
+function buildTopicCondition(
+  topic: AuditTopic,
+  filterCondition: Expression<boolean>,
+  { cursor, limit }: { cursor?: string; limit: number },
+) {
+  return sql<boolean>`entries.id = any(array(
+    select id from unnest(${listAuditActions(topic)}::text[]) as topic_action,
+    lateral (
+      select id from audit_entries as entries
+      where action between topic_action and topic_action
+        and id < ${cursor ?? Number.MAX_SAFE_INTEGER} and ${filterCondition}
+      order by action desc, id desc
+      limit ${limit + 1}
+    ) as newest_entries
+  ))`;
+}
+
+export async function listAuditEntries(context: Context, filter: AuditQuery) {
+  const { topic, cursor, limit = DEFAULT_PAGE_SIZE } = filter;
+  const page = { cursor, limit };
+  const filterCondition = await buildFilterCondition(context, filter);
+  const condition =
+    topic === undefined ? filterCondition : buildTopicCondition(topic, filterCondition, page);
+  return readLogPage(selectAuditEntries(context).where(condition), 'entries.id', page);
 }

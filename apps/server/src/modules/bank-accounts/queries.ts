@@ -12,6 +12,8 @@ const HAS_UNPAID_PRIZE = sql<boolean>`exists (
     and not exists (select from payouts where payouts.membership_id = memberships.id)
 )`;
 
+const QUEUE_ORDER = sql`has_unpaid_prize desc, created_at, id`;
+
 /** Performs no access check. */
 export async function findBankAccount(context: Context, userId: string) {
   const bankAccount = await context.database
@@ -37,15 +39,28 @@ export function listBankAccountQueue(
   context: Context,
   { search, branchId, ...page }: BankAccountQueueQuery,
 ) {
-  let query = selectWaitingBankAccounts(context, branchId)
-    .innerJoin('users', 'users.id', 'bankAccounts.userId')
-    .selectAll('bankAccounts')
-    .select(['users.name as userName', HAS_UNPAID_PRIZE.as('hasUnpaidPrize')])
-    .orderBy('hasUnpaidPrize', 'desc')
-    .orderBy('bankAccounts.createdAt')
-    .orderBy('bankAccounts.id');
+  let accounts = selectWaitingBankAccounts(context, undefined)
+    .selectAll()
+    .select(HAS_UNPAID_PRIZE.as('hasUnpaidPrize'))
+    .orderBy(QUEUE_ORDER)
+    // Keeps the branch condition above the sort, so that it is evaluated only until the page is full.
+    .offset(sql.lit(0));
   if (search !== undefined) {
-    query = query.where(sql<boolean>`users.id = any(${buildMatchingUserIds(search)})`);
+    accounts = accounts.where(sql<boolean>`user_id = any(${buildMatchingUserIds(search)})`);
+  }
+
+  let query = context.database
+    .selectFrom(accounts.as('accounts'))
+    .selectAll()
+    .select(({ selectFrom }) =>
+      selectFrom('users')
+        .select('name')
+        .whereRef('users.id', '=', 'accounts.userId')
+        .as('userName'),
+    )
+    .orderBy(QUEUE_ORDER);
+  if (branchId !== undefined) {
+    query = query.where(buildUserBranchCondition('accounts.userId', branchId));
   }
   return readPage(query, page);
 }

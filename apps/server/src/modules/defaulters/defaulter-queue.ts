@@ -1,93 +1,86 @@
-import {
-  ARREARS_AGE_BANDS,
-  getLatestOverdueDueDate,
-  getRemovalStage,
-  toBusinessDate,
-  toInstant,
-  type ArrearsAgeBand,
-} from '@chit/domain';
+import { ARREARS_AGE_BANDS, getRemovalStage, toBusinessDate, toInstant } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
-import { buildPaiseSum } from '../../database/paise-sum.ts';
 import { readPage } from '../../http/pagination.ts';
-import { buildTicketFilterCondition, type TicketFilter } from '../memberships/ticket-identity.ts';
+import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
+import { DEFAULTER_COUNT, selectArrears, type ArrearsFilter } from '../summaries/select-arrears.ts';
 import { selectRemovalFacts } from './get-defaulter.ts';
 import type { DefaulterQuery } from './schemas.ts';
 
-const AGE_BAND = sql<ArrearsAgeBand>`case
-  when arrears.age_days <= 30 then 'UpTo30'
-  when arrears.age_days <= 60 then 'UpTo60'
-  when arrears.age_days <= 90 then 'UpTo90'
-  else 'Over90'
-end`;
+const DEFAULT_PAGE_SIZE = 30;
 
-/** Limits the aggregation itself. Unlike joins, the arrays drive indexes whatever the estimates. */
-function buildBranchCondition({ branchId }: TicketFilter) {
-  if (branchId === undefined) return sql<boolean>`true`;
-  const groupIds = sql`array(select id from groups where branch_id = ${branchId} and ended_at is null)`;
-  return sql<boolean>`membership_id = any(
-    array(select id from memberships where group_id = any(${groupIds}) and not is_vacant)
-  )`;
+function selectArrearsRows(context: Context, filter: ArrearsFilter) {
+  const today = toBusinessDate(context.clock.getTime());
+  return selectArrears(context, filter).select([
+    'groupId',
+    'membershipIds',
+    'amountPaise as overduePaise',
+    'oldestDueDate',
+    sql<number>`${today}::date - oldest_due_date`.as('ageDays'),
+  ]);
 }
 
-export function selectDefaulters(context: Context, filter: TicketFilter) {
-  const today = toBusinessDate(context.clock.getTime());
-  const arrears = context.database
-    .selectFrom('instalments')
-    .select(({ fn }) => [
-      'membershipId',
-      buildPaiseSum('outstandingPaise').as('overduePaise'),
-      fn.min('dueDate').as('oldestDueDate'),
-      sql<number>`${today}::date - min(due_date)`.as('ageDays'),
-    ])
-    .where('outstandingPaise', '>', 0)
-    .where('dueDate', '<=', getLatestOverdueDueDate(today))
-    .where(buildBranchCondition(filter))
-    .groupBy('membershipId');
-  return selectRemovalFacts(context)
-    .innerJoin(arrears.as('arrears'), 'arrears.membershipId', 'memberships.id')
-    .where(buildTicketFilterCondition(filter));
+function selectRowTickets(context: Context, rows: ReturnType<typeof selectArrearsRows>) {
+  return selectRemovalFacts(context).innerJoin(rows.as('arrears'), (join) =>
+    join.on(sql<boolean>`memberships.id = any(arrears.membership_ids)`),
+  );
+}
+
+/** The subscribers' tickets that are Overdue today. */
+export function selectDefaulters(context: Context, { search, ...filter }: DefaulterQuery) {
+  return selectRowTickets(context, selectArrearsRows(context, filter))
+    .whereRef('arrears.groupId', '=', 'groups.id')
+    .where(buildTicketFilterCondition({ search }));
+}
+
+/** At least the queue's first `ticketCount` tickets, because each row sorts as its first ticket. */
+function selectFirstDefaulters(context: Context, filter: ArrearsFilter, ticketCount: number) {
+  const rows = selectArrearsRows(context, filter)
+    .orderBy('oldestDueDate')
+    .orderBy('overduePaise', 'desc')
+    .orderBy(sql`membership_ids[1]`)
+    .limit(ticketCount);
+  return selectRowTickets(context, rows);
 }
 
 /** The oldest arrears come first, and the largest first among equals. */
-export async function listDefaulters(context: Context, { ageBand, ...query }: DefaulterQuery) {
-  let defaulters = selectDefaulters(context, query)
+export async function listDefaulters(context: Context, query: DefaulterQuery) {
+  const { search, cursor = '0', limit = DEFAULT_PAGE_SIZE } = query;
+  const candidates =
+    search === undefined
+      ? selectFirstDefaulters(context, query, Number(cursor) + limit + 1)
+      : selectDefaulters(context, query);
+  const defaulters = candidates
     .select(['overduePaise', 'ageDays'])
-    .orderBy('ageDays', 'desc')
+    .orderBy('oldestDueDate')
     .orderBy('overduePaise', 'desc')
     .orderBy('memberships.id');
-  if (ageBand !== undefined) defaulters = defaulters.where(AGE_BAND, '=', ageBand);
 
-  const page = await readPage(defaulters, query);
+  const page = await readPage(defaulters, { cursor, limit });
   const today = toBusinessDate(context.clock.getTime());
   const items = page.items.map((ticket) => ({ ...ticket, stage: getRemovalStage(ticket, today) }));
   return { ...page, items };
 }
 
-export async function getArrearsTotals(context: Context, filter: TicketFilter) {
-  const totals = await selectDefaulters(context, filter)
-    .clearSelect()
-    .select(({ fn }) => [
-      AGE_BAND.as('ageBand'),
-      fn.countAll<number>().as('ticketCount'),
-      buildPaiseSum('arrears.overduePaise').as('overduePaise'),
-    ])
-    .groupBy('ageBand')
-    .execute();
-  const bands = ARREARS_AGE_BANDS.map((ageBand) => {
-    const bandTotal = totals.find((total) => total.ageBand === ageBand);
-    return bandTotal ?? { ageBand, ticketCount: 0, overduePaise: 0 };
-  });
-  return { bands };
+export async function getArrearsTotals(context: Context, { branchId }: ArrearsFilter) {
+  const bandQueries = ARREARS_AGE_BANDS.map((ageBand, bandIndex) =>
+    selectArrears(context, { branchId, ageBand }).select([
+      sql.lit(bandIndex).as('bandIndex'),
+      sql.lit(ageBand).as('ageBand'),
+      DEFAULTER_COUNT.as('ticketCount'),
+      sql<number>`coalesce(sum(amount_paise * ticket_count), 0)::int8`.as('overduePaise'),
+    ]),
+  );
+  const allBands = bandQueries.reduce((union, bandQuery) => union.unionAll(bandQuery));
+  return { bands: await allBands.orderBy('bandIndex').execute() };
 }
 
 /** `oldestAt` is the start of the oldest unpaid due date. */
-export async function getDefaulterQueueSummary(context: Context, filter: TicketFilter = {}) {
-  const { count, dueDate } = await selectDefaulters(context, filter)
-    .clearSelect()
+export async function getDefaulterQueueSummary(context: Context, filter: ArrearsFilter = {}) {
+  const { count, dueDate } = await selectArrears(context, filter)
     .select(({ fn }) => [
-      fn.countAll<number>().as('count'),
+      DEFAULTER_COUNT.as('count'),
       fn.min<string | null>('oldestDueDate').as('dueDate'),
     ])
     .executeTakeFirstOrThrow();

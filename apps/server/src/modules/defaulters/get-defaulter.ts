@@ -1,4 +1,5 @@
 import { calculateCommission, getRemovalStage, isOverdue, toBusinessDate } from '@chit/domain';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
@@ -22,7 +23,9 @@ export function selectRemovalFacts(context: Context) {
       selectFrom('payments')
         .select('payments.id')
         .whereRef('payments.membershipId', '=', 'memberships.id')
-        .where('payments.state', '=', 'Pending')
+        // A literal, so that a prepared plan can use the index of unconfirmed payments.
+        .where('payments.state', '=', sql.lit('Pending'))
+        .orderBy('payments.createdAt')
         .limit(1)
         .as('pendingPaymentId'),
     ]);

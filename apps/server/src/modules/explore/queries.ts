@@ -5,7 +5,6 @@ import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
 import { readPage, type PageRequest } from '../../http/pagination.ts';
 import type { Group } from '../groups/get-group.ts';
-import { selectAvailableTickets } from '../memberships/available-tickets.ts';
 import { listDiscountTotals } from './discount-totals.ts';
 import type { OfferListQuery } from './schemas.ts';
 import { selectOffers, selectOffersWithActivity } from './select-offers.ts';
@@ -15,8 +14,8 @@ function addEstimate<Offer extends Group>(offer: Offer, totals: DiscountTotal[])
   return { ...offer, estimate: estimateDividend(offer, history) };
 }
 
-function selectVacantTickets(context: Context) {
-  return selectAvailableTickets(context).where('ticketGroups.status', '=', 'Running');
+function selectGroupsWithVacancy(context: Context) {
+  return context.database.selectFrom('storedRunningGroups').where('availableTicketCount', '>', 0);
 }
 
 export async function listOpenOffers(
@@ -47,7 +46,7 @@ export async function getOffer(context: Context, groupId: string) {
 
 /** A group with every month settled is never listed: a vacant ticket that wins is the foreman's. */
 export function listVacancies(context: Context, pageRequest: PageRequest) {
-  const groupIds = selectVacantTickets(context).select('memberships.groupId');
+  const groupIds = selectGroupsWithVacancy(context).select('groupId');
   return readPage(
     selectOffersWithActivity(context)
       .where('groups.status', '=', 'Running')
@@ -57,7 +56,7 @@ export function listVacancies(context: Context, pageRequest: PageRequest) {
 }
 
 export function countVacantTickets(context: Context) {
-  return selectVacantTickets(context)
-    .select(({ fn }) => fn.countAll<number>().as('ticketCount'))
+  return selectGroupsWithVacancy(context)
+    .select(sql<number>`coalesce(sum(available_ticket_count), 0)`.as('ticketCount'))
     .executeTakeFirstOrThrow();
 }

@@ -7,14 +7,17 @@ export interface GroupFilter {
   branchId?: string;
 }
 
+/** A union, because no index can serve an `or` across two tables. */
 function buildSearchCondition(search: string) {
   const pattern = buildContainsPattern(search);
-  return sql`groups.code ilike ${pattern}
-    or groups.registration_number ilike ${pattern}
-    or plans.name ilike ${pattern}`;
+  return sql`groups.id = any(array(
+    select id from groups where code ilike ${pattern} or registration_number ilike ${pattern}
+    union all
+    select groups.id from plans join groups on plan_id = plans.id where name ilike ${pattern}
+  ))`;
 }
 
-/** A condition on `groups`. With `search`, the query must also join `plans`. */
+/** A condition on `groups`. */
 export function buildGroupFilterCondition({ search, branchId }: GroupFilter) {
   const branchCondition = branchId === undefined ? sql`true` : sql`groups.branch_id = ${branchId}`;
   const searchCondition = search === undefined ? sql`true` : buildSearchCondition(search);

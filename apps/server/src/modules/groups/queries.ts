@@ -6,12 +6,14 @@ import { createNotFoundError } from '../../errors/api-error.ts';
 import { readPage } from '../../http/pagination.ts';
 import { listGroupCertificates } from '../certificates/queries.ts';
 import { buildOverdueCondition } from '../instalments/queries.ts';
+import { DEFAULTER_COUNT, selectArrears } from '../summaries/select-arrears.ts';
 import { buildGroupFilterCondition } from './group-filter.ts';
 import { listRoster } from './roster.ts';
 import type { GroupListQuery } from './schemas.ts';
 
-/** A group has no tickets until it opens. */
-const ZERO_TICKET_COUNTS = { vacantTicketCount: 0, overdueTicketCount: 0 };
+const VACANT_TICKET_COUNT = sql<number>`(
+  select count(*) from memberships where group_id = groups.id and is_vacant
+)`;
 
 /** Groups with the names of their plan and branch. */
 export function selectGroups(context: Context) {
@@ -31,35 +33,23 @@ function selectMatchingGroups(context: Context, { status, ...filter }: GroupList
   return status === undefined ? query : query.where('groups.status', '=', status);
 }
 
-function countTickets(context: Context, groupIds: string[]) {
-  const isOverdue = buildOverdueCondition(context.clock.getTime());
-  return context.database
-    .selectFrom('memberships')
-    .select(({ fn }) => [
-      'groupId',
-      fn.countAll<number>().filterWhere('isVacant', '=', true).as('vacantTicketCount'),
-      fn
-        .countAll<number>()
-        .filterWhere('isVacant', '=', false)
-        .filterWhere(isOverdue)
-        .as('overdueTicketCount'),
-    ])
-    .where(sql<boolean>`group_id = any(${groupIds})`)
-    .groupBy('groupId')
-    .execute();
+/** The foreman's tickets count too, although he is not among the defaulters. */
+function buildOverdueTicketCount(context: Context) {
+  const defaulterCount = selectArrears(context)
+    .select(DEFAULTER_COUNT.as('count'))
+    .where(sql<boolean>`group_id = groups.id`);
+  return sql<number>`${defaulterCount} + (
+    select count(*) from memberships
+    where group_id = groups.id and is_foreman and ${buildOverdueCondition(context.clock.getTime())}
+  )`;
 }
 
-export async function listGroups(context: Context, query: GroupListQuery) {
-  const page = await readPage(selectMatchingGroups(context, query), query);
-  const counts = await countTickets(
-    context,
-    page.items.map(({ id }) => id),
-  );
-  const items = page.items.map((group) => ({
-    ...group,
-    ...(counts.find(({ groupId }) => groupId === group.id) ?? ZERO_TICKET_COUNTS),
-  }));
-  return { ...page, items };
+export function listGroups(context: Context, query: GroupListQuery) {
+  const groups = selectMatchingGroups(context, query).select([
+    VACANT_TICKET_COUNT.as('vacantTicketCount'),
+    buildOverdueTicketCount(context).as('overdueTicketCount'),
+  ]);
+  return readPage(groups, query);
 }
 
 export async function getGroupDetail(context: Context, groupId: string) {

@@ -6,6 +6,26 @@ interface Invariant {
   violationQuery: RawBuilder<unknown>;
 }
 
+const SUMMARY_VIEWS = [
+  'arrears',
+  'collections',
+  'unconfirmed_payments',
+  'unpaid_prizes',
+  'unpaid_refunds',
+  'running_groups',
+];
+
+function buildSummaryInvariant(viewName: string): Invariant {
+  const tableName = `stored_${viewName}`;
+  return {
+    description: `each group's rows in ${tableName} equal those in the view ${viewName}`,
+    violationQuery: sql`
+      with expected as (table ${sql.table(viewName)}), stored as (table ${sql.table(tableName)})
+      select group_id from (table expected except all table stored) as missing_rows
+      union select group_id from (table stored except all table expected) as extra_rows`,
+  };
+}
+
 export const INVARIANTS: Invariant[] = [
   {
     description: 'each transaction sums to zero',
@@ -26,9 +46,12 @@ export const INVARIANTS: Invariant[] = [
   {
     description: "each account's balance equals the sum of its entries",
     violationQuery: sql`
-      select owner_id from ledger_accounts left join ledger_entries using (owner_id, account_type)
-      group by owner_id, account_type, ledger_accounts.balance_paise
-      having ledger_accounts.balance_paise <> coalesce(sum(amount_paise), 0)`,
+      with posted as (
+        select owner_id, account_type, sum(amount_paise) as amount_paise
+        from ledger_entries group by owner_id, account_type
+      )
+      select owner_id from ledger_accounts left join posted using (owner_id, account_type)
+      where balance_paise <> coalesce(amount_paise, 0)`,
   },
   {
     description: 'each payment, settlement, payout, removal and refund is posted once, in full',
@@ -41,13 +64,15 @@ export const INVARIANTS: Invariant[] = [
         union all select id, 1, 0 from memberships where removed_at is not null
         union all select id, 1, amount_paise from refunds
       ),
+      cash as (
+        select transaction_id as id, sum(amount_paise)::int8 as amount_paise
+        from ledger_entries where account_type = 'Cash' group by transaction_id
+      ),
       posted as (
         select source_id,
-          count(distinct transactions.id) filter (where corrected_transaction_id is null)
-            as original_count,
+          count(*) filter (where corrected_transaction_id is null) as original_count,
           coalesce(sum(amount_paise), 0) as cash_paise
-        from ledger_transactions as transactions
-        left join ledger_entries on transaction_id = transactions.id and account_type = 'Cash'
+        from ledger_transactions left join cash using (id)
         group by source_id
       )
       select source_id from expected full join posted using (source_id)
@@ -89,4 +114,5 @@ export const INVARIANTS: Invariant[] = [
       join ledger_accounts on owner_id = memberships.id
       where groups.status = 'Closed' and balance_paise <> 0`,
   },
+  ...SUMMARY_VIEWS.map(buildSummaryInvariant),
 ];

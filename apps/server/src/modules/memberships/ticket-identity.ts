@@ -40,12 +40,13 @@ export interface TicketFilter {
   branchId?: string;
 }
 
-/** A condition for a query that joins `memberships`, `groups` and `users`. */
+/** `branchId` is a condition on `groups`, and `search` one on `memberships`. */
 export function buildTicketFilterCondition({ search, branchId }: TicketFilter) {
   const branchCondition = branchId === undefined ? sql`true` : sql`groups.branch_id = ${branchId}`;
   const searchCondition =
     search === undefined
       ? sql`true`
-      : sql`users.id = any(${buildMatchingUserIds(search)}) or ${buildTicketNumberCondition(search)}`;
+      : sql`memberships.user_id = any(${buildMatchingUserIds(search)})
+          or ${buildTicketNumberCondition(search)}`;
   return sql<boolean>`${branchCondition} and (${searchCondition})`;
 }

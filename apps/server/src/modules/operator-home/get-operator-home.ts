@@ -21,10 +21,7 @@ function getSetupProgress(context: Context) {
     .executeTakeFirstOrThrow();
 }
 
-/**
- * The figures are read ticket by ticket. The default is therefore one branch, whose cost does not
- * grow with the company. A company without a Running group is small enough to read whole.
- */
+/** Undefined, which selects every branch, for a company without a Running group. */
 async function findDefaultBranchId(context: Context): Promise<string | undefined> {
   const oldestGroup = await context.database
     .selectFrom('groups')

@@ -1,18 +1,10 @@
-import {
-  addDays,
-  toBusinessDate,
-  toInstant,
-  UNCONFIRMED_PAYMENT_STATES,
-  type ServiceRequestType,
-} from '@chit/domain';
+import type { ServiceRequestType } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { selectUnscheduledGroups } from '../auctions/operator-queries.ts';
 import { selectWaitingBankAccounts } from '../bank-accounts/queries.ts';
 import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
-import { BLOCKED_AUCTION_START } from '../payments/payment-queue.ts';
-import { getPrizeQueueSummary } from '../prizes/prize-queue.ts';
 
 export interface BranchFilter {
   /** Undefined selects every branch. */
@@ -37,19 +29,6 @@ function buildSummaryColumns(timeColumn: string) {
   ] as const;
 }
 
-export function getPaymentQueueSummary(context: Context, filter: BranchFilter) {
-  const dayEndsAt = toInstant(addDays(toBusinessDate(context.clock.getTime()), 1), '00:00');
-  const blockingCount = sql<number>`count(*) filter (where ${BLOCKED_AUCTION_START} < ${dayEndsAt})`;
-  return context.database
-    .selectFrom('payments')
-    .innerJoin('memberships', 'memberships.id', 'payments.membershipId')
-    .innerJoin('groups', 'groups.id', 'payments.groupId')
-    .select([...buildSummaryColumns('payments.createdAt'), blockingCount.as('blockingCount')])
-    .where('payments.state', 'in', UNCONFIRMED_PAYMENT_STATES)
-    .where(buildTicketFilterCondition(filter))
-    .executeTakeFirstOrThrow();
-}
-
 /** A credit under review has no payer yet, so it belongs to no branch. */
 export function getBankCreditQueueSummary(context: Context) {
   return context.database
@@ -57,20 +36,6 @@ export function getBankCreditQueueSummary(context: Context) {
     .select(buildSummaryColumns('createdAt'))
     .where('state', '=', 'Review')
     .executeTakeFirstOrThrow();
-}
-
-/** A prize without a surety waits for its winner, not for an operator, so it is not counted. */
-export async function getUnpaidPrizeQueueSummary(context: Context, filter: BranchFilter) {
-  const reviews = await getPrizeQueueSummary(context, 'SuretyReview', filter);
-  const payouts = await getPrizeQueueSummary(context, 'Payable', filter);
-  const [oldestAt = null] = [reviews.oldestAt, payouts.oldestAt]
-    .filter((time) => time !== null)
-    .sort((left, right) => left.getTime() - right.getTime());
-  return {
-    count: reviews.count + payouts.count,
-    lateCount: reviews.lateCount + payouts.lateCount,
-    oldestAt,
-  };
 }
 
 export function getSuspendedAuctionQueueSummary(context: Context, filter: BranchFilter) {

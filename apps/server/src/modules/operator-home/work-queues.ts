@@ -3,6 +3,8 @@ import { WORK_QUEUE_TYPES, type WorkQueueType } from '@chit/domain';
 import type { Context } from '../../context.ts';
 import { getDefaulterQueueSummary } from '../defaulters/defaulter-queue.ts';
 import { getMatchQueueSummary } from '../group-imports/holders/queries.ts';
+import { getPaymentQueueSummary } from '../payments/payment-queue.ts';
+import { getPrizeQueueSummary } from '../prizes/prize-queue.ts';
 import { getRefundQueueSummary } from '../refunds/refund-queue.ts';
 import { getRequestQueueSummary } from '../service-requests/request-queue.ts';
 import {
@@ -10,9 +12,7 @@ import {
   getBankCreditQueueSummary,
   getFullGroupQueueSummary,
   getKycQueueSummary,
-  getPaymentQueueSummary,
   getSuspendedAuctionQueueSummary,
-  getUnpaidPrizeQueueSummary,
   getUnscheduledGroupQueueSummary,
   type BranchFilter,
   type QueueSummary,
@@ -23,7 +23,7 @@ type SummaryQuery = (context: Context, filter: BranchFilter) => Promise<QueueSum
 const SUMMARY_QUERIES: Record<WorkQueueType, SummaryQuery> = {
   Payments: getPaymentQueueSummary,
   BankCredits: getBankCreditQueueSummary,
-  Prizes: getUnpaidPrizeQueueSummary,
+  Prizes: getPrizeQueueSummary,
   Refunds: getRefundQueueSummary,
   SuspendedAuctions: getSuspendedAuctionQueueSummary,
   UnscheduledGroups: getUnscheduledGroupQueueSummary,

@@ -8,7 +8,6 @@ import { getGroup } from '../groups/get-group.ts';
 import { canCreditTicket } from './can-credit-ticket.ts';
 import type { Payment } from './get-payment.ts';
 import { selectPaymentSummaries } from './list-payments.ts';
-import { BLOCKED_AUCTION_START } from './payment-queue.ts';
 import { getReversalRefusal } from './reversal-refusal.ts';
 
 export type PaymentDetail = Awaited<ReturnType<typeof getPaymentDetail>>;
@@ -30,7 +29,7 @@ export async function getPaymentDetail(context: Context, paymentId: string) {
   const payment = await selectPaymentSummaries(context)
     .leftJoin('refunds', 'refunds.paymentId', 'payments.id')
     .leftJoin('users as operators', 'operators.id', 'payments.confirmedBy')
-    .select([
+    .select(({ selectFrom }) => [
       'users.phone',
       'users.email',
       'users.language',
@@ -38,7 +37,10 @@ export async function getPaymentDetail(context: Context, paymentId: string) {
       'memberships.userId as holderId',
       'refunds.paidAt as refundedAt',
       'operators.name as confirmedByName',
-      BLOCKED_AUCTION_START.as('blockedAuctionStartsAt'),
+      selectFrom('unconfirmedPayments')
+        .select('blockedAuctionStartsAt')
+        .whereRef('paymentId', '=', 'payments.id')
+        .as('blockedAuctionStartsAt'),
     ])
     .where('payments.id', '=', paymentId)
     .executeTakeFirstOrThrow(() => createNotFoundError('payment', paymentId));

@@ -1,46 +1,76 @@
-import { GRACE_PERIOD_DAYS, UNCONFIRMED_PAYMENT_STATES } from '@chit/domain';
+import { addDays, toBusinessDate, toInstant, type PaymentState } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
+import { buildQueueBranchCondition } from '../summaries/queue-filter.ts';
 import type { PaymentQueueQuery } from './input-schemas.ts';
 import { selectPaymentSummaries } from './list-payments.ts';
-import { buildPaymentSearchCondition, listMatchingUserIds } from './search-conditions.ts';
+import {
+  buildPaymentSearchCondition,
+  buildUnconfirmedSearchCondition,
+  listMatchingUserIds,
+} from './search-conditions.ts';
 
-/**
- * For a query that joins `payments` and `memberships`: the start of the auction in which the ticket
- * will be Overdue, and so unable to bid, while the payment is unconfirmed. Null if there is none.
- */
-export const BLOCKED_AUCTION_START = sql<Date | null>`(
-  select min(auctions.starts_at) from auctions
-  join instalments on instalments.membership_id = payments.membership_id
-  where payments.state in ('Initiated', 'Pending') and not payments.is_joining
-    and memberships.status = 'NPS' and not memberships.is_pledged
-    and auctions.group_id = payments.group_id and auctions.state in ('Scheduled', 'Live')
-    and instalments.outstanding_paise > 0
-    and instalments.due_date + ${sql.lit(GRACE_PERIOD_DAYS)}
-      < (auctions.starts_at at time zone interval '05:30')::date
-)`;
+/** Payments that keep a ticket from bidding come first, then the Pending ones, the oldest first. */
+async function listUnconfirmedPayments(
+  context: Context,
+  { branchId, search, ...page }: PaymentQueueQuery,
+) {
+  let query = selectPaymentSummaries(context)
+    .innerJoin('storedUnconfirmedPayments as queue', 'queue.paymentId', 'payments.id')
+    .select('blockedAuctionStartsAt')
+    .where(buildQueueBranchCondition(branchId))
+    .orderBy('blockedAuctionStartsAt', (order) => order.asc().nullsLast())
+    .orderBy('queue.isPending', 'desc')
+    .orderBy('queue.createdAt')
+    .orderBy('queue.paymentId', 'desc');
+  if (search !== undefined) {
+    const userIds = await listMatchingUserIds(context, search);
+    query = query.where(buildUnconfirmedSearchCondition(search, userIds));
+  }
+  return readPage(query, page);
+}
 
-/** Unconfirmed payments come in the order in which to handle them; all others come newest first. */
-export async function listPaymentQueue(context: Context, filter: PaymentQueueQuery) {
-  const { state = 'Unconfirmed', branchId, search } = filter;
-  let query = selectPaymentSummaries(context).select(
-    BLOCKED_AUCTION_START.as('blockedAuctionStartsAt'),
-  );
+/** The newest come first. */
+async function listHandledPayments(
+  context: Context,
+  state: PaymentState,
+  { branchId, search, ...page }: PaymentQueueQuery,
+) {
+  let query = selectPaymentSummaries(context)
+    .select(sql<Date | null>`null`.as('blockedAuctionStartsAt'))
+    .where('payments.state', '=', state)
+    .orderBy('payments.createdAt', 'desc')
+    .orderBy('payments.id', 'desc');
   if (branchId !== undefined) query = query.where('groups.branchId', '=', branchId);
   if (search !== undefined) {
     const userIds = await listMatchingUserIds(context, search);
     query = query.where(buildPaymentSearchCondition(search, userIds));
   }
+  return readPage(query, page);
+}
 
-  query =
-    state === 'Unconfirmed'
-      ? query
-          .where('payments.state', 'in', UNCONFIRMED_PAYMENT_STATES)
-          .orderBy('blockedAuctionStartsAt', (order) => order.asc().nullsLast())
-          .orderBy(sql`payments.state = 'Pending'`, 'desc')
-          .orderBy('payments.createdAt')
-      : query.where('payments.state', '=', state).orderBy('payments.createdAt', 'desc');
-  return readPage(query.orderBy('payments.id', 'desc'), filter);
+export function listPaymentQueue(context: Context, filter: PaymentQueueQuery) {
+  const { state = 'Unconfirmed' } = filter;
+  return state === 'Unconfirmed'
+    ? listUnconfirmedPayments(context, filter)
+    : listHandledPayments(context, state, filter);
+}
+
+/** `blockingCount` counts the payments that keep a ticket from bidding in one of today's auctions. */
+export function getPaymentQueueSummary(context: Context, filter: { branchId?: string }) {
+  const dayEndsAt = toInstant(addDays(toBusinessDate(context.clock.getTime()), 1), '00:00');
+  return context.database
+    .selectFrom('storedUnconfirmedPayments as queue')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      fn.min<Date | null>('createdAt').as('oldestAt'),
+      fn
+        .countAll<number>()
+        .filterWhere('blockedAuctionStartsAt', '<', dayEndsAt)
+        .as('blockingCount'),
+    ])
+    .where(buildQueueBranchCondition(filter.branchId))
+    .executeTakeFirstOrThrow();
 }

@@ -16,10 +16,13 @@ function compactIdentifier(text: string): string {
 
 /** An array of the ids of users whose name or phone matches. Unlike a join, it can drive an index. */
 export function buildMatchingUserIds(search: string) {
-  const phonePattern = buildContainsPattern(parsePhoneNumber(search) ?? compactIdentifier(search));
+  const phone = parsePhoneNumber(search);
+  const phoneCondition =
+    phone === null
+      ? sql`phone like ${buildContainsPattern(compactIdentifier(search))}`
+      : sql`phone = ${phone}`;
   return sql<string[]>`array(
-    select id from users
-    where name ilike ${buildContainsPattern(search)} or phone like ${phonePattern}
+    select id from users where name ilike ${buildContainsPattern(search)} or ${phoneCondition}
   )`;
 }
 
@@ -42,10 +45,19 @@ export async function listMatchingUserIds(context: Context, search: string): Pro
   return userIds;
 }
 
-/** A part of a reference matches only unconfirmed payments, so that each branch has an index. */
+/** A condition on `stored_unconfirmed_payments as queue`, in which a part of a reference matches. */
+export function buildUnconfirmedSearchCondition(search: string, userIds: string[]) {
+  const pattern = buildContainsPattern(compactIdentifier(search));
+  return sql<boolean>`(
+    queue.user_id = any(${userIds})
+    or queue.reference like ${pattern}
+    or queue.claimed_bank_reference like ${pattern}
+  )`;
+}
+
+/** A condition on `payments`. Only a whole reference matches, so that each term has an index. */
 export function buildPaymentSearchCondition(search: string, userIds: string[]) {
   const identifier = compactIdentifier(search);
-  const pattern = buildContainsPattern(identifier);
   return sql<boolean>`(
     payments.user_id = any(${userIds})
     or payments.reference = ${identifier}
@@ -53,9 +65,5 @@ export function buildPaymentSearchCondition(search: string, userIds: string[]) {
     or payments.receipt_number = ${search.trim()}
     or (payments.state = 'Confirmed' and payments.bank_reference = ${identifier})
     or (payments.state = 'Confirmed' and payments.cheque_number = ${identifier})
-    or (
-      payments.state in ('Initiated', 'Pending')
-      and (payments.reference like ${pattern} or payments.claimed_bank_reference like ${pattern})
-    )
   )`;
 }

@@ -3,7 +3,9 @@ import {
   calculateRemainingLiability,
   isPrizeLate,
   toBusinessDate,
+  type PrizeStage,
 } from '@chit/domain';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
@@ -30,6 +32,12 @@ async function findPayout(context: Context, membershipId: string) {
 /** The prize of a ticket that the caller holds, or of any ticket for an operator. */
 export async function getPrize(context: Context, caller: Caller, membershipId: string) {
   const prize = await selectPrizes(context)
+    .leftJoin('unpaidPrizes', 'unpaidPrizes.membershipId', 'memberships.id')
+    .leftJoin('payouts', 'payouts.membershipId', 'memberships.id')
+    .select([
+      sql<PrizeStage>`coalesce(stage, 'Paid')`.as('stage'),
+      sql<Date>`coalesce(stage_started_at, paid_at)`.as('stageStartedAt'),
+    ])
     .select(['groups.chitValuePaise', 'groups.memberCount', 'groups.settledMonthCount'])
     .select(['settlements.discountPaise', 'settlements.commissionPaise'])
     .where('memberships.id', '=', membershipId)

@@ -80,7 +80,7 @@ test('summarizes a stage with its count and oldest time', async () => {
   const { winner } = await createGroupWithWinner(server);
   await createSubmittedSurety(server, winner);
 
-  const summary = await getPrizeQueueSummary(server.context, 'SuretyReview', {
+  const summary = await getPrizeQueueSummary(server.context, {
     search: winner.phone,
   });
 

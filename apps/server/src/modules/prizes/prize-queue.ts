@@ -1,52 +1,79 @@
-import { isPrizeLate, toBusinessDate, type PrizeStage } from '@chit/domain';
+import {
+  calculateLatePrizeCutoff,
+  isPrizeLate,
+  toBusinessDate,
+  type PrizeStage,
+} from '@chit/domain';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
-import { getCompanySettings } from '../company/get-company-settings.ts';
+import { findCompanySettings } from '../company/get-company-settings.ts';
 import { buildTicketFilterCondition, type TicketFilter } from '../memberships/ticket-identity.ts';
+import { buildQueueBranchCondition } from '../summaries/queue-filter.ts';
 import type { PrizeQueueQuery } from './schemas.ts';
-import { PRIZE_STAGE, selectPrizes } from './select-prizes.ts';
+import { selectPrizes } from './select-prizes.ts';
 
-/** Prizes that wait for the company come first, the longest wait first. Paid ones come newest first. */
-function selectPrizeQueue(context: Context, { stage, ...filter }: PrizeQueueQuery) {
-  const prizes = selectPrizes(context).where(buildTicketFilterCondition(filter));
-  if (stage === 'Paid') {
-    return prizes.where('payouts.id', 'is not', null).orderBy('payouts.voucherNumber', 'desc');
-  }
-  const unpaidPrizes = prizes
-    .where('settlements.isPaidOut', '=', false)
-    .orderBy((builder) => builder(PRIZE_STAGE, '=', 'SuretyNeeded'))
-    .orderBy('stageStartedAt')
-    .orderBy('memberships.id');
-  return stage === undefined ? unpaidPrizes : unpaidPrizes.where(PRIZE_STAGE, '=', stage);
+/** A condition on `stored_unpaid_prizes as queue`. */
+function buildFilterCondition({ search, branchId }: TicketFilter) {
+  if (search === undefined) return buildQueueBranchCondition(branchId);
+  return sql<boolean>`${buildQueueBranchCondition(branchId)} and queue.membership_id in (
+    select id from memberships where ${buildTicketFilterCondition({ search })}
+  )`;
 }
 
-async function flagLatePrizes<Prize extends { stage: PrizeStage; stageStartedAt: Date }>(
-  context: Context,
-  prizes: Prize[],
-) {
-  // A new installation has no company settings yet.
-  if (prizes.length === 0) return [];
-  const { payoutPeriodDays } = await getCompanySettings(context);
-  const today = toBusinessDate(context.clock.getTime());
-  return prizes.map((prize) => ({ ...prize, isLate: isPrizeLate(prize, payoutPeriodDays, today) }));
+/** Prizes that wait for the company come first, the longest wait first. */
+function selectUnpaidPrizes(context: Context, { stage, ...filter }: PrizeQueueQuery) {
+  const prizes = selectPrizes(context)
+    .innerJoin('storedUnpaidPrizes as queue', 'queue.membershipId', 'memberships.id')
+    .select(['stage', 'stageStartedAt'])
+    .where(buildFilterCondition(filter))
+    .orderBy(sql`stage = 'SuretyNeeded'`)
+    .orderBy('stageStartedAt')
+    .orderBy('queue.membershipId');
+  return stage === undefined ? prizes : prizes.where('stage', '=', stage);
+}
+
+function selectPaidPrizes(context: Context, filter: TicketFilter) {
+  return selectPrizes(context)
+    .innerJoin('payouts', 'payouts.membershipId', 'memberships.id')
+    .select([sql.lit<PrizeStage>('Paid').as('stage'), 'paidAt as stageStartedAt'])
+    .where(buildTicketFilterCondition(filter))
+    .orderBy('voucherNumber', 'desc');
+}
+
+async function getPayoutPeriodDays(context: Context): Promise<number> {
+  const settings = await findCompanySettings(context);
+  // A new installation has no settings yet, and no prize to which the period could apply.
+  return settings?.payoutPeriodDays ?? 0;
 }
 
 export async function listPrizeQueue(context: Context, query: PrizeQueueQuery) {
-  const { items, nextCursor } = await readPage(selectPrizeQueue(context, query), query);
-  return { items: await flagLatePrizes(context, items), nextCursor };
+  const page =
+    query.stage === 'Paid'
+      ? await readPage(selectPaidPrizes(context, query), query)
+      : await readPage(selectUnpaidPrizes(context, query), query);
+  const payoutPeriodDays = await getPayoutPeriodDays(context);
+  const today = toBusinessDate(context.clock.getTime());
+  const items = page.items.map((prize) => ({
+    ...prize,
+    isLate: isPrizeLate(prize, payoutPeriodDays, today),
+  }));
+  return { ...page, items };
 }
 
-export async function getPrizeQueueSummary(
-  context: Context,
-  stage: 'SuretyReview' | 'Payable',
-  filter: TicketFilter = {},
-) {
-  const rows = await selectPrizeQueue(context, { ...filter, stage }).execute();
-  const prizes = await flagLatePrizes(context, rows);
-  return {
-    count: prizes.length,
-    oldestAt: prizes[0]?.stageStartedAt ?? null,
-    lateCount: prizes.filter(({ isLate }) => isLate).length,
-  };
+/** A prize without a surety waits for its winner, not for an operator, so it is not counted. */
+export async function getPrizeQueueSummary(context: Context, filter: TicketFilter = {}) {
+  const today = toBusinessDate(context.clock.getTime());
+  const lateCutoff = calculateLatePrizeCutoff(await getPayoutPeriodDays(context), today);
+  return context.database
+    .selectFrom('storedUnpaidPrizes as queue')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      fn.min<Date | null>('stageStartedAt').as('oldestAt'),
+      fn.countAll<number>().filterWhere('stageStartedAt', '<', lateCutoff).as('lateCount'),
+    ])
+    .where('stage', '<>', 'SuretyNeeded')
+    .where(buildFilterCondition(filter))
+    .executeTakeFirstOrThrow();
 }

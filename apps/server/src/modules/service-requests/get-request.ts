@@ -24,7 +24,6 @@ export function selectRequests(context: Context) {
       'users.phone as userPhone',
       'users.language as userLanguage',
       'recipients.name as recipientName',
-      'memberships.groupId',
       'memberships.ticketNumber',
       'groups.code as groupCode',
       'plans.name as planName',

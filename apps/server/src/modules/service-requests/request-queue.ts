@@ -4,22 +4,28 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
-import { buildTicketFilterCondition, type TicketFilter } from '../memberships/ticket-identity.ts';
+import type { TicketFilter } from '../memberships/ticket-identity.ts';
+import { buildQueueSearchCondition } from '../summaries/queue-filter.ts';
 import { selectRequests } from './get-request.ts';
 import type { RequestQueueQuery } from './schemas.ts';
 
 /** A number change concerns no group, so it is in the queue of every branch. */
-function selectFilteredRequests(context: Context, { search, branchId }: TicketFilter) {
-  const branchCondition = buildTicketFilterCondition({ branchId });
-  return selectRequests(context)
-    .where(buildTicketFilterCondition({ search }))
-    .where(sql<boolean>`(requests.type = 'NumberChange' or (${branchCondition}))`);
+function buildBranchCondition(branchId: string | undefined) {
+  if (branchId === undefined) return sql`true`;
+  return sql`(
+    requests.type = 'NumberChange'
+    or requests.group_id in (select id from groups where branch_id = ${branchId})
+  )`;
+}
+
+function buildFilterCondition({ search, branchId }: TicketFilter) {
+  return sql<boolean>`${buildBranchCondition(branchId)} and ${buildQueueSearchCondition('requests', search)}`;
 }
 
 /** Waiting requests are listed oldest first, and closed ones latest first. */
 export function listRequestQueue(context: Context, query: RequestQueueQuery) {
   const { filter = 'Waiting' } = query;
-  const requests = selectFilteredRequests(context, query);
+  const requests = selectRequests(context).where(buildFilterCondition(query));
   const orderedRequests =
     filter === 'Waiting'
       ? requests.where('requests.closedAt', 'is', null).orderBy('requests.createdAt')
@@ -32,9 +38,10 @@ function buildTypeCount(type: ServiceRequestType) {
 }
 
 export function getRequestQueueSummary(context: Context, filter: TicketFilter = {}) {
-  return selectFilteredRequests(context, filter)
+  return context.database
+    .selectFrom('serviceRequests as requests')
     .where('requests.closedAt', 'is', null)
-    .clearSelect()
+    .where(buildFilterCondition(filter))
     .select(({ fn }) => [
       fn.countAll<number>().as('count'),
       fn.min<Date | null>('requests.createdAt').as('oldestAt'),

@@ -47,8 +47,11 @@ function buildSearchCondition(search: string, state: BankCreditState) {
   if (bankReference !== null && /\d/.test(bankReference)) {
     return buildBankReferenceCondition(bankReference);
   }
+  // "C" folds case several times faster than the default collation, but only that of ASCII letters.
+  const collation = /^\p{ASCII}*$/u.test(search) ? sql`"C"` : sql`"default"`;
   const textCondition = sql<boolean>`(
-    narration ilike ${buildContainsPattern(search)} or amount_paise = ${parseRupees(search)}
+    narration collate ${collation} ilike ${buildContainsPattern(search)}
+    or amount_paise = ${parseRupees(search)}
   )`;
   if (state !== 'Matched') return textCondition;
   return sql<boolean>`id = any(array(
