@@ -19,13 +19,13 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 const INDIC_SIZE_REDUCTION_DP = 2;
 
 /**
- * `lineHeightEm` leaves room for vowel signs above and below the letters. Fonts with a deep
- * descender draw above the line's centre, and `baselineShiftEm` aligns them with adjacent icons.
+ * `lineHeightEm` contains the tallest vowel signs, because a phone clips text to its line box. Fonts
+ * with a deep descender draw above the line's centre, and `baselineShiftEm` aligns them with icons.
  */
 const INDIC_METRICS = {
   hi: { lineHeightEm: 1.7, baselineShiftEm: 0.14 },
   ta: { lineHeightEm: 1.5, baselineShiftEm: 0 },
-  te: { lineHeightEm: 1.6, baselineShiftEm: 0.12 },
+  te: { lineHeightEm: 1.8, baselineShiftEm: 0.12 },
   kn: { lineHeightEm: 1.7, baselineShiftEm: 0.1 },
   ml: { lineHeightEm: 1.5, baselineShiftEm: 0 },
 };
