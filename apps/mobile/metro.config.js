@@ -1,0 +1,7 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+// Expo's default configuration, plus the debug ID by which Sentry finds a bundle's source map.
+module.exports = getSentryExpoConfig(__dirname, {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});
