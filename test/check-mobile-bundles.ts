@@ -4,7 +4,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../apps/mobile/dist');
-const MAX_BUNDLE_BYTES = 8_000_000;
+const MAXIMUM_BUNDLE_BYTES = 8_000_000;
 /** Source map paths are relative to the repository root, with a leading slash. */
 const NON_PRODUCTION_PATH_PATTERN = /^\/(dev|test|bench)\/|^\/(apps|packages)\/.*\.test\.tsx?$/;
 const NATIVE_DEVICE_PATH = '/apps/mobile/src/device/native/native-device.ts';
@@ -34,7 +34,7 @@ for (const platform of ['android', 'ios']) {
     `The ${platform} bundle contains non-production modules: ${forbiddenPaths.join(', ')}`,
   );
   assert.ok(
-    sizeBytes <= MAX_BUNDLE_BYTES,
-    `The ${platform} bundle (${sizeBytes} bytes) exceeds MAX_BUNDLE_BYTES (${MAX_BUNDLE_BYTES})`,
+    sizeBytes <= MAXIMUM_BUNDLE_BYTES,
+    `The ${platform} bundle (${sizeBytes} bytes) exceeds MAXIMUM_BUNDLE_BYTES (${MAXIMUM_BUNDLE_BYTES})`,
   );
 }

@@ -42,6 +42,7 @@ export function createFakeDeviceState(pushToken: string | null) {
     keepAwakeCount: 0,
     isSplashVisible: true,
     channelNames: {} as Record<string, string>,
+    pushUnregistrationCount: 0,
     reminders: [] as Reminder[],
     dismissAllCount: 0,
     reportedErrors: [] as unknown[],

@@ -93,6 +93,7 @@ export function createFakeDevice({
       },
       getPushToken: async () =>
         state.notificationPermission === 'granted' ? state.pushToken : null,
+      unregisterPushToken: () => void (state.pushUnregistrationCount += 1),
       replaceReminders: async (reminders) => void (state.reminders = reminders),
       dismissAll: async () => void (state.dismissAllCount += 1),
       subscribeToTaps(listener) {

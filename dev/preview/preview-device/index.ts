@@ -72,6 +72,7 @@ const notifications: Notifications = {
   getPermission: getNotificationPermission,
   requestPermission: getNotificationPermission,
   getPushToken: () => Promise.resolve(null),
+  unregisterPushToken: () => undefined,
   replaceReminders: (reminders) => logAction(`replaceReminders (${reminders.length})`),
   dismissAll: () => Promise.resolve(),
   subscribeToTaps: () => () => undefined,

@@ -36,7 +36,7 @@ function mergeSection(features: FeatureMessages, section: SectionName): object {
   return Object.fromEntries(entries);
 }
 
-/** Returns every feature's messages, with their errors and alerts also gathered at the top level. */
+/** Returns every feature's messages, with each `SectionName` also merged at the top level. */
 export function buildCatalog(language: Language): object {
   const features = FEATURES_BY_LANGUAGE[language];
   return {

@@ -30,7 +30,7 @@ function describeDividend(t: Translator, entry: DescribedEntry): string {
   );
 }
 
-/** Says in a few words why an entry was posted. The Ledger screen and the statement show it. */
+/** Returns a short reason for `entry`, for the Ledger screen and the statement. */
 export function describeLedgerEntry(t: Translator, entry: DescribedEntry): string {
   switch (entry.type) {
     case 'Instalment':

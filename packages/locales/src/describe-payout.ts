@@ -39,7 +39,7 @@ export function listPayoutLines(
   ].filter(({ amountPaise }) => amountPaise !== 0);
 }
 
-/** The money that she paid, and any removal fee. The amounts sum to the refund. */
+/** The amount that the subscriber paid, and any removal fee. The amounts sum to the refund. */
 export function listRefundLines(t: Translator, refund: { amountPaise: number; feePaise: number }) {
   return [
     { label: t('refunds.amountPaid'), amountPaise: refund.amountPaise + refund.feePaise },

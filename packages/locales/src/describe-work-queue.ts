@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@chit/domain';
 
 import type { Translator } from './i18n.ts';
 
-/** Says how long the oldest item of a queue has waited at `nowMs`. */
+/** Describes the age of a queue's oldest item at `nowMs`. Returns undefined for an empty queue. */
 export function describeQueueAge(
   t: Translator,
   oldestAt: Date | string | null,

@@ -21,7 +21,7 @@ export const DATE_STYLES = [
   'timeWithSeconds',
   'dateTime',
 ] as const;
-export type DateStyle = (typeof DATE_STYLES)[number];
+type DateStyle = (typeof DATE_STYLES)[number];
 
 function parseInstant(value: string | Date): Date {
   const instant =

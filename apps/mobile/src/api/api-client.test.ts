@@ -1,4 +1,10 @@
-import { isApiRelativePath } from './api-client';
+import { downloadFile } from '../device/download-file';
+import { createApiClient, isApiRelativePath } from './api-client';
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 test.each(['/files/4f1c-9a', '/ledger/statement.pdf?from=2027-01-09&type=Dividend'])(
   'accepts %s as an API path',
@@ -14,3 +20,23 @@ test.each([
   '/%2e%2e/a',
   '',
 ])('rejects "%s" as an API path', (path) => expect(isApiRelativePath(path)).toBe(false));
+
+test('aborts an unanswered download with NETWORK_ERROR', async () => {
+  jest.useFakeTimers();
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(
+      (_url, { signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+  const api = createApiClient({
+    apiUrl: 'http://api.test',
+    authenticator: { runAuthenticated: (send) => send({}) },
+    transfers: { downloadFile },
+  });
+  const download = api.downloadFile('/files/1', 'receipt');
+
+  jest.runAllTimers();
+
+  await expect(download).rejects.toMatchObject({ code: 'NETWORK_ERROR' });
+});

@@ -1,11 +1,12 @@
 import type { HttpResponse, LocalFile, Transfers } from '../device';
-import { createNetworkError, createResponseError } from './api-error';
+import { createResponseError } from './api-error';
 import type { FilePurpose, ResponseBody } from './api-types';
 import type { Authenticator } from './authenticator';
 import type { SendRequest } from './http-client';
 import { runWithTimeout } from './run-with-timeout';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 const FIRST_UNSUCCESSFUL_STATUS = 300;
 const API_RELATIVE_PATH_PATTERN = /^(\/[\w-][\w.%-]*)+(\?[\w.%=&+:-]*)?$/;
 
@@ -70,9 +71,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         if (!isApiRelativePath(path)) {
           throw new RangeError(`path (${path}) must be relative to the API's URL`);
         }
-        const result = await transfers
-          .downloadFile({ url: apiUrl + path, headers, fileName })
-          .catch((error: unknown) => Promise.reject(createNetworkError(error)));
+        const result = await runWithTimeout(DOWNLOAD_TIMEOUT_MS, (signal) =>
+          transfers.downloadFile({ url: apiUrl + path, headers, fileName, signal }),
+        );
         if (!result.ok) throw createResponseError(result.status, parseBody(result));
         return result.file;
       }),

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@chit/domain';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
@@ -6,7 +7,7 @@ import type { Cache, Device, Unsubscribe } from '../device';
 import { isRejection } from './api-error';
 import { recordFetchTimes } from './fetch-times';
 
-const CACHE_MAX_AGE_MS = 180 * 24 * 60 * 60 * 1000;
+const MAXIMUM_CACHE_AGE_MS = 180 * DAY_MS;
 /** Increment when the app can no longer render the responses that its last release cached. */
 const CACHE_VERSION = '1';
 const MAXIMUM_RETRY_COUNT = 1;
@@ -31,7 +32,7 @@ function shouldPersistQuery({ meta, state }: Query): boolean {
   return (
     meta?.isPersisted === true &&
     state.data !== undefined &&
-    Date.now() - state.dataUpdatedAt < CACHE_MAX_AGE_MS
+    Date.now() - state.dataUpdatedAt < MAXIMUM_CACHE_AGE_MS
   );
 }
 
@@ -42,7 +43,7 @@ export function createPersistOptions(
   return {
     queryClient,
     persister: createAsyncStoragePersister({ storage: cache, key: 'queries' }),
-    maxAge: CACHE_MAX_AGE_MS,
+    maxAge: MAXIMUM_CACHE_AGE_MS,
     buster: CACHE_VERSION,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {

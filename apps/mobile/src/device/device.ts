@@ -90,7 +90,7 @@ export interface Files {
   hasFile: (file: LocalFile) => Promise<boolean>;
   /** Opens the system's share sheet. */
   shareFile: (file: LocalFile) => Promise<void>;
-  /** Copies `file` to a directory that the user picks, where it outlives the app. */
+  /** Copies `file` to a directory that the user picks, under a name that is not in use there. */
   exportFile: (file: LocalFile) => Promise<'saved' | 'cancelled'>;
   /** Does nothing when `file` does not exist. */
   deleteFile: (file: LocalFile) => Promise<void>;
@@ -117,6 +117,7 @@ export interface DownloadRequest {
   headers: Record<string, string>;
   /** The name that the user sees when sharing. A PDF or JPEG gets its extension if it has none. */
   fileName: string;
+  signal?: AbortSignal;
 }
 
 export type DownloadResult = { ok: true; file: LocalFile } | ({ ok: false } & HttpResponse);
@@ -199,6 +200,8 @@ export interface Notifications {
   requestPermission: () => Promise<PermissionStatus>;
   /** Returns null without the permission or in a build without an EAS project. Rejects offline. */
   getPushToken: () => Promise<string | null>;
+  /** Stops push messages until the next `getPushToken`. On Android it has no effect offline. */
+  unregisterPushToken: () => void;
   /** Replaces every scheduled reminder with the earliest 64 future ones of `reminders`. */
   replaceReminders: (reminders: Reminder[]) => Promise<void>;
   /** Removes delivered notifications from the notification tray. */

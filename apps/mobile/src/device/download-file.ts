@@ -1,6 +1,5 @@
 import type { DownloadRequest, DownloadResult, LocalFile } from './device';
 
-const DOWNLOAD_TIMEOUT_MS = 120_000;
 /** A stored file's type is known only from the response, and iOS shares a file by its extension. */
 const EXTENSIONS_BY_MIME_TYPE: Record<string, string> = {
   'application/pdf': '.pdf',
@@ -15,25 +14,19 @@ export interface FileContent {
 
 /** Uses `fetch` because expo-file-system's download exposes no status or body on an HTTP error. */
 export async function downloadFile(
-  { url, headers, fileName }: DownloadRequest,
+  { url, headers, fileName, signal }: DownloadRequest,
   writeFile: (file: FileContent) => LocalFile | Promise<LocalFile>,
 ): Promise<DownloadResult> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
-  try {
-    const response = await fetch(url, { headers, signal: controller.signal });
-    if (!response.ok) return { ok: false, status: response.status, body: await response.text() };
+  const response = await fetch(url, { headers, signal });
+  if (!response.ok) return { ok: false, status: response.status, body: await response.text() };
 
-    const contentType = response.headers.get('content-type') ?? 'application/octet-stream';
-    const mimeType = contentType.replace(/;.*/, '');
-    const extension = EXTENSIONS_BY_MIME_TYPE[mimeType] ?? '';
-    const file = await writeFile({
-      name: fileName.endsWith(extension) ? fileName : fileName + extension,
-      mimeType,
-      content: new Uint8Array(await response.arrayBuffer()),
-    });
-    return { ok: true, file };
-  } finally {
-    clearTimeout(timer);
-  }
+  const contentType = response.headers.get('content-type') ?? 'application/octet-stream';
+  const mimeType = contentType.replace(/;.*/, '');
+  const extension = EXTENSIONS_BY_MIME_TYPE[mimeType] ?? '';
+  const file = await writeFile({
+    name: fileName.endsWith(extension) ? fileName : fileName + extension,
+    mimeType,
+    content: new Uint8Array(await response.arrayBuffer()),
+  });
+  return { ok: true, file };
 }

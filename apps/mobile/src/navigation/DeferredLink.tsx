@@ -16,7 +16,9 @@ export function DeferredLinkProvider({ children }: PropsWithChildren) {
 
 function useDeferredLink(): DeferredLink {
   const deferredLink = use(DeferredLinkContext);
-  if (deferredLink === null) throw new Error('useDeferredLink needs a DeferredLinkProvider');
+  if (deferredLink === null) {
+    throw new Error('useDeferredLink must be called inside DeferredLinkProvider');
+  }
   return deferredLink;
 }
 

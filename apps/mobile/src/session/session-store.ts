@@ -60,6 +60,7 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
 
   async function endSession(): Promise<void> {
     updateState({ session: null, unsavedLanguage: null });
+    device.notifications.unregisterPushToken();
     await clearLocalData();
   }
 

@@ -55,6 +55,15 @@ test('revokes the session on the server', async () => {
   await waitFor(async () => expect(await findDeviceSessions()).toEqual([]));
 });
 
+test('unregisters the push token without waiting for the server', async () => {
+  const { device } = await openSignOutScreen();
+  device.setOnline(false);
+
+  await signOut();
+
+  expect(device.state.pushUnregistrationCount).toBe(1);
+});
+
 test('revokes the session of an offline sign-out at the next online start', async () => {
   const { server, device, findDeviceSessions } = await openSignOutScreen();
   device.setOnline(false);

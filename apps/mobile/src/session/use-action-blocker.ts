@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice, useIsOnline } from '../device';
@@ -14,11 +13,8 @@ export function useActionBlocker(action: 'pay' | 'bid'): ActionBlocker | null {
   const { t } = useTranslation();
   const { system } = useDevice();
   const isOnline = useIsOnline();
-  const [isRooted] = useState(system.isRooted);
 
-  if (isRooted) {
-    return { reason: 'rooted', message: t(`auth.blockers.rooted.${action}`) };
-  }
+  if (system.isRooted()) return { reason: 'rooted', message: t(`auth.blockers.rooted.${action}`) };
   if (!isOnline) return { reason: 'offline', message: t(`auth.blockers.offline.${action}`) };
   return null;
 }

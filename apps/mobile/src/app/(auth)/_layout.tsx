@@ -1,9 +1,3 @@
-import { Stack } from 'expo-router';
-
-import { useStackOptions } from '../../navigation/use-stack-options';
+export { AuthLayout as default } from '../../navigation/AuthLayout';
 
 export const unstable_settings = { anchor: 'sign-in' };
-
-export default function AuthLayout() {
-  return <Stack screenOptions={useStackOptions()} />;
-}

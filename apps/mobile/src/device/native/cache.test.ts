@@ -51,6 +51,21 @@ test('returns the latest value after a restart', async () => {
   expect(await createCache(keyStorage).getItem('name')).toBe("மீனா D'Souza");
 });
 
+test('clears a value whose write is still running', async () => {
+  const connection = await openConnection();
+  const { runAsync } = connection;
+  jest.spyOn(connection, 'runAsync').mockImplementationOnce(async (sql, parameters) => {
+    await new Promise((resolve) => setTimeout(resolve));
+    return runAsync(sql, parameters);
+  });
+  openDatabaseAsync.mockResolvedValueOnce(connection);
+  const cache = createCache(keyStorage);
+
+  await Promise.all([cache.setItem('draft', '{}'), cache.clear()]);
+
+  expect(await cache.getItem('draft')).toBeNull();
+});
+
 test('removes only the given key', async () => {
   const cache = createCache(keyStorage);
   await Promise.all([cache.setItem('draft', '{}'), cache.setItem('language', 'ta')]);

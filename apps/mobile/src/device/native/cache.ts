@@ -2,6 +2,7 @@ import { getRandomValues } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Cache, KeyValueStorage } from '../device';
+import { createSequentialRunner } from './sequential-runner';
 
 const DATABASE_NAME = 'cache.db';
 const ENCRYPTION_KEY_NAME = 'cacheEncryptionKey';
@@ -48,27 +49,25 @@ async function openOrRecreateDatabase(keyStorage: KeyValueStorage): Promise<SQLi
 
 /** Opens a SQLCipher database on first use, with a random key held in `keyStorage`. */
 export function createCache(keyStorage: KeyValueStorage): Cache {
-  let databasePromise: Promise<SQLiteDatabase> | null = null;
+  const runSequentially = createSequentialRunner();
+  let openDatabase: SQLiteDatabase | undefined;
 
-  function getDatabase(): Promise<SQLiteDatabase> {
-    databasePromise ??= openOrRecreateDatabase(keyStorage).catch((error: unknown) => {
-      databasePromise = null;
-      throw error;
+  /** expo-sqlite runs calls on a thread pool, where a write could finish after a later `clear`. */
+  function accessDatabase<Result>(task: (database: SQLiteDatabase) => Promise<Result>) {
+    return runSequentially(async () => {
+      openDatabase ??= await openOrRecreateDatabase(keyStorage);
+      return task(openDatabase);
     });
-    return databasePromise;
   }
 
   async function runStatement(sql: string, ...parameters: string[]): Promise<void> {
-    const database = await getDatabase();
-    await database.runAsync(sql, parameters);
+    await accessDatabase((database) => database.runAsync(sql, parameters));
   }
 
   return {
     async getItem(key) {
-      const database = await getDatabase();
-      const row = await database.getFirstAsync<{ value: string }>(
-        'SELECT value FROM entries WHERE key = ?',
-        [key],
+      const row = await accessDatabase((database) =>
+        database.getFirstAsync<{ value: string }>('SELECT value FROM entries WHERE key = ?', [key]),
       );
       return row?.value ?? null;
     },

@@ -86,6 +86,16 @@ test('exports a file to the picked directory', async () => {
   expect(await new File(Paths.document, 'arrears.csv').text()).toBe('a,b');
 });
 
+test('exports under another name when the picked directory has that name', async () => {
+  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(Paths.document);
+  await new File(Paths.document, 'ledger.csv').write('earlier');
+
+  await files.exportFile(await writeCsvFile({ name: 'ledger.csv', text: 'later' }));
+
+  expect(await new File(Paths.document, 'ledger.csv').text()).toBe('earlier');
+  expect(await new File(Paths.document, 'ledger-2.csv').text()).toBe('later');
+});
+
 test.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(
   'reports %s as a cancelled export',
   async (code) => {

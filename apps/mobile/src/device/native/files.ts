@@ -31,10 +31,22 @@ async function pickFile(kind: PickedFileKind): Promise<LocalFile | null> {
   return moveFile({ uri, name, mimeType }, getTemporaryDirectory());
 }
 
+/** Returns `name`, or `name` with a number before its extension if `directory` already has it. */
+function findUnusedName(directory: Directory, name: string): string {
+  const usedNames = new Set(directory.list().map((entry) => entry.name));
+  let unusedName = name;
+  for (let copyNumber = 2; usedNames.has(unusedName); copyNumber += 1) {
+    unusedName = name.replace(/(\.\w+)?$/, (extension) => `-${copyNumber}${extension}`);
+  }
+  return unusedName;
+}
+
 async function exportFile(file: LocalFile): Promise<'saved' | 'cancelled'> {
   try {
     const directory = await Directory.pickDirectoryAsync();
-    await new File(file.uri).copy(directory, { overwrite: true });
+    const source = new File(file.uri);
+    const target = directory.createFile(findUnusedName(directory, source.name), file.mimeType);
+    await target.write(await source.bytes());
     return 'saved';
   } catch (error) {
     if (PICKER_CANCELLED_CODES.some((code) => hasNativeErrorCode(error, code))) return 'cancelled';

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@chit/domain';
 import {
   Accuracy,
   getCurrentPositionAsync,
@@ -10,7 +11,7 @@ import {
 import type { Location } from '../device';
 import { getPermissionStatus } from './permission-status';
 
-const MAXIMUM_POSITION_AGE_MS = 10 * 60_000;
+const MAXIMUM_POSITION_AGE_MS = 10 * MINUTE_MS;
 const POSITION_TIMEOUT_MS = 15_000;
 
 /** Returns null on timeout. Rejects when location services are off. */

@@ -17,13 +17,16 @@ import { createSystem } from './system';
 import { transfers } from './transfers';
 
 export function createNativeDevice(): Device {
+  // First, so that a crash while creating another adapter is reported.
+  const crashReporter = createCrashReporter();
+  const appState = createAppState();
+
   return {
-    // First, so that a crash while creating another adapter is reported.
-    crashReporter: createCrashReporter(),
+    crashReporter,
     secureStorage,
     cache: createCache(secureStorage),
-    network: createNetwork(),
-    appState: createAppState(),
+    network: createNetwork(appState),
+    appState,
     system: createSystem(),
     camera,
     files,

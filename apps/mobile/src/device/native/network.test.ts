@@ -5,7 +5,10 @@ import { createNetwork } from './network';
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
+
+const appState = { subscribe: jest.fn() };
 
 function emitState(state) {
   const [listener] = NetInfo.addEventListener.mock.lastCall;
@@ -17,7 +20,7 @@ test.each([
   { isConnected: true, isInternetReachable: false, expected: true },
   { isConnected: null, isInternetReachable: null, expected: true },
 ])('isOnline is $expected when isConnected is $isConnected', ({ expected, ...state }) => {
-  const network = createNetwork();
+  const network = createNetwork(appState);
 
   emitState(state);
 
@@ -26,7 +29,7 @@ test.each([
 
 test('notifies a subscriber of changes only', () => {
   const listener = jest.fn();
-  createNetwork().subscribe(listener);
+  createNetwork(appState).subscribe(listener);
 
   emitState({ isConnected: false, type: 'none' });
   emitState({ isConnected: true, type: 'cellular' });
@@ -37,10 +40,21 @@ test('notifies a subscriber of changes only', () => {
 
 test('stops notifying after unsubscribe', () => {
   const listener = jest.fn();
-  const unsubscribe = createNetwork().subscribe(listener);
+  const unsubscribe = createNetwork(appState).subscribe(listener);
 
   unsubscribe();
   emitState({ isConnected: false });
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('detects a connection that returned while the app was in the background', () => {
+  const network = createNetwork(appState);
+  const [emitForeground] = appState.subscribe.mock.lastCall;
+  emitState({ isConnected: false });
+  NetInfo.refresh.mockImplementation(() => emitState({ isConnected: true }));
+
+  emitForeground(true);
+
+  expect(network.isOnline()).toBe(true);
 });

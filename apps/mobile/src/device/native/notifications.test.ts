@@ -17,7 +17,9 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  setAutoServerRegistrationEnabledAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const notifications = createNotifications();
@@ -61,6 +63,35 @@ describe('getPushToken', () => {
 
     expect(await notifications.getPushToken()).toBeNull();
   });
+
+  test('waits for a running unregistration', async () => {
+    let isUnregistered = false;
+    ExpoNotifications.unregisterForNotificationsAsync.mockImplementationOnce(async () => {
+      await new Promise((resolve) => setTimeout(resolve));
+      isUnregistered = true;
+    });
+    notifications.unregisterPushToken();
+
+    await notifications.getPushToken();
+
+    expect(isUnregistered).toBe(true);
+  });
+
+  test('returns the token after a failed unregistration', async () => {
+    ExpoNotifications.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('Offline'));
+
+    notifications.unregisterPushToken();
+
+    expect(await notifications.getPushToken()).toBe('ExponentPushToken[project-1]');
+  });
+});
+
+test('unregisterPushToken disables the registration that the next launch would make', () => {
+  ExpoNotifications.setAutoServerRegistrationEnabledAsync.mockClear();
+
+  notifications.unregisterPushToken();
+
+  expect(ExpoNotifications.setAutoServerRegistrationEnabledAsync).toHaveBeenCalledWith(false);
 });
 
 describe('replaceReminders', () => {

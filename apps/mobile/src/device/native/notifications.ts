@@ -10,6 +10,7 @@ import type {
   Unsubscribe,
 } from '../device';
 import { getPermissionStatus } from './permission-status';
+import { createSequentialRunner } from './sequential-runner';
 
 /** iOS discards scheduled notifications beyond this count. */
 const MAXIMUM_REMINDER_COUNT = 64;
@@ -37,12 +38,18 @@ async function requestPermission(): Promise<PermissionStatus> {
   return getPermissionStatus(await ExpoNotifications.requestPermissionsAsync());
 }
 
-async function getPushToken(): Promise<string | null> {
+async function fetchPushToken(): Promise<string | null> {
   const easConfig = Constants.expoConfig?.extra?.eas as { projectId?: string } | undefined;
   if (!easConfig?.projectId || (await getPermission()) !== 'granted') return null;
 
   const token = await ExpoNotifications.getExpoPushTokenAsync({ projectId: easConfig.projectId });
   return token.data;
+}
+
+async function unregisterDevice(): Promise<void> {
+  // Otherwise the library registers the device again at the next launch.
+  await ExpoNotifications.setAutoServerRegistrationEnabledAsync(false);
+  await ExpoNotifications.unregisterForNotificationsAsync();
 }
 
 async function rescheduleReminders(reminders: Reminder[]): Promise<void> {
@@ -93,19 +100,21 @@ function subscribeToTaps(listener: TapListener): Unsubscribe {
 }
 
 export function createNotifications(): Notifications {
-  let previousRescheduling = Promise.resolve();
+  const runSequentially = createSequentialRunner();
+  let previousUnregistration = Promise.resolve();
 
   return {
     configureChannels,
     getPermission,
     requestPermission,
-    getPushToken,
-    // Calls run in sequence: interleaved calls would leave reminders from both lists.
-    replaceReminders(reminders) {
-      const rescheduling = previousRescheduling.then(() => rescheduleReminders(reminders));
-      previousRescheduling = rescheduling.catch(() => undefined);
-      return rescheduling;
+    // An unregistration that finished later would delete the new token.
+    getPushToken: () => previousUnregistration.then(fetchPushToken),
+    unregisterPushToken() {
+      // Firebase rejects offline, and in a build without google-services.json.
+      previousUnregistration = unregisterDevice().catch(() => undefined);
     },
+    // Interleaved calls would leave reminders from both lists.
+    replaceReminders: (reminders) => runSequentially(() => rescheduleReminders(reminders)),
     dismissAll: ExpoNotifications.dismissAllNotificationsAsync,
     subscribeToTaps,
   };

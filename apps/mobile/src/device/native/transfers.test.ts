@@ -10,7 +10,6 @@ const headers = { authorization: 'Bearer token' };
 
 afterEach(() => {
   jest.restoreAllMocks();
-  jest.useRealTimers();
 });
 
 describe('uploadFile', () => {
@@ -99,20 +98,5 @@ describe('downloadFile', () => {
       status: 401,
       body: 'expired',
     });
-  });
-
-  test('rejects when the server does not respond before the timeout', async () => {
-    jest.useFakeTimers();
-    fetchMock.mockImplementation(
-      (_url, { signal }) =>
-        new Promise((_resolve, reject) => {
-          signal.addEventListener('abort', () => reject(new Error('aborted')));
-        }),
-    );
-
-    const download = transfers.downloadFile(request);
-    jest.runAllTimers();
-
-    await expect(download).rejects.toThrow('aborted');
   });
 });

@@ -9,8 +9,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../../device';
 import { useAppLanguage, useCurrentUser, useSignOut } from '../../session';
-import { ConfirmSheet, ListRow, RowGroup, Screen } from '../../ui';
+import { ConfirmSheet, ListRow, Notice, RowGroup, Screen } from '../../ui';
 import { BankAccountRow } from './BankAccountRow';
 
 export function SettingsScreen() {
@@ -18,6 +19,7 @@ export function SettingsScreen() {
   const { upiAddress } = useCurrentUser();
   const { language } = useAppLanguage();
   const signOut = useSignOut();
+  const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -76,7 +78,9 @@ export function SettingsScreen() {
         requiresConnection={false}
         onConfirm={signOut}
         onClose={() => setIsSheetOpen(false)}
-      />
+      >
+        {!isOnline && <Notice tone="warning" message={t('settings.signOut.offline')} />}
+      </ConfirmSheet>
     </Screen>
   );
 }

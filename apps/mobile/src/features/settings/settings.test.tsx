@@ -4,7 +4,7 @@ import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { enterReceivedCode } from '@chit/test/native/sign-in-steps.ts';
 import { fillField, pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function openScreen(path: string, { role = 'subscriber', device = createFakeDevice() } = {}) {
   const server = await startTestServer();
@@ -32,6 +32,16 @@ test('shows a saved UPI ID in Settings', async () => {
   await pressButton(t('ui.actions.save'));
 
   expect(await screen.findByText('lakshmi@okhdfcbank')).toBeOnTheScreen();
+});
+
+test('warns before an offline sign-out that notifications may continue', async () => {
+  const device = createFakeDevice();
+  await openScreen('/settings', { device });
+  await pressButton(t('auth.signOut'));
+
+  await act(() => device.setOnline(false));
+
+  expect(screen.getByText(t('settings.signOut.offline'))).toBeOnTheScreen();
 });
 
 test('saves a notification toggle on the server', async () => {

@@ -54,6 +54,8 @@ export const settings = {
     title: 'Sign out of this phone?',
     message:
       'Your chits stay safe. This phone stops showing your details and reminders until you sign in again.',
+    offline:
+      'You are offline. Your notifications may still appear on this phone until the app is opened with internet.',
   },
   deletion: {
     title: 'Delete account',
