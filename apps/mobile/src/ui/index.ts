@@ -27,6 +27,7 @@ export { Button, type ButtonAction } from './controls/Button';
 export { ButtonRow } from './controls/ButtonRow';
 export { ChoiceChip } from './controls/ChoiceChip';
 export { CopyRow } from './controls/CopyRow';
+export { FilterRow } from './controls/FilterRow';
 export { FilterTabs } from './controls/FilterTabs';
 export { IconButton } from './controls/IconButton';
 export { Input } from './controls/Input';

@@ -2,7 +2,7 @@ import type { AuditTopic } from '@chit/locales';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen, Row, SearchField, useSearch } from '../../ui';
+import { FilterRow, ListScreen, SearchField, useSearch } from '../../ui';
 import { GroupFilter, type GroupChoice } from '../groups/GroupFilter';
 import { AuditEntryRow } from './AuditEntryRow';
 import { DateFilter, OperatorFilter, TopicFilter } from './AuditFilters';
@@ -31,12 +31,12 @@ export function AuditLogScreen() {
       header={
         <>
           <SearchField label={t('subscribers.searchPeople')} {...fieldProps} />
-          <Row wrap>
+          <FilterRow>
             <TopicFilter value={topic} onChange={setTopic} />
             <OperatorFilter value={operatorId} onChange={setOperatorId} />
             <GroupFilter compact group={group} onChange={setGroup} />
             <DateFilter value={date} onChange={setDate} />
-          </Row>
+          </FilterRow>
         </>
       }
       empty={empty}

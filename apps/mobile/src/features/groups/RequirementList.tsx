@@ -17,6 +17,10 @@ interface RequirementListProps {
 export function RequirementList({ group, onUpload }: RequirementListProps) {
   const { t } = useTranslation();
   const { roster, settledMonthCount, memberCount } = group;
+  // Until the last month is settled, every ticket has a balance.
+  const requirements = group.requirements.filter(
+    ({ type }) => type !== 'AccountsCleared' || settledMonthCount === memberCount,
+  );
   const openPage = (page: string) => router.push(`/operator/groups/${group.id}/${page}`);
 
   const unmetRows: Record<GroupRequirementType, { subtitle: string; onPress: () => void }> = {
@@ -43,7 +47,7 @@ export function RequirementList({ group, onUpload }: RequirementListProps) {
 
   return (
     <RowGroup>
-      {group.requirements.map(({ type, isMet }) => {
+      {requirements.map(({ type, isMet }) => {
         const title = t(`groups.requirements.${type}`);
         return isMet ? (
           <ListRow

@@ -48,7 +48,6 @@ export function RosterRow(props: RosterRowProps) {
       subtitle={account.text}
       subtitleColor={account.color}
       trailing={!entry.isVacant && <TicketStatusChip compact entry={entry} />}
-      chevron
       onPress={() => router.push(`/operator/memberships/${entry.id}`)}
     />
   );

@@ -86,6 +86,16 @@ test('closes a group whose accounts are all cleared', async () => {
   expect(await screen.findByText(t('ui.groupStatus.Closed'))).toBeOnTheScreen();
 });
 
+test('does not ask for cleared accounts before the last month is settled', async () => {
+  const server = await startTestServer();
+  const group = await createRunningGroup(server);
+
+  await renderAsOperator(server, `/operator/groups/${group.id}`);
+
+  expect(await screen.findByText(t('groups.requirements.MonthsSettled'))).toBeOnTheScreen();
+  expect(screen.queryByText(t('groups.requirements.AccountsCleared'))).toBeNull();
+});
+
 test('cancels an Open group with a reason', async () => {
   const server = await startTestServer();
   const group = await createOpenGroup(server);

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
 import { Button, ButtonRow, IconButton, Notice, QueryScreen } from '../../ui';
-import { useBranchHeader } from '../queues/use-branch-header';
+import { useBranchControls } from '../queues/use-branch-controls';
 import { CollectionCard } from './CollectionCard';
 import { ManageSection } from './ManageSection';
 import { useOperatorHome, type OperatorHome } from './queries';
@@ -21,7 +21,7 @@ export function OperatorHomeScreen() {
   const { email } = useCurrentUser();
   const { branch, selectBranch, isRestoring } = useStoredBranch();
   const query = useOperatorHome(branch, { enabled: !isRestoring });
-  const { branchName, branchButton } = useBranchHeader(
+  const { branchName, branchButton, branchField } = useBranchControls(
     query.data?.branchId ?? undefined,
     selectBranch,
   );
@@ -48,6 +48,7 @@ export function OperatorHomeScreen() {
     >
       {(home) => (
         <>
+          {branchField}
           {isSetupComplete(home.setup) ? (
             <CollectionCard home={home} />
           ) : (

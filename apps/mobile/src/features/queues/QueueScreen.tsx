@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { ListScreen, SearchField, Text } from '../../ui';
-import { useBranchHeader } from './use-branch-header';
+import { useBranchControls } from './use-branch-controls';
 import type { useQueueFilter } from './use-queue-filter';
 
 type ListProps<Item> = Omit<ComponentProps<typeof ListScreen<Item>>, 'subtitle' | 'headerRight'>;
@@ -26,7 +26,7 @@ export function QueueScreen<Item>({
   description,
   ...listProps
 }: QueueScreenProps<Item>) {
-  const { branchName, branchButton } = useBranchHeader(branchId, onBranchChange);
+  const { branchName, branchButton, branchField } = useBranchControls(branchId, onBranchChange);
 
   return (
     <ListScreen
@@ -35,6 +35,7 @@ export function QueueScreen<Item>({
       headerRight={branchButton}
       header={
         <>
+          {branchField}
           {summary}
           <SearchField label={searchLabel} {...searchFieldProps} />
           {header}

@@ -1,7 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
-
-import { SPACING } from '../theme/metrics';
 import { ChoiceChip } from './ChoiceChip';
+import { FilterRow } from './FilterRow';
 import type { Option } from './option';
 
 interface FilterTabsProps<Value> {
@@ -11,7 +9,6 @@ interface FilterTabsProps<Value> {
   accessibilityLabel?: string;
 }
 
-/** Tabs that fill the width, and scroll past the screen's padding when they need more. */
 export function FilterTabs<Value>({
   options,
   value,
@@ -19,15 +16,7 @@ export function FilterTabs<Value>({
   accessibilityLabel,
 }: FilterTabsProps<Value>) {
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      aria-label={accessibilityLabel}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <FilterRow role="tablist" aria-label={accessibilityLabel}>
       {options.map((option) => (
         <ChoiceChip
           key={String(option.value)}
@@ -38,11 +27,6 @@ export function FilterTabs<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ScrollView>
+    </FilterRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});
