@@ -1,9 +1,11 @@
 import type { Translator } from '@chit/locales';
-import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import {
+  get,
+  set,
   useForm,
   type DefaultValues,
+  type FieldErrors,
   type FieldValues,
   type Resolver,
   type UseFormReturn,
@@ -28,6 +30,16 @@ function buildJoiMessages(t: Translator): Joi.LanguageMessages {
   };
 }
 
+/** Keeps each field's first error. @hookform/resolvers would bundle react-hook-form a second time. */
+function buildFieldErrors<Input extends FieldValues>(error: Joi.ValidationError) {
+  const errors: FieldErrors<Input> = {};
+  for (const { path, type, message } of error.details) {
+    const fieldName = path.join('.');
+    if (get(errors, fieldName) === undefined) set(errors, fieldName, { type, message });
+  }
+  return errors;
+}
+
 /**
  * A form with one joi rule for each field. Pass `rules` as a function of the current input when
  * one field's rule depends on another field.
@@ -38,15 +50,17 @@ export function useValidatedForm<Input extends FieldValues, FormRules extends Ru
 ): UseFormReturn<Input, unknown, FormOutput<FormRules>> {
   const { t } = useTranslation();
 
-  const resolver: Resolver<Input, unknown, unknown> = (input, _context, options) => {
+  const resolver: Resolver<Input, unknown, FormOutput<FormRules>> = (input) => {
     const schema = Joi.object(typeof rules === 'function' ? rules(input) : rules);
-    const resolve = joiResolver(schema, { stripUnknown: true, messages: buildJoiMessages(t) });
-    return resolve(input, { t }, options);
+    const result = schema.validate(input, {
+      abortEarly: false,
+      stripUnknown: true,
+      messages: buildJoiMessages(t),
+      context: { t },
+    });
+    if (result.error) return { values: {}, errors: buildFieldErrors<Input>(result.error) };
+    return { values: result.value as FormOutput<FormRules>, errors: {} };
   };
 
-  return useForm({
-    // joiResolver types its output as its input, but the rules convert the values.
-    resolver: resolver as Resolver<Input, unknown, FormOutput<FormRules>>,
-    defaultValues: defaultValues as DefaultValues<Input>,
-  });
+  return useForm({ resolver, defaultValues: defaultValues as DefaultValues<Input> });
 }
