@@ -1,6 +1,8 @@
 // One function for each variant of PdfBlock in pdf-document.ts.
 #import "theme.typ": border, colors
 
+#let maximum-unbroken-row-count = 4
+
 #let render-amount(data) = {
   let is-void = data.at("isVoid", default: false)
   show: block.with(
@@ -66,6 +68,7 @@
   let is-right-aligned(column) = column.at("align", default: "left") == "right"
   let is-wide(column) = column.at("isWide", default: false)
 
+  show: block.with(breakable: data.rows.len() > maximum-unbroken-row-count)
   table(
     columns: (0pt, ..data.columns.map(column => if is-wide(column) { 1fr } else { auto })),
     align: (left, ..data.columns.map(column => if is-right-aligned(column) { right } else { left })),

@@ -21,7 +21,7 @@
 
 #show heading: set text(weight: 600)
 #show heading.where(level: 1): set text(size: if is-latin { 24pt } else { 20pt })
-#show heading.where(level: 1): set block(above: 24pt, below: 9pt)
+#show heading.where(level: 1): set block(above: 24pt, below: if is-latin { 9pt } else { 14pt })
 #show heading.where(level: 2): set text(size: 13pt, fill: colors.primary)
 #show heading.where(level: 2): set block(above: 22pt, below: 10pt)
 
