@@ -49,6 +49,16 @@ test('without bids, an eligible ticket is drawn at the commission', () => {
   });
 });
 
+test('the seed can select any candidate', () => {
+  const seeds = Array.from({ length: 16 }, (_, index) => index.toString(16).repeat(64));
+
+  const outcomes = seeds.map((seedHex) => selectAuctionOutcome({ ...AUCTION, seedHex }));
+
+  expect(new Set(outcomes.map((outcome) => outcome.winnerTicketNumber))).toEqual(
+    new Set([4, 7, 12]),
+  );
+});
+
 test('without an eligible ticket, a vacant ticket wins', () => {
   expect(selectAuctionOutcome({ ...AUCTION, eligibleTicketNumbers: [] })).toMatchObject({
     method: 'VacantTicket',

@@ -30,9 +30,12 @@ test.each([
   [501, true],
   [4000, true],
   [4001, false],
-])('with a 5%% commission, isValidCap for %i basis points is %s', (capBasisPoints, expected) => {
-  expect(isValidCap({ commissionBasisPoints: 500, capBasisPoints })).toBe(expected);
-});
+])(
+  'isValidCap for %i basis points, with a commission of 500, is %s',
+  (capBasisPoints, expected) => {
+    expect(isValidCap({ commissionBasisPoints: 500, capBasisPoints })).toBe(expected);
+  },
+);
 
 test('the gross instalment of ₹5 lakh among 50 members is ₹10,000', () => {
   expect(calculateGrossInstalment(TERMS)).toBe(10_000_00);

@@ -28,6 +28,13 @@ test('pages her alerts, newest first', async () => {
   expect(secondPage.data).toMatchObject({ items: [{ id: oldest.id }], nextCursor: null });
 });
 
+test("lists none of another user's alerts", async () => {
+  await setUpInbox();
+  const otherUser = await createUser(server);
+
+  expect((await otherUser.api.get('/alerts')).data.items).toEqual([]);
+});
+
 test('marks one alert read', async () => {
   const { user, oldest, middle, newest } = await setUpInbox();
 

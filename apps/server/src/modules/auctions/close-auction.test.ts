@@ -118,6 +118,14 @@ test('draws among the eligible tickets, at the commission, when nobody bids', as
   });
 });
 
+test("draws neither a vacant ticket nor the foreman's while a subscriber is eligible", async () => {
+  const { auction } = await createRoom({ foremanMonthNumber: 3 });
+
+  const result = await closeAndReadResult(auction);
+
+  expect(result).toMatchObject({ method: 'NoBidDraw', candidateTicketNumbers: [2, 3] });
+});
+
 test("draws a vacant ticket, never the foreman's, when nobody is eligible", async () => {
   const { auction } = await createRoom({
     startDate: '2026-12-01',
@@ -148,4 +156,11 @@ test('alerts the operators when no ticket can win', async () => {
   await closeAuction(server, auction);
 
   expect((await getLatestAlert(server, operator)).type).toBe('auctionNeedsDate');
+});
+
+test('leaves a suspended auction unchanged when its job runs again', async () => {
+  const { auction } = await createRoom({ ...OVERDUE_GROUP, vacantCount: 0 });
+  const suspendedAuction = await closeAuction(server, auction);
+
+  expect(await closeAuction(server, auction)).toEqual(suspendedAuction);
 });

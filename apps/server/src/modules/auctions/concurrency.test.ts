@@ -6,7 +6,7 @@ import {
 } from '@chit/test/factories/auctions.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
-import { sql } from 'kysely';
+import { waitUntilBlocked } from '@chit/test/server/wait-until-blocked.ts';
 import { expect, test } from 'vitest';
 
 import { runInTransaction } from '../../database/transaction.ts';
@@ -23,17 +23,6 @@ async function createRoomInLastSecond() {
   server.clock.setTime(new Date(auction.endsAt.getTime() - 1000));
   await recordHeartbeat(server.context);
   return { auction, members: group.members };
-}
-
-async function countLockWaits() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(server.database);
-  return rows.length;
-}
-
-function waitUntilBlocked() {
-  return expect.poll(countLockWaits, { timeout: 60_000 }).toBe(1);
 }
 
 test('accepts 50 simultaneous bids at the cap, numbered without a gap', async () => {
@@ -84,7 +73,7 @@ test('refuses a bid that waited for the lock until after the end', async () => {
   const { response } = await runInTransaction(server.context, async (transaction) => {
     await lockAuction(transaction, auction.id);
     const response = submitBid(members[0], auction, 40_000_00);
-    await waitUntilBlocked();
+    await waitUntilBlocked(server);
     server.clock.setTime(auction.endsAt);
     return { response };
   });
@@ -101,7 +90,7 @@ test('counts a bid that was accepted but not yet committed when the closer start
     await placeBid(transaction, members[0], auction.id, bid);
     server.clock.setTime(auction.endsAt);
     const closing = transitionAuction(server.context, { auctionId: auction.id });
-    await waitUntilBlocked();
+    await waitUntilBlocked(server);
     return { closing };
   });
   await closing;

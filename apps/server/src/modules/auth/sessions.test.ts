@@ -3,6 +3,7 @@ import { createUser } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
 
+import { createAccessTokenCodec } from '../../security/access-tokens.ts';
 import { deleteExpiredCredentials } from './jobs.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from './refresh-session.ts';
 
@@ -21,6 +22,15 @@ test('refuses an access token after 15 minutes', async () => {
   server.clock.advanceTime(15 * MINUTE_MS);
 
   const response = await getProfile(user);
+
+  expect(response.status).toBe(401);
+});
+
+test('refuses an access token that is signed with another key', async () => {
+  const user = await createUser(server);
+  const accessToken = createAccessTokenCodec(Buffer.alloc(32), server.clock).signToken(user);
+
+  const response = await getProfile({ accessToken });
 
   expect(response.status).toBe(401);
 });
@@ -65,8 +75,9 @@ test('revokes the session when two parties refresh from one token', async () => 
   expect((await getProfile(secondPartyTokens)).status).toBe(401);
 });
 
-test('refuses a refresh token with an altered serial', async () => {
+test('refuses a refresh token whose serial is altered to the current one', async () => {
   const user = await createUser(server);
+  await refreshTokens(user);
 
   const response = await refreshTokens({ refreshToken: user.refreshToken.replace('.1.', '.2.') });
 

@@ -4,6 +4,7 @@ import { createPhoneNumber, createUser } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { describe, expect, test } from 'vitest';
 
+import { calculateHmac } from '../../security/hmac.ts';
 import { redeemCode } from './redeem-code.ts';
 
 const server = await setUpTestServer();
@@ -168,6 +169,22 @@ describe('requesting a code', () => {
     ];
 
     expect(responses.map(({ data }) => data)).toEqual(Array(2).fill({ resendAfterSeconds: 30 }));
+  });
+
+  test('stores the code only as an HMAC', async () => {
+    const phone = createPhoneNumber();
+
+    const code = await requestCode(phone);
+
+    const [row] = await server.database
+      .selectFrom('oneTimeCodes')
+      .selectAll()
+      .where('phone', '=', phone)
+      .execute();
+    expect(row.codeHmac).toBe(
+      calculateHmac(server.context.secrets.tokenSecret, `code:${phone}:${code}`),
+    );
+    expect(Object.values(row)).not.toContain(code);
   });
 
   test('sends no second SMS within 30 s', async () => {

@@ -141,6 +141,25 @@ test("refuses another member's ticket", async () => {
   expect(status).toBe(404);
 });
 
+test('refuses a ticket of another group', async () => {
+  const { auction } = await createScheduledRoom();
+  const otherGroup = await createRunningGroup(server, { vacantCount: 4 });
+
+  const { status } = await submitAdvanceBid(otherGroup.members[0], auction, 60_000_00);
+
+  expect(status).toBe(404);
+});
+
+test('refuses a ticket that has won', async () => {
+  const { auction, members } = await createScheduledRoom({
+    pastMonths: [{ winnerTicketNumber: 1 }],
+  });
+
+  const { error } = await submitAdvanceBid(members[0], auction, 60_000_00);
+
+  expect(error.code).toBe('TICKET_PRIZED');
+});
+
 describe('on written authority', () => {
   const MAXIMUM_PAISE = 61_500_00;
 

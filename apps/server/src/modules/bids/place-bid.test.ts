@@ -10,6 +10,7 @@ import {
   submitBid,
 } from '@chit/test/factories/auctions.ts';
 import { updateMembership } from '@chit/test/factories/groups.ts';
+import { createPendingPayment } from '@chit/test/factories/payments.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { sql } from 'kysely';
@@ -51,6 +52,14 @@ describe('amounts', () => {
     expect(error).toMatchObject({ code, details });
   });
 
+  test("refuses a bid above the group's own lower cap", async () => {
+    const { auction, members } = await createRoom({ capBasisPoints: 3000 });
+
+    const { error } = await submitBid(members[0], auction, 1_50_001_00);
+
+    expect(error.code).toBe('BID_ABOVE_CAP');
+  });
+
   test('accepts the cap only once from a ticket', async () => {
     const { auction, members } = await createRoom();
     await submitBid(members[0], auction, CAP_PAISE);
@@ -79,6 +88,15 @@ describe('eligibility', () => {
     expect(error.code).toBe('TICKET_OVERDUE');
   });
 
+  test('refuses an Overdue ticket whose payment is Pending', async () => {
+    const { auction, members } = await createRoom({ startDate: '2026-12-03', pastMonths: [{}] });
+    await createPendingPayment(server, members[0]);
+
+    const { error } = await submitBid(members[0], auction, 40_000_00);
+
+    expect(error.code).toBe('TICKET_OVERDUE');
+  });
+
   test('accepts an unpaid ticket on the last day of grace', async () => {
     const { auction, members } = await createRoom({ startDate: '2026-12-04', pastMonths: [{}] });
 
@@ -101,6 +119,15 @@ describe('eligibility', () => {
     const bidder = { ...members[0], membershipId: members[1].membershipId };
 
     const { status } = await submitBid(bidder, auction, 40_000_00);
+
+    expect(status).toBe(404);
+  });
+
+  test('refuses a ticket from which she was removed', async () => {
+    const { auction, members } = await createRoom();
+    await updateMembership(server, members[0].membershipId, { removedAt: server.clock.getTime() });
+
+    const { status } = await submitBid(members[0], auction, 40_000_00);
 
     expect(status).toBe(404);
   });

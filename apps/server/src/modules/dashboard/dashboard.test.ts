@@ -9,6 +9,7 @@ import {
   createHold,
   createPendingPayment,
 } from '@chit/test/factories/payments.ts';
+import { createGroupWithDefaulter, createRemoval } from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber, createUser } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -46,6 +47,15 @@ describe('totals', () => {
     const { totals } = await readDashboard(member);
 
     expect(totals).toMatchObject({ savingsPaise: 10_000_00, dividendEarnedPaise: 1_500_00 });
+  });
+
+  test('leave out a ticket from which she was removed', async () => {
+    const { member } = await createGroupWithDefaulter(server);
+    await createRemoval(server, member.membershipId);
+
+    const { totals } = await readDashboard(member);
+
+    expect(totals.savingsPaise).toBe(0);
   });
 
   test('leave out a cancelled group', async () => {

@@ -75,6 +75,15 @@ test('refuses a notice to a pledged ticket', async () => {
   expect(response.error.code).toBe('REMOVAL_OF_PLEDGED_TICKET');
 });
 
+test("refuses an operator's notice to her own ticket", async () => {
+  const subscribers = [await createSubscriber(server, { role: 'operator' })];
+  const { member } = await createGroupWithDefaulter(server, { subscribers });
+
+  const response = await member.api.post(`/operator/defaulters/${member.membershipId}/notice`);
+
+  expect(response.error.code).toBe('SELF_APPROVAL');
+});
+
 test('refuses a second notice', async () => {
   const member = await setUpRemovableMember();
 
@@ -101,6 +110,14 @@ test('withdraws the notice when she pays', async () => {
   await createConfirmedPayment(server, membershipId);
 
   expect((await getMembership(server.context, membershipId)).removalNoticeAt).toBeNull();
+});
+
+test('keeps the notice when she pays one paisa less than its amount', async () => {
+  const { membershipId } = await setUpRemovableMember();
+
+  await createConfirmedPayment(server, membershipId, { amountPaise: 8_499_99 });
+
+  expect((await getDefaulter(server.context, membershipId)).stage).toBe('Removable');
 });
 
 test('refuses a removal on the seventh day after the notice', async () => {

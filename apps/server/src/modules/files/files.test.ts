@@ -1,4 +1,5 @@
 import { listAuditEntries } from '@chit/test/factories/audit.ts';
+import { createPdfFile } from '@chit/test/factories/files.ts';
 import { createOperator, createUser } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import sharp from 'sharp';
@@ -39,6 +40,15 @@ test("records an operator's view of a KYC image in the audit log", async () => {
 
   const entries = await listAuditEntries(server, { operatorId: operator.userId });
   expect(entries).toMatchObject([{ action: 'kycImageViewed', userId: user.userId }]);
+});
+
+test('serves no certificate to a subscriber by its file id', async () => {
+  const user = await createUser(server);
+  const fileId = await createPdfFile(server, user, 'Certificate');
+
+  const response = await user.api.get(`/files/${fileId}`);
+
+  expect(response.error.code).toBe('NOT_FOUND');
 });
 
 test('refuses a certificate from a subscriber', async () => {

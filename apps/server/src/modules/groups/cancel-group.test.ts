@@ -61,6 +61,15 @@ test('cancels every unpaid instalment', async () => {
   expect(data.roster.map(({ outstandingPaise }) => outstandingPaise)).toEqual([0, 0]);
 });
 
+test('offers no more tickets', async () => {
+  const group = await createOpenGroup(server);
+  await postCancellation(group);
+
+  const hold = createHold(server, await createSubscriber(server), group.id);
+
+  await expect(hold).rejects.toMatchObject({ code: 'JOIN_NO_TICKET_LEFT' });
+});
+
 test('releases a hold', async () => {
   const { group, hold } = await createGroupWithHold();
 

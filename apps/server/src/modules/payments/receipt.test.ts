@@ -66,14 +66,12 @@ test('prints the number, amount, month and bank reference', async () => {
   }
 });
 
-test.each(['=1+1 <b> #x', 'कमल', 'கமல', 'కమల', 'ಕಮಲ', 'കമല'])(
-  'prints the name %s literally',
-  async (name) => {
-    const { member, payment } = await setUpReceipt({ name });
+test('prints a name with markup and every script literally', async () => {
+  const name = '=1+1 <b> #x कमल கமல కమల ಕಮಲ കമല';
+  const { member, payment } = await setUpReceipt({ name });
 
-    expect(await readReceiptText(member, payment)).toContain(name);
-  },
-);
+  expect(await readReceiptText(member, payment)).toContain(name);
+});
 
 test("prints the branch's address and the helpline in the letterhead", async () => {
   const { member, payment } = await setUpReceipt();

@@ -6,7 +6,7 @@ import {
 } from '@chit/test/factories/balances.ts';
 import { createCompletedGroup } from '@chit/test/factories/completed-groups.ts';
 import { createOpenGroup, updateMembership } from '@chit/test/factories/groups.ts';
-import { settleNextMonth } from '@chit/test/factories/money.ts';
+import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
@@ -31,8 +31,8 @@ const operator = await createOperator(server);
 afterEach(async () => expect(await verifyLedger(server.context)).toEqual([]));
 
 /** She has paid ₹18,500 in all, of which `payment` is ₹8,500. */
-async function setUpInstalmentPayment() {
-  const { group, member } = await createGroupWithDues(server);
+async function setUpInstalmentPayment(groupOptions = {}) {
+  const { group, member } = await createGroupWithDues(server, groupOptions);
   const payment = await confirmAsOperator(server, await createPendingPayment(server, member));
   return { group, member, payment };
 }
@@ -43,8 +43,8 @@ async function setUpJoiningPayment() {
   return confirmAsOperator(server, hold);
 }
 
-function submitReversal(payment) {
-  return operator.api.post(`/operator/payments/${payment.id}/reverse`, {
+function submitReversal(payment, { api } = operator) {
+  return api.post(`/operator/payments/${payment.id}/reverse`, {
     reason: 'Cheque bounced',
   });
 }
@@ -168,6 +168,27 @@ test('refuses once a refundable payment is refunded', async () => {
   const response = await submitReversal(payment);
 
   expect(response.error.code).toBe('REVERSAL_AFTER_REFUND');
+});
+
+test('refuses a payment that exceeds what remains after the refund of an excess', async () => {
+  const { member } = await createGroupWithDues(server, { memberCount: 2, vacantCount: 0 });
+  const payment = await createConfirmedPayment(server, member.membershipId, {
+    amountPaise: 5_00_000_00,
+  });
+  await createRefund(server, member.membershipId);
+
+  const response = await submitReversal(payment);
+
+  expect(response.error.code).toBe('REVERSAL_AFTER_REFUND');
+});
+
+test("refuses an operator's own payment", async () => {
+  const subscribers = [await createSubscriber(server, { role: 'operator' })];
+  const { member, payment } = await setUpInstalmentPayment({ subscribers });
+
+  const response = await submitReversal(payment, member);
+
+  expect(response.error.code).toBe('SELF_APPROVAL');
 });
 
 test('refuses a deduction from a prize', async () => {

@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@chit/domain';
 import { getOutstandingPaise } from '@chit/test/factories/balances.ts';
-import { createBankReference } from '@chit/test/factories/money.ts';
+import { createBankReference, createConfirmedPayment } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
@@ -118,6 +118,16 @@ test('keeps the reference and the expiry in a retry by another method', async ()
   });
 });
 
+test('refuses a retry of a cancelled payment', async () => {
+  const { member } = await createGroupWithDues(server);
+  const payment = await createPendingPayment(server, member);
+  await member.api.post(`/payments/${payment.id}/cancel`);
+
+  const response = await member.api.post(`/payments/${payment.id}/attempts`, { method: 'Upi' });
+
+  expect(response.error.code).toBe('ALREADY_HANDLED');
+});
+
 test('makes the amount payable again after a cancellation', async () => {
   const { member } = await createGroupWithDues(server);
   const payment = await createPendingPayment(server, member);
@@ -175,6 +185,17 @@ test('stores a UTR on a Failed payment without reviving it', async () => {
     state: 'Failed',
     claimedBankReference: '700944182635',
   });
+});
+
+test('refuses a UTR for a confirmed payment', async () => {
+  const { member } = await createGroupWithDues(server);
+  const payment = await createConfirmedPayment(server, member.membershipId);
+
+  const response = await member.api.put(`/payments/${payment.id}/bank-reference`, {
+    bankReference: createBankReference(),
+  });
+
+  expect(response.error.code).toBe('ALREADY_HANDLED');
 });
 
 test('refuses a UTR of 11 digits', async () => {

@@ -1,4 +1,5 @@
 import { closeAuction, createLiveAuction } from '@chit/test/factories/auctions.ts';
+import { createOpenGroup, updateMembership } from '@chit/test/factories/groups.ts';
 import { settleNextMonth } from '@chit/test/factories/money.ts';
 import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/payments.ts';
 import {
@@ -7,10 +8,11 @@ import {
   createGroupWithWinner,
   createSubmittedSurety,
 } from '@chit/test/factories/prizes.ts';
-import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
+import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createPledgedTicket } from '@chit/test/factories/service-requests.ts';
 import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { START_TIME } from '@chit/test/server/test-server.ts';
 import { expect, test } from 'vitest';
 
 import { runInTransaction } from '../../database/transaction.ts';
@@ -56,6 +58,28 @@ test("refuses another subscriber's ticket, also from an operator", async () => {
     winner.membershipId,
     buildPledgeInput(group.members[1]),
   );
+
+  await expect(submission).rejects.toMatchObject({ code: 'TICKET_NOT_PLEDGEABLE' });
+});
+
+test.each([
+  ['that has won', { status: 'SB' }],
+  ['with a removal notice', { removalNoticeAt: START_TIME }],
+  ['from which she was removed', { removedAt: START_TIME }],
+])('refuses a ticket %s', async (_description, columns) => {
+  const { winner, otherTicket, pledge } = await setUpTickets();
+  await updateMembership(server, otherTicket.membershipId, columns);
+
+  const submission = createSubmittedSurety(server, winner, pledge);
+
+  await expect(submission).rejects.toMatchObject({ code: 'TICKET_NOT_PLEDGEABLE' });
+});
+
+test('refuses a ticket of a group that has not started', async () => {
+  const { winner } = await createGroupWithWinner(server);
+  const otherTicket = await addMember(server, (await createOpenGroup(server)).id, winner);
+
+  const submission = createSubmittedSurety(server, winner, buildPledgeInput(otherTicket));
 
   await expect(submission).rejects.toMatchObject({ code: 'TICKET_NOT_PLEDGEABLE' });
 });

@@ -129,6 +129,16 @@ test('shows her the reason for a rejection', async () => {
   });
 });
 
+test('refuses to accept a rejected surety', async () => {
+  const { winner } = await createGroupWithWinner(server);
+  const { id } = await createSubmittedSurety(server, winner);
+  await operator.api.post(`/operator/sureties/${id}/reject`, { reason: 'Unreadable' });
+
+  const response = await operator.api.post(`/operator/sureties/${id}/accept`);
+
+  expect(response.error.code).toBe('ALREADY_HANDLED');
+});
+
 test('takes a new surety after a rejection', async () => {
   const { winner } = await createGroupWithWinner(server);
   const { id } = await createSubmittedSurety(server, winner);

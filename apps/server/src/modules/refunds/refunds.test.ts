@@ -1,6 +1,7 @@
 import { listAlertTypes } from '@chit/test/factories/alerts.ts';
 import { getMembershipBalance, getUserBalance } from '@chit/test/factories/balances.ts';
 import { createCancelledChit } from '@chit/test/factories/chits.ts';
+import { createUnverifiedBankAccount } from '@chit/test/factories/identity.ts';
 import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
 import { createUnappliedPayment } from '@chit/test/factories/payments.ts';
 import {
@@ -10,7 +11,12 @@ import {
   createRemoval,
 } from '@chit/test/factories/prizes.ts';
 import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
-import { createOperator, createSubscriber, markUserDeleted } from '@chit/test/factories/users.ts';
+import {
+  createOperator,
+  createSubscriber,
+  createUser,
+  markUserDeleted,
+} from '@chit/test/factories/users.ts';
 import { listErrorCodes } from '@chit/test/server/api-client.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { readPdfText } from '@chit/test/support/read-pdf-text.ts';
@@ -105,6 +111,16 @@ test('refuses an amount other than the refundable one', async () => {
   const response = await operator.api.post(url, { ...input, amountPaise: 600_00 });
 
   expect(response.error.code).toBe('PAYOUT_AMOUNT_CHANGED');
+});
+
+test('refuses an unverified bank account', async () => {
+  const user = await createUser(server, { kycState: 'Verified' });
+  await createUnverifiedBankAccount(server, user);
+  const payment = await createUnappliedPayment(server, user);
+
+  const refund = createRefund(server, payment.id);
+
+  await expect(refund).rejects.toMatchObject({ code: 'PAYEE_ACCOUNT_UNVERIFIED' });
 });
 
 test('needs no bank account for a deleted user', async () => {

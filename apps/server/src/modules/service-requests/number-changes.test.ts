@@ -109,6 +109,12 @@ describe('a lost SIM', () => {
     expect((await submitCompletion(id)).error.code).toBe('SELF_APPROVAL');
   });
 
+  test('cannot be reported by an operator for her own account', async () => {
+    const { error } = await reportLostSim(operator);
+
+    expect(error.code).toBe('SELF_APPROVAL');
+  });
+
   test('alerts the phones that are still signed in', async () => {
     const user = await createUser(server);
 

@@ -1,6 +1,7 @@
+import { updateMembership } from '@chit/test/factories/groups.ts';
 import { createGroupWithDues } from '@chit/test/factories/payments.ts';
 import { createPledgedTicket } from '@chit/test/factories/service-requests.ts';
-import { createOperator } from '@chit/test/factories/users.ts';
+import { createOperator, createSubscriber } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
 import { expect, test } from 'vitest';
 
@@ -20,6 +21,17 @@ test('releases the pledge when the request is marked Done', async () => {
   await operator.api.post(`/operator/service-requests/${data.id}/complete`);
 
   expect((await getMembership(server.context, member.membershipId)).isPledged).toBe(false);
+});
+
+test("does not release a new holder's pledge on the previous holder's request", async () => {
+  const { member } = await createPledgedTicket(server);
+  const { data } = await requestRelease(member);
+  const { userId } = await createSubscriber(server);
+  await updateMembership(server, member.membershipId, { userId });
+
+  const response = await operator.api.post(`/operator/service-requests/${data.id}/complete`);
+
+  expect(response.error.code).toBe('REQUEST_TICKET_ENDED');
 });
 
 test('refuses a ticket that is not pledged', async () => {

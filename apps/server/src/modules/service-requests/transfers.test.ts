@@ -1,6 +1,7 @@
 import { signAgreement } from '@chit/test/factories/agreements.ts';
 import { getLatestAlert } from '@chit/test/factories/alerts.ts';
 import { createLiveAuction, submitBid } from '@chit/test/factories/auctions.ts';
+import { createCancelledChit } from '@chit/test/factories/chits.ts';
 import { settleNextMonth } from '@chit/test/factories/money.ts';
 import { createGroupWithDues } from '@chit/test/factories/payments.ts';
 import { createGroupWithWinner } from '@chit/test/factories/prizes.ts';
@@ -86,6 +87,12 @@ describe('offering a ticket', () => {
     expect((await offerTicket(member)).error.code).toBe('TRANSFER_OF_PLEDGED_TICKET');
   });
 
+  test('refuses a ticket of a cancelled group', async () => {
+    const member = await createCancelledChit(server);
+
+    expect((await offerTicket(member)).error.code).toBe('REQUEST_TICKET_ENDED');
+  });
+
   test('refuses her own number', async () => {
     const { member } = await setUpParties();
 
@@ -140,9 +147,12 @@ describe('answering an offer', () => {
     expect((await readRequest(member, id)).recipientName).toBe('Meena Nair');
   });
 
-  test('refuses acceptance without verified KYC', async () => {
+  test.each([
+    ['verified KYC', () => createSubscriber(server, { kycState: 'Submitted' })],
+    ['a bank account', () => createUser(server, { kycState: 'Verified' })],
+  ])('refuses acceptance without %s', async (_description, createRecipient) => {
     const { member } = await setUpParties();
-    const recipient = await createUser(server);
+    const recipient = await createRecipient();
     const { id } = await createTransferRequest(server, member, recipient);
 
     const response = await recipient.api.post(`/service-requests/${id}/accept`);

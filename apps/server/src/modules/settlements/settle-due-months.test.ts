@@ -1,9 +1,19 @@
 import { toInstant } from '@chit/domain';
 import { listAlerts } from '@chit/test/factories/alerts.ts';
+import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
+import {
+  advanceDays,
+  createGroupWithDefaulter,
+  createRemoval,
+} from '@chit/test/factories/prizes.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { waitUntilBlocked } from '@chit/test/server/wait-until-blocked.ts';
 import { expect, test } from 'vitest';
 
+import { runInTransaction } from '../../database/transaction.ts';
+import { lockGroup } from '../groups/get-group.ts';
 import { listMonthResults } from './queries.ts';
 import { settleDueMonths } from './settle-due-months.ts';
 
@@ -36,6 +46,31 @@ test('gives the last month to the remaining ticket, even if it is Overdue', asyn
   });
 });
 
+test('does not give the last month to the ticket number of a removed subscriber', async () => {
+  const { group, member } = await createGroupWithDefaulter(server, {
+    chitValuePaise: 3_00_000_00,
+    memberCount: 3,
+    vacantCount: 0,
+  });
+  await createRemoval(server, member.membershipId);
+  await createConfirmedPayment(server, group.members[1].membershipId);
+  await settleNextMonth(server, group.id, { winnerTicketNumber: member.ticketNumber });
+  advanceDays(server, 31);
+
+  await settleDueMonths(server.context);
+
+  const [result] = await listMonthResults(server.context, group.id);
+  expect(result).toMatchObject({ method: 'LastMonth', winnerTicketNumber: 2 });
+});
+
+test("does not settle the foreman's month of a group that has not started", async () => {
+  const group = await createOpenGroup(server, { foremanMonthNumber: 1, startDate: '2027-01-09' });
+
+  await settleDueMonths(server.context);
+
+  expect(await listMonthResults(server.context, group.id)).toEqual([]);
+});
+
 test('settles nothing before the due date', async () => {
   const group = await createGroupInLastMonth();
   server.clock.setTime(toInstant('2027-01-08', '23:59'));
@@ -56,7 +91,13 @@ test('leaves a month that has an auction', async () => {
 test('settles and alerts once when two runs overlap', async () => {
   const group = await createGroupInLastMonth();
 
-  await Promise.all([settleDueMonths(server.context), settleDueMonths(server.context)]);
+  const runs = await runInTransaction(server.context, async (transaction) => {
+    await lockGroup(transaction, group.id);
+    const blockedRuns = [settleDueMonths(server.context), settleDueMonths(server.context)];
+    await waitUntilBlocked(server, 2);
+    return blockedRuns;
+  });
+  await Promise.all(runs);
 
   expect(await listAlerts(server, group.members[0])).toMatchObject([{ type: 'lastMonthWon' }]);
 });

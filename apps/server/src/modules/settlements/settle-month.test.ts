@@ -1,8 +1,9 @@
-import { getOutstandingPaise } from '@chit/test/factories/balances.ts';
+import { getMembershipBalance, getOutstandingPaise } from '@chit/test/factories/balances.ts';
 import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
+import { createGroupWithDefaulter, createRemoval } from '@chit/test/factories/prizes.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getDues } from '../instalments/queries.ts';
 import { getBalance } from '../ledger/balances.ts';
@@ -83,4 +84,26 @@ test('needs no surety from any winner once the last month is settled', async () 
 
   const firstWinner = await getMembership(server.context, group.members[1].membershipId);
   expect(firstWinner.status).toBe('PS');
+});
+
+describe('after a removal', () => {
+  /** Returns the removed membership, whose refund is ₹10,000. */
+  async function settleAfterRemoval() {
+    const { group, member } = await createGroupWithDefaulter(server);
+    await createRemoval(server, member.membershipId, { feePaise: 0 });
+    await settleNextMonth(server, group.id, { winnerTicketNumber: 3, discountPaise: 75_000_00 });
+    return member.membershipId;
+  }
+
+  test('credits no dividend to the removed subscriber', async () => {
+    const membershipId = await settleAfterRemoval();
+
+    expect(await getMembershipBalance(server, membershipId)).toBe(10_000_00);
+  });
+
+  test('creates no instalment for the removed subscriber', async () => {
+    const membershipId = await settleAfterRemoval();
+
+    expect(await getOutstandingPaise(server, membershipId)).toBe(0);
+  });
 });

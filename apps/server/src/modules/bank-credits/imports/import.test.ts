@@ -8,9 +8,11 @@ import { createBankReference } from '@chit/test/factories/money.ts';
 import { createGroupWithDues, listPaymentEntries } from '@chit/test/factories/payments.ts';
 import { createOperator, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
+import { waitUntilBlocked } from '@chit/test/server/wait-until-blocked.ts';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
+import { runInTransaction } from '../../../database/transaction.ts';
 import { getPayment } from '../../payments/get-payment.ts';
 import { importBatch } from './run-import.ts';
 
@@ -92,6 +94,22 @@ describe('deduplication', () => {
     await importStatement(server, [line]);
 
     expect(await searchCredits(server, line.bankReference)).toHaveLength(2);
+  });
+
+  test('recognizes a credit that an uncommitted import has stored', async () => {
+    const line = { bankReference: createBankReference(), amountPaise: 8_500_00 };
+    const firstBatch = await startImport(operator, [line]);
+    const secondBatch = await startImport(operator, [line]);
+
+    const { secondImport } = await runInTransaction(server.context, async (transaction) => {
+      await importBatch(transaction, firstBatch);
+      const secondImport = importBatch(server.context, secondBatch);
+      await waitUntilBlocked(server);
+      return { secondImport };
+    });
+    await secondImport;
+
+    expect(await searchCredits(server, line.bankReference)).toHaveLength(1);
   });
 
   test('posts once when two operators import the same file at once', async () => {

@@ -179,6 +179,23 @@ describe('assignment', () => {
     expect(response.error.code).toBe('BANK_REFERENCE_USED');
   });
 
+  test('refuses a payment of another ticket', async () => {
+    const payment = await createPendingPayment(server, member, { amountPaise: 245_00 });
+    const credit = await receiveCredit(server, { amountPaise: 245_00 });
+
+    const response = await assignCredit(credit, otherMember, payment.id);
+
+    expect(response.error.code).toBe('NOT_FOUND');
+  });
+
+  test('refuses a credit above the chit value', async () => {
+    const credit = await receiveCredit(server, { amountPaise: 5_00_000_01 });
+
+    const response = await assignCredit(credit, member);
+
+    expect(response.error.code).toBe('PAYMENT_TOO_LARGE');
+  });
+
   test("refuses an operator's own ticket", async () => {
     const { id } = await receiveCredit(server, { amountPaise: 250_00 });
     const { api, membershipId } = payingOperator;
