@@ -15,5 +15,6 @@ export default defineConfig({
     env: { NODE_EXTRA_CA_CERTS: `${import.meta.dirname}/test/fixtures/tls/certificate.pem` },
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 60_000 } },
   },
 });

@@ -18,7 +18,6 @@ import { waitUntil } from '../support/wait-until.ts';
 const OPERATOR_PHONE = '+919876500001';
 const SUBSCRIBER_PHONE = '+919876500002';
 const PAN = 'ABCPE1234F';
-const POLL_OPTIONS = { timeout: 60_000 };
 
 const database = await createTestDatabase({ isEmpty: true });
 const services = await startProductionServices();
@@ -197,12 +196,10 @@ test('completes a request in progress before it exits on SIGTERM', async () => {
   });
   const blockedLockQuery =
     "select from pg_locks where relation = 'code_attempts'::regclass and not granted";
-  await expect
-    .poll(() => client.query(blockedLockQuery), POLL_OPTIONS)
-    .toMatchObject({ rowCount: 1 });
+  await expect.poll(() => client.query(blockedLockQuery)).toMatchObject({ rowCount: 1 });
 
   const exitCode = secondProcess.stop('SIGTERM');
-  await expect.poll(() => isReady(secondProcess), POLL_OPTIONS).toBe(false);
+  await expect.poll(() => isReady(secondProcess)).toBe(false);
   await client.end();
 
   expect(await response).toEqual({ resendAfterSeconds: 30 });

@@ -3,8 +3,6 @@ import { expect } from 'vitest';
 
 import type { TestServer } from './test-server.ts';
 
-const LOCK_WAIT_TIMEOUT_MS = 60_000;
-
 async function countLockWaits({ database }: TestServer) {
   const { rows } = await sql`
     select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
@@ -14,7 +12,5 @@ async function countLockWaits({ database }: TestServer) {
 
 /** Resolves once `statementCount` statements in the server's database are waiting for a lock. */
 export async function waitUntilBlocked(server: TestServer, statementCount = 1) {
-  await expect
-    .poll(() => countLockWaits(server), { timeout: LOCK_WAIT_TIMEOUT_MS })
-    .toBe(statementCount);
+  await expect.poll(() => countLockWaits(server)).toBe(statementCount);
 }

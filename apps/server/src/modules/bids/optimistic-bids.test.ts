@@ -13,8 +13,8 @@ const server = await setUpTestServer();
 
 async function createRoom() {
   const group = await createRunningGroup(server, { vacantCount: 3 });
-  const [bidder, rival] = group.members;
-  return { auction: await createLiveAuction(server, group), bidder, rival };
+  const [bidder, otherBidder] = group.members;
+  return { auction: await createLiveAuction(server, group), bidder, otherBidder };
 }
 
 /** Calls the command directly, so that concurrent calls always fall into one batch. */
@@ -50,7 +50,7 @@ describe('a bid that was checked without the lock', () => {
 
   test('is not written after another bid', async () => {
     const room = await createRoom();
-    await submitBid(room.rival, room.auction, 50_000_00);
+    await submitBid(room.otherBidder, room.auction, 50_000_00);
 
     await expect(writeCheckedBid(room)).rejects.toThrow(AuctionChangedError);
   });
@@ -93,7 +93,7 @@ describe('bids in one batch', () => {
 
     const results = await Promise.all([
       placeBidDirectly(room, 40_000_00),
-      placeBidDirectly({ ...room, bidder: room.rival }, 50_000_00),
+      placeBidDirectly({ ...room, bidder: room.otherBidder }, 50_000_00),
     ]);
 
     expect(results).toEqual([{ sequence: 2 }, { sequence: 3 }]);

@@ -15,7 +15,6 @@ import { lockMembership } from '../memberships/get-membership.ts';
 import { prepareTicketChange } from '../memberships/prepare-ticket-change.ts';
 import { LISTENER_APPLICATION_NAME } from './event-listener.ts';
 
-const POLL_OPTIONS = { timeout: 60_000 };
 const server = await setUpTestServer();
 // With intervals stopped, no periodic replay can hide a lost notification.
 vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
@@ -178,7 +177,7 @@ test('reports the last sequence and the members on all processes in heartbeats',
   }
 
   await expect
-    .poll(readRoomsAfterInterval, POLL_OPTIONS)
+    .poll(readRoomsAfterInterval)
     .toEqual([{ auctionId: auction.id, lastSequence: 1, presentCount: 2 }]);
 });
 
@@ -194,7 +193,7 @@ test('records a watching member as present for the minutes', async () => {
       .execute();
   }
 
-  await expect.poll(readAttendanceAfterInterval, POLL_OPTIONS).toEqual([{ ticketNumber: 2 }]);
+  await expect.poll(readAttendanceAfterInterval).toEqual([{ ticketNumber: 2 }]);
 });
 
 test('sends a heartbeat that is due soon together with an event', async () => {
