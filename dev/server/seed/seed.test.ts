@@ -12,18 +12,24 @@ import { seedDatabase } from './seed.ts';
 
 const server = await setUpTestServer();
 await seedDatabase(server.context, server.clock);
-const { id: userId, role } = await findUserByPhone(server.context, DEMO_SUBSCRIBER.phone);
+const { id: userId } = await findUserByPhone(server.context, DEMO_SUBSCRIBER.phone);
+
+async function signIn({ phone }) {
+  const { id, role } = await findUserByPhone(server.context, phone);
+  const { accessToken } = await createSession(server.context, { userId: id, role });
+  return createApiClient(server.app, () => accessToken);
+}
 
 /** Runs the simulation up to its first bid, and returns the demo subscriber's Live auctions. */
 async function simulateLiveAuctions() {
+  // The simulation opens an auction only while she has an active session.
+  const api = await signIn(DEMO_SUBSCRIBER);
   await server.runDueJobs();
   await runSimulationStep(server.context, 1);
   server.clock.advanceTime(3000);
   await server.runDueJobs();
   await runSimulationStep(server.context, 1);
 
-  const { accessToken } = await createSession(server.context, { userId, role });
-  const api = createApiClient(server.app, () => accessToken);
   return (await api.get('/auctions?filter=live')).data.items;
 }
 
@@ -42,12 +48,9 @@ test('gives the demo subscriber an NPS, an SB and a PS ticket', async () => {
 });
 
 test('leaves bank credits and a service request for the demo operator', async () => {
-  const operator = await findUserByPhone(server.context, DEMO_OPERATOR.phone);
-  const session = await createSession(server.context, { userId: operator.id, role: operator.role });
+  const api = await signIn(DEMO_OPERATOR);
 
-  const { data } = await createApiClient(server.app, () => session.accessToken).get(
-    '/operator/home',
-  );
+  const { data } = await api.get('/operator/home');
 
   expect(data.queues).toEqual(
     expect.arrayContaining([
