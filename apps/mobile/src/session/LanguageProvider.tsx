@@ -5,6 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { useDevice, type System } from '../device';
 import { loadLanguageFonts } from '../ui';
+import { getSelectedLanguage } from './session-store';
 import { useSessionState } from './SessionProvider';
 
 function getSystemLanguage(system: System): Language {
@@ -14,13 +15,10 @@ function getSystemLanguage(system: System): Language {
   return resolveLanguage(supportedCode);
 }
 
-/** Applies the language selected on this phone, or else the account's, or else the system's. */
+/** Applies the selected language, or the system's if none was ever selected. */
 export function LanguageProvider({ children }: PropsWithChildren) {
   const { system } = useDevice();
-  const selectedLanguage = useSessionState(
-    ({ session, unsavedLanguage }) => unsavedLanguage ?? session?.user.language,
-  );
-  const language = selectedLanguage ?? getSystemLanguage(system);
+  const language = useSessionState(getSelectedLanguage) ?? getSystemLanguage(system);
   const [i18n] = useState(() => createI18n(language));
   const [hasFonts, setHasFonts] = useState(false);
 

@@ -7,7 +7,8 @@ import type { Device } from '../device';
 
 const TOKENS_KEY = 'session.tokens';
 const USER_KEY = 'session.user';
-const UNSAVED_LANGUAGE_KEY = 'session.unsavedLanguage';
+
+type LanguageKey = 'session.unsavedLanguage' | 'session.previousLanguage';
 
 export type User = ResponseBody<'get', '/me'>;
 
@@ -43,12 +44,15 @@ export async function deleteUserData(device: Device): Promise<void> {
   ]);
 }
 
-export async function loadUnsavedLanguage({ cache }: Device): Promise<Language | null> {
-  const languageCode = await cache.getItem(UNSAVED_LANGUAGE_KEY);
+export async function loadLanguage({ cache }: Device, key: LanguageKey): Promise<Language | null> {
+  const languageCode = await cache.getItem(key);
   return languageCode === null ? null : resolveLanguage(languageCode);
 }
 
-export function storeUnsavedLanguage({ cache }: Device, language: Language | null): Promise<void> {
-  if (language === null) return cache.removeItem(UNSAVED_LANGUAGE_KEY);
-  return cache.setItem(UNSAVED_LANGUAGE_KEY, language);
+export function saveLanguage(
+  { cache }: Device,
+  key: LanguageKey,
+  language: Language | null,
+): Promise<void> {
+  return language === null ? cache.removeItem(key) : cache.setItem(key, language);
 }

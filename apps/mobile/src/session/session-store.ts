@@ -6,10 +6,10 @@ import { createObservable } from '../device/observable';
 import type { RevocationQueue } from './revocation-queue';
 import {
   deleteUserData,
+  loadLanguage,
   loadSession,
-  loadUnsavedLanguage,
+  saveLanguage,
   saveSession,
-  storeUnsavedLanguage,
   type Session,
   type User,
 } from './session-storage';
@@ -18,6 +18,8 @@ export interface SessionState {
   session: Session | null;
   /** A language selected on this phone that the user's account does not have yet. */
   unsavedLanguage: Language | null;
+  /** The language at the last sign-out. It is never saved to an existing account. */
+  previousLanguage: Language | null;
 }
 
 export interface SessionStore extends TokenStore {
@@ -36,9 +38,17 @@ interface SessionStoreOptions {
   clearQueries: () => Promise<void>;
 }
 
+export function getSelectedLanguage(state: SessionState): Language | null {
+  return state.unsavedLanguage ?? state.session?.user.language ?? state.previousLanguage;
+}
+
 export function createSessionStore(options: SessionStoreOptions): SessionStore {
   const { device, revocationQueue, clearQueries } = options;
-  const state = createObservable<SessionState>({ session: null, unsavedLanguage: null });
+  const state = createObservable<SessionState>({
+    session: null,
+    unsavedLanguage: null,
+    previousLanguage: null,
+  });
 
   const getSession = () => state.getValue().session;
 
@@ -59,9 +69,11 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
   }
 
   async function endSession(): Promise<void> {
-    updateState({ session: null, unsavedLanguage: null });
+    const previousLanguage = getSelectedLanguage(state.getValue());
+    updateState({ session: null, unsavedLanguage: null, previousLanguage });
     device.notifications.unregisterPushToken();
     await clearLocalData();
+    await saveLanguage(device, 'session.previousLanguage', previousLanguage);
   }
 
   return {
@@ -73,11 +85,12 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
     endSession,
 
     async restoreState() {
-      const [session, unsavedLanguage] = await Promise.all([
+      const [session, unsavedLanguage, previousLanguage] = await Promise.all([
         loadSession(device),
-        loadUnsavedLanguage(device),
+        loadLanguage(device, 'session.unsavedLanguage'),
+        loadLanguage(device, 'session.previousLanguage'),
       ]);
-      updateState({ session, unsavedLanguage });
+      updateState({ session, unsavedLanguage, previousLanguage });
     },
 
     async startSession(session) {
@@ -93,7 +106,7 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
 
     async setUnsavedLanguage(unsavedLanguage) {
       updateState({ unsavedLanguage });
-      await storeUnsavedLanguage(device, unsavedLanguage);
+      await saveLanguage(device, 'session.unsavedLanguage', unsavedLanguage);
     },
 
     async signOut() {

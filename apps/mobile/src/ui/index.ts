@@ -94,7 +94,7 @@ export { Sheet } from './sheets/Sheet';
 export { useConflictDetection } from './sheets/use-conflict-detection';
 
 export { type ColorName, type Tone } from './theme/colors';
-export { loadLanguageFonts } from './theme/fonts';
+export { loadLanguageFonts, useLanguageFonts } from './theme/fonts';
 export { DURATIONS_MS, RADII, SPACING } from './theme/metrics';
 export { ThemeScope, useTheme } from './theme/ThemeScope';
 export { useTitleVariant } from './theme/use-title-variant';

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useAppLanguage } from '../../session';
 import { Button, LanguagePicker, Sheet } from '../../ui';
 
-/** The picker is in a sheet so that the other scripts' fonts load only when it opens. */
 export function LanguageButton() {
   const { t } = useTranslation();
   const { language, setLanguage } = useAppLanguage();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../api';
 import { Button, PHONE_RULE, PhoneField, Screen, useValidatedForm } from '../../ui';
 import { LanguageButton } from './LanguageButton';
+import { LanguageShortcuts } from './LanguageShortcuts';
 import { useSendSignInCode } from './queries';
 import { WelcomeCard } from './WelcomeCard';
 
@@ -48,6 +49,7 @@ export function SignInScreen() {
         hint={t('auth.signIn.phoneHint')}
         onSubmitEditing={() => void submitPhone()}
       />
+      <LanguageShortcuts />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { Language } from '@chit/domain';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +17,8 @@ const SELECTED_COLORS = {
 
 interface ChoiceChipProps {
   label: string;
+  /** The language of `label`, where it differs from the app's. */
+  language?: Language;
   /** A second line, above the label. */
   caption?: string;
   onPress: () => void;
@@ -29,6 +32,7 @@ interface ChoiceChipProps {
 /** A pressable pill that grows to share its row. */
 export function ChoiceChip({
   label,
+  language,
   caption,
   onPress,
   onPressIn,
@@ -73,7 +77,7 @@ export function ChoiceChip({
               {caption}
             </Text>
           )}
-          <Text variant="caption" weight="semibold" align="center" color={text}>
+          <Text variant="caption" weight="semibold" align="center" color={text} language={language}>
             {label}
           </Text>
         </Stack>

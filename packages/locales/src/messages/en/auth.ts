@@ -5,8 +5,8 @@ export const auth = {
   goHome: 'Go to Home',
   unexpectedError: 'Something went wrong. Please try again.',
   signIn: {
-    headline: 'Save together, every month',
-    tagline: 'Pay, bid and see every rupee from your phone.',
+    headline: 'Save together, every\u00A0month',
+    tagline: 'Pay, bid and follow every rupee.',
     phone: 'Mobile number',
     phoneHint: 'We will send a 6-digit code by SMS.',
     sendCode: 'Send code',
