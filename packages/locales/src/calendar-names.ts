@@ -29,7 +29,7 @@ export const CALENDAR_NAMES: Record<Language, CalendarNames> = {
   },
   ta: {
     months: 'ஜனவரி பிப்ரவரி மார்ச் ஏப்ரல் மே ஜூன் ஜூலை ஆகஸ்ட் செப்டம்பர் அக்டோபர் நவம்பர் டிசம்பர்'.split(' '),
-    shortMonths: 'ஜன பிப் மார்ச் ஏப் மே ஜூன் ஜூலை ஆக செப் அக் நவ டிச'.split(' '),
+    shortMonths: 'ஜன. பிப். மார்ச் ஏப். மே ஜூன் ஜூலை ஆக. செப். அக். நவ. டிச.'.split(' '),
     weekdays: 'ஞாயிறு திங்கள் செவ்வாய் புதன் வியாழன் வெள்ளி சனி'.split(' '),
     dayPeriods: { morning: 'காலை', afternoon: 'மதியம்', evening: 'மாலை', night: 'இரவு' },
   },

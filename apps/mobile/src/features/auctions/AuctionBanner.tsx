@@ -21,6 +21,7 @@ export function AuctionBanner({ auction }: { auction: AuctionSummary }) {
       <RowGroup>
         {auction.state === 'Live' ? (
           <ListRow
+            hasShortWords
             leading={<LiveBadge />}
             title={title}
             subtitle={timing}

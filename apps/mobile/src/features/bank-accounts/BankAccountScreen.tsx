@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
 import {
   Button,
+  ButtonRow,
   IntroductionCard,
   navigateBack,
   QueryBoundary,
@@ -49,18 +51,24 @@ export function BankAccountScreen() {
 
 function AccountActions({ bankAccount }: { bankAccount: BankAccount }) {
   const { t } = useTranslation();
-  const isRejected = bankAccount.rejectionReason !== null;
+  const changeAction = {
+    requiresConnection: true,
+    onPress: () => router.push('/bank-account/change'),
+  };
+  const changeLabel = t('bankAccounts.form.changeTitle');
 
+  if (bankAccount.rejectionReason !== null) return <Button label={changeLabel} {...changeAction} />;
   return (
-    <>
+    <ButtonRow>
       <Button
-        variant={isRejected ? 'primary' : 'secondary'}
-        label={t('bankAccounts.form.changeTitle')}
-        requiresConnection
-        onPress={() => router.push('/bank-account/change')}
+        variant="secondary"
+        icon={Pencil}
+        label={t('ui.actions.change')}
+        accessibilityLabel={changeLabel}
+        {...changeAction}
       />
-      {!isRejected && <Button label={t('ui.actions.done')} onPress={navigateBack} />}
-    </>
+      <Button label={t('ui.actions.done')} onPress={navigateBack} />
+    </ButtonRow>
   );
 }
 

@@ -1,5 +1,6 @@
 import { formatMaskedAccount } from '@chit/domain';
 import { formatDate } from '@chit/locales';
+import Bell from 'lucide-react-native/icons/bell';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ export function BankAccountStatus({ bankAccount }: { bankAccount: BankAccount })
   const { t } = useTranslation();
   const { language } = useAppLanguage();
   const { createdAt, verifiedAt, rejectionReason } = bankAccount;
+  const state = getBankAccountState(bankAccount);
 
   return (
     <>
@@ -47,7 +49,7 @@ export function BankAccountStatus({ bankAccount }: { bankAccount: BankAccount })
               title: t('bankAccounts.status.checking'),
               subtitle:
                 verifiedAt === null ? undefined : formatDate(verifiedAt, language, 'dateTime'),
-              state: CHECK_STEP_STATES[getBankAccountState(bankAccount)],
+              state: CHECK_STEP_STATES[state],
             },
             {
               title: t('bankAccounts.status.ready'),
@@ -56,6 +58,7 @@ export function BankAccountStatus({ bankAccount }: { bankAccount: BankAccount })
           ]}
         />
       </Card>
+      {state === 'Waiting' && <Notice icon={Bell} message={t('kyc.status.Submitted.message')} />}
     </>
   );
 }

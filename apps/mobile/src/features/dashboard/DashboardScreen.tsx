@@ -14,6 +14,7 @@ import { useDashboard, type Dashboard } from './queries';
 import { Reminders } from './Reminders';
 import { Shortcuts } from './Shortcuts';
 import { TotalsCard } from './TotalsCard';
+import { UnstartedChits } from './UnstartedChits';
 import { useOfflinePrefetch } from './use-offline-prefetch';
 
 function getDayPeriod(time: Date) {
@@ -67,7 +68,7 @@ function Overview({ dashboard }: { dashboard: Dashboard }) {
       <TotalsCard totals={dashboard.totals} />
       {dashboard.nextAuction && <NextAuction auction={dashboard.nextAuction} />}
       <Shortcuts />
-      <PaymentList dashboard={dashboard} />
+      <PaymentList dashboard={dashboard} fallback={<UnstartedChits />} />
       <NotificationPrompt />
       <Reminders dashboard={dashboard} />
     </>

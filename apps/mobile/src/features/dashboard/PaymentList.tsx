@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../api';
@@ -15,18 +16,24 @@ import type { Dashboard } from './queries';
 
 type Instalment = Dashboard['duePayments'][number];
 
+interface PaymentListProps {
+  dashboard: Dashboard;
+  /** Rendered when there is no payment to list. */
+  fallback?: ReactNode;
+}
+
 interface InstalmentRowProps {
   instalment: Instalment;
   subtitle: string;
 }
 
 /** Due payments, then those that await confirmation, then the other running chits. */
-export function PaymentList({ dashboard }: { dashboard: Dashboard }) {
+export function PaymentList({ dashboard, fallback }: PaymentListProps) {
   const { t } = useTranslation();
   const blocker = useActionBlocker('pay');
   const { duePayments, pendingPayments, activePayments } = dashboard;
   const items = [...duePayments, ...pendingPayments, ...activePayments];
-  if (items.length === 0) return null;
+  if (items.length === 0) return fallback;
 
   /** Names the ticket only where the plan's name is ambiguous. */
   function describeItem(item: Instalment | PaymentSummary): string {
@@ -89,6 +96,7 @@ function DueRow({ instalment, subtitle, canPay }: InstalmentRowProps & { canPay:
 
   return (
     <ListRow
+      hasShortWords={instalment.removalNoticeAt === null}
       icon={CalendarClock}
       tone={instalment.state === 'Overdue' ? 'danger' : 'warning'}
       title={t(`dashboard.payments.${getDueMessageName(instalment, today)}`, instalment)}

@@ -1,8 +1,11 @@
+import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
+  createHold,
   createPendingPayment,
 } from '@chit/test/factories/payments.ts';
+import { createSubscriber } from '@chit/test/factories/users.ts';
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { pressButton } from '@chit/test/native/user-actions.ts';
@@ -30,6 +33,17 @@ test('updates her totals when a pending payment is confirmed', async () => {
 
   expect(await screen.findByText('₹20,000')).toBeOnTheScreen();
   expect(screen.getByText('₹18,500')).toBeOnTheScreen();
+});
+
+test('lists a chit that has not started when there is no payment to list', async () => {
+  const server = await startTestServer();
+  const user = await createSubscriber(server);
+  const group = await createOpenGroup(server);
+  await confirmAsOperator(server, await createHold(server, user, group.id));
+
+  await renderApp({ server, user });
+
+  expect(await screen.findByText('Waiting to start')).toBeOnTheScreen();
 });
 
 test('on a rooted phone, disables Pay and says how to pay and bid through the branch', async () => {

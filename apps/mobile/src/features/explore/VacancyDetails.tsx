@@ -1,7 +1,7 @@
 import { formatRupees } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, Stat, StatRow } from '../../ui';
+import { DetailRow, Divider, Stat, StatRow } from '../../ui';
 import { GroupProgress } from '../groups/GroupProgress';
 import { ArrearsSummary } from './ArrearsSummary';
 import type { Vacancy } from './queries';
@@ -26,8 +26,8 @@ export function VacancyDetails({ vacancy }: { vacancy: Vacancy }) {
           label={t('explore.vacancies.currentBid')}
           value={formatDiscount(vacancy.currentDiscountPaise)}
         />
-        <Stat label={t('explore.vacancies.subscribers')} value={vacancy.subscriberCount} />
       </StatRow>
+      <DetailRow label={t('explore.vacancies.subscribers')} value={vacancy.subscriberCount} />
       <Divider dashed />
       <ArrearsSummary arrears={vacancy.arrears} />
     </>

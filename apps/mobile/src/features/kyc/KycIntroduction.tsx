@@ -2,17 +2,18 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListRow, Notice, RowGroup } from '../../ui';
+import { IntroductionCard, ListRow, Notice, RowGroup } from '../../ui';
 
 export function KycIntroduction() {
   const { t } = useTranslation();
 
   return (
     <>
-      <EmptyState
-        illustration="shield"
+      <IntroductionCard
+        icon={ShieldCheck}
         title={t('kyc.introduction.title')}
         message={t('kyc.introduction.message')}
       />

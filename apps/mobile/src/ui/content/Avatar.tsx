@@ -6,6 +6,8 @@ import { TONE_COLORS, type Tone } from '../theme/colors';
 import { useIsRowWidthLimited } from '../theme/use-text-width-scale';
 
 const MAXIMUM_INITIAL_COUNT = 2;
+/** A letter from Devanagari to Malayalam, with the vowel sign that it needs to be read. */
+const INDIC_INITIAL_PATTERN = /^[\u0904-\u0D7F]\p{M}*/u;
 
 interface AvatarProps {
   name: string;
@@ -24,6 +26,7 @@ export function Avatar({ name, tone = 'primary', large = false }: AvatarProps) {
   const isWidthLimited = useIsRowWidthLimited();
   if (isWidthLimited && !large) return null;
 
+  const indicInitial = INDIC_INITIAL_PATTERN.exec(name)?.[0];
   return (
     <Stack
       aria-hidden
@@ -35,11 +38,11 @@ export function Avatar({ name, tone = 'primary', large = false }: AvatarProps) {
     >
       <Text
         variant={large ? 'heading' : 'label'}
-        language="en"
+        language={indicInitial ? undefined : 'en'}
         color={foreground}
         allowFontScaling={false}
       >
-        {getInitials(name)}
+        {indicInitial ?? getInitials(name)}
       </Text>
     </Stack>
   );

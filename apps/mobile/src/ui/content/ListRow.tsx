@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../primitives/Icon';
 import { IconTile } from '../primitives/IconTile';
@@ -28,6 +28,8 @@ interface ListRowProps {
   /** Further content under the subtitle. */
   children?: ReactNode;
   chevron?: boolean;
+  /** For a text with no long word in any language: `trailing` stays beside it in less width. */
+  hasShortWords?: boolean;
   onPress?: () => void;
   testID?: string;
 }
@@ -43,10 +45,14 @@ export function ListRow({
   children,
   onPress,
   chevron = onPress !== undefined && !trailing,
+  hasShortWords = false,
   testID,
 }: ListRowProps) {
-  const flexBasis = MINIMUM_TEXT_WIDTH_DP * useTextWidthScale();
+  const { fontScale } = useWindowDimensions();
+  const textWidthScale = useTextWidthScale();
   const isWidthLimited = useIsRowWidthLimited();
+  const flexBasis =
+    MINIMUM_TEXT_WIDTH_DP * (hasShortWords && !isWidthLimited ? fontScale : textWidthScale);
   const content = (
     <>
       {icon && !isWidthLimited && <IconTile icon={icon} tone={tone} />}

@@ -1,12 +1,13 @@
 import { parseRupees } from '@chit/domain';
 import { formatLakhs } from '@chit/locales';
 import { useWatch, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { useTextLanguage } from '../theme/use-text-language';
 import { insertDateSeparators } from './input-formats';
 import { TextField, type TextFieldProps } from './TextField';
 
-const DATE_FORMAT = 'DD/MM/YYYY';
+const DATE_LENGTH = 'DD/MM/YYYY'.length;
 /** Leaves room for the prefixes and separators of a pasted amount or phone number. */
 const MAXIMUM_NUMBER_LENGTH = 20;
 const LAKH_PAISE = 1_00_000_00;
@@ -61,11 +62,13 @@ export function PhoneField<Values extends FieldValues, Output>(
 export function DateField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ) {
+  const { t } = useTranslation();
+
   return (
     <TextField
-      placeholder={DATE_FORMAT}
+      placeholder={t('ui.dateFormat')}
       inputMode="numeric"
-      maxLength={DATE_FORMAT.length}
+      maxLength={DATE_LENGTH}
       formatText={insertDateSeparators}
       {...props}
     />

@@ -36,6 +36,7 @@ export const ui = {
   },
   all: 'All',
   reason: 'Reason',
+  dateFormat: 'DD/MM/YYYY',
   loading: 'Loading',
   loadFailed: 'This did not load',
   copied: 'Copied',

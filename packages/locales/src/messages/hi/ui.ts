@@ -36,6 +36,7 @@ export const ui = {
   },
   all: 'सभी',
   reason: 'कारण',
+  dateFormat: 'दिन/महीना/साल',
   loading: 'लोड हो रहा है',
   loadFailed: 'यह लोड नहीं हुआ',
   copied: 'कॉपी हो गया',

@@ -36,6 +36,7 @@ export const ui = {
   },
   all: 'ಎಲ್ಲ',
   reason: 'ಕಾರಣ',
+  dateFormat: 'ದಿನ/ತಿಂಗಳು/ವರ್ಷ',
   loading: 'ಲೋಡ್ ಆಗುತ್ತಿದೆ',
   loadFailed: 'ಇದು ಲೋಡ್ ಆಗಲಿಲ್ಲ',
   copied: 'ನಕಲಿಸಲಾಗಿದೆ',

@@ -1,6 +1,6 @@
 export const auctions = {
   bannerTitle: '{{planName}} ലേലം',
-  enter: 'പ്രവേശിക്കുക',
+  enter: 'കയറുക',
   planTitle: '{{planName}} {{chitValuePaise, lakhs}}',
   groupMonth: '{{groupCode}} · മാസം {{monthNumber}}',
   timing: {

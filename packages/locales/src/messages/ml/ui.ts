@@ -36,6 +36,7 @@ export const ui = {
   },
   all: 'എല്ലാം',
   reason: 'കാരണം',
+  dateFormat: 'ദിവസം/മാസം/വർഷം',
   loading: 'ലോഡ് ചെയ്യുന്നു',
   loadFailed: 'ഇത് ലോഡ് ആയില്ല',
   copied: 'കോപ്പി ചെയ്തു',

@@ -3,8 +3,8 @@ export const chits = {
   name: '{{planName}} {{chitValuePaise, lakhs}}',
   groupTicket: '{{groupCode}} · டிக்கெட் {{ticketNumber}}',
   empty: {
-    title: 'இன்னும் சீட்டு இல்லை',
-    message: 'குழுவுடன் மாதந்தோறும் சேமியுங்கள். தேவைப்படும்போது மொத்தமாக எடுங்கள்.',
+    title: 'சீட்டு எதுவும் இல்லை',
+    message: 'மாதந்தோறும் சேமித்து, தேவைக்கு மொத்தமாக எடுங்கள்.',
   },
   phase: {
     NotStarted: 'தொடங்க உள்ளது',
@@ -20,7 +20,7 @@ export const chits = {
   },
   unconfirmed: {
     Initiated: '{{amountPaise, rupees}} செலுத்தி முடியுங்கள்',
-    Pending: '{{amountPaise, rupees}} அனுப்பினீர்கள்',
+    Pending: '{{amountPaise, rupees}} அனுப்பியது',
   },
   pastChits: 'முடிந்த சீட்டுகள்',
   pledged: 'அடமானத்தில்',
@@ -53,7 +53,7 @@ export const chits = {
     plan: 'திட்டம்',
   },
   noPayments: 'இந்த டிக்கெட்டுக்குச் செலுத்தும் தவணைகள் ரசீதுகளுடன் இங்கே தெரியும்.',
-  ledgerHint: 'இந்தச் சீட்டின் எல்லாப் பதிவுகளும் அறிக்கையும்',
+  ledgerHint: 'பதிவுகளும் அறிக்கையும்',
   planDocuments: 'திட்ட ஆவணங்கள்',
   allInstalments: 'மாதவாரிக் கணக்கு',
   certificates: {

@@ -19,11 +19,11 @@ export const dashboard = {
   },
   payments: {
     overdue: '{{amountPaise, rupees}} கெடு தாண்டியது',
-    dueToday: '{{amountPaise, rupees}} இன்று கெடு',
+    dueToday: 'இன்று {{amountPaise, rupees}}',
     dueOn: '{{amountPaise, rupees}}, கெடு {{dueDate, shortDate}}',
     upcoming: '{{dueDate, shortDate}} அன்று {{amountPaise, rupees}} வரை',
     active: 'நடப்பில்',
     joining: 'சேர்வதற்கு',
   },
-  suretyPending: 'சீட்டு எடுத்துவிட்டீர்கள். அடுத்த படியைப் பாருங்கள்',
+  suretyPending: 'சீட்டு எடுத்துவிட்டீர்கள். அடுத்தது ஜாமீன்',
 };

@@ -57,7 +57,7 @@ export const explore = {
   },
   vacancies: {
     title: 'காலி டிக்கெட்டுகள்',
-    benefit: 'நடக்கும் குழுவில் சேர்ந்து பழைய கசரும் பெறுங்கள்',
+    benefit: 'நடக்கும் குழு; பழைய கசரும் உண்டு',
     lastDiscount: 'கடைசித் தள்ளு',
     currentBid: 'நடப்புத் தள்ளு',
     noBid: 'இல்லை',

@@ -51,7 +51,7 @@ export const payments = {
     dueOn: 'கெடு தேதி {{dueDate, date}}',
     overdue:
       '{{overduePaise, rupees}} கெடு தாண்டியது. கிளை உறுதிசெய்யும் வரை இது நிலுவையாகவே இருக்கும்.',
-    payPart: 'இப்போது ஒரு பகுதி மட்டும் செலுத்த',
+    payPart: 'ஒரு பகுதி மட்டும் செலுத்த',
     partAmount: 'இப்போது செலுத்தும் பகுதி',
     overLimit:
       'UPI மூலம் ஒருமுறை {{upiLimitPaise, rupees}} வரை அனுப்பலாம். முழுவதையும் வங்கி மூலம், அல்லது பகுதிகளாகச் செலுத்துங்கள்.',
@@ -70,7 +70,7 @@ export const payments = {
     laterInstalments: 'இனி வரும் தவணைகள்',
     laterInstalmentAmount: 'மாதம் {{grossPaise, rupees}} வரை',
     pastDividends:
-      'முந்தைய கசர் {{dividendPaise, rupees}} உங்களுக்குக் கிடைக்கும். உங்கள் சேமிப்பு {{savingsPaise, rupees}}-இல் தொடங்கும்.',
+      'பழைய கசர் {{dividendPaise, rupees}} உங்களுக்குக் கிடைக்கும். அதனால் உங்கள் தொடக்கச் சேமிப்பு {{savingsPaise, rupees}}.',
     holdEffect:
       'உங்களுக்காக ஒரு டிக்கெட்டை {{hourCount}} மணி நேரம் ஒதுக்கி வைப்போம். பணம் உறுதியானதும் அது உங்களுடையது.',
     heldUntil:
@@ -146,7 +146,7 @@ export const payments = {
     received: 'பணம் கிடைத்தது',
     joined: 'டிக்கெட் {{ticketNumber}} உங்களுடையது',
     agreementTitle: 'உங்கள் ஒப்பந்தம்',
-    agreementHint: 'செயலியிலேயே படித்துக் கையெழுத்திடுங்கள்',
+    agreementHint: 'படித்து, OTP மூலம் ஏற்கலாம்',
     view: 'ரசீதைப் பாருங்கள்',
     share: 'பகிர்',
     viewChit: 'உங்கள் சீட்டைப் பாருங்கள்',

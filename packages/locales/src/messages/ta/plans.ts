@@ -9,7 +9,7 @@ export const plans = {
   draftAgreement: 'வரைவு ஒப்பந்தம்',
   terms: {
     chitValue: 'சீட்டுத் தொகை',
-    monthlyUpTo: 'முழுத் தவணை',
+    monthlyUpTo: 'தவணை',
     months: 'மாதங்கள்',
     members: 'உறுப்பினர்கள்',
     commission: 'கமிஷன்',

@@ -3,7 +3,7 @@ export const ui = {
     add: 'சேருங்கள்',
     approve: 'ஏற்கிறேன்',
     back: 'பின்செல்',
-    call: 'அழையுங்கள்',
+    call: 'அழை',
     cancel: 'வேண்டாம்',
     change: 'மாற்று',
     choose: 'தேர்ந்தெடுங்கள்',
@@ -36,6 +36,7 @@ export const ui = {
   },
   all: 'அனைத்தும்',
   reason: 'காரணம்',
+  dateFormat: 'நாள்/மாதம்/ஆண்டு',
   loading: 'ஏற்றுகிறது',
   loadFailed: 'திறக்க முடியவில்லை',
   copied: 'நகலெடுக்கப்பட்டது',
@@ -88,9 +89,9 @@ export const ui = {
   kycBadge: 'KYC {{state}}',
   kycState: {
     None: 'தேவை',
-    Submitted: 'அனுப்பப்பட்டது',
+    Submitted: 'ஆய்வில்',
     Verified: 'முடிந்தது',
-    Rejected: 'ஏற்கப்படவில்லை',
+    Rejected: 'மறுப்பு',
   },
   idType: {
     Aadhaar: 'ஆதார்',
@@ -113,12 +114,12 @@ export const ui = {
     Cancelled: 'ரத்தானது',
   },
   membershipStatus: {
-    NPS: 'NPS · இன்னும் எடுக்கவில்லை',
+    NPS: 'NPS · எடுக்காதது',
     SB: 'SB · ஜாமீன் தேவை',
     PS: 'PS · எடுத்த சீட்டு',
   },
   instalmentState: {
-    Due: 'செலுத்த வேண்டியது',
+    Due: 'பாக்கி',
     Pending: 'சரிபார்ப்பில்',
     Paid: 'செலுத்தியது',
     Overdue: 'கெடு தாண்டியது',
@@ -186,7 +187,7 @@ export const ui = {
     Rejected: 'ஏற்கப்படவில்லை',
   },
   alertKind: {
-    Due: 'செலுத்த வேண்டிய தவணைகள்',
+    Due: 'தவணைக் கெடு',
     Payment: 'பணம் செலுத்தல்',
     Enrolment: 'சீட்டில் சேர்தல்',
     Agreement: 'ஒப்பந்தம்',

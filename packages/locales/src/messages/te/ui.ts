@@ -36,6 +36,7 @@ export const ui = {
   },
   all: 'అన్నీ',
   reason: 'కారణం',
+  dateFormat: 'రోజు/నెల/సంవత్సరం',
   loading: 'లోడ్ అవుతోంది',
   loadFailed: 'ఇది లోడ్ కాలేదు',
   copied: 'కాపీ అయింది',

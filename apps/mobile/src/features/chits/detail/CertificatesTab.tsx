@@ -1,17 +1,13 @@
 import { CERTIFICATE_TYPES, type CertificateType } from '@chit/domain';
-import Download from 'lucide-react-native/icons/download';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileClock from 'lucide-react-native/icons/file-clock';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../../device';
-import { Button, ButtonRow, ListRow, RowGroup, SPACING, Stack, Text } from '../../../ui';
+import { Button, ListRow, Row, RowGroup, SPACING, Text, type ButtonAction } from '../../../ui';
 import { openDocument, useShareDocument, type DocumentSource } from '../../documents';
 import { buildCertificateSource } from '../certificate-source';
 import type { Chit } from '../queries';
-
-const ACTION_ICONS = { download: Download, share: Share2 };
 
 export function CertificatesTab({ chit }: { chit: Chit }) {
   const { t } = useTranslation();
@@ -43,46 +39,57 @@ function CertificateRow({ chit, type }: { chit: Chit; type: CertificateType }) {
     return <ListRow icon={FileClock} tone="neutral" title={source.title} subtitle={subtitle} />;
   }
   return (
-    <>
-      <ListRow
-        icon={FileCheck}
-        tone="success"
-        title={source.title}
-        subtitle={t('chits.certificates.issued', certificate)}
-        onPress={() => openDocument(source)}
-      />
-      <Stack paddingX="lg" style={{ marginBottom: SPACING.md }}>
-        <ButtonRow>
-          <ShareSheetButton action="download" source={source} />
-          <ShareSheetButton action="share" source={source} />
-        </ButtonRow>
-      </Stack>
-    </>
+    <ListRow
+      icon={FileCheck}
+      tone="success"
+      title={source.title}
+      subtitle={t('chits.certificates.issued', certificate)}
+    >
+      <Row wrap style={{ columnGap: SPACING.xl }}>
+        <ShareSheetButton action="download" source={source} />
+        <ShareSheetButton action="share" source={source} />
+        <ActionButton action="view" source={source} onPress={() => openDocument(source)} />
+      </Row>
+    </ListRow>
   );
 }
 
-interface ShareSheetButtonProps {
-  action: keyof typeof ACTION_ICONS;
+interface ActionProps {
+  action: 'view' | 'download' | 'share';
   source: DocumentSource;
 }
 
-/** Both actions open the system's share sheet, which offers saving the file and sending it. */
-function ShareSheetButton({ action, source }: ShareSheetButtonProps) {
+/** Opens the system's share sheet, which offers both saving the file and sending it. */
+function ShareSheetButton({ action, source }: ActionProps) {
+  const shareDocument = useShareDocument();
+
+  return (
+    <ActionButton
+      action={action}
+      source={source}
+      busy={shareDocument.isPending}
+      onPress={() => shareDocument.mutate(source)}
+    />
+  );
+}
+
+function ActionButton({
+  action,
+  source,
+  ...buttonProps
+}: ActionProps & Pick<ButtonAction, 'busy' | 'onPress'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const shareDocument = useShareDocument();
   const label = t(`ui.actions.${action}`);
 
   return (
     <Button
       compact
-      variant="secondary"
-      icon={ACTION_ICONS[action]}
+      variant="text"
       label={label}
       accessibilityLabel={`${label}: ${source.title}`}
       disabled={!isOnline}
-      busy={shareDocument.isPending}
-      onPress={() => shareDocument.mutate(source)}
+      {...buttonProps}
     />
   );
 }
