@@ -27,6 +27,12 @@ const BANK_REFERENCE = sql<string | null>`coalesce(
 )`;
 
 function selectCashEntries(context: Context, scope: ExportScope) {
+  // The limit keeps this an index lookup. A join would read every payment ever made.
+  const payment = context.database
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', PAYMENT_ID)
+    .limit(1);
   return context.database
     .selectFrom('ledgerTransactions as transactions')
     .innerJoin('groups', 'groups.id', 'transactions.groupId')
@@ -34,7 +40,7 @@ function selectCashEntries(context: Context, scope: ExportScope) {
     .innerJoin('ledgerEntries as entries', 'entries.transactionId', 'transactions.id')
     .leftJoin('payouts', 'payouts.id', 'transactions.sourceId')
     .leftJoin('refunds', 'refunds.id', 'transactions.sourceId')
-    .leftJoin('payments', (join) => join.on('payments.id', '=', PAYMENT_ID))
+    .leftJoinLateral(payment.as('payments'), (join) => join.onTrue())
     .innerJoin('memberships', (join) => join.on('memberships.id', '=', MEMBERSHIP_ID))
     .leftJoin('users', (join) => join.on('users.id', '=', USER_ID))
     .select([
