@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { App } from '@chit/mobile/src/App';
 import { registerRootComponent } from 'expo';
 
+import { ignoreListPropWarning } from './ignore-list-prop-warning';
 import { createPreviewDevice } from './preview-device';
 import { applySimulatedFontScale } from './preview-device/font-scale';
 
@@ -19,4 +20,5 @@ function Preview() {
 }
 
 applySimulatedFontScale();
+ignoreListPropWarning();
 registerRootComponent(Preview);

@@ -1,6 +1,6 @@
 import { toInstant } from '@chit/domain';
 
-import { typeBid } from '../browser/support/auction-steps.ts';
+import { placeConfirmedBid, typeBid } from '../browser/support/auction-steps.ts';
 import { CAP_PAISE, createAuctionGroup, replaceDrawSeed } from '../factories/auction-rooms.ts';
 import {
   closeAuction,
@@ -184,11 +184,27 @@ test('draw among 50 tickets', async ({ server, openApp }) => {
 test('lost connection', async ({ server, openApp }) => {
   const room = await openRoom(server);
   await placeBids(server, room);
+  const lostBid = { discountPaise: 90_000_00 };
   const proxy = await startLossyProxy(server);
   const app = await openApp({ ...room.scene, apiUrl: proxy.url });
   await app.page.getByText(app.t('auctionRoom.standing.outbid')).waitFor();
 
-  await proxy.close();
+  await app.network.holdRequests('POST', '/bids');
+  await placeConfirmedBid(app, '90,000');
+  proxy.setLoss('all');
   await app.page.getByText(app.t('auctionRoom.reconnecting')).waitFor();
-  await saveRoom(app, 'reconnecting');
+  await app.page.getByText(app.t('auctionRoom.bid.checking', lostBid)).waitFor();
+  await saveScreenshot(app, 'auction-room', 'reconnecting', {
+    isViewportOnly: true,
+    isTransient: true,
+  });
+
+  await closeAuction(server, room.auction);
+  proxy.setLoss('none');
+  await app.page.getByText(app.t('auctionRoom.bid.expired', lostBid)).waitFor();
+  await saveScreenshot(app, 'auction-result', 'lost-bid', {
+    isViewportOnly: true,
+    isTransient: true,
+  });
+  await proxy.close();
 });

@@ -38,13 +38,14 @@ export { RangeSlider } from './controls/RangeSlider';
 export { SearchField } from './controls/SearchField';
 export { SwitchRow } from './controls/SwitchRow';
 export { useDebouncedValue } from './controls/use-debounced-value';
-
 export { useSearch } from './controls/use-search';
+
 export { BlockedState } from './feedback/BlockedState';
 export { EmptyState, type EmptyStateProps } from './feedback/EmptyState';
 export { ErrorNotice } from './feedback/ErrorNotice';
 export { Notice } from './feedback/Notice';
 export { OfflineBanner } from './feedback/OfflineBanner';
+export { RootedNotice } from './feedback/RootedNotice';
 export { Skeleton, type SkeletonShape } from './feedback/Skeleton';
 export { SuccessView } from './feedback/SuccessView';
 export { ToastProvider, useToast } from './feedback/Toast';
@@ -98,4 +99,4 @@ export { loadLanguageFonts, useLanguageFonts } from './theme/fonts';
 export { DURATIONS_MS, RADII, SPACING } from './theme/metrics';
 export { ThemeScope, useTheme } from './theme/ThemeScope';
 export { useTitleVariant } from './theme/use-title-variant';
-export { useIsRowWidthLimited } from './theme/use-text-width-scale';
+export { useIsRowWidthLimited, useTextWidthScale } from './theme/use-text-width-scale';

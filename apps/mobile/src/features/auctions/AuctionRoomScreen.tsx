@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBidSender } from './bidding/use-bid-sender';
 import { LiveRoom } from './live/LiveRoom';
 import { ResultRoom } from './result/ResultRoom';
 import { useCommittedSeedHash } from './result/use-committed-seed-hash';
@@ -10,17 +11,20 @@ import { WaitingRoom } from './waiting/WaitingRoom';
 
 function AuctionRoom({ snapshot, query }: RoomContentProps) {
   const room = useRoom(snapshot);
+  // Outlives the live room, so that the result can report a bid that was lost at the close.
+  const sender = useBidSender(room);
   const committedSeedHash = useCommittedSeedHash(snapshot);
   const [hasEnteredBeforeClose] = useState(snapshot.result === null);
   const { state, result } = room.auction;
 
   if (state === 'Scheduled') return <WaitingRoom room={room} query={query} />;
-  if (result === null) return <LiveRoom room={room} query={query} />;
+  if (result === null) return <LiveRoom room={room} query={query} sender={sender} />;
   return (
     <ResultRoom
       room={room}
       query={query}
       result={result}
+      delivery={sender.delivery}
       committedSeedHash={committedSeedHash}
       animated={hasEnteredBeforeClose}
     />

@@ -82,11 +82,20 @@ function UploadRow({
     files.pickFile(kind).then(uploadFile, toast.showError);
   }
 
+  // The transfer is not aborted, but its result is ignored after the reset.
+  function cancelUpload() {
+    upload.reset();
+    onChange('');
+  }
+
   if (upload.isPending) {
     const label = t('documents.upload.progress', { percent: Math.round(upload.progress * 100) });
     return (
       <ListRow icon={FileUp} tone="info" title={upload.variables.name} subtitle={label}>
         <ProgressBar fraction={upload.progress} accessibilityLabel={label} />
+        <Row>
+          <Button variant="text" compact label={t('ui.actions.remove')} onPress={cancelUpload} />
+        </Row>
       </ListRow>
     );
   }

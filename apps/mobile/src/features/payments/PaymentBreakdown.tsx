@@ -8,6 +8,8 @@ interface PaymentBreakdownProps {
   instalments: Payment['instalments'];
   amountPaise: number;
   paidEarlierPaise?: number;
+  /** Replaces the default label where `paidEarlierPaise` may include unconfirmed payments. */
+  paidEarlierLabel?: string;
   unconfirmedPaise?: number;
 }
 
@@ -16,6 +18,7 @@ export function PaymentBreakdown({
   instalments,
   amountPaise,
   paidEarlierPaise = 0,
+  paidEarlierLabel,
   unconfirmedPaise = 0,
 }: PaymentBreakdownProps) {
   const { t } = useTranslation();
@@ -25,7 +28,10 @@ export function PaymentBreakdown({
   return (
     <>
       <InstalmentRows instalments={instalments} />
-      <AdjustmentRow label={t('payments.breakdown.paidEarlier')} amountPaise={-paidEarlierPaise} />
+      <AdjustmentRow
+        label={paidEarlierLabel ?? t('payments.breakdown.paidEarlier')}
+        amountPaise={-paidEarlierPaise}
+      />
       <AdjustmentRow label={t('payments.breakdown.unconfirmed')} amountPaise={-unconfirmedPaise} />
       <AdjustmentRow
         label={t(differencePaise < 0 ? 'payments.breakdown.remainder' : 'payments.months.none')}

@@ -10,9 +10,15 @@ interface PaymentRowsProps {
   payments: PaymentSummary[];
   /** The route under which a row opens its payment. */
   basePath?: '/payments' | '/operator/payments';
+  /** `replace` closes the current screen, which discards the idempotency keys of its commands. */
+  navigation?: 'push' | 'replace';
 }
 
-export function PaymentRows({ payments, basePath = '/payments' }: PaymentRowsProps) {
+export function PaymentRows({
+  payments,
+  basePath = '/payments',
+  navigation = 'push',
+}: PaymentRowsProps) {
   const { t } = useTranslation();
 
   return (
@@ -25,7 +31,7 @@ export function PaymentRows({ payments, basePath = '/payments' }: PaymentRowsPro
           subtitle={`${planName} · ${t('ui.ticket', { ticketNumber })}`}
           trailing={<PaymentStateChip state={state} />}
           chevron
-          onPress={() => router.push(`${basePath}/${id}`)}
+          onPress={() => router[navigation](`${basePath}/${id}`)}
         />
       ))}
     </RowGroup>

@@ -1,4 +1,6 @@
-import { useApiQuery, useCommand, type ResponseBody, type ResponseItem } from '../../api';
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useApi, useApiQuery, useCommand, type ResponseBody, type ResponseItem } from '../../api';
 
 export type Payment = ResponseBody<'get', '/payments/{paymentId}'>;
 export type PaymentSummary = ResponseItem<'/payments'>;
@@ -7,6 +9,19 @@ export type InstalmentQuote = ResponseBody<'get', '/memberships/{membershipId}/p
 
 export function usePayment(paymentId: string) {
   return useApiQuery('/payments/{paymentId}', { path: { paymentId } });
+}
+
+/** Returns a function that reads a payment from the server, and passes it to `usePayment` too. */
+export function useFetchPayment(): (paymentId: string) => Promise<Payment> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+
+  return async (paymentId) => {
+    const input = { path: { paymentId } };
+    const payment = await api.sendRequest('get', '/payments/{paymentId}', input);
+    queryClient.setQueryData(['/payments/{paymentId}', input], payment);
+    return payment;
+  };
 }
 
 export function useJoinQuote(groupId: string) {

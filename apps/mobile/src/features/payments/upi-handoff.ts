@@ -3,10 +3,10 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApi } from '../../api';
 import { useDevice, type Cache, type UpiAvailability } from '../../device';
 import { useToast } from '../../ui';
-import { useReportAttempt } from './queries';
+import { useFetchPayment, useReportAttempt } from './queries';
+import { useSetUnreportedPaymentId } from './unreported-attempt';
 
 /** Holds a payment's id while its payer is in the UPI app. */
 const CACHE_KEY = 'payments.handedOffPaymentId';
@@ -31,14 +31,15 @@ export function useUpiAvailability(): UpiAvailability {
 /** Opens a payment in a UPI app, and makes it Pending. It continues after its caller unmounts. */
 export function useUpiHandoff() {
   const { t } = useTranslation();
-  const api = useApi();
+  const fetchPayment = useFetchPayment();
   const toast = useToast();
   const { cache, links } = useDevice();
   const reportAttempt = useReportAttempt();
+  const setUnreportedPaymentId = useSetUnreportedPaymentId();
 
   async function handOffPayment({ paymentId, linkPrefix }: Handoff) {
     // Never from the cache: the payee may have changed, or the payment may have ended.
-    const payment = await api.sendRequest('get', '/payments/{paymentId}', { path: { paymentId } });
+    const payment = await fetchPayment(paymentId);
     const { payee, amountPaise, reference } = payment;
     if (payee === null) throw new Error(`payment ${paymentId} is ${payment.state}`);
     const link = buildUpiLink({
@@ -60,6 +61,7 @@ export function useUpiHandoff() {
       throw error;
     }
     reportAttempt.mutate({ path: { paymentId }, body: { method: 'Upi' } });
+    await setUnreportedPaymentId(paymentId);
   }
 
   return useMutation({

@@ -14,7 +14,7 @@ import { createOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 async function selectOption(text) {
   await fireEvent.press(await screen.findByRole('radio', { name: new RegExp(text) }));
@@ -55,6 +55,27 @@ test('takes a guarantor and a document, and shows that the branch is checking th
 
   expect(await screen.findByText(t('prizes.card.won', { monthNumber: 1 }))).toBeOnTheScreen();
   expect(await screen.findByText(t('prizes.timeline.inReview'))).toBeOnTheScreen();
+});
+
+test('removes a document whose upload gets no response', async () => {
+  const server = await startTestServer();
+  const { winner } = await createGroupWithWinner(server);
+  const path = `/chits/${winner.membershipId}/surety`;
+  const { device } = await renderApp({ server, user: winner, path });
+  let rejectUpload;
+  device.transfers.uploadFile = () => new Promise((_resolve, reject) => (rejectUpload = reject));
+  device.state.nextPickedFile = {
+    name: 'letter.pdf',
+    mimeType: 'application/pdf',
+    content: await getSamplePdf(),
+  };
+  await selectOption(t('ui.suretyType.Guarantors'));
+  await fireEvent.press(await screen.findByText(t('documents.upload.choose')));
+
+  await pressButton(t('ui.actions.remove'));
+  rejectUpload(new Error('The connection was reset'));
+
+  await waitFor(() => expect(screen.queryByText('letter.pdf')).toBeNull());
 });
 
 test('lets an operator enter the pledge of another ticket for her', async () => {

@@ -3,11 +3,10 @@ import { useWindowDimensions } from 'react-native';
 
 import { Text } from '../primitives/Text';
 import type { ColorName } from '../theme/colors';
-import { TEXT_VARIANTS, type TextVariant } from '../theme/typography';
+import { fitFontSize, TEXT_VARIANTS, type TextVariant } from '../theme/typography';
 
 const RUPEE_SYMBOL = '₹';
 const SYMBOL_SIZE_RATIO = 0.68;
-const AVERAGE_CHARACTER_WIDTH_EM = 0.5;
 /** The horizontal padding of a screen and a card together. */
 const SURROUNDING_PADDING_DP = 72;
 
@@ -36,24 +35,19 @@ export function Amount({
   const { width, fontScale } = useWindowDimensions();
   const sign = getSignPrefix(amountPaise, signed);
   const rupees = formatRupees(Math.abs(amountPaise));
-  const text = sign + rupees;
-  const variantSize = TEXT_VARIANTS[variant].fontSize;
 
-  if (variantSize < TEXT_VARIANTS.title.fontSize) {
+  if (TEXT_VARIANTS[variant].fontSize < TEXT_VARIANTS.title.fontSize) {
     return (
       <Text variant={variant} weight="semibold" color={color} tabular>
-        {text}
+        {sign + rupees}
       </Text>
     );
   }
 
   // A line break inside a number would misstate it, so a large amount shrinks to fit.
   // `adjustsFontSizeToFit` is unsuitable: with a fixed line height, iOS can shrink the text to 4 pt.
-  const widthEm = text.length * AVERAGE_CHARACTER_WIDTH_EM * fontScale;
-  const fontSize = Math.min(
-    variantSize,
-    (width - SURROUNDING_PADDING_DP - reservedWidthDp) / widthEm,
-  );
+  const availableWidthDp = width - SURROUNDING_PADDING_DP - reservedWidthDp;
+  const fontSize = fitFontSize(sign + rupees, variant, availableWidthDp / fontScale);
   return (
     <Text variant={variant} language="en" color={color} numberOfLines={1} style={{ fontSize }}>
       {sign}

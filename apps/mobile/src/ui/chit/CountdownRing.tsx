@@ -1,12 +1,13 @@
 import { formatCountdown } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from '../primitives/Text';
 import { DURATIONS_MS, FIXED_BOX_FONT_SCALE } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
+import { fitFontSize } from '../theme/typography';
 
 const SIZE_DP = 84;
 const STROKE_WIDTH_DP = 5;
@@ -16,6 +17,7 @@ const CIRCUMFERENCE_DP = 2 * Math.PI * RADIUS_DP;
 const HALF_ARC = `a${RADIUS_DP} ${RADIUS_DP} 0 0 1 0`;
 /** A circle drawn clockwise from its top. */
 const RING_PATH = `M${CENTER_DP} ${CENTER_DP - RADIUS_DP}${HALF_ARC} ${2 * RADIUS_DP}${HALF_ARC} ${-2 * RADIUS_DP}`;
+const DIGITS_WIDTH_DP = 54;
 const URGENT_THRESHOLD_MS = 10_000;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -30,7 +32,9 @@ interface CountdownRingProps {
 export function CountdownRing({ remainingMs, totalMs }: CountdownRingProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, FIXED_BOX_FONT_SCALE);
   const countdown = formatCountdown(remainingMs);
+  const fontSize = fitFontSize(countdown, 'heading', DIGITS_WIDTH_DP / fontScale);
   const elapsedFraction = 1 - Math.min(Math.max(remainingMs / totalMs, 0), 1);
   const dashOffset = useDerivedValue(() =>
     withTiming(elapsedFraction * CIRCUMFERENCE_DP, { duration: DURATIONS_MS.long }),
@@ -57,10 +61,11 @@ export function CountdownRing({ remainingMs, totalMs }: CountdownRingProps) {
         />
       </Svg>
       <Text
-        variant={countdown.length > 'mm:ss'.length ? 'label' : 'heading'}
+        variant="heading"
         language="en"
         tabular
         maxFontSizeMultiplier={FIXED_BOX_FONT_SCALE}
+        style={{ fontSize }}
       >
         {countdown}
       </Text>

@@ -27,7 +27,7 @@ const COLORS_BY_VARIANT: Record<ButtonVariant, ButtonColors> = {
   text: { label: 'primary' },
 };
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => unknown;
   variant?: ButtonVariant;
@@ -39,6 +39,8 @@ interface ButtonProps {
   disabledReason?: string | null;
   /** Disables the button, with a reason, while the phone is offline. */
   requiresConnection?: boolean;
+  /** Set by `ButtonRow`, which shows one reason under all its buttons. */
+  hidesReason?: boolean;
   accessibilityLabel?: string;
   testID?: string;
 }
@@ -51,6 +53,17 @@ function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonCol
   return { label: 'textMuted', fill: variant === 'text' ? undefined : 'border' };
 }
 
+/** Returns why the first disabled one of `buttons` cannot be pressed, if it has a reason. */
+export function useDisabledReason(
+  buttons: readonly Pick<ButtonProps, 'disabledReason' | 'requiresConnection'>[],
+): string | undefined {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const needsConnection = !isOnline && buttons.some((button) => button.requiresConnection);
+  const statedReason = buttons.find((button) => button.disabledReason)?.disabledReason;
+  return statedReason ?? (needsConnection ? t('ui.offline.actionDisabled') : undefined);
+}
+
 export function Button({
   label,
   onPress,
@@ -61,15 +74,12 @@ export function Button({
   disabled = false,
   disabledReason,
   requiresConnection = false,
+  hidesReason = false,
   accessibilityLabel = label,
   testID,
 }: ButtonProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
-  const offlineReason =
-    requiresConnection && !isOnline ? t('ui.offline.actionDisabled') : undefined;
-  const reason = disabledReason ?? offlineReason;
+  const reason = useDisabledReason([{ disabledReason, requiresConnection }]);
   const isDisabled = disabled || reason !== undefined;
   const compactVariant = icon ? 'caption' : 'body';
   const buttonColors = getButtonColors(variant, isDisabled);
@@ -103,7 +113,7 @@ export function Button({
           {label}
         </Text>
       </Touchable>
-      {reason !== undefined && (
+      {reason !== undefined && !hidesReason && (
         <Text variant="caption" color="textMuted" align="center">
           {reason}
         </Text>

@@ -1,19 +1,30 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, cloneElement, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '../primitives/Stack';
+import { Row, Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { useDisabledReason, type ButtonProps } from './Button';
 
 /** Fills a line with buttons, which wrap to further lines when their labels are long. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  const buttons = Children.toArray(children).filter(isValidElement);
+  const buttons = Children.toArray(children).filter(isValidElement<ButtonProps>);
+  const reason = useDisabledReason(buttons.map((button) => button.props));
+
   return (
-    <Row align="start" wrap>
-      {buttons.map((button) => (
-        <View key={button.key} style={styles.cell}>
-          {button}
-        </View>
-      ))}
-    </Row>
+    <Stack gap="xs">
+      <Row align="start" wrap>
+        {buttons.map((button) => (
+          <View key={button.key} style={styles.cell}>
+            {cloneElement(button, { hidesReason: true })}
+          </View>
+        ))}
+      </Row>
+      {reason !== undefined && (
+        <Text variant="caption" color="textMuted" align="center">
+          {reason}
+        </Text>
+      )}
+    </Stack>
   );
 }
 

@@ -6,7 +6,7 @@ import { Icon } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { TOUCH_TARGET_DP } from '../theme/metrics';
+import { RADII, SPACING, TOUCH_TARGET_DP } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
 
 const UNSELECTED_COLORS = { text: 'text', fill: 'surface', border: 'border' } as const;
@@ -59,11 +59,14 @@ export function ChoiceChip({
       <Row
         justify="center"
         gap="xs"
-
         paddingY="xs"
         radius="xl"
         background={fill}
-        style={[styles.chip, { borderColor: colors[border] }]}
+        style={[
+          styles.chip,
+          caption !== undefined && styles.twoLines,
+          { borderColor: colors[border] },
+        ]}
       >
         {role === 'checkbox' && selected && <Icon icon={Check} size="sm" color={text} />}
         <Stack>
@@ -89,5 +92,6 @@ export function ChoiceChip({
 const styles = StyleSheet.create({
   target: { flexGrow: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_DP, maxWidth: '100%' },
   chip: { minWidth: TOUCH_TARGET_DP, minHeight: 44, paddingHorizontal: 10, borderWidth: 1 },
+  twoLines: { paddingHorizontal: SPACING.xs, borderRadius: RADII.md },
   disabled: { opacity: 0.45 },
 });

@@ -1,17 +1,22 @@
 import type { Language } from '@chit/domain';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { IconTile } from '../primitives/IconTile';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { CONTROL_HEIGHT_DP, RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
+import { useIsRowWidthLimited } from '../theme/use-text-width-scale';
 import { SelectionMark } from './SelectionMark';
 
 interface OptionRowProps {
   label: string;
   description?: string;
+  /** Leads the row, and moves the selection mark to its end. */
+  icon?: LucideIcon;
   /** The language of `label`, where it differs from the app's. */
   language?: Language;
   trailing?: ReactNode;
@@ -24,6 +29,7 @@ interface OptionRowProps {
 export function OptionRow({
   label,
   description,
+  icon,
   language,
   trailing,
   selected,
@@ -32,6 +38,9 @@ export function OptionRow({
   onPress,
 }: OptionRowProps) {
   const { colors } = useTheme();
+  const isWidthLimited = useIsRowWidthLimited();
+  const hasIcon = icon !== undefined && !isWidthLimited;
+  const mark = <SelectionMark kind={role} selected={selected} />;
 
   return (
     <Touchable
@@ -48,7 +57,7 @@ export function OptionRow({
         disabled && { backgroundColor: colors.surfaceMuted },
       ]}
     >
-      <SelectionMark kind={role} selected={selected} />
+      {hasIcon ? <IconTile icon={icon} tone={disabled ? 'neutral' : 'primary'} /> : mark}
       <Stack flex>
         <Text weight="semibold" language={language} color={disabled ? 'textMuted' : 'text'}>
           {label}
@@ -60,6 +69,7 @@ export function OptionRow({
         )}
       </Stack>
       {trailing}
+      {hasIcon && mark}
     </Touchable>
   );
 }

@@ -62,7 +62,6 @@ export function CodeField<Values extends FieldValues, Output>({
           autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
           textContentType="oneTimeCode"
           autoFocus={autoFocus}
-
           style={styles.input}
         />
       </View>

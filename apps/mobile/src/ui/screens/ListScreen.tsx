@@ -75,7 +75,6 @@ export function ListScreen<Item>({
   return (
     <Screen {...screenProps} scroll={false}>
       <LegendList
-        testID="list"
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderRow}

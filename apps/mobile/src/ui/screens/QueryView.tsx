@@ -57,9 +57,19 @@ export function QueryFallback({
 
 /** Says why the cached data on screen may be out of date. */
 export function StaleDataNotice({ query }: { query: QueryState<unknown> }) {
+  const { t } = useTranslation();
   const isOnline = useIsOnline();
 
   if (query.data === undefined) return null;
   if (!isOnline) return <OfflineBanner updatedAtMs={query.dataUpdatedAt} />;
-  return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  if (!query.error) return null;
+
+  const updatedAt = new Date(query.dataUpdatedAt).toISOString();
+  return (
+    <ErrorNotice
+      title={t('ui.offline.lastUpdated', { updatedAt })}
+      error={query.error}
+      onRetry={query.refetch}
+    />
+  );
 }

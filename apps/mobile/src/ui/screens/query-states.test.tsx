@@ -67,6 +67,14 @@ describe.each([
     expect(await screen.findByText(/^Last updated 9\sJan\s2027, 5:42\spm$/)).toBeOnTheScreen();
   });
 
+  test('shows the time of cached data while the server is unreachable', async () => {
+    const query = createQuery({ data: ['Suvarna'], error: new Error('timeout') });
+
+    await renderComponent(<Component query={query} />);
+
+    expect(await screen.findByText(/^Last updated 9\sJan/)).toBeOnTheScreen();
+  });
+
   test('asks for a connection when offline with no data', async () => {
     await renderComponent(
       <Component query={createQuery()} />,

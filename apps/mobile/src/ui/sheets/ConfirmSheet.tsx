@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '../../api/api-error';
 import { AmountHeading } from '../chit/AmountHeading';
 import { SummaryCard } from '../content/SummaryCard';
 import { Button, type ButtonVariant } from '../controls/Button';
@@ -47,7 +48,11 @@ export function ConfirmSheet({
 
   const footer = (
     <>
-      <ErrorNotice error={error} />
+      {hasErrorCode(error, 'NETWORK_ERROR') ? (
+        <Notice tone="warning" message={t('ui.outcomeUnknown')} />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
       {disabledReason ? <Notice tone="warning" message={disabledReason} /> : null}
       <ButtonRow>
         <Button

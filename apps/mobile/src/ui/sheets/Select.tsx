@@ -89,6 +89,7 @@ export function Select<Value>({
               key={index}
               label={option.label}
               description={option.description}
+              icon={option.icon}
               disabled={option.disabled}
               selected={option === selectedOption}
               onPress={() => selectOption(option)}

@@ -16,6 +16,7 @@ export const TEXT_VARIANTS = {
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+const AVERAGE_DIGIT_WIDTH_EM = 0.5;
 const INDIC_SIZE_REDUCTION_DP = 2;
 
 /**
@@ -29,6 +30,12 @@ const INDIC_METRICS = {
   kn: { lineHeightEm: 1.7, baselineShiftEm: 0.1 },
   ml: { lineHeightEm: 1.5, baselineShiftEm: 0 },
 };
+
+/** Returns the size of `variant`, reduced if `numberText` would be wider than `widthDp`. */
+export function fitFontSize(numberText: string, variant: TextVariant, widthDp: number): number {
+  const widthEm = numberText.length * AVERAGE_DIGIT_WIDTH_EM;
+  return Math.min(TEXT_VARIANTS[variant].fontSize, widthDp / widthEm);
+}
 
 /** The style has no `fontWeight`: with a custom font, Android would fall back to the system font. */
 export function getTextStyle(language: Language, variant: TextVariant, weight?: FontWeight) {

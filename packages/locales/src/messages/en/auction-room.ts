@@ -76,6 +76,7 @@ export const auctionRoom = {
   },
   live: {
     topBid: 'Highest discount · {{bidder}}',
+    lastSeenBid: 'Last bid seen · {{bidder}}',
     startingBid: 'No bids yet · Starts at',
     prizeAtBid: 'Prize at this bid',
   },
@@ -107,6 +108,9 @@ export const auctionRoom = {
     sending: 'Sending {{discountPaise, rupees}}',
     unconfirmed:
       'Your bid of {{discountPaise, rupees}} may not have reached us. Sending it again is safe: it counts only once.',
+    checking: 'We are checking whether your bid of {{discountPaise, rupees}} reached us.',
+    placed: 'Your bid of {{discountPaise, rupees}} was placed',
+    expired: 'Your bid of {{discountPaise, rupees}} did not count. It did not reach us in time.',
     resend: 'Send again',
     joinDraw: 'Bid {{capPaise, rupees}} to join the draw',
     capPlaced: 'You have bid the cap',
@@ -135,6 +139,8 @@ export const auctionRoom = {
       own: 'Your next instalment is {{nextInstalmentPaise, rupees}}',
       perTicket: 'The next instalment is {{nextInstalmentPaise, rupees}} a ticket',
     },
+    ownBid: 'You bid {{discountPaise, rupees}}',
+    laterWin: 'Your ticket will win in a later month.',
     ownDividend: 'Your dividend',
     payout: 'You receive, after {{gstPaise, rupees}} GST',
     bidCount_one: '{{count}} bid',

@@ -27,6 +27,7 @@ export const payments = {
     afterDividend: '{{grossPaise, rupees}} less {{dividendPaise, rupees}} dividend',
     paidEarlier: 'Paid earlier',
     unconfirmed: 'Waiting for confirmation',
+    otherPayments: 'In other payments',
     remainder: 'Left to pay later',
   },
   checkout: {

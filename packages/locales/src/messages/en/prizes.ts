@@ -45,6 +45,7 @@ export const prizes = {
   surety: {
     give: 'Give surety',
     enter: 'Enter surety',
+    heading: 'To receive {{transferPaise, rupees}}',
     purpose:
       'Surety covers the instalments still to be paid, at most {{remainingLiabilityPaise, rupees}}. The prize is paid once the branch accepts it.',
     type: 'Kind of surety',

@@ -38,6 +38,8 @@ export const ui = {
   reason: 'Reason',
   dateFormat: 'DD/MM/YYYY',
   loading: 'Loading',
+  outcomeUnknown:
+    'No answer came, so we cannot tell if this was saved. Check your connection and try again.',
   loadFailed: 'This did not load',
   copied: 'Copied',
   range: { minimum: '{{label}}, lowest', maximum: '{{label}}, highest' },

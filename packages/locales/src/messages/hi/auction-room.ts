@@ -71,6 +71,7 @@ export const auctionRoom = {
   },
   live: {
     topBid: 'सबसे ऊँची छूट · {{bidder}}',
+    lastSeenBid: 'आखिरी दिखी बोली · {{bidder}}',
     startingBid: 'अभी बोली नहीं · शुरुआत',
     prizeAtBid: 'इस बोली पर इनाम',
   },
@@ -102,6 +103,9 @@ export const auctionRoom = {
     sending: '{{discountPaise, rupees}} भेज रहे हैं',
     unconfirmed:
       'आपकी {{discountPaise, rupees}} की बोली शायद हम तक नहीं पहुँची। दोबारा भेजना सुरक्षित है: वह एक ही बार गिनी जाएगी।',
+    checking: 'हम जाँच रहे हैं कि आपकी {{discountPaise, rupees}} की बोली पहुँची या नहीं।',
+    placed: 'आपकी {{discountPaise, rupees}} की बोली लग गई',
+    expired: 'आपकी {{discountPaise, rupees}} की बोली नहीं लगी। वह समय पर हम तक नहीं पहुँची।',
     resend: 'दोबारा भेजें',
     joinDraw: 'ड्रॉ के लिए {{capPaise, rupees}} की बोली लगाएँ',
     capPlaced: 'आपने अधिकतम सीमा की बोली लगाई है',
@@ -130,6 +134,8 @@ export const auctionRoom = {
       own: 'आपकी अगली किस्त {{nextInstalmentPaise, rupees}} है',
       perTicket: 'हर टिकट की अगली किस्त {{nextInstalmentPaise, rupees}} है',
     },
+    ownBid: 'आपने {{discountPaise, rupees}} की बोली लगाई',
+    laterWin: 'आपका टिकट आगे किसी महीने जीतेगा।',
     ownDividend: 'आपका डिविडेंड',
     payout: '{{gstPaise, rupees}} GST के बाद आपको मिलेंगे',
     bidCount_one: '{{count}} बोली',

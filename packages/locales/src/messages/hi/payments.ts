@@ -27,6 +27,7 @@ export const payments = {
     afterDividend: '{{grossPaise, rupees}} में से {{dividendPaise, rupees}} डिविडेंड घटाकर',
     paidEarlier: 'पहले जमा',
     unconfirmed: 'पुष्टि बाकी',
+    otherPayments: 'दूसरे भुगतानों में',
     remainder: 'बाद में देना है',
   },
   checkout: {

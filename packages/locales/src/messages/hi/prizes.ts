@@ -43,6 +43,7 @@ export const prizes = {
   surety: {
     give: 'ज़मानत दें',
     enter: 'ज़मानत दर्ज करें',
+    heading: '{{transferPaise, rupees}} पाने के लिए',
     purpose:
       'ज़मानत बाकी किस्तों के लिए है, जो अधिकतम {{remainingLiabilityPaise, rupees}} हैं। शाखा की मंज़ूरी के बाद इनामी राशि मिलती है।',
     type: 'ज़मानत का प्रकार',

@@ -38,6 +38,7 @@ export const ui = {
   reason: 'कारण',
   dateFormat: 'दिन/महीना/साल',
   loading: 'लोड हो रहा है',
+  outcomeUnknown: 'जवाब नहीं आया, इसलिए पता नहीं कि यह दर्ज हुआ या नहीं। इंटरनेट जाँचकर फिर कोशिश करें।',
   loadFailed: 'यह लोड नहीं हुआ',
   copied: 'कॉपी हो गया',
   range: { minimum: '{{label}}, कम से कम', maximum: '{{label}}, अधिक से अधिक' },

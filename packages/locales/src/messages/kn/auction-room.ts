@@ -69,6 +69,7 @@ export const auctionRoom = {
   },
   live: {
     topBid: 'ಅತಿ ಹೆಚ್ಚು ಸೋಡಿ · {{bidder}}',
+    lastSeenBid: 'ಕೊನೆಗೆ ಕಂಡ ಬಿಡ್ · {{bidder}}',
     startingBid: 'ಇನ್ನೂ ಬಿಡ್ ಇಲ್ಲ · ಆರಂಭ',
     prizeAtBid: 'ಈ ಬಿಡ್‌ಗೆ ಬಹುಮಾನ',
   },
@@ -100,6 +101,9 @@ export const auctionRoom = {
     sending: '{{discountPaise, rupees}} ಕಳುಹಿಸುತ್ತಿದ್ದೇವೆ',
     unconfirmed:
       'ನಿಮ್ಮ {{discountPaise, rupees}} ಬಿಡ್ ನಮಗೆ ತಲುಪಿಲ್ಲದಿರಬಹುದು. ಮತ್ತೆ ಕಳುಹಿಸಬಹುದು: ಒಮ್ಮೆ ಮಾತ್ರ ಲೆಕ್ಕವಾಗುತ್ತದೆ.',
+    checking: 'ನಿಮ್ಮ {{discountPaise, rupees}} ಬಿಡ್ ತಲುಪಿದೆಯೇ ಎಂದು ನೋಡುತ್ತಿದ್ದೇವೆ.',
+    placed: 'ನಿಮ್ಮ {{discountPaise, rupees}} ಬಿಡ್ ದಾಖಲಾಗಿದೆ',
+    expired: 'ನಿಮ್ಮ {{discountPaise, rupees}} ಬಿಡ್ ದಾಖಲಾಗಿಲ್ಲ. ಅದು ಸಮಯಕ್ಕೆ ತಲುಪಲಿಲ್ಲ.',
     resend: 'ಮತ್ತೆ ಕಳುಹಿಸಿ',
     joinDraw: '{{capPaise, rupees}} ಬಿಡ್ ಮಾಡಿ ಡ್ರಾಗೆ ಸೇರಿ',
     capPlaced: 'ನೀವು ಗರಿಷ್ಠ ಮಿತಿಗೆ ಬಿಡ್ ಮಾಡಿದ್ದೀರಿ',
@@ -128,6 +132,8 @@ export const auctionRoom = {
       own: 'ನಿಮ್ಮ ಮುಂದಿನ ಕಂತು {{nextInstalmentPaise, rupees}}',
       perTicket: 'ಮುಂದಿನ ಕಂತು ಪ್ರತಿ ಟಿಕೆಟ್‌ಗೆ {{nextInstalmentPaise, rupees}}',
     },
+    ownBid: 'ನಿಮ್ಮ ಬಿಡ್ {{discountPaise, rupees}}',
+    laterWin: 'ನಿಮ್ಮ ಟಿಕೆಟ್ ಮುಂದಿನ ಯಾವುದಾದರೂ ತಿಂಗಳು ಗೆಲ್ಲುತ್ತದೆ.',
     ownDividend: 'ನಿಮ್ಮ ಡಿವಿಡೆಂಡ್',
     payout: '{{gstPaise, rupees}} GST ಕಳೆದು ನಿಮಗೆ ಸಿಗುವುದು',
     bidCount_one: '{{count}} ಬಿಡ್',

@@ -27,6 +27,7 @@ export const payments = {
     afterDividend: '{{grossPaise, rupees}} ರಲ್ಲಿ {{dividendPaise, rupees}} ಡಿವಿಡೆಂಡ್ ಕಳೆದು',
     paidEarlier: 'ಹಿಂದೆ ಪಾವತಿಸಿದ್ದು',
     unconfirmed: 'ಪರಿಶೀಲನೆಯಲ್ಲಿ ಇರುವುದು',
+    otherPayments: 'ಬೇರೆ ಪಾವತಿಗಳಲ್ಲಿ',
     remainder: 'ನಂತರ ಪಾವತಿಸಬೇಕಾದದ್ದು',
   },
   checkout: {

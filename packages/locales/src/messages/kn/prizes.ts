@@ -43,6 +43,7 @@ export const prizes = {
   surety: {
     give: 'ಜಾಮೀನು ನೀಡಿ',
     enter: 'ಜಾಮೀನು ದಾಖಲಿಸಿ',
+    heading: '{{transferPaise, rupees}} ಪಡೆಯಲು',
     purpose:
       'ಉಳಿದ ಕಂತುಗಳಿಗಾಗಿ ಜಾಮೀನು; ಅವು ಗರಿಷ್ಠ {{remainingLiabilityPaise, rupees}}. ಶಾಖೆ ಒಪ್ಪಿದ ನಂತರ ಬಹುಮಾನದ ಮೊತ್ತ ಸಿಗುತ್ತದೆ.',
     type: 'ಜಾಮೀನಿನ ಬಗೆ',

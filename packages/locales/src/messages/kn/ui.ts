@@ -38,6 +38,7 @@ export const ui = {
   reason: 'ಕಾರಣ',
   dateFormat: 'ದಿನ/ತಿಂಗಳು/ವರ್ಷ',
   loading: 'ಲೋಡ್ ಆಗುತ್ತಿದೆ',
+  outcomeUnknown: 'ಉತ್ತರ ಬರಲಿಲ್ಲ; ಇದು ದಾಖಲಾಗಿದೆಯೇ ಎಂದು ತಿಳಿದಿಲ್ಲ. ಇಂಟರ್ನೆಟ್ ಪರಿಶೀಲಿಸಿ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
   loadFailed: 'ಇದು ಲೋಡ್ ಆಗಲಿಲ್ಲ',
   copied: 'ನಕಲಿಸಲಾಗಿದೆ',
   range: { minimum: '{{label}}, ಕನಿಷ್ಠ', maximum: '{{label}}, ಗರಿಷ್ಠ' },

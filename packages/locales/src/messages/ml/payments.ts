@@ -27,6 +27,7 @@ export const payments = {
     afterDividend: '{{grossPaise, rupees}} ൽ {{dividendPaise, rupees}} വീതപ്പലിശ കുറച്ച്',
     paidEarlier: 'നേരത്തെ അടച്ചത്',
     unconfirmed: 'പരിശോധനയിൽ ഉള്ളത്',
+    otherPayments: 'വേറെ അടയ്ക്കുന്നത്',
     remainder: 'പിന്നീട് അടയ്ക്കേണ്ടത്',
   },
   checkout: {

@@ -44,6 +44,7 @@ export const prizes = {
   surety: {
     give: 'ജാമ്യം നൽകുക',
     enter: 'ജാമ്യം ചേർക്കുക',
+    heading: '{{transferPaise, rupees}} കിട്ടാൻ',
     purpose:
       'ബാക്കി തവണകൾക്കാണ് ജാമ്യം; അവ പരമാവധി {{remainingLiabilityPaise, rupees}}. ശാഖ സ്വീകരിച്ചാൽ ചിട്ടിത്തുക ലഭിക്കും.',
     type: 'ജാമ്യത്തിന്റെ തരം',

@@ -38,6 +38,7 @@ export const ui = {
   reason: 'കാരണം',
   dateFormat: 'ദിവസം/മാസം/വർഷം',
   loading: 'ലോഡ് ചെയ്യുന്നു',
+  outcomeUnknown: 'മറുപടി വന്നില്ല; ഇത് രേഖപ്പെടുത്തിയോ എന്നറിയില്ല. ഇന്റർനെറ്റ് നോക്കി വീണ്ടും ശ്രമിക്കുക.',
   loadFailed: 'ഇത് ലോഡ് ആയില്ല',
   copied: 'കോപ്പി ചെയ്തു',
   range: { minimum: '{{label}}, കുറഞ്ഞത്', maximum: '{{label}}, കൂടിയത്' },

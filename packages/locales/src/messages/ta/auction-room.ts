@@ -71,6 +71,7 @@ export const auctionRoom = {
   },
   live: {
     topBid: 'அதிகத் தள்ளு · {{bidder}}',
+    lastSeenBid: 'கடைசியாகப் பார்த்தது · {{bidder}}',
     startingBid: 'யாரும் கேட்கவில்லை · தொடக்கம்',
     prizeAtBid: 'இதற்கான பரிசு',
   },
@@ -102,6 +103,9 @@ export const auctionRoom = {
     sending: '{{discountPaise, rupees}} அனுப்புகிறோம்',
     unconfirmed:
       'உங்கள் {{discountPaise, rupees}} கேள்வி வந்து சேராமல் இருக்கலாம். மீண்டும் அனுப்பலாம்: ஒருமுறைதான் கணக்காகும்.',
+    checking: 'உங்கள் {{discountPaise, rupees}} கேள்வி வந்து சேர்ந்ததா என்று பார்க்கிறோம்.',
+    placed: 'உங்கள் {{discountPaise, rupees}} கேள்வி பதிவானது',
+    expired: 'உங்கள் {{discountPaise, rupees}} கேள்வி பதிவாகவில்லை. அது நேரத்தில் வந்து சேரவில்லை.',
     resend: 'மீண்டும் அனுப்புங்கள்',
     joinDraw: '{{capPaise, rupees}} கேட்டுக் குலுக்கலில் சேருங்கள்',
     capPlaced: 'உச்ச வரம்பைக் கேட்டுவிட்டீர்கள்',
@@ -130,6 +134,8 @@ export const auctionRoom = {
       own: 'உங்கள் அடுத்த தவணை {{nextInstalmentPaise, rupees}}',
       perTicket: 'அடுத்த தவணை டிக்கெட்டுக்கு {{nextInstalmentPaise, rupees}}',
     },
+    ownBid: 'நீங்கள் கேட்டது {{discountPaise, rupees}}',
+    laterWin: 'உங்கள் டிக்கெட் வரும் மாதங்களில் ஒன்றில் சீட்டை எடுக்கும்.',
     ownDividend: 'உங்கள் கசர்',
     payout: '{{gstPaise, rupees}} GST போகக் கிடைப்பது',
     bidCount_one: '{{count}} கேள்வி',

@@ -27,6 +27,7 @@ export const payments = {
     afterDividend: '{{grossPaise, rupees}}-இல் {{dividendPaise, rupees}} கசர் கழித்து',
     paidEarlier: 'முன்பே செலுத்தியது',
     unconfirmed: 'சரிபார்ப்பில் உள்ளது',
+    otherPayments: 'தனியாகச் செலுத்துவது',
     remainder: 'பிறகு செலுத்த வேண்டியது',
   },
   checkout: {

@@ -43,6 +43,7 @@ export const prizes = {
   surety: {
     give: 'ஜாமீன் கொடுங்கள்',
     enter: 'ஜாமீனைப் பதியுங்கள்',
+    heading: '{{transferPaise, rupees}} பெற',
     purpose:
       'மீதமுள்ள தவணைகளுக்கே ஜாமீன்; அவை அதிகபட்சம் {{remainingLiabilityPaise, rupees}}. கிளை ஏற்றதும் பரிசுத் தொகை வழங்கப்படும்.',
     type: 'ஜாமீன் வகை',

@@ -27,6 +27,7 @@ export const payments = {
     afterDividend: '{{grossPaise, rupees}} లో {{dividendPaise, rupees}} డివిడెండ్ పోను',
     paidEarlier: 'ఇదివరకు చెల్లించినది',
     unconfirmed: 'పరిశీలనలో ఉన్నది',
+    otherPayments: 'ఇతర చెల్లింపుల్లో',
     remainder: 'తర్వాత చెల్లించాల్సినది',
   },
   checkout: {

@@ -43,6 +43,7 @@ export const prizes = {
   surety: {
     give: 'ష్యూరిటీ ఇవ్వండి',
     enter: 'ష్యూరిటీ నమోదు చేయండి',
+    heading: '{{transferPaise, rupees}} పొందడానికి',
     purpose:
       'మిగిలిన వాయిదాల కోసమే ష్యూరిటీ; అవి గరిష్ఠంగా {{remainingLiabilityPaise, rupees}}. బ్రాంచ్ ఆమోదించాక ప్రైజ్ మొత్తం అందుతుంది.',
     type: 'ష్యూరిటీ రకం',

@@ -38,6 +38,7 @@ export const ui = {
   reason: 'కారణం',
   dateFormat: 'రోజు/నెల/సంవత్సరం',
   loading: 'లోడ్ అవుతోంది',
+  outcomeUnknown: 'జవాబు రాలేదు; ఇది నమోదైందో లేదో తెలియదు. ఇంటర్నెట్ చూసుకుని మళ్లీ ప్రయత్నించండి.',
   loadFailed: 'ఇది లోడ్ కాలేదు',
   copied: 'కాపీ అయింది',
   range: { minimum: '{{label}}, కనిష్ఠం', maximum: '{{label}}, గరిష్ఠం' },

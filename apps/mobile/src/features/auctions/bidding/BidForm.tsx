@@ -16,6 +16,7 @@ import {
   useValidatedForm,
 } from '../../../ui';
 import type { Auction } from '../queries';
+import { useIsCompact } from '../room/use-is-compact';
 import { previewWin } from './preview-win';
 import type { Bidding } from './use-bidding';
 
@@ -31,18 +32,24 @@ interface BidFormProps {
 /** A typed bid. Other bids never change the text; a blank field proposes the lowest valid bid. */
 export function BidForm({ auction, bidding, disabled }: BidFormProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const isWidthLimited = useIsRowWidthLimited();
-  const { control, handleSubmit, reset } = useValidatedForm(RULES, { discountPaise: '' });
+  const { control, getValues, handleSubmit, reset } = useValidatedForm(RULES, {
+    discountPaise: '',
+  });
   const {
     field: { value: text, onChange },
     fieldState: { error },
   } = useController({ control, name: 'discountPaise' });
-  const { status } = bidding.delivery;
+  const { delivery } = bidding;
+  const acceptedPaise = delivery.status === 'accepted' ? delivery.bid.discountPaise : null;
   const minimumBidPaise = calculateMinimumBid(auction.limits, auction.topDiscountPaise);
 
   useEffect(() => {
-    if (status === 'sending' || status === 'accepted') reset();
-  }, [status, reset]);
+    const typedPaise = parseRupees(getValues('discountPaise')) ?? 0;
+    // A higher amount is the next bid, typed while this one was unconfirmed.
+    if (acceptedPaise !== null && typedPaise <= acceptedPaise) reset();
+  }, [acceptedPaise, getValues, reset]);
 
   const submitForm = handleSubmit(({ discountPaise }) =>
     bidding.requestBid({
@@ -83,12 +90,12 @@ export function BidForm({ auction, bidding, disabled }: BidFormProps) {
             onChangeText={changeText}
           />
         </Stack>
-        <Stack flex={!isWidthLimited}>
+        <Stack flex={!isCompact}>
           <Button
             variant="accent"
-            icon={isWidthLimited ? undefined : Gavel}
+            icon={isCompact ? undefined : Gavel}
             label={t('auctionRoom.bid.submit')}
-            busy={status === 'sending'}
+            busy={bidding.isBusy}
             disabled={disabled}
             onPress={submitForm}
           />

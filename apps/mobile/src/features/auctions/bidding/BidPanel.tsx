@@ -13,7 +13,14 @@ import { BidForm } from './BidForm';
 import { BidStatus } from './BidStatus';
 import { CapBid } from './CapBid';
 import { QuickSteps } from './QuickSteps';
+import type { BidSender } from './use-bid-sender';
 import { useBidding } from './use-bidding';
+
+interface BidPanelProps {
+  room: RoomState;
+  defaultTicket: Ticket;
+  sender: BidSender;
+}
 
 /** Returns why no bid can be sent now, or null. */
 function useBlockedReason({ auction, connection }: RoomState): string | null {
@@ -26,7 +33,7 @@ function useBlockedReason({ auction, connection }: RoomState): string | null {
   return hasEnded || auction.state !== 'Live' ? t('auctionRoom.bid.awaitingResult') : null;
 }
 
-export function BidPanel({ room, defaultTicket }: { room: RoomState; defaultTicket: Ticket }) {
+export function BidPanel({ room, defaultTicket, sender }: BidPanelProps) {
   const { t } = useTranslation();
   const { auction } = room;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -35,10 +42,12 @@ export function BidPanel({ room, defaultTicket }: { room: RoomState; defaultTick
   const ticket =
     eligibleTickets.find(({ ticketNumber }) => ticketNumber === selectedTicketNumber) ??
     defaultTicket;
-  const bidding = useBidding(room, ticket);
+  const bidding = useBidding(room, ticket, sender);
   const blockedReason = useBlockedReason(room);
   const isBlocked = blockedReason !== null;
   const isCapReached = auction.topDiscountPaise === auction.limits.capPaise;
+  // The keyboard and the notice of an unconfirmed bid each need the height of the quick steps.
+  const hasQuickSteps = !isKeyboardVisible && bidding.delivery.status !== 'unconfirmed';
 
   return (
     <>
@@ -59,10 +68,10 @@ export function BidPanel({ room, defaultTicket }: { room: RoomState; defaultTick
         <CapBid auction={auction} ticket={ticket} bidding={bidding} disabled={isBlocked} />
       ) : (
         <>
-          {!isKeyboardVisible && (
+          {hasQuickSteps && (
             <QuickSteps
               auction={auction}
-              disabled={isBlocked || bidding.delivery.status === 'sending'}
+              disabled={isBlocked || bidding.isBusy}
               onBid={bidding.requestBid}
             />
           )}

@@ -1,5 +1,6 @@
 import { calculateMinimumBid } from '@chit/domain';
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import Dices from 'lucide-react-native/icons/dices';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -10,6 +11,7 @@ import { hasErrorCode } from '../../../api';
 import { ErrorNotice, Icon, Notice, Row, Text, type ColorName } from '../../../ui';
 import { getStanding, type Standing } from '../live/standing';
 import type { RoomState } from '../room/room-state';
+import { ExpiredBidNotice } from './ExpiredBidNotice';
 import type { Bidding } from './use-bidding';
 
 interface StatusLineProps {
@@ -35,16 +37,27 @@ function StatusLine({ icon, color, text }: StatusLineProps) {
   );
 }
 
-function StandingLine({ room, minimumBidPaise }: { room: RoomState; minimumBidPaise: number }) {
+/** An advance bid stays listed while input is blocked, because the server keeps placing it. */
+function StandingLines({ room, blockedReason }: Omit<BidStatusProps, 'bidding'>) {
   const { t } = useTranslation();
+  const { advanceBid, limits, topDiscountPaise } = room.auction;
   const standing = getStanding(room);
-  if (standing === null) return null;
+  const maximumDiscountPaise = advanceBid?.maximumDiscountPaise ?? 0;
+  const isAdvanceBidActive =
+    standing !== null && maximumDiscountPaise >= calculateMinimumBid(limits, topDiscountPaise);
 
-  const maximumDiscountPaise = room.auction.advanceBid?.maximumDiscountPaise ?? 0;
   return (
     <>
-      <StatusLine {...STYLES_BY_STANDING[standing]} text={t(`auctionRoom.standing.${standing}`)} />
-      {maximumDiscountPaise >= minimumBidPaise && (
+      {blockedReason !== null && (
+        <StatusLine icon={Hourglass} color="warning" text={blockedReason} />
+      )}
+      {blockedReason === null && standing !== null && (
+        <StatusLine
+          {...STYLES_BY_STANDING[standing]}
+          text={t(`auctionRoom.standing.${standing}`)}
+        />
+      )}
+      {isAdvanceBidActive && (
         <Text variant="caption" color="textMuted" align="center">
           {t('auctions.advanceBidUpTo', { maximumDiscountPaise })}
         </Text>
@@ -59,44 +72,69 @@ interface BidStatusProps {
   blockedReason: string | null;
 }
 
-/** Shows the most urgent of: a blocked input, a refusal, an undelivered bid, the user's standing. */
+function StepRefusalNotice({ minimumBidPaise }: { minimumBidPaise: number }) {
+  const { t } = useTranslation();
+
+  return (
+    <Notice
+      tone="danger"
+      title={t('errors.BID_STEP_TOO_SMALL')}
+      message={t('auctionRoom.bid.belowMinimum', { minimumBidPaise })}
+    />
+  );
+}
+
+/** Shows the first that applies: a bid not yet in the stream, a blocked input, the standing. */
 export function BidStatus({ room, bidding, blockedReason }: BidStatusProps) {
   const { t } = useTranslation();
   const { delivery, localRefusal } = bidding;
   const { limits, topDiscountPaise } = room.auction;
   const minimumBidPaise = calculateMinimumBid(limits, topDiscountPaise);
-  const amounts = { minimumBidPaise, capPaise: limits.capPaise };
-  const serverError = delivery.status === 'refused' ? delivery.error : null;
+  const isBlocked = blockedReason !== null;
 
-  if (blockedReason !== null)
-    return <StatusLine icon={Hourglass} color="warning" text={blockedReason} />;
-  if (localRefusal === 'BID_STEP_TOO_SMALL' || hasErrorCode(serverError, 'BID_STEP_TOO_SMALL')) {
-    return (
-      <Notice
-        tone="danger"
-        title={t('errors.BID_STEP_TOO_SMALL')}
-        message={t('auctionRoom.bid.belowMinimum', amounts)}
-      />
+  if (localRefusal !== null && !isBlocked) {
+    const amounts = { minimumBidPaise, capPaise: limits.capPaise };
+    return localRefusal === 'BID_STEP_TOO_SMALL' ? (
+      <StepRefusalNotice minimumBidPaise={minimumBidPaise} />
+    ) : (
+      <Notice tone="danger" message={t(`errors.${localRefusal}`, amounts)} />
     );
   }
-  if (localRefusal !== null)
-    return <Notice tone="danger" message={t(`errors.${localRefusal}`, amounts)} />;
-  if (serverError !== null) return <ErrorNotice error={serverError} />;
-  if (delivery.status === 'sending') {
-    const text = t('auctionRoom.bid.sending', { discountPaise: delivery.bid.discountPaise });
-    return <StatusLine icon={Hourglass} color="textMuted" text={text} />;
+
+  switch (delivery.status) {
+    case 'sending': {
+      const text = t('auctionRoom.bid.sending', { discountPaise: delivery.bid.discountPaise });
+      return <StatusLine icon={Hourglass} color="textMuted" text={text} />;
+    }
+    case 'acknowledged': {
+      const text = t('auctionRoom.bid.placed', { discountPaise: delivery.bid.discountPaise });
+      return <StatusLine icon={Check} color="success" text={text} />;
+    }
+    case 'refused':
+      return hasErrorCode(delivery.error, 'BID_STEP_TOO_SMALL') ? (
+        <StepRefusalNotice minimumBidPaise={minimumBidPaise} />
+      ) : (
+        <ErrorNotice error={delivery.error} />
+      );
+    case 'unconfirmed': {
+      const { discountPaise } = delivery.bid;
+      return isBlocked ? (
+        <Notice tone="warning" message={t('auctionRoom.bid.checking', { discountPaise })} />
+      ) : (
+        <Notice
+          tone="warning"
+          message={t('auctionRoom.bid.unconfirmed', { discountPaise })}
+          action={{
+            label: t('auctionRoom.bid.resend'),
+            onPress: () => bidding.sendBid(delivery.bid),
+          }}
+        />
+      );
+    }
+    case 'expired':
+      return <ExpiredBidNotice discountPaise={delivery.bid.discountPaise} />;
+    case 'idle':
+    case 'accepted':
+      return <StandingLines room={room} blockedReason={blockedReason} />;
   }
-  if (delivery.status === 'unconfirmed') {
-    return (
-      <Notice
-        tone="warning"
-        message={t('auctionRoom.bid.unconfirmed', { discountPaise: delivery.bid.discountPaise })}
-        action={{
-          label: t('auctionRoom.bid.resend'),
-          onPress: () => bidding.sendBid(delivery.bid),
-        }}
-      />
-    );
-  }
-  return <StandingLine room={room} minimumBidPaise={minimumBidPaise} />;
 }

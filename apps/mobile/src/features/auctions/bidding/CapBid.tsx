@@ -26,7 +26,7 @@ export function CapBid({ auction, ticket, bidding, disabled }: CapBidProps) {
         variant="accent"
         icon={Dices}
         label={t('auctionRoom.bid.joinDraw', { capPaise })}
-        busy={bidding.delivery.status === 'sending'}
+        busy={bidding.isBusy}
         disabled={disabled}
         onPress={() => bidding.requestBid({ discountPaise: capPaise, isAmountRead: true })}
       />

@@ -4,15 +4,17 @@ import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { ChoiceChip, Row } from '../../../ui';
+import { ChoiceChip, Row, SPACING } from '../../../ui';
 import type { Auction } from '../queries';
 import { listQuickSteps, type QuickStep } from './quick-steps';
 import type { BidRequest } from './use-bidding';
 
 /** An amount that was on screen for less than this before the touch may not have been read. */
 const READING_TIME_MS = 700;
-/** At the default font size. A narrower window has room for three steps on a line. */
-const MINIMUM_FOUR_STEP_WIDTH_DP = 340;
+/** The average for an amount, at the default font size. */
+const CHARACTER_WIDTH_DP = 7.2;
+/** A step's padding and border, and the gap after it. */
+const STEP_SPACING_DP = 14;
 
 interface QuickStepsProps {
   auction: Auction;
@@ -64,14 +66,26 @@ function StepButton({
   );
 }
 
+/** Omits the middle step, and then the large one, until the rest fit on one line. */
+function useVisibleSteps(auction: Auction): QuickStep[] {
+  const { width, fontScale } = useWindowDimensions();
+  let steps = listQuickSteps(auction);
+
+  for (const optionalSize of ['middle', 'large']) {
+    const labels = steps.map(({ discountPaise }) => formatRupees(discountPaise));
+    const textWidthDp = labels.join('').length * CHARACTER_WIDTH_DP * fontScale;
+    if (textWidthDp + steps.length * STEP_SPACING_DP <= width - 2 * SPACING.lg) break;
+    steps = steps.filter(({ size }) => size !== optionalSize);
+  }
+  return steps;
+}
+
 /** Buttons that each bid the amount that they show. */
 export function QuickSteps({ auction, ...buttonProps }: QuickStepsProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MINIMUM_FOUR_STEP_WIDTH_DP;
-  const steps = listQuickSteps(auction).filter(({ size }) => !isNarrow || size !== 'middle');
+  const steps = useVisibleSteps(auction);
 
   return (
-    <Row wrap gap={isNarrow ? 'xs' : 'sm'}>
+    <Row wrap gap="xs">
       {steps.map((step) => (
         <StepButton key={step.size} step={step} {...buttonProps} />
       ))}

@@ -7,7 +7,7 @@ import { getStanding } from '../live/standing';
 import type { Ticket } from '../queries';
 import type { RoomState } from '../room/room-state';
 import { isLargeJump } from './quick-steps';
-import { useBidDelivery } from './use-bid-delivery';
+import type { BidSender } from './use-bid-sender';
 
 export interface BidRequest {
   discountPaise: number;
@@ -21,9 +21,9 @@ export interface DraftBid {
 }
 
 /** Takes a bid of `ticket` through validation, confirmation where it is needed, and delivery. */
-export function useBidding(room: RoomState, ticket: Ticket) {
+export function useBidding(room: RoomState, ticket: Ticket, sender: BidSender) {
   const { haptics } = useDevice();
-  const { delivery, sendBid, resetDelivery } = useBidDelivery(room);
+  const { delivery, isBusy, sendBid, resetDelivery } = sender;
   const [localRefusal, setLocalRefusal] = useState<BidRefusal | null>(null);
   const [draft, setDraft] = useState<DraftBid | null>(null);
   const [confirmedTicketNumber, setConfirmedTicketNumber] = useState<number | null>(null);
@@ -68,6 +68,7 @@ export function useBidding(room: RoomState, ticket: Ticket) {
 
   return {
     delivery,
+    isBusy,
     localRefusal,
     draft,
     requestBid,

@@ -9,19 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import {
-  Amount,
-  Card,
-  CountdownRing,
-  Divider,
-  Row,
-  Stack,
-  Stat,
-  StatRow,
-  Text,
-  useIsRowWidthLimited,
-} from '../../../ui';
+import { Amount, Card, CountdownRing, Divider, Row, Stack, Stat, StatRow, Text } from '../../../ui';
 import type { Auction } from '../queries';
+import { useIsCompact } from '../room/use-is-compact';
 import { findTicket } from '../tickets';
 import { useRemainingMs } from '../use-countdown';
 
@@ -35,7 +25,11 @@ function Countdown({ auction }: { auction: Auction }) {
   return <CountdownRing remainingMs={remainingMs} totalMs={totalMs} />;
 }
 
-function describeTopBid(t: Translator, { topTicketNumbers, tickets }: Auction): string {
+function describeTopBid(
+  t: Translator,
+  { topTicketNumbers, tickets }: Auction,
+  isStale: boolean,
+): string {
   const [ticketNumber] = topTicketNumbers;
   if (ticketNumber === undefined) return t('auctionRoom.live.startingBid');
   if (topTicketNumbers.length > 1) {
@@ -44,7 +38,7 @@ function describeTopBid(t: Translator, { topTicketNumbers, tickets }: Auction): 
   const bidder = findTicket(tickets, ticketNumber)
     ? t('auctionRoom.you')
     : t('ui.ticket', { ticketNumber });
-  return t('auctionRoom.live.topBid', { bidder });
+  return t(isStale ? 'auctionRoom.live.lastSeenBid' : 'auctionRoom.live.topBid', { bidder });
 }
 
 function Outcome({ auction, discountPaise }: { auction: Auction; discountPaise: number }) {
@@ -70,10 +64,11 @@ function Outcome({ auction, discountPaise }: { auction: Auction; discountPaise: 
   );
 }
 
-export function TopBidCard({ auction }: { auction: Auction }) {
+/** `isStale` is true while the phone may be missing bids. */
+export function TopBidCard({ auction, isStale }: { auction: Auction; isStale: boolean }) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isWidthLimited = useIsRowWidthLimited();
+  const isCompact = useIsCompact();
   const { topDiscountPaise, limits } = auction;
   const discountPaise = topDiscountPaise ?? calculateMinimumBid(limits, null);
 
@@ -81,12 +76,12 @@ export function TopBidCard({ auction }: { auction: Auction }) {
     <Card gap="sm">
       <Row>
         <Stack flex accessible aria-live="polite" testID="top-bid">
-          <Text variant={isWidthLimited ? 'label' : 'caption'} weight="regular" color="textMuted">
-            {describeTopBid(t, auction)}
+          <Text variant={isCompact ? 'label' : 'caption'} weight="regular" color="textMuted">
+            {describeTopBid(t, auction, isStale)}
           </Text>
           <Amount
             variant="display"
-            color={topDiscountPaise === null ? 'textMuted' : 'accent'}
+            color={topDiscountPaise === null || isStale ? 'textMuted' : 'accent'}
             amountPaise={discountPaise}
             reservedWidthDp={RING_WIDTH_DP}
           />

@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../ui';
@@ -26,10 +24,4 @@ export function WatchingNotice({ tickets }: { tickets: readonly Ticket[] }) {
       )}
     />
   );
-}
-
-export function RootedNotice({ message }: { message: string }) {
-  const { t } = useTranslation();
-  const action = { label: t('auctionRoom.contactBranch'), onPress: () => router.push('/support') };
-  return <Notice tone="warning" icon={ShieldAlert} message={message} action={action} />;
 }

@@ -1,6 +1,6 @@
+import { formatTicketNumber, type AuctionResult } from '@chit/domain';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { formatTicketNumber, type AuctionResult } from '@chit/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,6 @@
 import type { AuctionResult } from '@chit/domain';
 import { router } from 'expo-router';
+import Gavel from 'lucide-react-native/icons/gavel';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,9 @@ import {
   Text,
   type QueryState,
 } from '../../../ui';
+import { ExpiredBidNotice } from '../bidding/ExpiredBidNotice';
+import type { BidDelivery } from '../bidding/use-bid-sender';
+import { findLastOwnBid } from '../live/standing';
 import type { Auction, Ticket } from '../queries';
 import { hasFinalEvent, type RoomState } from '../room/room-state';
 import { useKeepAwake } from '../room/use-keep-awake';
@@ -28,6 +32,7 @@ interface ResultRoomProps {
   room: RoomState;
   query: QueryState<Auction>;
   result: AuctionResult;
+  delivery: BidDelivery;
   committedSeedHash: string | null | undefined;
   /** True when the result is new to the user: the wheel spins before the winner is named. */
   animated: boolean;
@@ -46,7 +51,29 @@ function ChitButton({ ticket, isWinner }: { ticket: Ticket; isWinner: boolean })
   );
 }
 
-export function ResultRoom({ room, query, result, committedSeedHash, animated }: ResultRoomProps) {
+/** Confirms the last bid of a ticket that did not win, and has not won since. */
+function LosingBidNotice({ room }: { room: RoomState }) {
+  const { t } = useTranslation();
+  const bid = findLastOwnBid(room);
+  if (!bid || findTicket(room.auction.tickets, bid.ticketNumber)?.status !== 'NPS') return null;
+
+  return (
+    <Notice
+      icon={Gavel}
+      title={t('auctionRoom.result.ownBid', { discountPaise: bid.discountPaise })}
+      message={t('auctionRoom.result.laterWin')}
+    />
+  );
+}
+
+export function ResultRoom({
+  room,
+  query,
+  result,
+  delivery,
+  committedSeedHash,
+  animated,
+}: ResultRoomProps) {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const { auction } = room;
@@ -84,6 +111,9 @@ export function ResultRoom({ room, query, result, committedSeedHash, animated }:
       footer={ticket && !isSpinning && <ChitButton ticket={ticket} isWinner={isWinner} />}
     >
       <StaleDataNotice query={query} />
+      {delivery.status === 'expired' && (
+        <ExpiredBidNotice discountPaise={delivery.bid.discountPaise} />
+      )}
       {hasCheckFailed && <DrawCheckRow check={check} result={result} />}
       {hasWheel ? (
         <DrawWheel
@@ -94,7 +124,7 @@ export function ResultRoom({ room, query, result, committedSeedHash, animated }:
         />
       ) : (
         <Stack align="center">
-          <Illustration name={isWinner ? 'success' : 'auction'} size="md" />
+          <Illustration name={isWinner ? 'success' : 'auction'} size="sm" />
         </Stack>
       )}
       {isSpinning ? (
@@ -105,6 +135,7 @@ export function ResultRoom({ room, query, result, committedSeedHash, animated }:
       ) : (
         <>
           <ResultSummary auction={auction} result={result} />
+          {!isWinner && <LosingBidNotice room={room} />}
           {hasWheel && check === null && <Notice message={t('auctionRoom.draw.pending')} />}
           {hasWheel && check !== null && !hasCheckFailed && (
             <DrawCheckRow check={check} result={result} />

@@ -1,20 +1,15 @@
-import { formatRupees, type AuctionResult } from '@chit/domain';
+import { DAY_MS, formatRupees, type AuctionResult } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Amount,
-  AmountHeading,
-  Card,
-  Stack,
-  Stat,
-  StatRow,
-  SummaryCard,
-  Text,
-  useIsRowWidthLimited,
-} from '../../../ui';
+import { useCurrentTime } from '../../../api';
+import { AmountHeading, Card, Stack, Stat, StatRow, SummaryCard, Text } from '../../../ui';
 import { previewWin } from '../bidding/preview-win';
 import type { Auction } from '../queries';
+import { useIsCompact } from '../room/use-is-compact';
 import { findTicket } from '../tickets';
+
+/** After this, the instalment that a result lowered is no longer the next one. */
+const NEXT_INSTALMENT_PERIOD_MS = 28 * DAY_MS;
 
 interface ResultSummaryProps {
   auction: Auction;
@@ -40,8 +35,10 @@ function PayoutCard({ auction, result }: ResultSummaryProps) {
 
 export function ResultSummary({ auction, result }: ResultSummaryProps) {
   const { t } = useTranslation();
-  const isWidthLimited = useIsRowWidthLimited();
+  const isCompact = useIsCompact();
   const { winnerTicketNumber: ticketNumber, nextInstalmentPaise } = result;
+  const isRecent =
+    useCurrentTime().getTime() - Date.parse(auction.endsAt) < NEXT_INSTALMENT_PERIOD_MS;
   const winningTicket = findTicket(auction.tickets, ticketNumber);
   // The ticket is still NPS until the snapshot is refetched.
   const awaitsSurety = winningTicket !== undefined && winningTicket.status !== 'PS';
@@ -52,22 +49,21 @@ export function ResultSummary({ auction, result }: ResultSummaryProps) {
   return (
     <>
       <Stack aria-live="polite">
-        <Text role="heading" variant={isWidthLimited ? 'heading' : 'headline'} align="center">
+        <Text role="heading" variant={isCompact ? 'heading' : 'headline'} align="center">
           {t(winningTicket ? 'auctionRoom.result.ownWin' : 'auctionRoom.result.winner', {
             ticketNumber,
           })}
         </Text>
-        <Text color="textMuted" align="center">
-          {t(`auctionRoom.result.nextInstalment.${audience}`, { nextInstalmentPaise })}
-        </Text>
+        {isRecent && (
+          <Text color="textMuted" align="center">
+            {t(`auctionRoom.result.nextInstalment.${audience}`, { nextInstalmentPaise })}
+          </Text>
+        )}
       </Stack>
       {awaitsSurety && <PayoutCard auction={auction} result={result} />}
       {isPrizeFeatured && (
         <SummaryCard>
-          <Stat
-            label={t('auctions.prize')}
-            value={<Amount variant="display" amountPaise={result.prizePaise} />}
-          />
+          <AmountHeading label={t('auctions.prize')} amountPaise={result.prizePaise} />
         </SummaryCard>
       )}
       <Card>

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@chit/domain';
 import { CAP_PAISE, replaceDrawSeed } from '@chit/test/factories/auction-rooms.ts';
 import { closeAuction, submitBid } from '@chit/test/factories/auctions.ts';
 import { setUpLiveAuction } from '@chit/test/native/auction-steps.ts';
@@ -45,6 +46,28 @@ test('shows a late visitor the whole history', async () => {
 
   expect(await screen.findByLabelText('Ticket 2 bid ₹40,000')).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/bid ₹2,00,000$/)).toHaveLength(2);
+});
+
+test("shows the user's losing bid", async () => {
+  const { server, auction, member, rival, renderRoom } = await setUpLiveAuction();
+  await submitBid(member, auction, 45_000_00);
+  await submitBid(rival, auction, 46_000_00);
+  await closeAuction(server, auction);
+
+  await renderRoom();
+
+  expect(await screen.findByText('You bid ₹45,000')).toBeOnTheScreen();
+});
+
+test("omits the next instalment from an earlier month's result", async () => {
+  const { server, auction, renderRoom } = await setUpLiveAuction();
+  await closeAuction(server, auction);
+  server.clock.advanceTime(60 * DAY_MS);
+
+  await renderRoom();
+
+  await screen.findByText('Ticket 2 wins');
+  expect(screen.queryByText(/next instalment/)).toBeNull();
 });
 
 test('opens the minutes', async () => {

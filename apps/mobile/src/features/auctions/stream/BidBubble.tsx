@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Row, SPACING, Text, TicketBadge } from '../../../ui';
+import { Amount, Row, SPACING, Stack, Text, TicketBadge } from '../../../ui';
 import type { BidEvent } from '../room/room-state';
+import { useIsCompact } from '../room/use-is-compact';
 
 const TAIL_RADIUS_DP = 4;
 const OWN_STYLE = { columnGap: SPACING.md, borderBottomRightRadius: TAIL_RADIUS_DP };
@@ -9,8 +10,11 @@ const OTHER_STYLE = { columnGap: SPACING.md, borderBottomLeftRadius: TAIL_RADIUS
 
 export function BidBubble({ bid, isOwn }: { bid: BidEvent; isOwn: boolean }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { ticketNumber, discountPaise, createdAt, isAdvance } = bid;
   const badge = <TicketBadge ticketNumber={ticketNumber} highlighted={isOwn} />;
+  // A row that wraps would stretch the bubble to the full width.
+  const isStacked = isAdvance || (isOwn && isCompact);
   const details = [
     isOwn && t('auctionRoom.you'),
     isAdvance && t('auctionRoom.stream.advance'),
@@ -28,9 +32,10 @@ export function BidBubble({ bid, isOwn }: { bid: BidEvent; isOwn: boolean }) {
       paddingY="xs"
     >
       {!isOwn && badge}
-      <Row
-        wrap
-        gap="none"
+      <Stack
+        direction={isStacked ? 'column' : 'row'}
+        align={isStacked ? 'start' : 'center'}
+        wrap={!isStacked}
         paddingX="lg"
         paddingY="sm"
         radius="md"
@@ -41,7 +46,7 @@ export function BidBubble({ bid, isOwn }: { bid: BidEvent; isOwn: boolean }) {
         <Text variant="caption" color="textMuted">
           {details}
         </Text>
-      </Row>
+      </Stack>
       {isOwn && badge}
     </Row>
   );

@@ -72,7 +72,6 @@ export function EventStream({ events, tickets, footer, bottomInsetDp = 0 }: Even
       contentContainerStyle={{
         paddingLeft: SPACING.lg,
         paddingRight: SPACING.lg,
-        paddingTop: SPACING.sm,
         paddingBottom: SPACING.sm + bottomInsetDp,
       }}
     />

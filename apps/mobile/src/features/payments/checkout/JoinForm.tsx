@@ -18,6 +18,7 @@ import {
   Divider,
   ErrorNotice,
   Notice,
+  RootedNotice,
   Screen,
   StaleDataNotice,
   Stat,
@@ -27,7 +28,6 @@ import {
 } from '../../../ui';
 import { PaymentBreakdown } from '../PaymentBreakdown';
 import type { JoinQuote, useJoinGroup } from '../queries';
-import { RootedNotice } from '../RootedNotice';
 import { CheckoutSheet } from './CheckoutSheet';
 import { HeldTickets } from './HeldTickets';
 import { MethodPicker } from './MethodPicker';

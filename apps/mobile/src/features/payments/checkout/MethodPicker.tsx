@@ -1,3 +1,5 @@
+import Landmark from 'lucide-react-native/icons/landmark';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
 import { OptionRow, Section, Stack } from '../../../ui';
@@ -10,6 +12,7 @@ export function MethodPicker({ checkout }: { checkout: Checkout }) {
     <Section title={t('payments.checkout.methodTitle')}>
       <Stack role="radiogroup" gap="sm">
         <OptionRow
+          icon={Smartphone}
           label={t('ui.paymentMethod.Upi')}
           description={checkout.upiUnavailableReason ?? t('payments.checkout.upiHint')}
           disabled={checkout.upiUnavailableReason !== null}
@@ -17,6 +20,7 @@ export function MethodPicker({ checkout }: { checkout: Checkout }) {
           onPress={() => checkout.setPreferredMethod('Upi')}
         />
         <OptionRow
+          icon={Landmark}
           label={t('ui.paymentMethod.BankTransfer')}
           description={t('payments.checkout.transferHint')}
           selected={checkout.method === 'BankTransfer'}

@@ -13,6 +13,7 @@ import {
   Divider,
   formatAmountInput,
   Notice,
+  RootedNotice,
   Screen,
   Section,
   StaleDataNotice,
@@ -24,7 +25,6 @@ import {
 import { PaymentBreakdown } from '../PaymentBreakdown';
 import { PaymentRows } from '../PaymentRows';
 import type { InstalmentQuote, useStartPayment } from '../queries';
-import { RootedNotice } from '../RootedNotice';
 import { CheckoutSheet } from './CheckoutSheet';
 import { MethodPicker } from './MethodPicker';
 import { useCheckout } from './use-checkout';
@@ -82,6 +82,11 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
       {overduePaise > 0 && (
         <Notice tone="danger" message={t('payments.pay.overdue', { overduePaise })} />
       )}
+      {quote.unconfirmedPayments.length > 0 && (
+        <Section title={t('payments.pay.unconfirmedTitle')}>
+          <PaymentRows payments={quote.unconfirmedPayments} navigation="replace" />
+        </Section>
+      )}
       <Card gap="sm">
         <PaymentBreakdown
           instalments={instalments}
@@ -108,11 +113,6 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
         <RootedNotice message={blocker.message} />
       ) : (
         <MethodPicker checkout={checkout} />
-      )}
-      {quote.unconfirmedPayments.length > 0 && (
-        <Section title={t('payments.pay.unconfirmedTitle')}>
-          <PaymentRows payments={quote.unconfirmedPayments} />
-        </Section>
       )}
       <CheckoutSheet checkout={checkout} command={startPayment} onConfirm={submitPayment} />
     </Screen>

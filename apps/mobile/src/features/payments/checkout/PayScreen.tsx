@@ -46,7 +46,7 @@ function NothingPayable({ quote }: { quote: InstalmentQuote }) {
           title={t('payments.pay.coveredTitle')}
           message={t('payments.pay.coveredMessage')}
         />
-        <PaymentRows payments={quote.unconfirmedPayments} />
+        <PaymentRows payments={quote.unconfirmedPayments} navigation="replace" />
       </>
     );
   }

@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../../ui';
 import { usePayment, type Payment } from '../queries';
+import { useUnreportedPaymentId } from '../unreported-attempt';
 import { FailedView } from './FailedView';
 import { PendingView } from './PendingView';
 import { ReceiptView } from './ReceiptView';
@@ -14,12 +16,17 @@ export function PaymentScreen() {
   const { t } = useTranslation();
   const { paymentId, view } = useLocalSearchParams<{ paymentId: string; view?: 'retry' }>();
   const query = usePayment(paymentId);
+  const isAttemptUnreported = useUnreportedPaymentId() === paymentId;
 
-  function renderView(payment: Payment) {
+  function renderView(payment: Payment): ReactElement {
     const props = { payment, query };
     switch (payment.state) {
       case 'Initiated':
-        return <SendView {...props} />;
+        return isAttemptUnreported ? (
+          renderView({ ...payment, state: 'Pending', method: 'Upi' })
+        ) : (
+          <SendView {...props} />
+        );
       case 'Pending':
         return view === 'retry' ? <SendView {...props} /> : <PendingView {...props} />;
       case 'Confirmed':

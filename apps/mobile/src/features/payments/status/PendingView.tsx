@@ -23,12 +23,12 @@ export function PendingView({ payment, query }: PaymentViewProps) {
     <PaymentLayout payment={payment} query={query} footer={footer}>
       <PaymentHeading payment={payment} status={t('payments.pending.status')} />
       <DeadlineNotice payment={payment} />
+      <ReferenceCard form={form} label={t('payments.pending.referenceLabel')} />
       <Card gap="sm">
-        <PaymentBreakdown {...payment} />
+        <PaymentBreakdown {...payment} paidEarlierLabel={t('payments.breakdown.otherPayments')} />
         <Divider dashed />
         <DetailRow label={t('payments.fields.reference')} value={payment.reference} />
       </Card>
-      <ReferenceCard form={form} label={t('payments.pending.referenceLabel')} />
       <RowGroup>
         <ListRow
           icon={RotateCcw}

@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { useActionBlocker } from '../../../session';
-import { Button, Card, CopyRow, ErrorNotice, navigateBack, Notice } from '../../../ui';
+import {
+  Button,
+  Card,
+  CopyRow,
+  ErrorNotice,
+  navigateBack,
+  Notice,
+  RootedNotice,
+} from '../../../ui';
 import { PaymentHeading } from '../PaymentHeading';
 import { useReportAttempt } from '../queries';
-import { RootedNotice } from '../RootedNotice';
 import { CancelPaymentButton } from './CancelPaymentButton';
 import { DeadlineNotice } from './DeadlineNotice';
 import { PaymentLayout, type PaymentViewProps } from './PaymentLayout';

@@ -1,4 +1,9 @@
 import { isAssetSurety, MAXIMUM_SURETY_DESCRIPTION_LENGTH, SURETY_TYPES } from '@chit/domain';
+import Gem from 'lucide-react-native/icons/gem';
+import House from 'lucide-react-native/icons/house';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Users from 'lucide-react-native/icons/users';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +12,14 @@ import type { Prize } from '../queries';
 import { DocumentFields } from './DocumentFields';
 import { GuarantorFields } from './GuarantorFields';
 import type { SuretyControl } from './use-surety-form';
+
+const ICONS_BY_TYPE = {
+  Guarantors: Users,
+  Deposit: Landmark,
+  Gold: Gem,
+  Property: House,
+  Pledge: Ticket,
+};
 
 interface SuretyFieldsProps extends Pick<Prize, 'pledgeableTickets'> {
   control: SuretyControl;
@@ -19,7 +32,13 @@ export function SuretyFields({ control, pledgeableTickets }: SuretyFieldsProps) 
   const typeOptions = SURETY_TYPES.map((value) => {
     const disabled = value === 'Pledge' && pledgeableTickets.length === 0;
     const description = t(disabled ? 'prizes.surety.noTicket' : `prizes.surety.about.${value}`);
-    return { value, label: t(`ui.suretyType.${value}`), description, disabled };
+    return {
+      value,
+      label: t(`ui.suretyType.${value}`),
+      description,
+      icon: ICONS_BY_TYPE[value],
+      disabled,
+    };
   });
   const typeField = {
     control,

@@ -1,3 +1,4 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import {
   ConfirmSheet,
   DetailRow,
   EmptyState,
+  IntroductionCard,
   navigateBack,
   Notice,
   Screen,
@@ -21,6 +23,20 @@ interface SuretyFormProps {
   title: string;
   prize: Prize;
   query: QueryState<Prize>;
+}
+
+function SuretyStatus({ prize: { stage, stageStartedAt } }: { prize: Prize }) {
+  const { t } = useTranslation();
+  const isInReview = stage === 'SuretyReview';
+
+  return (
+    <EmptyState
+      illustration="shield"
+      title={t(isInReview ? 'prizes.timeline.inReview' : 'prizes.timeline.notNeeded')}
+      message={isInReview ? t('prizes.timeline.sent', { submittedAt: stageStartedAt }) : undefined}
+      action={{ label: t('ui.actions.done'), onPress: navigateBack }}
+    />
+  );
 }
 
 export function SuretyForm({ title, prize, query }: SuretyFormProps) {
@@ -45,18 +61,7 @@ export function SuretyForm({ title, prize, query }: SuretyFormProps) {
   if (!isNeeded) {
     return (
       <Screen {...header}>
-        <EmptyState
-          illustration="shield"
-          title={t(
-            stage === 'SuretyReview' ? 'prizes.timeline.inReview' : 'prizes.timeline.notNeeded',
-          )}
-          message={
-            stage === 'SuretyReview'
-              ? t('prizes.timeline.sent', { submittedAt: prize.stageStartedAt })
-              : undefined
-          }
-          action={{ label: t('ui.actions.done'), onPress: navigateBack }}
-        />
+        <SuretyStatus prize={prize} />
       </Screen>
     );
   }
@@ -81,7 +86,11 @@ export function SuretyForm({ title, prize, query }: SuretyFormProps) {
           message={surety.rejectionReason}
         />
       ) : null}
-      <Notice message={t('prizes.surety.purpose', { remainingLiabilityPaise })} />
+      <IntroductionCard
+        icon={ShieldCheck}
+        title={t('prizes.surety.heading', { transferPaise: prize.transferPaise })}
+        message={t('prizes.surety.purpose', { remainingLiabilityPaise })}
+      />
       <SuretyFields control={control} pledgeableTickets={pledgeableTickets} />
       <ConfirmSheet
         {...submission.sheetProps}

@@ -1,6 +1,7 @@
+import { calculateMinimumBid } from '@chit/domain';
 import { useEffect, useState } from 'react';
 
-import { isRejection } from '../../../api';
+import { hasErrorCode, isRejection } from '../../../api';
 import { useDevice } from '../../../device';
 import { usePlaceBid } from '../queries';
 import type { RoomState } from '../room/room-state';
@@ -13,12 +14,19 @@ interface BidBody {
   discountPaise: number;
 }
 
-type BidDelivery =
-  | { status: 'idle' | 'accepted' }
-  | { status: 'refused'; error: unknown }
+export type BidDelivery =
+  | { status: 'idle' }
   | { status: 'sending'; bid: BidBody }
+  /** The server accepted `bid`, and its event has not arrived yet. */
+  | { status: 'acknowledged'; bid: BidBody }
+  | { status: 'accepted'; bid: BidBody }
+  | { status: 'refused'; error: unknown }
   /** No response arrived. Sending the same `bid` again reuses its idempotency key. */
-  | { status: 'unconfirmed'; bid: BidBody };
+  | { status: 'unconfirmed'; bid: BidBody }
+  /** `bid` did not reach the server before a higher bid or the auction's end. */
+  | { status: 'expired'; bid: BidBody };
+
+export type BidSender = ReturnType<typeof useBidSender>;
 
 function isBidInStream({ auction, lastBidsByTicket }: RoomState, bid: BidBody): boolean {
   const ticket = auction.tickets.find(({ membershipId }) => membershipId === bid.membershipId);
@@ -26,8 +34,15 @@ function isBidInStream({ auction, lastBidsByTicket }: RoomState, bid: BidBody): 
   return lastBid !== undefined && lastBid.discountPaise >= bid.discountPaise;
 }
 
+/** True when the stream is complete, and the server can no longer accept `bid`. */
+function hasBidExpired({ auction, events }: RoomState, bid: BidBody): boolean {
+  const { lastSequence, result, limits, topDiscountPaise } = auction;
+  if (events.length < lastSequence) return false;
+  return result !== null || bid.discountPaise < calculateMinimumBid(limits, topDiscountPaise);
+}
+
 /** Sends bids, and never retries by itself. The stream confirms a bid whose response is lost. */
-export function useBidDelivery(room: RoomState) {
+export function useBidSender(room: RoomState) {
   const { haptics } = useDevice();
   const command = usePlaceBid();
   const [timedOutInput, setTimedOutInput] = useState<unknown>(null);
@@ -35,10 +50,13 @@ export function useBidDelivery(room: RoomState) {
 
   function getDelivery(): BidDelivery {
     if (input === undefined) return { status: 'idle' };
+    const bid = input.body;
+    if (hasErrorCode(error, 'AUCTION_ENDED')) return { status: 'expired', bid };
     if (isRejection(error)) return { status: 'refused', error };
-    if (isBidInStream(room, input.body)) return { status: 'accepted' };
-    const isUnconfirmed = error !== null || (isPending && timedOutInput === input);
-    return { status: isUnconfirmed ? 'unconfirmed' : 'sending', bid: input.body };
+    if (isBidInStream(room, bid)) return { status: 'accepted', bid };
+    if (command.isSuccess) return { status: 'acknowledged', bid };
+    if (isPending && timedOutInput !== input) return { status: 'sending', bid };
+    return { status: hasBidExpired(room, bid) ? 'expired' : 'unconfirmed', bid };
   }
   const delivery = getDelivery();
 
@@ -57,6 +75,7 @@ export function useBidDelivery(room: RoomState) {
 
   return {
     delivery,
+    isBusy: delivery.status === 'sending' || delivery.status === 'acknowledged',
     sendBid: (body: BidBody) => command.mutate({ path: { auctionId: room.auction.id }, body }),
     resetDelivery: command.reset,
   };

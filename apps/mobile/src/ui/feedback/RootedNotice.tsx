@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 
-import { Notice } from '../../ui';
+import { Notice } from './Notice';
 
-/** Takes the place of the ways to pay on a rooted phone, and leads to the branches. */
+/** Replaces the controls that pay or bid on a rooted phone, and opens the list of branches. */
 export function RootedNotice({ message }: { message: string }) {
   return (
     <Notice
