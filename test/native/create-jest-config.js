@@ -14,15 +14,29 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-native',
   'standard-navigation',
 ];
-const SERVER_MODULE_PATTERN = '/(apps/server|dev/server|test/(server|factories))/.*\\.ts$';
+const SERVER_MODULE_PATTERN =
+  '/(apps/server|dev/server|packages/(domain|locales)|test/(server|factories))/.*\\.ts$';
+const TYPESCRIPT_PARSER = { syntax: 'typescript', tsx: true };
+const FLOW_PARSER = { syntax: 'flow', jsx: true, all: true, components: true, enums: true };
+/** A library's module loads at its first use, so that each test file skips most of them. */
+const LAZY_IMPORTS = { lazy: { patterns: ['.'] } };
+
+/** SWC replaces the preset's Babel, which takes minutes to fill an empty cache. */
+function createTransformer(parser, moduleOptions = {}) {
+  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  return [
+    '@swc/jest',
+    {
+      sourceMaps: true,
+      jsc: { parser, transform },
+      module: { strictMode: false, allowTopLevelThis: true, ...moduleOptions },
+    },
+  ];
+}
 
 /** Returns the Jest configuration that runs the tests in `testDirectories` on `platform`. */
 export function createJestConfig(platform, testDirectories) {
-  const transformer = ['<rootDir>/test/native/babel-transformer.cjs', { platform }];
-
   return {
-    // `id` names the transform cache, which both platforms share.
-    id: 'chit-fund',
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/test'],
@@ -38,15 +52,14 @@ export function createJestConfig(platform, testDirectories) {
     ],
     transform: {
       [SERVER_MODULE_PATTERN]: '<rootDir>/test/native/server-module-transformer.cjs',
-      '\\.[jt]sx?$': transformer,
-      '\\.mjs$': transformer,
+      '/node_modules/.*\\.tsx?$': createTransformer(TYPESCRIPT_PARSER, LAZY_IMPORTS),
+      '/node_modules/.*\\.m?js$': createTransformer(FLOW_PARSER, LAZY_IMPORTS),
+      '\\.[jt]sx?$': createTransformer(TYPESCRIPT_PARSER),
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
-      '/node_modules/@react-native/babel-preset/',
-      // Already CommonJS. The environment supplies the `EXPO_OS` that Babel would inline.
+      // Already CommonJS.
       '/node_modules/expo-router/build/',
-      '/node_modules/react-native-(reanimated|worklets)/plugin/',
     ],
   };
 }

@@ -9,6 +9,7 @@ import { pino } from 'pino';
 
 import { createFakeServices } from '../fakes/fake-services.ts';
 import { createApiClient } from './api-client.ts';
+import { deferSchemaCompilation } from './defer-schema-compilation.ts';
 import { createTestDatabase } from './test-database.ts';
 
 /** Saturday 9 January 2027, 10:00 India time. */
@@ -38,6 +39,7 @@ export async function createTestServer({ gatewaySecret, ...overrides }: TestServ
     ...overrides,
   });
   const app = buildServer(context);
+  deferSchemaCompilation(app);
   app.register(cors, { methods: '*', exposedHeaders: '*', maxAge: 3600 });
 
   return {
