@@ -19,7 +19,12 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/*.generated.ts', 'screenshots/', 'test-results/']),
   expoConfig,
   {
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/cache': { lifetime: Infinity },
+      'import/ignore': ['node_modules'],
+      // Expo's default tries 35 extensions, most of them platform variants, for each import.
+      'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
+    },
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
@@ -48,6 +53,8 @@ export default defineConfig(
       // These walk every member of Kysely's and i18next's types, which takes minutes.
       '@typescript-eslint/no-generated-empty-object-type': 'off',
       '@typescript-eslint/no-unsafe-never': 'off',
+      // As slow as those, and `erasableSyntaxOnly` forbids enums.
+      '@typescript-eslint/no-unsafe-enum-assignment': 'off',
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
     },
