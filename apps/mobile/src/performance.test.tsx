@@ -1,30 +1,86 @@
+import { createAuctionGroup, insertBids } from '@chit/test/factories/auction-rooms.ts';
+import { createLiveAuction, submitBid } from '@chit/test/factories/auctions.ts';
 import { createGroupWithDues } from '@chit/test/factories/payments.ts';
 import { setUpLiveAuction, stopMonotonicClock } from '@chit/test/native/auction-steps.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
 import { useIsFetching } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { useIsSocketConnected } from './api';
+import { AuctionRoomScreen } from './features/auctions/AuctionRoomScreen';
 import { DashboardScreen } from './features/dashboard/DashboardScreen';
 import { Text } from './ui';
 
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), loadAsync: jest.fn() }));
+// Records the renders of the real component.
+jest.mock('./ui/primitives/Text', () => ({
+  Text: jest.fn(jest.requireActual('./ui/primitives/Text').Text),
+}));
 
-function ObservedDashboard() {
+/** Longer than the timers on which LegendList finishes a layout. */
+const IDLE_PERIOD_MS = 500;
+
+function SynchronizationStatus() {
   const isConnected = useIsSocketConnected();
   const fetchCount = useIsFetching();
-  return (
-    <>
-      <DashboardScreen />
-      {isConnected && fetchCount === 0 && <Text>Synchronized</Text>}
-    </>
-  );
+  return <Text>{isConnected && fetchCount === 0 ? 'Synchronized' : 'Synchronizing'}</Text>;
+}
+
+function addSynchronizationStatus(Screen) {
+  return function ScreenWithStatus() {
+    return (
+      <>
+        <Screen />
+        <SynchronizationStatus />
+      </>
+    );
+  };
 }
 
 function listHostElements(root = screen.container) {
   return root.queryAll(({ type }) => type !== '', { includeSelf: true });
+}
+
+/** Returns the host elements that are rendered during `runAction`, which gives them new props. */
+async function listRenderedElements(runAction) {
+  const previousProps = new Set(listHostElements().map(({ props }) => props));
+  await runAction();
+  return listHostElements().filter(({ props }) => !previousProps.has(props));
+}
+
+/** Waits until every request is answered and rendering has stopped. */
+function waitUntilIdle() {
+  return waitFor(async () => {
+    expect(screen.queryByText('Synchronized')).toBeOnTheScreen();
+    const renderedElements = await listRenderedElements(() => waitForTimeout(IDLE_PERIOD_MS));
+    expect(renderedElements.length).toBe(0);
+  });
+}
+
+/** Opens the room above the Dashboard, whose banner has a countdown of its own. */
+async function openIdleRoom(server, user, auction) {
+  const TestScreen = addSynchronizationStatus(AuctionRoomScreen);
+  await renderApp({ server, user, TestScreen, path: `/test-screen?auctionId=${auction.id}` });
+  await screen.findByText('Month 1 · 1 in the room');
+  await screen.findByText('Ends in 05:00', { includeHiddenElements: true });
+  await waitUntilIdle();
+}
+
+async function countRendersOfNewBid(server, bidCount: number) {
+  const group = await createAuctionGroup(server, { chitValuePaise: 1_00_00_000_00 });
+  const [member, rival] = group.members;
+  const auction = await createLiveAuction(server, group);
+  await insertBids(server, auction, rival, bidCount);
+  await openIdleRoom(server, member, auction);
+  Text.mockClear();
+
+  await submitBid(rival, auction, 20_00_000_00);
+  await screen.findByLabelText('Ticket 2 bid ₹20,00,000');
+  await waitUntilIdle();
+  return Text.mock.calls.length;
 }
 
 test('a cold start refreshes the cached Dashboard with one request', async () => {
@@ -32,33 +88,41 @@ test('a cold start refreshes the cached Dashboard with one request', async () =>
   const { member } = await createGroupWithDues(server);
   const { device } = await renderApp({ server, user: member });
   await waitUntilPersisted(device, 'monthResults');
+  await screen.unmount();
   const requestedPaths = [];
   server.app.server.on('request', ({ url }) => requestedPaths.push(url));
 
-  await renderApp({ server, device, TestScreen: ObservedDashboard });
-  await screen.findByText('Synchronized');
+  await renderApp({ server, device, TestScreen: addSynchronizationStatus(DashboardScreen) });
+  await waitUntilIdle();
 
   expect(requestedPaths.filter((path) => path === '/dashboard')).toHaveLength(1);
 });
 
 test('a countdown tick renders only the countdown', async () => {
-  const { enterRoom, server } = await setUpLiveAuction();
+  const { server, member, auction } = await setUpLiveAuction();
   const monotonicClock = stopMonotonicClock();
-  await enterRoom();
-  await screen.findByText('05:00');
-  // Rendering a component gives its host elements new props objects.
-  const previousProps = new Set(listHostElements().map(({ props }) => props));
+  await openIdleRoom(server, member, auction);
 
-  server.clock.advanceTime(1000);
-  monotonicClock.advanceTime(1000);
-  await screen.findByText('04:59');
+  const renderedElements = await listRenderedElements(async () => {
+    server.clock.advanceTime(1000);
+    monotonicClock.advanceTime(1000);
+    await screen.findByText('04:59');
+  });
 
-  const ringElements = listHostElements(screen.getByRole('timer'));
-  const otherRenderedTexts = listHostElements()
-    .filter((element) => !ringElements.includes(element) && !previousProps.has(element.props))
-    .map(({ children }) => children.filter((child) => typeof child === 'string').join(''));
-  // The Dashboard stays mounted under the room, and its banner has a countdown of its own.
-  expect(otherRenderedTexts).toEqual(['Ends in 04:59']);
+  const countdownElements = listHostElements(screen.getByRole('timer'));
+  const otherElements = renderedElements.filter((element) => !countdownElements.includes(element));
+  expect(otherElements.map((element) => element.toJSON())).toEqual([]);
+});
+
+test('a new bid renders no more after 1,000 bids than after 50', async () => {
+  const server = await startTestServer();
+  stopMonotonicClock();
+
+  const baselineRenderCount = await countRendersOfNewBid(server, 50);
+  const renderCount = await countRendersOfNewBid(server, 1000);
+
+  expect(renderCount).toBeGreaterThan(0);
+  expect(renderCount).toBeLessThanOrEqual(baselineRenderCount);
 });
 
 test('a first launch in English loads only the Latin font', async () => {

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@chit/domain';
+import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 
 import { useServerClock } from '../../api';
@@ -22,20 +23,26 @@ function subscribeToTicks(listener: () => void) {
   };
 }
 
+function ignoreTicks() {
+  return () => undefined;
+}
+
+/** Pauses while the screen lacks focus. The render that restores focus reads the current time. */
+function useServerTimeValue<Value>(calculateValue: (serverTimeMs: number) => Value): Value {
+  const serverClock = useServerClock();
+  const subscribe = useIsFocused() ? subscribeToTicks : ignoreTicks;
+  return useSyncExternalStore(subscribe, () => calculateValue(serverClock.getTimeMs()));
+}
+
 /** Returns the server time left until `instant`. Re-renders the caller every second. */
 export function useRemainingMs(instant: string): number {
-  const serverClock = useServerClock();
-  return useSyncExternalStore(subscribeToTicks, () => {
-    const remainingMs = Date.parse(instant) - serverClock.getTimeMs();
+  return useServerTimeValue((serverTimeMs) => {
+    const remainingMs = Date.parse(instant) - serverTimeMs;
     return Math.max(0, Math.ceil(remainingMs / SECOND_MS) * SECOND_MS);
   });
 }
 
 /** True from `leadMs` before `instant` in server time. Re-renders the caller only on a change. */
 export function useHasReached(instant: string, leadMs = 0): boolean {
-  const serverClock = useServerClock();
-  return useSyncExternalStore(
-    subscribeToTicks,
-    () => serverClock.getTimeMs() >= Date.parse(instant) - leadMs,
-  );
+  return useServerTimeValue((serverTimeMs) => serverTimeMs >= Date.parse(instant) - leadMs);
 }
