@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getSamplePdf } from '../factories/files.ts';
 import { createGroupWithDues } from '../factories/payments.ts';
 import { createOperator, createPhoneNumber } from '../factories/users.ts';
 import { renderApp, startTestServer } from '../native/render-app.tsx';
 import { signIn, submitProfile } from '../native/sign-in-steps.ts';
-import { pressButton } from '../native/user-actions.ts';
+import { pressButton, selectTab } from '../native/user-actions.ts';
 import { waitUntilPersisted } from '../native/wait-until-persisted.ts';
 
 test('check 1: a new number reaches a Dashboard with "No chits yet" and KYC "Not started"', async () => {
@@ -44,10 +44,10 @@ test('check 12: Download of an uploaded FDR opens the share sheet with the PDF',
     fileId: upload.data.id,
   });
   const path = `/chits/${member.membershipId}`;
-  const { sharedFiles, fileBytesByUri } = (await renderApp({ server, user: member, path })).device
-    .state;
+  const { device } = await renderApp({ server, user: member, path });
+  const { sharedFiles, fileBytesByUri } = device.state;
 
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Certificates' }));
+  await selectTab('Certificates');
   await pressButton(/^Download: FDR/);
 
   await waitFor(() => expect(sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]));

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createGroupWithDues,
@@ -7,6 +7,7 @@ import {
 } from '../factories/payments.ts';
 import { createOperator } from '../factories/users.ts';
 import { renderApp, startTestServer, t } from '../native/render-app.tsx';
+import { confirmSheet, fillField, pressButton, pressText } from '../native/user-actions.ts';
 
 test("check 10: an operator's confirmation pays the instalment, adds a ledger entry and gives a receipt", async () => {
   const server = await startTestServer();
@@ -14,15 +15,10 @@ test("check 10: an operator's confirmation pays the instalment, adds a ledger en
   const payment = await createPendingPayment(server, member);
   await renderApp({ server, user: await createOperator(server), path: '/operator/payments' });
 
-  await fireEvent.press(await screen.findByText(member.name));
-  await fireEvent.press(
-    await screen.findByRole('button', { name: t('operatorPayments.confirm.action') }),
-  );
-  await fireEvent.changeText(
-    screen.getByLabelText(t('payments.fields.bankReference')),
-    '7009 4418 2635',
-  );
-  await fireEvent.press(screen.getByTestId('confirm-sheet-button'));
+  await pressText(member.name);
+  await pressButton(t('operatorPayments.confirm.action'));
+  await fillField(t('payments.fields.bankReference'), '7009 4418 2635');
+  await confirmSheet();
   await screen.findByText(t('operatorPayments.confirm.done'));
 
   const instalment = await server.database
@@ -38,7 +34,7 @@ test("check 10: an operator's confirmation pays the instalment, adds a ledger en
   ]);
 
   const { device } = await renderApp({ server, user: member, path: `/payments/${payment.id}` });
-  await fireEvent.press(await screen.findByRole('button', { name: t('payments.receipt.share') }));
+  await pressButton(t('payments.receipt.share'));
   await waitFor(() =>
     expect(device.state.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]),
   );

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createOpenGroup } from '../factories/groups.ts';
 import { createSubscriber, createUser } from '../factories/users.ts';
 import { renderApp, startTestServer } from '../native/render-app.tsx';
+import { pressText } from '../native/user-actions.ts';
 
 test('check 2: with KYC Submitted, Plan detail disables Join with "Complete KYC"', async () => {
   const server = await startTestServer();
@@ -10,7 +11,7 @@ test('check 2: with KYC Submitted, Plan detail disables Join with "Complete KYC"
   const user = await createUser(server, { kycState: 'Submitted' });
   await renderApp({ server, user, path: '/explore' });
 
-  await fireEvent.press(await screen.findByText('Suvarna'));
+  await pressText('Suvarna');
 
   expect(await screen.findByRole('button', { name: 'Join' })).toBeDisabled();
   expect(screen.getByText('Complete KYC')).toBeOnTheScreen();

@@ -1,7 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { t } from './render-app.tsx';
-import { fillField, pressButton } from './user-actions.ts';
+import { fillField, pressButton, toggleCheckbox } from './user-actions.ts';
 
 export async function enterKycDetails({ aadhaarLastFour = '4821', pan = 'abcpe1234f' } = {}) {
   await fillField(t('kyc.details.aadhaarLastFour'), aadhaarLastFour);
@@ -19,5 +17,5 @@ export async function completeKycSteps() {
   await enterKycDetails();
   await takeKycPhoto();
   await takeKycPhoto();
-  await fireEvent.press(await screen.findByRole('checkbox'));
+  await toggleCheckbox();
 }

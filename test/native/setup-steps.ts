@@ -1,8 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { COMPANY_SETTINGS } from '../factories/company.ts';
 import { t } from './render-app.tsx';
-import { confirmSheet, fillField, pressButton } from './user-actions.ts';
+import {
+  confirmSheet,
+  fillField,
+  pressButton,
+  pressText,
+  selectOption,
+  toggleCheckbox,
+} from './user-actions.ts';
 
 export async function submitCompanyForm() {
   await fillField(t('company.name'), COMPANY_SETTINGS.name);
@@ -33,21 +40,23 @@ export async function submitNewOperator(phone: string) {
   await screen.findByText(t('operators.add.done'));
 }
 
+export async function fillPlanTerms({ name = 'Suvarna', chitValue = '5,00,000', memberCount }) {
+  await fillField(t('plans.editor.name'), name);
+  await fillField(t('plans.terms.chitValue'), chitValue);
+  await fillField(t('plans.terms.members'), memberCount);
+}
+
 export async function submitPlanForm() {
-  await fillField(t('plans.editor.name'), 'Suvarna');
-  await fillField(t('plans.terms.chitValue'), '5,00,000');
-  await fillField(t('plans.terms.members'), '5');
-  await fireEvent.press(screen.getByRole('checkbox', { name: t('ui.planTag.Growth') }));
+  await fillPlanTerms({ memberCount: '5' });
+  await toggleCheckbox(t('ui.planTag.Growth'));
   await pressButton(t('ui.actions.save'));
 }
 
-/** Uses the plan of `submitPlanForm` and the branch of `submitBranchForm`. */
-export async function submitGroupForm() {
-  await fireEvent.press(await screen.findByText('Suvarna'));
-  await fillField(t('groups.editor.code'), 'SV-01');
-  await fireEvent.press(await screen.findByLabelText(t('groups.branch')));
-  await fireEvent.press(await screen.findByRole('radio', { name: /Adyar/ }));
+/** Fills the required fields of a new group of the plan Suvarna. */
+export async function fillGroupForm({ branchName }: { branchName: string }) {
+  await pressText('Suvarna');
+  await fillField(t('groups.editor.code'), 'sv-21');
+  await pressButton(t('groups.branch'));
+  await selectOption(new RegExp(branchName));
   await fillField(t('groups.terms.startDate'), '05022027');
-  await pressButton(t('ui.actions.save'));
-  await screen.findByText(t('groups.requirements.PSO'));
 }

@@ -1,15 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { TestServer } from '../server/test-server.ts';
 import { t } from './render-app.tsx';
+import { fillField, pressButton } from './user-actions.ts';
 
 export async function submitPhone(phone: string, translate = t) {
-  await fireEvent.changeText(await screen.findByLabelText(translate('auth.signIn.phone')), phone);
-  await fireEvent.press(screen.getByRole('button', { name: translate('auth.signIn.sendCode') }));
+  await fillField(translate('auth.signIn.phone'), phone);
+  await pressButton(translate('auth.signIn.sendCode'));
 }
 
 export async function enterCode(code: string, translate = t) {
-  await fireEvent.changeText(await screen.findByLabelText(translate('auth.code.label')), code);
+  await fillField(translate('auth.code.label'), code);
 }
 
 /** Waits until the code form has sent its SMS to `phone`, and types that code. */
@@ -24,9 +25,9 @@ export async function signIn(server: TestServer, phone: string, translate = t) {
 }
 
 export async function submitProfile({ name, dateOfBirth }: { name: string; dateOfBirth: string }) {
-  await fireEvent.changeText(await screen.findByLabelText(t('auth.profile.name')), name);
-  await fireEvent.changeText(screen.getByLabelText(t('auth.profile.dateOfBirth')), dateOfBirth);
-  await fireEvent.press(screen.getByRole('button', { name: t('ui.actions.continue') }));
+  await fillField(t('auth.profile.name'), name);
+  await fillField(t('auth.profile.dateOfBirth'), dateOfBirth);
+  await pressButton(t('ui.actions.continue'));
 }
 
 export function findHomeTab() {

@@ -1,13 +1,13 @@
+import { DAY_MS } from '@chit/domain';
 import { createOperator, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer } from '@chit/test/native/render-app.tsx';
+import { pressText } from '@chit/test/native/user-actions.ts';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Button, QueryScreen, Text } from '../ui';
 import { useIsSocketConnected } from './ApiProvider';
 import { useApiQuery, usePagedQuery } from './use-api-query';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function EmailScreen() {
   // `query` gives this query another key than the session's own, which is not persisted.
@@ -79,7 +79,7 @@ test('appends the items of the next page', async () => {
     TestScreen: SubscriberCountScreen,
   });
 
-  await fireEvent.press(await screen.findByText('1 loaded'));
+  await pressText('1 loaded');
 
   expect(await screen.findByText('2 loaded')).toBeOnTheScreen();
 });

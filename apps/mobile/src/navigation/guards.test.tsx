@@ -6,6 +6,8 @@ import { findHomeTab, signIn, submitProfile } from '@chit/test/native/sign-in-st
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+afterEach(() => jest.restoreAllMocks());
+
 async function createDocumentLink() {
   const server = await startTestServer();
   const user = await createUser(server);
@@ -56,7 +58,7 @@ test('leaves no sign-in screen in the history', async () => {
   expect(router.canGoBack()).toBe(false);
 });
 
-test("does not open the previous user's screen for the next user", async () => {
+test('does not open the screen of a revoked session for the next user', async () => {
   const { server, user, path } = await createDocumentLink();
   const nextUser = await createUser(server);
   const { device } = await renderApp({ server, user, path });
@@ -79,6 +81,7 @@ test('blocks the operator area for a subscriber', async () => {
 });
 
 test('reports an error during rendering', async () => {
+  // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const error = new Error('PdfView failed to render');
   const device = createFakeDevice();

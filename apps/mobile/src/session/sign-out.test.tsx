@@ -1,14 +1,16 @@
 import { createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { findHomeTab, signIn } from '@chit/test/native/sign-in-steps.ts';
+import { pressText } from '@chit/test/native/user-actions.ts';
 import { useQueryClient } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '../ui';
 import { useCurrentUser, useSignOut } from './SessionProvider';
 
 const recordQueryClient = jest.fn();
 
+/** `useCurrentUser` throws if this screen renders after the session has ended. */
 function SignOutScreen() {
   recordQueryClient(useQueryClient());
   return (
@@ -21,13 +23,13 @@ async function openSignOutScreen() {
   const user = await createUser(server);
   const { device } = await renderApp({ server, user, TestScreen: SignOutScreen });
   await screen.findByText('Sign out');
-  const findDeviceSessions = () =>
+  const listDeviceSessions = () =>
     server.database.selectFrom('sessions').select('id').where('id', '!=', user.sessionId).execute();
-  return { server, device, findDeviceSessions, queryClient: recordQueryClient.mock.lastCall[0] };
+  return { server, device, listDeviceSessions, queryClient: recordQueryClient.mock.lastCall[0] };
 }
 
 async function signOut() {
-  await fireEvent.press(screen.getByText('Sign out'));
+  await pressText('Sign out');
   await screen.findByLabelText(t('auth.signIn.phone'));
 }
 
@@ -48,11 +50,11 @@ test('removes tokens, queries, drafts, files and notifications from the phone', 
 });
 
 test('revokes the session on the server', async () => {
-  const { findDeviceSessions } = await openSignOutScreen();
+  const { listDeviceSessions } = await openSignOutScreen();
 
   await signOut();
 
-  await waitFor(async () => expect(await findDeviceSessions()).toEqual([]));
+  await waitFor(async () => expect(await listDeviceSessions()).toEqual([]));
 });
 
 test('unregisters the push token without waiting for the server', async () => {
@@ -65,16 +67,16 @@ test('unregisters the push token without waiting for the server', async () => {
 });
 
 test('revokes the session of an offline sign-out at the next online start', async () => {
-  const { server, device, findDeviceSessions } = await openSignOutScreen();
+  const { server, device, listDeviceSessions } = await openSignOutScreen();
   device.setOnline(false);
   await signOut();
   await screen.unmount();
-  expect(await findDeviceSessions()).toHaveLength(1);
+  expect(await listDeviceSessions()).toHaveLength(1);
 
   device.setOnline(true);
   await renderApp({ server, device });
 
-  await waitFor(async () => expect(await findDeviceSessions()).toEqual([]));
+  await waitFor(async () => expect(await listDeviceSessions()).toEqual([]));
 });
 
 test("opens the home tab for the next user, not the previous user's screen", async () => {

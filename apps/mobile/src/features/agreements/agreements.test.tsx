@@ -2,8 +2,8 @@ import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { enterReceivedCode } from '@chit/test/native/sign-in-steps.ts';
-import { fillField, pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fillField, pressButton, toggleCheckbox } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 async function fillAgreementForm() {
   const server = await startTestServer();
@@ -16,7 +16,7 @@ async function fillAgreementForm() {
   await fillField(t('agreements.form.address'), '14, Usman Road\nChennai 600017');
   await fillField(t('agreements.form.nomineeName'), 'கார்த்திக்');
   await fillField(t('agreements.form.nomineeRelationship'), 'Son');
-  await fireEvent.press(screen.getByRole('checkbox'));
+  await toggleCheckbox();
   return { server, user, device };
 }
 

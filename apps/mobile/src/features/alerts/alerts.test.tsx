@@ -9,17 +9,13 @@ import { createSubscriber, createUser } from '@chit/test/factories/users.ts';
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { findHomeTab, signIn } from '@chit/test/native/sign-in-steps.ts';
-import { pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-import { useSignOut } from '../../session';
-import { Button } from '../../ui';
-
-const SUPPORT_TEXT = t('support.fraudWarning');
-
-function SignOutScreen() {
-  return <Button label="Sign out" onPress={useSignOut()} />;
-}
+import {
+  confirmSheet,
+  pressButton,
+  pressText,
+  toggleSwitch,
+} from '@chit/test/native/user-actions.ts';
+import { screen, waitFor } from '@testing-library/react-native';
 
 /** The alert opens the Support screen. */
 async function setUpAlert() {
@@ -38,10 +34,23 @@ async function renderWithReminders(options = {}) {
   return { server, member, device };
 }
 
-function waitUntilAllRead(user) {
-  return waitFor(async () =>
-    expect((await user.api.get('/dashboard')).data.unreadAlertCount).toBe(0),
-  );
+async function countUnreadAlerts(user) {
+  return (await user.api.get('/dashboard')).data.unreadAlertCount;
+}
+
+async function openAlertFromInbox() {
+  const { server, user } = await setUpAlert();
+  await renderApp({ server, user, path: '/alerts' });
+  await pressText(t('alertMessages.kycApproved.title'));
+  return { user };
+}
+
+async function launchAppFromPush() {
+  const { server, user, alert } = await setUpAlert();
+  const device = createFakeDevice();
+  device.tapNotification(alert.path, alert.id);
+  await renderApp({ server, user, device });
+  return { user };
 }
 
 function waitForTokenOwner(server, device, { userId }) {
@@ -52,38 +61,35 @@ function waitForTokenOwner(server, device, { userId }) {
   return waitFor(async () => expect(await query.execute()).toEqual([{ userId }]));
 }
 
-test('opens an alert from the inbox although no push arrived', async () => {
-  const { server, user } = await setUpAlert();
-  await renderApp({ server, user, path: '/alerts' });
+describe.each([
+  ['an alert in the inbox, for which no push arrived,', openAlertFromInbox],
+  ['the push that launched the app', launchAppFromPush],
+])('%s', (_description, openAlert) => {
+  test("opens the alert's screen", async () => {
+    await openAlert();
 
-  await fireEvent.press(await screen.findByText(t('alertMessages.kycApproved.title')));
+    expect(await screen.findByText(t('support.fraudWarning'))).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText(SUPPORT_TEXT)).toBeOnTheScreen();
-  await waitUntilAllRead(user);
+  test('is marked read', async () => {
+    const { user } = await openAlert();
+
+    await waitFor(async () => expect(await countUnreadAlerts(user)).toBe(0));
+  });
 });
 
 test('marks all alerts read', async () => {
   const { server, user } = await setUpAlert();
   await createAlert(server, user);
   await renderApp({ server, user, path: '/alerts' });
+  await screen.findAllByText(t('alerts.unread'));
 
   await pressButton(t('alerts.markAllRead'));
 
   await waitFor(() => expect(screen.queryAllByText(t('alerts.unread'))).toHaveLength(0));
 });
 
-test('opens the screen of the push that launched the app, and marks its alert read', async () => {
-  const { server, user, alert } = await setUpAlert();
-  const device = createFakeDevice();
-  device.tapNotification(alert.path, alert.id);
-
-  await renderApp({ server, user, device });
-
-  expect(await screen.findByText(SUPPORT_TEXT)).toBeOnTheScreen();
-  await waitUntilAllRead(user);
-});
-
-test('registers the push token once she allows notifications', async () => {
+test('asks for the permission and registers the push token only when she allows notifications', async () => {
   const { server, user } = await setUpAlert();
   const { device } = await renderApp({ server, user });
   await screen.findByText(t('alerts.prompt.title'));
@@ -120,7 +126,7 @@ test('cancels the reminders of an instalment that becomes Paid', async () => {
 test('cancels the reminders when she turns due alerts off', async () => {
   const { device } = await renderWithReminders({ path: '/settings/notifications' });
 
-  await fireEvent.press(await screen.findByRole('switch', { name: t('ui.alertKind.Due') }));
+  await toggleSwitch(t('ui.alertKind.Due'));
 
   await waitFor(() => expect(device.state.reminders).toEqual([]));
 });
@@ -135,11 +141,12 @@ test('rewrites the reminders when her language changes', async () => {
 });
 
 test('gives the next user of a shared phone no reminder or push of the first', async () => {
-  const { server, member, device } = await renderWithReminders({ TestScreen: SignOutScreen });
+  const { server, member, device } = await renderWithReminders({ path: '/settings' });
   const nextUser = await createUser(server);
   await waitForTokenOwner(server, device, member);
 
-  await pressButton('Sign out');
+  await pressButton(t('auth.signOut'));
+  await confirmSheet();
   await signIn(server, nextUser.phone);
   await findHomeTab();
   await waitForTokenOwner(server, device, nextUser);

@@ -1,7 +1,8 @@
 import { createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { enterReceivedCode } from '@chit/test/native/sign-in-steps.ts';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '@chit/test/native/user-actions.ts';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '../../api';
 import { FreshCodeSheet } from './FreshCodeSheet';
@@ -21,7 +22,7 @@ test("passes the code sent to the user's number to redeemCode", async () => {
   const { server, user } = await openSheet({ redeemCode });
 
   await enterReceivedCode(server, user.phone);
-  await fireEvent.press(screen.getByRole('button', { name: 'Confirm' }));
+  await pressButton('Confirm');
 
   const expectedCode = server.codeSender.getLastCode(user.phone);
   await waitFor(() => expect(redeemCode.mock.calls).toEqual([[expectedCode]]));
@@ -32,7 +33,7 @@ test('shows the error of redeemCode', async () => {
   const { server, user } = await openSheet({ redeemCode: () => Promise.reject(error) });
 
   await enterReceivedCode(server, user.phone);
-  await fireEvent.press(screen.getByRole('button', { name: 'Confirm' }));
+  await pressButton('Confirm');
 
   expect(await screen.findByText(t('errors.ALREADY_HANDLED'))).toBeOnTheScreen();
 });

@@ -9,7 +9,8 @@ import {
   submitPhone,
   submitProfile,
 } from '@chit/test/native/sign-in-steps.ts';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton, selectOption } from '@chit/test/native/user-actions.ts';
+import { screen, waitFor } from '@testing-library/react-native';
 
 const PHONE = '+919876543210';
 
@@ -22,7 +23,7 @@ async function openCodeScreen() {
   return { server, wrongCode };
 }
 
-test('takes a new number through the code and the profile to the home tab', async () => {
+test('stores the profile of a new number', async () => {
   const server = await startTestServer();
   await renderApp({ server });
 
@@ -104,7 +105,7 @@ test('resends the code after 30 seconds', async () => {
   server.clock.advanceTime(30_000);
   jest.setSystemTime(Date.now() + 30_000);
 
-  await fireEvent.press(await screen.findByRole('button', { name: t('auth.code.resend') }));
+  await pressButton(t('auth.code.resend'));
 
   await waitFor(() => expect(server.codeSender.messages).toHaveLength(2));
 });
@@ -131,8 +132,8 @@ test('saves a language selected before sign-in to an existing account', async ()
   const user = await createUser(server, { language: 'en' });
   await renderApp({ server });
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Language: English' }));
-  await fireEvent.press(await screen.findByRole('radio', { name: 'தமிழ்' }));
+  await pressButton('Language: English');
+  await selectOption('தமிழ்');
   await signIn(server, user.phone, getTranslator('ta'));
 
   await waitFor(async () => expect((await user.api.get('/me')).data.language).toBe('ta'));

@@ -7,8 +7,14 @@ import {
 import { createGroupWithDues } from '@chit/test/factories/payments.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  confirmSheet,
+  fillField,
+  pressButton,
+  pressText,
+  selectTab,
+} from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 async function pickStatement(server, content: string) {
   const user = await createOperator(server);
@@ -44,7 +50,9 @@ test('shows no tab for a statement whose rows all have one outcome', async () =>
   await pickStatement(await startTestServer(), statement);
 
   expect(await screen.findByText('INTEREST')).toBeOnTheScreen();
-  expect(screen.queryByRole('tab', { name: t('bankCredits.outcome.Review') })).toBeNull();
+  expect(
+    screen.queryByRole('tab', { name: t('bankCredits.outcome.Review') }),
+  ).not.toBeOnTheScreen();
 });
 
 test('says that the picked file is a PDF', async () => {
@@ -60,7 +68,7 @@ test('assigns a credit to a ticket found by search', async () => {
 
   await pressButton(t('bankCredits.assign.title'));
   await fillField(t('operatorPayments.counter.search'), member.phone);
-  await fireEvent.press(await screen.findByText(member.name));
+  await pressText(member.name);
   await confirmSheet();
 
   expect(await screen.findByText(t('bankCredits.list.emptyTitle'))).toBeOnTheScreen();
@@ -75,7 +83,7 @@ test('undoes an ignore', async () => {
   await pressButton(t('bankCredits.list.ignore'));
   await screen.findByText(t('bankCredits.list.emptyTitle'));
 
-  await fireEvent.press(screen.getByRole('tab', { name: t('bankCredits.outcome.Ignored') }));
+  await selectTab(t('bankCredits.outcome.Ignored'));
   await pressButton(t('bankCredits.list.restore'));
 
   expect(await screen.findByText(t('bankCredits.list.restored'))).toBeOnTheScreen();

@@ -1,10 +1,11 @@
+import { DAY_MS } from '@chit/domain';
 import { createLiveAuction } from '@chit/test/factories/auctions.ts';
 import { createGroupWithDues } from '@chit/test/factories/payments.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
 import { screen } from '@testing-library/react-native';
 
-const SIX_WEEKS_MS = 42 * 24 * 3_600_000;
+const SIX_WEEKS_MS = 42 * DAY_MS;
 
 /** Opens only the Dashboard. Afterwards the server leaves every request unanswered. */
 async function fillCache() {
@@ -32,7 +33,7 @@ test('paints the Dashboard from the cache before any request is answered', async
   await renderApp({ server, device });
 
   expect(await screen.findByText('₹8,500 due today')).toBeOnTheScreen();
-  expect(screen.queryByText(t('errors.NETWORK_ERROR'))).toBeNull();
+  expect(screen.queryByText(t('errors.NETWORK_ERROR'))).not.toBeOnTheScreen();
 });
 
 test.each([
@@ -51,5 +52,5 @@ test('does not announce a cached auction that has ended', async () => {
   await restartOfflineWeeksLater('/');
 
   await screen.findByText(t('dashboard.totalSavings'));
-  expect(screen.queryByText('Suvarna auction')).toBeNull();
+  expect(screen.queryByText('Suvarna auction')).not.toBeOnTheScreen();
 });

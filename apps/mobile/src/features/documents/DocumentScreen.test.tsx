@@ -2,7 +2,8 @@ import { createPdfFile } from '@chit/test/factories/files.ts';
 import { createUser } from '@chit/test/factories/users.ts';
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 test('shares the PDF under its title', async () => {
   const server = await startTestServer();
@@ -14,7 +15,7 @@ test('shares the PDF under its title', async () => {
     path: `/document?apiPath=/files/${fileId}&title=Deed`,
   });
 
-  await fireEvent.press(await screen.findByRole('button', { name: t('ui.actions.share') }));
+  await pressButton(t('ui.actions.share'));
 
   expect(device.state.sharedFiles).toMatchObject([
     { name: 'Deed.pdf', mimeType: 'application/pdf' },

@@ -1,7 +1,8 @@
-import { getSamplePdf } from '@chit/test/factories/files.ts';
 import { createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pickPdf, uploadPdf } from '@chit/test/native/upload-steps.ts';
+import { pressText } from '@chit/test/native/user-actions.ts';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildOptionalRule, Button, Screen, useValidatedForm } from '../../ui';
 import { FILE_RULE } from './file-rule';
@@ -18,28 +19,23 @@ function UploadForm({ onSubmit }) {
   );
 }
 
-async function pressText(text: string) {
-  await fireEvent.press(await screen.findByText(text));
-}
-
-async function pickPdf({ isOnline }: { isOnline: boolean }) {
+async function openUploadForm() {
   const server = await startTestServer();
   const onSubmit = jest.fn();
   const TestScreen = () => <UploadForm onSubmit={onSubmit} />;
   const { device } = await renderApp({ server, user: await createUser(server), TestScreen });
-  device.state.nextPickedFile = {
-    name: 'scan.pdf',
-    mimeType: 'application/pdf',
-    content: await getSamplePdf(),
-  };
-  device.setOnline(isOnline);
-  await pressText(t('documents.upload.choose'));
   return { server, device, onSubmit };
 }
 
+async function failUpload(device) {
+  device.setOnline(false);
+  await pickPdf(device);
+  await screen.findByText(t('errors.NETWORK_ERROR'));
+}
+
 test('submits the id of the uploaded file', async () => {
-  const { server, onSubmit } = await pickPdf({ isOnline: true });
-  await screen.findByText(t('documents.upload.done'));
+  const { server, device, onSubmit } = await openUploadForm();
+  await uploadPdf(device);
 
   await pressText('Submit');
 
@@ -48,7 +44,8 @@ test('submits the id of the uploaded file', async () => {
 });
 
 test('opens the uploaded file', async () => {
-  await pickPdf({ isOnline: true });
+  const { device } = await openUploadForm();
+  await uploadPdf(device);
 
   await pressText(t('ui.actions.view'));
 
@@ -56,8 +53,8 @@ test('opens the uploaded file', async () => {
 });
 
 test('retries a failed upload without picking again', async () => {
-  const { device } = await pickPdf({ isOnline: false });
-  await screen.findByText(t('errors.NETWORK_ERROR'));
+  const { device } = await openUploadForm();
+  await failUpload(device);
 
   device.setOnline(true);
   await pressText(t('ui.actions.retry'));
@@ -66,8 +63,8 @@ test('retries a failed upload without picking again', async () => {
 });
 
 test('blocks the form while the upload of an optional file is incomplete', async () => {
-  const { onSubmit } = await pickPdf({ isOnline: false });
-  await screen.findByText(t('errors.NETWORK_ERROR'));
+  const { device, onSubmit } = await openUploadForm();
+  await failUpload(device);
 
   await pressText('Submit');
 

@@ -3,7 +3,8 @@ import { confirmAsOperator } from '@chit/test/factories/payments.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { confirmSheet, pressButton, pressText, selectTab } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 test('lists only the plans of the selected filter', async () => {
   const server = await startTestServer();
@@ -12,7 +13,7 @@ test('lists only the plans of the selected filter', async () => {
   await renderApp({ server, user: await createSubscriber(server), path: '/explore' });
   await screen.findByText('Suvarna');
 
-  await fireEvent.press(screen.getByRole('tab', { name: t('ui.planTag.Growth') }));
+  await selectTab(t('ui.planTag.Growth'));
 
   expect(await screen.findByText('Vyapar')).toBeOnTheScreen();
   expect(screen.queryByText('Suvarna')).not.toBeOnTheScreen();
@@ -23,7 +24,7 @@ test('opens the bye-laws in the app before joining', async () => {
   const group = await createOpenGroup(server);
   await renderApp({ server, user: await createSubscriber(server), path: `/plans/${group.id}` });
 
-  await fireEvent.press(await screen.findByText(t('plans.byeLaws')));
+  await pressText(t('plans.byeLaws'));
 
   expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
 });
@@ -35,13 +36,11 @@ test('joins a running group by paying its arrears net of past dividends', async 
   const user = await createSubscriber(server);
   await renderApp({ server, user, path: '/explore' });
 
-  await fireEvent.press(await screen.findByText(t('explore.vacancies.title')));
+  await pressText(t('explore.vacancies.title'));
   await screen.findByText('₹28,200');
-  await fireEvent.press(screen.getByRole('button', { name: t('explore.join') }));
-  await fireEvent.press(
-    await screen.findByRole('button', { name: t('payments.checkout.payByUpi') }),
-  );
-  await fireEvent.press(await screen.findByTestId('confirm-sheet-button'));
+  await pressButton(t('explore.join'));
+  await pressButton(t('payments.checkout.payByUpi'));
+  await confirmSheet();
   await screen.findByText(t('payments.pending.status'));
   const [payment] = (await user.api.get('/payments')).data.items;
   await confirmAsOperator(server, payment, { amountPaise: 28_200_00 });

@@ -2,8 +2,9 @@ import { setUpCompany } from '@chit/test/factories/company.ts';
 import { readRunningGroupSheet } from '@chit/test/factories/group-imports.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillPlanTerms } from '@chit/test/native/setup-steps.ts';
+import { confirmSheet, fillField, pressButton, pressText } from '@chit/test/native/user-actions.ts';
+import { screen, waitFor } from '@testing-library/react-native';
 
 async function enterTerms({ cap = '40' } = {}) {
   const server = await startTestServer();
@@ -13,17 +14,15 @@ async function enterTerms({ cap = '40' } = {}) {
     user: await getDefaultOperator(server),
     path: '/operator/group-import',
   });
-  await fillField(t('plans.editor.name'), 'Vyapar');
-  await fillField(t('plans.terms.chitValue'), '10,00,000');
-  await fillField(t('plans.terms.members'), '20');
+  await fillPlanTerms({ name: 'Vyapar', chitValue: '10,00,000', memberCount: '20' });
   await fillField(t('plans.terms.commission'), '4');
   await fillField(t('groups.editor.code'), 'vy-01');
   await fillField(t('groups.terms.registrationNumber'), 'TN/CHN/41/2026');
   await fillField(t('groups.terms.startDate'), '15072026');
   await fillField(t('groups.terms.cap'), cap);
   await fillField(t('groups.terms.foremanMonth'), '2');
-  await fireEvent.press(await screen.findByText(t('ui.actions.choose')));
-  await fireEvent.press(await screen.findByText('T. Nagar'));
+  await pressText(t('ui.actions.choose'));
+  await pressText('T. Nagar');
   await pressButton(t('ui.actions.continue'));
   return device;
 }

@@ -1,44 +1,35 @@
 import { setUpCompany } from '@chit/test/factories/company.ts';
 import { createCompletedGroup } from '@chit/test/factories/completed-groups.ts';
 import { createTestPlan } from '@chit/test/factories/draft-groups.ts';
-import { getSamplePdf } from '@chit/test/factories/files.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fillGroupForm } from '@chit/test/native/setup-steps.ts';
+import { uploadPdf } from '@chit/test/native/upload-steps.ts';
+import { confirmSheet, fillField, pressButton, pressText } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 async function renderAsOperator(server, path) {
   return renderApp({ server, user: await getDefaultOperator(server), path });
 }
 
 async function saveNewGroup() {
-  await fireEvent.press(await screen.findByText('Suvarna'));
-  await fireEvent.changeText(await screen.findByLabelText(t('groups.editor.code')), 'sv-21');
-  await fireEvent.press(await screen.findByLabelText(t('groups.branch')));
-  await fireEvent.press(await screen.findByText('T. Nagar'));
-  await fireEvent.changeText(screen.getByLabelText(t('groups.terms.registrationNumber')), 'TN/21');
-  await fireEvent.changeText(screen.getByLabelText(t('groups.terms.startDate')), '05022090');
-  await fireEvent.press(screen.getByRole('button', { name: t('ui.actions.save') }));
+  await fillGroupForm({ branchName: 'T. Nagar' });
+  await fillField(t('groups.terms.registrationNumber'), 'TN/21');
+  await pressButton(t('ui.actions.save'));
 }
 
 async function uploadPso(device) {
-  device.state.nextPickedFile = {
-    name: 'pso.pdf',
-    mimeType: 'application/pdf',
-    content: await getSamplePdf(),
-  };
-  await fireEvent.press(await screen.findByText(t('groups.requirements.PSO')));
-  await fireEvent.press(await screen.findByText(t('documents.upload.choose')));
-  await screen.findByText(t('documents.upload.done'));
-  await fireEvent.press(screen.getByTestId('confirm-sheet-button'));
+  await pressText(t('groups.requirements.PSO'));
+  await uploadPdf(device);
+  await confirmSheet();
   await screen.findByText(t('groups.certificates.saved'));
 }
 
 async function confirmTransition(transition) {
-  const name = t(`groups.transitions.${transition}.action`);
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-  await fireEvent.press(await screen.findByTestId('confirm-sheet-button'));
+  await pressButton(t(`groups.transitions.${transition}.action`));
+  await confirmSheet();
 }
 
 test('takes a new group from its plan to Open', async () => {
@@ -71,7 +62,7 @@ test('leads from the closure checklist to an unpaid prize', async () => {
   const group = await createRunningGroup(server, { memberCount: 2, pastMonths });
   await renderAsOperator(server, `/operator/groups/${group.id}`);
 
-  await fireEvent.press(await screen.findByText(t('groups.requirements.AccountsCleared')));
+  await pressText(t('groups.requirements.AccountsCleared'));
 
   expect(await screen.findByText('₹4,25,000 to pay out')).toBeOnTheScreen();
 });
@@ -93,7 +84,7 @@ test('does not ask for cleared accounts before the last month is settled', async
   await renderAsOperator(server, `/operator/groups/${group.id}`);
 
   expect(await screen.findByText(t('groups.requirements.MonthsSettled'))).toBeOnTheScreen();
-  expect(screen.queryByText(t('groups.requirements.AccountsCleared'))).toBeNull();
+  expect(screen.queryByText(t('groups.requirements.AccountsCleared'))).not.toBeOnTheScreen();
 });
 
 test('cancels an Open group with a reason', async () => {
@@ -101,11 +92,9 @@ test('cancels an Open group with a reason', async () => {
   const group = await createOpenGroup(server);
   await renderAsOperator(server, `/operator/groups/${group.id}`);
 
-  await fireEvent.press(await screen.findByText(t('groups.cancellation.action')));
-  await fireEvent.press(
-    await screen.findByText(t('groups.cancellation.reasons.tooFewSubscribers')),
-  );
-  await fireEvent.press(screen.getByTestId('confirm-sheet-button'));
+  await pressText(t('groups.cancellation.action'));
+  await pressText(t('groups.cancellation.reasons.tooFewSubscribers'));
+  await confirmSheet();
 
   expect(await screen.findByText(t('ui.groupStatus.Cancelled'))).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { createGroupWithDues } from '@chit/test/factories/payments.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressText, selectOption } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 async function openLedger() {
   const server = await startTestServer();
@@ -22,16 +22,16 @@ test('filters by type', async () => {
   await openLedger();
 
   await pressButton(t('ledger.type'));
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Dividend' }));
+  await selectOption('Dividend');
 
   expect(await screen.findByText('Suvarna · From month 1')).toBeOnTheScreen();
-  expect(screen.queryByText('Suvarna · Month 1')).toBeNull();
+  expect(screen.queryByText('Suvarna · Month 1')).not.toBeOnTheScreen();
 });
 
 test('leads from an entry to its receipt', async () => {
   await openLedger();
 
-  await fireEvent.press(screen.getByText('Suvarna · Month 1'));
+  await pressText('Suvarna · Month 1');
   await pressButton(t('payments.receipt.view'));
 
   expect(await screen.findByText(t('payments.receipt.share'))).toBeOnTheScreen();

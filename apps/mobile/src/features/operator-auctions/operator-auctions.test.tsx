@@ -4,11 +4,11 @@ import {
   scheduleAuction,
   submitBid,
 } from '@chit/test/factories/auctions.ts';
-import { getSamplePdf } from '@chit/test/factories/files.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { confirmSheet, fillField, pressText } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 async function setUpGroup() {
   const server = await startTestServer();
@@ -21,17 +21,9 @@ async function setUpGroup() {
   };
 }
 
-async function pressText(text) {
-  await fireEvent.press(await screen.findByText(text));
-}
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function submitAndConfirm() {
   await pressText(t('ui.actions.continue'));
-  await fireEvent.press(await screen.findByTestId('confirm-sheet-button'));
+  await confirmSheet();
 }
 
 test('shows a room that opens, and its bids, without a refresh', async () => {
@@ -86,14 +78,11 @@ test('reschedules an auction with a reason', async () => {
 });
 
 async function fillAdvanceBid(device, member) {
-  const content = await getSamplePdf();
-  device.state.nextPickedFile = { name: 'authority.pdf', mimeType: 'application/pdf', content };
   await pressText('Advance bid');
   await pressText(t('ui.actions.choose'));
   await pressText(new RegExp(`· ${member.name}$`));
   await fillField('Maximum discount', '60,000');
-  await pressText(t('documents.upload.choose'));
-  await screen.findByText(t('documents.upload.done'));
+  await uploadPdf(device);
 }
 
 test('enters an advance bid on written authority', async () => {

@@ -3,14 +3,14 @@ import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/
 import { createOperator, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import {
+  fillGroupForm,
   submitBranchForm,
   submitCompanyForm,
-  submitGroupForm,
   submitNewOperator,
   submitPlanForm,
 } from '@chit/test/native/setup-steps.ts';
-import { pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressText } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 async function openNextStep({ doneCount }) {
   await screen.findByText(t('operatorHome.setup.progress', { doneCount, stepCount: 5 }));
@@ -31,7 +31,9 @@ test('leads from an empty database to the first group', async () => {
   await openNextStep({ doneCount: 3 });
   await submitPlanForm();
   await openNextStep({ doneCount: 4 });
-  await submitGroupForm();
+  await fillGroupForm({ branchName: 'Adyar' });
+  await pressButton(t('ui.actions.save'));
+  await screen.findByText(t('groups.requirements.PSO'));
   await pressButton(t('ui.actions.back'));
 
   expect(await screen.findByText(t('operatorHome.nothingWaiting'))).toBeOnTheScreen();
@@ -55,7 +57,7 @@ test('keeps the chosen branch after a restart', async () => {
   const user = await getDefaultOperator(server);
   const { device } = await renderApp({ server, user, path: '/operator' });
   await pressButton(t('groups.branch'));
-  await fireEvent.press(await screen.findByText('Gandhipuram'));
+  await pressText('Gandhipuram');
   await screen.findByText(t('operatorHome.collection.nothingDue'));
 
   await renderApp({ server, device, path: '/operator' });

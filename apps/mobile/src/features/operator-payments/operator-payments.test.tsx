@@ -5,7 +5,14 @@ import {
 } from '@chit/test/factories/payments.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  confirmSheet,
+  fillField,
+  pressButton,
+  pressText,
+  selectOption,
+} from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 async function setUpDues() {
   const server = await startTestServer();
@@ -23,9 +30,9 @@ test('reverses a payment with a reason, and its instalment reopens', async () =>
   const reason = t('operatorPayments.reverse.reasons.wrongConfirmation');
   await renderApp({ server, user, path: `/operator/payments/${payment.id}` });
 
-  await fireEvent.press(await screen.findByText(t('operatorPayments.reverse.action')));
-  await fireEvent.press(screen.getByRole('radio', { name: reason }));
-  await fireEvent.press(screen.getByTestId('confirm-sheet-button'));
+  await pressText(t('operatorPayments.reverse.action'));
+  await selectOption(reason);
+  await confirmSheet();
 
   expect(await screen.findByText(t('payments.failed.reason', { reason }))).toBeOnTheScreen();
   expect(await getOutstandingPaise(member)).toBe(8_500_00);
@@ -35,9 +42,7 @@ test('tells the second operator that the payment was just confirmed', async () =
   const { server, member, user } = await setUpDues();
   const payment = await createPendingPayment(server, member);
   await renderApp({ server, user, path: `/operator/payments/${payment.id}` });
-  await fireEvent.press(
-    await screen.findByRole('button', { name: t('operatorPayments.confirm.action') }),
-  );
+  await pressButton(t('operatorPayments.confirm.action'));
 
   await confirmAsOperator(server, payment);
 
@@ -48,22 +53,13 @@ test('records a cheque for a ticket found by phone number', async () => {
   const { server, member, user } = await setUpDues();
   await renderApp({ server, user, path: '/operator/record-payment' });
 
-  await fireEvent.changeText(
-    await screen.findByLabelText(t('operatorPayments.counter.search')),
-    member.phone,
-  );
-  await fireEvent.press(await screen.findByText(member.name));
-  await fireEvent.press(await screen.findByRole('radio', { name: t('ui.paymentMethod.Cheque') }));
-  await fireEvent.changeText(
-    screen.getByLabelText(t('operatorPayments.form.chequeNumber')),
-    '004512',
-  );
-  await fireEvent.changeText(
-    screen.getByLabelText(t('operatorPayments.form.chequeBankName')),
-    'Canara Bank',
-  );
-  await fireEvent.press(screen.getByRole('button', { name: t('operatorPayments.counter.title') }));
-  await fireEvent.press(await screen.findByTestId('confirm-sheet-button'));
+  await fillField(t('operatorPayments.counter.search'), member.phone);
+  await pressText(member.name);
+  await selectOption(t('ui.paymentMethod.Cheque'));
+  await fillField(t('operatorPayments.form.chequeNumber'), '004512');
+  await fillField(t('operatorPayments.form.chequeBankName'), 'Canara Bank');
+  await pressButton(t('operatorPayments.counter.title'));
+  await confirmSheet();
 
   expect(await screen.findByText('004512 · Canara Bank')).toBeOnTheScreen();
   expect(await getOutstandingPaise(member)).toBe(0);

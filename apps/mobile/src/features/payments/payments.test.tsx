@@ -9,15 +9,15 @@ import {
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function confirmSheet() {
-  await fireEvent.press(await screen.findByTestId('confirm-sheet-button'));
-}
+import {
+  confirmSheet,
+  fillField,
+  pressButton,
+  pressText,
+  selectOption,
+  toggleCheckbox,
+} from '@chit/test/native/user-actions.ts';
+import { screen, waitFor } from '@testing-library/react-native';
 
 async function payByUpi() {
   await pressButton(t('payments.checkout.payByUpi'));
@@ -46,8 +46,8 @@ async function openPendingScreen() {
 
 test('opens the UPI app with the amount of a part payment', async () => {
   const { member, device } = await openPayScreen();
-  await fireEvent.press(await screen.findByRole('checkbox'));
-  await fireEvent.changeText(screen.getByLabelText(t('payments.pay.partAmount')), '5,000');
+  await toggleCheckbox();
+  await fillField(t('payments.pay.partAmount'), '5,000');
 
   await payByUpi();
 
@@ -64,7 +64,7 @@ test('opens the UPI app that she chooses on iOS', async () => {
   });
   await pressButton(t('payments.checkout.payByUpi'));
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'PhonePe' }));
+  await selectOption('PhonePe');
   await confirmSheet();
 
   await screen.findByText(t('payments.pending.status'));
@@ -95,11 +95,19 @@ test('restores the Pending screen after a restart behind the UPI app', async () 
   expect(await screen.findByText(t('payments.pending.status'))).toBeOnTheScreen();
 });
 
-test('shows the bank details when no UPI app opens, and retries the same payment', async () => {
+test('shows the bank details when no UPI app opens', async () => {
+  await openPayScreen({ canOpenUrls: false });
+
+  await payByUpi();
+
+  await screen.findByText(t('payments.checkout.upiFailed'));
+  expect(screen.getByText('50200012345678')).toBeOnTheScreen();
+});
+
+test('retries the same payment after no UPI app opened', async () => {
   const { member, device } = await openPayScreen({ canOpenUrls: false });
   await payByUpi();
   await screen.findByText(t('payments.checkout.upiFailed'));
-  expect(screen.getByText('50200012345678')).toBeOnTheScreen();
   const { reference } = await getLatestPayment(member);
 
   device.state.canOpenUrls = true;
@@ -145,7 +153,7 @@ test("sends the UTR pasted from the bank's whole message", async () => {
 test('offers to pay again after she cancels', async () => {
   await openPendingScreen();
 
-  await fireEvent.press(await screen.findByText(t('payments.pending.retryTitle')));
+  await pressText(t('payments.pending.retryTitle'));
   await pressButton(t('payments.send.cancel'));
   await confirmSheet();
 

@@ -1,4 +1,3 @@
-import { getSamplePdf } from '@chit/test/factories/files.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
@@ -12,13 +11,16 @@ import {
 } from '@chit/test/factories/prizes.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
+import { pickPdf, uploadPdf } from '@chit/test/native/upload-steps.ts';
+import {
+  confirmSheet,
+  fillField,
+  pressButton,
+  pressText,
+  selectOption,
+} from '@chit/test/native/user-actions.ts';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
-async function selectOption(text) {
-  await fireEvent.press(await screen.findByRole('radio', { name: new RegExp(text) }));
-}
+import { screen, waitFor } from '@testing-library/react-native';
 
 async function renderPayablePrize(options = {}) {
   const server = await startTestServer();
@@ -30,7 +32,7 @@ async function renderPayablePrize(options = {}) {
   return { server, winner };
 }
 
-test('takes a guarantor and a document, and shows that the branch is checking them', async () => {
+test('submits a guarantor with a document for review', async () => {
   const server = await startTestServer();
   const { winner } = await createGroupWithWinner(server);
   const { device } = await renderApp({
@@ -38,18 +40,12 @@ test('takes a guarantor and a document, and shows that the branch is checking th
     user: winner,
     path: `/chits/${winner.membershipId}`,
   });
-  device.state.nextPickedFile = {
-    name: 'letter.pdf',
-    mimeType: 'application/pdf',
-    content: await getSamplePdf(),
-  };
 
   await pressButton(t('prizes.surety.give'));
-  await selectOption(t('ui.suretyType.Guarantors'));
+  await selectOption(new RegExp(t('ui.suretyType.Guarantors')));
   await fillField(t('operatorPayments.counter.guarantorName'), 'Gopal Iyer');
   await fillField(t('auth.signIn.phone'), '94440 12345');
-  await fireEvent.press(screen.getByText(t('documents.upload.choose')));
-  await screen.findByText(t('documents.upload.done'));
+  await uploadPdf(device);
   await pressButton(t('prizes.surety.send'));
   await confirmSheet();
 
@@ -64,18 +60,14 @@ test('removes a document whose upload gets no response', async () => {
   const { device } = await renderApp({ server, user: winner, path });
   let rejectUpload;
   device.transfers.uploadFile = () => new Promise((_resolve, reject) => (rejectUpload = reject));
-  device.state.nextPickedFile = {
-    name: 'letter.pdf',
-    mimeType: 'application/pdf',
-    content: await getSamplePdf(),
-  };
-  await selectOption(t('ui.suretyType.Guarantors'));
-  await fireEvent.press(await screen.findByText(t('documents.upload.choose')));
+  await selectOption(new RegExp(t('ui.suretyType.Guarantors')));
+  await pickPdf(device);
+  await screen.findByText('scan.pdf');
 
   await pressButton(t('ui.actions.remove'));
   rejectUpload(new Error('The connection was reset'));
 
-  await waitFor(() => expect(screen.queryByText('letter.pdf')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('scan.pdf')).not.toBeOnTheScreen());
 });
 
 test('lets an operator enter the pledge of another ticket for her', async () => {
@@ -86,23 +78,30 @@ test('lets an operator enter the pledge of another ticket for her', async () => 
   await renderApp({ server, user: await createOperator(server), path });
 
   await pressButton(t('prizes.surety.enter'));
-  await selectOption(t('ui.suretyType.Pledge'));
-  await selectOption('VY-04');
+  await selectOption(new RegExp(t('ui.suretyType.Pledge')));
+  await selectOption(/VY-04/);
   await pressButton(t('prizes.surety.send'));
   await confirmSheet();
 
   expect(await screen.findByRole('button', { name: /VY-04/ })).toBeOnTheScreen();
 });
 
-test('accepts a surety from the queue and records the payout', async () => {
+test('offers the payout once a surety from the queue is accepted', async () => {
   const server = await startTestServer();
   const { winner } = await createGroupWithWinner(server);
   await createSubmittedSurety(server, winner);
   await renderApp({ server, user: await createOperator(server), path: '/operator/prizes' });
 
-  await fireEvent.press(await screen.findByText(winner.name));
+  await pressText(winner.name);
   await pressButton(t('prizes.review.accept'));
   await confirmSheet();
+
+  expect(await screen.findByRole('button', { name: t('prizes.payout.record') })).toBeEnabled();
+});
+
+test('records a payout with its bank reference', async () => {
+  await renderPayablePrize();
+
   await pressButton(t('prizes.payout.record'));
   await fillField(t('payments.fields.bankReference'), '7009 4418 2635');
   await confirmSheet();

@@ -6,8 +6,8 @@ import {
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { confirmSheet, fillField, pressButton, pressText } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 /** She was removed with a refund of ₹8,000, and her ticket has been taken again. */
 async function setUpDueRefund() {
@@ -22,7 +22,7 @@ test('records a refund from the queue', async () => {
   const { server } = await setUpDueRefund();
   await renderApp({ server, user: await createOperator(server), path: '/operator/refunds' });
 
-  await fireEvent.press(await screen.findByText('₹8,000'));
+  await pressText('₹8,000');
   await pressButton(t('refunds.record'));
   await fillField(t('payments.fields.bankReference'), '7009 4418 2635');
   await confirmSheet();

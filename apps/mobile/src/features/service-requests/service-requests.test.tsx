@@ -10,8 +10,14 @@ import {
 import { createOperator, createSubscriber, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { enterReceivedCode } from '@chit/test/native/sign-in-steps.ts';
-import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  confirmSheet,
+  fillField,
+  pressButton,
+  pressText,
+  toggleCheckbox,
+} from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 const NEW_PHONE = '+919444055555';
 
@@ -43,7 +49,7 @@ test('lets the recipient accept an offer from her list', async () => {
   await createTransferRequest(server, member, recipient);
   await renderApp({ server, user: recipient, path: '/service-requests' });
 
-  await fireEvent.press(await screen.findByText(t('serviceRequests.answerNeeded')));
+  await pressText(t('serviceRequests.answerNeeded'));
   await pressButton(t('serviceRequests.answers.accept.label'));
   await confirmSheet();
 
@@ -58,7 +64,7 @@ test('carries out a transfer that an operator marks Done', async () => {
   const user = await createOperator(server);
   await renderApp({ server, user, path: '/operator/service-requests' });
 
-  await fireEvent.press(await screen.findByText(member.name));
+  await pressText(member.name);
   await pressButton(t('serviceRequests.operator.complete'));
   await confirmSheet();
 
@@ -73,9 +79,9 @@ test("sends a preset rejection reason in the subscriber's language", async () =>
   const user = await createOperator(server);
   await renderApp({ server, user, path: '/operator/service-requests' });
 
-  await fireEvent.press(await screen.findByText(subscriber.name));
+  await pressText(subscriber.name);
   await pressButton(t('ui.actions.reject'));
-  await fireEvent.press(await screen.findByText(t('serviceRequests.operator.reasons.visit')));
+  await pressText(t('serviceRequests.operator.reasons.visit'));
   await confirmSheet();
 
   await screen.findByText(t('serviceRequests.operator.emptyTitle'));
@@ -116,10 +122,10 @@ test('leaves a lost-SIM change for a second operator to approve', async () => {
   const user = await createOperator(server);
   await renderApp({ server, user, path: `/operator/subscribers/${userId}` });
 
-  await fireEvent.press(await screen.findByText(t('serviceRequests.lostSim.title')));
+  await pressText(t('serviceRequests.lostSim.title'));
   await fillField(t('serviceRequests.lostSim.check'), 'Voter ID');
   await fillField(t('serviceRequests.fields.newPhone'), NEW_PHONE);
-  await fireEvent.press(screen.getByRole('checkbox'));
+  await toggleCheckbox();
   await pressButton(t('auth.signIn.sendCode'));
   await enterReceivedCode(server, NEW_PHONE);
   await pressButton(t('serviceRequests.send'));

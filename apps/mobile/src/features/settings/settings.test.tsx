@@ -3,8 +3,8 @@ import { createUser } from '@chit/test/factories/users.ts';
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { enterReceivedCode } from '@chit/test/native/sign-in-steps.ts';
-import { fillField, pressButton } from '@chit/test/native/user-actions.ts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton, toggleSwitch } from '@chit/test/native/user-actions.ts';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 async function openScreen(path: string, { role = 'subscriber', device = createFakeDevice() } = {}) {
   const server = await startTestServer();
@@ -13,15 +13,17 @@ async function openScreen(path: string, { role = 'subscriber', device = createFa
   return { server, user };
 }
 
-test.each([
-  ['operator', 1],
-  ['subscriber', 0],
-])('the More tab of the %s role has %i links to the Branch desk', async (role, expectedCount) => {
-  await openScreen('/more', { role });
+test("links to the Branch desk from an operator's More tab", async () => {
+  await openScreen('/more', { role: 'operator' });
+
+  expect(await screen.findByText(t('settings.more.branchDesk'))).toBeOnTheScreen();
+});
+
+test("omits the Branch desk from a subscriber's More tab", async () => {
+  await openScreen('/more');
 
   await screen.findByText(t('settings.title'));
-
-  expect(screen.queryAllByText(t('settings.more.branchDesk'))).toHaveLength(expectedCount);
+  expect(screen.queryByText(t('settings.more.branchDesk'))).not.toBeOnTheScreen();
 });
 
 test('shows a saved UPI ID in Settings', async () => {
@@ -47,7 +49,7 @@ test('warns before an offline sign-out that notifications may continue', async (
 test('saves a notification toggle on the server', async () => {
   const { user } = await openScreen('/settings/notifications');
 
-  await fireEvent.press(await screen.findByRole('switch', { name: t('ui.alertKind.Auction') }));
+  await toggleSwitch(t('ui.alertKind.Auction'));
 
   await waitFor(async () =>
     expect((await user.api.get('/me')).data.mutedAlertKinds).toEqual(['Auction']),
@@ -57,6 +59,7 @@ test('saves a notification toggle on the server', async () => {
 test('hides the permission notice once she returns from granting it in Settings', async () => {
   const device = createFakeDevice({ notificationPermission: 'denied' });
   await openScreen('/settings/notifications', { device });
+  await screen.findByText(t('settings.notifications.offTitle'));
   await pressButton(t('ui.actions.openSettings'));
 
   device.setForeground(false);
@@ -85,5 +88,5 @@ test('gives the reason in place of the delete button while she has a ticket', as
   await renderApp({ server, user: member, path: '/settings/delete-account' });
 
   expect(await screen.findByText(t('errors.DELETION_WITH_OPEN_TICKET'))).toBeOnTheScreen();
-  expect(screen.queryByText(t('settings.deletion.submit'))).toBeNull();
+  expect(screen.queryByText(t('settings.deletion.submit'))).not.toBeOnTheScreen();
 });

@@ -11,23 +11,20 @@ test('narrows the list to the holder of a typed ticket', async () => {
 
   await fillField(t('subscribers.search'), 'sv-12 1');
 
-  await waitFor(() => expect(screen.getAllByText(/^\+91/).length).toBe(1));
+  await waitFor(() => expect(screen.getAllByText(/^\+91/)).toHaveLength(1));
   expect(screen.getByText(member.name)).toBeOnTheScreen();
 });
 
-test('opens a call and a WhatsApp chat with her number', async () => {
+test.each([
+  [t('ui.actions.call'), 'tel:+919876543210'],
+  ['WhatsApp', 'https://wa.me/919876543210'],
+])("%s on a subscriber's page opens %s", async (buttonName, expectedUrl) => {
   const server = await startTestServer();
   const { userId } = await createSubscriber(server, { phone: '+919876543210' });
-  const { device } = await renderApp({
-    server,
-    user: await createOperator(server),
-    path: `/operator/subscribers/${userId}`,
-  });
+  const user = await createOperator(server);
+  const { device } = await renderApp({ server, user, path: `/operator/subscribers/${userId}` });
 
-  await pressButton(t('ui.actions.call'));
-  await pressButton('WhatsApp');
+  await pressButton(buttonName);
 
-  await waitFor(() =>
-    expect(device.state.openedUrls).toEqual(['tel:+919876543210', 'https://wa.me/919876543210']),
-  );
+  await waitFor(() => expect(device.state.openedUrls).toEqual([expectedUrl]));
 });

@@ -3,7 +3,7 @@ import { createOtherBranches } from '@chit/test/factories/other-branches.ts';
 import { createUser } from '@chit/test/factories/users.ts';
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { pressButton } from '@chit/test/native/user-actions.ts';
+import { pressButton, pressText } from '@chit/test/native/user-actions.ts';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const NEAR_KOCHI = { status: 'located', latitude: 10, longitude: 76.29 };
@@ -16,18 +16,25 @@ async function openScreen(path, deviceState = {}) {
   return renderApp({ server, user, path, device: createFakeDevice(deviceState) });
 }
 
-function listAddresses() {
-  return screen.getAllByText(/ Road, /).map(({ children }) => children.join(''));
+function listBranchCities() {
+  const addresses = screen.getAllByText(/ Road, /).map(({ children }) => children.join(''));
+  return addresses.map((address) => address.split(', ').at(-1));
 }
 
-test('calls the toll-free number, and opens WhatsApp with her name', async () => {
+test('calls the toll-free number', async () => {
   const { device } = await openScreen('/support');
 
   await pressButton(t('ui.actions.call'));
+
+  expect(device.state.openedUrls).toEqual(['tel:18000000000']);
+});
+
+test('opens a WhatsApp chat that gives her name', async () => {
+  const { device } = await openScreen('/support');
+
   await pressButton('WhatsApp');
 
   expect(device.state.openedUrls).toEqual([
-    'tel:18000000000',
     expect.stringMatching(/^https:\/\/wa\.me\/919000000000\?text=.*Lakshmi%20Raman/),
   ]);
 });
@@ -35,7 +42,7 @@ test('calls the toll-free number, and opens WhatsApp with her name', async () =>
 test('shows an answer offline', async () => {
   await openScreen('/support', { isOnline: false });
 
-  await fireEvent.press(await screen.findByText(t('support.faqs.late.question')));
+  await pressText(t('support.faqs.late.question'));
 
   expect(await screen.findByText(t('support.faqs.late.answer'))).toBeOnTheScreen();
 });
@@ -46,11 +53,7 @@ test('lists the nearest branch first once she shares her location', async () => 
   await pressButton(t('support.branches.locate'));
 
   await screen.findByText('Nearest · 3.0 km');
-  expect(listAddresses().map((address) => address.split(', ').at(-1))).toEqual([
-    'Kochi',
-    'Coimbatore',
-    'Chennai',
-  ]);
+  expect(listBranchCities()).toEqual(['Kochi', 'Coimbatore', 'Chennai']);
 });
 
 test('gives directions although location is denied', async () => {

@@ -1,5 +1,11 @@
 import { renderComponent } from '@chit/test/native/render-component.tsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  selectOption,
+  toggleCheckbox,
+} from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 import {
   AmountField,
@@ -40,11 +46,11 @@ async function renderForm({ Field = TextField, rule, defaultValue = '', ...field
 }
 
 async function submitForm() {
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 }
 
 async function submitText(text) {
-  await fireEvent.changeText(screen.getByLabelText('Field'), text);
+  await fillField('Field', text);
   await submitForm();
 }
 
@@ -92,9 +98,9 @@ test('reports a code as complete only at its sixth digit', async () => {
   const onComplete = jest.fn();
   await renderForm({ Field: CodeField, rule: CODE_RULE, onComplete });
 
-  await fireEvent.changeText(screen.getByLabelText('Field'), '48291');
-  await fireEvent.changeText(screen.getByLabelText('Field'), '482913');
-  await fireEvent.changeText(screen.getByLabelText('Field'), '4829137');
+  await fillField('Field', '48291');
+  await fillField('Field', '482913');
+  await fillField('Field', '4829137');
 
   expect(onComplete).toHaveBeenCalledTimes(1);
 });
@@ -106,8 +112,8 @@ test("submits the option chosen in a select field's sheet", async () => {
     options: OPTIONS,
   });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Field' }));
-  await fireEvent.press(screen.getByRole('radio', { name: 'Cheque' }));
+  await pressButton('Field');
+  await selectOption('Cheque');
   await submitForm();
 
   expect(onSubmit).toHaveBeenCalledWith('Cheque');
@@ -129,8 +135,8 @@ test('toggles the options of a multiple choice', async () => {
     defaultValue: ['Cash'],
   });
 
-  await fireEvent.press(screen.getByRole('checkbox', { name: 'Cheque' }));
-  await fireEvent.press(screen.getByRole('checkbox', { name: 'Cash' }));
+  await toggleCheckbox('Cheque');
+  await toggleCheckbox('Cash');
   await submitForm();
 
   expect(onSubmit).toHaveBeenCalledWith(['Cheque']);

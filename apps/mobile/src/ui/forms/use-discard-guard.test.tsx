@@ -1,5 +1,6 @@
 import { renderRoutes } from '@chit/test/native/render-component.tsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 
 import { Button, navigateBack, Screen, useDiscardGuard } from '..';
@@ -18,10 +19,6 @@ function DirtyForm() {
       {discardSheet}
     </Screen>
   );
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openDirtyForm() {
@@ -48,7 +45,7 @@ test('leaves a dirty form when the user confirms', async () => {
   await pressButton('Back');
   await pressButton('Leave');
 
-  expect(screen.queryByText('Form')).toBeNull();
+  expect(screen.queryByText('Form')).not.toBeOnTheScreen();
 });
 
 test('leaves without asking after allowLeaving', async () => {
@@ -56,5 +53,5 @@ test('leaves without asking after allowLeaving', async () => {
 
   await pressButton('Save');
 
-  expect(screen.queryByText('Form')).toBeNull();
+  expect(screen.queryByText('Form')).not.toBeOnTheScreen();
 });

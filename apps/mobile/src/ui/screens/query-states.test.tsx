@@ -1,6 +1,7 @@
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderComponent } from '@chit/test/native/render-component.tsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 import { ListScreen, QueryScreen, Text } from '..';
 
@@ -45,7 +46,7 @@ describe.each([
     const query = createQuery({ error: new Error('timeout') });
     await renderComponent(<Component query={query} />);
 
-    await fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(query.refetch).toHaveBeenCalledTimes(1);
   });
@@ -100,7 +101,7 @@ test('ListScreen requests a failed page again only on Retry', async () => {
   });
   await renderComponent(<NameList query={query} />);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
 });

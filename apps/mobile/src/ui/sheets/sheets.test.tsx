@@ -1,5 +1,6 @@
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderComponent, renderRoutes } from '@chit/test/native/render-component.tsx';
+import { pressButton, selectOption } from '@chit/test/native/user-actions.ts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 
@@ -44,8 +45,8 @@ test('ReasonSheet confirms with the chosen preset', async () => {
   const props = createSheetProps();
   await renderComponent(<ReasonSheet {...props} reasons={['Photo is not clear']} />);
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Photo is not clear' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Reject' }));
+  await selectOption('Photo is not clear');
+  await pressButton('Reject');
 
   expect(props.onConfirm).toHaveBeenCalledWith('Photo is not clear');
 });
@@ -54,7 +55,7 @@ test('ReasonSheet requires a reason', async () => {
   const props = createSheetProps();
   await renderComponent(<ReasonSheet {...props} reasons={[]} />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Reject' }));
+  await pressButton('Reject');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Please fill this in');
   expect(props.onConfirm).not.toHaveBeenCalled();
@@ -70,5 +71,7 @@ test('a sheet is hidden when another screen opens above its own', async () => {
 
   await act(() => router.push('/alert'));
 
-  expect(screen.queryByText('Reject this KYC?', { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByText('Reject this KYC?', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
 });

@@ -10,10 +10,10 @@ function calculateLuminance(hexColor) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function findLowContrastPairs(scheme, pairs, minContrast = MINIMUM_TEXT_CONTRAST) {
+function findLowContrastPairs(scheme, pairs, minimumContrast = MINIMUM_TEXT_CONTRAST) {
   return pairs.filter((colorNames) => {
     const luminances = colorNames.map((name) => calculateLuminance(COLORS_BY_SCHEME[scheme][name]));
-    return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05) < minContrast;
+    return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05) < minimumContrast;
   });
 }
 

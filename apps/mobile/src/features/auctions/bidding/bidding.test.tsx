@@ -1,5 +1,6 @@
 import { createAuctionGroup } from '@chit/test/factories/auction-rooms.ts';
 import { createLiveAuction, readRoom, submitBid } from '@chit/test/factories/auctions.ts';
+import { updateMembership } from '@chit/test/factories/groups.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import {
@@ -10,7 +11,7 @@ import {
   typeBid,
 } from '@chit/test/native/auction-steps.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { fillField, pressButton } from '@chit/test/native/user-actions.ts';
+import { fillField, pressButton, selectOption } from '@chit/test/native/user-actions.ts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** The member has bid before, and has had a second to read the steps above ₹50,000. */
@@ -94,11 +95,7 @@ test("shows the reason for the server's refusal", async () => {
   await enterRoom();
   await typeBid('40500');
   await screen.findByText('Bid a discount of ₹40,500?');
-  await server.database
-    .updateTable('memberships')
-    .set({ isPledged: true })
-    .where('id', '=', member.membershipId)
-    .execute();
+  await updateMembership(server, member.membershipId, { isPledged: true });
 
   await pressButton('Confirm bid');
 
@@ -127,7 +124,7 @@ test('bids with the selected ticket', async () => {
   await findBidButton({ disabled: false });
 
   await pressButton('Ticket to bid with');
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Bid with ticket 2' }));
+  await selectOption('Bid with ticket 2');
   await placeConfirmedBid('25000');
 
   expect(await screen.findByLabelText('Ticket 2 bid ₹25,000')).toBeOnTheScreen();
@@ -140,5 +137,5 @@ test('lets a rooted phone watch but not bid', async () => {
 
   expect(await screen.findByLabelText('Ticket 2 bid ₹40,000')).toBeOnTheScreen();
   expect(screen.getByText(t('auth.blockers.rooted.bid'))).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Your discount')).toBeNull();
+  expect(screen.queryByLabelText('Your discount')).not.toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@chit/domain';
 import { readRoom, submitBid } from '@chit/test/factories/auctions.ts';
 import {
   findBidButton,
@@ -8,10 +9,9 @@ import {
 } from '@chit/test/native/auction-steps.ts';
 import { setDeviceTime } from '@chit/test/native/set-device-time.ts';
 import { pressButton } from '@chit/test/native/user-actions.ts';
+import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
 import { startLossyProxy } from '@chit/test/server/lossy-proxy.ts';
 import { screen, waitFor } from '@testing-library/react-native';
-
-const MINUTE_MS = 60_000;
 
 test("shows the server's remaining time on a phone whose clock is 10 s slow", async () => {
   const { server, enterRoom, setRemainingTime } = await setUpLiveAuction();
@@ -123,7 +123,7 @@ describe('on a lossy network', () => {
 
   test('does not accept input on cached data', async () => {
     const { device, renderRoom } = await enterThroughProxy();
-    await waitFor(async () => expect(await device.cache.getItem('queries')).toContain('seedHash'));
+    await waitUntilPersisted(device, 'seedHash');
     proxy.setLoss('all');
 
     await renderRoom({ user: undefined, device, apiUrl: proxy.url });

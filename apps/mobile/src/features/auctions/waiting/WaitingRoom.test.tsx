@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@chit/domain';
 import { createAuctionGroup } from '@chit/test/factories/auction-rooms.ts';
 import {
   openAuction,
@@ -9,9 +10,6 @@ import { findBidButton } from '@chit/test/native/auction-steps.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
 import { screen } from '@testing-library/react-native';
-
-const MINUTE_MS = 60_000;
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 
 /** Month 2's instalment is unpaid, and was due `timeSinceDueMs` ago. */
 async function setUpScheduledAuction({ timeSinceDueMs = 0 } = {}) {
@@ -35,31 +33,31 @@ test('leads from the list to a waiting room that opens by itself', async () => {
 });
 
 test('gives the overdue amount and a Pay button for an Overdue ticket', async () => {
-  const scene = await setUpScheduledAuction({ timeSinceDueMs: WEEK_MS });
+  const fixture = await setUpScheduledAuction({ timeSinceDueMs: 7 * DAY_MS });
 
-  await renderApp(scene);
+  await renderApp(fixture);
 
   expect(await screen.findByText(/^₹10,000 is overdue/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay' })).toBeEnabled();
 });
 
 test('saves an advance bid', async () => {
-  const scene = await setUpScheduledAuction();
-  await renderApp(scene);
+  const fixture = await setUpScheduledAuction();
+  await renderApp(fixture);
 
   await pressButton('Set an advance bid');
   await fillField('Maximum discount', '90,000');
   await confirmSheet();
 
   await screen.findByText('Advance bid saved');
-  const { advanceBid } = await readRoom(scene.user, scene.auction);
+  const { advanceBid } = await readRoom(fixture.user, fixture.auction);
   expect(advanceBid.maximumDiscountPaise).toBe(90_000_00);
 });
 
 test('refuses to change an advance bid to an amount between steps', async () => {
-  const scene = await setUpScheduledAuction();
-  await submitAdvanceBid(scene.user, scene.auction, 90_000_00);
-  await renderApp(scene);
+  const fixture = await setUpScheduledAuction();
+  await submitAdvanceBid(fixture.user, fixture.auction, 90_000_00);
+  await renderApp(fixture);
 
   await pressButton('Change bid');
   await fillField('Maximum discount', '90,200');
@@ -69,13 +67,13 @@ test('refuses to change an advance bid to an amount between steps', async () => 
 });
 
 test('withdraws an advance bid', async () => {
-  const scene = await setUpScheduledAuction();
-  await submitAdvanceBid(scene.user, scene.auction, 90_000_00);
-  await renderApp(scene);
+  const fixture = await setUpScheduledAuction();
+  await submitAdvanceBid(fixture.user, fixture.auction, 90_000_00);
+  await renderApp(fixture);
 
   await pressButton('Withdraw bid');
   await confirmSheet();
 
   await screen.findByText('Advance bid withdrawn');
-  expect((await readRoom(scene.user, scene.auction)).advanceBid).toBeNull();
+  expect((await readRoom(fixture.user, fixture.auction)).advanceBid).toBeNull();
 });

@@ -2,8 +2,8 @@ import { getTranslator } from '@chit/locales';
 import { createKycSubmission } from '@chit/test/factories/identity.ts';
 import { createOperator, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { confirmSheet, pressButton } from '@chit/test/native/user-actions.ts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { confirmSheet, pressButton, selectOption } from '@chit/test/native/user-actions.ts';
+import { screen } from '@testing-library/react-native';
 
 async function openReview() {
   const server = await startTestServer();
@@ -28,7 +28,7 @@ test("sends a preset reason in the applicant's language", async () => {
   const reasonKey = 'kyc.review.reasons.unmasked';
 
   await pressButton(t('ui.actions.reject'));
-  await fireEvent.press(await screen.findByRole('radio', { name: t(reasonKey) }));
+  await selectOption(t(reasonKey));
   await confirmSheet();
 
   await screen.findByText(t('kyc.queue.emptyTitle'));
@@ -43,5 +43,5 @@ test('closes the open sheet and names the other operator who reviewed first', as
   await otherOperator.api.post(`/operator/kyc/${submission.id}/approve`);
 
   expect(await screen.findByText(/Approved by Ravi Shankar/)).toBeOnTheScreen();
-  expect(screen.queryByTestId('confirm-sheet-button')).toBeNull();
+  expect(screen.queryByTestId('confirm-sheet-button')).not.toBeOnTheScreen();
 });
