@@ -1,7 +1,7 @@
 import { toInstant } from '@chit/domain';
 import { listAlerts } from '@chit/test/factories/alerts.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
-import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
+import { settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   advanceDays,
   createGroupWithDefaulter,
@@ -47,14 +47,15 @@ test('gives the last month to the remaining ticket, even if it is Overdue', asyn
 });
 
 test('does not give the last month to the ticket number of a removed subscriber', async () => {
-  const { group, member } = await createGroupWithDefaulter(server, {
+  const { group } = await createGroupWithDefaulter(server, {
     chitValuePaise: 3_00_000_00,
     memberCount: 3,
     vacantCount: 0,
   });
-  await createRemoval(server, member.membershipId);
-  await createConfirmedPayment(server, group.members[1].membershipId);
-  await settleNextMonth(server, group.id, { winnerTicketNumber: member.ticketNumber });
+  for (const { membershipId } of group.members.slice(0, 2)) {
+    await createRemoval(server, membershipId);
+  }
+  await settleNextMonth(server, group.id, { method: 'VacantTicket', winnerTicketNumber: 1 });
   advanceDays(server, 31);
 
   await settleDueMonths(server.context);
