@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { buildContainsPattern } from '../../database/search-pattern.ts';
+import { buildPatternSubquery } from '../payments/search-conditions.ts';
 
 export interface GroupFilter {
   search?: string;
@@ -9,7 +9,7 @@ export interface GroupFilter {
 
 /** A union, because no index can serve an `or` across two tables. */
 function buildSearchCondition(search: string) {
-  const pattern = buildContainsPattern(search);
+  const pattern = buildPatternSubquery(search);
   return sql`groups.id = any(array(
     select id from groups where code ilike ${pattern} or registration_number ilike ${pattern}
     union all

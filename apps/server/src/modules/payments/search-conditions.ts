@@ -14,15 +14,23 @@ function compactIdentifier(text: string): string {
     .toUpperCase();
 }
 
+/**
+ * A subquery, so that the planner cannot see the text. It then reuses one plan; otherwise it plans
+ * each search of a large table again, which takes several times longer than running it.
+ */
+export function buildPatternSubquery(text: string) {
+  return sql<string>`(select ${buildContainsPattern(text)}::text)`;
+}
+
 /** An array of the ids of users whose name or phone matches. Unlike a join, it can drive an index. */
 export function buildMatchingUserIds(search: string) {
   const phone = parsePhoneNumber(search);
   const phoneCondition =
     phone === null
-      ? sql`phone like ${buildContainsPattern(compactIdentifier(search))}`
+      ? sql`phone like ${buildPatternSubquery(compactIdentifier(search))}`
       : sql`phone = ${phone}`;
   return sql<string[]>`array(
-    select id from users where name ilike ${buildContainsPattern(search)} or ${phoneCondition}
+    select id from users where name ilike ${buildPatternSubquery(search)} or ${phoneCondition}
   )`;
 }
 
@@ -31,7 +39,7 @@ export function buildTicketNumberCondition(search: string) {
   const { groupCode = search, ticketNumber } = TICKET_PATTERN.exec(search.trim())?.groups ?? {};
   return sql<boolean>`(
     memberships.group_id = any(
-      array(select id from groups where code ilike ${buildContainsPattern(groupCode)})
+      array(select id from groups where code ilike ${buildPatternSubquery(groupCode)})
     )
     and memberships.ticket_number = coalesce(${ticketNumber ?? null}, memberships.ticket_number)
   )`;
