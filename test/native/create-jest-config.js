@@ -43,6 +43,8 @@ export function createJestConfig(platform, testDirectories) {
     testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
     maxWorkers: Math.min(availableParallelism(), MAXIMUM_WORKER_COUNT),
     testTimeout: 180_000,
+    // On a busy machine, a worker with no open handle can exceed the default of 500 ms.
+    workerGracefulExitTimeout: 10_000,
     resolver: 'react-native-reanimated/jest/resolver',
     testEnvironment: '<rootDir>/test/native/environment.cjs',
     setupFilesAfterEnv: [

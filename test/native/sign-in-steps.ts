@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { TestServer } from '../server/test-server.ts';
 import { t } from './render-app.tsx';
-import { fillField, pressButton } from './user-actions.ts';
+import { confirmSheet, fillField, pressButton } from './user-actions.ts';
 
 export async function submitPhone(phone: string, translate = t) {
   await fillField(translate('auth.signIn.phone'), phone);
@@ -22,6 +22,11 @@ export async function enterReceivedCode(server: TestServer, phone: string, trans
 export async function signIn(server: TestServer, phone: string, translate = t) {
   await submitPhone(phone, translate);
   await enterReceivedCode(server, phone, translate);
+}
+
+export async function signOutFromSettings(translate = t) {
+  await pressButton(translate('auth.signOut'));
+  await confirmSheet();
 }
 
 export async function submitProfile({ name, dateOfBirth }: { name: string; dateOfBirth: string }) {

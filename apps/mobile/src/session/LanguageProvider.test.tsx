@@ -1,24 +1,17 @@
 import { getTranslator } from '@chit/locales';
 import { createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer } from '@chit/test/native/render-app.tsx';
-import { findHomeTab, signIn } from '@chit/test/native/sign-in-steps.ts';
+import { findHomeTab, signIn, signOutFromSettings } from '@chit/test/native/sign-in-steps.ts';
 import { pressButton } from '@chit/test/native/user-actions.ts';
 import { screen } from '@testing-library/react-native';
 
-import { Button } from '../ui';
-import { useSignOut } from './SessionProvider';
-
 const translateToTamil = getTranslator('ta');
-
-function SignOutScreen() {
-  return <Button label="Sign out" onPress={useSignOut()} />;
-}
 
 async function signOutTamilUser() {
   const server = await startTestServer();
   const user = await createUser(server, { language: 'ta' });
-  const { device } = await renderApp({ server, user, TestScreen: SignOutScreen });
-  await pressButton('Sign out');
+  const { device } = await renderApp({ server, user, path: '/settings' });
+  await signOutFromSettings(translateToTamil);
   await screen.findByText('+91');
   return { server, device };
 }

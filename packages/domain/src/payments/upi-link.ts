@@ -5,14 +5,6 @@ export const MAXIMUM_PAYEE_NAME_LENGTH = 99;
 const MAXIMUM_NOTE_LENGTH = 50;
 const REFERENCE_PATTERN = /^[A-Za-z0-9]{1,35}$/;
 
-/** iOS shows no app chooser for `upi://`, so each app is opened by its own scheme. */
-export const IOS_UPI_APPS = [
-  { name: 'Google Pay', scheme: 'tez', linkPrefix: 'tez://upi/pay' },
-  { name: 'PhonePe', scheme: 'phonepe', linkPrefix: 'phonepe://pay' },
-  { name: 'Paytm', scheme: 'paytmmp', linkPrefix: 'paytmmp://upi/pay' },
-  { name: 'BHIM', scheme: 'bhim', linkPrefix: 'bhim://upi/pay' },
-] as const;
-
 type UpiPayment = {
   payeeAddress: string;
   payeeName: string;

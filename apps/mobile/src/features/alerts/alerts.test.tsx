@@ -8,13 +8,8 @@ import {
 import { createSubscriber, createUser } from '@chit/test/factories/users.ts';
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { findHomeTab, signIn } from '@chit/test/native/sign-in-steps.ts';
-import {
-  confirmSheet,
-  pressButton,
-  pressText,
-  toggleSwitch,
-} from '@chit/test/native/user-actions.ts';
+import { findHomeTab, signIn, signOutFromSettings } from '@chit/test/native/sign-in-steps.ts';
+import { pressButton, pressText, toggleSwitch } from '@chit/test/native/user-actions.ts';
 import { screen, waitFor } from '@testing-library/react-native';
 
 /** The alert opens the Support screen. */
@@ -145,8 +140,7 @@ test('gives the next user of a shared phone no reminder or push of the first', a
   const nextUser = await createUser(server);
   await waitForTokenOwner(server, device, member);
 
-  await pressButton(t('auth.signOut'));
-  await confirmSheet();
+  await signOutFromSettings();
   await signIn(server, nextUser.phone);
   await findHomeTab();
   await waitForTokenOwner(server, device, nextUser);

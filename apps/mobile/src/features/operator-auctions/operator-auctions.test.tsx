@@ -7,6 +7,7 @@ import {
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
+import { uploadPdf } from '@chit/test/native/upload-steps.ts';
 import { confirmSheet, fillField, pressText } from '@chit/test/native/user-actions.ts';
 import { screen } from '@testing-library/react-native';
 

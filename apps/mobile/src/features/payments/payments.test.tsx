@@ -1,4 +1,3 @@
-import { IOS_UPI_APPS } from '@chit/domain';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import {
   confirmAsOperator,
@@ -7,7 +6,7 @@ import {
   listPaymentEntries,
 } from '@chit/test/factories/payments.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
-import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
+import { openPayScreen, payByUpi } from '@chit/test/native/payment-steps.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import {
   confirmSheet,
@@ -19,21 +18,10 @@ import {
 } from '@chit/test/native/user-actions.ts';
 import { screen, waitFor } from '@testing-library/react-native';
 
-async function payByUpi() {
-  await pressButton(t('payments.checkout.payByUpi'));
-  await confirmSheet();
-}
+import { IOS_UPI_APPS } from '../../device/upi-apps';
 
 async function getLatestPayment(user) {
   return (await user.api.get('/payments')).data.items[0];
-}
-
-async function openPayScreen(deviceState = {}) {
-  const server = await startTestServer();
-  const { member } = await createGroupWithDues(server);
-  const device = createFakeDevice(deviceState);
-  await renderApp({ server, user: member, device, path: `/chits/${member.membershipId}/pay` });
-  return { server, member, device };
 }
 
 async function openPendingScreen() {

@@ -2,8 +2,9 @@ import { closeAuction, submitBid } from '@chit/test/factories/auctions.ts';
 import { placeConfirmedBid, setUpLiveAuction, typeBid } from '@chit/test/native/auction-steps.ts';
 import { failRequests } from '@chit/test/native/fail-requests.ts';
 import { pressButton } from '@chit/test/native/user-actions.ts';
+import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
 import { startLossyProxy } from '@chit/test/server/lossy-proxy.ts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const EXPIRED_MESSAGE = 'Your bid of ₹40,500 did not count. It did not reach us in time.';
 
@@ -50,7 +51,7 @@ test('reports on the result that a lost bid did not count', async () => {
 test('does not present a cached bid as the highest after an offline launch', async () => {
   const { enterRoom, renderRoom } = await setUpLiveAuction();
   const { device } = await enterRoom();
-  await waitFor(async () => expect(await device.cache.getItem('queries')).toContain('seedHash'));
+  await waitUntilPersisted(device, 'seedHash');
   device.setOnline(false);
 
   await renderRoom({ user: undefined, device });

@@ -67,7 +67,7 @@ test("omits the next instalment from an earlier month's result", async () => {
   await renderRoom();
 
   await screen.findByText('Ticket 2 wins');
-  expect(screen.queryByText(/next instalment/)).toBeNull();
+  expect(screen.queryByText(/next instalment/)).not.toBeOnTheScreen();
 });
 
 test('opens the minutes', async () => {
