@@ -8,7 +8,7 @@ import { createTestDatabase } from '../../server/test-database.ts';
 import { createTestServer } from '../../server/test-server.ts';
 import { FIXTURE_SECRETS, listMigrations, readFixture } from './release-fixture.ts';
 
-async function restoreDatabase(databaseUrl: string, fixtureVersion: string, dump: string) {
+export async function restoreDatabase(databaseUrl: string, fixtureVersion: string, dump: string) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {

@@ -1,3 +1,23 @@
+-- The previous release serves requests during a migration, and locking these tables statement by
+-- statement would deadlock with them. This locks every table that migrations 018 to 020 alter, or
+-- else releases them all, well within deadlock_timeout, and retries.
+do $$
+begin
+  set local lock_timeout = '200ms';
+  for attempt_number in 1..200 loop
+    begin
+      lock table users, groups, auctions, memberships, instalments, payments, settlements, sureties,
+        refunds, ledger_transactions, bank_credits, service_requests;
+      set local lock_timeout to default;
+      return;
+    exception when lock_not_available then
+      perform pg_sleep(0.1);
+    end;
+  end loop;
+  raise 'the tables could not be locked in 200 attempts, because another transaction uses one';
+end;
+$$;
+
 -- The operators' queues and totals span every group, and their order and amounts come from several
 -- tables. Each view here defines one of them, and the table stored_<view> holds an indexed copy.
 
