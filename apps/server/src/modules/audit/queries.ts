@@ -4,7 +4,7 @@ import { sql, type Expression } from 'kysely';
 import type { Context } from '../../context.ts';
 import { buildDateRangeCondition } from '../../database/date-range.ts';
 import { readLogPage } from '../../http/pagination.ts';
-import { listMatchingUserIds } from '../payments/search-conditions.ts';
+import { listMatchingUserIds } from '../search/user-search.ts';
 import type { AuditQuery } from './schemas.ts';
 
 const DEFAULT_PAGE_SIZE = 30;

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
 import { buildUserBranchCondition } from '../branches/user-branch-condition.ts';
-import { buildMatchingUserIds } from '../payments/search-conditions.ts';
+import { buildMatchingUserIds } from '../search/user-search.ts';
 import type { BankAccountQueueQuery } from './schemas.ts';
 
 const HAS_UNPAID_PRIZE = sql<boolean>`exists (

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { buildPatternSubquery } from '../payments/search-conditions.ts';
+import { buildPatternSubquery } from '../search/pattern-subquery.ts';
 
 export interface GroupFilter {
   search?: string;

@@ -6,7 +6,7 @@ import { createNotFoundError } from '../../errors/api-error.ts';
 import { readPage } from '../../http/pagination.ts';
 import type { Caller } from '../../security/caller.ts';
 import { decryptText } from '../../security/encryption.ts';
-import { buildMatchingUserIds } from '../payments/search-conditions.ts';
+import { buildMatchingUserIds } from '../search/user-search.ts';
 import { getUser } from '../users/queries.ts';
 import type { UserSearchQuery } from '../users/schemas.ts';
 

@@ -3,7 +3,8 @@ import { Type } from 'typebox';
 
 import { PAGE_PARAMETERS } from '../../http/pagination.ts';
 import { createNullableSchema, Id, SearchText } from '../../http/schemas.ts';
-import { buildMatchingUserIds, buildTicketNumberCondition } from '../payments/search-conditions.ts';
+import { buildTicketNumberCondition } from '../search/ticket-search.ts';
+import { buildMatchingUserIds } from '../search/user-search.ts';
 
 /** Names a ticket and its holder in a response. The holder's fields are null for the foreman. */
 export const TICKET_IDENTITY_PROPERTIES = {

@@ -10,8 +10,9 @@ import type { Payment } from './get-payment.ts';
 /** A guarantor has no account, so her name identifies her. */
 function buildSamePayerCondition({ payerType, userId, guarantorName }: Payment) {
   if (payerType === 'Subscriber') return sql<boolean>`user_id = ${userId}`;
-  if (payerType === 'Guarantor')
+  if (payerType === 'Guarantor') {
     return sql<boolean>`lower(guarantor_name) = lower(${guarantorName})`;
+  }
   return sql<boolean>`true`;
 }
 

@@ -13,8 +13,9 @@ import { createPaymentAlerts } from './payment-alerts.ts';
 export function joinGroup(context: Context, caller: Caller, groupId: string, input: PaymentInput) {
   return runInTransaction(context, async (transaction) => {
     const user = await lockUser(transaction, caller.userId);
-    if (user.deletedAt !== null)
+    if (user.deletedAt !== null) {
       throw new ApiError('UNAUTHENTICATED', `user ${user.id} is deleted`);
+    }
     const group = await lockGroup(transaction, groupId);
 
     const { refusal, membershipId, payablePaise } = await getJoinQuote(

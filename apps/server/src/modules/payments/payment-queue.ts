@@ -3,13 +3,13 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
+import { listMatchingUserIds } from '../search/user-search.ts';
 import { buildQueueBranchCondition } from '../summaries/queue-filter.ts';
 import type { PaymentQueueQuery } from './input-schemas.ts';
 import { selectPaymentSummaries } from './list-payments.ts';
 import {
   buildPaymentSearchCondition,
   buildUnconfirmedSearchCondition,
-  listMatchingUserIds,
 } from './search-conditions.ts';
 
 /** Payments that keep a ticket from bidding come first, then the Pending ones, the oldest first. */

@@ -5,8 +5,9 @@ import type { Context } from '../../context.ts';
 import { buildPaiseSum } from '../../database/paise-sum.ts';
 import { readPage } from '../../http/pagination.ts';
 import { buildOverdueCondition } from '../instalments/queries.ts';
+import { buildTicketNumberCondition } from '../search/ticket-search.ts';
+import { listMatchingUserIds } from '../search/user-search.ts';
 import type { TicketSearchQuery } from './input-schemas.ts';
-import { buildTicketNumberCondition, listMatchingUserIds } from './search-conditions.ts';
 
 /** A condition on `memberships`: one of `userIds` owns the ticket, or has it on hold. */
 export function buildTicketHolderCondition(userIds: string[]) {

@@ -64,8 +64,9 @@ async function postRefund(
     ],
   });
   // A removed membership's instalments remain the record of what she had paid.
-  if (cause === 'Excess' || cause === 'CancelledGroup')
+  if (cause === 'Excess' || cause === 'CancelledGroup') {
     await allocateFunds(transaction, membershipId);
+  }
   return refund;
 }
 

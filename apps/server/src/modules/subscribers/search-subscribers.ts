@@ -3,7 +3,8 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
-import { buildMatchingUserIds, buildTicketNumberCondition } from '../payments/search-conditions.ts';
+import { buildTicketNumberCondition } from '../search/ticket-search.ts';
+import { buildMatchingUserIds } from '../search/user-search.ts';
 import type { UserSearchQuery } from '../users/schemas.ts';
 
 function buildSearchCondition(search: string) {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import { buildMatchingUserIds, buildTicketNumberCondition } from '../payments/search-conditions.ts';
+import { buildTicketNumberCondition } from '../search/ticket-search.ts';
+import { buildMatchingUserIds } from '../search/user-search.ts';
 
 /** A condition on the `user_id` and `membership_id` of `table`, which needs no join. */
 export function buildQueueSearchCondition(table: string, search: string | undefined) {

@@ -29,8 +29,9 @@ function* splitIntoBatches<Row>(rows: Row[]): Generator<Row[]> {
 /** `usedPaymentIds` are the payments that earlier rows of the file will have taken. */
 function predictOutcome(match: Match, usedPaymentIds: Set<string>): Prediction {
   if (match.outcome === 'Review') return { outcome: 'Review', reviewReason: match.reason };
-  if (usedPaymentIds.has(match.paymentId))
+  if (usedPaymentIds.has(match.paymentId)) {
     return { outcome: 'Review', reviewReason: 'AlreadyPaid' };
+  }
   return match;
 }
 

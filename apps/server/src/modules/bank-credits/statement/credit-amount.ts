@@ -39,8 +39,9 @@ export function readCreditAmount(
 }
 
 function readCreditColumn(cells: StatementCells): number | InvalidCell {
-  if (cells.debit !== undefined && isBlankCell(cells.debit) && isBlankCell(cells.credit))
+  if (cells.debit !== undefined && isBlankCell(cells.debit) && isBlankCell(cells.credit)) {
     return { column: 'credit', code: 'CELL_EMPTY' };
+  }
   const creditPaise = parseSignedAmountCell(cells.credit);
   const debitPaise = parseSignedAmountCell(cells.debit);
   if (creditPaise === null) return { column: 'credit', code: 'CELL_AMOUNT_INVALID' };

@@ -97,8 +97,9 @@ function parseCreditRow(
   if (balancePaise === null) return { column: 'balance', code: 'CELL_AMOUNT_INVALID' };
 
   const narration = buildNarration(cells);
-  if (narration.length > MAXIMUM_NARRATION_LENGTH)
+  if (narration.length > MAXIMUM_NARRATION_LENGTH) {
     return { column: 'narration', code: 'CELL_TOO_LONG' };
+  }
 
   const bankReferences = findBankReferences(cells, narration, date);
   const damagedColumn = bankReferences.length === 0 ? findDamagedReferenceColumn(cells) : undefined;

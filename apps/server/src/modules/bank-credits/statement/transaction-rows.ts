@@ -70,8 +70,9 @@ function isPossibleTransaction(row: StatementRow): boolean {
   const { date = '', ...otherCells } = row.cells;
   if (FIELD_LABEL.test(date)) return false;
   // A footer such as "Page 1 of 2" can be in an amount column.
-  if (listAmountCells(row).some((cell) => /[1-9]/.test(cell) && !/^[a-z]{4}/i.test(cell)))
+  if (listAmountCells(row).some((cell) => /[1-9]/.test(cell) && !/^[a-z]{4}/i.test(cell))) {
     return true;
+  }
   if (parseDateCell(date) !== null) {
     // A date alone, or beside a page number, is the time of the export.
     return Object.values(otherCells).some((cell) => cell !== '' && !FOOTER_TEXT.test(cell));

@@ -3,7 +3,7 @@ import { sql, type NotNull } from 'kysely';
 import type { Context } from '../../../context.ts';
 import { readPage } from '../../../http/pagination.ts';
 import { buildUserBranchCondition } from '../../branches/user-branch-condition.ts';
-import { listMatchingUserIds } from '../../payments/search-conditions.ts';
+import { listMatchingUserIds } from '../../search/user-search.ts';
 import type { MatchQueueQuery } from './schemas.ts';
 
 const IS_DISMISSED = sql<boolean>`(holders.dismissed_user_id is not distinct from candidates.id)`;
