@@ -3,7 +3,7 @@ import { Type, type TSchema } from 'typebox';
 
 import { createNullableSchema } from './schemas.ts';
 
-const DEFAULT_PAGE_SIZE = 30;
+export const DEFAULT_PAGE_SIZE = 30;
 const MAXIMUM_PAGE_SIZE = 100;
 
 /** Spread into the `querystring` schema of a list route. */

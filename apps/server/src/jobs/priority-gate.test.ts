@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { createPriorityGate } from './priority-gate.ts';
 
@@ -24,4 +24,13 @@ test('admits an ordinary job at once when no urgent job precedes it', async () =
   const names = await listAdmissions([ORDINARY_QUEUE, URGENT_QUEUE]);
 
   expect(names).toEqual(['ordinary', 'urgent']);
+});
+
+test('admits an ordinary job although urgent jobs never stop starting', async () => {
+  const gate = createPriorityGate();
+  await gate.waitForAdmission(URGENT_QUEUE);
+  const timer = setInterval(() => gate.waitForAdmission(URGENT_QUEUE), 10);
+  onTestFinished(() => clearInterval(timer));
+
+  await expect(gate.waitForAdmission(ORDINARY_QUEUE)).resolves.toBeUndefined();
 });

@@ -38,12 +38,12 @@ function getProgress(auction: Auction): AuctionProgress {
   };
 }
 
-/** The auction's row has changed since it was read, or another transaction holds its lock. */
-export class AuctionChangedError extends Error {}
+/** Nothing was written. The caller must lock the auction, and read it again. */
+export class LockRequiredError extends Error {}
 
 /**
  * The only writer of an auction's state. It never waits for the row's lock: unless the caller holds
- * that lock since reading `auction`, it may write nothing and throw `AuctionChangedError`.
+ * that lock since reading `auction`, it may write nothing and throw `LockRequiredError`.
  */
 export async function appendEvents(
   context: Context,
@@ -79,7 +79,7 @@ export async function appendEvents(
     ...progress,
   });
   if (!isWritten) {
-    throw new AuctionChangedError(`auction ${auctionId} is locked, or not at version ${version}`);
+    throw new LockRequiredError(`auction ${auctionId} is locked, or not at version ${version}`);
   }
 }
 

@@ -3,11 +3,9 @@ import { sql, type Expression } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { buildDateRangeCondition } from '../../database/date-range.ts';
-import { readLogPage } from '../../http/pagination.ts';
+import { DEFAULT_PAGE_SIZE, readLogPage } from '../../http/pagination.ts';
 import { listMatchingUserIds } from '../search/user-search.ts';
 import type { AuditQuery } from './schemas.ts';
-
-const DEFAULT_PAGE_SIZE = 30;
 
 function selectAuditEntries(context: Context) {
   return context.database

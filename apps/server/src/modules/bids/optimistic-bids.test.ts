@@ -1,10 +1,10 @@
 import { createLiveAuction, readRoom, submitBid } from '@chit/test/factories/auctions.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { runInTransaction } from '../../database/transaction.ts';
-import { appendEvents, AuctionChangedError } from '../auctions/event-log.ts';
+import { appendEvents, LockRequiredError } from '../auctions/event-log.ts';
 import { lockMembership } from '../memberships/get-membership.ts';
 import { prepareTicketChange } from '../memberships/prepare-ticket-change.ts';
 import { placeBid } from './place-bid.ts';
@@ -52,7 +52,7 @@ describe('a bid that was checked without the lock', () => {
     const room = await createRoom();
     await submitBid(room.otherBidder, room.auction, 50_000_00);
 
-    await expect(writeCheckedBid(room)).rejects.toThrow(AuctionChangedError);
+    await expect(writeCheckedBid(room)).rejects.toThrow(LockRequiredError);
   });
 
   test('is not written after a change of its ticket', async () => {
@@ -66,7 +66,7 @@ describe('a bid that was checked without the lock', () => {
       await prepareTicketChange(transaction, membership);
     });
 
-    await expect(writeCheckedBid(room)).rejects.toThrow(AuctionChangedError);
+    await expect(writeCheckedBid(room)).rejects.toThrow(LockRequiredError);
   });
 });
 
@@ -115,3 +115,25 @@ describe('bids in one batch', () => {
     ]);
   });
 });
+
+test.each([
+  { remainingMs: 10_001, transactionCount: 0 },
+  { remainingMs: 10_000, transactionCount: 1 },
+])(
+  'opens $transactionCount transactions for a bid with $remainingMs ms left',
+  async ({ remainingMs, transactionCount }) => {
+    const { auction, bidder } = await createRoom();
+    server.clock.setTime(new Date(auction.endsAt.getTime() - remainingMs));
+    // A copy, so that the transactions of the server's periodic tasks are not counted.
+    const database = server.database.withSchema('public');
+    const openTransaction = vi.spyOn(database, 'transaction');
+
+    await placeBid({ ...server.context, database }, bidder, auction.id, {
+      membershipId: bidder.membershipId,
+      discountPaise: 40_000_00,
+      idempotencyKey: crypto.randomUUID(),
+    });
+
+    expect(openTransaction).toHaveBeenCalledTimes(transactionCount);
+  },
+);

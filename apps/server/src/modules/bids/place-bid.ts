@@ -8,11 +8,12 @@ import {
 } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
+import { CONNECTION_TIMEOUT_MS } from '../../database/connect-database.ts';
 import { runInTransaction } from '../../database/transaction.ts';
 import { isUniqueViolation } from '../../database/unique-violation.ts';
 import { ApiError, createNotFoundError } from '../../errors/api-error.ts';
 import type { Caller } from '../../security/caller.ts';
-import { appendEvents, AuctionChangedError, type NewEvent } from '../auctions/event-log.ts';
+import { appendEvents, LockRequiredError, type NewEvent } from '../auctions/event-log.ts';
 import { lockAuction, type Auction } from '../auctions/get-auction.ts';
 import {
   buildAdvanceBidEvents,
@@ -66,10 +67,15 @@ function buildBidEvents(
   ];
 }
 
-/** One read and one write. Throws `AuctionChangedError` if the auction changes between them. */
+/** One read and one write. Outside a transaction, it may throw `LockRequiredError` instead. */
 async function acceptBid(context: Context, caller: Caller, auctionId: string, request: BidRequest) {
   const auction = await getAuctionWithBidders(context, auctionId, request.membershipId);
   const now = context.clock.getTime();
+  // The write may wait this long for a connection. After the end, a retry would already be refused.
+  const isNearEnd = auction.endsAt.getTime() - now.getTime() <= CONNECTION_TIMEOUT_MS;
+  if (isNearEnd && !context.database.isTransaction) {
+    throw new LockRequiredError(`auction ${auctionId} ends within ${CONNECTION_TIMEOUT_MS} ms`);
+  }
   await appendEvents(context, auction, buildBidEvents(auction, caller, request, now), now);
   return { sequence: auction.lastSequence + 1 };
 }
@@ -136,7 +142,7 @@ export async function placeBid(
     return await acceptBid(context, caller, auctionId, request);
   } catch (error) {
     // A refusal is final only under the lock: an uncommitted event may be extending the auction.
-    if (!(error instanceof AuctionChangedError || isRefusal(error))) throw error;
+    if (!(error instanceof LockRequiredError || isRefusal(error))) throw error;
     return placeBidUnderLock(context, caller, auctionId, request);
   }
 }

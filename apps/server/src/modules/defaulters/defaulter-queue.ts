@@ -2,13 +2,11 @@ import { ARREARS_AGE_BANDS, getRemovalStage, toBusinessDate, toInstant } from '@
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
-import { readPage } from '../../http/pagination.ts';
+import { DEFAULT_PAGE_SIZE, readPage } from '../../http/pagination.ts';
 import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
 import { DEFAULTER_COUNT, selectArrears, type ArrearsFilter } from '../summaries/select-arrears.ts';
 import { selectRemovalFacts } from './get-defaulter.ts';
 import type { DefaulterQuery } from './schemas.ts';
-
-const DEFAULT_PAGE_SIZE = 30;
 
 function selectArrearsRows(context: Context, filter: ArrearsFilter) {
   const today = toBusinessDate(context.clock.getTime());
