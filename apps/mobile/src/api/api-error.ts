@@ -1,6 +1,8 @@
 import type { ErrorCode } from '@chit/locales';
 
 const FIRST_SERVER_ERROR_STATUS = 500;
+/** A reverse proxy sends these when the server's response does not reach it. */
+const GATEWAY_ERROR_STATUSES = [502, 504];
 
 type ErrorDetails = Partial<Record<string, string | number>>;
 
@@ -50,5 +52,13 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is Ap
 export function isRejection(error: unknown): error is ApiError {
   return (
     error instanceof ApiError && error.status !== null && error.status < FIRST_SERVER_ERROR_STATUS
+  );
+}
+
+/** True when the server's own response never arrived, so the request's outcome is unknown. */
+export function isResponseLost(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.status === null || GATEWAY_ERROR_STATUSES.includes(error.status))
   );
 }

@@ -1,4 +1,4 @@
-import { formatCountdown } from '@chit/domain';
+import { formatCountdown, HOUR_MS } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../ui';
@@ -6,7 +6,7 @@ import type { AuctionSummary } from './queries';
 import { useHasReached, useRemainingMs } from './use-countdown';
 
 /** A start further away than this is shown as a date. */
-const COUNTDOWN_LEAD_MS = 60 * 60 * 1000;
+const COUNTDOWN_LEAD_MS = HOUR_MS;
 
 function Caption({ children }: { children: string }) {
   return (

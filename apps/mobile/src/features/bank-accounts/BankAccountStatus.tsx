@@ -1,5 +1,5 @@
 import { formatMaskedAccount } from '@chit/domain';
-import { formatDate } from '@chit/locales';
+import { formatDate, translateReason } from '@chit/locales';
 import Bell from 'lucide-react-native/icons/bell';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,11 @@ export function BankAccountStatus({ bankAccount }: { bankAccount: BankAccount })
         </Stack>
       </SummaryCard>
       {rejectionReason !== null && (
-        <Notice tone="danger" title={t('bankAccounts.status.rejected')} message={rejectionReason} />
+        <Notice
+          tone="danger"
+          title={t('bankAccounts.status.rejected')}
+          message={translateReason(rejectionReason, language)}
+        />
       )}
       <Card>
         <StatusTimeline

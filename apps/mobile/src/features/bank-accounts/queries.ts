@@ -6,6 +6,7 @@ import {
   type ResponseBody,
   type ResponseItem,
 } from '../../api';
+import type { QueueFilter } from '../queues/use-queue-filter';
 
 export type BankAccount = NonNullable<ResponseBody<'get', '/me/bank-account'>['bankAccount']>;
 export type BankAccountInput = RequestBody<'post', '/me/bank-account'>;
@@ -23,7 +24,7 @@ export function useChangeBankAccount() {
   return useCommand('put', '/me/bank-account');
 }
 
-export function useBankAccountQueue(filter: { search?: string; branchId?: string }) {
+export function useBankAccountQueue(filter: QueueFilter) {
   return usePagedQuery('/operator/bank-accounts', { query: filter }, { keepsPreviousData: true });
 }
 

@@ -6,6 +6,7 @@ import {
 } from '@chit/test/factories/bank-credits.ts';
 import { createGroupWithDues } from '@chit/test/factories/payments.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
+import { failRequests } from '@chit/test/native/fail-requests.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import {
   confirmSheet,
@@ -75,6 +76,29 @@ test('assigns a credit to a ticket found by search', async () => {
   expect(await searchCredits(server, 'CASH', 'Matched')).toMatchObject([
     { payment: { userName: member.name } },
   ]);
+});
+
+test('assigns a credit again after a lost response and a reversal', async () => {
+  const { restoreRequests } = failRequests('/assign', 'response');
+  const server = await startTestServer();
+  const { member } = await createGroupWithDues(server);
+  const assignLabel = `${t('bankCredits.assign.action')}: ${member.name}`;
+  await openReviewList(server, `${member.name} ${member.phone.slice(3)}`);
+  await pressButton(assignLabel);
+  await confirmSheet();
+  await screen.findByText(t('ui.outcomeUnknown'));
+  await screen.findByText(t('bankCredits.list.emptyTitle'));
+  await pressButton(t('ui.actions.cancel'));
+  const [{ payment }] = await searchCredits(server, member.name, 'Matched');
+  const { api } = await createOperator(server);
+  await api.post(`/operator/payments/${payment.id}/reverse`, { reason: 'Wrong payer' });
+  restoreRequests();
+
+  await pressButton(assignLabel);
+  await confirmSheet();
+
+  await screen.findByText(t('bankCredits.assign.done'));
+  expect(await searchCredits(server, member.name, 'Matched')).toHaveLength(1);
 });
 
 test('undoes an ignore', async () => {

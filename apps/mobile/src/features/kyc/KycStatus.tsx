@@ -1,5 +1,5 @@
 import type { KycState } from '@chit/domain';
-import { formatDate } from '@chit/locales';
+import { formatDate, translateReason } from '@chit/locales';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -30,6 +30,7 @@ const CHECK_STEP_STATES = { Submitted: 'current', Verified: 'done', Rejected: 'f
 
 export function KycStatus({ kycState, kycReason, submission }: SubmittedKyc) {
   const { t } = useTranslation();
+  const { language } = useAppLanguage();
   const titleVariant = useTitleVariant();
 
   return (
@@ -45,7 +46,11 @@ export function KycStatus({ kycState, kycReason, submission }: SubmittedKyc) {
         </Text>
       </Stack>
       {kycReason !== null && (
-        <Notice tone="danger" title={t('kyc.status.reason')} message={kycReason} />
+        <Notice
+          tone="danger"
+          title={t('kyc.status.reason')}
+          message={translateReason(kycReason, language)}
+        />
       )}
       <SubmissionSummary kycState={kycState} submission={submission} />
     </>

@@ -4,6 +4,7 @@ import {
   createPendingPayment,
 } from '@chit/test/factories/payments.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
+import { failRequests } from '@chit/test/native/fail-requests.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import {
   confirmSheet,
@@ -63,4 +64,23 @@ test('records a cheque for a ticket found by phone number', async () => {
 
   expect(await screen.findByText('004512 · Canara Bank')).toBeOnTheScreen();
   expect(await getOutstandingPaise(member)).toBe(0);
+});
+
+test('records cash once when its sheet is reopened after a lost response', async () => {
+  const { restoreRequests } = failRequests('/payments', 'response');
+  const { server, member, user } = await setUpDues();
+  const path = `/operator/record-payment?membershipId=${member.membershipId}`;
+  await renderApp({ server, user, path });
+  await fillField(t('operatorPayments.form.amount'), '2,000');
+  await pressButton(t('operatorPayments.counter.title'));
+  await confirmSheet();
+  await screen.findByText(t('ui.outcomeUnknown'));
+  await pressButton(t('ui.actions.cancel'));
+  restoreRequests();
+
+  await pressButton(t('operatorPayments.counter.title'));
+  await confirmSheet();
+
+  await screen.findByText(t('operatorPayments.counter.done'));
+  expect(await getOutstandingPaise(member)).toBe(6_500_00);
 });

@@ -89,7 +89,7 @@ test('shows the bank details when no UPI app opens', async () => {
   await payByUpi();
 
   await screen.findByText(t('payments.checkout.upiFailed'));
-  expect(screen.getByText('50200012345678')).toBeOnTheScreen();
+  expect(await screen.findByText('50200012345678')).toBeOnTheScreen();
 });
 
 test('retries the same payment after no UPI app opened', async () => {

@@ -7,6 +7,7 @@ import {
   type ResponseBody,
   type ResponseItem,
 } from '../../api';
+import type { QueueFilter } from '../queues/use-queue-filter';
 
 export type Prize = ResponseBody<'get', '/memberships/{membershipId}/prize'>;
 export type Surety = NonNullable<Prize['surety']>;
@@ -25,7 +26,7 @@ export function useOperatorPrize(membershipId: string) {
   );
 }
 
-export function usePrizeQueue(query: { stage?: PrizeStage; search?: string; branchId?: string }) {
+export function usePrizeQueue(query: QueueFilter & { stage?: PrizeStage }) {
   return usePagedQuery('/operator/prizes', { query }, { keepsPreviousData: true });
 }
 

@@ -12,78 +12,90 @@ interface RequestActionsProps {
   isRecipient: boolean;
 }
 
+interface AnswerSheetProps {
+  request: ServiceRequest;
+  answer: RequestAnswer;
+  onClose: () => void;
+}
+
+function listAnswers({ request, isRecipient }: RequestActionsProps): RequestAnswer[] {
+  if (!isRecipient) return ['withdraw'];
+  return request.acceptedAt === null ? ['decline', 'accept'] : ['decline'];
+}
+
 export function RequestActions({ request, isRecipient }: RequestActionsProps) {
-  if (!isRecipient) return <AnswerButton request={request} answer="withdraw" />;
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const [selectedAnswer, setSelectedAnswer] = useState<RequestAnswer | null>(null);
+  const answers = listAnswers({ request, isRecipient });
 
   return (
-    <ButtonRow>
-      <AnswerButton request={request} answer="decline" />
-      {request.acceptedAt === null && <AnswerButton request={request} answer="accept" />}
-    </ButtonRow>
+    <>
+      <ButtonRow>
+        {answers.map((answer) => (
+          <Button
+            key={answer}
+            variant={answer === 'accept' ? 'primary' : 'secondary'}
+            label={t(`serviceRequests.answers.${answer}.label`)}
+            requiresConnection
+            disabled={answer === 'accept' && !canReceiveTicket(user)}
+            onPress={() => setSelectedAnswer(answer)}
+          />
+        ))}
+      </ButtonRow>
+      {selectedAnswer !== null && answers.includes(selectedAnswer) && (
+        <AnswerSheet
+          request={request}
+          answer={selectedAnswer}
+          onClose={() => setSelectedAnswer(null)}
+        />
+      )}
+    </>
   );
 }
 
-function AnswerButton({ request, answer }: { request: ServiceRequest; answer: RequestAnswer }) {
+function AnswerSheet({ request, answer, onClose }: AnswerSheetProps) {
   const { t } = useTranslation();
   const { haptics } = useDevice();
-  const user = useCurrentUser();
   const command = useAnswerRequest(answer);
-  const [isConfirming, setIsConfirming] = useState(false);
   const isAcceptance = answer === 'accept';
   const acceptedTicket = isAcceptance ? request.ticket : null;
-  const label = t(`serviceRequests.answers.${answer}.label`);
-
-  function closeSheet() {
-    setIsConfirming(false);
-    command.reset();
-  }
 
   function handleSuccess() {
-    setIsConfirming(false);
+    onClose();
     haptics.playFeedback('success');
   }
 
   return (
-    <>
-      <Button
-        variant={isAcceptance ? 'primary' : 'secondary'}
-        label={label}
-        requiresConnection
-        disabled={isAcceptance && !canReceiveTicket(user)}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        visible={isConfirming}
-        title={t(`serviceRequests.answers.${answer}.title`)}
-        message={t(
-          isAcceptance
-            ? 'serviceRequests.transfer.acceptMessage'
-            : 'serviceRequests.closingMessage',
-        )}
-        amount={
-          acceptedTicket === null
-            ? undefined
-            : {
-                label: t('serviceRequests.ticket.remaining'),
-                amountPaise: acceptedTicket.remainingPaise,
-              }
-        }
-        confirmLabel={label}
-        confirmVariant={isAcceptance ? 'primary' : 'danger'}
-        busy={command.isPending}
-        error={command.error}
-        onConfirm={() =>
-          command.mutate({ path: { requestId: request.id } }, { onSuccess: handleSuccess })
-        }
-        onClose={closeSheet}
-      >
-        {acceptedTicket && (
-          <DetailRow
-            label={t('serviceRequests.ticket.monthly')}
-            value={formatRupees(calculateGrossInstalment(acceptedTicket))}
-          />
-        )}
-      </ConfirmSheet>
-    </>
+    <ConfirmSheet
+      visible
+      title={t(`serviceRequests.answers.${answer}.title`)}
+      message={t(
+        isAcceptance ? 'serviceRequests.transfer.acceptMessage' : 'serviceRequests.closingMessage',
+      )}
+      amount={
+        acceptedTicket === null
+          ? undefined
+          : {
+              label: t('serviceRequests.ticket.remaining'),
+              amountPaise: acceptedTicket.remainingPaise,
+            }
+      }
+      confirmLabel={t(`serviceRequests.answers.${answer}.label`)}
+      confirmVariant={isAcceptance ? 'primary' : 'danger'}
+      busy={command.isPending}
+      error={command.error}
+      onConfirm={() =>
+        command.mutate({ path: { requestId: request.id } }, { onSuccess: handleSuccess })
+      }
+      onClose={onClose}
+    >
+      {acceptedTicket && (
+        <DetailRow
+          label={t('serviceRequests.ticket.monthly')}
+          value={formatRupees(calculateGrossInstalment(acceptedTicket))}
+        />
+      )}
+    </ConfirmSheet>
   );
 }

@@ -56,6 +56,19 @@ test('lets the recipient accept an offer from her list', async () => {
   expect(await screen.findByText('Meena Nair accepted')).toBeOnTheScreen();
 });
 
+test('gives one offline reason for both answers to an offer', async () => {
+  const server = await startTestServer();
+  const { member } = await createTransferableTicket(server);
+  const recipient = await createSubscriber(server);
+  const { id } = await createTransferRequest(server, member, recipient);
+  const { device } = await renderApp({ server, user: recipient, path: `/service-requests/${id}` });
+  await screen.findByRole('button', { name: t('serviceRequests.answers.accept.label') });
+
+  device.setOnline(false);
+
+  expect(await screen.findAllByText(t('ui.offline.actionDisabled'))).toHaveLength(1);
+});
+
 test('carries out a transfer that an operator marks Done', async () => {
   const server = await startTestServer();
   const { member } = await createTransferableTicket(server);

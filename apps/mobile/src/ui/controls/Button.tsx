@@ -53,7 +53,7 @@ function getButtonColors(variant: ButtonVariant, isDisabled: boolean): ButtonCol
   return { label: 'textMuted', fill: variant === 'text' ? undefined : 'border' };
 }
 
-/** Returns why the first disabled one of `buttons` cannot be pressed, if it has a reason. */
+/** Returns the first `disabledReason` of `buttons`, or else the offline reason if it applies. */
 export function useDisabledReason(
   buttons: readonly Pick<ButtonProps, 'disabledReason' | 'requiresConnection'>[],
 ): string | undefined {

@@ -5,7 +5,10 @@ import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { useDisabledReason, type ButtonProps } from './Button';
 
-/** Fills a line with buttons, which wrap to further lines when their labels are long. */
+/**
+ * Fills a line with buttons, which wrap when their labels are long. It reads the one disabled reason
+ * that it shows from the props of `children`, so a button that has a reason must be a direct child.
+ */
 export function ButtonRow({ children }: { children: ReactNode }) {
   const buttons = Children.toArray(children).filter(isValidElement<ButtonProps>);
   const reason = useDisabledReason(buttons.map((button) => button.props));

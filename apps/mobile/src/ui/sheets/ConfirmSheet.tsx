@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '../../api/api-error';
+import { isResponseLost } from '../../api/api-error';
 import { AmountHeading } from '../chit/AmountHeading';
 import { SummaryCard } from '../content/SummaryCard';
 import { Button, type ButtonVariant } from '../controls/Button';
@@ -48,7 +48,7 @@ export function ConfirmSheet({
 
   const footer = (
     <>
-      {hasErrorCode(error, 'NETWORK_ERROR') ? (
+      {isResponseLost(error) ? (
         <Notice tone="warning" message={t('ui.outcomeUnknown')} />
       ) : (
         <ErrorNotice error={error} />

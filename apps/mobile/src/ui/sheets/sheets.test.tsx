@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 
 import { ConfirmSheet, ReasonSheet } from '..';
+import { createResponseError } from '../../api/api-error';
 
 function createSheetProps() {
   return {
@@ -39,6 +40,14 @@ test('ConfirmSheet is disabled with a reason while offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
   expect(screen.getByText('Needs an internet connection')).toBeOnTheScreen();
+});
+
+test('ConfirmSheet says that the outcome is unknown after a gateway timeout', async () => {
+  const error = createResponseError(504, '<html>');
+
+  await renderComponent(<ConfirmSheet {...createSheetProps()} error={error} />);
+
+  expect(screen.getByText(/we cannot tell if this was saved/)).toBeOnTheScreen();
 });
 
 test('ReasonSheet confirms with the chosen preset', async () => {

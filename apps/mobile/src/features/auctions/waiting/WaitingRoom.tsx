@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../../device';
@@ -27,7 +28,7 @@ import { ScheduleNotices } from './ScheduleNotices';
 import { StartCard } from './StartCard';
 
 /** The screen stays on from this long before the start, so that it is on when the room opens. */
-const KEEP_AWAKE_LEAD_MS = 10 * 60 * 1000;
+const KEEP_AWAKE_LEAD_MS = 10 * MINUTE_MS;
 
 function TicketRow({ ticket }: { ticket: Ticket }) {
   const { title, message, action } = useTicketAdvice(ticket);

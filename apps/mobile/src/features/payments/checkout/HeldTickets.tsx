@@ -10,7 +10,7 @@ export function HeldTickets({ holds }: Pick<JoinQuote, 'holds'>) {
 
   return (
     <Section title={t('payments.join.holdsTitle')}>
-      <PaymentRows payments={holds} />
+      <PaymentRows payments={holds} navigation="replace" />
     </Section>
   );
 }

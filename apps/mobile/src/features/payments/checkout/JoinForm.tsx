@@ -4,6 +4,7 @@ import {
   sumPaise,
   type OnlinePaymentMethod,
 } from '@chit/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -24,10 +25,10 @@ import {
   Stat,
   StatRow,
   SummaryCard,
-  type QueryState,
 } from '../../../ui';
 import { PaymentBreakdown } from '../PaymentBreakdown';
 import type { JoinQuote, useJoinGroup } from '../queries';
+import { CheckoutButton } from './CheckoutButton';
 import { CheckoutSheet } from './CheckoutSheet';
 import { HeldTickets } from './HeldTickets';
 import { MethodPicker } from './MethodPicker';
@@ -36,7 +37,7 @@ import { useCheckout } from './use-checkout';
 interface JoinFormProps {
   groupId: string;
   quote: JoinQuote;
-  query: QueryState<JoinQuote>;
+  query: UseQueryResult<JoinQuote>;
   joinGroup: ReturnType<typeof useJoinGroup>;
 }
 
@@ -70,9 +71,9 @@ export function JoinForm({ groupId, quote, query, joinGroup }: JoinFormProps) {
       />
     </>
   ) : (
-    <Button
+    <CheckoutButton
       label={checkout.payLabel}
-      disabledReason={blocker?.message}
+      quoteQuery={query}
       onPress={() => checkout.setIsSheetOpen(true)}
     />
   );

@@ -1,4 +1,5 @@
 import { parseRupees } from '@chit/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,6 @@ import {
   AmountField,
   AmountHeading,
   buildAmountRule,
-  Button,
   Card,
   CheckboxField,
   Divider,
@@ -20,11 +20,11 @@ import {
   SummaryCard,
   Text,
   useValidatedForm,
-  type QueryState,
 } from '../../../ui';
 import { PaymentBreakdown } from '../PaymentBreakdown';
 import { PaymentRows } from '../PaymentRows';
 import type { InstalmentQuote, useStartPayment } from '../queries';
+import { CheckoutButton } from './CheckoutButton';
 import { CheckoutSheet } from './CheckoutSheet';
 import { MethodPicker } from './MethodPicker';
 import { useCheckout } from './use-checkout';
@@ -35,7 +35,7 @@ const MINIMUM_PART_PAISE = 1_00;
 interface PayFormProps {
   membershipId: string;
   quote: InstalmentQuote;
-  query: QueryState<InstalmentQuote>;
+  query: UseQueryResult<InstalmentQuote>;
   startPayment: ReturnType<typeof useStartPayment>;
 }
 
@@ -64,10 +64,9 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
       subtitle={`${quote.planName} · ${t('ui.ticket', { ticketNumber })}`}
       onRefresh={query.refetch}
       footer={
-        <Button
+        <CheckoutButton
           label={checkout.payLabel}
-          disabled={blocker !== null}
-          disabledReason={blocker?.reason === 'offline' ? blocker.message : null}
+          quoteQuery={query}
           onPress={handleSubmit(() => checkout.setIsSheetOpen(true))}
         />
       }

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../../ui';
@@ -18,15 +17,15 @@ export function PaymentScreen() {
   const query = usePayment(paymentId);
   const isAttemptUnreported = useUnreportedPaymentId() === paymentId;
 
-  function renderView(payment: Payment): ReactElement {
+  function renderView(fetchedPayment: Payment) {
+    const payment: Payment =
+      isAttemptUnreported && fetchedPayment.state === 'Initiated'
+        ? { ...fetchedPayment, state: 'Pending', method: 'Upi' }
+        : fetchedPayment;
     const props = { payment, query };
     switch (payment.state) {
       case 'Initiated':
-        return isAttemptUnreported ? (
-          renderView({ ...payment, state: 'Pending', method: 'Upi' })
-        ) : (
-          <SendView {...props} />
-        );
+        return <SendView {...props} />;
       case 'Pending':
         return view === 'retry' ? <SendView {...props} /> : <PendingView {...props} />;
       case 'Confirmed':

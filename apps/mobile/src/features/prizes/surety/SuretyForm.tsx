@@ -1,7 +1,9 @@
+import { translateReason } from '@chit/locales';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useAppLanguage } from '../../../session';
 import {
   Button,
   ConfirmSheet,
@@ -41,6 +43,7 @@ function SuretyStatus({ prize: { stage, stageStartedAt } }: { prize: Prize }) {
 
 export function SuretyForm({ title, prize, query }: SuretyFormProps) {
   const { t } = useTranslation();
+  const { language } = useAppLanguage();
   const { membershipId, stage, surety, pledgeableTickets, remainingLiabilityPaise } = prize;
   const isNeeded = stage === 'SuretyNeeded';
   const command = useSubmitSurety();
@@ -83,7 +86,7 @@ export function SuretyForm({ title, prize, query }: SuretyFormProps) {
         <Notice
           tone="danger"
           title={t('prizes.timeline.rejected')}
-          message={surety.rejectionReason}
+          message={translateReason(surety.rejectionReason, language)}
         />
       ) : null}
       <IntroductionCard
