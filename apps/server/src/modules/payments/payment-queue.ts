@@ -40,7 +40,8 @@ async function listHandledPayments(
 ) {
   let query = selectPaymentSummaries(context)
     .select(sql<Date | null>`null`.as('blockedAuctionStartsAt'))
-    .where('payments.state', '=', state)
+    // A literal, because nearly all payments are Confirmed, so the states must not share one plan.
+    .where('payments.state', '=', sql.lit(state))
     .orderBy('payments.createdAt', 'desc')
     .orderBy('payments.id', 'desc');
   if (branchId !== undefined) query = query.where('groups.branchId', '=', branchId);
