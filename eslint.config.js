@@ -26,6 +26,7 @@ export default defineConfig(
       'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],

@@ -59,8 +59,9 @@ test('statement import and review', async ({ server, captureScreen }) => {
     await captureScreen('statement-import', state, {
       ...picker,
       async interact({ page, t, network }) {
-        if (state === 'submitting')
+        if (state === 'submitting') {
           await network.holdRequests('POST', '/operator/statement-imports');
+        }
         const fileChooser = page.waitForEvent('filechooser');
         await page.getByRole('button', { name: t('bankCredits.upload.choose') }).click();
         const file = {

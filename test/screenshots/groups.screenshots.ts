@@ -48,8 +48,9 @@ async function createGroupWithArrears(server) {
       { discountPaise: 90_000_00 },
     ],
   });
-  for (const member of group.members.slice(2))
+  for (const member of group.members.slice(2)) {
     await createConfirmedPayment(server, member.membershipId);
+  }
   await createConfirmedPayment(server, group.members[1].membershipId, { amountPaise: 20_000_00 });
   return group;
 }

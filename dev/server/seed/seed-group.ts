@@ -116,8 +116,9 @@ export async function prepareGroup(
   });
   const group = { ...demoGroup, ...(await getGroup(context, groupId)) };
   const runEnrolment = () => enrolMembers(seeder, group);
-  if (startDate > today)
+  if (startDate > today) {
     return [{ time: toInstant(addDays(today, -6), '11:00'), run: runEnrolment }];
+  }
 
   const monthNumbers = Array.from({ length: group.memberCount }, (_, index) => index + 1);
   return [

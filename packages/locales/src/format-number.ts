@@ -27,8 +27,9 @@ export function formatLakhs(amountPaise: number, language: Language): string {
   const isCrores = amountPaise >= CRORE_PAISE;
   const unitPaise = isCrores ? CRORE_PAISE : LAKH_PAISE;
   const hundredthPaise = unitPaise / 100;
-  if (amountPaise < LAKH_PAISE || amountPaise % hundredthPaise !== 0)
+  if (amountPaise < LAKH_PAISE || amountPaise % hundredthPaise !== 0) {
     return formatRupees(amountPaise);
+  }
 
   const [singular, plural] = UNIT_NAMES[language][isCrores ? 'crore' : 'lakh'];
   const unitName = amountPaise === unitPaise ? singular : plural;

@@ -54,8 +54,9 @@ export async function collectRandomPayments(term: Term) {
 export async function collectAllDues(term: Term) {
   for (const ticket of await listTickets(term)) {
     const { outstandingPaise } = await getDues(term.server.context, ticket.id);
-    if (!ticket.isVacant && outstandingPaise > 0)
+    if (!ticket.isVacant && outstandingPaise > 0) {
       await recordAtCounter(term, ticket, outstandingPaise);
+    }
   }
 }
 

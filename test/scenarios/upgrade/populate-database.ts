@@ -73,9 +73,9 @@ async function addAuctions(server: TestServer) {
   const group = await createRunningGroup(server, SMALL_GROUP);
   const [bidder] = group.members;
   const liveAuction = await createLiveAuction(server, group);
-  const visits = [{ auctionId: liveAuction.id, userId: bidder.userId }];
-  await recordPresence(server.context, randomUUID(), visits);
-  await recordAttendance(server.context, visits);
+  const rooms = [{ auctionId: liveAuction.id, userIds: [bidder.userId] }];
+  await recordPresence(server.context, randomUUID(), rooms);
+  await recordAttendance(server.context, rooms);
   await submitBid(bidder, liveAuction, 75_000_00);
   await closeAuction(server, liveAuction);
 

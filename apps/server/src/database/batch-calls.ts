@@ -1,5 +1,3 @@
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
-
 import DataLoader from 'dataloader';
 
 import type { Context } from '../context.ts';
@@ -8,7 +6,14 @@ export type DatabaseContext = Pick<Context, 'database'>;
 
 const MAXIMUM_BATCH_SIZE = 500;
 /** Bounds the wait for the previous batch, which may be stuck on a lock or a dead connection. */
-const MAXIMUM_DELAY_MS = 10;
+const MAXIMUM_DELAY_MS = 25;
+
+async function waitForBatch(batch: Promise<unknown>): Promise<void> {
+  const { promise: timeout, resolve } = Promise.withResolvers<undefined>();
+  const timer = setTimeout(() => resolve(undefined), MAXIMUM_DELAY_MS);
+  await Promise.race([batch, timeout]);
+  clearTimeout(timer);
+}
 
 /**
  * Returns a function whose concurrent calls share one run of `runBatch`, and so one round trip and
@@ -22,19 +27,19 @@ export function batchCalls<Input, Output>(
   const loadersByDatabase = new WeakMap<object, DataLoader<Input, Output>>();
 
   function createLoader(context: DatabaseContext) {
-    let previousBatch: Promise<unknown> = Promise.resolve();
+    let runningBatch: Promise<unknown> | undefined;
     return new DataLoader<Input, Output>(
       (inputs) => {
         const outputs = runBatch(context, inputs);
-        previousBatch = Promise.allSettled([outputs]);
+        runningBatch = Promise.allSettled([outputs]).then(() => (runningBatch = undefined));
         return outputs;
       },
       {
         cache: false,
         maxBatchSize: MAXIMUM_BATCH_SIZE,
         batchScheduleFn(startBatch) {
-          const turn = Promise.race([previousBatch, waitForTimeout(MAXIMUM_DELAY_MS)]);
-          void turn.then(() => setImmediate(startBatch));
+          if (runningBatch === undefined) setImmediate(startBatch);
+          else void waitForBatch(runningBatch).then(() => setImmediate(startBatch));
         },
       },
     );

@@ -19,8 +19,9 @@ function wrapClient(client: pg.PoolClient) {
   }
 
   async function query(text: string, values: unknown[]) {
-    // Without parameters pg uses the simple protocol, which also allows several statements.
-    const isPrepared = values.length > 0 && values.length <= MAXIMUM_PARAMETER_COUNT;
+    // Any other text may hold several statements, as a migration does, and cannot be prepared.
+    const isSingleStatement = values.length > 0 || text.startsWith('select ');
+    const isPrepared = isSingleStatement && values.length <= MAXIMUM_PARAMETER_COUNT;
     try {
       return await client.query({
         text,

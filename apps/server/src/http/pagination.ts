@@ -35,10 +35,9 @@ export async function readPage<Database, Table extends keyof Database, Row>(
   { cursor = '0', limit = DEFAULT_PAGE_SIZE }: PageRequest,
 ) {
   const offset = Number(cursor);
-  const rows = await query
-    .offset(offset)
-    .limit(limit + 1)
-    .execute();
+  // The planner takes a bound limit or offset as a tenth of the rows, and so never reuses the plan.
+  const remainingRows = offset === 0 ? query : query.offset(offset);
+  const rows = await remainingRows.limit(sql.lit(limit + 1)).execute();
   return {
     items: rows.slice(0, limit),
     nextCursor: rows.length > limit ? String(offset + limit) : null,

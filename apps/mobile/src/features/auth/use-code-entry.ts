@@ -24,8 +24,9 @@ export function useCodeEntry({ sendCode, redeemCode }: CodeEntryOptions) {
       haptics.playFeedback('error');
       if (!hasErrorCode(error, 'CODE_INCORRECT', 'CODE_LOCKED')) return;
       form.reset();
-      if (error.code === 'CODE_INCORRECT')
+      if (error.code === 'CODE_INCORRECT') {
         form.setError('code', { message: getErrorMessage(error) });
+      }
     },
   });
 

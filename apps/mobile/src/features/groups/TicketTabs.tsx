@@ -67,8 +67,9 @@ export function TicketPayments({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
   const { language } = useAppLanguage();
 
-  if (ticket.payments.length === 0)
+  if (ticket.payments.length === 0) {
     return <EmptyState illustration="ledger" title={t('groups.ticket.noPayments')} />;
+  }
   return (
     <RowGroup>
       {ticket.payments.map(({ id, amountPaise, method, state, createdAt }) => (

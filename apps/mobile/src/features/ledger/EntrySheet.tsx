@@ -66,8 +66,9 @@ export function EntrySheet({ entry, onClose }: { entry: LedgerEntry; onClose: ()
 
 function Explanation({ entry }: { entry: LedgerEntry }) {
   const { t } = useTranslation();
-  if (entry.isCorrection)
+  if (entry.isCorrection) {
     return <Notice tone="warning" message={t('ledger.correctionExplanation')} />;
+  }
   if (entry.isReversed) return <Notice tone="warning" message={t('ledger.reversedExplanation')} />;
   return <Notice message={t(`ledger.explanations.${entry.type}`)} />;
 }

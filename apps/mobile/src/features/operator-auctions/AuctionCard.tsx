@@ -7,8 +7,9 @@ import { UpcomingAuctionCard } from './UpcomingAuctionCard';
 export function AuctionCard({ auction }: { auction: MonitoredAuction }) {
   const { result, state, suspensionCause } = auction;
   if (result !== null) return <ClosedAuctionCard auction={auction} result={result} />;
-  if (suspensionCause !== null)
+  if (suspensionCause !== null) {
     return <SuspendedAuctionCard auction={auction} cause={suspensionCause} />;
+  }
   if (state === 'Scheduled') return <UpcomingAuctionCard auction={auction} />;
   return <LiveAuctionCard auction={auction} />;
 }

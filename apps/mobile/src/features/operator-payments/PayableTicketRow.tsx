@@ -28,8 +28,9 @@ function TicketDues({ ticket }: { ticket: PayableTicket }) {
   const { t } = useTranslation();
   const isWidthLimited = useIsRowWidthLimited();
   const isHeld = ticket.holdPaymentId !== null;
-  if (ticket.outstandingPaise === 0)
+  if (ticket.outstandingPaise === 0) {
     return <Chip tone="success" label={t('ui.instalmentState.Paid')} />;
+  }
 
   return (
     <Stack align={isWidthLimited ? 'start' : 'end'}>

@@ -18,10 +18,12 @@ export function InstalmentPreview({ control, plan, isSubmitted }: InstalmentPrev
   const { t } = useTranslation();
   const parsed = useWatch({ control, compute: (input) => parseTermsInput(input, plan) });
 
-  if (parsed?.refusal && !isSubmitted)
+  if (parsed?.refusal && !isSubmitted) {
     return <Notice tone="warning" message={t(`errors.${parsed.refusal}`)} />;
-  if (!parsed || parsed.refusal)
+  }
+  if (!parsed || parsed.refusal) {
     return <Notice icon={Calculator} message={t('plans.editor.previewHint')} />;
+  }
 
   const { terms } = parsed;
   return (

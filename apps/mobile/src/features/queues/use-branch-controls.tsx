@@ -17,8 +17,9 @@ export function useBranchControls(
   const isWidthLimited = useIsRowWidthLimited();
   const branches = useBranches().data?.items ?? [];
   if (branches.length < 2) return {};
-  if (isWidthLimited)
+  if (isWidthLimited) {
     return { branchField: <BranchFilter branchId={branchId} onChange={onChange} /> };
+  }
 
   return {
     branchName: branches.find(({ id }) => id === branchId)?.name ?? t('groups.allBranches'),

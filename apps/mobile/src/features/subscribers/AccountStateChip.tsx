@@ -10,8 +10,9 @@ interface AccountStateChipProps {
 export function AccountStateChip({ subscriber }: AccountStateChipProps) {
   const { t } = useTranslation();
 
-  if (subscriber.deletedAt !== null)
+  if (subscriber.deletedAt !== null) {
     return <Chip tone="danger" label={t('subscribers.profile.deleted')} />;
+  }
   if (subscriber.isImported) return <Chip tone="info" label={t('subscribers.profile.imported')} />;
   return <KycBadge state={subscriber.kycState} />;
 }

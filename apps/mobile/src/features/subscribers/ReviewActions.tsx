@@ -67,8 +67,9 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
     review.mutate({ ...rejection, sendDecision: () => rejection.sendDecision(sentReason) });
   }
 
-  if (owner.id === operator.id)
+  if (owner.id === operator.id) {
     return <Notice tone="warning" message={t('errors.SELF_APPROVAL')} />;
+  }
 
   const sheetProps = { busy: review.isPending, error: review.error, onClose: closeSheet };
   return (

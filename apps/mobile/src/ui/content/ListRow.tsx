@@ -77,12 +77,13 @@ export function ListRow({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View testID={testID} style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable testID={testID} onPress={onPress} style={styles.row}>
       {content}

@@ -68,8 +68,9 @@ export function ListScreen<Item>({
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
       void query.fetchNextPage?.();
+    }
   }
 
   return (

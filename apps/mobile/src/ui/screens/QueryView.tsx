@@ -43,7 +43,7 @@ export function QueryFallback({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
-  if (!isOnline)
+  if (!isOnline) {
     return (
       <EmptyState
         illustration="offline"
@@ -51,6 +51,7 @@ export function QueryFallback({
         message={t('ui.offline.noData')}
       />
     );
+  }
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return <Skeleton shapes={skeleton} />;
 }

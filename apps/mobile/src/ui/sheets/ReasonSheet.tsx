@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReasonField } from '../forms/ReasonField';
 import { REASON_RULE } from '../forms/rules';
@@ -14,7 +13,6 @@ interface ReasonSheetProps extends Omit<ConfirmSheetProps, 'onConfirm'> {
 }
 
 export function ReasonSheet({ reasons, onConfirm, children, ...sheetProps }: ReasonSheetProps) {
-  const { t } = useTranslation();
   const { control, handleSubmit, reset } = useValidatedForm(RULES, { reason: '' });
 
   useEffect(() => {

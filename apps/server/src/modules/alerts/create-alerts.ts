@@ -36,6 +36,7 @@ export async function createAlerts(transaction: Transaction, alerts: NewAlert[])
     on conflict do nothing
     returning id, user_id, exists (
       select from sessions where sessions.user_id = alerts.user_id and push_token is not null
+      offset 0 -- Keeps this an index lookup. The planner would otherwise hash every session.
     ) as has_push_token
   `.execute(transaction.database);
 

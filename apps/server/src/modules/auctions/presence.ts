@@ -6,18 +6,17 @@ import type { Context } from '../../context.ts';
 /** A report outlives one missed renewal. That of a dead process or an empty room just expires. */
 const PRESENCE_LIFETIME_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
 
-/** A user who has an auction's room open. */
-export interface RoomVisit {
+/** The members who have an auction's room open. */
+export interface RoomVisitors {
   auctionId: string;
-  userId: string;
+  userIds: string[];
 }
 
-/** Builds the table `visit (auction_id, user_id)`, with two parameters for any number of rows. */
-function buildVisitTable(visits: RoomVisit[]) {
-  return sql`unnest(
-    ${visits.map(({ auctionId }) => auctionId)}::uuid[],
-    ${visits.map(({ userId }) => userId)}::uuid[]
-  ) as visit (auction_id, user_id)`;
+/** Builds the table `room (auction_id, user_ids)`, with one parameter for any number of rooms. */
+function buildRoomTable(rooms: RoomVisitors[]) {
+  return sql`(
+    select * from json_to_recordset(${JSON.stringify(rooms)}) as ("auctionId" uuid, "userIds" uuid[])
+  ) as room (auction_id, user_ids)`;
 }
 
 function getExpiryCutoff(context: Context): Date {
@@ -28,13 +27,13 @@ function getExpiryCutoff(context: Context): Date {
 export async function recordPresence(
   context: Context,
   reporterId: string,
-  visits: RoomVisit[],
+  rooms: RoomVisitors[],
 ): Promise<void> {
   await sql`
     insert into room_presence (auction_id, reporter_id, user_ids, recorded_at)
-    select auction_id, ${reporterId}, array_agg(user_id), ${context.clock.getTime()}
-    from ${buildVisitTable(visits)}
-    group by auction_id order by auction_id
+    select auction_id, ${reporterId}, user_ids, ${context.clock.getTime()}
+    from ${buildRoomTable(rooms)}
+    order by auction_id
     on conflict (auction_id, reporter_id) do update
       set user_ids = excluded.user_ids, recorded_at = excluded.recorded_at
   `.execute(context.database);
@@ -56,16 +55,16 @@ export function listRoomStatuses(context: Context, auctionIds: string[]) {
     .execute();
 }
 
-/** Lists the visitors' tickets as present in the minutes. Pass only visits to Live auctions. */
-export async function recordAttendance(context: Context, visits: RoomVisit[]): Promise<void> {
-  if (visits.length === 0) return;
+/** Lists the visitors' tickets as present in the minutes. Pass only Live auctions. */
+export async function recordAttendance(context: Context, rooms: RoomVisitors[]): Promise<void> {
+  if (rooms.length === 0) return;
   await sql`
     insert into auction_attendance (auction_id, ticket_number, user_id)
-    select auctions.id, ticket_number, visit.user_id
-    from ${buildVisitTable(visits)}
-    join auctions on auctions.id = visit.auction_id
-    join memberships using (group_id, user_id)
-    where removed_at is null
+    select auctions.id, ticket_number, user_id
+    from ${buildRoomTable(rooms)}
+    join auctions on auctions.id = room.auction_id
+    join memberships using (group_id)
+    where user_id = any(room.user_ids) and removed_at is null
     -- Two processes can report one user, so they insert in the same order to avoid a deadlock.
     order by auctions.id, ticket_number
     on conflict do nothing

@@ -94,9 +94,9 @@ export async function pollEvents(
 ) {
   const auction = await getVisibleAuction(context, caller, auctionId);
   if (auction.isMember) {
-    const visits = [{ auctionId, userId: caller.userId }];
-    await recordPresence(context, caller.userId, visits);
-    if (auction.state === 'Live') await recordAttendance(context, visits);
+    const rooms = [{ auctionId, userIds: [caller.userId] }];
+    await recordPresence(context, caller.userId, rooms);
+    if (auction.state === 'Live') await recordAttendance(context, rooms);
   }
   const [events, presentCount] = await Promise.all([
     listEvents(context, auctionId, { afterSequence }),

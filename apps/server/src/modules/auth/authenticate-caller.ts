@@ -19,7 +19,8 @@ export async function authenticateCaller(context: Context, accessToken: string) 
   }
   const { userId, sessionId } = token;
   const session = await findSession(context, { sessionId });
-  if (session === undefined)
+  if (session === undefined) {
     throw new ApiError('UNAUTHENTICATED', `session ${sessionId} has ended`);
+  }
   return { userId, sessionId, role: session.role };
 }

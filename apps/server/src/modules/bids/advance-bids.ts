@@ -79,8 +79,9 @@ export function setAdvanceBid(
   return runInTransaction(context, async (transaction) => {
     const auction = await lockAuction(transaction, auctionId);
     const ticket = await getTicket(transaction, auction, input.membershipId);
-    if (ticket.userId !== caller.userId)
+    if (ticket.userId !== caller.userId) {
       throw createNotFoundError('membership', input.membershipId);
+    }
 
     await replaceAdvanceBid(transaction, auction, ticket, input);
     await publishDataChange(transaction, [caller.userId]);

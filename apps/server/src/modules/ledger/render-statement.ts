@@ -8,7 +8,7 @@ import type { DownloadFile } from '../../http/file-response.ts';
 import { getOwnChit } from '../chits/select-chits.ts';
 import { getDocumentIssuer } from '../company/get-document-issuer.ts';
 import { getUser } from '../users/queries.ts';
-import { listOwnEntries, type OwnEntry } from './list-own-entries.ts';
+import { listOwnEntries } from './list-own-entries.ts';
 import type { LedgerFilter } from './schemas.ts';
 import { buildAccountBlocks } from './statement-blocks.ts';
 

@@ -86,8 +86,9 @@ test('needs no bank reference when the arrears exceed the payout', async () => {
     vacantCount: 4,
     pastMonths: [{ discountPaise: 2_00_000_00 }],
   });
-  for (const winnerTicketNumber of [2, 3, 4])
+  for (const winnerTicketNumber of [2, 3, 4]) {
     await settleNextMonth(server, group.id, { winnerTicketNumber });
+  }
   advanceDays(server, 130);
 
   await createPayout(server, membershipId);

@@ -1,14 +1,8 @@
-import { HEARTBEAT_INTERVAL_MS } from '@chit/domain';
+import { HEARTBEAT_INTERVAL_MS, type RoomStatus } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { broadcastMessage, closeUnauthenticatedSocket, type Connection } from './connection.ts';
 import type { Room, RoomRegistry } from './room-registry.ts';
-
-interface Schedule {
-  connection: Connection;
-  timer: NodeJS.Timeout;
-  sentAtMs: number;
-}
 
 /**
  * Each connection has its own timer, so that thousands of heartbeats spread over the interval and
@@ -19,48 +13,51 @@ export function createHeartbeatSender(
   rooms: RoomRegistry,
   isListening: () => boolean,
 ) {
-  const schedulesByConnection = new Map<Connection, Schedule>();
+  const timersByConnection = new Map<Connection, NodeJS.Timeout>();
 
-  function sendHeartbeat(schedule: Schedule, now: Date, serverTime = now.toISOString()): void {
-    const { connection } = schedule;
-    schedule.sentAtMs = now.getTime();
-    if (connection.expiresAt.getTime() <= now.getTime()) {
-      closeUnauthenticatedSocket(connection.socket);
-      return;
+  function sendHeartbeat(connections: Connection[], statuses: RoomStatus[]): void {
+    const now = clock.getTime();
+    for (const { expiresAt, socket } of connections) {
+      if (expiresAt.getTime() <= now.getTime()) closeUnauthenticatedSocket(socket);
     }
     // A heartbeat promises that events are arriving. Without one, the phone falls back to polling.
     if (!isListening()) return;
+    broadcastMessage(connections, {
+      type: 'heartbeat',
+      serverTime: now.toISOString(),
+      rooms: statuses,
+    });
+  }
+
+  function sendOwnHeartbeat(connection: Connection): void {
     const statuses = rooms.listSubscriptions(connection).map(({ room }) => room.status);
-    broadcastMessage([connection], { type: 'heartbeat', serverTime, rooms: statuses });
+    sendHeartbeat([connection], statuses);
   }
 
   return {
     /** Returns a function that stops the connection's heartbeats. */
     startHeartbeats(connection: Connection): () => void {
-      const timer = setInterval(
-        () => sendHeartbeat(schedule, clock.getTime()),
-        HEARTBEAT_INTERVAL_MS,
-      );
-      const schedule: Schedule = { connection, timer, sentAtMs: 0 };
-      schedulesByConnection.set(connection, schedule);
-      sendHeartbeat(schedule, clock.getTime());
+      const timer = setInterval(() => sendOwnHeartbeat(connection), HEARTBEAT_INTERVAL_MS);
+      timersByConnection.set(connection, timer);
+      sendOwnHeartbeat(connection);
       return () => {
         clearInterval(timer);
-        schedulesByConnection.delete(connection);
+        timersByConnection.delete(connection);
       };
     },
 
-    /** Call it with an event. Heartbeats that are due soon then share the event's packet. */
-    sendEarlyHeartbeats({ subscriptions }: Room): void {
-      const now = clock.getTime();
-      const serverTime = now.toISOString();
-      for (const { connection } of subscriptions) {
-        const schedule = schedulesByConnection.get(connection);
-        if (schedule && now.getTime() - schedule.sentAtMs >= HEARTBEAT_INTERVAL_MS / 2) {
-          sendHeartbeat(schedule, now, serverTime);
-          schedule.timer.refresh();
-        }
-      }
+    /** Call it with an event. A busy room's heartbeats then travel in its events' packets. */
+    sendEarlyHeartbeats(room: Room): void {
+      const nowMs = clock.getTime().getTime();
+      if (nowMs - room.heartbeatSentAtMs < HEARTBEAT_INTERVAL_MS / 2) return;
+      room.heartbeatSentAtMs = nowMs;
+
+      // A heartbeat lists all of its connection's rooms.
+      const connections = [...room.subscriptions]
+        .map(({ connection }) => connection)
+        .filter((connection) => rooms.listSubscriptions(connection).length === 1);
+      sendHeartbeat(connections, [room.status]);
+      for (const connection of connections) timersByConnection.get(connection)?.refresh();
     },
   };
 }

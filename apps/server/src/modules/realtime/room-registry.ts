@@ -16,6 +16,8 @@ export interface Subscription {
 export interface Room {
   status: RoomStatus;
   subscriptions: Set<Subscription>;
+  /** When a heartbeat last accompanied one of the room's events. */
+  heartbeatSentAtMs: number;
 }
 
 export type RoomRegistry = ReturnType<typeof createRoomRegistry>;
@@ -45,14 +47,24 @@ export function createRoomRegistry() {
 
     addSubscription(
       auctionId: string,
-      fields: Pick<Subscription, 'connection' | 'deliveredSequence' | 'isMember'>,
+      {
+        connection,
+        deliveredSequence,
+        isMember,
+      }: Pick<Subscription, 'connection' | 'deliveredSequence' | 'isMember'>,
     ): Subscription {
       const room = roomsByAuctionId.get(auctionId) ?? {
-        status: { auctionId, lastSequence: fields.deliveredSequence, presentCount: 0 },
+        status: { auctionId, lastSequence: deliveredSequence, presentCount: 0 },
         subscriptions: new Set(),
+        heartbeatSentAtMs: 0,
       };
-      const subscription = { ...fields, room, isAttendanceRecorded: false };
-      const { connection } = fields;
+      const subscription = {
+        connection,
+        room,
+        deliveredSequence,
+        isMember,
+        isAttendanceRecorded: false,
+      };
       roomsByAuctionId.set(auctionId, room);
       room.subscriptions.add(subscription);
       subscriptionsByConnection.set(connection, [...listSubscriptions(connection), subscription]);
@@ -65,8 +77,4 @@ export function createRoomRegistry() {
         .forEach(removeSubscription);
     },
   };
-}
-
-export function convertToVisit({ connection, room }: Subscription) {
-  return { auctionId: room.status.auctionId, userId: connection.userId };
 }

@@ -1,7 +1,30 @@
 import type { Context } from '../../context.ts';
-import { listRoomStatuses, recordAttendance, recordPresence } from '../auctions/presence.ts';
+import {
+  listRoomStatuses,
+  recordAttendance,
+  recordPresence,
+  type RoomVisitors,
+} from '../auctions/presence.ts';
 import { replayMissedEvents } from './room-delivery.ts';
-import { convertToVisit, type RoomRegistry } from './room-registry.ts';
+import type { Room, RoomRegistry } from './room-registry.ts';
+
+function getVisitors({ status, subscriptions }: Room): RoomVisitors {
+  const members = [...subscriptions].filter(({ isMember }) => isMember);
+  return {
+    auctionId: status.auctionId,
+    userIds: members.map(({ connection }) => connection.userId),
+  };
+}
+
+/** Writes only the rooms that someone has entered since the last call. */
+async function recordNewAttendees(context: Context, liveRooms: Room[]): Promise<void> {
+  const enteredRooms = liveRooms.filter(({ subscriptions }) =>
+    [...subscriptions].some(({ isAttendanceRecorded }) => !isAttendanceRecorded),
+  );
+  const attendees = enteredRooms.flatMap(({ subscriptions }) => [...subscriptions]);
+  await recordAttendance(context, enteredRooms.map(getVisitors));
+  for (const attendee of attendees) attendee.isAttendanceRecorded = true;
+}
 
 /**
  * Reports who is in this process's rooms, reads who is in them on all processes, and replays any
@@ -14,10 +37,7 @@ export async function synchronizeRooms(
 ): Promise<void> {
   const openRooms = rooms.listRooms();
   if (openRooms.length === 0) return;
-  const members = openRooms
-    .flatMap(({ subscriptions }) => [...subscriptions])
-    .filter(({ isMember }) => isMember);
-  await recordPresence(context, processId, members.map(convertToVisit));
+  await recordPresence(context, processId, openRooms.map(getVisitors));
 
   const auctionIds = openRooms.map(({ status }) => status.auctionId);
   const auctions = await listRoomStatuses(context, auctionIds);
@@ -28,10 +48,9 @@ export async function synchronizeRooms(
     await replayMissedEvents(context, room, lastSequence);
   }
 
-  const liveIds = new Set(auctions.filter(({ state }) => state === 'Live').map(({ id }) => id));
-  const newAttendees = members.filter(
-    ({ room, isAttendanceRecorded }) => !isAttendanceRecorded && liveIds.has(room.status.auctionId),
+  const liveAuctions = auctions.filter(({ state }) => state === 'Live');
+  await recordNewAttendees(
+    context,
+    liveAuctions.flatMap(({ id }) => rooms.findRoom(id) ?? []),
   );
-  await recordAttendance(context, newAttendees.map(convertToVisit));
-  for (const attendee of newAttendees) attendee.isAttendanceRecorded = true;
 }

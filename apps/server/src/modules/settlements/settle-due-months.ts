@@ -54,6 +54,7 @@ export async function settleDueMonths(context: Context): Promise<void> {
     }).catch((error: unknown) => errors.push(error));
   }
   // Thrown last, so that one group's failure does not delay the others.
-  if (errors.length > 0)
+  if (errors.length > 0) {
     throw new AggregateError(errors, `${errors.length} groups failed to settle`);
+  }
 }

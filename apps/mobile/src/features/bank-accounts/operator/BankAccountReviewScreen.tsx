@@ -94,9 +94,10 @@ function ReviewNotice({ bankAccount, userName }: { bankAccount: BankAccount; use
   const { language } = useAppLanguage();
   const { verifiedAt, rejectionReason, holderName } = bankAccount;
 
-  if (verifiedAt !== null)
+  if (verifiedAt !== null) {
     return <Notice tone="success" message={t('bankAccounts.review.verifiedAt', { verifiedAt })} />;
-  if (rejectionReason !== null)
+  }
+  if (rejectionReason !== null) {
     return (
       <Notice
         tone="danger"
@@ -104,6 +105,7 @@ function ReviewNotice({ bankAccount, userName }: { bankAccount: BankAccount; use
         message={translateReason(rejectionReason, language)}
       />
     );
+  }
   return (
     <>
       <Notice message={t('bankAccounts.review.guidance')} />

@@ -65,8 +65,9 @@ function ResultNotice({ review }: { review: KycReview }) {
   const { reviewedAt, reviewerName: name, user } = review;
 
   if (reviewedAt === null) return null;
-  if (user.kycReason === null)
+  if (user.kycReason === null) {
     return <Notice tone="success" message={t('kyc.review.approvedBy', { name, reviewedAt })} />;
+  }
   return (
     <Notice
       tone="danger"
