@@ -4,12 +4,17 @@ import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
+import packageJson from '../../package.json' with { type: 'json' };
+
+/** The heap options that `npm start` passes to Node. */
+const HEAP_OPTIONS = packageJson.scripts.start.match(/--(max|heap)-\S+/g) ?? [];
+
 type Environment = Record<string, string>;
 
 /** The process inherits no variable, so it can reach only the services that `environment` names. */
 function spawnEntryPoint(fileName: string, environment: Environment, parameters: string[] = []) {
   const path = fileURLToPath(new URL(`../../apps/server/src/${fileName}`, import.meta.url));
-  return spawn(process.execPath, [path, ...parameters], { env: environment });
+  return spawn(process.execPath, [...HEAP_OPTIONS, path, ...parameters], { env: environment });
 }
 
 /** Runs an entry point under apps/server/src to its end. */

@@ -55,6 +55,11 @@ export function isRejection(error: unknown): error is ApiError {
   );
 }
 
+/** Excludes the rate limiter's refusal, which comes before the server looks at the request. */
+export function isFinalRejection(error: unknown): boolean {
+  return isRejection(error) && error.code !== 'RATE_LIMITED';
+}
+
 /** True when the server's own response never arrived, so the request's outcome is unknown. */
 export function isResponseLost(error: unknown): boolean {
   return (

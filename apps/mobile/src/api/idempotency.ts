@@ -1,4 +1,4 @@
-import { isRejection } from './api-error';
+import { isFinalRejection } from './api-error';
 
 type RunIdempotently = <Result>(
   input: unknown,
@@ -28,8 +28,7 @@ export function createIdempotentRunner(createUuid: () => string): RunIdempotentl
       resolveAttempt();
       return result;
     } catch (error) {
-      // The rate limiter answers before the server looks the key up.
-      if (isRejection(error) && error.code !== 'RATE_LIMITED') resolveAttempt();
+      if (isFinalRejection(error)) resolveAttempt();
       throw error;
     }
   };

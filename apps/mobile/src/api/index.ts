@@ -1,5 +1,5 @@
 export { isApiRelativePath } from './api-client';
-export { ApiError, hasErrorCode, isRejection } from './api-error';
+export { ApiError, hasErrorCode, isFinalRejection, isRejection } from './api-error';
 export type { FilePurpose, RequestBody, ResponseBody, ResponseItem } from './api-types';
 export { useApi, useIsSocketConnected, useServerClock, useSocket } from './ApiProvider';
 export { useApiQuery, usePagedQuery, usePrefetcher } from './use-api-query';

@@ -38,8 +38,9 @@ export function batchCalls<Input, Output>(
         cache: false,
         maxBatchSize: MAXIMUM_BATCH_SIZE,
         batchScheduleFn(startBatch) {
-          if (runningBatch === undefined) setImmediate(startBatch);
-          else void waitForBatch(runningBatch).then(() => setImmediate(startBatch));
+          const turn = runningBatch === undefined ? Promise.resolve() : waitForBatch(runningBatch);
+          // This tick follows all pending promise callbacks, so callers that resume together stay together.
+          void turn.then(() => process.nextTick(startBatch));
         },
       },
     );

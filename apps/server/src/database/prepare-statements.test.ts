@@ -14,7 +14,7 @@ function openSingleConnection() {
 }
 
 async function listPreparedStatements(database) {
-  const { rows } = await sql`select statement from pg_prepared_statements`.execute(database);
+  const { rows } = await sql`table pg_prepared_statements`.execute(database);
   return rows.map(({ statement }) => statement);
 }
 
@@ -47,4 +47,12 @@ test('recovers after a migration changes the columns of a prepared statement', a
   await expect(readSample()).rejects.toThrow('cached plan must not change result type');
 
   expect((await readSample()).rows).toEqual([{ id: 1, label: null }]);
+});
+
+test('prepares a query that has no parameter', async () => {
+  const database = openSingleConnection();
+
+  await sql`select 1`.execute(database);
+
+  expect(await listPreparedStatements(database)).toEqual(['select 1']);
 });

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
-import { isRejection } from '../../api';
+import { isFinalRejection } from '../../api';
 import { useDevice } from '../../device';
 import { usePayment, useReportAttempt } from './queries';
 import { useSetUnreportedPaymentId, useUnreportedPaymentId } from './unreported-attempt';
@@ -12,7 +12,8 @@ function AttemptReporter({ paymentId }: { paymentId: string }) {
   const { data: payment, fetchStatus } = usePayment(paymentId);
   const { mutate: reportAttempt, isSuccess: isReported, error } = useReportAttempt();
   const setUnreportedPaymentId = useSetUnreportedPaymentId();
-  const isResolved = (payment !== undefined && payment.state !== 'Initiated') || isRejection(error);
+  const isResolved =
+    (payment !== undefined && payment.state !== 'Initiated') || isFinalRejection(error);
 
   useEffect(() => {
     if (isResolved) {
