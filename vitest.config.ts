@@ -11,7 +11,8 @@ export default defineConfig({
     // Files share loaded modules, which take seconds to import, but each has its own database.
     isolate: false,
     fsModuleCache: true,
-    maxWorkers: Math.min(availableParallelism(), MAXIMUM_WORKER_COUNT),
+    // A worker often waits for PostgreSQL, so one more than the cores keeps them busy.
+    maxWorkers: Math.min(availableParallelism() + 1, MAXIMUM_WORKER_COUNT),
     env: { NODE_EXTRA_CA_CERTS: `${import.meta.dirname}/test/fixtures/tls/certificate.pem` },
     testTimeout: 120_000,
     hookTimeout: 120_000,

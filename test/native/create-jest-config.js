@@ -41,7 +41,8 @@ export function createJestConfig(platform, testDirectories) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/test'],
     testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
-    maxWorkers: Math.min(availableParallelism(), MAXIMUM_WORKER_COUNT),
+    // A worker often waits for a timer or PostgreSQL, so one more than the cores keeps them busy.
+    maxWorkers: Math.min(availableParallelism() + 1, MAXIMUM_WORKER_COUNT),
     testTimeout: 180_000,
     // On a busy machine, a worker with no open handle can exceed the default of 500 ms.
     workerGracefulExitTimeout: 10_000,

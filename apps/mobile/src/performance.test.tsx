@@ -125,7 +125,7 @@ test('a new bid renders no more after 1,000 bids than after 50', async () => {
   expect(renderCount).toBeLessThanOrEqual(baselineRenderCount);
 });
 
-test('a first launch in English loads only the Latin font', async () => {
+test('a first launch in English loads only the fonts that it shows', async () => {
   const server = await startTestServer();
   loadAsync.mockClear();
 
@@ -133,7 +133,9 @@ test('a first launch in English loads only the Latin font', async () => {
   await screen.findByLabelText(t('auth.signIn.phone'));
 
   const families = loadAsync.mock.calls.flatMap(([sources]) => Object.keys(sources));
-  expect(new Set(families)).toEqual(
-    new Set(['anek-en-regular', 'anek-en-medium', 'anek-en-semibold']),
+  const latinFamilies = ['anek-en-regular', 'anek-en-medium', 'anek-en-semibold'];
+  const languageNameFamilies = ['hi', 'ta', 'te', 'kn', 'ml'].map(
+    (code) => `anek-${code}-semibold`,
   );
+  expect(new Set(families)).toEqual(new Set([...latinFamilies, ...languageNameFamilies]));
 });

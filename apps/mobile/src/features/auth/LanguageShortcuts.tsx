@@ -22,7 +22,7 @@ export function LanguageShortcuts() {
 
 function LanguageChip({ language }: { language: Language }) {
   const { setLanguage } = useAppLanguage();
-  const isFontLoaded = useLanguageFonts(language);
+  const isFontLoaded = useLanguageFonts(language, 'semibold');
 
   return (
     <ChoiceChip

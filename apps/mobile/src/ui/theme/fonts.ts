@@ -61,8 +61,9 @@ export function getFontFamily(language: Language, weight: FontWeight): string {
 }
 
 /** Large amounts and ticket numbers use the Latin font in every language. */
-function getFontSources(language: Language): Record<string, number> {
-  const entries = FONT_WEIGHTS.flatMap((weight): [string, number][] => [
+function getFontSources(language: Language, onlyWeight?: FontWeight): Record<string, number> {
+  const weights = onlyWeight === undefined ? FONT_WEIGHTS : [onlyWeight];
+  const entries = weights.flatMap((weight): [string, number][] => [
     [getFontFamily('en', weight), FONT_ASSETS.en[weight]],
     [getFontFamily(language, weight), FONT_ASSETS[language][weight]],
   ]);
@@ -73,17 +74,23 @@ function getFontSources(language: Language): Record<string, number> {
  * Await this before changing the language: mounted text is not measured again when its font loads.
  * It resolves after a failure too, because the system font is still legible.
  */
-export async function loadLanguageFonts(language: Language): Promise<void> {
-  await Promise.allSettled([loadAsync(getFontSources(language))]);
+export async function loadLanguageFonts(
+  language: Language,
+  onlyWeight?: FontWeight,
+): Promise<void> {
+  await Promise.allSettled([loadAsync(getFontSources(language, onlyWeight))]);
 }
 
 /** Loads the fonts of `language`, and returns whether its text can be rendered. */
-export function useLanguageFonts(language: Language): boolean {
+export function useLanguageFonts(language: Language, onlyWeight?: FontWeight): boolean {
   const [settledLanguage, setSettledLanguage] = useState<Language | null>(null);
 
   useEffect(() => {
-    void loadLanguageFonts(language).then(() => setSettledLanguage(language));
-  }, [language]);
+    void loadLanguageFonts(language, onlyWeight).then(() => setSettledLanguage(language));
+  }, [language, onlyWeight]);
 
-  return settledLanguage === language || Object.keys(getFontSources(language)).every(isLoaded);
+  return (
+    settledLanguage === language ||
+    Object.keys(getFontSources(language, onlyWeight)).every(isLoaded)
+  );
 }
