@@ -11,8 +11,14 @@ export const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_TIMEOUT_MS = 3 * MINUTE_MS;
 /** Releases the locks of a process that stopped responding inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
-/** Compiling a query takes longer than any of ours runs, and the default page cost is a hard disk's. */
-const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+const PLANNER_OPTIONS = [
+  // Compiling a query takes longer than any of ours runs.
+  '-c jit=off',
+  // The default is a hard disk's.
+  '-c random_page_cost=1.1',
+  // A Memoize node allocates its cache for the whole table, even under a LIMIT of one page.
+  '-c enable_memoize=off',
+].join(' ');
 
 interface DatabaseOptions {
   databaseUrl: string;
