@@ -1,6 +1,11 @@
 import { toInstant } from '@chit/domain';
 
-import { createLiveAuction, scheduleAuction, submitBid } from '../factories/auctions.ts';
+import {
+  createLiveAuction,
+  readEvents,
+  scheduleAuction,
+  submitBid,
+} from '../factories/auctions.ts';
 import { createSecondBranch, setUpCompany } from '../factories/company.ts';
 import { createOpenGroup } from '../factories/groups.ts';
 import { createKycSubmission, createUnverifiedBankAccount } from '../factories/identity.ts';
@@ -46,7 +51,9 @@ async function createAuctionWithBid(server: TestServer) {
     memberCount: 25,
     vacantCount: 21,
   });
-  await submitBid(group.members[0], await createLiveAuction(server, group), 74_500_00);
+  const auction = await createLiveAuction(server, group);
+  await submitBid(group.members[0], auction, 74_500_00);
+  for (const member of group.members) await readEvents(member, auction);
 }
 
 test('operator home during set-up', async ({ server, captureScreen }) => {

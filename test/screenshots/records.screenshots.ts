@@ -27,8 +27,8 @@ async function createGroupWithPayout(server: TestServer) {
 
 test('records', async ({ server, captureScreen }) => {
   const user = await getDefaultOperator(server);
-  await createSecondBranch(server);
   const group = await createGroupWithPayout(server);
+  await createSecondBranch(server);
   await checkLedger(server.context);
   const pathsByScreen = {
     'operator-records': '/operator/records',

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Chip, Divider, Icon, PaymentStateChip, Row, Stack, Text, Touchable } from '../../ui';
+import { Card, Chip, Divider, Icon, Row, Stack, Text, Touchable } from '../../ui';
 import { TicketAmountHeading } from '../payouts/TicketAmountHeading';
 import type { ListedDefaulter } from './queries';
 import { ReminderButtons } from './ReminderButtons';
@@ -23,7 +23,9 @@ export function DefaulterCard({ defaulter }: { defaulter: ListedDefaulter }) {
           <Row>
             <Row flex wrap gap="xs">
               <Chip tone="danger" label={t('defaulters.age', { ageDays })} />
-              {defaulter.pendingPaymentId !== null && <PaymentStateChip state="Pending" />}
+              {defaulter.pendingPaymentId !== null && (
+                <Chip tone="info" label={t('defaulters.paymentToConfirm')} />
+              )}
             </Row>
             <Icon icon={ChevronRight} color="textMuted" />
           </Row>

@@ -8,8 +8,8 @@ import { buildOptionalRule, Button, Screen, useValidatedForm } from '../../ui';
 import { FILE_RULE } from './file-rule';
 import { FileUploadField } from './FileUploadField';
 
-function UploadForm({ onSubmit }) {
-  const form = useValidatedForm({ fileId: buildOptionalRule(FILE_RULE) }, { fileId: '' });
+function UploadForm({ rule, onSubmit }) {
+  const form = useValidatedForm({ fileId: rule }, { fileId: '' });
   return (
     <Screen
       footer={<Button label="Submit" onPress={form.handleSubmit((values) => onSubmit(values))} />}
@@ -19,10 +19,10 @@ function UploadForm({ onSubmit }) {
   );
 }
 
-async function openUploadForm() {
+async function openUploadForm(rule = buildOptionalRule(FILE_RULE)) {
   const server = await startTestServer();
   const onSubmit = jest.fn();
-  const TestScreen = () => <UploadForm onSubmit={onSubmit} />;
+  const TestScreen = () => <UploadForm rule={rule} onSubmit={onSubmit} />;
   const { device } = await renderApp({ server, user: await createUser(server), TestScreen });
   return { server, device, onSubmit };
 }
@@ -41,6 +41,14 @@ test('submits the id of the uploaded file', async () => {
 
   const { id } = await server.database.selectFrom('files').select('id').executeTakeFirstOrThrow();
   await waitFor(() => expect(onSubmit).toHaveBeenCalledWith({ fileId: id }));
+});
+
+test('asks for a required file that is missing', async () => {
+  await openUploadForm(FILE_RULE);
+
+  await pressText('Submit');
+
+  expect(await screen.findByText(t('documents.upload.missing'))).toBeOnTheScreen();
 });
 
 test('opens the uploaded file', async () => {

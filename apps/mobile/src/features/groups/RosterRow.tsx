@@ -2,7 +2,7 @@ import type { Translator } from '@chit/locales';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, TicketBadge, type ColorName } from '../../ui';
+import { ListRow, TicketBadge, useIsRowWidthLimited, type ColorName } from '../../ui';
 import { describeHolder } from './describe-holder';
 import type { RosterEntry } from './queries';
 import { TicketStatusChip } from './TicketStatusChip';
@@ -38,6 +38,7 @@ function describeAccount(
 
 export function RosterRow(props: RosterRowProps) {
   const { t } = useTranslation();
+  const isWidthLimited = useIsRowWidthLimited();
   const { entry } = props;
   const account = describeAccount(t, props);
 
@@ -48,6 +49,7 @@ export function RosterRow(props: RosterRowProps) {
       subtitle={account.text}
       subtitleColor={account.color}
       trailing={!entry.isVacant && <TicketStatusChip compact entry={entry} />}
+      chevron={entry.isVacant && !isWidthLimited}
       onPress={() => router.push(`/operator/memberships/${entry.id}`)}
     />
   );

@@ -34,7 +34,7 @@ export function TicketScreen() {
       }
       subtitle={query.data?.group.code}
       headerRight={query.data?.isVacant === false && <TicketStatusChip entry={query.data} />}
-      skeleton={['card', 'rows', 'tabs', 'rows']}
+      skeleton={['summary', 'rows', 'tabs', 'rows']}
       footer={(ticket) =>
         acceptsPayments(ticket) && (
           <Button

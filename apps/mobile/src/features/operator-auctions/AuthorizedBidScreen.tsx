@@ -6,7 +6,7 @@ import { useAuction } from '../auctions/queries';
 import { AuthorizedBidForm } from './AuthorizedBidForm';
 import { useAuctionTickets } from './queries';
 
-const SKELETON = ['card', 'field', 'field'] as const;
+const SKELETON = ['summary', 'fieldCard', 'row'] as const;
 
 export function AuthorizedBidScreen() {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ export function RescheduleScreen() {
     <QueryBoundary
       query={query}
       title={t('operatorAuctions.reschedule.title')}
-      skeleton={['details', 'field', 'field', 'field', 'tabs']}
+      skeleton={['summary', 'fieldCard', 'options']}
     >
       {(auction) => (
         <RescheduleForm

@@ -21,9 +21,11 @@ export function CollectionCard({ home: { today, collection, queues } }: { home: 
             ? t('operatorHome.collection.nothingDue')
             : t('operatorHome.collection.share', { percent, duePaise })}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {t('operatorHome.collection.overdue', { count: overdueCount })}
-        </Text>
+        {overdueCount > 0 && (
+          <Text variant="caption" color="textMuted">
+            {t('operatorHome.collection.overdue', { count: overdueCount })}
+          </Text>
+        )}
       </Row>
     </SummaryCard>
   );

@@ -1,5 +1,6 @@
 import type { Translator } from '@chit/locales';
 import { router, useIsFocused } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Gavel from 'lucide-react-native/icons/gavel';
@@ -65,7 +66,12 @@ export function TodaysAuctions(props: Pick<OperatorHome, 'auctions' | 'branchId'
             onPress={openMonitor}
           />
         ) : (
-          <ListRow title={t('ui.actions.seeAll')} onPress={openMonitor} />
+          <ListRow
+            icon={CalendarClock}
+            tone="neutral"
+            title={t('ui.actions.seeAll')}
+            onPress={openMonitor}
+          />
         )}
       </RowGroup>
     </Section>

@@ -11,7 +11,7 @@ interface QueueScreenProps<Item> extends ListProps<Item>, FilterProps {
   searchLabel: string;
   /** Shown above the search field; `header` is shown under it. */
   summary?: ReactNode;
-  /** Says what the list holds, or how it is ordered. */
+  /** Says what the list holds, or how it is ordered. Hidden in the empty and error states. */
   description?: string;
 }
 
@@ -27,6 +27,8 @@ export function QueueScreen<Item>({
   ...listProps
 }: QueueScreenProps<Item>) {
   const { branchName, branchButton, branchField } = useBranchControls(branchId, onBranchChange);
+  const { data, error } = listProps.query;
+  const isEmptyOrFailed = data ? data.length === 0 : Boolean(error);
 
   return (
     <ListScreen
@@ -39,7 +41,7 @@ export function QueueScreen<Item>({
           {summary}
           <SearchField label={searchLabel} {...searchFieldProps} />
           {header}
-          {description !== undefined && (
+          {description !== undefined && !isEmptyOrFailed && (
             <Text variant="caption" color="textMuted">
               {description}
             </Text>

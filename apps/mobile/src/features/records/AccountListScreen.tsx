@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 
 import { GroupStatusChip, ListRow } from '../../ui';
@@ -25,9 +26,12 @@ export function AccountListScreen() {
       getItemKey={({ id }) => id}
       renderItem={({ id, code, planName, branchName, chitValuePaise, status }) => (
         <ListRow
+          icon={Scale}
+          tone="info"
           title={t('subscribers.tickets.summary', { groupCode: code, chitValuePaise })}
           subtitle={`${planName} · ${branchName}`}
           trailing={<GroupStatusChip status={status} />}
+          chevron
           onPress={() => router.push(`/operator/groups/${id}/account`)}
         />
       )}

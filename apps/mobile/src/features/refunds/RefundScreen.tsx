@@ -59,26 +59,31 @@ function RefundDetails({ source }: { source: RefundSource }) {
       />
     );
   }
+  if (unpaidRefund === null) {
+    return (
+      <>
+        <PaidRefunds source={source} />
+        <RecipientRow recipient={source} />
+      </>
+    );
+  }
+
+  const isDeferred = unpaidRefund.dueAt === null;
   return (
     <>
-      {unpaidRefund && (
-        <SummaryCard>
-          <RefundAmount
-            label={t(
-              unpaidRefund.dueAt === null ? 'refunds.state.Deferred' : 'prizes.amounts.toTransfer',
-            )}
-            refund={unpaidRefund}
-            removalFeePaise={source.feePaise}
-          />
-        </SummaryCard>
-      )}
+      <SummaryCard>
+        <RefundAmount
+          label={t(isDeferred ? 'refunds.state.Deferred' : 'prizes.amounts.toTransfer')}
+          refund={unpaidRefund}
+          removalFeePaise={source.feePaise}
+        />
+      </SummaryCard>
       <RecipientRow recipient={source} />
-      {unpaidRefund &&
-        (unpaidRefund.dueAt === null ? (
-          <Notice title={t('refunds.ticketVacant')} message={t('errors.REFUND_NOT_DUE')} />
-        ) : (
-          <PayeeAccount recipient={source} />
-        ))}
+      {isDeferred ? (
+        <Notice title={t('refunds.ticketVacant')} message={t('errors.REFUND_NOT_DUE')} />
+      ) : (
+        <PayeeAccount recipient={source} />
+      )}
       <PaidRefunds source={source} />
     </>
   );

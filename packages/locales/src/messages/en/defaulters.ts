@@ -25,6 +25,7 @@ export const defaulters = {
   },
   reminder:
     'Dear {{userName}}, ticket {{ticketNumber, ticket}} of your chit {{groupCode}} has {{overduePaise, rupees}} overdue. Please pay in the app or at the branch.',
+  paymentToConfirm: 'Payment to confirm',
   pendingPayment: 'A payment for this ticket is waiting to be confirmed. Check it first.',
   guarantorPayment: "Record this guarantor's payment",
   notice: {

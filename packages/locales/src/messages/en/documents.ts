@@ -19,6 +19,7 @@ export const documents = {
     progress: 'Uploading, {{percent}}%',
     done: 'Uploaded',
     replace: 'Replace',
+    missing: 'Please add this file',
     incomplete: 'This file has not been uploaded yet',
   },
 };

@@ -79,7 +79,7 @@ export const serviceRequests = {
     emptyMessage: 'Transfers, pledge releases and number changes appear here.',
     securedTicket: 'Pledged as surety for',
     startReview: 'Mark as in review',
-    complete: 'Mark Done',
+    complete: 'Mark as done',
     confirmTitles: {
       Transfer: 'Transfer the ticket to {{recipientName}}?',
       PledgeRelease: 'Release this pledge?',

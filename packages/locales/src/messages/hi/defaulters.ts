@@ -25,6 +25,7 @@ export const defaulters = {
   },
   reminder:
     'नमस्ते {{userName}}, आपकी चिट {{groupCode}} के टिकट {{ticketNumber, ticket}} पर {{overduePaise, rupees}} बकाया है। कृपया ऐप में या शाखा में भुगतान करें।',
+  paymentToConfirm: 'भुगतान की पुष्टि बाकी',
   pendingPayment: 'इस टिकट के एक भुगतान की पुष्टि बाकी है। पहले उसे देखें।',
   guarantorPayment: 'इस गारंटर का भुगतान दर्ज करें',
   notice: {

@@ -19,6 +19,7 @@ export const documents = {
     progress: 'अपलोड हो रहा है, {{percent}}%',
     done: 'अपलोड हो गया',
     replace: 'बदलें',
+    missing: 'यह फ़ाइल जोड़ें',
     incomplete: 'यह फ़ाइल अभी अपलोड नहीं हुई है',
   },
 };

@@ -25,6 +25,7 @@ export const defaulters = {
   },
   reminder:
     'ನಮಸ್ಕಾರ {{userName}}, ನಿಮ್ಮ {{groupCode}} ಚೀಟಿಯ ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಮೇಲೆ {{overduePaise, rupees}} ಬಾಕಿ ಇದೆ. ದಯವಿಟ್ಟು ಆ್ಯಪ್‌ನಲ್ಲಿ ಅಥವಾ ಶಾಖೆಯಲ್ಲಿ ಪಾವತಿಸಿ.',
+  paymentToConfirm: 'ಪಾವತಿ ದೃಢೀಕರಿಸಬೇಕು',
   pendingPayment: 'ಈ ಟಿಕೆಟ್‌ನ ಒಂದು ಪಾವತಿ ಪರಿಶೀಲನೆಯಲ್ಲಿದೆ. ಮೊದಲು ಅದನ್ನು ನೋಡಿ.',
   guarantorPayment: 'ಇವರ ಪಾವತಿ ದಾಖಲಿಸಿ',
   notice: {

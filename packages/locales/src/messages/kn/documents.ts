@@ -19,6 +19,7 @@ export const documents = {
     progress: 'ಅಪ್‌ಲೋಡ್ ಆಗುತ್ತಿದೆ, {{percent}}%',
     done: 'ಅಪ್‌ಲೋಡ್ ಆಗಿದೆ',
     replace: 'ಬದಲಿಸಿ',
+    missing: 'ಈ ಫೈಲ್ ಸೇರಿಸಿ',
     incomplete: 'ಈ ಫೈಲ್ ಇನ್ನೂ ಅಪ್‌ಲೋಡ್ ಆಗಿಲ್ಲ',
   },
 };

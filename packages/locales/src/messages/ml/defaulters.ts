@@ -25,6 +25,7 @@ export const defaulters = {
   },
   reminder:
     'പ്രിയ {{userName}}, നിങ്ങളുടെ {{groupCode}} ചിട്ടിയിലെ ടിക്കറ്റ് {{ticketNumber, ticket}}-ൽ {{overduePaise, rupees}} കുടിശ്ശികയുണ്ട്. ദയവായി ആപ്പിലോ ശാഖയിലോ അടയ്ക്കുക.',
+  paymentToConfirm: 'പേയ്മെന്റ് ഉറപ്പാക്കണം',
   pendingPayment: 'ഈ ടിക്കറ്റിന്റെ ഒരു പേയ്മെന്റ് പരിശോധനയിൽ ഉണ്ട്. ആദ്യം അത് നോക്കുക.',
   guarantorPayment: 'ഇവർ അടച്ചത് ചേർക്കുക',
   notice: {

@@ -19,6 +19,7 @@ export const documents = {
     progress: 'അപ്‌ലോഡ് ചെയ്യുന്നു, {{percent}}%',
     done: 'അപ്‌ലോഡ് ചെയ്തു',
     replace: 'മാറ്റുക',
+    missing: 'ഈ ഫയൽ ചേർക്കണം',
     incomplete: 'ഈ ഫയൽ ഇതുവരെ അപ്‌ലോഡ് ആയിട്ടില്ല',
   },
 };

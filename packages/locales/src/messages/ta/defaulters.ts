@@ -25,6 +25,7 @@ export const defaulters = {
   },
   reminder:
     'வணக்கம் {{userName}}, உங்கள் {{groupCode}} சீட்டு, டிக்கெட் {{ticketNumber, ticket}}-இல் {{overduePaise, rupees}} நிலுவை உள்ளது. செயலியில் அல்லது கிளையில் செலுத்துங்கள்.',
+  paymentToConfirm: 'பணத்தை உறுதிசெய்ய வேண்டும்',
   pendingPayment: 'இந்த டிக்கெட்டுக்கான ஒரு பணம் சரிபார்ப்பில் உள்ளது. முதலில் அதைப் பாருங்கள்.',
   guarantorPayment: 'இவர் செலுத்தியதைப் பதியுங்கள்',
   notice: {

@@ -19,6 +19,7 @@ export const documents = {
     progress: 'பதிவேறுகிறது, {{percent}}%',
     done: 'பதிவேறியது',
     replace: 'மாற்று',
+    missing: 'இந்தக் கோப்பைச் சேருங்கள்',
     incomplete: 'இந்தக் கோப்பு இன்னும் பதிவேறவில்லை',
   },
 };

@@ -25,6 +25,7 @@ export const defaulters = {
   },
   reminder:
     'నమస్కారం {{userName}} గారు, మీ {{groupCode}} చిట్టీ టికెట్ {{ticketNumber, ticket}} పై {{overduePaise, rupees}} బకాయి ఉంది. దయచేసి యాప్‌లో లేదా బ్రాంచ్‌లో చెల్లించండి.',
+  paymentToConfirm: 'చెల్లింపు నిర్ధారించాలి',
   pendingPayment: 'ఈ టికెట్ చెల్లింపు ఒకటి పరిశీలనలో ఉంది. ముందు దాన్ని చూడండి.',
   guarantorPayment: 'వీరి చెల్లింపు నమోదు చేయండి',
   notice: {

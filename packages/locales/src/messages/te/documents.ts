@@ -19,6 +19,7 @@ export const documents = {
     progress: 'అప్‌లోడ్ అవుతోంది, {{percent}}%',
     done: 'అప్‌లోడ్ అయింది',
     replace: 'మార్చండి',
+    missing: 'ఈ ఫైల్‌ను జోడించండి',
     incomplete: 'ఈ ఫైల్ ఇంకా అప్‌లోడ్ కాలేదు',
   },
 };

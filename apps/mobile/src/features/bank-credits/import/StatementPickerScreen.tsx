@@ -10,10 +10,10 @@ import {
   ErrorNotice,
   ListRow,
   ProgressBar,
-  QueryView,
   RowGroup,
   Screen,
   Section,
+  Skeleton,
   Text,
 } from '../../../ui';
 import { useStatementImports, type StatementImport } from '../queries';
@@ -22,6 +22,8 @@ import { useStatementUpload } from './use-statement-upload';
 export function StatementPickerScreen() {
   const { t } = useTranslation();
   const imports = useStatementImports();
+  const statements = imports.data ?? [];
+  const historyTitle = t('bankCredits.upload.history');
   const upload = useStatementUpload();
   const status = upload.isReading
     ? t('bankCredits.upload.reading')
@@ -58,19 +60,17 @@ export function StatementPickerScreen() {
           {t('bankCredits.upload.limits')}
         </Text>
       </EmptyState>
-      <QueryView query={imports} skeleton={['rows']}>
-        {(statements) =>
-          statements.length > 0 && (
-            <Section title={t('bankCredits.upload.history')}>
-              <RowGroup>
-                {statements.map((statement) => (
-                  <ImportRow key={statement.id} statement={statement} />
-                ))}
-              </RowGroup>
-            </Section>
-          )
-        }
-      </QueryView>
+      <ErrorNotice title={historyTitle} error={imports.error} onRetry={imports.refetch} />
+      {imports.isLoading && <Skeleton shapes={['heading', 'row']} />}
+      {statements.length > 0 && (
+        <Section title={historyTitle}>
+          <RowGroup>
+            {statements.map((statement) => (
+              <ImportRow key={statement.id} statement={statement} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
     </Screen>
   );
 }

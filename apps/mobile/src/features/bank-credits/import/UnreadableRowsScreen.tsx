@@ -14,6 +14,7 @@ export function UnreadableRowsScreen() {
     <ListScreen
       title={t('bankCredits.outcome.Unreadable')}
       query={query}
+      skeleton={['notice', 'notice', 'notice']}
       header={<Text color="textMuted">{t('bankCredits.preview.hints.Unreadable')}</Text>}
       getItemKey={(row) => String(row.rowNumber)}
       renderItem={(row) => <UnreadableRowNotice row={row} />}

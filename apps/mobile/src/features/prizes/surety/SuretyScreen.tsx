@@ -22,7 +22,7 @@ export function EnterSuretyScreen() {
 
 function SuretyBoundary({ title, query }: { title: string; query: QueryState<Prize> }) {
   return (
-    <QueryBoundary title={title} query={query} skeleton={['field', 'rows']}>
+    <QueryBoundary title={title} query={query} skeleton={['summary', 'heading', 'rows']}>
       {(prize) => <SuretyForm title={title} prize={prize} query={query} />}
     </QueryBoundary>
   );

@@ -35,7 +35,7 @@ export function LostSimScreen() {
     <QueryBoundary
       title={t('serviceRequests.lostSim.title')}
       query={query}
-      skeleton={['summary', 'field', 'field']}
+      skeleton={['summary', 'notice', 'fieldCard']}
     >
       {(subscriber) => <LostSimForm subscriber={subscriber} />}
     </QueryBoundary>
