@@ -14,6 +14,7 @@ test.each([
   ['month', 'January'],
   ['time', '7:00\u00A0pm'],
   ['timeWithSeconds', '7:00:05\u00A0pm'],
+  ['timeDigits', '7:00:05'],
   ['dateTime', '9 Jan 2027, 7:00\u00A0pm'],
 ])('formats the %s style as %s', (style, expected) => {
   expect(formatDate('2027-01-09T13:30:05Z', 'en', style)).toBe(expected);
@@ -36,11 +37,11 @@ test('formats noon as 12:00 pm', () => {
 });
 
 test.each([
-  ['03:59', 'இரவு 3:59'],
-  ['04:00', 'காலை 4:00'],
-  ['12:00', 'மதியம் 12:00'],
-  ['16:00', 'மாலை 4:00'],
-  ['20:00', 'இரவு 8:00'],
+  ['03:59', 'இரவு\u00A03:59'],
+  ['04:00', 'காலை\u00A04:00'],
+  ['12:00', 'மதியம்\u00A012:00'],
+  ['16:00', 'மாலை\u00A04:00'],
+  ['20:00', 'இரவு\u00A08:00'],
 ])('names the day period of %s in Tamil', (timeOfDay, expected) => {
   expect(formatDate(`2027-01-09T${timeOfDay}:00+05:30`, 'ta', 'time')).toBe(expected);
 });

@@ -19,6 +19,7 @@ export const DATE_STYLES = [
   'month',
   'time',
   'timeWithSeconds',
+  'timeDigits',
   'dateTime',
 ] as const;
 type DateStyle = (typeof DATE_STYLES)[number];
@@ -53,14 +54,18 @@ function getDayPeriod(hourOfDay: number): DayPeriod {
   return hourOfDay < 16 ? 'afternoon' : 'evening';
 }
 
-function formatTime(instant: Date, language: Language, { includesSeconds = false } = {}): string {
+function formatTimeDigits(instant: Date, { includesSeconds = false } = {}): string {
   const timeOfDay = toBusinessTime(instant);
-  const hourOfDay = Number(timeOfDay.slice(0, 2));
   const seconds = includesSeconds ? `:${String(instant.getUTCSeconds()).padStart(2, '0')}` : '';
-  const digits = `${hourOfDay % 12 || 12}:${timeOfDay.slice(3)}${seconds}`;
+  return `${Number(timeOfDay.slice(0, 2)) % 12 || 12}:${timeOfDay.slice(3)}${seconds}`;
+}
+
+function formatTime(instant: Date, language: Language, { includesSeconds = false } = {}): string {
+  const hourOfDay = Number(toBusinessTime(instant).slice(0, 2));
+  const digits = formatTimeDigits(instant, { includesSeconds });
 
   const { dayPeriods } = CALENDAR_NAMES[language];
-  if (dayPeriods) return `${dayPeriods[getDayPeriod(hourOfDay)]} ${digits}`;
+  if (dayPeriods) return `${dayPeriods[getDayPeriod(hourOfDay)]}${NO_BREAK_SPACE}${digits}`;
   return `${digits}${NO_BREAK_SPACE}${hourOfDay < 12 ? 'am' : 'pm'}`;
 }
 
@@ -90,6 +95,8 @@ export function formatDate(
       return formatTime(instant, language);
     case 'timeWithSeconds':
       return formatTime(instant, language, { includesSeconds: true });
+    case 'timeDigits':
+      return formatTimeDigits(instant, { includesSeconds: true });
     case 'dateTime':
       return `${day} ${shortMonth} ${year}, ${formatTime(instant, language)}`;
   }

@@ -56,7 +56,7 @@ test.each([
   ['percent', 450, '4.5%'],
   ['ticket', 7, '07'],
   ['weekdayDate', '2027-01-09', 'ಶನಿವಾರ 9 ಜನವರಿ'],
-  ['dateTime', '2027-01-09T13:30:00Z', '9 ಜನವರಿ 2027, ಸಂಜೆ 7:00'],
+  ['dateTime', '2027-01-09T13:30:00Z', '9 ಜನವರಿ 2027, ಸಂಜೆ\u00A07:00'],
 ])('applies the %s format in Kannada', (format, value, expected) => {
   expect(translateMessage(`{{value, ${format}}}`, { value }, 'kn')).toBe(expected);
 });

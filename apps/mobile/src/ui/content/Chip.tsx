@@ -25,7 +25,7 @@ export function Chip({ label, tone = 'neutral', icon }: ChipProps) {
       <ThemeScope scheme={chipScheme}>
         <Row gap="xs" paddingY="xs" radius="md" background={background} style={styles.chip}>
           {icon && <Icon icon={icon} size="sm" color={foreground} />}
-          <Text variant="label" color={foreground}>
+          <Text variant="label" align="center" color={foreground}>
             {label}
           </Text>
         </Row>

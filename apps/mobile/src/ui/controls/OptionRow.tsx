@@ -52,12 +52,17 @@ export function OptionRow({
       onPress={onPress}
       style={[
         styles.row,
+        icon && styles.withIcon,
         { backgroundColor: colors.surface, borderColor: colors.border },
         selected && { backgroundColor: colors.primarySubtle, borderColor: colors.primary },
         disabled && { backgroundColor: colors.surfaceMuted },
       ]}
     >
-      {hasIcon ? <IconTile icon={icon} tone={disabled ? 'neutral' : 'primary'} /> : mark}
+      {hasIcon ? (
+        <IconTile icon={icon} tone={disabled ? 'neutral' : 'primary'} selected={selected} />
+      ) : (
+        mark
+      )}
       <Stack flex>
         <Text weight="semibold" language={language} color={disabled ? 'textMuted' : 'text'}>
           {label}
@@ -85,4 +90,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
     borderWidth: 1,
   },
+  withIcon: { paddingVertical: SPACING.md },
 });

@@ -103,6 +103,13 @@ function CodeCell({
 
 const styles = StyleSheet.create({
   cell: { minHeight: 60, borderWidth: 1 },
-  // iOS delivers no touches to a view whose opacity is under 0.01.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent' },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    // iOS delivers no touches to a view whose opacity is under 0.01.
+    opacity: 0.02,
+    color: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

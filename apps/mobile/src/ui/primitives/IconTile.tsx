@@ -5,15 +5,24 @@ import { TONE_COLORS, type Tone } from '../theme/colors';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 
+const SELECTED_COLORS = { foreground: 'onPrimary', background: 'primary' } as const;
+
 interface IconTileProps {
   icon: LucideIcon;
   tone?: Tone;
   /** A circle that heads a screen, in place of a row's rounded square. */
   large?: boolean;
+  /** Fills the tile, whose tint would match the background of a selected row. */
+  selected?: boolean;
 }
 
-export function IconTile({ icon, tone = 'primary', large = false }: IconTileProps) {
-  const { foreground, background } = TONE_COLORS[tone];
+export function IconTile({
+  icon,
+  tone = 'primary',
+  large = false,
+  selected = false,
+}: IconTileProps) {
+  const { foreground, background } = selected ? SELECTED_COLORS : TONE_COLORS[tone];
   return (
     <Stack
       align="center"

@@ -82,7 +82,7 @@ export const auctionRoom = {
   },
   stream: {
     bid: 'Ticket {{ticketNumber}} bid {{discountPaise, rupees}}',
-    time: '{{createdAt, timeWithSeconds}}',
+    time: '{{createdAt, timeDigits}}',
     advance: 'Advance',
     opened: 'Bidding opened at {{createdAt, time}}',
     timerReset_one: 'Timer reset to {{countdown}} · {{count}} reset left',

@@ -77,7 +77,7 @@ export const auctionRoom = {
   },
   stream: {
     bid: 'टिकट {{ticketNumber}} की बोली {{discountPaise, rupees}}',
-    time: '{{createdAt, timeWithSeconds}}',
+    time: '{{createdAt, timeDigits}}',
     advance: 'अग्रिम',
     opened: 'बोली {{createdAt, time}} पर शुरू हुई',
     timerReset_one: 'टाइमर फिर {{countdown}} पर · {{count}} बार और',

@@ -75,7 +75,7 @@ export const auctionRoom = {
   },
   stream: {
     bid: 'ಟಿಕೆಟ್ {{ticketNumber}} ಬಿಡ್ {{discountPaise, rupees}}',
-    time: '{{createdAt, timeWithSeconds}}',
+    time: '{{createdAt, timeDigits}}',
     advance: 'ಮುಂಗಡ',
     opened: 'ಹರಾಜು ಆರಂಭ: {{createdAt, time}}',
     timerReset_one: 'ಟೈಮರ್ ಮತ್ತೆ {{countdown}} · ಇನ್ನೂ {{count}} ಬಾರಿ',

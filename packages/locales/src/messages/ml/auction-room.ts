@@ -75,7 +75,7 @@ export const auctionRoom = {
   },
   stream: {
     bid: 'ടിക്കറ്റ് {{ticketNumber}} വിളിച്ചത് {{discountPaise, rupees}}',
-    time: '{{createdAt, timeWithSeconds}}',
+    time: '{{createdAt, timeDigits}}',
     advance: 'മുൻകൂർ',
     opened: 'ലേലം തുടങ്ങി: {{createdAt, time}}',
     timerReset_one: 'വീണ്ടും {{countdown}} · ഇനി {{count}} വട്ടം',

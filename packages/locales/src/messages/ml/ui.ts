@@ -116,7 +116,7 @@ export const ui = {
   },
   membershipStatus: {
     NPS: 'NPS · പിടിച്ചിട്ടില്ല',
-    SB: 'SB · ജാമ്യം വേണം',
+    SB: 'SB · ജാമ്യം ബാക്കി',
     PS: 'PS · പിടിച്ച ചിട്ടി',
   },
   instalmentState: {

@@ -77,7 +77,7 @@ export const auctionRoom = {
   },
   stream: {
     bid: 'டிக்கெட் {{ticketNumber}} கேட்டது {{discountPaise, rupees}}',
-    time: '{{createdAt, timeWithSeconds}}',
+    time: '{{createdAt, timeDigits}}',
     advance: 'முன்பதிவு',
     opened: 'ஏலம் தொடங்கியது: {{createdAt, time}}',
     timerReset_one: 'மீண்டும் {{countdown}} · இன்னும் {{count}} முறை',

@@ -116,7 +116,7 @@ export const ui = {
   },
   membershipStatus: {
     NPS: 'NPS · எடுக்காதது',
-    SB: 'SB · ஜாமீன் தேவை',
+    SB: 'SB · ஜாமீன் பாக்கி',
     PS: 'PS · எடுத்த சீட்டு',
   },
   instalmentState: {

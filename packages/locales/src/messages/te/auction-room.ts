@@ -75,7 +75,7 @@ export const auctionRoom = {
   },
   stream: {
     bid: 'టికెట్ {{ticketNumber}} పాట {{discountPaise, rupees}}',
-    time: '{{createdAt, timeWithSeconds}}',
+    time: '{{createdAt, timeDigits}}',
     advance: 'ముందస్తు',
     opened: 'పాట మొదలైంది: {{createdAt, time}}',
     timerReset_one: 'టైమర్ మళ్లీ {{countdown}} · ఇంకా {{count}} సారి',

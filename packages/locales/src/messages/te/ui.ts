@@ -116,7 +116,7 @@ export const ui = {
   },
   membershipStatus: {
     NPS: 'NPS · ఇంకా పాడుకోలేదు',
-    SB: 'SB · ష్యూరిటీ కావాలి',
+    SB: 'SB · ష్యూరిటీ పెండింగ్',
     PS: 'PS · పాడుకున్న చిట్టీ',
   },
   instalmentState: {

@@ -45,7 +45,7 @@ function CertificateRow({ chit, type }: { chit: Chit; type: CertificateType }) {
       title={source.title}
       subtitle={t('chits.certificates.issued', certificate)}
     >
-      <Row wrap style={{ columnGap: SPACING.xl }}>
+      <Row wrap gap="none" style={{ columnGap: SPACING.xl }}>
         <ShareSheetButton action="download" source={source} />
         <ShareSheetButton action="share" source={source} />
         <ActionButton action="view" source={source} onPress={() => openDocument(source)} />
