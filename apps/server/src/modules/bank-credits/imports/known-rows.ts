@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Context } from '../../../context.ts';
+import { runWithoutSequentialScans } from '../../../database/transaction.ts';
 import { iterateCooperatively } from '../../../spreadsheets/iterate-cooperatively.ts';
 import type { StatementCredit } from '../statement/parse-statement-table.ts';
 import { buildTransferKey, isWithinPostingDelay } from '../transfer-identity.ts';
@@ -51,13 +52,16 @@ export async function identifyRows(credits: StatementCredit[]): Promise<Identifi
 /** Returns the rows that no earlier statement or callback has stored. */
 export async function filterNewRows<Row extends IdentifiedRow>(context: Context, rows: Row[]) {
   const transferKeys = new Set(rows.map(({ transferKey }) => transferKey));
-  const { rows: dailyCounts } = await sql<DailyCount & { key: string }>`
+  const query = sql<DailyCount & { key: string }>`
     select key, counts.* from unnest(${[...transferKeys]}::text[]) as key,
     lateral (
       select date, balance_paise is not null as has_balance, count(*) as credit_count
       from bank_credits where transfer_key = key group by date, has_balance
     ) as counts
-  `.execute(context.database);
+  `;
+  const { rows: dailyCounts } = await runWithoutSequentialScans(context, ({ database }) =>
+    query.execute(database),
+  );
   const dailyCountsByKey = Map.groupBy(dailyCounts, ({ key }) => key);
   return rows.filter(
     (row) => row.occurrenceIndex >= countOccurrences(row, dailyCountsByKey.get(row.transferKey)),

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Context } from '../../../context.ts';
+import { runWithoutSequentialScans } from '../../../database/transaction.ts';
 import type { Payment } from '../../payments/get-payment.ts';
 import { findPaymentReferences } from '../../payments/payment-reference.ts';
 import type { Transfer } from '../get-credit.ts';
@@ -68,7 +69,9 @@ async function listPostedCredits(context: Context, transfers: Transfer[]): Promi
  */
 export async function loadEvidence(context: Context, transfers: Transfer[]) {
   const payments = await listRelatedPayments(context, transfers);
-  const postedCredits = await listPostedCredits(context, transfers);
+  const postedCredits = await runWithoutSequentialScans(context, (transaction) =>
+    listPostedCredits(transaction, transfers),
+  );
   const confirmedPayments = payments.filter(({ state }) => state === 'Confirmed');
 
   return function getEvidence(transfer: Transfer): Evidence {
