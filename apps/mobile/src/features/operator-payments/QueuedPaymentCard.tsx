@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CardFooter, Chip, Row } from '../../ui';
 import { TicketAmountHeading } from '../payouts/TicketAmountHeading';
-import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
+import { WaitingTimeChip } from '../queues/WaitingTimeChip';
 import type { QueuedPayment } from './queries';
 
 export function QueuedPaymentCard({ payment }: { payment: QueuedPayment }) {

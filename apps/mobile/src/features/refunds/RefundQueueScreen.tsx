@@ -7,7 +7,7 @@ import { Card, CardFooter, Chip, FilterTabs } from '../../ui';
 import { TicketAmountHeading } from '../payouts/TicketAmountHeading';
 import { QueueScreen } from '../queues/QueueScreen';
 import { useQueueFilter } from '../queues/use-queue-filter';
-import { WaitingTimeChip } from '../subscribers/WaitingTimeChip';
+import { WaitingTimeChip } from '../queues/WaitingTimeChip';
 import { useRefundQueue, type QueuedRefund } from './queries';
 
 export function RefundQueueScreen() {

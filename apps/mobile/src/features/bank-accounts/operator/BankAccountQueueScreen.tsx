@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Chip, ListRow, Row } from '../../../ui';
 import { QueueScreen } from '../../queues/QueueScreen';
 import { useQueueFilter } from '../../queues/use-queue-filter';
-import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
+import { WaitingTimeChip } from '../../queues/WaitingTimeChip';
 import { useBankAccountQueue, type QueuedBankAccount } from '../queries';
 
 export function BankAccountQueueScreen() {

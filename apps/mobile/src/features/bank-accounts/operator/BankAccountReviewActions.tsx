@@ -1,8 +1,8 @@
 import { formatMaskedAccount } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewActions } from '../../queues/ReviewActions';
 import type { Subscriber } from '../../subscribers/queries';
-import { ReviewActions } from '../../subscribers/ReviewActions';
 import { useRejectBankAccount, useVerifyBankAccount, type BankAccount } from '../queries';
 
 const REASON_KEYS = ['otherHolder', 'wrongNumber', 'closed'] as const;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow } from '../../../ui';
 import { QueueScreen } from '../../queues/QueueScreen';
 import { useQueueFilter } from '../../queues/use-queue-filter';
-import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
+import { WaitingTimeChip } from '../../queues/WaitingTimeChip';
 import { useMatchQueue } from '../queries';
 
 export function MatchQueueScreen() {

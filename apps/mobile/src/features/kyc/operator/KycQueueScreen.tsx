@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow, ListScreen, SearchField, useSearch } from '../../../ui';
-import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
+import { WaitingTimeChip } from '../../queues/WaitingTimeChip';
 import { useKycQueue } from '../queries';
 
 export function KycQueueScreen() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReviewActions } from '../../subscribers/ReviewActions';
+import { ReviewActions } from '../../queues/ReviewActions';
 import { useApproveKyc, useRejectKyc, type KycReview } from '../queries';
 
 const COMMON_REASON_KEYS = [

@@ -8,7 +8,7 @@ import { Card, CardFooter, Chip, FilterTabs, Row, type Option } from '../../../u
 import { TicketAmountHeading } from '../../payouts/TicketAmountHeading';
 import { QueueScreen } from '../../queues/QueueScreen';
 import { useQueueFilter } from '../../queues/use-queue-filter';
-import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
+import { WaitingTimeChip } from '../../queues/WaitingTimeChip';
 import { usePrizeQueue, type QueuedPrize } from '../queries';
 import { PrizeStageChip } from './PrizeStageChip';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ReviewActions } from '../../subscribers/ReviewActions';
+import { ReviewActions } from '../../queues/ReviewActions';
 import { useAcceptSurety, useRejectSurety, type Prize } from '../queries';
 
 const REASON_KEYS = ['unreadable', 'insufficient', 'unconfirmed'] as const;

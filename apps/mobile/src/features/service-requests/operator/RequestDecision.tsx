@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../ui';
-import { ReviewActions } from '../../subscribers/ReviewActions';
+import { ReviewActions } from '../../queues/ReviewActions';
 import { useCompleteRequest, useRejectRequest, type OperatorRequest } from './queries';
 
 const REASONS_BY_TYPE = {

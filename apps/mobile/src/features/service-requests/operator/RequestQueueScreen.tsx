@@ -8,7 +8,7 @@ import { useAppLanguage } from '../../../session';
 import { Chip, FilterTabs, ListRow, Row, type Option } from '../../../ui';
 import { QueueScreen } from '../../queues/QueueScreen';
 import { useQueueFilter } from '../../queues/use-queue-filter';
-import { WaitingTimeChip } from '../../subscribers/WaitingTimeChip';
+import { WaitingTimeChip } from '../../queues/WaitingTimeChip';
 import { describeSubject, isAwaitingRecipient } from '../describe-request';
 import type { RequestSummary } from '../queries';
 import { REQUEST_TYPES } from '../request-types';
