@@ -6,7 +6,6 @@ import {
   toInstant,
 } from '@chit/domain';
 import { getGroup, type Group } from '@chit/server/modules/groups/get-group.ts';
-import { selectAvailableTickets } from '@chit/server/modules/memberships/available-tickets.ts';
 
 import type { TestServer } from '../server/test-server.ts';
 import { createOpenGroup, listMemberships, type GroupOptions } from './groups.ts';
@@ -38,9 +37,10 @@ export async function addMember(
   user?: TestUser,
 ): Promise<TestMember> {
   const subscriber = user ?? (await createSubscriber(server));
-  const { id: membershipId, ticketNumber } = await selectAvailableTickets(server.context)
-    .select(['memberships.id', 'ticketNumber'])
-    .where('memberships.groupId', '=', groupId)
+  const { id: membershipId, ticketNumber } = await server.database
+    .selectFrom('availableTickets')
+    .select(['id', 'ticketNumber'])
+    .where('groupId', '=', groupId)
     .orderBy('ticketNumber')
     .executeTakeFirstOrThrow();
   await createConfirmedPayment(server, membershipId, { joiningUserId: subscriber.userId });

@@ -29,6 +29,11 @@ export function createPageSchema<Item extends TSchema>(item: Item) {
   return Type.Object({ items: Type.Array(item), nextCursor: createNullableSchema(Type.String()) });
 }
 
+/** The number of leading rows that `readPage` needs. A subquery can stop there, before any join. */
+export function countRowsToRead({ cursor = '0', limit = DEFAULT_PAGE_SIZE }: PageRequest): number {
+  return Number(cursor) + limit + 1;
+}
+
 /** Reads one page of a queue or a search. `query` must have a total order. */
 export async function readPage<Database, Table extends keyof Database, Row>(
   query: SelectQueryBuilder<Database, Table, Row>,

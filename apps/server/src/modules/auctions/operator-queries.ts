@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { buildDateRangeCondition } from '../../database/date-range.ts';
-import { readPage, type PageRequest } from '../../http/pagination.ts';
+import { readPage } from '../../http/pagination.ts';
 import { getGroup } from '../groups/get-group.ts';
-import { buildGroupFilterCondition, type GroupFilter } from '../groups/group-filter.ts';
+import { buildGroupFilterCondition } from '../groups/group-filter.ts';
+import type { BranchFilter, QueueQuery } from '../search/schemas.ts';
 import { listMonthResults } from '../settlements/queries.ts';
 import { selectArrears } from '../summaries/select-arrears.ts';
 import { getAuction } from './get-auction.ts';
@@ -47,7 +48,7 @@ async function addEligibleCounts<Item extends { groupId: string }>(
 
 export async function listMonitoredAuctions(
   context: Context,
-  { filter, ...request }: PageRequest & GroupFilter & { filter: MonitorFilter },
+  { filter, ...request }: QueueQuery & { filter: MonitorFilter },
 ) {
   const query =
     filter === 'closed'
@@ -61,7 +62,7 @@ export async function listMonitoredAuctions(
 }
 
 /** Returns the first few of today's auctions, with the Closed ones last. */
-export async function listTodaysAuctions(context: Context, filter: { branchId?: string } = {}) {
+export async function listTodaysAuctions(context: Context, filter: BranchFilter = {}) {
   const today = toBusinessDate(context.clock.getTime());
   const auctions = await selectSummaries(context)
     .select(buildPresentCount(context))
@@ -89,7 +90,7 @@ export function selectUnscheduledGroups(context: Context) {
 }
 
 /** The group whose month fell due first comes first. */
-export async function listUnscheduledGroups(context: Context, request: PageRequest & GroupFilter) {
+export async function listUnscheduledGroups(context: Context, request: QueueQuery) {
   const query = selectUnscheduledGroups(context)
     .innerJoin('plans', 'plans.id', 'groups.planId')
     .selectAll('groups')

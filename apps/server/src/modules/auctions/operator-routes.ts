@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
 import { GroupParameters, IdResponse } from '../../http/schemas.ts';
-import { GroupFilterQuery } from '../groups/schemas.ts';
+import { BranchFilter, QueueQuery } from '../search/schemas.ts';
 import {
   getGroupSchedule,
   getMonitorCounts,
@@ -13,7 +13,6 @@ import {
   AuctionTicketList,
   GroupSchedule,
   MonitorCounts,
-  MonitorCountsQuery,
   MonitorPage,
   MonitorQuery,
   RescheduleInput,
@@ -38,7 +37,7 @@ export function registerOperatorAuctionRoutes(app: App, context: Context): void 
     '/operator/auction-counts',
     {
       config: { access: 'operator' },
-      schema: { querystring: MonitorCountsQuery, response: { 200: MonitorCounts } },
+      schema: { querystring: BranchFilter, response: { 200: MonitorCounts } },
     },
     ({ query }) => getMonitorCounts(context, query.branchId),
   );
@@ -47,7 +46,7 @@ export function registerOperatorAuctionRoutes(app: App, context: Context): void 
     '/operator/unscheduled-groups',
     {
       config: { access: 'operator' },
-      schema: { querystring: GroupFilterQuery, response: { 200: UnscheduledGroupPage } },
+      schema: { querystring: QueueQuery, response: { 200: UnscheduledGroupPage } },
     },
     ({ query }) => listUnscheduledGroups(context, query),
   );

@@ -9,7 +9,7 @@ import {
   Id,
   Reason,
 } from '../../http/schemas.ts';
-import { GroupFilterQuery } from '../groups/schemas.ts';
+import { QueueQuery } from '../search/schemas.ts';
 import { PastResult } from '../settlements/schemas.ts';
 import { MONITOR_FILTERS } from './operator-queries.ts';
 import { AuctionSummary, Ineligibility } from './schemas.ts';
@@ -36,7 +36,7 @@ export const ScheduleInput = Type.Object({
 export const RescheduleInput = Type.Object({ startsAt: StartTime, reason: Reason });
 
 export const MonitorQuery = Type.Object({
-  ...GroupFilterQuery.properties,
+  ...QueueQuery.properties,
   filter: createEnumSchema(MONITOR_FILTERS),
 });
 
@@ -47,8 +47,6 @@ export const MonitoredAuction = Type.Object({
 });
 
 export const MonitorPage = createPageSchema(MonitoredAuction);
-
-export const MonitorCountsQuery = Type.Object({ branchId: Type.Optional(Id) });
 
 export const MonitorCounts = Type.Object({
   liveCount: Type.Integer(),

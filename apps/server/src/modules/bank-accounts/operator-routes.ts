@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
 import { IdResponse, ReasonInput } from '../../http/schemas.ts';
+import { QueueQuery } from '../search/schemas.ts';
 import { UserParameters } from '../users/schemas.ts';
 import { listBankAccountQueue } from './queries.ts';
 import {
@@ -13,7 +14,6 @@ import {
   BankAccountInput,
   BankAccountParameters,
   BankAccountQueuePage,
-  BankAccountQueueQuery,
   RevealedAccountNumber,
 } from './schemas.ts';
 
@@ -22,7 +22,7 @@ export function registerOperatorBankAccountRoutes(app: App, context: Context): v
     '/operator/bank-accounts',
     {
       config: { access: 'operator' },
-      schema: { querystring: BankAccountQueueQuery, response: { 200: BankAccountQueuePage } },
+      schema: { querystring: QueueQuery, response: { 200: BankAccountQueuePage } },
     },
     ({ query }) => listBankAccountQueue(context, query),
   );

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
 import { buildUserBranchCondition } from '../branches/user-branch-condition.ts';
+import type { QueueQuery } from '../search/schemas.ts';
 import { buildMatchingUserIds } from '../search/user-search.ts';
-import type { BankAccountQueueQuery } from './schemas.ts';
 
 const HAS_UNPAID_PRIZE = sql<boolean>`exists (
   select from memberships
@@ -35,10 +35,7 @@ export function selectWaitingBankAccounts(context: Context, branchId: string | u
 }
 
 /** The accounts that wait for verification: those that block a payout first, then the oldest. */
-export function listBankAccountQueue(
-  context: Context,
-  { search, branchId, ...page }: BankAccountQueueQuery,
-) {
+export function listBankAccountQueue(context: Context, { search, branchId, ...page }: QueueQuery) {
   let accounts = selectWaitingBankAccounts(context, undefined)
     .selectAll()
     .select(HAS_UNPAID_PRIZE.as('hasUnpaidPrize'))

@@ -9,7 +9,6 @@ import {
   OneTimeCode,
   TypedIdentifier,
 } from '../../http/schemas.ts';
-import { UserSearchQuery } from '../users/schemas.ts';
 
 export const BankAccountParameters = Type.Object({ bankAccountId: Id });
 
@@ -24,12 +23,6 @@ export type BankAccountChangeInput = Static<typeof BankAccountChangeInput>;
 export const BankAccountChangeInput = Type.Object({
   ...BankAccountInput.properties,
   code: OneTimeCode,
-});
-
-export type BankAccountQueueQuery = Static<typeof BankAccountQueueQuery>;
-export const BankAccountQueueQuery = Type.Object({
-  ...UserSearchQuery.properties,
-  branchId: Type.Optional(Id),
 });
 
 export const BankAccount = Type.Object({

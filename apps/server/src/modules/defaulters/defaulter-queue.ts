@@ -2,7 +2,7 @@ import { ARREARS_AGE_BANDS, getRemovalStage, toBusinessDate, toInstant } from '@
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
-import { DEFAULT_PAGE_SIZE, readPage } from '../../http/pagination.ts';
+import { countRowsToRead, readPage } from '../../http/pagination.ts';
 import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
 import { DEFAULTER_COUNT, selectArrears, type ArrearsFilter } from '../summaries/select-arrears.ts';
 import { selectRemovalFacts } from './get-defaulter.ts';
@@ -44,10 +44,9 @@ function selectFirstDefaulters(context: Context, filter: ArrearsFilter, ticketCo
 
 /** The oldest arrears come first, and the largest first among equals. */
 export async function listDefaulters(context: Context, query: DefaulterQuery) {
-  const { search, cursor = '0', limit = DEFAULT_PAGE_SIZE } = query;
   const candidates =
-    search === undefined
-      ? selectFirstDefaulters(context, query, Number(cursor) + limit + 1)
+    query.search === undefined
+      ? selectFirstDefaulters(context, query, countRowsToRead(query))
       : selectDefaulters(context, query);
   const defaulters = candidates
     .select(['overduePaise', 'ageDays'])
@@ -55,7 +54,7 @@ export async function listDefaulters(context: Context, query: DefaulterQuery) {
     .orderBy('overduePaise', 'desc')
     .orderBy('memberships.id');
 
-  const page = await readPage(defaulters, { cursor, limit });
+  const page = await readPage(defaulters, query);
   const today = toBusinessDate(context.clock.getTime());
   const items = page.items.map((ticket) => ({ ...ticket, stage: getRemovalStage(ticket, today) }));
   return { ...page, items };

@@ -3,12 +3,12 @@ import { readSnapshot } from '../../database/transaction.ts';
 import type { App } from '../../http/app.ts';
 import { IdempotencyHeaders, runIdempotentCommand } from '../../http/idempotency.ts';
 import { IdResponse, MembershipParameters } from '../../http/schemas.ts';
+import { BranchFilter } from '../search/schemas.ts';
 import { getArrearsTotals, listDefaulters } from './defaulter-queue.ts';
 import { getDefaulter } from './get-defaulter.ts';
 import { removeSubscriber } from './remove-subscriber.ts';
 import {
   ArrearsTotals,
-  ArrearsTotalsQuery,
   Defaulter,
   DefaulterPage,
   DefaulterQuery,
@@ -30,7 +30,7 @@ export function registerDefaulterRoutes(app: App, context: Context): void {
     '/operator/arrears-totals',
     {
       config: { access: 'operator' },
-      schema: { querystring: ArrearsTotalsQuery, response: { 200: ArrearsTotals } },
+      schema: { querystring: BranchFilter, response: { 200: ArrearsTotals } },
     },
     ({ query }) => getArrearsTotals(context, query),
   );

@@ -10,21 +10,17 @@ import {
   Instant,
   NonNegativePaise,
 } from '../../http/schemas.ts';
-import {
-  TICKET_FILTER_PARAMETERS,
-  TICKET_IDENTITY_PROPERTIES,
-} from '../memberships/ticket-identity.ts';
+import { TICKET_IDENTITY_PROPERTIES } from '../memberships/ticket-identity.ts';
 import { Guarantor } from '../prizes/schemas.ts';
+import { QueueQuery } from '../search/schemas.ts';
 
 const AgeBand = createEnumSchema(ARREARS_AGE_BANDS);
 
 export type DefaulterQuery = Static<typeof DefaulterQuery>;
 export const DefaulterQuery = Type.Object({
-  ...TICKET_FILTER_PARAMETERS,
+  ...QueueQuery.properties,
   ageBand: Type.Optional(AgeBand),
 });
-
-export const ArrearsTotalsQuery = Type.Object({ branchId: Type.Optional(Id) });
 
 export type RemovalInput = Static<typeof RemovalInput>;
 /** `feePaise` defaults to its maximum: the commission, or the cash paid if that is less. */

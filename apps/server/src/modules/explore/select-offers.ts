@@ -2,15 +2,15 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context.ts';
 import { selectGroups } from '../groups/queries.ts';
-import { selectAvailableTickets } from '../memberships/available-tickets.ts';
 
 /** An offer is a group as someone who may join it sees it: no subscriber is identified. */
 export function selectOffers(context: Context) {
   return selectGroups(context)
     .select((builder) =>
-      selectAvailableTickets(context)
+      builder
+        .selectFrom('availableTickets')
         .select(builder.fn.countAll<number>().as('count'))
-        .where('memberships.groupId', '=', builder.ref('groups.id'))
+        .whereRef('groupId', '=', 'groups.id')
         .$asScalar()
         .$notNull()
         .as('availableTicketCount'),
@@ -41,10 +41,11 @@ export function selectOffersWithActivity(context: Context) {
       .select('topDiscountPaise')
       .whereRef('groupId', '=', 'groups.id')
       .where('monthNumber', '=', builder('groups.settledMonthCount', '+', 1));
-    const nextTicketId = selectAvailableTickets(context)
-      .select('memberships.id')
-      .where('memberships.groupId', '=', builder.ref('groups.id'))
-      .orderBy('memberships.ticketNumber')
+    const nextTicketId = builder
+      .selectFrom('availableTickets')
+      .select('availableTickets.id')
+      .whereRef('groupId', '=', 'groups.id')
+      .orderBy('ticketNumber')
       .limit(1);
     const arrears = builder
       .selectFrom('instalments')

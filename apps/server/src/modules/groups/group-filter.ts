@@ -1,11 +1,7 @@
 import { sql } from 'kysely';
 
 import { buildPatternSubquery } from '../search/pattern-subquery.ts';
-
-export interface GroupFilter {
-  search?: string;
-  branchId?: string;
-}
+import type { QueueFilter } from '../search/schemas.ts';
 
 /** A union, because no index can serve an `or` across two tables. */
 function buildSearchCondition(search: string) {
@@ -18,7 +14,7 @@ function buildSearchCondition(search: string) {
 }
 
 /** A condition on `groups`. */
-export function buildGroupFilterCondition({ search, branchId }: GroupFilter) {
+export function buildGroupFilterCondition({ search, branchId }: QueueFilter) {
   const branchCondition = branchId === undefined ? sql`true` : sql`groups.branch_id = ${branchId}`;
   const searchCondition = search === undefined ? sql`true` : buildSearchCondition(search);
   return sql<boolean>`${branchCondition} and (${searchCondition})`;

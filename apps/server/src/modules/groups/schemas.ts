@@ -6,7 +6,7 @@ import {
 } from '@chit/domain';
 import { Type, type Static } from 'typebox';
 
-import { createPageSchema, PAGE_PARAMETERS } from '../../http/pagination.ts';
+import { createPageSchema } from '../../http/pagination.ts';
 import {
   BusinessDate,
   createEnumSchema,
@@ -15,10 +15,10 @@ import {
   Id,
   Instant,
   RuleCheckedInteger,
-  SearchText,
 } from '../../http/schemas.ts';
 import { OperatorCertificate } from '../certificates/schemas.ts';
 import { PLAN_TERMS_PROPERTIES } from '../plans/schemas.ts';
+import { QueueQuery } from '../search/schemas.ts';
 import { RosterEntry } from './ticket-schemas.ts';
 
 export type GroupInput = Static<typeof GroupInput>;
@@ -34,15 +34,9 @@ export const GroupInput = Type.Object({
 export type NewGroupInput = Static<typeof NewGroupInput>;
 export const NewGroupInput = Type.Object({ planId: Id, ...GroupInput.properties });
 
-export const GroupFilterQuery = Type.Object({
-  ...PAGE_PARAMETERS,
-  search: Type.Optional(SearchText),
-  branchId: Type.Optional(Id),
-});
-
 export type GroupListQuery = Static<typeof GroupListQuery>;
 export const GroupListQuery = Type.Object({
-  ...GroupFilterQuery.properties,
+  ...QueueQuery.properties,
   status: Type.Optional(createEnumSchema(GROUP_STATUSES)),
 });
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { Type } from 'typebox';
 
-import { PAGE_PARAMETERS } from '../../http/pagination.ts';
-import { createNullableSchema, Id, SearchText } from '../../http/schemas.ts';
+import { createNullableSchema, Id } from '../../http/schemas.ts';
+import type { QueueFilter } from '../search/schemas.ts';
 import { buildTicketNumberCondition } from '../search/ticket-search.ts';
 import { buildMatchingUserIds } from '../search/user-search.ts';
 
@@ -29,20 +29,8 @@ export const TICKET_IDENTITY_COLUMNS = [
   'users.language',
 ] as const;
 
-/** Spread into the `querystring` schema of a queue of tickets. */
-export const TICKET_FILTER_PARAMETERS = {
-  ...PAGE_PARAMETERS,
-  search: Type.Optional(SearchText),
-  branchId: Type.Optional(Id),
-};
-
-export interface TicketFilter {
-  search?: string;
-  branchId?: string;
-}
-
 /** `branchId` is a condition on `groups`, and `search` one on `memberships`. */
-export function buildTicketFilterCondition({ search, branchId }: TicketFilter) {
+export function buildTicketFilterCondition({ search, branchId }: QueueFilter) {
   const branchCondition = branchId === undefined ? sql`true` : sql`groups.branch_id = ${branchId}`;
   const searchCondition =
     search === undefined

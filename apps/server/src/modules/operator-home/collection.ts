@@ -2,7 +2,7 @@ import { getMonthRange } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { buildPaiseSum } from '../../database/paise-sum.ts';
-import type { BranchFilter } from './queue-summaries.ts';
+import type { BranchFilter } from '../search/schemas.ts';
 
 /** Sums the instalments that fall due in the calendar month of `date`, and what is paid of them. */
 export function getMonthCollection(context: Context, date: string, { branchId }: BranchFilter) {

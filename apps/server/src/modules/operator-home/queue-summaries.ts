@@ -5,11 +5,7 @@ import type { Context } from '../../context.ts';
 import { selectUnscheduledGroups } from '../auctions/operator-queries.ts';
 import { selectWaitingBankAccounts } from '../bank-accounts/queries.ts';
 import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
-
-export interface BranchFilter {
-  /** Undefined selects every branch. */
-  branchId?: string;
-}
+import type { BranchFilter } from '../search/schemas.ts';
 
 export interface QueueSummary {
   count: number;

@@ -6,6 +6,7 @@ import { getMatchQueueSummary } from '../group-imports/holders/queries.ts';
 import { getPaymentQueueSummary } from '../payments/payment-queue.ts';
 import { getPrizeQueueSummary } from '../prizes/prize-queue.ts';
 import { getRefundQueueSummary } from '../refunds/refund-queue.ts';
+import type { BranchFilter } from '../search/schemas.ts';
 import { getRequestQueueSummary } from '../service-requests/request-queue.ts';
 import {
   getBankAccountQueueSummary,
@@ -14,7 +15,6 @@ import {
   getKycQueueSummary,
   getSuspendedAuctionQueueSummary,
   getUnscheduledGroupQueueSummary,
-  type BranchFilter,
   type QueueSummary,
 } from './queue-summaries.ts';
 

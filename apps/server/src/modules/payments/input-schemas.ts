@@ -10,6 +10,7 @@ import {
   SearchText,
   TypedIdentifier,
 } from '../../http/schemas.ts';
+import { QueueQuery } from '../search/schemas.ts';
 
 export const PaymentParameters = Type.Object({ paymentId: Id });
 
@@ -45,10 +46,8 @@ export const PaymentListQuery = Type.Object({
 
 export type PaymentQueueQuery = Static<typeof PaymentQueueQuery>;
 export const PaymentQueueQuery = Type.Object({
-  ...PAGE_PARAMETERS,
+  ...QueueQuery.properties,
   state: Type.Optional(createEnumSchema(['Unconfirmed', 'Confirmed', 'Failed', 'Reversed'])),
-  branchId: Type.Optional(Id),
-  search: Type.Optional(SearchText),
 });
 
 export type TicketSearchQuery = Static<typeof TicketSearchQuery>;

@@ -1,4 +1,5 @@
 import { MAXIMUM_HOLD_COUNT, UNCONFIRMED_PAYMENT_STATES } from '@chit/domain';
+import type { NotNull } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
@@ -6,17 +7,18 @@ import type { Caller } from '../../security/caller.ts';
 import { getCompanySettings } from '../company/get-company-settings.ts';
 import { getGroup, type Group } from '../groups/get-group.ts';
 import { getDues } from '../instalments/queries.ts';
-import { selectAvailableTickets } from '../memberships/available-tickets.ts';
 import { getUser } from '../users/queries.ts';
 import { selectPaymentSummaries } from './list-payments.ts';
 import type { JoinRefusal } from './quote-schemas.ts';
 
 /** The lowest vacant ticket that nobody holds. */
 function findAvailableTicket(context: Context, group: Group) {
-  return selectAvailableTickets(context)
-    .select('memberships.id')
-    .where('memberships.groupId', '=', group.id)
-    .orderBy('memberships.ticketNumber')
+  return context.database
+    .selectFrom('availableTickets')
+    .select('id')
+    .$narrowType<{ id: NotNull }>()
+    .where('groupId', '=', group.id)
+    .orderBy('ticketNumber')
     .limit(1)
     .executeTakeFirst();
 }

@@ -5,6 +5,7 @@ import { createNotFoundError } from '../../errors/api-error.ts';
 import { isOwnerOrOperator, type Caller } from '../../security/caller.ts';
 import { getCompanySettings } from '../company/get-company-settings.ts';
 import { getGroup } from '../groups/get-group.ts';
+import { BLOCKED_AUCTION_STARTS_AT } from './blocked-auction.ts';
 import { canCreditTicket } from './can-credit-ticket.ts';
 import type { Payment } from './get-payment.ts';
 import { selectPaymentSummaries } from './list-payments.ts';
@@ -38,7 +39,7 @@ export async function getPaymentDetail(context: Context, paymentId: string) {
       'refunds.paidAt as refundedAt',
       'operators.name as confirmedByName',
       selectFrom('unconfirmedPayments')
-        .select('blockedAuctionStartsAt')
+        .select(BLOCKED_AUCTION_STARTS_AT.as('startsAt'))
         .whereRef('paymentId', '=', 'payments.id')
         .as('blockedAuctionStartsAt'),
     ])

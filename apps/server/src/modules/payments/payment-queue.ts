@@ -2,9 +2,11 @@ import { addDays, toBusinessDate, toInstant, type PaymentState } from '@chit/dom
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
-import { readPage } from '../../http/pagination.ts';
+import { countRowsToRead, readPage } from '../../http/pagination.ts';
+import type { BranchFilter } from '../search/schemas.ts';
 import { listMatchingUserIds } from '../search/user-search.ts';
 import { buildQueueBranchCondition } from '../summaries/queue-filter.ts';
+import { BLOCKED_AUCTION_STARTS_AT } from './blocked-auction.ts';
 import type { PaymentQueueQuery } from './input-schemas.ts';
 import { selectPaymentSummaries } from './list-payments.ts';
 import {
@@ -13,23 +15,28 @@ import {
 } from './search-conditions.ts';
 
 /** Payments that keep a ticket from bidding come first, then the Pending ones, the oldest first. */
+const QUEUE_ORDER = sql`blocked_auction_starts_at, is_pending desc, queue.created_at, payment_id desc`;
+
 async function listUnconfirmedPayments(
   context: Context,
   { branchId, search, ...page }: PaymentQueueQuery,
 ) {
-  let query = selectPaymentSummaries(context)
-    .innerJoin('storedUnconfirmedPayments as queue', 'queue.paymentId', 'payments.id')
-    .select('blockedAuctionStartsAt')
+  let queue = context.database
+    .selectFrom('storedUnconfirmedPayments as queue')
+    .select(['paymentId', 'isPending', 'createdAt'])
+    .select(BLOCKED_AUCTION_STARTS_AT.as('blockedAuctionStartsAt'))
     .where(buildQueueBranchCondition(branchId))
-    .orderBy('blockedAuctionStartsAt', (order) => order.asc().nullsLast())
-    .orderBy('queue.isPending', 'desc')
-    .orderBy('queue.createdAt')
-    .orderBy('queue.paymentId', 'desc');
+    .orderBy(QUEUE_ORDER)
+    .limit(sql.lit(countRowsToRead(page)));
   if (search !== undefined) {
     const userIds = await listMatchingUserIds(context, search);
-    query = query.where(buildUnconfirmedSearchCondition(search, userIds));
+    queue = queue.where(buildUnconfirmedSearchCondition(search, userIds));
   }
-  return readPage(query, page);
+  const payments = selectPaymentSummaries(context)
+    .innerJoin(queue.as('queue'), 'queue.paymentId', 'payments.id')
+    .select('blockedAuctionStartsAt')
+    .orderBy(QUEUE_ORDER);
+  return readPage(payments, page);
 }
 
 /** The newest come first. */
@@ -60,7 +67,7 @@ export function listPaymentQueue(context: Context, filter: PaymentQueueQuery) {
 }
 
 /** `blockingCount` counts the payments that keep a ticket from bidding in one of today's auctions. */
-export function getPaymentQueueSummary(context: Context, filter: { branchId?: string }) {
+export function getPaymentQueueSummary(context: Context, filter: BranchFilter) {
   const dayEndsAt = toInstant(addDays(toBusinessDate(context.clock.getTime()), 1), '00:00');
   return context.database
     .selectFrom('storedUnconfirmedPayments as queue')
@@ -69,7 +76,7 @@ export function getPaymentQueueSummary(context: Context, filter: { branchId?: st
       fn.min<Date | null>('createdAt').as('oldestAt'),
       fn
         .countAll<number>()
-        .filterWhere('blockedAuctionStartsAt', '<', dayEndsAt)
+        .filterWhere(BLOCKED_AUCTION_STARTS_AT, '<', dayEndsAt)
         .as('blockingCount'),
     ])
     .where(buildQueueBranchCondition(filter.branchId))

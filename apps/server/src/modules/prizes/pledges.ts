@@ -4,7 +4,6 @@ import type { Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
 import { buildOverdueCondition } from '../instalments/queries.ts';
 import { prepareTicketChange } from '../memberships/prepare-ticket-change.ts';
-import { publishEvent } from '../realtime/publish-event.ts';
 
 function selectPledgeTickets(context: Context) {
   return context.database
@@ -88,13 +87,11 @@ export function selectActivePledges(context: Context) {
 }
 
 export async function releasePledge(transaction: Transaction, membershipId: string): Promise<void> {
-  const { userId } = await transaction.database
+  await transaction.database
     .updateTable('memberships')
     .set({ isPledged: false })
     .where('id', '=', membershipId)
-    .returning('userId')
-    .executeTakeFirstOrThrow();
-  if (userId !== null) await publishEvent(transaction, { type: 'ticketChanged', userId });
+    .execute();
 }
 
 /** Releases every ticket, in any group, that secures a prize of `securedGroupId`. */

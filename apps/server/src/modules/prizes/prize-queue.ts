@@ -9,13 +9,14 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
 import { findCompanySettings } from '../company/get-company-settings.ts';
-import { buildTicketFilterCondition, type TicketFilter } from '../memberships/ticket-identity.ts';
+import { buildTicketFilterCondition } from '../memberships/ticket-identity.ts';
+import type { QueueFilter } from '../search/schemas.ts';
 import { buildQueueBranchCondition } from '../summaries/queue-filter.ts';
 import type { PrizeQueueQuery } from './schemas.ts';
 import { selectPrizes } from './select-prizes.ts';
 
 /** A condition on `stored_unpaid_prizes as queue`. */
-function buildFilterCondition({ search, branchId }: TicketFilter) {
+function buildFilterCondition({ search, branchId }: QueueFilter) {
   if (search === undefined) return buildQueueBranchCondition(branchId);
   return sql<boolean>`${buildQueueBranchCondition(branchId)} and queue.membership_id in (
     select id from memberships where ${buildTicketFilterCondition({ search })}
@@ -34,7 +35,7 @@ function selectUnpaidPrizes(context: Context, { stage, ...filter }: PrizeQueueQu
   return stage === undefined ? prizes : prizes.where('stage', '=', stage);
 }
 
-function selectPaidPrizes(context: Context, filter: TicketFilter) {
+function selectPaidPrizes(context: Context, filter: QueueFilter) {
   return selectPrizes(context)
     .innerJoin('payouts', 'payouts.membershipId', 'memberships.id')
     .select([sql.lit<PrizeStage>('Paid').as('stage'), 'paidAt as stageStartedAt'])
@@ -63,7 +64,7 @@ export async function listPrizeQueue(context: Context, query: PrizeQueueQuery) {
 }
 
 /** A prize without a surety waits for its winner, not for an operator, so it is not counted. */
-export async function getPrizeQueueSummary(context: Context, filter: TicketFilter = {}) {
+export async function getPrizeQueueSummary(context: Context, filter: QueueFilter = {}) {
   const today = toBusinessDate(context.clock.getTime());
   const lateCutoff = calculateLatePrizeCutoff(await getPayoutPeriodDays(context), today);
   return context.database

@@ -19,11 +19,9 @@ import {
   NonNegativePaise,
   TypedIdentifier,
 } from '../../http/schemas.ts';
-import {
-  TICKET_FILTER_PARAMETERS,
-  TICKET_IDENTITY_PROPERTIES,
-} from '../memberships/ticket-identity.ts';
+import { TICKET_IDENTITY_PROPERTIES } from '../memberships/ticket-identity.ts';
 import { Payee, TRANSFER_PROPERTIES } from '../payees/schemas.ts';
+import { QueueQuery } from '../search/schemas.ts';
 
 export const SuretyParameters = Type.Object({ suretyId: Id });
 
@@ -53,7 +51,7 @@ export const PayoutInput = Type.Object({
 export type PrizeQueueQuery = Static<typeof PrizeQueueQuery>;
 /** Without `stage`, the queue has every unpaid prize. */
 export const PrizeQueueQuery = Type.Object({
-  ...TICKET_FILTER_PARAMETERS,
+  ...QueueQuery.properties,
   stage: Type.Optional(createEnumSchema(PRIZE_STAGES)),
 });
 

@@ -4,7 +4,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { StoredUnpaidRefunds } from '../../database/schema.generated.ts';
 import { readPage } from '../../http/pagination.ts';
-import { TICKET_IDENTITY_COLUMNS, type TicketFilter } from '../memberships/ticket-identity.ts';
+import { TICKET_IDENTITY_COLUMNS } from '../memberships/ticket-identity.ts';
+import type { QueueFilter } from '../search/schemas.ts';
 import { buildQueueBranchCondition, buildQueueSearchCondition } from '../summaries/queue-filter.ts';
 import type { RefundQueueQuery } from './schemas.ts';
 
@@ -25,7 +26,7 @@ const ROWS_BY_STATE: Record<RefundState, RawBuilder<QueueRow>> = {
   )`,
 };
 
-function selectRefunds(context: Context, state: RefundState, filter: TicketFilter) {
+function selectRefunds(context: Context, state: RefundState, filter: QueueFilter) {
   return context.database
     .selectFrom(ROWS_BY_STATE[state].as('queue'))
     .where(buildQueueBranchCondition(filter.branchId))
@@ -47,7 +48,7 @@ export function listRefundQueue(context: Context, { state = 'Due', ...query }: R
   return readPage(refunds, query);
 }
 
-export function getRefundQueueSummary(context: Context, filter: TicketFilter = {}) {
+export function getRefundQueueSummary(context: Context, filter: QueueFilter = {}) {
   return selectRefunds(context, 'Due', filter)
     .select(({ fn }) => [fn.countAll<number>().as('count'), fn.min('dueAt').as('oldestAt')])
     .executeTakeFirstOrThrow();

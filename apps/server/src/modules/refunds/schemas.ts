@@ -10,11 +10,9 @@ import {
   PositivePaise,
   TypedIdentifier,
 } from '../../http/schemas.ts';
-import {
-  TICKET_FILTER_PARAMETERS,
-  TICKET_IDENTITY_PROPERTIES,
-} from '../memberships/ticket-identity.ts';
+import { TICKET_IDENTITY_PROPERTIES } from '../memberships/ticket-identity.ts';
 import { Payee, TRANSFER_PROPERTIES } from '../payees/schemas.ts';
+import { QueueQuery } from '../search/schemas.ts';
 
 export const RefundParameters = Type.Object({ refundId: Id });
 /** A refund's source is a payment that belongs to no ticket, or else a membership. */
@@ -30,7 +28,7 @@ export const RefundInput = Type.Object({
 
 export type RefundQueueQuery = Static<typeof RefundQueueQuery>;
 export const RefundQueueQuery = Type.Object({
-  ...TICKET_FILTER_PARAMETERS,
+  ...QueueQuery.properties,
   state: Type.Optional(createEnumSchema(REFUND_STATES)),
 });
 

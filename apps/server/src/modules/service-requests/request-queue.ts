@@ -4,7 +4,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context.ts';
 import { readPage } from '../../http/pagination.ts';
-import type { TicketFilter } from '../memberships/ticket-identity.ts';
+import type { QueueFilter } from '../search/schemas.ts';
 import { buildQueueSearchCondition } from '../summaries/queue-filter.ts';
 import { selectRequests } from './get-request.ts';
 import type { RequestQueueQuery } from './schemas.ts';
@@ -18,7 +18,7 @@ function buildBranchCondition(branchId: string | undefined) {
   )`;
 }
 
-function buildFilterCondition({ search, branchId }: TicketFilter) {
+function buildFilterCondition({ search, branchId }: QueueFilter) {
   return sql<boolean>`${buildBranchCondition(branchId)} and ${buildQueueSearchCondition('requests', search)}`;
 }
 
@@ -37,7 +37,7 @@ function buildTypeCount(type: ServiceRequestType) {
   return sql<number>`count(*) filter (where requests.type = ${type})`;
 }
 
-export function getRequestQueueSummary(context: Context, filter: TicketFilter = {}) {
+export function getRequestQueueSummary(context: Context, filter: QueueFilter = {}) {
   return context.database
     .selectFrom('serviceRequests as requests')
     .where('requests.closedAt', 'is', null)

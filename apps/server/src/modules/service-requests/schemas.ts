@@ -20,7 +20,7 @@ import {
   OneTimeCode,
   TypedIdentifier,
 } from '../../http/schemas.ts';
-import { TICKET_FILTER_PARAMETERS } from '../memberships/ticket-identity.ts';
+import { QueueQuery } from '../search/schemas.ts';
 
 const Details = createTextSchema(MAXIMUM_REQUEST_DETAILS_LENGTH);
 const NullableRefusal = createNullableSchema(createEnumSchema(REQUEST_REFUSALS));
@@ -30,7 +30,7 @@ export const TicketOptionQuery = Type.Object({ type: createEnumSchema(TICKET_REQ
 
 export type RequestQueueQuery = Static<typeof RequestQueueQuery>;
 export const RequestQueueQuery = Type.Object({
-  ...TICKET_FILTER_PARAMETERS,
+  ...QueueQuery.properties,
   filter: Type.Optional(createEnumSchema(REQUEST_QUEUE_FILTERS)),
 });
 

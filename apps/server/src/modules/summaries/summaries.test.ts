@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { runInTransaction } from '../../database/transaction.ts';
+import { scheduleAuctions } from '../auctions/schedule-auctions.ts';
 import { verifyLedger } from '../ledger/verify-ledger.ts';
 import { getMembership } from '../memberships/get-membership.ts';
 import { releasePledge } from '../prizes/pledges.ts';
@@ -72,6 +73,35 @@ test.each([
 
   const [payment] = await listQueue('payments', { search: member.phone });
   expect(payment.blockedAuctionStartsAt).toBe(isBlocked ? startsAt.toISOString() : null);
+});
+
+test('an auction after the next one is not blocked', async () => {
+  const { group, member } = await createGroupWithDues(server);
+  await createPendingPayment(server, member);
+  const auctions = [
+    { monthNumber: 2, startsAt: getEveningAfter(1) },
+    { monthNumber: 3, startsAt: getEveningAfter(32) },
+  ];
+
+  await scheduleAuctions(server.context, operator, group.id, { auctions });
+
+  const [payment] = await listQueue('payments', { search: member.phone });
+  expect(payment.blockedAuctionStartsAt).toBeNull();
+});
+
+test("a pledged ticket's payment blocks no auction", async () => {
+  const { member } = await createPledgedTicket(server);
+  const { groupId } = await getMembership(server.context, member.membershipId);
+  await createPendingPayment(server, member);
+
+  await scheduleAuction(
+    server,
+    { id: groupId },
+    { startsAt: getEveningAfter(GRACE_PERIOD_DAYS + 1) },
+  );
+
+  const [payment] = await listQueue('payments', { search: member.phone });
+  expect(payment.blockedAuctionStartsAt).toBeNull();
 });
 
 test("adds a ticket that is joined late to every month's collection", async () => {

@@ -3,8 +3,8 @@ import { sql, type NotNull } from 'kysely';
 import type { Context } from '../../../context.ts';
 import { readPage } from '../../../http/pagination.ts';
 import { buildUserBranchCondition } from '../../branches/user-branch-condition.ts';
+import type { BranchFilter, QueueQuery } from '../../search/schemas.ts';
 import { listMatchingUserIds } from '../../search/user-search.ts';
-import type { MatchQueueQuery } from './schemas.ts';
 
 const IS_DISMISSED = sql<boolean>`(holders.dismissed_user_id is not distinct from candidates.id)`;
 const WAITING_SINCE = sql<Date>`greatest(holders.created_at, kyc_records.reviewed_at)`;
@@ -42,10 +42,7 @@ export function findMatchCandidate(context: Context, holderId: string) {
     .executeTakeFirst();
 }
 
-export async function listMatchQueue(
-  context: Context,
-  { search, branchId, ...page }: MatchQueueQuery,
-) {
+export async function listMatchQueue(context: Context, { search, branchId, ...page }: QueueQuery) {
   let query = selectWaitingPairs(context, branchId)
     .select([
       'holders.id as userId',
@@ -65,7 +62,7 @@ export async function listMatchQueue(
   );
 }
 
-export function getMatchQueueSummary(context: Context, { branchId }: { branchId?: string }) {
+export function getMatchQueueSummary(context: Context, { branchId }: BranchFilter) {
   return selectWaitingPairs(context, branchId)
     .select(({ fn }) => [
       fn.countAll<number>().as('count'),

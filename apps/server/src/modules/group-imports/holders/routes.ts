@@ -1,17 +1,18 @@
 import type { Context } from '../../../context.ts';
 import type { App } from '../../../http/app.ts';
 import { IdResponse } from '../../../http/schemas.ts';
+import { QueueQuery } from '../../search/schemas.ts';
 import { UserParameters } from '../../users/schemas.ts';
 import { correctHolderPhone, dismissMatch, matchHolder } from './commands.ts';
 import { listMatchQueue } from './queries.ts';
-import { HolderPhoneInput, MatchInput, MatchQueuePage, MatchQueueQuery } from './schemas.ts';
+import { HolderPhoneInput, MatchInput, MatchQueuePage } from './schemas.ts';
 
 export function registerImportedHolderRoutes(app: App, context: Context): void {
   app.get(
     '/operator/imported-holders',
     {
       config: { access: 'operator' },
-      schema: { querystring: MatchQueueQuery, response: { 200: MatchQueuePage } },
+      schema: { querystring: QueueQuery, response: { 200: MatchQueuePage } },
     },
     ({ query }) => listMatchQueue(context, query),
   );

@@ -1,8 +1,8 @@
-import { Type, type Static } from 'typebox';
+import { Type } from 'typebox';
 
 import { createPageSchema } from '../../../http/pagination.ts';
 import { Id, Instant, TypedIdentifier } from '../../../http/schemas.ts';
-import { User, UserSearchQuery } from '../../users/schemas.ts';
+import { User } from '../../users/schemas.ts';
 
 /** Names the user whom the operator compared, as the holder's number can change meanwhile. */
 export const MatchInput = Type.Object({ candidateId: Id });
@@ -14,12 +14,6 @@ export const MatchCandidate = Type.Object({
   name: User.properties.name,
   kycState: User.properties.kycState,
   isDismissed: Type.Boolean(),
-});
-
-export type MatchQueueQuery = Static<typeof MatchQueueQuery>;
-export const MatchQueueQuery = Type.Object({
-  ...UserSearchQuery.properties,
-  branchId: Type.Optional(Id),
 });
 
 export const MatchQueuePage = createPageSchema(
