@@ -111,6 +111,18 @@ test('counter', async ({ server, captureScreen }) => {
     interact: ({ page, t }) =>
       page.getByRole('button', { name: t('operatorPayments.counter.title') }).click(),
   });
+  await captureScreen('record-payment', 'unresolved', {
+    ...screen,
+    variants: 'narrow',
+    async interact({ page, t, network }) {
+      await network.failRequests('POST');
+      await page.getByRole('button', { name: t('operatorPayments.counter.title') }).click();
+      await page.getByTestId('confirm-sheet-button').click();
+      await page.getByText(t('errors.SERVICE_UNAVAILABLE')).waitFor();
+      await page.reload();
+      await page.getByText(t('operatorPayments.counter.unresolvedMessage')).waitFor();
+    },
+  });
   await captureScreen('record-payment', 'cash-limit', {
     ...screen,
     async interact({ page, t }) {

@@ -1,3 +1,6 @@
+import { DAY_MS } from '@chit/domain';
+
+import { waitForText } from '../browser/support/user-actions.ts';
 import { createOpenGroup } from '../factories/groups.ts';
 import {
   confirmAsOperator,
@@ -9,7 +12,6 @@ import { createRunningGroup } from '../factories/running-groups.ts';
 import { createSubscriber, createUser, getDefaultOperator } from '../factories/users.ts';
 import { test } from './support/fixtures.ts';
 
-const DAY_MS = 24 * 3_600_000;
 const THREE_MONTHS = {
   vacantCount: 47,
   pastMonths: [{ discountPaise: 75_000_00 }, { discountPaise: 65_000_00 }],
@@ -24,6 +26,34 @@ async function confirmWithoutResponse({ page, t, network }) {
   await page.getByRole('button', { name: t('payments.checkout.payByUpi') }).click();
   await page.getByTestId('confirm-sheet-button').click();
 }
+
+/** Restarts the app on its cached quote, and leaves its socket and its requests unanswered. */
+async function restartWithoutServer({ page, network }) {
+  await page.waitForFunction(() => localStorage['cache.queries']?.includes('upiLimitPaise'));
+  await page.routeWebSocket('**/socket', () => undefined);
+  await network.holdRequests('GET');
+  await page.reload();
+}
+
+test('pay without the server', async ({ server, captureScreen }) => {
+  const { member: user } = await createGroupWithDues(server);
+  const screen = { user, path: `/chits/${user.membershipId}/pay`, variants: 'narrow' };
+
+  await captureScreen('pay', 'connecting', {
+    ...screen,
+    async interact(app) {
+      await restartWithoutServer(app);
+      await waitForText(app, app.t('payments.checkout.connecting'));
+    },
+  });
+  await captureScreen('pay', 'unreachable', {
+    ...screen,
+    async interact(app) {
+      await restartWithoutServer(app);
+      await waitForText(app, app.t('errors.NETWORK_ERROR'));
+    },
+  });
+});
 
 test('pay', async ({ server, captureScreen }) => {
   const { member: user } = await createGroupWithDues(server);

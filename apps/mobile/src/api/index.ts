@@ -3,8 +3,10 @@ export { ApiError, hasErrorCode, isFinalRejection, isRejection } from './api-err
 export type { FilePurpose, RequestBody, ResponseBody, ResponseItem } from './api-types';
 export { useApi, useIsSocketConnected, useServerClock, useSocket } from './ApiProvider';
 export { useApiQuery, usePagedQuery, usePrefetcher } from './use-api-query';
+export { useCacheItem } from './use-cache-item';
 export { useCommand } from './use-command';
 export { useCurrentTime, useToday } from './use-current-time';
+export { useDurableCommand } from './use-durable-command';
 export { useErrorMessage } from './use-error-message';
 export { useLiveUpdates } from './use-live-updates';
 export { useUpload } from './use-upload';

@@ -5,27 +5,29 @@ import { useDevice } from '../device';
 import { isRejection } from './api-error';
 import type { ApiPath, CommandMethod, RequestInput, ResponseBody } from './api-types';
 import { useApi } from './ApiProvider';
-import { createIdempotentRunner } from './idempotency';
+import { createIdempotentRunner, type AttemptStore } from './idempotency';
 
 interface CommandOptions {
   /** False for a frequent command whose effect arrives as an event. Default: true. */
   refetchesOnSuccess?: boolean;
+  /** Default: a store in memory, which lasts as long as the hook is mounted. */
+  attemptStore?: AttemptStore;
 }
 
 /** Returns a mutation for a writing endpoint: `command.mutate({ path, body }, { onSuccess })`. */
 export function useCommand<Method extends CommandMethod, Path extends ApiPath<Method>>(
   method: Method,
   path: Path,
-  { refetchesOnSuccess = true }: CommandOptions = {},
+  { refetchesOnSuccess = true, attemptStore }: CommandOptions = {},
 ): UseMutationResult<ResponseBody<Method, Path>, Error, RequestInput<Method, Path>> {
   const api = useApi();
   const queryClient = useQueryClient();
   const { system } = useDevice();
-  const [runIdempotently] = useState(() => createIdempotentRunner(system.createUuid));
+  const [runIdempotently] = useState(() => createIdempotentRunner(system.createUuid, attemptStore));
 
   return useMutation({
     mutationFn: (input) =>
-      runIdempotently([path, input], (idempotencyKey) =>
+      runIdempotently({ path, input }, (idempotencyKey) =>
         api.sendRequest(method, path, input, { 'Idempotency-Key': idempotencyKey }),
       ),
     onSettled(_data, error) {

@@ -1,4 +1,8 @@
-import { BANK_ACCOUNT, createImportedUser } from '@chit/test/factories/identity.ts';
+import {
+  BANK_ACCOUNT,
+  createImportedUser,
+  createUnverifiedBankAccount,
+} from '@chit/test/factories/identity.ts';
 import { createOperator, createSubscriber, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { enterReceivedCode } from '@chit/test/native/sign-in-steps.ts';
@@ -61,4 +65,17 @@ test('reveals the number that an operator entered for an imported user', async (
   await pressButton(t('bankAccounts.review.reveal'));
 
   expect(await screen.findByText(BANK_ACCOUNT.accountNumber)).toBeOnTheScreen();
+});
+
+test('gives the offline reason once on the review screen', async () => {
+  const server = await startTestServer();
+  const subscriber = await createUser(server);
+  await createUnverifiedBankAccount(server, subscriber);
+  const path = `/operator/bank-accounts/${subscriber.userId}`;
+  const { device } = await renderApp({ server, user: await createOperator(server), path });
+  await screen.findByText(t('bankAccounts.review.reveal'));
+
+  device.setOnline(false);
+
+  expect(await screen.findAllByText(t('ui.offline.actionDisabled'))).toHaveLength(1);
 });

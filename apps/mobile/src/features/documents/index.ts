@@ -1,5 +1,5 @@
 export { getStoredFilePath, type DocumentSource } from './document-source';
-export { FILE_RULE } from './file-rule';
+export { FILE_RULE, INCOMPLETE_UPLOAD } from './file-rule';
 export { FileUploadField } from './FileUploadField';
 export { useShareDocument } from './queries';
 export { StoredImage } from './StoredImage';

@@ -13,9 +13,15 @@ import {
   TicketBadge,
 } from '../../ui';
 import { PaymentBreakdown, PaymentRows, type InstalmentQuote } from '../payments';
+import { LatestPaymentRow } from './LatestPaymentRow';
 
-/** Whose ticket it is, what it owes, and what she has already started to pay. */
-export function CounterDues({ quote }: { quote: InstalmentQuote }) {
+interface CounterDuesProps {
+  membershipId: string;
+  quote: InstalmentQuote;
+}
+
+/** Whose ticket it is, what it owes, and what she has last paid or has started to pay. */
+export function CounterDues({ membershipId, quote }: CounterDuesProps) {
   const { t } = useTranslation();
   const { holder, instalments, outstandingPaise, overduePaise } = quote;
 
@@ -52,6 +58,7 @@ export function CounterDues({ quote }: { quote: InstalmentQuote }) {
           />
         </Card>
       )}
+      <LatestPaymentRow membershipId={membershipId} />
       {quote.unconfirmedPayments.length > 0 && (
         <Section
           title={t('operatorPayments.counter.unconfirmedTitle')}

@@ -1,4 +1,4 @@
-import { MAXIMUM_NAME_LENGTH, parseRupees } from '@chit/domain';
+import { parseRupees } from '@chit/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -7,22 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../session';
 import {
   Button,
-  ChoiceField,
-  ConfirmSheet,
-  DetailRow,
   formatAmountInput,
+  Notice,
   Screen,
   StaleDataNotice,
-  TextField,
   useFormExit,
   type QueryState,
 } from '../../ui';
 import type { InstalmentQuote } from '../payments';
 import { CounterDues } from './CounterDues';
+import { CounterSheet } from './CounterSheet';
 import { DifferenceNotice } from './DifferenceNotice';
-import { useRecordPayment } from './queries';
-import { useReceivedPaymentForm, type ReceivedPaymentControl } from './use-received-payment-form';
+import { PayerFields } from './PayerFields';
+import { useRecordPayment, type CounterPayment } from './queries';
 import { ReceivedPaymentFields } from './ReceivedPaymentFields';
+import { useReceivedPaymentForm } from './use-received-payment-form';
 
 interface CounterFormProps {
   membershipId: string;
@@ -32,32 +31,38 @@ interface CounterFormProps {
 
 export function CounterForm({ membershipId, quote, query }: CounterFormProps) {
   const { t } = useTranslation();
-  const { holder, outstandingPaise, ticketNumber } = quote;
+  const { holder, outstandingPaise } = quote;
   const { guarantorName } = useLocalSearchParams<{ guarantorName?: string }>();
   const operator = useCurrentUser();
-  const record = useRecordPayment();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const record = useRecordPayment(membershipId);
+  const [review, setReview] = useState<{ payment: CounterPayment; isRetry: boolean } | null>(null);
   const { control, formState, handleSubmit } = useReceivedPaymentForm({
     amountPaise: outstandingPaise > 0 ? formatAmountInput(outstandingPaise) : '',
     ...(guarantorName !== undefined && { payerType: 'Guarantor', guarantorName }),
   });
-  const { discardSheet, closeForm } = useFormExit(formState.isDirty);
-  const [amountText, method] = useWatch({ control, name: ['amountPaise', 'method'] });
-  const amountPaise = parseRupees(amountText);
+  // A first attempt is unresolved too while it is being sent, and its sheet reports the outcome.
+  const unresolvedPayment = review?.isRetry === false ? undefined : record.unresolvedInput?.body;
+  const { discardSheet, closeForm } = useFormExit(formState.isDirty && !unresolvedPayment);
+  const amountPaise = parseRupees(useWatch({ control, name: 'amountPaise' }));
   const title = t('operatorPayments.counter.title');
 
+  const reviewPayment = unresolvedPayment
+    ? () => setReview({ payment: unresolvedPayment, isRetry: true })
+    : handleSubmit((payment) => setReview({ payment, isRetry: false }));
+
+  function closeSheet() {
+    setReview(null);
+    record.reset();
+  }
+
   function showReceipt({ id }: { id: string }) {
-    setIsSheetOpen(false);
+    setReview(null);
     closeForm(t('operatorPayments.counter.done'), `/operator/payments/${id}`);
   }
 
-  const reviewPayment = handleSubmit(() => {
-    record.reset();
-    setIsSheetOpen(true);
-  });
-  const submitPayment = handleSubmit((body) =>
-    record.mutate({ path: { membershipId }, body }, { onSuccess: showReceipt }),
-  );
+  function submitPayment(body: CounterPayment) {
+    record.mutate({ path: { membershipId }, body }, { onSuccess: showReceipt });
+  }
 
   return (
     <Screen
@@ -67,6 +72,7 @@ export function CounterForm({ membershipId, quote, query }: CounterFormProps) {
       footer={
         <Button
           label={title}
+          busy={record.isRestoring}
           disabledReason={holder?.id === operator.id ? t('errors.SELF_APPROVAL') : null}
           requiresConnection
           onPress={reviewPayment}
@@ -74,65 +80,39 @@ export function CounterForm({ membershipId, quote, query }: CounterFormProps) {
       }
     >
       <StaleDataNotice query={query} />
-      <CounterDues quote={quote} />
-      <ReceivedPaymentFields
-        control={control}
-        amountNotice={
-          <DifferenceNotice amountPaise={amountPaise} expectedPaise={outstandingPaise} />
-        }
-      />
-      {holder !== null && <PayerFields control={control} />}
-      <ConfirmSheet
-        visible={isSheetOpen}
-        title={holder?.name ?? t('payments.foreman')}
-        amount={{ label: t('operatorPayments.form.amount'), amountPaise: amountPaise ?? 0 }}
-        message={t('operatorPayments.confirm.effect')}
-        confirmLabel={title}
-        busy={record.isPending}
-        error={record.error}
-        onConfirm={submitPayment}
-        onClose={() => setIsSheetOpen(false)}
-      >
-        <DetailRow
-          label={t('payments.fields.chit')}
-          value={`${quote.groupCode} · ${t('ui.ticket', { ticketNumber })}`}
-        />
-        <DetailRow
-          label={t('operatorPayments.form.method')}
-          value={t(`ui.paymentMethod.${method}`)}
-        />
-      </ConfirmSheet>
-      {discardSheet}
-    </Screen>
-  );
-}
-
-function PayerFields({ control }: { control: ReceivedPaymentControl }) {
-  const { t } = useTranslation();
-  const payerType = useWatch({ control, name: 'payerType' });
-  const options = [
-    { value: 'Subscriber', label: t('payments.fields.subscriber') },
-    { value: 'Guarantor', label: t('operatorPayments.counter.guarantor') },
-    { value: 'Foreman', label: t('operatorPayments.counter.foreman') },
-  ];
-
-  return (
-    <>
-      <ChoiceField
-        control={control}
-        name="payerType"
-        label={t('payments.fields.payer')}
-        options={options}
-      />
-      {payerType === 'Guarantor' && (
-        <TextField
-          control={control}
-          name="guarantorName"
-          label={t('operatorPayments.counter.guarantorName')}
-          autoCapitalize="words"
-          maxLength={MAXIMUM_NAME_LENGTH}
+      {unresolvedPayment && (
+        <Notice
+          tone="warning"
+          title={t('operatorPayments.counter.unresolvedTitle', unresolvedPayment)}
+          message={t('operatorPayments.counter.unresolvedMessage')}
+          action={{
+            label: t('operatorPayments.counter.enterAnother'),
+            onPress: record.discardAttempt,
+          }}
         />
       )}
-    </>
+      <CounterDues membershipId={membershipId} quote={quote} />
+      {!unresolvedPayment && (
+        <>
+          <ReceivedPaymentFields
+            control={control}
+            amountNotice={
+              <DifferenceNotice amountPaise={amountPaise} expectedPaise={outstandingPaise} />
+            }
+          />
+          {holder !== null && <PayerFields control={control} />}
+        </>
+      )}
+      {review && (
+        <CounterSheet
+          quote={quote}
+          payment={review.payment}
+          command={record}
+          onConfirm={() => submitPayment(review.payment)}
+          onClose={closeSheet}
+        />
+      )}
+      {discardSheet}
+    </Screen>
   );
 }

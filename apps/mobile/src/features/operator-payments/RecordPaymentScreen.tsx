@@ -8,7 +8,8 @@ import { TicketSearch } from './TicketSearch';
 
 export function RecordPaymentScreen() {
   const { membershipId } = useLocalSearchParams<{ membershipId?: string }>();
-  return membershipId === undefined ? <TicketSearch /> : <Counter membershipId={membershipId} />;
+  if (membershipId === undefined) return <TicketSearch />;
+  return <Counter key={membershipId} membershipId={membershipId} />;
 }
 
 function Counter({ membershipId }: { membershipId: string }) {

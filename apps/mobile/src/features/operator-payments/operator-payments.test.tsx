@@ -66,21 +66,82 @@ test('records a cheque for a ticket found by phone number', async () => {
   expect(await getOutstandingPaise(member)).toBe(0);
 });
 
-test('records cash once when its sheet is reopened after a lost response', async () => {
-  const { restoreRequests } = failRequests('/payments', 'response');
+describe('after ₹2,000 in cash gets no answer', () => {
+  async function submitCounterForm() {
+    await pressButton(t('operatorPayments.counter.title'));
+    await confirmSheet();
+  }
+
+  async function enterCash() {
+    await fillField(t('operatorPayments.form.amount'), '2,000');
+    await submitCounterForm();
+  }
+
+  async function enterUnansweredCash(lostPart: 'request' | 'response') {
+    const { restoreRequests } = failRequests('/payments', lostPart);
+    const { server, member, user } = await setUpDues();
+    const path = `/operator/record-payment?membershipId=${member.membershipId}`;
+    const { device } = await renderApp({ server, user, path });
+    await enterCash();
+    await screen.findByText(t('ui.outcomeUnknown'));
+    restoreRequests();
+    return { member, restartApp: () => renderApp({ server, device, path }) };
+  }
+
+  test('records it once when its sheet is reopened', async () => {
+    const { member } = await enterUnansweredCash('response');
+    await pressButton(t('ui.actions.cancel'));
+
+    await submitCounterForm();
+
+    await screen.findByText(t('operatorPayments.counter.done'));
+    expect(await getOutstandingPaise(member)).toBe(6_500_00);
+  });
+
+  test.each(['request', 'response'])(
+    'records it once after a lost %s and a restart',
+    async (lostPart) => {
+      const { member, restartApp } = await enterUnansweredCash(lostPart);
+      await restartApp();
+
+      await submitCounterForm();
+
+      await screen.findByText(t('operatorPayments.counter.done'));
+      expect(await getOutstandingPaise(member)).toBe(6_500_00);
+    },
+  );
+
+  test('records an equal payment once the first has its receipt', async () => {
+    const { member, restartApp } = await enterUnansweredCash('response');
+    await confirmSheet();
+    await screen.findByText(t('operatorPayments.counter.done'));
+    await restartApp();
+
+    await enterCash();
+
+    await screen.findByText(t('operatorPayments.counter.done'));
+    expect(await getOutstandingPaise(member)).toBe(4_500_00);
+  });
+
+  test('records an equal payment that the operator declares to be another one', async () => {
+    const { member, restartApp } = await enterUnansweredCash('response');
+    await restartApp();
+
+    await pressButton(t('operatorPayments.counter.enterAnother'));
+    await enterCash();
+
+    await screen.findByText(t('operatorPayments.counter.done'));
+    expect(await getOutstandingPaise(member)).toBe(4_500_00);
+  });
+});
+
+test("shows the ticket's latest payment at the counter", async () => {
   const { server, member, user } = await setUpDues();
+  const payment = await createPendingPayment(server, member, { amountPaise: 2_000_00 });
+  await confirmAsOperator(server, payment);
   const path = `/operator/record-payment?membershipId=${member.membershipId}`;
+
   await renderApp({ server, user, path });
-  await fillField(t('operatorPayments.form.amount'), '2,000');
-  await pressButton(t('operatorPayments.counter.title'));
-  await confirmSheet();
-  await screen.findByText(t('ui.outcomeUnknown'));
-  await pressButton(t('ui.actions.cancel'));
-  restoreRequests();
 
-  await pressButton(t('operatorPayments.counter.title'));
-  await confirmSheet();
-
-  await screen.findByText(t('operatorPayments.counter.done'));
-  expect(await getOutstandingPaise(member)).toBe(6_500_00);
+  expect(await screen.findByText('Last payment: ₹2,000')).toBeOnTheScreen();
 });

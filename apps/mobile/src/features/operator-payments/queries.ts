@@ -1,7 +1,9 @@
 import {
   useApiQuery,
   useCommand,
+  useDurableCommand,
   usePagedQuery,
+  type RequestBody,
   type ResponseBody,
   type ResponseItem,
 } from '../../api';
@@ -10,6 +12,7 @@ import type { QueueFilter } from '../queues/use-queue-filter';
 export type OperatorPayment = ResponseBody<'get', '/operator/payments/{paymentId}'>;
 export type QueuedPayment = ResponseItem<'/operator/payments'>;
 export type PayableTicket = ResponseItem<'/operator/payable-tickets'>;
+export type CounterPayment = RequestBody<'post', '/operator/memberships/{membershipId}/payments'>;
 export type QueueState = 'Unconfirmed' | 'Confirmed' | 'Failed' | 'Reversed';
 
 export function usePaymentQueue(query: QueueFilter & { state: QueueState }) {
@@ -40,6 +43,11 @@ export function useReversePayment() {
   return useCommand('post', '/operator/payments/{paymentId}/reverse');
 }
 
-export function useRecordPayment() {
-  return useCommand('post', '/operator/memberships/{membershipId}/payments');
+/** Cash has no reference by which the server could refuse a second entry of the same money. */
+export function useRecordPayment(membershipId: string) {
+  return useDurableCommand(
+    'post',
+    '/operator/memberships/{membershipId}/payments',
+    `counterPayment.${membershipId}`,
+  );
 }

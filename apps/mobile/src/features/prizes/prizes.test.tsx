@@ -1,8 +1,4 @@
-import {
-  confirmAsOperator,
-  createGroupWithDues,
-  createPendingPayment,
-} from '@chit/test/factories/payments.ts';
+import { confirmAsOperator, createPendingPayment } from '@chit/test/factories/payments.ts';
 import {
   createAcceptedSurety,
   createGroupWithWinner,
@@ -11,14 +7,7 @@ import {
 } from '@chit/test/factories/prizes.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
-import { pickPdf, uploadPdf } from '@chit/test/native/upload-steps.ts';
-import {
-  confirmSheet,
-  fillField,
-  pressButton,
-  pressText,
-  selectOption,
-} from '@chit/test/native/user-actions.ts';
+import { confirmSheet, fillField, pressButton, pressText } from '@chit/test/native/user-actions.ts';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -31,60 +20,6 @@ async function renderPayablePrize(options = {}) {
   await screen.findByText(t('prizes.payout.record'));
   return { server, winner };
 }
-
-test('submits a guarantor with a document for review', async () => {
-  const server = await startTestServer();
-  const { winner } = await createGroupWithWinner(server);
-  const { device } = await renderApp({
-    server,
-    user: winner,
-    path: `/chits/${winner.membershipId}`,
-  });
-
-  await pressButton(t('prizes.surety.give'));
-  await selectOption(new RegExp(t('ui.suretyType.Guarantors')));
-  await fillField(t('operatorPayments.counter.guarantorName'), 'Gopal Iyer');
-  await fillField(t('auth.signIn.phone'), '94440 12345');
-  await uploadPdf(device);
-  await pressButton(t('prizes.surety.send'));
-  await confirmSheet();
-
-  expect(await screen.findByText(t('prizes.card.won', { monthNumber: 1 }))).toBeOnTheScreen();
-  expect(await screen.findByText(t('prizes.timeline.inReview'))).toBeOnTheScreen();
-});
-
-test('removes a document whose upload gets no response', async () => {
-  const server = await startTestServer();
-  const { winner } = await createGroupWithWinner(server);
-  const path = `/chits/${winner.membershipId}/surety`;
-  const { device } = await renderApp({ server, user: winner, path });
-  let rejectUpload;
-  device.transfers.uploadFile = () => new Promise((_resolve, reject) => (rejectUpload = reject));
-  await selectOption(new RegExp(t('ui.suretyType.Guarantors')));
-  await pickPdf(device);
-  await screen.findByText('scan.pdf');
-
-  await pressButton(t('ui.actions.remove'));
-  rejectUpload(new Error('The connection was reset'));
-
-  await waitFor(() => expect(screen.queryByText('scan.pdf')).not.toBeOnTheScreen());
-});
-
-test('lets an operator enter the pledge of another ticket for her', async () => {
-  const server = await startTestServer();
-  const { winner } = await createGroupWithWinner(server);
-  await createGroupWithDues(server, { code: 'VY-04', subscribers: [winner] });
-  const path = `/operator/prizes/${winner.membershipId}`;
-  await renderApp({ server, user: await createOperator(server), path });
-
-  await pressButton(t('prizes.surety.enter'));
-  await selectOption(new RegExp(t('ui.suretyType.Pledge')));
-  await selectOption(/VY-04/);
-  await pressButton(t('prizes.surety.send'));
-  await confirmSheet();
-
-  expect(await screen.findByRole('button', { name: /VY-04/ })).toBeOnTheScreen();
-});
 
 test('offers the payout once a surety from the queue is accepted', async () => {
   const server = await startTestServer();

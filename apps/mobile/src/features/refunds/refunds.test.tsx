@@ -40,3 +40,14 @@ test('opens the voucher of her refund from Chit detail', async () => {
 
   expect(await screen.findByTestId('pdf-view')).toHaveTextContent(/refund-voucher/);
 });
+
+test('gives the offline reason once on a due refund', async () => {
+  const { server, member } = await setUpDueRefund();
+  const path = `/operator/refunds/${member.membershipId}`;
+  const { device } = await renderApp({ server, user: await createOperator(server), path });
+  await screen.findByText(t('bankAccounts.review.reveal'));
+
+  device.setOnline(false);
+
+  expect(await screen.findAllByText(t('ui.offline.actionDisabled'))).toHaveLength(1);
+});

@@ -69,6 +69,18 @@ test('gives one offline reason for both answers to an offer', async () => {
   expect(await screen.findAllByText(t('ui.offline.actionDisabled'))).toHaveLength(1);
 });
 
+test('gives the offline reason once on the review screen', async () => {
+  const server = await startTestServer();
+  const { id } = await createNumberChange(server, await createUser(server));
+  const path = `/operator/service-requests/${id}`;
+  const { device } = await renderApp({ server, user: await createOperator(server), path });
+  await screen.findByText(t('serviceRequests.operator.startReview'));
+
+  device.setOnline(false);
+
+  expect(await screen.findAllByText(t('ui.offline.actionDisabled'))).toHaveLength(1);
+});
+
 test('carries out a transfer that an operator marks Done', async () => {
   const server = await startTestServer();
   const { member } = await createTransferableTicket(server);

@@ -39,7 +39,7 @@ export interface ButtonProps {
   disabledReason?: string | null;
   /** Disables the button, with a reason, while the phone is offline. */
   requiresConnection?: boolean;
-  /** Set by `ButtonRow`, which shows one reason under all its buttons. */
+  /** For a reason that is shown elsewhere: under a `ButtonRow`, or under the screen's main action. */
   hidesReason?: boolean;
   accessibilityLabel?: string;
   testID?: string;

@@ -76,6 +76,11 @@ export const operatorPayments = {
     nothingDue: 'Nothing due',
     outstanding: 'Due now',
     overdue: '{{overduePaise, rupees}} overdue',
+    latestPayment: 'Last payment: {{amountPaise, rupees}}',
+    unresolvedTitle: '{{amountPaise, rupees}} may already be recorded',
+    unresolvedMessage:
+      'You sent it from this phone, but no answer came. Press Record payment to finish it. This entry counts only once.',
+    enterAnother: 'Enter a different payment',
     unconfirmedTitle: 'Started in the app',
     unconfirmedHint: 'If this is the same money, open it and confirm it there.',
     foreman: 'Foreman',

@@ -36,6 +36,7 @@ export const payments = {
     upiLimit: 'Only up to {{upiLimitPaise, rupees}}',
     noUpiApp: 'No UPI app found on this phone',
     transferHint: 'NEFT, IMPS or RTGS, for any amount',
+    connecting: 'Checking your connection…',
     payByUpi: 'Pay via UPI',
     payByTransfer: 'Pay by bank transfer',
     amount: 'You pay now',

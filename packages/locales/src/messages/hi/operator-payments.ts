@@ -74,6 +74,11 @@ export const operatorPayments = {
     nothingDue: 'कुछ देय नहीं',
     outstanding: 'अभी देय',
     overdue: '{{overduePaise, rupees}} बकाया',
+    latestPayment: 'पिछला भुगतान: {{amountPaise, rupees}}',
+    unresolvedTitle: '{{amountPaise, rupees}} शायद पहले ही दर्ज हो चुके हैं',
+    unresolvedMessage:
+      'आपने इसे इस फ़ोन से भेजा था, पर जवाब नहीं आया। पूरा करने के लिए “भुगतान दर्ज करें” दबाएँ। यह एंट्री एक ही बार गिनी जाएगी।',
+    enterAnother: 'दूसरा भुगतान भरें',
     unconfirmedTitle: 'ऐप में शुरू किए',
     unconfirmedHint: 'अगर यह वही पैसा है, तो उसे खोलकर वहीं पुष्टि करें।',
     foreman: 'फ़ोरमैन',

@@ -36,6 +36,7 @@ export const payments = {
     upiLimit: 'सिर्फ़ {{upiLimitPaise, rupees}} तक',
     noUpiApp: 'इस फ़ोन में कोई UPI ऐप नहीं मिला',
     transferHint: 'NEFT, IMPS या RTGS, किसी भी राशि के लिए',
+    connecting: 'कनेक्शन जाँच रहे हैं…',
     payByUpi: 'UPI से भुगतान करें',
     payByTransfer: 'बैंक ट्रांसफ़र से भुगतान करें',
     amount: 'अभी देना है',

@@ -74,6 +74,11 @@ export const operatorPayments = {
     nothingDue: 'ಬಾಕಿ ಇಲ್ಲ',
     outstanding: 'ಈಗ ಪಾವತಿಸಬೇಕಾದದ್ದು',
     overdue: '{{overduePaise, rupees}} ಅವಧಿ ಮೀರಿದೆ',
+    latestPayment: 'ಕೊನೆಯ ಪಾವತಿ: {{amountPaise, rupees}}',
+    unresolvedTitle: '{{amountPaise, rupees}} ಈಗಾಗಲೇ ದಾಖಲಾಗಿರಬಹುದು',
+    unresolvedMessage:
+      'ಈ ಫೋನ್‌ನಿಂದ ಕಳುಹಿಸಿದ್ದೀರಿ, ಆದರೆ ಉತ್ತರ ಬರಲಿಲ್ಲ. ಮುಗಿಸಲು “ಪಾವತಿ ದಾಖಲಿಸಿ” ಒತ್ತಿ. ಈ ದಾಖಲೆ ಒಮ್ಮೆ ಮಾತ್ರ ಲೆಕ್ಕಕ್ಕೆ ಬರುತ್ತದೆ.',
+    enterAnother: 'ಬೇರೆ ಪಾವತಿ',
     unconfirmedTitle: 'ಆ್ಯಪ್‌ನಲ್ಲಿ ಆರಂಭಿಸಿದವು',
     unconfirmedHint: 'ಇದು ಅದೇ ಹಣವಾದರೆ, ಅದನ್ನು ತೆರೆದು ಅಲ್ಲೇ ಖಚಿತಪಡಿಸಿ.',
     foreman: 'ಫೋರ್‌ಮನ್',

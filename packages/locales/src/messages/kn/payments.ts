@@ -36,6 +36,7 @@ export const payments = {
     upiLimit: '{{upiLimitPaise, rupees}} ವರೆಗೆ ಮಾತ್ರ',
     noUpiApp: 'ಈ ಫೋನ್‌ನಲ್ಲಿ UPI ಆ್ಯಪ್ ಇಲ್ಲ',
     transferHint: 'NEFT, IMPS ಅಥವಾ RTGS, ಯಾವುದೇ ಮೊತ್ತಕ್ಕೆ',
+    connecting: 'ಸಂಪರ್ಕ ಪರಿಶೀಲಿಸುತ್ತಿದ್ದೇವೆ…',
     payByUpi: 'UPI ಮೂಲಕ ಪಾವತಿಸಿ',
     payByTransfer: 'ಬ್ಯಾಂಕ್ ಮೂಲಕ ಪಾವತಿಸಿ',
     amount: 'ಈಗ ಪಾವತಿಸುವ ಮೊತ್ತ',

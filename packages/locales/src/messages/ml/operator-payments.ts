@@ -74,6 +74,11 @@ export const operatorPayments = {
     nothingDue: 'അടയ്ക്കാനില്ല',
     outstanding: 'ഇപ്പോൾ അടയ്ക്കാനുള്ളത്',
     overdue: '{{overduePaise, rupees}} മുടങ്ങി',
+    latestPayment: 'അവസാന വരവ്: {{amountPaise, rupees}}',
+    unresolvedTitle: '{{amountPaise, rupees}} നേരത്തേ ചേർത്തിരിക്കാം',
+    unresolvedMessage:
+      'ഈ ഫോണിൽ നിന്ന് അയച്ചു, മറുപടി വന്നില്ല. പൂർത്തിയാക്കാൻ “വരവ് ചേർക്കുക” അമർത്തുക. ഇത് ഒരു തവണയേ കണക്കിൽ വരൂ.',
+    enterAnother: 'മറ്റൊരു വരവ്',
     unconfirmedTitle: 'ആപ്പിൽ തുടങ്ങിയവ',
     unconfirmedHint: 'ഇത് അതേ പണമാണെങ്കിൽ അത് തുറന്ന് സ്ഥിരീകരിക്കുക.',
     foreman: 'ഫോർമാൻ',

@@ -36,6 +36,7 @@ export const payments = {
     upiLimit: '{{upiLimitPaise, rupees}} വരെ മാത്രം',
     noUpiApp: 'ഈ ഫോണിൽ UPI ആപ്പ് ഇല്ല',
     transferHint: 'NEFT, IMPS അല്ലെങ്കിൽ RTGS, ഏത് തുകയ്ക്കും',
+    connecting: 'കണക്ഷൻ നോക്കുന്നു…',
     payByUpi: 'UPI വഴി അടയ്ക്കുക',
     payByTransfer: 'ബാങ്ക് വഴി അടയ്ക്കുക',
     amount: 'ഇപ്പോൾ അടയ്ക്കുന്നത്',

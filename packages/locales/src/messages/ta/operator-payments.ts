@@ -75,6 +75,11 @@ export const operatorPayments = {
     nothingDue: 'நிலுவை இல்லை',
     outstanding: 'இப்போது செலுத்த வேண்டியது',
     overdue: '{{overduePaise, rupees}} கெடு தாண்டியது',
+    latestPayment: 'கடைசி வரவு: {{amountPaise, rupees}}',
+    unresolvedTitle: '{{amountPaise, rupees}} ஏற்கெனவே பதிவாகி இருக்கலாம்',
+    unresolvedMessage:
+      'இந்த ஃபோனிலிருந்து அனுப்பினீர்கள்; பதில் வரவில்லை. முடிக்க “வரவுப் பதிவு” அழுத்துங்கள். இந்தப் பதிவு ஒருமுறைதான் கணக்கில் சேரும்.',
+    enterAnother: 'வேறு வரவு',
     unconfirmedTitle: 'செயலியில் தொடங்கியவை',
     unconfirmedHint: 'இது அதே பணம் என்றால், அதைத் திறந்து அங்கேயே உறுதிசெய்யுங்கள்.',
     foreman: 'ஃபோர்மேன்',

@@ -36,6 +36,7 @@ export const payments = {
     upiLimit: '{{upiLimitPaise, rupees}} வரை மட்டுமே',
     noUpiApp: 'இந்த ஃபோனில் UPI செயலி இல்லை',
     transferHint: 'NEFT, IMPS அல்லது RTGS, எந்தத் தொகைக்கும்',
+    connecting: 'இணைப்பைச் சரிபார்க்கிறோம்…',
     payByUpi: 'UPI மூலம் செலுத்துங்கள்',
     payByTransfer: 'வங்கி மூலம் செலுத்துங்கள்',
     amount: 'இப்போது செலுத்தும் தொகை',

@@ -74,6 +74,11 @@ export const operatorPayments = {
     nothingDue: 'బాకీ లేదు',
     outstanding: 'ఇప్పుడు చెల్లించాల్సినది',
     overdue: '{{overduePaise, rupees}} గడువు దాటింది',
+    latestPayment: 'చివరి చెల్లింపు: {{amountPaise, rupees}}',
+    unresolvedTitle: '{{amountPaise, rupees}} ఇప్పటికే నమోదై ఉండవచ్చు',
+    unresolvedMessage:
+      'ఈ ఫోన్ నుంచి పంపారు, కానీ జవాబు రాలేదు. పూర్తి చేయడానికి “చెల్లింపు నమోదు” నొక్కండి. ఈ నమోదు ఒక్కసారే లెక్కలోకి వస్తుంది.',
+    enterAnother: 'వేరే చెల్లింపు',
     unconfirmedTitle: 'యాప్‌లో మొదలైనవి',
     unconfirmedHint: 'ఇది అదే డబ్బు అయితే, దాన్ని తెరిచి అక్కడే నిర్ధారించండి.',
     foreman: 'ఫోర్‌మన్',

@@ -36,6 +36,7 @@ export const payments = {
     upiLimit: '{{upiLimitPaise, rupees}} వరకు మాత్రమే',
     noUpiApp: 'ఈ ఫోన్‌లో UPI యాప్ లేదు',
     transferHint: 'NEFT, IMPS లేదా RTGS, ఎంత మొత్తానికైనా',
+    connecting: 'కనెక్షన్ చూస్తున్నాం…',
     payByUpi: 'UPI ద్వారా చెల్లించండి',
     payByTransfer: 'బ్యాంక్ ద్వారా చెల్లించండి',
     amount: 'ఇప్పుడు చెల్లించేది',

@@ -43,6 +43,7 @@ function AccountNumber({ bankAccount }: BankAccountDetailsProps) {
         icon={Eye}
         label={t('bankAccounts.review.reveal')}
         requiresConnection
+        hidesReason
         busy={reveal.isPending}
         onPress={() => reveal.mutate({ path: { bankAccountId: bankAccount.id } })}
       />

@@ -3,7 +3,7 @@ import { createGroupWithDues } from '@chit/test/factories/payments.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
 import { startLossyProxy } from '@chit/test/server/lossy-proxy.ts';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 function findPayButton(state: { busy: boolean; disabled: boolean }) {
   return screen.findByRole('button', { name: t('payments.checkout.payByUpi'), ...state });
@@ -14,6 +14,7 @@ describe('with a cached quote', () => {
 
   // Runs before the server closes, which would wait for a close frame that the proxy drops.
   afterEach(() => proxy.close());
+  afterEach(() => jest.restoreAllMocks());
 
   async function cacheQuote() {
     const server = await startTestServer();
@@ -46,6 +47,32 @@ describe('with a cached quote', () => {
     await reopenThroughProxy();
 
     expect(await findPayButton({ busy: true, disabled: true })).toBeOnTheScreen();
+  });
+
+  test('says why it is busy', async () => {
+    const { reopenThroughProxy } = await cacheQuote();
+    proxy.setLoss('all');
+
+    await reopenThroughProxy();
+
+    expect(await screen.findByText(t('payments.checkout.connecting'))).toBeOnTheScreen();
+  });
+
+  test('gives the reason after the first failed fetch, without waiting for its retry', async () => {
+    const { reopenThroughProxy } = await cacheQuote();
+    proxy.setLoss('all');
+    const originalFetch = globalThis.fetch;
+    const fetchQuote = jest.fn(originalFetch).mockRejectedValueOnce(new Error('timeout'));
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation((request) =>
+        request.url.endsWith('/payment-quote') ? fetchQuote(request) : originalFetch(request),
+      );
+
+    await reopenThroughProxy();
+
+    await waitFor(() => expect(fetchQuote).toHaveBeenCalledTimes(2));
+    expect(screen.getByText(t('errors.NETWORK_ERROR'))).toBeOnTheScreen();
   });
 
   test('enables paying when only the socket is blocked', async () => {

@@ -1,5 +1,7 @@
 import { translateReason } from '@chit/locales';
+import { noop } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +10,7 @@ import {
   Button,
   ConfirmSheet,
   DetailRow,
-  EmptyState,
   IntroductionCard,
-  navigateBack,
   Notice,
   Screen,
   StaleDataNotice,
@@ -19,55 +19,47 @@ import {
 } from '../../../ui';
 import { useSubmitSurety, type Prize } from '../queries';
 import { SuretyFields } from './SuretyFields';
+import type { SuretyDraft } from './use-surety-draft';
 import { useSuretyForm } from './use-surety-form';
 
 interface SuretyFormProps {
   title: string;
+  subtitle: string;
   prize: Prize;
   query: QueryState<Prize>;
+  draft: SuretyDraft;
 }
 
-function SuretyStatus({ prize: { stage, stageStartedAt } }: { prize: Prize }) {
-  const { t } = useTranslation();
-  const isInReview = stage === 'SuretyReview';
-
-  return (
-    <EmptyState
-      illustration="shield"
-      title={t(isInReview ? 'prizes.timeline.inReview' : 'prizes.timeline.notNeeded')}
-      message={isInReview ? t('prizes.timeline.sent', { submittedAt: stageStartedAt }) : undefined}
-      action={{ label: t('ui.actions.done'), onPress: navigateBack }}
-    />
-  );
-}
-
-export function SuretyForm({ title, prize, query }: SuretyFormProps) {
+export function SuretyForm({ prize, query, draft, ...header }: SuretyFormProps) {
   const { t } = useTranslation();
   const { language } = useAppLanguage();
-  const { membershipId, stage, surety, pledgeableTickets, remainingLiabilityPaise } = prize;
-  const isNeeded = stage === 'SuretyNeeded';
+  const { membershipId, surety, pledgeableTickets, remainingLiabilityPaise } = prize;
   const command = useSubmitSurety();
-  const { control, formState, handleSubmit } = useSuretyForm(prize);
-  const submission = useConfirmedSubmission(command, isNeeded && formState.isDirty);
+  const { control, handleSubmit, subscribe } = useSuretyForm(prize, draft.input);
+  // Leaving needs no question, because the draft keeps the input.
+  const submission = useConfirmedSubmission(command, false);
   const [type, pledgedId] = useWatch({ control, name: ['type', 'pledgedMembershipId'] });
   const pledgedTicket = pledgeableTickets.find((ticket) => ticket.membershipId === pledgedId);
-  const header = { title, subtitle: t('chits.groupTicket', prize) };
+  const { saveInput } = draft;
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveInput(values) }),
+    [subscribe, saveInput],
+  );
+
+  function finishSubmission() {
+    void draft.deleteInput();
+    submission.leaveForm(t('prizes.surety.sent'));
+  }
 
   const submitSurety = handleSubmit(({ documents = [], ...fields }) => {
     const documentFileIds = documents.flatMap(({ fileId }) => fileId ?? []);
-    command.mutate(
-      { path: { membershipId }, body: { ...fields, documentFileIds } },
-      { onSuccess: () => submission.leaveForm(t('prizes.surety.sent')) },
-    );
+    // Unlike `onSuccess`, the promise settles even if a live update has already removed the form.
+    // The sheet shows the error.
+    command
+      .mutateAsync({ path: { membershipId }, body: { ...fields, documentFileIds } })
+      .then(finishSubmission, noop);
   });
-
-  if (!isNeeded) {
-    return (
-      <Screen {...header}>
-        <SuretyStatus prize={prize} />
-      </Screen>
-    );
-  }
 
   return (
     <Screen
@@ -113,7 +105,6 @@ export function SuretyForm({ title, prize, query }: SuretyFormProps) {
           />
         )}
       </ConfirmSheet>
-      {submission.discardSheet}
     </Screen>
   );
 }

@@ -1,9 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary, type QueryState } from '../../../ui';
+import { QueryBoundary, Screen, Skeleton, type QueryState } from '../../../ui';
 import { useOperatorPrize, useOwnPrize, type Prize } from '../queries';
 import { SuretyForm } from './SuretyForm';
+import { SuretyStatus } from './SuretyStatus';
+import { useSuretyDraft } from './use-surety-draft';
+
+const SKELETON = ['summary', 'heading', 'rows'] as const;
+
+interface SuretyBoundaryProps {
+  title: string;
+  query: QueryState<Prize>;
+}
 
 export function SuretyScreen() {
   const { t } = useTranslation();
@@ -20,10 +29,26 @@ export function EnterSuretyScreen() {
   return <SuretyBoundary title={t('prizes.surety.enter')} query={query} />;
 }
 
-function SuretyBoundary({ title, query }: { title: string; query: QueryState<Prize> }) {
+function SuretyBoundary(props: SuretyBoundaryProps) {
   return (
-    <QueryBoundary title={title} query={query} skeleton={['summary', 'heading', 'rows']}>
-      {(prize) => <SuretyForm title={title} prize={prize} query={query} />}
+    <QueryBoundary {...props} skeleton={SKELETON}>
+      {/* Each new surety ends the form, so that a resubmission has a new idempotency key. */}
+      {(prize) => <FormOrStatus key={prize.surety?.id} {...props} prize={prize} />}
     </QueryBoundary>
+  );
+}
+
+function FormOrStatus({ title, query, prize }: SuretyBoundaryProps & { prize: Prize }) {
+  const { t } = useTranslation();
+  const draft = useSuretyDraft(prize);
+  const header = { title, subtitle: t('chits.groupTicket', prize) };
+
+  if (prize.stage === 'SuretyNeeded' && !draft.isRestoring) {
+    return <SuretyForm {...header} prize={prize} query={query} draft={draft} />;
+  }
+  return (
+    <Screen {...header}>
+      {draft.isRestoring ? <Skeleton shapes={SKELETON} /> : <SuretyStatus prize={prize} />}
+    </Screen>
   );
 }

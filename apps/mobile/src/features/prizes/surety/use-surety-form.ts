@@ -25,7 +25,7 @@ import type { Prize, Surety } from '../queries';
 type Guarantors = Surety['guarantors'];
 export type SuretyControl = ReturnType<typeof useSuretyForm>['control'];
 
-interface SuretyFormInput {
+export interface SuretyFormInput {
   type: SuretyType | '';
   description: string;
   pledgedMembershipId: string;
@@ -69,7 +69,7 @@ function buildDefaultInput(rejectedSurety: Surety | null): SuretyFormInput {
   };
 }
 
-export function useSuretyForm(prize: Prize) {
+export function useSuretyForm(prize: Prize, draftInput: SuretyFormInput | undefined) {
   return useValidatedForm(
     ({ type, guarantors }) => ({
       type: buildChoiceRule(SURETY_TYPES),
@@ -81,6 +81,6 @@ export function useSuretyForm(prize: Prize) {
       pledgedMembershipId: requireWhenShown(type === 'Pledge', buildChoiceRule()),
       documents: requireWhenShown(type !== '' && requiresSuretyDocument(type), DOCUMENTS_RULE),
     }),
-    buildDefaultInput(prize.surety),
+    draftInput ?? buildDefaultInput(prize.surety),
   );
 }

@@ -87,6 +87,7 @@ function StartReviewButton({ requestId }: { requestId: string }) {
       icon={Eye}
       label={t('serviceRequests.operator.startReview')}
       requiresConnection
+      hidesReason
       busy={startReview.isPending}
       onPress={() => startReview.mutate({ path: { requestId } }, { onError: toast.showError })}
     />
