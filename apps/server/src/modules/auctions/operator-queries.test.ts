@@ -1,9 +1,11 @@
+import { buildAuctionCalendar } from '@chit/domain';
 import { closeAuction, createLiveAuction, scheduleAuction } from '@chit/test/factories/auctions.ts';
 import { setUpCompany } from '@chit/test/factories/company.ts';
 import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
-import { expect, test } from 'vitest';
+import { createTestServer } from '@chit/test/server/test-server.ts';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { listTodaysAuctions } from './operator-queries.ts';
 
@@ -87,4 +89,17 @@ test("lists today's auctions with the Closed ones last", async () => {
   const auctions = await listTodaysAuctions(server.context);
 
   expect(auctions.map(({ groupCode }) => groupCode)).toEqual(['SUSPENDED', 'LIVE', 'CLOSED']);
+});
+
+test("lists only the next auction of a group's calendar", async () => {
+  const otherServer = await createTestServer();
+  onTestFinished(() => otherServer.close());
+  const { api } = await getDefaultOperator(otherServer);
+  const group = await createRunningGroup(otherServer, { memberCount: 4 });
+  const auctions = buildAuctionCalendar([1, 2, 3], { date: '2027-01-12', time: '18:00' });
+  await api.post(`/operator/groups/${group.id}/auctions`, { auctions });
+
+  const { data } = await api.get('/operator/auctions?filter=unsettled');
+
+  expect(data.items).toMatchObject([{ monthNumber: 1 }]);
 });

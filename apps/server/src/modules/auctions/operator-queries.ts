@@ -19,6 +19,15 @@ const MAXIMUM_TODAYS_AUCTION_COUNT = 10;
 export const MONITOR_FILTERS = ['unsettled', 'closed'] as const;
 type MonitorFilter = (typeof MONITOR_FILTERS)[number];
 
+/** A calendar's later months are left to its group's schedule, unless they wait for an operator. */
+const IS_NEXT_OR_SUSPENDED = sql<boolean>`(
+  auctions.suspension_cause is not null or not exists (
+    select from auctions as earlier
+    where earlier.group_id = auctions.group_id and earlier.state in ('Scheduled', 'Live')
+      and earlier.month_number < auctions.month_number
+  )
+)`;
+
 async function addEligibleCounts<Item extends { groupId: string }>(
   context: Context,
   auctions: Item[],
@@ -53,7 +62,7 @@ export async function listMonitoredAuctions(
   const query =
     filter === 'closed'
       ? selectFilteredSummaries(context, filter)
-      : selectUnsettledSummaries(context);
+      : selectUnsettledSummaries(context).where(IS_NEXT_OR_SUSPENDED);
   const { items, nextCursor } = await readPage(
     query.select(buildPresentCount(context)).where(buildGroupFilterCondition(request)),
     request,
