@@ -27,6 +27,18 @@ test('merges all open instalments, and is due when the oldest is', () => {
   });
 });
 
+test.each([
+  ['2027-03-06', 9_000_00],
+  ['2027-03-07', 18_200_00],
+])(
+  'on %s, asks for %i paise of arrears and an instalment due on 10 March',
+  (today, expectedPaise) => {
+    const ticket = buildTicket([0, 9_000_00, 9_200_00]);
+
+    expect(getNextInstalment(ticket, today).amountPaise).toBe(expectedPaise);
+  },
+);
+
 test('leaves out what unconfirmed payments cover', () => {
   const ticket = buildTicket([0, 9_000_00, 9_200_00], 10_000_00);
 

@@ -22,28 +22,36 @@ type Instalment = {
   outstandingPaise: number;
 };
 
-interface Ticket {
-  startDate: string;
-  memberCount: number;
-  /** Every instalment created so far, oldest first. */
+interface Dues {
+  /** Oldest first. */
   instalments: readonly Instalment[];
   unconfirmedPaise: number;
 }
 
-function mergeOpenInstalments(instalments: readonly Instalment[]) {
-  const openInstalments = instalments.filter(({ outstandingPaise }) => outstandingPaise > 0);
-  const first = openInstalments[0];
-  const last = openInstalments.at(-1);
-  if (first === undefined || last === undefined) return null;
+/** `instalments` holds every instalment created so far. */
+interface Ticket extends Dues {
+  startDate: string;
+  memberCount: number;
+}
+
+function hasNoticeStarted({ dueDate }: { dueDate: string }, today: string): boolean {
+  return dueDate <= addDays(today, DUE_NOTICE_DAYS);
+}
+
+/** Merges the oldest open instalment with the later ones that are due, or due soon. */
+function mergeOpenInstalments(instalments: readonly Instalment[], today: string) {
+  const [first, ...others] = instalments.filter(({ outstandingPaise }) => outstandingPaise > 0);
+  if (first === undefined) return null;
+  const merged = [first, ...others.filter((instalment) => hasNoticeStarted(instalment, today))];
   return {
     firstMonthNumber: first.monthNumber,
-    lastMonthNumber: last.monthNumber,
+    lastMonthNumber: Math.max(...merged.map(({ monthNumber }) => monthNumber)),
     dueDate: first.dueDate,
-    amountPaise: sumPaise(openInstalments.map(({ outstandingPaise }) => outstandingPaise)),
+    amountPaise: sumPaise(merged.map(({ outstandingPaise }) => outstandingPaise)),
   };
 }
 
-function deductUnconfirmedPayments({ instalments, unconfirmedPaise }: Ticket): Instalment[] {
+function deductUnconfirmedPayments({ instalments, unconfirmedPaise }: Dues): Instalment[] {
   const allocationsPaise = allocatePayments(
     unconfirmedPaise,
     instalments.map(({ outstandingPaise }) => outstandingPaise),
@@ -54,12 +62,17 @@ function deductUnconfirmedPayments({ instalments, unconfirmedPaise }: Ticket): I
   }));
 }
 
+/** Returns the amount that she is asked for today. Null if unconfirmed payments cover her dues. */
+export function getPayableInstalment(dues: Dues, today: string) {
+  return mergeOpenInstalments(deductUnconfirmedPayments(dues), today);
+}
+
 /** Returns what a ticket pays next, with all arrears as one amount. Null once the term is paid. */
 export function getNextInstalment(ticket: Ticket, today: string): NextInstalment | null {
-  const payable = mergeOpenInstalments(deductUnconfirmedPayments(ticket));
+  const payable = getPayableInstalment(ticket, today);
   if (payable) return { ...payable, state: isOverdue(payable.dueDate, today) ? 'Overdue' : 'Due' };
 
-  const unconfirmed = mergeOpenInstalments(ticket.instalments);
+  const unconfirmed = mergeOpenInstalments(ticket.instalments, today);
   if (unconfirmed) return { ...unconfirmed, state: 'Pending' };
 
   const latest = ticket.instalments.at(-1);
@@ -80,5 +93,5 @@ export function isPayable({ state }: NextInstalment): boolean {
 
 /** Whether it is payable, and its due date is past or within `DUE_NOTICE_DAYS`. */
 export function isDueSoon(instalment: NextInstalment, today: string): boolean {
-  return isPayable(instalment) && instalment.dueDate <= addDays(today, DUE_NOTICE_DAYS);
+  return isPayable(instalment) && hasNoticeStarted(instalment, today);
 }

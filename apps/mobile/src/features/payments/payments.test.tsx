@@ -1,4 +1,5 @@
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
@@ -44,6 +45,37 @@ test('opens the UPI app with the amount of a part payment', async () => {
   expect(device.state.openedUrls).toEqual([
     `upi://pay?pa=chits@okhdfcbank&pn=Sample%20Chits%20%26%20Co&tr=${reference}&tn=${reference}%20${groupCode}&am=5000.00&cu=INR`,
   ]);
+});
+
+describe("after this month's auction has created next month's instalment", () => {
+  async function openPayScreenAfterAuction() {
+    const server = await startTestServer();
+    const { group, member } = await createGroupWithDues(server);
+    await settleNextMonth(server, group.id, { winnerTicketNumber: 3 });
+    await renderApp({ server, user: member, path: `/chits/${member.membershipId}/pay` });
+    return member;
+  }
+
+  test("pays only this month's instalment by default", async () => {
+    const member = await openPayScreenAfterAuction();
+
+    await payByUpi();
+
+    await screen.findByText(t('payments.pending.status'));
+    expect(await getLatestPayment(member)).toMatchObject({ amountPaise: 8_500_00 });
+  });
+
+  test('pays both instalments when she includes the later one', async () => {
+    const member = await openPayScreenAfterAuction();
+    await pressText(
+      t('payments.pay.includeLater', { laterPaise: 10_000_00, dueDate: '2027-02-09' }),
+    );
+
+    await payByUpi();
+
+    await screen.findByText(t('payments.pending.status'));
+    expect(await getLatestPayment(member)).toMatchObject({ amountPaise: 18_500_00 });
+  });
 });
 
 test('opens the UPI app that she chooses on iOS', async () => {

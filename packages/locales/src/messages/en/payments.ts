@@ -53,6 +53,7 @@ export const payments = {
     dueOn: 'Due on {{dueDate, date}}',
     overdue:
       '{{overduePaise, rupees}} is overdue. It stays overdue until the branch confirms your payment.',
+    includeLater: 'Also pay {{laterPaise, rupees}}, due on {{dueDate, shortDate}}',
     payPart: 'Pay only a part now',
     partAmount: 'Amount to pay now',
     overLimit:

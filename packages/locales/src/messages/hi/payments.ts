@@ -51,6 +51,7 @@ export const payments = {
     title: 'किस्त भरें',
     dueOn: 'देय तारीख {{dueDate, date}}',
     overdue: '{{overduePaise, rupees}} बकाया है। शाखा की पुष्टि होने तक यह बकाया ही रहेगा।',
+    includeLater: '{{dueDate, shortDate}} को देय {{laterPaise, rupees}} भी अभी दें',
     payPart: 'अभी सिर्फ़ एक हिस्सा दें',
     partAmount: 'अभी देने की राशि',
     overLimit:

@@ -51,6 +51,7 @@ export const payments = {
     title: 'ಕಂತು ಪಾವತಿ',
     dueOn: 'ಕೊನೆಯ ದಿನಾಂಕ {{dueDate, date}}',
     overdue: '{{overduePaise, rupees}} ಅವಧಿ ಮೀರಿದೆ. ಶಾಖೆ ಖಚಿತಪಡಿಸುವವರೆಗೆ ಇದು ಬಾಕಿಯಾಗಿಯೇ ಇರುತ್ತದೆ.',
+    includeLater: '{{dueDate, shortDate}} ರಂದು ಪಾವತಿಸಬೇಕಾದ {{laterPaise, rupees}} ಕೂಡ ಪಾವತಿಸಿ',
     payPart: 'ಈಗ ಒಂದು ಭಾಗ ಮಾತ್ರ ಪಾವತಿಸಿ',
     partAmount: 'ಈಗ ಪಾವತಿಸುವ ಭಾಗ',
     overLimit:

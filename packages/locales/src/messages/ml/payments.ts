@@ -51,6 +51,7 @@ export const payments = {
     title: 'തവണ അടയ്ക്കുക',
     dueOn: 'അടയ്ക്കേണ്ട തീയതി {{dueDate, date}}',
     overdue: '{{overduePaise, rupees}} മുടങ്ങി. ശാഖ സ്ഥിരീകരിക്കും വരെ ഇത് കുടിശ്ശികയായി തുടരും.',
+    includeLater: '{{dueDate, shortDate}}-ന് അടയ്ക്കേണ്ട {{laterPaise, rupees}} കൂടി അടയ്ക്കുക',
     payPart: 'ഇപ്പോൾ ഒരു ഭാഗം മാത്രം അടയ്ക്കുക',
     partAmount: 'ഇപ്പോൾ അടയ്ക്കുന്ന തുക',
     overLimit:

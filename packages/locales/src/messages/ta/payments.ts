@@ -53,6 +53,8 @@ export const payments = {
     dueOn: 'கெடு தேதி {{dueDate, date}}',
     overdue:
       '{{overduePaise, rupees}} கெடு தாண்டியது. கிளை உறுதிசெய்யும் வரை இது நிலுவையாகவே இருக்கும்.',
+    includeLater:
+      '{{dueDate, shortDate}} அன்று செலுத்த வேண்டிய {{laterPaise, rupees}} தொகையையும் சேர்க்க',
     payPart: 'ஒரு பகுதி மட்டும் செலுத்த',
     partAmount: 'இப்போது செலுத்தும் பகுதி',
     overLimit:

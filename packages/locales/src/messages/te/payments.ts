@@ -51,6 +51,7 @@ export const payments = {
     title: 'వాయిదా చెల్లింపు',
     dueOn: 'గడువు తేదీ {{dueDate, date}}',
     overdue: '{{overduePaise, rupees}} గడువు దాటింది. బ్రాంచ్ నిర్ధారించే వరకు ఇది బకాయిగానే ఉంటుంది.',
+    includeLater: '{{dueDate, shortDate}}న చెల్లించాల్సిన {{laterPaise, rupees}} కూడా చెల్లించండి',
     payPart: 'ఇప్పుడు కొంత మాత్రమే చెల్లించండి',
     partAmount: 'ఇప్పుడు చెల్లించే మొత్తం',
     overLimit:

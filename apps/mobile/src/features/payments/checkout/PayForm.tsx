@@ -1,8 +1,9 @@
-import { parseRupees } from '@chit/domain';
+import { getPayableInstalment, parseRupees } from '@chit/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../../api';
 import { useActionBlocker } from '../../../session';
 import {
   AmountField,
@@ -39,18 +40,39 @@ interface PayFormProps {
   startPayment: ReturnType<typeof useStartPayment>;
 }
 
+/** Next month's instalment exists from this month's auction on, weeks before it is asked for. */
+function getDefaultPayment({ instalments, unconfirmedPaise }: InstalmentQuote, today: string) {
+  const openInstalments = instalments.map((instalment) => ({
+    ...instalment,
+    outstandingPaise: instalment.netPaise - instalment.paidPaise,
+  }));
+  const payment = getPayableInstalment({ instalments: openInstalments, unconfirmedPaise }, today);
+  if (payment === null) throw new RangeError('quote.payablePaise must be greater than 0');
+  return payment;
+}
+
 export function PayForm({ membershipId, quote, query, startPayment }: PayFormProps) {
   const { t } = useTranslation();
   const { payablePaise, upiLimitPaise, overduePaise, ticketNumber, instalments } = quote;
+  const defaultPayment = getDefaultPayment(quote, useToday());
+  const laterPaise = payablePaise - defaultPayment.amountPaise;
   const blocker = useActionBlocker('pay');
   const partRule = buildAmountRule({ minPaise: MINIMUM_PART_PAISE, maxPaise: payablePaise });
   const { control, handleSubmit, reset } = useValidatedForm(
     ({ isPart }) => ({ ...(isPart && { partPaise: partRule }) }),
-    { isPart: false, partPaise: '' },
+    { includesLater: false, isPart: false, partPaise: '' },
   );
-  const [isPart, partText] = useWatch({ control, name: ['isPart', 'partPaise'] });
+  const [includesLater, isPart, partText] = useWatch({
+    control,
+    name: ['includesLater', 'isPart', 'partPaise'],
+  });
   const partPaise = isPart ? parseRupees(partText) : null;
-  const amountPaise = Math.min(partPaise ?? payablePaise, payablePaise);
+  const wholePaise = includesLater ? payablePaise : defaultPayment.amountPaise;
+  const amountPaise = Math.min(partPaise ?? wholePaise, payablePaise);
+  const coveredInstalments =
+    amountPaise > defaultPayment.amountPaise
+      ? instalments
+      : instalments.filter(({ monthNumber }) => monthNumber <= defaultPayment.lastMonthNumber);
   const checkout = useCheckout({ amountPaise, upiLimitPaise });
 
   function submitPayment() {
@@ -75,7 +97,7 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
       <SummaryCard gap="none">
         <AmountHeading label={t('payments.checkout.amount')} amountPaise={amountPaise} />
         <Text variant="caption" color="textMuted">
-          {t('payments.pay.dueOn', { dueDate: instalments[0]?.dueDate })}
+          {t('payments.pay.dueOn', { dueDate: defaultPayment.dueDate })}
         </Text>
       </SummaryCard>
       {overduePaise > 0 && (
@@ -88,12 +110,22 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
       )}
       <Card gap="sm">
         <PaymentBreakdown
-          instalments={instalments}
+          instalments={coveredInstalments}
           amountPaise={amountPaise}
           paidEarlierPaise={instalments[0]?.paidPaise}
           unconfirmedPaise={quote.unconfirmedPaise}
         />
         <Divider dashed />
+        {laterPaise > 0 && !isPart && (
+          <CheckboxField
+            control={control}
+            name="includesLater"
+            label={t('payments.pay.includeLater', {
+              laterPaise,
+              dueDate: instalments.at(-1)?.dueDate,
+            })}
+          />
+        )}
         <CheckboxField control={control} name="isPart" label={t('payments.pay.payPart')} />
         {isPart && (
           <AmountField control={control} name="partPaise" label={t('payments.pay.partAmount')} />
@@ -104,7 +136,8 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
           message={t('payments.pay.overLimit', { upiLimitPaise })}
           action={{
             label: t('payments.pay.payLimit', { upiLimitPaise }),
-            onPress: () => reset({ isPart: true, partPaise: formatAmountInput(upiLimitPaise) }),
+            onPress: () =>
+              reset({ includesLater, isPart: true, partPaise: formatAmountInput(upiLimitPaise) }),
           }}
         />
       )}
