@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 import { ignoreListPropWarning } from './ignore-list-prop-warning';
 import { createPreviewDevice } from './preview-device';
 import { applySimulatedFontScale } from './preview-device/font-scale';
+import { registerFallbackFonts } from './register-fallback-fonts';
 
 /** Browser tests share one build, and store their own server's URL under this key. */
 const API_URL_STORAGE_KEY = 'preview.apiUrl';
@@ -21,4 +22,5 @@ function Preview() {
 
 applySimulatedFontScale();
 ignoreListPropWarning();
+registerFallbackFonts();
 registerRootComponent(Preview);

@@ -20,10 +20,10 @@ import { AnekTelugu_600SemiBold } from '@expo-google-fonts/anek-telugu/600SemiBo
 import { isLoaded, loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
-const FONT_WEIGHTS = ['regular', 'medium', 'semibold'] as const;
+export const FONT_WEIGHTS = ['regular', 'medium', 'semibold'] as const;
 export type FontWeight = (typeof FONT_WEIGHTS)[number];
 
-const FONT_ASSETS: Record<Language, Record<FontWeight, number>> = {
+export const FONT_ASSETS: Record<Language, Record<FontWeight, number>> = {
   en: {
     regular: AnekLatin_400Regular,
     medium: AnekLatin_500Medium,
