@@ -27,6 +27,8 @@ export class ApiError extends Error {
   }
 }
 
+class ProxyError extends ApiError {}
+
 function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 }
@@ -34,7 +36,7 @@ function isErrorBody(body: unknown): body is ErrorBody {
 /** A proxy in front of the server can answer with a body of its own, such as an HTML page. */
 export function createResponseError(status: number, body: unknown): ApiError {
   if (isErrorBody(body)) return new ApiError(status, body);
-  return new ApiError(status, {
+  return new ProxyError(status, {
     code: 'SERVICE_UNAVAILABLE',
     message: `The response with status ${status} has no error code`,
   });
@@ -65,5 +67,12 @@ export function isResponseLost(error: unknown): boolean {
   return (
     error instanceof ApiError &&
     (error.status === null || GATEWAY_ERROR_STATUSES.includes(error.status))
+  );
+}
+
+/** True when the server itself answered that it cannot execute the request now. */
+export function isTemporaryRefusal(error: unknown): boolean {
+  return (
+    !(error instanceof ProxyError) && hasErrorCode(error, 'RATE_LIMITED', 'SERVICE_UNAVAILABLE')
   );
 }

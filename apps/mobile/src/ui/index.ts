@@ -46,6 +46,7 @@ export { ErrorNotice } from './feedback/ErrorNotice';
 export { Notice } from './feedback/Notice';
 export { OfflineBanner } from './feedback/OfflineBanner';
 export { RootedNotice } from './feedback/RootedNotice';
+export { SaveErrorNotice } from './feedback/SaveErrorNotice';
 export { Skeleton, type SkeletonShape } from './feedback/Skeleton';
 export { SuccessView } from './feedback/SuccessView';
 export { ToastProvider, useToast } from './feedback/Toast';
@@ -54,7 +55,6 @@ export * from './forms/ChoiceFields';
 export { CodeField } from './forms/CodeField';
 export { FieldLayout, type FieldProps } from './forms/FieldLayout';
 export { FieldCard, FieldSection } from './forms/FieldSection';
-export { FocusTarget } from './forms/FocusTarget';
 export * from './forms/FormattedFields';
 export {
   formatAmountInput,
@@ -62,6 +62,7 @@ export {
   formatPercentInput,
   formatTimeInput,
 } from './forms/input-formats';
+export { PressableField } from './forms/PressableField';
 export { ReasonField } from './forms/ReasonField';
 export * from './forms/rules';
 export { TextField } from './forms/TextField';

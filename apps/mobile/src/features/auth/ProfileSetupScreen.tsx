@@ -3,7 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 
 import { useOptionalUser, useSessionStore, type User } from '../../session';
-import { Button, ErrorNotice, FieldLayout, ListRow, Row, RowGroup, Screen } from '../../ui';
+import { Button, FieldLayout, ListRow, Row, RowGroup, SaveErrorNotice, Screen } from '../../ui';
 import { LanguageButton } from './LanguageButton';
 import { ProfileFields } from './ProfileFields';
 import { useUpdateProfile } from './queries';
@@ -33,7 +33,7 @@ function ProfileSetupForm({ user }: { user: User }) {
       gap="lg"
       footer={
         <>
-          <ErrorNotice error={updateProfile.error} />
+          <SaveErrorNotice error={updateProfile.error} />
           <Button
             label={t('ui.actions.continue')}
             requiresConnection

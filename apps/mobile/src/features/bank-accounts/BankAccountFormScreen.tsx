@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, Screen, TextField } from '../../ui';
+import { Button, SaveErrorNotice, Screen, TextField } from '../../ui';
 import type { BankAccountInput } from './queries';
 import type { BankAccountForm } from './use-bank-account-form';
 
@@ -37,7 +37,7 @@ export function BankAccountFormScreen({
       gap="lg"
       footer={
         <>
-          <ErrorNotice error={error} />
+          <SaveErrorNotice error={error} />
           <Button label={submitLabel} requiresConnection busy={busy} onPress={submitForm} />
         </>
       }

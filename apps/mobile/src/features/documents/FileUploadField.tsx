@@ -1,16 +1,15 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage, useUpload, type FilePurpose } from '../../api';
 import { useDevice, type LocalFile, type PickedFileKind } from '../../device';
 import {
   Button,
-  FieldLayout,
-  FocusTarget,
   ListRow,
+  PressableField,
   ProgressBar,
   Row,
   RowGroup,
@@ -36,19 +35,14 @@ export function FileUploadField<Values extends FieldValues, Output>({
   hint,
   ...options
 }: FieldProps<Values, Output> & UploadOptions) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-
   return (
-    <FocusTarget ref={ref}>
-      <FieldLayout label={label} hint={hint} error={fieldState.error?.message}>
+    <PressableField control={control} name={name} label={label} hint={hint}>
+      {({ value, onChange }) => (
         <RowGroup>
           <UploadRow {...options} title={label} fileId={value} onChange={onChange} />
         </RowGroup>
-      </FieldLayout>
-    </FocusTarget>
+      )}
+    </PressableField>
   );
 }
 
@@ -82,20 +76,22 @@ function UploadRow({
     files.pickFile(kind).then(uploadFile, toast.showError);
   }
 
-  // The transfer is not aborted, but its result is ignored after the reset.
-  function cancelUpload() {
+  // A running transfer is not aborted, but its result is ignored after the reset.
+  function removeFile() {
     upload.reset();
     onChange('');
   }
+
+  const removeButton = (
+    <Button variant="text" compact label={t('ui.actions.remove')} onPress={removeFile} />
+  );
 
   if (upload.isPending) {
     const label = t('documents.upload.progress', { percent: Math.round(upload.progress * 100) });
     return (
       <ListRow icon={FileUp} tone="info" title={upload.variables.name} subtitle={label}>
         <ProgressBar fraction={upload.progress} accessibilityLabel={label} />
-        <Row>
-          <Button variant="text" compact label={t('ui.actions.remove')} onPress={cancelUpload} />
-        </Row>
+        <Row>{removeButton}</Row>
       </ListRow>
     );
   }
@@ -138,12 +134,7 @@ function UploadRow({
           />
         )}
         <Button variant="text" compact label={t('documents.upload.replace')} onPress={pickFile} />
-        <Button
-          variant="text"
-          compact
-          label={t('ui.actions.remove')}
-          onPress={() => onChange('')}
-        />
+        {removeButton}
       </Row>
     </ListRow>
   );

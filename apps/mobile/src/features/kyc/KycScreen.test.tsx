@@ -72,7 +72,7 @@ test('submits on a retry after a failed upload', async () => {
   await completeKycSteps();
   server.fileStore.isDown = true;
   await pressButton(t('kyc.consent.submit'));
-  await screen.findByText(t('errors.SERVICE_UNAVAILABLE'));
+  await screen.findByText(t('ui.notSaved'));
   server.fileStore.isDown = false;
 
   await pressButton(t('ui.actions.retry'));

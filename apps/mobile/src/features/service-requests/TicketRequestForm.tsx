@@ -6,8 +6,8 @@ import {
   ChoiceField,
   ConfirmSheet,
   DetailRow,
-  ErrorNotice,
   PhoneField,
+  SaveErrorNotice,
   Screen,
   TextField,
 } from '../../ui';
@@ -49,7 +49,7 @@ export function TicketRequestForm({ type, tickets }: TicketRequestFormProps) {
   }));
   const footer = (
     <>
-      <ErrorNotice error={form.pledgeRelease.error} />
+      <SaveErrorNotice error={form.pledgeRelease.error} />
       <Button
         label={t('serviceRequests.send')}
         requiresConnection

@@ -22,7 +22,6 @@ interface OptionRowProps {
   trailing?: ReactNode;
   selected: boolean;
   disabled?: boolean;
-  role?: 'radio' | 'checkbox';
   onPress: () => void;
 }
 
@@ -34,17 +33,16 @@ export function OptionRow({
   trailing,
   selected,
   disabled = false,
-  role = 'radio',
   onPress,
 }: OptionRowProps) {
   const { colors } = useTheme();
   const isWidthLimited = useIsRowWidthLimited();
   const hasIcon = icon !== undefined && !isWidthLimited;
-  const mark = <SelectionMark kind={role} selected={selected} />;
+  const mark = <SelectionMark kind="radio" selected={selected} />;
 
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-label={label}
       aria-checked={selected}
       accessibilityHint={description}

@@ -1,145 +1,102 @@
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Checkbox } from '../controls/Checkbox';
 import { ChoiceChip } from '../controls/ChoiceChip';
 import type { Option } from '../controls/option';
 import { OptionRow } from '../controls/OptionRow';
-import { Stack } from '../primitives/Stack';
+import { Row, Stack } from '../primitives/Stack';
 import { Select } from '../sheets/Select';
-import { FieldLayout, type FieldProps } from './FieldLayout';
-import { FocusTarget } from './FocusTarget';
+import type { FieldProps } from './FieldLayout';
+import { PressableField } from './PressableField';
 
-interface OptionsProps {
+interface OptionFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   options: readonly Option<unknown>[];
-  layout?: 'chips' | 'rows';
 }
 
 export function ChoiceField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
-  ...optionsProps
-}: FieldProps<Values, Output> & OptionsProps) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
+  options,
+  layout = 'chips',
+  ...fieldProps
+}: OptionFieldProps<Values, Output> & { layout?: 'chips' | 'rows' }) {
+  const isChips = layout === 'chips';
 
   return (
-    <FocusTarget ref={ref}>
-      <FieldLayout label={label} hint={hint} error={fieldState.error?.message}>
-        <OptionList {...optionsProps} role="radio" selectedValues={[value]} onPress={onChange} />
-      </FieldLayout>
-    </FocusTarget>
+    <PressableField {...fieldProps}>
+      {({ value: selectedValue, onChange }) => (
+        <Stack role="radiogroup" direction={isChips ? 'row' : 'column'} wrap={isChips} gap="sm">
+          {options.map(({ value, ...option }) => {
+            const props = {
+              ...option,
+              selected: value === selectedValue,
+              onPress: () => onChange(value),
+            };
+            return isChips ? (
+              <ChoiceChip key={String(value)} role="radio" {...props} />
+            ) : (
+              <OptionRow key={String(value)} {...props} />
+            );
+          })}
+        </Stack>
+      )}
+    </PressableField>
   );
 }
 
+function toggleValue(values: readonly unknown[], value: unknown): unknown[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}
+
 export function MultiChoiceField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
-  ...optionsProps
-}: FieldProps<Values, Output> & OptionsProps) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  const selectedValues: readonly unknown[] = value;
-
-  function toggleValue(pressedValue: unknown) {
-    const otherValues = selectedValues.filter((selectedValue) => selectedValue !== pressedValue);
-    onChange(selectedValues.includes(pressedValue) ? otherValues : [...otherValues, pressedValue]);
-  }
-
+  options,
+  ...fieldProps
+}: OptionFieldProps<Values, Output>) {
   return (
-    <FocusTarget ref={ref}>
-      <FieldLayout label={label} hint={hint} error={fieldState.error?.message}>
-        <OptionList
-          {...optionsProps}
-          role="checkbox"
-          selectedValues={selectedValues}
-          onPress={toggleValue}
-        />
-      </FieldLayout>
-    </FocusTarget>
+    <PressableField {...fieldProps}>
+      {(field) => {
+        const selectedValues: readonly unknown[] = field.value;
+        return (
+          <Row role="group" wrap>
+            {options.map(({ value, ...option }) => (
+              <Row key={String(value)} style={styles.halfRow}>
+                <ChoiceChip
+                  {...option}
+                  role="checkbox"
+                  selected={selectedValues.includes(value)}
+                  onPress={() => field.onChange(toggleValue(selectedValues, value))}
+                />
+              </Row>
+            ))}
+          </Row>
+        );
+      }}
+    </PressableField>
   );
 }
 
 export function SelectField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
   options,
-}: FieldProps<Values, Output> & Pick<OptionsProps, 'options'>) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-
+  ...fieldProps
+}: OptionFieldProps<Values, Output>) {
   return (
-    <FocusTarget ref={ref}>
-      <FieldLayout label={label} hint={hint} error={fieldState.error?.message}>
-        <Select
-          label={label}
-          options={options}
-          value={value}
-          onChange={onChange}
-          invalid={fieldState.invalid}
-        />
-      </FieldLayout>
-    </FocusTarget>
+    <PressableField {...fieldProps}>
+      {(field) => <Select label={fieldProps.label} options={options} {...field} />}
+    </PressableField>
   );
 }
 
 export function CheckboxField<Values extends FieldValues, Output>({
-  control,
-  name,
   label,
-  hint,
+  ...fieldProps
 }: FieldProps<Values, Output>) {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-
   return (
-    <FocusTarget ref={ref}>
-      <FieldLayout hint={hint} error={fieldState.error?.message}>
-        <Checkbox label={label} value={value} onChange={onChange} />
-      </FieldLayout>
-    </FocusTarget>
+    <PressableField {...fieldProps}>
+      {({ value, onChange }) => <Checkbox label={label} value={value} onChange={onChange} />}
+    </PressableField>
   );
 }
 
-interface OptionListProps extends OptionsProps {
-  role: 'radio' | 'checkbox';
-  selectedValues: readonly unknown[];
-  onPress: (value: unknown) => void;
-}
-
-function OptionList({ options, layout = 'chips', role, selectedValues, onPress }: OptionListProps) {
-  const isChips = layout === 'chips';
-  const OptionControl = isChips ? ChoiceChip : OptionRow;
-
-  return (
-    <Stack
-      role={role === 'radio' ? 'radiogroup' : 'group'}
-      direction={isChips ? 'row' : 'column'}
-      wrap={isChips}
-      gap="sm"
-    >
-      {options.map(({ value, ...option }) => (
-        <OptionControl
-          key={String(value)}
-          {...option}
-          role={role}
-          selected={selectedValues.includes(value)}
-          onPress={() => onPress(value)}
-        />
-      ))}
-    </Stack>
-  );
-}
+const styles = StyleSheet.create({
+  // Two chips a line leave room for the check mark, so a press does not move the other chips.
+  halfRow: { flexGrow: 1, minWidth: '48%' },
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../controls/Button';
-import { ErrorNotice } from '../feedback/ErrorNotice';
+import { SaveErrorNotice } from '../feedback/SaveErrorNotice';
 import { Screen } from './Screen';
 
 interface EditorScreenProps {
@@ -16,7 +16,7 @@ export function EditorScreen({ title, command, onSave, children }: EditorScreenP
   const { t } = useTranslation();
   const footer = (
     <>
-      <ErrorNotice error={command.error} />
+      <SaveErrorNotice error={command.error} />
       <Button
         label={t('ui.actions.save')}
         requiresConnection

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { isResponseLost } from '../../api/api-error';
 import { AmountHeading } from '../chit/AmountHeading';
 import { SummaryCard } from '../content/SummaryCard';
 import { Button, type ButtonVariant } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
-import { ErrorNotice } from '../feedback/ErrorNotice';
 import { Notice } from '../feedback/Notice';
+import { SaveErrorNotice } from '../feedback/SaveErrorNotice';
 import { Text } from '../primitives/Text';
 import { Sheet, type SheetProps } from './Sheet';
 
@@ -48,11 +47,7 @@ export function ConfirmSheet({
 
   const footer = (
     <>
-      {isResponseLost(error) ? (
-        <Notice tone="warning" message={t('ui.outcomeUnknown')} />
-      ) : (
-        <ErrorNotice error={error} />
-      )}
+      <SaveErrorNotice error={error} />
       {disabledReason ? <Notice tone="warning" message={disabledReason} /> : null}
       <ButtonRow>
         <Button

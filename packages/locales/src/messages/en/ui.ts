@@ -40,6 +40,7 @@ export const ui = {
   loading: 'Loading',
   outcomeUnknown:
     'No answer came, so we cannot tell if this was saved. Check your connection and try again.',
+  notSaved: 'Nothing was saved this time. Please try again later.',
   loadFailed: 'This did not load',
   copied: 'Copied',
   range: { minimum: '{{label}}, lowest', maximum: '{{label}}, highest' },

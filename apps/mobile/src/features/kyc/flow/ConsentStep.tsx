@@ -8,9 +8,9 @@ import {
   Card,
   CheckboxField,
   CONSENT_RULE,
-  ErrorNotice,
   ProgressBar,
   Row,
+  SaveErrorNotice,
   Text,
   useValidatedForm,
 } from '../../../ui';
@@ -39,7 +39,7 @@ export function ConsentStep({ details, photos, onBack }: ConsentStepProps) {
   const footer = (
     <>
       {submission.isPending && <UploadProgress fraction={submission.progress} />}
-      <ErrorNotice error={submission.error} />
+      <SaveErrorNotice error={submission.error} />
       <Button
         label={t(submission.isError ? 'ui.actions.retry' : 'kyc.consent.submit')}
         requiresConnection
