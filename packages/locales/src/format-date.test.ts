@@ -7,15 +7,15 @@ import { formatDate } from './format-date.ts';
 afterEach(() => vi.unstubAllEnvs());
 
 test.each([
-  ['date', '9 Jan 2027'],
-  ['shortDate', '9 Jan'],
-  ['weekdayDate', 'Saturday 9 Jan'],
+  ['date', '9\u00A0Jan 2027'],
+  ['shortDate', '9\u00A0Jan'],
+  ['weekdayDate', 'Saturday 9\u00A0Jan'],
   ['monthYear', 'January 2027'],
   ['month', 'January'],
   ['time', '7:00\u00A0pm'],
   ['timeWithSeconds', '7:00:05\u00A0pm'],
   ['timeDigits', '7:00:05'],
-  ['dateTime', '9 Jan 2027, 7:00\u00A0pm'],
+  ['dateTime', '9\u00A0Jan 2027, 7:00\u00A0pm'],
 ])('formats the %s style as %s', (style, expected) => {
   expect(formatDate('2027-01-09T13:30:05Z', 'en', style)).toBe(expected);
 });
@@ -23,13 +23,15 @@ test.each([
 test('shows India time on a phone set to Dubai', () => {
   vi.stubEnv('TZ', 'Asia/Dubai');
 
-  expect(formatDate('2027-01-31T18:30:00Z', 'en', 'dateTime')).toBe('1 Feb 2027, 12:00\u00A0am');
+  expect(formatDate('2027-01-31T18:30:00Z', 'en', 'dateTime')).toBe(
+    '1\u00A0Feb 2027, 12:00\u00A0am',
+  );
 });
 
 test('keeps a business date unchanged west of UTC', () => {
   vi.stubEnv('TZ', 'America/Los_Angeles');
 
-  expect(formatDate('2027-02-01', 'en', 'date')).toBe('1 Feb 2027');
+  expect(formatDate('2027-02-01', 'en', 'date')).toBe('1\u00A0Feb 2027');
 });
 
 test('formats noon as 12:00 pm', () => {

@@ -54,6 +54,14 @@ function getDayPeriod(hourOfDay: number): DayPeriod {
   return hourOfDay < 16 ? 'afternoon' : 'evening';
 }
 
+/** Returns the word for the part of the day that contains `timeOfDay`, an 'HH:mm' time. */
+export function formatDayPeriod(timeOfDay: string, language: Language): string {
+  const hourOfDay = Number(timeOfDay.slice(0, 2));
+  const { dayPeriods } = CALENDAR_NAMES[language];
+  if (dayPeriods) return dayPeriods[getDayPeriod(hourOfDay)];
+  return hourOfDay < 12 ? 'am' : 'pm';
+}
+
 function formatTimeDigits(instant: Date, { includesSeconds = false } = {}): string {
   const timeOfDay = toBusinessTime(instant);
   const seconds = includesSeconds ? `:${String(instant.getUTCSeconds()).padStart(2, '0')}` : '';
@@ -61,12 +69,9 @@ function formatTimeDigits(instant: Date, { includesSeconds = false } = {}): stri
 }
 
 function formatTime(instant: Date, language: Language, { includesSeconds = false } = {}): string {
-  const hourOfDay = Number(toBusinessTime(instant).slice(0, 2));
   const digits = formatTimeDigits(instant, { includesSeconds });
-
-  const { dayPeriods } = CALENDAR_NAMES[language];
-  if (dayPeriods) return `${dayPeriods[getDayPeriod(hourOfDay)]}${NO_BREAK_SPACE}${digits}`;
-  return `${digits}${NO_BREAK_SPACE}${hourOfDay < 12 ? 'am' : 'pm'}`;
+  const dayPeriod = formatDayPeriod(toBusinessTime(instant), language);
+  return (language === 'en' ? [digits, dayPeriod] : [dayPeriod, digits]).join(NO_BREAK_SPACE);
 }
 
 /** Formats a business date, an ISO instant or a Date in India time. */
@@ -77,16 +82,17 @@ export function formatDate(
 ): string {
   const instant = parseInstant(value);
   const { day, weekday, month, shortMonth, year } = getDateFields(instant, language);
+  const dayAndMonth = `${day}${NO_BREAK_SPACE}${shortMonth}`;
 
   switch (style) {
     case 'date':
-      return `${day} ${shortMonth} ${year}`;
+      return `${dayAndMonth} ${year}`;
     case 'shortDate':
-      return `${day} ${shortMonth}`;
+      return dayAndMonth;
     case 'weekdayDate':
-      return `${weekday} ${day} ${shortMonth}`;
+      return `${weekday} ${dayAndMonth}`;
     case 'fullDate':
-      return `${weekday} ${day} ${shortMonth} ${year}`;
+      return `${weekday} ${dayAndMonth} ${year}`;
     case 'monthYear':
       return `${month} ${year}`;
     case 'month':
@@ -98,6 +104,6 @@ export function formatDate(
     case 'timeDigits':
       return formatTimeDigits(instant, { includesSeconds: true });
     case 'dateTime':
-      return `${day} ${shortMonth} ${year}, ${formatTime(instant, language)}`;
+      return `${dayAndMonth} ${year}, ${formatTime(instant, language)}`;
   }
 }

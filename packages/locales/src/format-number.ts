@@ -1,7 +1,7 @@
 import { divideRoundingDown, formatRupees, type Language } from '@chit/domain';
 
 const LAKH_PAISE = 1_00_000_00;
-const CRORE_PAISE = 1_00_00_000_00;
+export const CRORE_PAISE = 1_00_00_000_00;
 
 /** Singular and plural forms. Only Telugu inflects a unit after a number. */
 const UNIT_NAMES: Record<Language, Record<'lakh' | 'crore', [string, string]>> = {

@@ -55,8 +55,8 @@ test.each([
   ['lakhs', 2_00_000_00, '₹2 ಲಕ್ಷ'],
   ['percent', 450, '4.5%'],
   ['ticket', 7, '07'],
-  ['weekdayDate', '2027-01-09', 'ಶನಿವಾರ 9 ಜನವರಿ'],
-  ['dateTime', '2027-01-09T13:30:00Z', '9 ಜನವರಿ 2027, ಸಂಜೆ\u00A07:00'],
+  ['weekdayDate', '2027-01-09', 'ಶನಿವಾರ 9\u00A0ಜನವರಿ'],
+  ['dateTime', '2027-01-09T13:30:00Z', '9\u00A0ಜನವರಿ 2027, ಸಂಜೆ\u00A07:00'],
 ])('applies the %s format in Kannada', (format, value, expected) => {
   expect(translateMessage(`{{value, ${format}}}`, { value }, 'kn')).toBe(expected);
 });

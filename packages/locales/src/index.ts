@@ -16,8 +16,8 @@ export {
   type Transfer,
 } from './describe-payout.ts';
 export { describeQueueAge, describeQueueUrgency } from './describe-work-queue.ts';
-export { formatDate } from './format-date.ts';
-export { formatLakhs, formatPercent } from './format-number.ts';
+export { formatDate, formatDayPeriod } from './format-date.ts';
+export { CRORE_PAISE, formatLakhs, formatPercent } from './format-number.ts';
 export { createI18n, getTranslator, type Translator } from './i18n.ts';
 export { LANGUAGE_NAMES, resolveLanguage } from './language.ts';
 export { translateReason } from './translate-reason.ts';

@@ -1,5 +1,5 @@
-import { parseRupees } from '@chit/domain';
-import { formatLakhs } from '@chit/locales';
+import { formatRupees, parseRupees } from '@chit/domain';
+import { CRORE_PAISE, formatLakhs } from '@chit/locales';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +10,6 @@ import { TextField, type TextFieldProps } from './TextField';
 const DATE_LENGTH = 'DD/MM/YYYY'.length;
 /** Leaves room for the prefixes and separators of a pasted amount or phone number. */
 const MAXIMUM_NUMBER_LENGTH = 20;
-const LAKH_PAISE = 1_00_000_00;
-const CRORE_PAISE = 100 * LAKH_PAISE;
-const THOUSAND_RUPEES_PAISE = 1_000_00;
 
 /** Restates a large round amount in lakhs, so that a missing or extra zero is noticed. */
 export function AmountField<Values extends FieldValues, Output>(
@@ -21,11 +18,9 @@ export function AmountField<Values extends FieldValues, Output>(
   const language = useTextLanguage();
   const text = useWatch({ control: props.control, name: props.name });
   const amountPaise = parseRupees(text) ?? 0;
-  const isExactInLakhs =
-    amountPaise >= LAKH_PAISE &&
-    amountPaise < CRORE_PAISE &&
-    amountPaise % THOUSAND_RUPEES_PAISE === 0;
-  const suffix = isExactInLakhs ? formatLakhs(amountPaise, language).replace('₹', '') : undefined;
+  const lakhsText = formatLakhs(amountPaise, language);
+  const isExactInLakhs = amountPaise < CRORE_PAISE && lakhsText !== formatRupees(amountPaise);
+  const suffix = isExactInLakhs ? lakhsText.replace('₹', '') : undefined;
 
   return (
     <TextField

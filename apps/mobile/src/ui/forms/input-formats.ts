@@ -2,7 +2,6 @@ import { formatRupees, normalizeDigits } from '@chit/domain';
 import { formatPercent } from '@chit/locales';
 
 export const CODE_LENGTH = 6;
-export const DAY_PERIODS = ['am', 'pm'] as const;
 
 const TIME_PATTERN = /^(\d{1,2})[:. ]?(\d{2})? ?(am|pm)$/;
 
@@ -32,10 +31,10 @@ export function parseTime(text: string): string | null {
   const match = TIME_PATTERN.exec(text);
   if (!match) return null;
 
-  const [, hourText, minutes = '00', period] = match;
+  const [, hourText, minutes = '00', meridiem] = match;
   const hour = Number(hourText);
   if (hour < 1 || hour > 12 || Number(minutes) > 59) return null;
-  return `${String((hour % 12) + (period === 'pm' ? 12 : 0)).padStart(2, '0')}:${minutes}`;
+  return `${String((hour % 12) + (meridiem === 'pm' ? 12 : 0)).padStart(2, '0')}:${minutes}`;
 }
 
 /**

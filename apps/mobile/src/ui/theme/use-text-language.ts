@@ -1,7 +1,8 @@
-import { LANGUAGES, type Language } from '@chit/domain';
+import type { Language } from '@chit/domain';
+import { resolveLanguage } from '@chit/locales';
 import { useTranslation } from 'react-i18next';
 
 export function useTextLanguage(): Language {
   const { i18n } = useTranslation();
-  return LANGUAGES.find((language) => language === i18n.language) ?? 'en';
+  return resolveLanguage(i18n.language);
 }
