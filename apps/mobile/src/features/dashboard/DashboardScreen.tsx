@@ -8,6 +8,7 @@ import { EmptyState, QueryScreen } from '../../ui';
 import { NotificationPrompt } from '../alerts';
 import { NextAuction, useNoChitsState } from '../chits';
 import { HeaderActions } from './HeaderActions';
+import { HeldTickets } from './HeldTickets';
 import { JoiningSteps } from './JoiningSteps';
 import { PaymentList } from './PaymentList';
 import { useDashboard, type Dashboard } from './queries';
@@ -17,7 +18,7 @@ import { TotalsCard } from './TotalsCard';
 import { UnstartedChits } from './UnstartedChits';
 import { useOfflinePrefetch } from './use-offline-prefetch';
 
-function getDayPeriod(time: Date) {
+function getGreetingName(time: Date) {
   const timeOfDay = toBusinessTime(time);
   if (timeOfDay < '12:00') return 'morning';
   return timeOfDay < '17:00' ? 'afternoon' : 'evening';
@@ -34,7 +35,7 @@ export function DashboardScreen() {
   return (
     <QueryScreen
       large
-      title={t(`dashboard.greeting.${isFirstRun ? 'welcome' : getDayPeriod(now)}`)}
+      title={t(`dashboard.greeting.${isFirstRun ? 'welcome' : getGreetingName(now)}`)}
       subtitle={formatDate(now, language, 'weekdayDate')}
       headerRight={<HeaderActions unreadAlertCount={query.data?.unreadAlertCount ?? 0} />}
       query={query}
@@ -49,12 +50,14 @@ export function DashboardScreen() {
 
 function FirstRun({ dashboard }: { dashboard: Dashboard }) {
   const noChitsState = useNoChitsState();
+  const hasHeldTicket = dashboard.pendingPayments.some(({ isJoining }) => isJoining);
 
   return (
     <>
-      <Reminders dashboard={dashboard} />
+      {hasHeldTicket && <HeldTickets />}
       <PaymentList dashboard={dashboard} />
-      <EmptyState {...noChitsState} />
+      <Reminders dashboard={dashboard} />
+      {!hasHeldTicket && <EmptyState {...noChitsState} />}
       <JoiningSteps />
       <NotificationPrompt />
       <Shortcuts />

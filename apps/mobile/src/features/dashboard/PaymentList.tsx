@@ -3,13 +3,21 @@ import { describePaymentMonths } from '@chit/locales';
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../api';
 import { useActionBlocker } from '../../session';
-import { Button, Chip, ListRow, Notice, PaymentStateChip, RowGroup, Section, Text } from '../../ui';
+import {
+  Button,
+  Chip,
+  ListRow,
+  PaymentStateChip,
+  RootedNotice,
+  RowGroup,
+  Section,
+  Text,
+} from '../../ui';
 import { describeRemovalNotice, describeUnconfirmedPayment } from '../chits';
 import { APPEARANCE_BY_STATE, type PaymentSummary } from '../payments';
 import type { Dashboard } from './queries';
@@ -48,13 +56,7 @@ export function PaymentList({ dashboard, fallback }: PaymentListProps) {
   return (
     <Section title={t('chits.tabs.payments')}>
       {blocker?.reason === 'rooted' && (
-        <Notice
-          tone="warning"
-          icon={ShieldAlert}
-          title={t('dashboard.rooted.title')}
-          message={t('dashboard.rooted.message')}
-          onPress={() => router.push('/branches')}
-        />
+        <RootedNotice title={t('dashboard.rooted.title')} message={t('dashboard.rooted.message')} />
       )}
       <RowGroup>
         {duePayments.map((instalment) => (

@@ -35,6 +35,17 @@ test('updates her totals when a pending payment is confirmed', async () => {
   expect(screen.getByText('₹18,500')).toBeOnTheScreen();
 });
 
+test('shows a held ticket in place of "No chits yet"', async () => {
+  const server = await startTestServer();
+  const user = await createSubscriber(server);
+  await createHold(server, user, (await createOpenGroup(server)).id);
+
+  await renderApp({ server, user });
+
+  expect(await screen.findByText(t('chits.held.status'))).toBeOnTheScreen();
+  expect(screen.queryByText('No chits yet')).not.toBeOnTheScreen();
+});
+
 test('lists a chit that has not started when there is no payment to list', async () => {
   const server = await startTestServer();
   const user = await createSubscriber(server);
