@@ -1,7 +1,7 @@
 import { formatRupees, sumPaise } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { AmountHeading, DetailRow, Divider, Skeleton, SummaryCard } from '../../ui';
+import { AmountHeading, Skeleton, Stat, SummaryCard } from '../../ui';
 import { useChits } from '../chits';
 import type { LedgerFilter } from './queries';
 
@@ -21,8 +21,7 @@ export function LedgerTotals({ membershipId }: Pick<LedgerFilter, 'membershipId'
   return (
     <SummaryCard>
       <AmountHeading label={t('chits.totalPaid')} amountPaise={totalPaidPaise} />
-      <Divider dashed />
-      <DetailRow
+      <Stat
         label={t('chits.dividendEarned')}
         value={formatRupees(dividendEarnedPaise)}
         color="earnings"

@@ -1,6 +1,6 @@
 import type { Language } from '@chit/domain';
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { Icon } from '../primitives/Icon';
 import { Row, Stack } from '../primitives/Stack';
@@ -23,6 +23,7 @@ interface ChoiceChipProps {
   caption?: string;
   onPress: () => void;
   onPressIn?: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
   selected?: boolean;
   disabled?: boolean;
   variant?: keyof typeof SELECTED_COLORS;
@@ -36,6 +37,7 @@ export function ChoiceChip({
   caption,
   onPress,
   onPressIn,
+  onLayout,
   selected = false,
   disabled = false,
   variant = 'solid',
@@ -54,6 +56,7 @@ export function ChoiceChip({
       disabled={disabled}
       onPress={onPress}
       onPressIn={onPressIn}
+      onLayout={onLayout}
       style={[styles.target, disabled && styles.disabled]}
     >
       <Row

@@ -1,9 +1,14 @@
-import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
+import type { Ref } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewInstance, type ViewProps } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
 
+interface FilterRowProps extends Pick<ViewProps, 'children' | 'role' | 'aria-label' | 'onLayout'> {
+  ref?: Ref<ScrollViewInstance>;
+}
+
 /** Filters on one line, which scrolls past the screen's padding when they need more width. */
-export function FilterRow(props: Pick<ViewProps, 'children' | 'role' | 'aria-label'>) {
+export function FilterRow(props: FilterRowProps) {
   return (
     <ScrollView
       {...props}
