@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 
 import { Select, type Option } from '../../ui';
+import { buildBranchOption } from './branch-option';
 import { useBranches } from './queries';
 
 interface BranchFilterProps {
@@ -20,7 +21,7 @@ export function BranchFilter({ branchId, onChange, icon }: BranchFilterProps) {
 
   const options: Option<string | undefined>[] = [
     { value: undefined, label: t('groups.allBranches') },
-    ...branches.map(({ id, name, city }) => ({ value: id, label: name, description: city })),
+    ...branches.map(buildBranchOption),
   ];
   return (
     <Select

@@ -1,11 +1,23 @@
 import type { PlanTerms } from '@chit/domain';
 import { formatPercent } from '@chit/locales';
+import Lock from 'lucide-react-native/icons/lock';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api';
-import { Amount, EditorScreen, Stack, Stat, SummaryCard, Text, useFormExit } from '../../ui';
+import {
+  Amount,
+  EditorScreen,
+  FieldSection,
+  Notice,
+  Stack,
+  Stat,
+  SummaryCard,
+  Text,
+  useFormExit,
+} from '../../ui';
 import { InstalmentStats } from '../plans/InstalmentStats';
-import { GroupFields } from './GroupFields';
+import { GroupIdentityFields, GroupTermFields } from './GroupFields';
 import { useCreateGroup, useUpdateGroup, type Group } from './queries';
 import { useGroupForm } from './use-group-form';
 
@@ -19,10 +31,12 @@ export function GroupEditor({ plan, group }: GroupEditorProps) {
   const { t } = useTranslation();
   const createGroup = useCreateGroup();
   const updateGroup = useUpdateGroup();
-  const { control, handleSubmit, formState, setError } = useGroupForm(plan, group);
+  const form = useGroupForm(plan, group);
+  const { handleSubmit, formState, setError } = form;
   const { discardSheet, closeForm } = useFormExit(formState.isDirty);
   const { isPending, error: saveError } = group ? updateGroup : createGroup;
   const isShownInField = hasErrorCode(saveError, 'GROUP_CODE_TAKEN');
+  const isFrozen = group !== undefined && group.status !== 'Draft';
 
   const callbacks = {
     onSuccess({ id }: { id: string }) {
@@ -59,7 +73,17 @@ export function GroupEditor({ plan, group }: GroupEditorProps) {
           />
         </InstalmentStats>
       </SummaryCard>
-      <GroupFields control={control} isFrozen={group !== undefined && group.status !== 'Draft'} />
+      <FormProvider {...form}>
+        <FieldSection title={t('groups.group')}>
+          <GroupIdentityFields
+            registrationHint={isFrozen ? undefined : t('groups.editor.registrationHint')}
+          />
+        </FieldSection>
+        <FieldSection title={t('groups.terms.title')}>
+          {isFrozen && <Notice icon={Lock} message={t('errors.GROUP_TERMS_FROZEN')} />}
+          <GroupTermFields startDateHint={t('groups.editor.startDateHint')} readOnly={isFrozen} />
+        </FieldSection>
+      </FormProvider>
       {discardSheet}
     </EditorScreen>
   );

@@ -40,7 +40,7 @@ export function buildGroupRules({
   };
 }
 
-export type GroupForm = ReturnType<typeof useGroupForm>;
+export type GroupInput = Record<keyof ReturnType<typeof buildGroupRules>, string>;
 
 export function useGroupForm(planTerms: PlanTerms, group: Group | undefined) {
   return useValidatedForm(buildGroupRules(planTerms), {

@@ -1,19 +1,19 @@
 import { PLAN_TAGS } from '@chit/domain';
 import Lock from 'lucide-react-native/icons/lock';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  AmountField,
   EditorScreen,
   FieldCard,
   MultiChoiceField,
   Notice,
-  PercentField,
   TextField,
   useFormExit,
 } from '../../ui';
 import { FileUploadField } from '../documents';
 import { InstalmentPreview } from './InstalmentPreview';
+import { PlanTermFields } from './PlanTermFields';
 import { useCreatePlan, useUpdatePlan, type Plan } from './queries';
 import { usePlanForm } from './use-plan-form';
 
@@ -22,7 +22,8 @@ export function PlanEditor({ plan }: { plan?: Plan }) {
   const { t } = useTranslation();
   const createPlan = useCreatePlan();
   const updatePlan = useUpdatePlan();
-  const { control, handleSubmit, formState } = usePlanForm(plan);
+  const form = usePlanForm(plan);
+  const { control, handleSubmit, formState } = form;
   const { discardSheet, closeForm } = useFormExit(formState.isDirty);
   const isFrozen = plan !== undefined && plan.status !== 'Draft';
 
@@ -46,26 +47,9 @@ export function PlanEditor({ plan }: { plan?: Plan }) {
           autoCapitalize="words"
         />
         {isFrozen && <Notice icon={Lock} message={t('errors.PLAN_TERMS_FROZEN')} />}
-        <AmountField
-          control={control}
-          name="chitValuePaise"
-          label={t('plans.terms.chitValue')}
-          readOnly={isFrozen}
-        />
-        <TextField
-          control={control}
-          name="memberCount"
-          label={t('plans.terms.members')}
-          hint={t('plans.editor.membersHint')}
-          inputMode="numeric"
-          readOnly={isFrozen}
-        />
-        <PercentField
-          control={control}
-          name="commissionBasisPoints"
-          label={t('plans.terms.commission')}
-          readOnly={isFrozen}
-        />
+        <FormProvider {...form}>
+          <PlanTermFields readOnly={isFrozen} />
+        </FormProvider>
       </FieldCard>
       <InstalmentPreview control={control} plan={plan} isSubmitted={formState.isSubmitted} />
       <MultiChoiceField

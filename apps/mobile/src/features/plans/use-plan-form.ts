@@ -27,7 +27,7 @@ import { FILE_RULE } from '../documents';
 import type { Plan } from './queries';
 
 type TermField = 'chitValuePaise' | 'memberCount' | 'commissionBasisPoints';
-type TermsInput = Record<TermField, string>;
+export type TermsInput = Record<TermField, string>;
 
 const FIELDS_BY_REFUSAL: Record<PlanTermsRefusal, TermField> = {
   PLAN_VALUE_OUT_OF_RANGE: 'chitValuePaise',

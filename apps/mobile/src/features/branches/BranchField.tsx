@@ -3,7 +3,8 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, QueryView, SelectField, type FieldProps } from '../../ui';
-import { useBranches } from '../branches/queries';
+import { buildBranchOption } from './branch-option';
+import { useBranches } from './queries';
 
 export function BranchField<Values extends FieldValues, Output>({
   control,
@@ -26,11 +27,7 @@ export function BranchField<Values extends FieldValues, Output>({
             control={control}
             name={name}
             label={t('groups.branch')}
-            options={items.map(({ id, name, city }) => ({
-              value: id,
-              label: name,
-              description: city,
-            }))}
+            options={items.map(buildBranchOption)}
           />
         )
       }
