@@ -30,7 +30,3 @@ export function useCurrentUser(): User {
   if (user === null) throw new Error('useCurrentUser must be called in a route under (main)');
   return user;
 }
-
-export function useSignOut(): () => Promise<void> {
-  return useSessionStore().signOut;
-}

@@ -6,7 +6,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '../ui';
-import { useCurrentUser, useSignOut } from './SessionProvider';
+import { useCurrentUser, useSessionStore } from './SessionProvider';
 
 const recordQueryClient = jest.fn();
 
@@ -14,7 +14,11 @@ const recordQueryClient = jest.fn();
 function SignOutScreen() {
   recordQueryClient(useQueryClient());
   return (
-    <Button label="Sign out" accessibilityLabel={useCurrentUser().name} onPress={useSignOut()} />
+    <Button
+      label="Sign out"
+      accessibilityLabel={useCurrentUser().name}
+      onPress={useSessionStore().signOut}
+    />
   );
 }
 

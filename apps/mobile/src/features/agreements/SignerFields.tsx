@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, CheckboxField, Section, TextField } from '../../ui';
+import { CheckboxField, FieldCard, Section, TextField } from '../../ui';
 import type { SignerForm } from './use-signer-form';
 
 export function SignerFields({ form: { control, setFocus } }: { form: SignerForm }) {
@@ -8,7 +8,7 @@ export function SignerFields({ form: { control, setFocus } }: { form: SignerForm
 
   return (
     <Section title={t('agreements.form.title')}>
-      <Card gap="lg">
+      <FieldCard>
         <TextField
           control={control}
           name="address"
@@ -34,7 +34,7 @@ export function SignerFields({ form: { control, setFocus } }: { form: SignerForm
           hint={t('agreements.form.relationshipHint')}
           autoComplete="off"
         />
-      </Card>
+      </FieldCard>
       <CheckboxField control={control} name="hasConsented" label={t('agreements.form.consent')} />
     </Section>
   );

@@ -65,7 +65,6 @@ export function SigningScreen({ latestAgreement, onSigned }: SigningScreenProps)
       {discardSheet}
       {details !== null && (
         <FreshCodeSheet
-          visible
           title={t('agreements.confirmation.title')}
           confirmLabel={t('agreements.confirmation.action')}
           redeemCode={(code) => sendConsent(details, code)}

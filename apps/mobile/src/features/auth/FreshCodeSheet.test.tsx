@@ -10,9 +10,7 @@ import { FreshCodeSheet } from './FreshCodeSheet';
 async function openSheet(props) {
   const server = await startTestServer();
   const user = await createUser(server);
-  const TestScreen = () => (
-    <FreshCodeSheet visible title="Change" confirmLabel="Confirm" {...props} />
-  );
+  const TestScreen = () => <FreshCodeSheet title="Change" confirmLabel="Confirm" {...props} />;
   await renderApp({ server, user, TestScreen });
   return { server, user };
 }

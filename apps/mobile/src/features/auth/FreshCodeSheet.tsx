@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
-import { Button, ButtonRow, Sheet, Text } from '../../ui';
+import { ConfirmSheet, Text } from '../../ui';
 import { CodeEntry } from './CodeEntry';
 import { useSendFreshCode } from './queries';
 import { useCodeEntry, type CodeEntryOptions } from './use-code-entry';
@@ -11,7 +11,6 @@ import { useCodeEntry, type CodeEntryOptions } from './use-code-entry';
 const NO_BREAK_SPACE = '\u00A0';
 
 interface FreshCodeSheetProps extends Pick<CodeEntryOptions, 'redeemCode'> {
-  visible: boolean;
   title: string;
   confirmLabel: string;
   confirmVariant?: 'primary' | 'danger';
@@ -22,20 +21,13 @@ interface FreshCodeSheetProps extends Pick<CodeEntryOptions, 'redeemCode'> {
   children?: ReactNode;
 }
 
-/** Sends a one-time code each time it opens. The caller closes it when `redeemCode` succeeds. */
-export function FreshCodeSheet({ visible, ...props }: FreshCodeSheetProps) {
-  return visible ? <OpenFreshCodeSheet {...props} /> : null;
-}
-
-function OpenFreshCodeSheet({
-  title,
-  confirmLabel,
-  confirmVariant,
+/** Sends a one-time code when it mounts. The caller unmounts it when `redeemCode` succeeds. */
+export function FreshCodeSheet({
   recipient,
   redeemCode,
-  onClose,
   children,
-}: Omit<FreshCodeSheetProps, 'visible'>) {
+  ...sheetProps
+}: FreshCodeSheetProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const sendFreshCode = useSendFreshCode();
@@ -45,36 +37,15 @@ function OpenFreshCodeSheet({
   };
   const entry = useCodeEntry({ sendCode, redeemCode });
   const { mutate: deliverCode } = entry.delivery;
-  const isBusy = entry.redemption.isPending;
 
   useEffect(() => deliverCode(), [deliverCode]);
 
-  function closeUnlessBusy() {
-    if (!isBusy) onClose();
-  }
-
   return (
-    <Sheet
+    <ConfirmSheet
+      {...sheetProps}
       visible
-      title={title}
-      onClose={closeUnlessBusy}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('ui.actions.cancel')}
-            disabled={isBusy}
-            onPress={onClose}
-          />
-          <Button
-            variant={confirmVariant}
-            label={confirmLabel}
-            requiresConnection
-            busy={isBusy}
-            onPress={entry.submitCode}
-          />
-        </ButtonRow>
-      }
+      busy={entry.redemption.isPending}
+      onConfirm={entry.submitCode}
     >
       {children}
       <Text color="textMuted">
@@ -83,6 +54,6 @@ function OpenFreshCodeSheet({
         })}
       </Text>
       <CodeEntry entry={entry} />
-    </Sheet>
+    </ConfirmSheet>
   );
 }

@@ -35,7 +35,6 @@ export function ChangeBankAccountScreen() {
       <Notice tone="warning" message={t('bankAccounts.form.changeWarning')} />
       {newAccount !== null && (
         <FreshCodeSheet
-          visible
           title={t('bankAccounts.form.confirmTitle')}
           confirmLabel={t('ui.actions.confirm')}
           redeemCode={(code) => saveAccount(newAccount, code)}

@@ -51,7 +51,6 @@ function CompanyEditor({ settings }: { settings: CompanySettings | null }) {
       <SupportFields control={control} />
       {unconfirmedSettings !== null && (
         <FreshCodeSheet
-          visible
           title={t('company.confirmTitle')}
           confirmLabel={t('ui.actions.confirm')}
           redeemCode={(code) => confirmSettings(unconfirmedSettings, code)}

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice, SearchField, Select, useDebouncedValue, type Option } from '../../ui';
+import { ErrorNotice, Notice, SearchField, Select, useSearch, type Option } from '../../ui';
 import { useGroups } from './queries';
 
 export interface GroupChoice {
@@ -21,9 +20,8 @@ interface GroupFilterProps {
 /** Offers the first page of groups, with a search field for the rest. */
 export function GroupFilter({ group, branchId, compact, onChange }: GroupFilterProps) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const query = useGroups({ branchId, search: search === '' ? undefined : search });
+  const { search, fieldProps, empty } = useSearch();
+  const query = useGroups({ branchId, search });
   const otherGroups = query.data?.filter(({ id }) => id !== group?.id) ?? [];
 
   const options: Option<GroupChoice | undefined>[] = [
@@ -43,7 +41,8 @@ export function GroupFilter({ group, branchId, compact, onChange }: GroupFilterP
       value={group}
       onChange={onChange}
     >
-      <SearchField label={t('groups.search')} value={searchText} onChange={setSearchText} />
+      <SearchField label={t('groups.search')} {...fieldProps} />
+      {search !== undefined && query.data?.length === 0 && <Notice message={empty.title} />}
       <ErrorNotice error={query.error} onRetry={query.refetch} />
     </Select>
   );

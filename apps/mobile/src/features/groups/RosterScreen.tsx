@@ -1,8 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FilterTabs, ListScreen, SearchField } from '../../ui';
+import { FilterTabs, ListScreen, SearchField, useSearch } from '../../ui';
 import { useGroup } from './queries';
 import { filterRoster, ROSTER_FILTERS, searchRoster } from './roster-filters';
 import { RosterRow } from './RosterRow';
@@ -10,7 +9,7 @@ import { RosterRow } from './RosterRow';
 export function RosterScreen() {
   const { t } = useTranslation();
   const parameters = useLocalSearchParams<{ groupId: string; filter?: string }>();
-  const [searchText, setSearchText] = useState('');
+  const { fieldProps, empty } = useSearch();
   const query = useGroup(parameters.groupId);
   const group = query.data;
 
@@ -18,7 +17,7 @@ export function RosterScreen() {
   const isFullySettled = group !== undefined && group.settledMonthCount === group.memberCount;
   const filters = ROSTER_FILTERS.filter((value) => value !== 'uncleared' || isFullySettled);
   const filter = filters.find((value) => value === parameters.filter) ?? 'all';
-  const entries = group && searchRoster(filterRoster(group.roster, filter), searchText);
+  const entries = group && searchRoster(filterRoster(group.roster, filter), fieldProps.value);
 
   return (
     <ListScreen
@@ -32,11 +31,7 @@ export function RosterScreen() {
       )}
       header={
         <>
-          <SearchField
-            label={t('subscribers.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <SearchField label={t('subscribers.search')} {...fieldProps} />
           <FilterTabs
             options={filters.map((value) => ({
               value,
@@ -47,11 +42,7 @@ export function RosterScreen() {
           />
         </>
       }
-      empty={{
-        illustration: 'search',
-        title: t('ui.noResults.title'),
-        message: t('ui.noResults.message'),
-      }}
+      empty={empty}
     />
   );
 }

@@ -24,7 +24,6 @@ export function NewNumberCodeSheet(props: NewNumberCodeSheetProps) {
 
   return (
     <FreshCodeSheet
-      visible
       title={t('serviceRequests.fields.newPhone')}
       confirmLabel={t('serviceRequests.send')}
       recipient={{ phone, sendCode: () => sendCode.mutateAsync({ body: { phone } }) }}

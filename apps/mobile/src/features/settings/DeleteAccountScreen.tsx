@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSignOut } from '../../session';
+import { useSessionStore } from '../../session';
 import {
   BlockedState,
   Button,
@@ -95,7 +95,7 @@ function ErasedData({ includesIdentity }: { includesIdentity: boolean }) {
 function DeleteButton() {
   const { t } = useTranslation();
   const toast = useToast();
-  const signOut = useSignOut();
+  const { signOut } = useSessionStore();
   const deleteAccount = useDeleteAccount();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -113,14 +113,15 @@ function DeleteButton() {
         requiresConnection
         onPress={() => setIsSheetOpen(true)}
       />
-      <FreshCodeSheet
-        visible={isSheetOpen}
-        title={t('settings.deletion.confirmTitle')}
-        confirmLabel={t('settings.deletion.confirm')}
-        confirmVariant="danger"
-        redeemCode={confirmDeletion}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      {isSheetOpen && (
+        <FreshCodeSheet
+          title={t('settings.deletion.confirmTitle')}
+          confirmLabel={t('settings.deletion.confirm')}
+          confirmVariant="danger"
+          redeemCode={confirmDeletion}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

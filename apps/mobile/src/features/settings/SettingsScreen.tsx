@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../device';
-import { useAppLanguage, useCurrentUser, useSignOut } from '../../session';
+import { useAppLanguage, useCurrentUser, useSessionStore } from '../../session';
 import { ConfirmSheet, ListRow, Notice, RowGroup, Screen } from '../../ui';
 import { BankAccountRow } from './BankAccountRow';
 
@@ -18,7 +18,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const { upiAddress } = useCurrentUser();
   const { language } = useAppLanguage();
-  const signOut = useSignOut();
+  const { signOut } = useSessionStore();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

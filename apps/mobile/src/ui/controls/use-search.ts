@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { EmptyStateProps } from '../feedback/EmptyState';
 import { useDebouncedValue } from './use-debounced-value';
 
-/** The state of a list's search field. `search` is debounced, and undefined while it is blank. */
-export function useSearch(emptyList: EmptyStateProps) {
+/**
+ * The state of a list's search field. `search` is debounced, and undefined while it is blank.
+ * `emptyList` is the empty state without a search.
+ */
+export function useSearch(emptyList?: EmptyStateProps) {
   const { t } = useTranslation();
   const [value, onChange] = useState('');
   const debouncedText = useDebouncedValue(value.trim());
@@ -19,6 +22,6 @@ export function useSearch(emptyList: EmptyStateProps) {
   return {
     search,
     fieldProps: { value, onChange },
-    empty: search === undefined ? emptyList : noResults,
+    empty: search === undefined && emptyList ? emptyList : noResults,
   };
 }
