@@ -45,6 +45,7 @@ export function SignInScreen() {
       <PhoneField
         control={form.control}
         name="phone"
+        isOwnNumber
         label={t('auth.signIn.phone')}
         hint={t('auth.signIn.phoneHint')}
         onSubmitEditing={() => void submitPhone()}

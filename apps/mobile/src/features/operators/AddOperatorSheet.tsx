@@ -38,13 +38,7 @@ export function AddOperatorSheet({ onClose }: { onClose: () => void }) {
       onConfirm={handleSubmit((body) => addOperator.mutate({ body }, { onSuccess: reportSuccess }))}
       onClose={onClose}
     >
-      <PhoneField
-        control={control}
-        name="phone"
-        label={t('operators.add.phone')}
-        autoComplete="off"
-        textContentType="none"
-      />
+      <PhoneField control={control} name="phone" label={t('operators.add.phone')} />
       {phone !== null && <PhoneOwner phone={phone} />}
     </ConfirmSheet>
   );

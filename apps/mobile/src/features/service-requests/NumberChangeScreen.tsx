@@ -45,6 +45,7 @@ export function NumberChangeScreen() {
       <PhoneField
         control={control}
         name="phone"
+        isOwnNumber
         label={t('serviceRequests.fields.newPhone')}
         hint={t('serviceRequests.fields.newPhoneHint')}
       />

@@ -39,15 +39,17 @@ export function PercentField<Values extends FieldValues, Output>(
   return <TextField suffix="%" inputMode="decimal" maxLength={MAXIMUM_NUMBER_LENGTH} {...props} />;
 }
 
-export function PhoneField<Values extends FieldValues, Output>(
-  props: TextFieldProps<Values, Output>,
-) {
+/** Autofill offers the number of the phone in hand, so it is on only with `isOwnNumber`. */
+export function PhoneField<Values extends FieldValues, Output>({
+  isOwnNumber = false,
+  ...props
+}: TextFieldProps<Values, Output> & { isOwnNumber?: boolean }) {
   return (
     <TextField
       prefix="+91"
       inputMode="tel"
-      autoComplete="tel-national"
-      textContentType="telephoneNumber"
+      autoComplete={isOwnNumber ? 'tel-national' : 'off'}
+      textContentType={isOwnNumber ? 'telephoneNumber' : 'none'}
       maxLength={MAXIMUM_NUMBER_LENGTH}
       {...props}
     />

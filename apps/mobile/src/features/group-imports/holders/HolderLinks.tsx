@@ -31,11 +31,9 @@ export function HolderLinks({ holder }: { holder: Subscriber }) {
           onPress={() => setIsCorrecting(true)}
         />
       </RowGroup>
-      <PhoneCorrectionSheet
-        holderId={holder.id}
-        visible={isCorrecting}
-        onClose={() => setIsCorrecting(false)}
-      />
+      {isCorrecting && (
+        <PhoneCorrectionSheet holderId={holder.id} onClose={() => setIsCorrecting(false)} />
+      )}
     </>
   );
 }

@@ -21,6 +21,8 @@ export function MatchActions({ holder, candidate }: MatchActionsProps) {
 
   function closeSheet() {
     setOpenSheet(null);
+    match.reset();
+    dismissal.reset();
   }
 
   function finishDismissal() {
@@ -36,6 +38,7 @@ export function MatchActions({ holder, candidate }: MatchActionsProps) {
           <Button
             variant="secondary"
             label={t('groupImports.dismissal.action')}
+            requiresConnection
             onPress={() => setOpenSheet('dismissal')}
           />
         )}

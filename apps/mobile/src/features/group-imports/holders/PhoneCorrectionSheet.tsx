@@ -5,25 +5,23 @@ import { useCorrectHolderPhone } from '../queries';
 
 interface PhoneCorrectionSheetProps {
   holderId: string;
-  visible: boolean;
   onClose: () => void;
 }
 
-export function PhoneCorrectionSheet({ holderId, visible, onClose }: PhoneCorrectionSheetProps) {
+export function PhoneCorrectionSheet({ holderId, onClose }: PhoneCorrectionSheetProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const correction = useCorrectHolderPhone();
-  const { control, handleSubmit, reset } = useValidatedForm({ phone: PHONE_RULE }, { phone: '' });
+  const { control, handleSubmit } = useValidatedForm({ phone: PHONE_RULE }, { phone: '' });
 
   function finishCorrection() {
     onClose();
-    reset();
     toast.showSuccess(t('groupImports.phone.done'));
   }
 
   return (
     <ConfirmSheet
-      visible={visible}
+      visible
       title={t('groupImports.phone.action')}
       message={t('groupImports.phone.effect')}
       confirmLabel={t('ui.actions.save')}

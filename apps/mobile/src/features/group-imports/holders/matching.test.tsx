@@ -1,9 +1,10 @@
 import { createImportedHolder } from '@chit/test/factories/group-imports.ts';
 import { createImportedUser } from '@chit/test/factories/identity.ts';
 import { createSubscriber, getDefaultOperator } from '@chit/test/factories/users.ts';
+import { failRequests } from '@chit/test/native/fail-requests.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 test('gives a subscriber her tickets when the operator matches the names', async () => {
   const server = await startTestServer();
@@ -39,4 +40,26 @@ test('shows the account of a corrected number', async () => {
   await confirmSheet();
 
   expect(await screen.findByRole('button', { name: /Saroja Devi Raman/ })).toBeOnTheScreen();
+});
+
+test('shows no earlier failure when the confirmation opens again', async () => {
+  const server = await startTestServer();
+  const { phone } = await createSubscriber(server);
+  await createImportedHolder(server, { name: 'R. Saroja', phone });
+  failRequests('/match', 'request');
+  await renderApp({
+    server,
+    user: await getDefaultOperator(server),
+    path: '/operator/imported-holders',
+  });
+  await pressButton(/R\. Saroja/);
+  await pressButton(t('groupImports.match.action'));
+  await confirmSheet();
+  await screen.findByText(t('ui.outcomeUnknown'));
+
+  await pressButton(t('ui.actions.cancel'));
+  await pressButton(t('groupImports.match.action'));
+
+  expect(screen.getByText(t('groupImports.match.question'))).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(t('ui.outcomeUnknown'))).not.toBeOnTheScreen());
 });

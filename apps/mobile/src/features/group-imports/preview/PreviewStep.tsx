@@ -26,6 +26,11 @@ export function PreviewStep({ input, group, onBack, onImported }: PreviewStepPro
   const totalPaidPaise = sumPaise(tickets.map((ticket) => ticket.totalPaidPaise));
   usePreventRemove(true, onBack);
 
+  function closeSheet() {
+    setIsConfirming(false);
+    importGroup.reset();
+  }
+
   function confirmImport() {
     importGroup.mutate({ body: input }, { onSuccess: ({ id }) => onImported({ id, code }) });
   }
@@ -69,7 +74,7 @@ export function PreviewStep({ input, group, onBack, onImported }: PreviewStepPro
         busy={importGroup.isPending}
         error={importGroup.error}
         onConfirm={confirmImport}
-        onClose={() => setIsConfirming(false)}
+        onClose={closeSheet}
       />
     </Screen>
   );

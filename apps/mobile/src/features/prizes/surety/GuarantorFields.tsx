@@ -36,8 +36,6 @@ export function GuarantorFields({ control }: { control: SuretyControl }) {
             control={control}
             name={`guarantors.${index}.phone`}
             label={t('auth.signIn.phone')}
-            autoComplete="off"
-            textContentType="none"
           />
         </Card>
       ))}
