@@ -56,6 +56,14 @@ test('shows no tab for a statement whose rows all have one outcome', async () =>
   ).not.toBeOnTheScreen();
 });
 
+test('heads the preview of a one-day statement with that date alone', async () => {
+  const statement = buildStatement([{ date: '08/01/2027', amountPaise: 120_00 }]);
+
+  await pickStatement(await startTestServer(), statement);
+
+  expect(await screen.findByText('8 Jan 2027')).toBeOnTheScreen();
+});
+
 test('says that the picked file is a PDF', async () => {
   await pickStatement(await startTestServer(), '%PDF-1.7');
 

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
-import { Button, ButtonRow, EmptyState, navigateBack, Notice, QueryScreen } from '../../ui';
+import { Button, ButtonRow, EmptyState, navigateBack, QueryScreen } from '../../ui';
+import { SelfApprovalNotice } from '../queues/SelfApprovalNotice';
 import { ArrearsDetails } from './ArrearsDetails';
 import { NoticeSheet } from './NoticeSheet';
 import { useDefaulter, type Defaulter } from './queries';
@@ -19,7 +20,7 @@ export function DefaulterScreen() {
 
   function renderFooter({ stage, userId }: Defaulter) {
     if (stage === 'Removed' || stage === 'NotOverdue') return null;
-    if (userId === operator.id) return <Notice message={t('errors.SELF_APPROVAL')} />;
+    if (userId === operator.id) return <SelfApprovalNotice />;
     const hasRemovalStep = stage === 'NoticeNeeded' || stage === 'Removable';
     return (
       <ButtonRow>

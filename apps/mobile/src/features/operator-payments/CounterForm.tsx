@@ -15,6 +15,7 @@ import {
   type QueryState,
 } from '../../ui';
 import type { InstalmentQuote } from '../payments';
+import { SelfApprovalNotice } from '../queues/SelfApprovalNotice';
 import { CounterDues } from './CounterDues';
 import { CounterSheet } from './CounterSheet';
 import { DifferenceNotice } from './DifferenceNotice';
@@ -70,13 +71,16 @@ export function CounterForm({ membershipId, quote, query }: CounterFormProps) {
       subtitle={`${quote.planName} · ${quote.groupCode}`}
       gap="lg"
       footer={
-        <Button
-          label={title}
-          busy={record.isRestoring}
-          disabledReason={holder?.id === operator.id ? t('errors.SELF_APPROVAL') : null}
-          requiresConnection
-          onPress={reviewPayment}
-        />
+        holder?.id === operator.id ? (
+          <SelfApprovalNotice />
+        ) : (
+          <Button
+            label={title}
+            busy={record.isRestoring}
+            requiresConnection
+            onPress={reviewPayment}
+          />
+        )
       }
     >
       <StaleDataNotice query={query} />

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../device';
 import { useCurrentUser } from '../../session';
-import { Button, ButtonRow, ListRow, Notice, QueryScreen, RowGroup } from '../../ui';
+import { Button, ButtonRow, ListRow, QueryScreen, RowGroup } from '../../ui';
 import { PaymentHeading, ReceiptButtons } from '../payments';
+import { SelfApprovalNotice } from '../queues/SelfApprovalNotice';
 import { ConfirmPaymentSheet } from './ConfirmPaymentSheet';
 import { PaymentDetails } from './PaymentDetails';
 import { PaymentNotices } from './PaymentNotices';
@@ -25,7 +26,7 @@ export function OperatorPaymentScreen() {
 
   function renderFooter(payment: OperatorPayment) {
     if (payment.receiptNumber !== null) return <ReceiptButtons payment={payment} />;
-    if (payment.userId === operator.id) return <Notice message={t('errors.SELF_APPROVAL')} />;
+    if (payment.userId === operator.id) return <SelfApprovalNotice />;
     return (
       <ButtonRow>
         {isUnconfirmed(payment) && (

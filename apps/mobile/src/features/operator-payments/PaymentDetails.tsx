@@ -12,7 +12,7 @@ import type { OperatorPayment } from './queries';
 export function PaymentDetails({ payment }: { payment: OperatorPayment }) {
   const { t } = useTranslation();
   const { claimedBankReference, quotedPaise, confirmedByName, reversedAt } = payment;
-  const { userId, phone, ticketNumber } = payment;
+  const { userId, phone } = payment;
 
   return (
     <>
@@ -52,10 +52,10 @@ export function PaymentDetails({ payment }: { payment: OperatorPayment }) {
         {userId !== null && phone !== null && (
           <SubscriberLinkRow user={{ id: userId, name: payment.userName, phone }} />
         )}
-        {!payment.isRefundable && (
+        {!payment.isRefundable && !payment.willBeRefundable && (
           <ListRow
             icon={Ticket}
-            title={`${payment.groupCode} · ${t('ui.ticket', { ticketNumber })}`}
+            title={t('chits.groupTicket', payment)}
             subtitle={
               payment.isJoining
                 ? t('operatorPayments.queue.joining')

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@chit/domain';
 import {
   confirmAsOperator,
   createGroupWithDues,
@@ -85,7 +86,7 @@ describe('after ₹2,000 in cash gets no answer', () => {
     await enterCash();
     await screen.findByText(t('ui.outcomeUnknown'));
     restoreRequests();
-    return { member, restartApp: () => renderApp({ server, device, path }) };
+    return { server, member, restartApp: () => renderApp({ server, device, path }) };
   }
 
   test('records it once when its sheet is reopened', async () => {
@@ -110,6 +111,18 @@ describe('after ₹2,000 in cash gets no answer', () => {
       expect(await getOutstandingPaise(member)).toBe(6_500_00);
     },
   );
+
+  test('does not offer to resend it once the server may have deleted its key', async () => {
+    const { server, restartApp } = await enterUnansweredCash('response');
+    server.clock.advanceTime(30 * DAY_MS);
+
+    await restartApp();
+
+    await screen.findByRole('button', { name: t('operatorPayments.counter.title'), busy: false });
+    expect(
+      screen.queryByText(t('operatorPayments.counter.unresolvedMessage')),
+    ).not.toBeOnTheScreen();
+  });
 
   test('records an equal payment once the first has its receipt', async () => {
     const { member, restartApp } = await enterUnansweredCash('response');

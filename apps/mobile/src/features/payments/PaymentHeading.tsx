@@ -4,11 +4,13 @@ import { Amount, Chip, IconTile, Stack } from '../../ui';
 import { APPEARANCE_BY_STATE } from './payment-appearance';
 import type { Payment } from './queries';
 
-const REFUND_APPEARANCE = { icon: HandCoins, tone: 'warning' } as const;
+function getAppearance({ state, isRefundable, refundedAt }: Payment) {
+  if (state !== 'Confirmed' || !isRefundable) return APPEARANCE_BY_STATE[state];
+  return { icon: HandCoins, tone: refundedAt === null ? 'warning' : 'success' } as const;
+}
 
 export function PaymentHeading({ payment, status }: { payment: Payment; status: string }) {
-  const isRefund = payment.state === 'Confirmed' && payment.isRefundable;
-  const { icon, tone } = isRefund ? REFUND_APPEARANCE : APPEARANCE_BY_STATE[payment.state];
+  const { icon, tone } = getAppearance(payment);
 
   return (
     <Stack aria-live="polite" align="center" gap="xs" paddingY="sm">

@@ -1,8 +1,10 @@
+import { DAY_MS } from '@chit/domain';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
+  createHold,
   createPendingPayment,
   listPaymentEntries,
 } from '@chit/test/factories/payments.ts';
@@ -155,6 +157,18 @@ test('holds a ticket when she joins by bank transfer', async () => {
 
   await screen.findByText(t('payments.pending.status'));
   expect(screen.getByText(/^Ticket 1 is held for you until 10\sJan/)).toBeOnTheScreen();
+});
+
+test('says that the ticket is released when her joining payment expires', async () => {
+  const server = await startTestServer();
+  const user = await createSubscriber(server);
+  const hold = await createHold(server, user, (await createOpenGroup(server)).id);
+  server.clock.advanceTime(DAY_MS);
+  await server.runDueJobs();
+
+  await renderApp({ server, user, path: `/payments/${hold.id}` });
+
+  expect(await screen.findByText('Ticket 1 is no longer held for you.')).toBeOnTheScreen();
 });
 
 test("sends the UTR pasted from the bank's whole message", async () => {

@@ -1,6 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useApi, useApiQuery, useCommand, type ResponseBody, type ResponseItem } from '../../api';
+import {
+  useApi,
+  useApiQuery,
+  useCommand,
+  usePagedQuery,
+  type ResponseBody,
+  type ResponseItem,
+} from '../../api';
 
 export type Payment = ResponseBody<'get', '/payments/{paymentId}'>;
 export type PaymentSummary = ResponseItem<'/payments'>;
@@ -9,6 +16,10 @@ export type InstalmentQuote = ResponseBody<'get', '/memberships/{membershipId}/p
 
 export function usePayment(paymentId: string) {
   return useApiQuery('/payments/{paymentId}', { path: { paymentId } });
+}
+
+export function useOwnPayments(membershipId: string) {
+  return usePagedQuery('/payments', { query: { membershipId } });
 }
 
 /** Returns a function that reads a payment from the server, and passes it to `usePayment` too. */

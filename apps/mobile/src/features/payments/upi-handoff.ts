@@ -1,9 +1,8 @@
 import { buildUpiLink } from '@chit/domain';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, type Cache, type UpiAvailability } from '../../device';
+import { useDevice, type Cache } from '../../device';
 import { useToast } from '../../ui';
 import { useFetchPayment, useReportAttempt } from './queries';
 import { useSetUnreportedPaymentId } from './unreported-attempt';
@@ -16,16 +15,6 @@ interface Handoff {
   paymentId: string;
   /** Selects one app on iOS. Without it, Android shows its own chooser. */
   linkPrefix?: string;
-}
-
-/** Assumes the system's chooser until the phone has answered. */
-export function useUpiAvailability(): UpiAvailability {
-  const { links } = useDevice();
-  const [availability, setAvailability] = useState<UpiAvailability>({ status: 'systemChooser' });
-  useEffect(() => {
-    void links.findUpiApps().then(setAvailability);
-  }, [links]);
-  return availability;
 }
 
 /** Opens a payment in a UPI app, and makes it Pending. It continues after its caller unmounts. */

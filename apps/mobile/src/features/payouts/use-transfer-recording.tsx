@@ -16,6 +16,7 @@ import {
   useValidatedForm,
 } from '../../ui';
 import { BANK_REFERENCE_RULE } from '../payments';
+import { SelfApprovalNotice } from '../queues/SelfApprovalNotice';
 import { canReceiveTransfer, type Recipient } from './payee';
 
 interface DueTransfer extends Recipient {
@@ -37,12 +38,6 @@ function describeChange(t: Translator, seen: DueTransfer, current: DueTransfer |
   }
   const isSameAccount = current.payee.bankAccount?.id === seen.payee.bankAccount?.id;
   return isSameAccount ? null : t('errors.BANK_ACCOUNT_REPLACED');
-}
-
-function describeRefusal(t: Translator, transfer: DueTransfer, operatorId: string) {
-  if (transfer.userId === operatorId) return t('errors.SELF_APPROVAL');
-  const isAccountMissing = transfer.transferPaise > 0 && !canReceiveTransfer(transfer.payee);
-  return isAccountMissing ? t('prizes.transfer.unverified') : null;
 }
 
 /**
@@ -84,22 +79,28 @@ export function useTransferRecording<Transfer extends DueTransfer>(
 
   const change = describeChange(t, seenTransfer, transfer);
   const { bankAccount } = seenTransfer.payee;
-  const footer =
-    transfer &&
-    (change === null ? (
+
+  function renderFooter(dueTransfer: Transfer) {
+    const { userId, transferPaise, payee } = dueTransfer;
+    if (userId === operator.id) return <SelfApprovalNotice />;
+    if (change !== null) {
+      const action = {
+        label: t('ui.actions.continue'),
+        onPress: () => setSeenTransfer(dueTransfer),
+      };
+      return <Notice tone="warning" message={change} action={action} />;
+    }
+    const isAccountMissing = transferPaise > 0 && !canReceiveTransfer(payee);
+    return (
       <Button
         label={title}
-        disabledReason={describeRefusal(t, transfer, operator.id)}
+        disabledReason={isAccountMissing ? t('prizes.transfer.unverified') : null}
         requiresConnection
         onPress={openSheet}
       />
-    ) : (
-      <Notice
-        tone="warning"
-        message={change}
-        action={{ label: t('ui.actions.continue'), onPress: () => setSeenTransfer(transfer) }}
-      />
-    ));
+    );
+  }
+
   const sheet = (
     <ConfirmSheet
       visible={isSheetOpen}
@@ -128,5 +129,5 @@ export function useTransferRecording<Transfer extends DueTransfer>(
       )}
     </ConfirmSheet>
   );
-  return { footer, sheet };
+  return { footer: transfer && renderFooter(transfer), sheet };
 }

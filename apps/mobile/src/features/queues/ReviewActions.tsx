@@ -7,15 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api';
 import { useIsOnline } from '../../device';
 import { useCurrentUser, type User } from '../../session';
-import {
-  Button,
-  ButtonRow,
-  ConfirmSheet,
-  navigateBack,
-  Notice,
-  ReasonSheet,
-  useToast,
-} from '../../ui';
+import { Button, ButtonRow, ConfirmSheet, navigateBack, ReasonSheet, useToast } from '../../ui';
+import { SelfApprovalNotice } from './SelfApprovalNotice';
 
 interface Decision {
   title: string;
@@ -68,7 +61,7 @@ export function ReviewActions({ owner, approval, rejection, staysOnScreen }: Rev
   }
 
   if (owner.id === operator.id) {
-    return <Notice tone="warning" message={t('errors.SELF_APPROVAL')} />;
+    return <SelfApprovalNotice />;
   }
 
   const sheetProps = { busy: review.isPending, error: review.error, onClose: closeSheet };

@@ -1,10 +1,12 @@
+import { createUnverifiedBankAccount } from '@chit/test/factories/identity.ts';
+import { createUnappliedPayment } from '@chit/test/factories/payments.ts';
 import {
   createGroupWithDefaulter,
   createRefund,
   createRemoval,
 } from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
-import { createOperator } from '@chit/test/factories/users.ts';
+import { createOperator, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { confirmSheet, fillField, pressButton, pressText } from '@chit/test/native/user-actions.ts';
 import { screen } from '@testing-library/react-native';
@@ -50,4 +52,15 @@ test('gives the offline reason once on a due refund', async () => {
   device.setOnline(false);
 
   expect(await screen.findAllByText(t('ui.offline.actionDisabled'))).toHaveLength(1);
+});
+
+test('tells her that an unverified account delays the refund of a payment', async () => {
+  const server = await startTestServer();
+  const user = await createUser(server, { kycState: 'Verified' });
+  await createUnverifiedBankAccount(server, user);
+  const payment = await createUnappliedPayment(server, user);
+
+  await renderApp({ server, user, path: `/payments/${payment.id}` });
+
+  expect(await screen.findByText(t('errors.PAYEE_ACCOUNT_UNVERIFIED'))).toBeOnTheScreen();
 });

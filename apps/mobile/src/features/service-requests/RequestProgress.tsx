@@ -38,7 +38,8 @@ function useSteps({ request, isRecipient }: RequestProgressProps): TimelineStep[
     const title = t(
       isRecipient ? 'serviceRequests.answerNeeded' : 'serviceRequests.steps.awaitingRecipient',
     );
-    steps.push({ title, subtitle: formatPhoneNumber(targetPhone), state: 'current' });
+    const subtitle = isRecipient ? undefined : formatPhoneNumber(targetPhone);
+    steps.push({ title, subtitle, state: 'current' });
   }
   if (closedAt === null) {
     steps.push(

@@ -6,6 +6,7 @@ import { useCurrentUser } from '../../session';
 import { Button, ListRow, Notice, QueryScreen, RowGroup } from '../../ui';
 import { useJoinBlockers } from '../explore/use-join-blockers';
 import { isAwaitingRecipient } from './describe-request';
+import { FormerTicketPayments } from './FormerTicketPayments';
 import { useRequest, type ServiceRequest } from './queries';
 import { RequestActions } from './RequestActions';
 import { RequestCard } from './RequestCard';
@@ -18,6 +19,7 @@ export function RequestScreen() {
   const query = useRequest(requestId);
   const { data } = query;
   const isRecipient = data !== undefined && data.userId !== user.id;
+  const hasTransferredTicket = !isRecipient && data?.type === 'Transfer' && data.state === 'Done';
 
   function renderFooter(request: ServiceRequest) {
     if (request.closedAt === null && !request.isStartedByOperator) {
@@ -47,6 +49,9 @@ export function RequestScreen() {
           <RequestProgress request={request} isRecipient={isRecipient} />
           {request.closedAt === null && (
             <Notice message={t(`serviceRequests.effects.${request.type}`)} />
+          )}
+          {hasTransferredTicket && request.membershipId !== null && (
+            <FormerTicketPayments membershipId={request.membershipId} />
           )}
           <RowGroup>
             <ListRow

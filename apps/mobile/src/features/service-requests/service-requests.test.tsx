@@ -6,6 +6,7 @@ import {
   createPledgedTicket,
   createTransferableTicket,
   createTransferRequest,
+  transferTicket,
 } from '@chit/test/factories/service-requests.ts';
 import { createOperator, createSubscriber, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
@@ -95,6 +96,18 @@ test('carries out a transfer that an operator marks Done', async () => {
 
   await screen.findByText(t('serviceRequests.operator.emptyTitle'));
   expect((await recipient.api.get(`/chits/${member.membershipId}`)).status).toBe(200);
+});
+
+test('opens her receipts from a completed transfer', async () => {
+  const server = await startTestServer();
+  const { member } = await createTransferableTicket(server);
+  await transferTicket(server, member, await createSubscriber(server));
+  await renderApp({ server, user: member, path: '/service-requests' });
+
+  await pressText(t('ui.serviceRequestState.Done'));
+  await pressText('₹8,500');
+
+  expect(await screen.findByRole('button', { name: t('payments.receipt.view') })).toBeEnabled();
 });
 
 test("sends a preset rejection reason in the subscriber's language", async () => {

@@ -126,6 +126,7 @@ export const payments = {
     Rejected: 'The branch could not confirm this payment.',
     reason: 'Reason: {{reason, presetReason}}',
     referenceLabel: 'Did the money leave your account?',
+    holdReleased: 'Ticket {{ticketNumber}} is no longer held for you.',
     payAgain: 'Pay again',
     joinAgain: 'Join again',
   },

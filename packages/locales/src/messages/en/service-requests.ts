@@ -50,6 +50,8 @@ export const serviceRequests = {
   transfer: {
     confirmTitle: 'Transfer {{planName}}, ticket {{ticketNumber}}?',
     acceptMessage: 'Once the branch approves, you must pay its remaining instalments.',
+    yourPayments: 'Your payments on this ticket',
+    earlierPayments: 'Earlier payments',
     tellRecipient: 'Ask the new holder to open Service requests in this app, and accept.',
   },
   answers: {

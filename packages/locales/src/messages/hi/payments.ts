@@ -122,6 +122,7 @@ export const payments = {
     Rejected: 'शाखा इस भुगतान की पुष्टि नहीं कर सकी।',
     reason: 'कारण: {{reason, presetReason}}',
     referenceLabel: 'क्या खाते से पैसे कट गए?',
+    holdReleased: 'टिकट {{ticketNumber}} अब आपके लिए रोका हुआ नहीं है।',
     payAgain: 'फिर से भुगतान करें',
     joinAgain: 'फिर से जुड़ें',
   },

@@ -49,6 +49,8 @@ export const serviceRequests = {
   transfer: {
     confirmTitle: '{{planName}}, टिकट {{ticketNumber}} ट्रांसफ़र करें?',
     acceptMessage: 'शाखा की मंज़ूरी के बाद इसकी बाकी किस्तें आपको देनी होंगी।',
+    yourPayments: 'इस टिकट पर आपके भुगतान',
+    earlierPayments: 'पहले के भुगतान',
     tellRecipient: 'नए धारक से कहें कि इस ऐप में सेवा अनुरोध खोलकर स्वीकार करें।',
   },
   answers: {

@@ -122,6 +122,7 @@ export const payments = {
     Rejected: 'ಶಾಖೆಗೆ ಈ ಪಾವತಿ ಖಚಿತಪಡಿಸಲು ಆಗಲಿಲ್ಲ.',
     reason: 'ಕಾರಣ: {{reason, presetReason}}',
     referenceLabel: 'ಖಾತೆಯಿಂದ ಹಣ ಕಡಿತವಾಯಿತೇ?',
+    holdReleased: 'ಟಿಕೆಟ್ {{ticketNumber}} ಈಗ ನಿಮಗಾಗಿ ಕಾಯ್ದಿರಿಸಿಲ್ಲ.',
     payAgain: 'ಮತ್ತೆ ಪಾವತಿಸಿ',
     joinAgain: 'ಮತ್ತೆ ಸೇರಿ',
   },

@@ -49,6 +49,8 @@ export const serviceRequests = {
   transfer: {
     confirmTitle: '{{planName}}, ಟಿಕೆಟ್ {{ticketNumber}} ವರ್ಗಾಯಿಸಬೇಕೇ?',
     acceptMessage: 'ಶಾಖೆ ಒಪ್ಪಿದ ಮೇಲೆ ಉಳಿದ ಕಂತುಗಳನ್ನು ನೀವೇ ಪಾವತಿಸಬೇಕು.',
+    yourPayments: 'ಈ ಟಿಕೆಟ್‌ಗೆ ನಿಮ್ಮ ಪಾವತಿಗಳು',
+    earlierPayments: 'ಹಿಂದಿನ ಪಾವತಿಗಳು',
     tellRecipient: 'ಈ ಆ್ಯಪ್‌ನಲ್ಲಿ ಸೇವಾ ವಿನಂತಿಗಳನ್ನು ತೆರೆದು ಒಪ್ಪಲು ಪಡೆಯುವವರಿಗೆ ತಿಳಿಸಿ.',
   },
   answers: {

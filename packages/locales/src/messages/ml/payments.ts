@@ -122,6 +122,7 @@ export const payments = {
     Rejected: 'ശാഖയ്ക്ക് ഇത് സ്ഥിരീകരിക്കാൻ കഴിഞ്ഞില്ല.',
     reason: 'കാരണം: {{reason, presetReason}}',
     referenceLabel: 'അക്കൗണ്ടിൽ നിന്ന് പണം പോയോ?',
+    holdReleased: 'ടിക്കറ്റ് {{ticketNumber}} ഇപ്പോൾ നിങ്ങൾക്കായി മാറ്റിവച്ചിട്ടില്ല.',
     payAgain: 'വീണ്ടും അടയ്ക്കുക',
     joinAgain: 'വീണ്ടും ചേരുക',
   },

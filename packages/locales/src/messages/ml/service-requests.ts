@@ -48,6 +48,8 @@ export const serviceRequests = {
   transfer: {
     confirmTitle: '{{planName}}, ടിക്കറ്റ് {{ticketNumber}} കൈമാറണോ?',
     acceptMessage: 'ശാഖ അംഗീകരിച്ചാൽ ബാക്കി തവണകൾ നിങ്ങൾ അടയ്ക്കണം.',
+    yourPayments: 'ഈ ടിക്കറ്റിൽ നിങ്ങൾ അടച്ചവ',
+    earlierPayments: 'മുമ്പ് അടച്ചവ',
     tellRecipient: 'ഈ ആപ്പിൽ സേവന അപേക്ഷകൾ തുറന്ന് സ്വീകരിക്കാൻ പുതിയ ഉടമയോട് പറയുക.',
   },
   answers: {

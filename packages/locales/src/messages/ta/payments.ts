@@ -128,6 +128,7 @@ export const payments = {
     Rejected: 'கிளையால் இதை உறுதிசெய்ய முடியவில்லை.',
     reason: 'காரணம்: {{reason, presetReason}}',
     referenceLabel: 'கணக்கிலிருந்து பணம் போய்விட்டதா?',
+    holdReleased: 'டிக்கெட் {{ticketNumber}} விடுவிக்கப்பட்டது.',
     payAgain: 'மீண்டும் செலுத்துங்கள்',
     joinAgain: 'மீண்டும் சேருங்கள்',
   },

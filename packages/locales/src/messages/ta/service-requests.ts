@@ -49,6 +49,8 @@ export const serviceRequests = {
   transfer: {
     confirmTitle: '{{planName}}, டிக்கெட் {{ticketNumber}} பெயர் மாற்றவா?',
     acceptMessage: 'கிளை ஏற்றதும் மீதித் தவணைகளை நீங்கள் செலுத்த வேண்டும்.',
+    yourPayments: 'இந்த டிக்கெட்டுக்கு நீங்கள் செலுத்தியவை',
+    earlierPayments: 'முன்பு செலுத்தியவை',
     tellRecipient: 'இந்தச் செயலியில் சேவைக் கோரிக்கைகளைத் திறந்து ஏற்கும்படி பெறுபவரிடம் சொல்லுங்கள்.',
   },
   answers: {

@@ -122,6 +122,7 @@ export const payments = {
     Rejected: 'బ్రాంచ్ ఈ చెల్లింపును నిర్ధారించలేకపోయింది.',
     reason: 'కారణం: {{reason, presetReason}}',
     referenceLabel: 'ఖాతా నుండి డబ్బు కట్ అయిందా?',
+    holdReleased: 'టికెట్ {{ticketNumber}} ఇక మీ కోసం ఉంచలేదు.',
     payAgain: 'మళ్ళీ చెల్లించండి',
     joinAgain: 'మళ్ళీ చేరండి',
   },

@@ -47,6 +47,8 @@ export const serviceRequests = {
   transfer: {
     confirmTitle: '{{planName}}, టికెట్ {{ticketNumber}} బదిలీ చేయాలా?',
     acceptMessage: 'బ్రాంచ్ ఆమోదించాక మిగిలిన వాయిదాలు మీరే చెల్లించాలి.',
+    yourPayments: 'ఈ టికెట్‌కు మీ చెల్లింపులు',
+    earlierPayments: 'పాత చెల్లింపులు',
     tellRecipient: 'ఈ యాప్‌లో సేవా అభ్యర్థనలు తెరిచి అంగీకరించమని తీసుకునేవారికి చెప్పండి.',
   },
   answers: {

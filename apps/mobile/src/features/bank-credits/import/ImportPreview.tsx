@@ -1,3 +1,4 @@
+import type { Translator } from '@chit/locales';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,12 @@ import { getRowCounts, ROW_CATEGORIES } from './row-counts';
 import { RowCountsCard } from './RowCountsCard';
 import { UnreadableRowNotice } from './UnreadableRowNotice';
 
+function describePeriod(t: Translator, { firstDate, lastDate, fileName }: StatementImport): string {
+  if (firstDate === null) return fileName;
+  if (firstDate === lastDate) return t('bankCredits.date', { date: firstDate });
+  return t('bankCredits.preview.period', { firstDate, lastDate });
+}
+
 function renderRow(row: StatementRow | UnreadableRow) {
   if ('code' in row) return <UnreadableRowNotice row={row} />;
   return (
@@ -29,7 +36,6 @@ function renderRow(row: StatementRow | UnreadableRow) {
 
 export function ImportPreview({ statement }: { statement: StatementImport }) {
   const { t } = useTranslation();
-  const { firstDate, lastDate } = statement;
   const firstCategory = ROW_CATEGORIES.find((value) => getRowCounts(statement)[value] > 0);
   const [category, setCategory] = useState(firstCategory ?? 'Matched');
   const [isConfirming, setIsConfirming] = useState(false);
@@ -58,11 +64,7 @@ export function ImportPreview({ statement }: { statement: StatementImport }) {
     <>
       <ListScreen<StatementRow | UnreadableRow>
         title={t('bankCredits.preview.title')}
-        subtitle={
-          firstDate === null
-            ? statement.fileName
-            : t('bankCredits.preview.period', { firstDate, lastDate })
-        }
+        subtitle={describePeriod(t, statement)}
         query={rows}
         header={
           firstCategory && (

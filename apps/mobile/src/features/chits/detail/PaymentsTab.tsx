@@ -7,16 +7,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../../session';
-import {
-  Button,
-  InstalmentStateChip,
-  ListRow,
-  Notice,
-  PaymentStateChip,
-  RowGroup,
-  Text,
-} from '../../../ui';
-import { APPEARANCE_BY_STATE, type PaymentSummary } from '../../payments';
+import { Button, InstalmentStateChip, ListRow, Notice, RowGroup } from '../../../ui';
+import { PaymentHistoryRow } from '../../payments';
 import type { Chit } from '../queries';
 
 const RECENT_PAYMENT_COUNT = 6;
@@ -31,7 +23,7 @@ export function PaymentsTab({ chit: { membershipId, nextInstalment, payments } }
       <RowGroup>
         {nextInstalment && isPayable(nextInstalment) && <UnpaidRow instalment={nextInstalment} />}
         {visiblePayments.map((payment) => (
-          <PaymentRow key={payment.id} payment={payment} />
+          <PaymentHistoryRow key={payment.id} payment={payment} />
         ))}
         {visiblePayments.length < payments.length && (
           <Button
@@ -68,30 +60,6 @@ function UnpaidRow({ instalment }: { instalment: NextInstalment }) {
       title={formatRupees(instalment.amountPaise)}
       subtitle={`${describePaymentMonths(t, instalment)} · ${date}`}
       trailing={<InstalmentStateChip state={isOverdue ? 'Overdue' : 'Due'} />}
-    />
-  );
-}
-
-function PaymentRow({ payment }: { payment: PaymentSummary }) {
-  const { t } = useTranslation();
-  const { language } = useAppLanguage();
-  const date = formatDate(payment.createdAt, language, 'shortDate');
-
-  return (
-    <ListRow
-      {...APPEARANCE_BY_STATE[payment.state]}
-      title={formatRupees(payment.amountPaise)}
-      subtitle={`${describePaymentMonths(t, payment)} · ${date}`}
-      trailing={
-        payment.state === 'Confirmed' ? (
-          <Text weight="semibold" color="primary">
-            {t('payments.receipt.title')}
-          </Text>
-        ) : (
-          <PaymentStateChip state={payment.state} />
-        )
-      }
-      onPress={() => router.push(`/payments/${payment.id}`)}
     />
   );
 }

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UpiApp } from '../../../device';
-import { useUpiAvailability, useUpiHandoff } from '../upi-handoff';
+import { useUpiHandoff } from '../upi-handoff';
+import { useUpiAvailability } from '../use-upi-availability';
 
 interface CheckoutOptions {
   amountPaise: number;

@@ -40,11 +40,15 @@ export function FailedView({ payment, query }: PaymentViewProps) {
   );
 }
 
-function FailureNotice({ payment: { failureCause, reason } }: { payment: Payment }) {
+function FailureNotice({ payment }: { payment: Payment }) {
   const { t } = useTranslation();
+  const { failureCause, reason, isJoining, ticketNumber } = payment;
   if (failureCause === null) return null;
 
   const cause = t(`payments.failed.${failureCause}`);
-  if (reason === null) return <Notice tone="warning" message={cause} />;
-  return <Notice tone="warning" title={cause} message={t('payments.failed.reason', { reason })} />;
+  const details: string[] = [];
+  if (reason !== null) details.push(t('payments.failed.reason', { reason }));
+  if (isJoining) details.push(t('payments.failed.holdReleased', { ticketNumber }));
+  if (details.length === 0) return <Notice tone="warning" message={cause} />;
+  return <Notice tone="warning" title={cause} message={details.join('\n')} />;
 }

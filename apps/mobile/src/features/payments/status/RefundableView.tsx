@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, StatusTimeline, Text } from '../../../ui';
+import { OwnAccountNotice } from '../../payouts/OwnAccountNotice';
+import { useOwnRefundSource } from '../../refunds/queries';
 import { RefundCard } from '../../refunds/RefundCard';
 import { PaymentFields } from '../PaymentFields';
 import { PaymentHeading } from '../PaymentHeading';
@@ -13,6 +15,7 @@ export function RefundableView({ payment, query }: PaymentViewProps) {
   const { quotedPaise, confirmedAt, refundedAt } = payment;
   const isShort = payment.isJoining && payment.amountPaise < quotedPaise;
   const isRefunded = refundedAt !== null;
+  const payee = useOwnRefundSource(payment.id).data?.payee;
 
   return (
     <PaymentLayout payment={payment} query={query}>
@@ -41,11 +44,12 @@ export function RefundableView({ payment, query }: PaymentViewProps) {
           ]}
         />
       </Card>
+      {isRefunded && <RefundCard sourceId={payment.id} />}
+      {!isRefunded && payee && <OwnAccountNotice payee={payee} />}
       <Card gap="sm">
         <PaymentFields payment={payment} />
       </Card>
       <ReceiptButtons payment={payment} />
-      {isRefunded && <RefundCard sourceId={payment.id} />}
       <HelpRow />
     </PaymentLayout>
   );

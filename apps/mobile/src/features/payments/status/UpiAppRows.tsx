@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useActionBlocker } from '../../../session';
 import { ListRow, RowGroup } from '../../../ui';
 import type { Payment } from '../queries';
-import { useIsHandoffRunning, useUpiAvailability, useUpiHandoff } from '../upi-handoff';
+import { useIsHandoffRunning, useUpiHandoff } from '../upi-handoff';
+import { useUpiAvailability } from '../use-upi-availability';
 
 export function UpiAppRows({ payment, onOpened }: { payment: Payment; onOpened: () => void }) {
   const { t } = useTranslation();

@@ -2,13 +2,10 @@ import { parseBankReference } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../../device';
-import { buildParserRule, useValidatedForm } from '../../../ui';
+import { useValidatedForm } from '../../../ui';
+import { BANK_REFERENCE_RULE } from '../bank-reference-rule';
 import { useClaimBankReference, type Payment } from '../queries';
 
-export const BANK_REFERENCE_RULE = buildParserRule(
-  parseBankReference,
-  'errors.BANK_REFERENCE_INVALID',
-);
 const RULES = { bankReference: BANK_REFERENCE_RULE };
 
 export type ReferenceForm = ReturnType<typeof useReferenceForm>;

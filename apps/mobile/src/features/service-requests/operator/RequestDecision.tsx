@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../ui';
 import { ReviewActions } from '../../queues/ReviewActions';
+import { SelfApprovalNotice } from '../../queues/SelfApprovalNotice';
 import { useCompleteRequest, useRejectRequest, type OperatorRequest } from './queries';
 
 const REASONS_BY_TYPE = {
@@ -17,7 +18,7 @@ export function RequestDecision({ request }: { request: OperatorRequest }) {
   const { type, refusal } = request;
   const path = { requestId: request.id };
 
-  if (request.isOwn) return <Notice tone="warning" message={t('errors.SELF_APPROVAL')} />;
+  if (request.isOwn) return <SelfApprovalNotice />;
   return (
     <>
       {refusal !== null && <Notice tone="warning" message={t(`errors.${refusal}`)} />}
