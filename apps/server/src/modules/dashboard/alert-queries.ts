@@ -25,7 +25,8 @@ export function listEnrolmentAlerts(context: Context, userId: string) {
     .distinctOn(ticketKey)
     .selectAll()
     .where('userId', '=', userId)
-    .where('kind', '=', 'Enrolment')
+    // The money of a released ticket may be found later, and is then refunded.
+    .where((builder) => builder.or({ kind: 'Enrolment', type: 'paymentRefundable' }))
     .where('createdAt', '>', earliestTime)
     .orderBy(ticketKey)
     .orderBy('id', 'desc');

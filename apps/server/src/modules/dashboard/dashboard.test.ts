@@ -123,6 +123,17 @@ describe('alerts', () => {
     expect(enrolmentAlerts).toMatchObject([{ type: 'ticketConfirmed' }]);
   });
 
+  test('replace a released ticket with the refund of its late payment', async () => {
+    const { user, hold } = await createUserWithHold();
+    await user.api.post(`/payments/${hold.id}/cancel`);
+    await addMember(server, hold.groupId);
+
+    await confirmAsOperator(server, hold);
+
+    const { enrolmentAlerts } = await readDashboard(user);
+    expect(enrolmentAlerts).toMatchObject([{ type: 'paymentRefundable' }]);
+  });
+
   test('leave out what she has read', async () => {
     const { user } = await createUserWithHold();
 
