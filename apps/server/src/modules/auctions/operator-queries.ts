@@ -1,8 +1,7 @@
-import { getBidIneligibility, listAuctionMonths, toBusinessDate } from '@chit/domain';
+import { getBidIneligibility, listAuctionMonths, toBusinessDate, toInstant } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
-import { buildDateRangeCondition } from '../../database/date-range.ts';
 import { readPage } from '../../http/pagination.ts';
 import { getGroup } from '../groups/get-group.ts';
 import { buildGroupFilterCondition } from '../groups/group-filter.ts';
@@ -21,11 +20,9 @@ type MonitorFilter = (typeof MONITOR_FILTERS)[number];
 
 /** A calendar's later months are left to its group's schedule, unless they wait for an operator. */
 const IS_NEXT_OR_SUSPENDED = sql<boolean>`(
-  auctions.suspension_cause is not null or not exists (
-    select from auctions as earlier
-    where earlier.group_id = auctions.group_id and earlier.state in ('Scheduled', 'Live')
-      and earlier.month_number < auctions.month_number
-  )
+  auctions.suspension_cause is not null
+  or auctions.month_number <= settled_month_count +
+    case when foreman_month_number = settled_month_count + 1 then 2 else 1 end
 )`;
 
 async function addEligibleCounts<Item extends { groupId: string }>(
@@ -73,10 +70,12 @@ export async function listMonitoredAuctions(
 /** Returns the first few of today's auctions, with the Closed ones last. */
 export async function listTodaysAuctions(context: Context, filter: BranchFilter = {}) {
   const today = toBusinessDate(context.clock.getTime());
+  // A subquery hides the date from the planner, which would otherwise plan each request again.
+  const dayStartsAt = sql`(select ${toInstant(today, '00:00')}::timestamptz)`;
   const auctions = await selectSummaries(context)
     .select(buildPresentCount(context))
     .where(buildGroupFilterCondition(filter))
-    .where(buildDateRangeCondition('auctions.startsAt', { fromDate: today, toDate: today }))
+    .where(sql<boolean>`starts_at >= ${dayStartsAt} and starts_at < ${dayStartsAt} + '24 hours'`)
     .orderBy((builder) => builder('auctions.state', '=', 'Closed'))
     .orderBy('auctions.startsAt')
     .orderBy('auctions.id')

@@ -15,7 +15,9 @@ function addEstimate<Offer extends Group>(offer: Offer, totals: DiscountTotal[])
 }
 
 function selectGroupsWithVacancy(context: Context) {
-  return context.database.selectFrom('storedRunningGroups').where('availableTicketCount', '>', 0);
+  return context.database
+    .selectFrom('storedRunningGroups')
+    .where('availableTicketCount', '>', sql.lit(0));
 }
 
 export async function listOpenOffers(
@@ -49,7 +51,7 @@ export function listVacancies(context: Context, pageRequest: PageRequest) {
   const groupIds = selectGroupsWithVacancy(context).select('groupId');
   return readPage(
     selectOffersWithActivity(context)
-      .where('groups.status', '=', 'Running')
+      .where('groups.status', '=', sql.lit('Running'))
       .where('groups.id', 'in', groupIds),
     pageRequest,
   );

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context.ts';
@@ -35,7 +36,7 @@ export function selectOffersWithActivity(context: Context) {
       .whereRef('groupId', '=', 'groups.id')
       .where('method', '<>', 'ForemanMonth')
       .orderBy('monthNumber', 'desc')
-      .limit(1);
+      .limit(sql.lit(1));
     const currentDiscount = builder
       .selectFrom('auctions')
       .select('topDiscountPaise')
@@ -46,7 +47,7 @@ export function selectOffersWithActivity(context: Context) {
       .select('availableTickets.id')
       .whereRef('groupId', '=', 'groups.id')
       .orderBy('ticketNumber')
-      .limit(1);
+      .limit(sql.lit(1));
     const arrears = builder
       .selectFrom('instalments')
       .select(['monthNumber', 'grossPaise', 'dividendPaise', 'netPaise'])

@@ -30,7 +30,7 @@ export function getBankCreditQueueSummary(context: Context) {
   return context.database
     .selectFrom('bankCredits')
     .select(buildSummaryColumns('createdAt'))
-    .where('state', '=', 'Review')
+    .where('state', '=', sql.lit('Review'))
     .executeTakeFirstOrThrow();
 }
 

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
@@ -30,7 +32,7 @@ function lockOperators(transaction: Transaction) {
   return transaction.database
     .selectFrom('users')
     .select(['id', 'name'])
-    .where('role', '=', 'operator')
+    .where('role', '=', sql.lit('operator'))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

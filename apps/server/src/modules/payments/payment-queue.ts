@@ -28,10 +28,7 @@ async function listUnconfirmedPayments(
     .where(buildQueueBranchCondition(branchId))
     .orderBy(QUEUE_ORDER)
     .limit(sql.lit(countRowsToRead(page)));
-  if (search !== undefined) {
-    const userIds = await listMatchingUserIds(context, search);
-    queue = queue.where(buildUnconfirmedSearchCondition(search, userIds));
-  }
+  if (search !== undefined) queue = queue.where(buildUnconfirmedSearchCondition(search));
   const payments = selectPaymentSummaries(context)
     .innerJoin(queue.as('queue'), 'queue.paymentId', 'payments.id')
     .select('blockedAuctionStartsAt')

@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 
-import { buildContainsPattern } from '../../database/search-pattern.ts';
 import { compactIdentifier } from '../search/compact-identifier.ts';
+import { buildPatternSubquery } from '../search/pattern-subquery.ts';
+import { buildMatchingUserIds } from '../search/user-search.ts';
 
 /** A condition on `stored_unconfirmed_payments as queue`, in which a part of a reference matches. */
-export function buildUnconfirmedSearchCondition(search: string, userIds: string[]) {
-  const pattern = buildContainsPattern(compactIdentifier(search));
+export function buildUnconfirmedSearchCondition(search: string) {
+  const pattern = buildPatternSubquery(compactIdentifier(search));
   return sql<boolean>`(
-    queue.user_id = any(${userIds})
+    queue.user_id in (select unnest(${buildMatchingUserIds(search)}))
     or queue.reference like ${pattern}
     or queue.claimed_bank_reference like ${pattern}
   )`;

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { createNotFoundError } from '../../errors/api-error.ts';
@@ -45,7 +47,7 @@ export function listOperators(context: Context) {
   return context.database
     .selectFrom('users')
     .select(['id', 'name', 'phone', 'email', 'language'])
-    .where('role', '=', 'operator')
+    .where('role', '=', sql.lit('operator'))
     .orderBy('name')
     .execute();
 }
