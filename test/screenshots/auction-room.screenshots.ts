@@ -161,6 +161,38 @@ test('several tickets and a failed draw check', async ({ server, openApp, captur
   await captureScreen('auction-result', 'tie', { ...scene, variants: 'all' });
 });
 
+test('equal advance bids', async ({ server, captureScreen }) => {
+  const group = await createAuctionGroup(server, { code: 'SV-12' });
+  const [user, rival] = group.members;
+  const auction = await scheduleAuction(server, group);
+  await submitAdvanceBid(rival, auction, 80_000_00);
+  server.clock.advanceTime(1000);
+  await submitAdvanceBid(user, auction, 80_000_00);
+  await openAuction(server, auction);
+  const scene = { user, path: `/auctions/${auction.id}`, variants: 'narrow' };
+  await captureScreen('auction-room', 'advance-bid-outbid', { ...scene, isViewportOnly: true });
+
+  await closeAuction(server, auction);
+  await captureScreen('auction-result', 'advance-bid-outbid', scene);
+});
+
+test('vacant ticket wins', async ({ server, captureScreen }) => {
+  const group = await createAuctionGroup(server, {
+    code: 'SV-12',
+    memberCount: 5,
+    vacantCount: 2,
+    pastMonths: [{}],
+  });
+  server.clock.setTime(toInstant('2027-01-17', '18:00'));
+  const auction = await closeAuction(server, await createLiveAuction(server, group));
+
+  await captureScreen('auction-result', 'vacant-ticket', {
+    user: group.members[0],
+    path: `/auctions/${auction.id}`,
+    variants: 'narrow',
+  });
+});
+
 test('draw among 50 tickets', async ({ server, openApp }) => {
   const group = await createAuctionGroup(server, { code: 'SV-12', vacantCount: 0 });
   const auction = await createLiveAuction(server, group);

@@ -11,6 +11,7 @@ import {
   submitBid,
   transitionAuctionAt,
 } from '../factories/auctions.ts';
+import { updateMembership } from '../factories/groups.ts';
 import { createConfirmedPayment } from '../factories/money.ts';
 import { createPendingPayment } from '../factories/payments.ts';
 import { createRunningGroup } from '../factories/running-groups.ts';
@@ -127,7 +128,7 @@ test('waiting room', async ({ server, captureScreen }) => {
   const { endsAt } = await openAuction(server, auction);
   await submitBid(rival, auction, 60_000_00);
   await transitionAuctionAt(server, auction, endsAt);
-  await captureScreen('auction-waiting', 'rescheduled', scene);
+  await captureScreen('auction-waiting', 'rescheduled', { ...scene, variants: 'narrow' });
 });
 
 test('eligibility', async ({ server, captureScreen }) => {
@@ -141,11 +142,7 @@ test('eligibility', async ({ server, captureScreen }) => {
   const [paid, , pending, pledged] = group.members;
   await createConfirmedPayment(server, paid.membershipId);
   await createConfirmedPayment(server, pledged.membershipId);
-  await server.database
-    .updateTable('memberships')
-    .set({ isPledged: true })
-    .where('id', '=', pledged.membershipId)
-    .execute();
+  await updateMembership(server, pledged.membershipId, { isPledged: true });
   const auction = await scheduleAuction(server, group, {
     startsAt: toInstant('2027-01-17', '18:00'),
   });

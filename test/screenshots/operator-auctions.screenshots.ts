@@ -1,5 +1,6 @@
 import { buildAuctionCalendar, toInstant } from '@chit/domain';
 
+import { uploadDocument } from '../browser/support/user-actions.ts';
 import {
   closeAuction,
   createLiveAuction,
@@ -8,7 +9,6 @@ import {
   submitBid,
 } from '../factories/auctions.ts';
 import { createSecondBranch } from '../factories/company.ts';
-import { getSamplePdf } from '../factories/files.ts';
 import { createRunningGroup } from '../factories/running-groups.ts';
 import { getDefaultOperator } from '../factories/users.ts';
 import { test } from './support/fixtures.ts';
@@ -221,16 +221,7 @@ test('advance bid on written authority', async ({ server, captureScreen }) => {
       await page.getByText(t('ui.actions.choose'), { exact: true }).click();
       await page.getByRole('radio', { name: /^03/ }).click();
       await page.getByLabel(t('operatorAuctions.advanceBid.maximum')).fill('1,10,000');
-      const fileChooser = page.waitForEvent('filechooser');
-      await page.getByText(t('documents.upload.choose')).click();
-      await (
-        await fileChooser
-      ).setFiles({
-        name: 'authority.pdf',
-        mimeType: 'application/pdf',
-        buffer: await getSamplePdf(),
-      });
-      await page.getByText(t('documents.upload.done')).waitFor();
+      await uploadDocument(app);
       await pressContinue(app);
     },
   });

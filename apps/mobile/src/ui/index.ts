@@ -1,6 +1,6 @@
 export { Amount } from './chit/Amount';
 export { AmountHeading } from './chit/AmountHeading';
-export { CountdownRing } from './chit/CountdownRing';
+export { COUNTDOWN_RING_WIDTH_DP, CountdownRing } from './chit/CountdownRing';
 export { DrawWheel } from './chit/DrawWheel';
 export { LiveBadge } from './chit/LiveBadge';
 export { MonthProgress } from './chit/MonthProgress';

@@ -1,13 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '../../device';
+import { useCacheItem } from '../../api';
 import { useCurrentUser } from '../../session';
 import { Button, ButtonRow, ListRow, RowGroup, Stack } from '../../ui';
 import { useNotificationPermission } from './use-notification-permission';
-
-const DISMISSAL_KEY = 'notificationPromptDismissed';
 
 /**
  * Gives the reason for the permission before the system asks, which iOS does only once. It first
@@ -15,19 +12,10 @@ const DISMISSAL_KEY = 'notificationPromptDismissed';
  */
 export function NotificationPrompt() {
   const { t } = useTranslation();
-  const { cache } = useDevice();
   const { kycState } = useCurrentUser();
   const { permission, requestPermission } = useNotificationPermission();
-  const { data: isDismissed = true, refetch } = useQuery({
-    queryKey: [DISMISSAL_KEY],
-    queryFn: async () => (await cache.getItem(DISMISSAL_KEY)) !== null,
-    networkMode: 'always',
-  });
-
-  async function dismissPrompt() {
-    await cache.setItem(DISMISSAL_KEY, 'true');
-    await refetch();
-  }
+  const dismissal = useCacheItem('notificationPromptDismissed');
+  const isDismissed = dismissal.isRestoring || dismissal.item !== null;
 
   if (permission !== 'undetermined' || kycState === 'None' || isDismissed) return null;
   return (
@@ -44,7 +32,7 @@ export function NotificationPrompt() {
               variant="secondary"
               compact
               label={t('alerts.prompt.postpone')}
-              onPress={dismissPrompt}
+              onPress={() => dismissal.setItem('true')}
             />
             <Button compact label={t('alerts.prompt.allow')} onPress={requestPermission} />
           </ButtonRow>

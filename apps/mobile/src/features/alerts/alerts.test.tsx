@@ -95,6 +95,15 @@ test('asks for the permission and registers the push token only when she allows 
   await waitForTokenOwner(server, device, user);
 });
 
+test('hides the prompt when she postpones it', async () => {
+  const { server, user } = await setUpAlert();
+  await renderApp({ server, user });
+
+  await pressButton(t('alerts.prompt.postpone'));
+
+  await waitFor(() => expect(screen.queryByText(t('alerts.prompt.title'))).not.toBeOnTheScreen());
+});
+
 test('registers the push token on return from granting the permission in Settings', async () => {
   const { server, user } = await setUpAlert();
   const device = createFakeDevice({ notificationPermission: 'denied' });

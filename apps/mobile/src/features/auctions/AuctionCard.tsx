@@ -97,7 +97,7 @@ function LiveSummary({ auction }: CardProps) {
   );
 }
 
-function ResultSummary({
+function ClosedSummary({
   auction,
   result,
 }: CardProps & { result: NonNullable<ListedAuction['result']> }) {
@@ -144,7 +144,7 @@ export function AuctionCard({ auction }: CardProps) {
   return (
     <Card onPress={openRoom}>
       {auction.result ? (
-        <ResultSummary auction={auction} result={auction.result} />
+        <ClosedSummary auction={auction} result={auction.result} />
       ) : (
         <>
           <Heading auction={auction} />

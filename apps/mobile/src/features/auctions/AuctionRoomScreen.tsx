@@ -11,13 +11,15 @@ import { WaitingRoom } from './waiting/WaitingRoom';
 
 function AuctionRoom({ snapshot, query }: RoomContentProps) {
   const room = useRoom(snapshot);
-  // Outlives the live room, so that the result can report a bid that was lost at the close.
+  // Outlives the live room, so that a bid lost at the close or at a rescheduling is still reported.
   const sender = useBidSender(room);
   const committedSeedHash = useCommittedSeedHash(snapshot);
   const [hasEnteredBeforeClose] = useState(snapshot.result === null);
   const { state, result } = room.auction;
 
-  if (state === 'Scheduled') return <WaitingRoom room={room} query={query} />;
+  if (state === 'Scheduled') {
+    return <WaitingRoom room={room} query={query} delivery={sender.delivery} />;
+  }
   if (result === null) return <LiveRoom room={room} query={query} sender={sender} />;
   return (
     <ResultRoom

@@ -31,7 +31,7 @@ export function useTicketAdvice(ticket: Ticket): TicketAdvice {
     case 'paymentPending':
       return buildAdvice(t('auctionRoom.contactBranch'), '/support');
     case 'TICKET_PLEDGED':
-      return buildAdvice(t('auctionRoom.requestRelease'), '/service-requests');
+      return buildAdvice(t('auctionRoom.requestRelease'), '/service-requests/pledge-release');
     case 'eligible':
     case 'TICKET_PRIZED':
       return { title, message };

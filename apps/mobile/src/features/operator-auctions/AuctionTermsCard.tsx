@@ -21,7 +21,7 @@ export function AuctionTermsCard({ auction }: { auction: Auction }) {
         />
         {topDiscountPaise !== null && (
           <Stat
-            label={t('operatorAuctions.card.topDiscount')}
+            label={t('auctions.topDiscount')}
             value={formatRupees(topDiscountPaise)}
             color="accent"
           />

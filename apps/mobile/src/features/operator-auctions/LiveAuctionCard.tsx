@@ -6,6 +6,7 @@ import {
   Button,
   ButtonRow,
   Card,
+  COUNTDOWN_RING_WIDTH_DP,
   CountdownRing,
   Divider,
   LiveBadge,
@@ -20,8 +21,6 @@ import { useRemainingMs } from '../auctions/use-countdown';
 import { RescheduleButton } from './AuctionButtons';
 import { AuctionHeading } from './AuctionHeading';
 import type { MonitoredAuction } from './queries';
-
-const COUNTDOWN_WIDTH_DP = 92;
 
 /** A component of its own, so that each tick re-renders only the ring. */
 function LiveCountdown({ startsAt, endsAt }: Pick<MonitoredAuction, 'startsAt' | 'endsAt'>) {
@@ -41,16 +40,16 @@ export function LiveAuctionCard({ auction }: { auction: MonitoredAuction }) {
         <Row>
           <Stack flex>
             <Text variant="caption" color="textMuted">
-              {t('operatorAuctions.card.topDiscount')}
+              {t('auctions.topDiscount')}
             </Text>
             {topDiscountPaise === null ? (
-              <Text variant="heading">{t('operatorAuctions.card.noBids')}</Text>
+              <Text variant="heading">{t('auctions.noBids')}</Text>
             ) : (
               <Amount
                 variant="headline"
                 color="accent"
                 amountPaise={topDiscountPaise}
-                reservedWidthDp={COUNTDOWN_WIDTH_DP}
+                reservedWidthDp={COUNTDOWN_RING_WIDTH_DP}
               />
             )}
           </Stack>

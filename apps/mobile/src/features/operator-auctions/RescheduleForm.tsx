@@ -31,7 +31,7 @@ import {
   useConflictDetection,
   useValidatedForm,
 } from '../../ui';
-import { type Auction } from '../auctions/queries';
+import type { Auction } from '../auctions/queries';
 import { AuctionTermsCard } from './AuctionTermsCard';
 import { useRescheduleAuction } from './queries';
 import { StartTimeCard } from './StartTimeCard';
@@ -67,6 +67,7 @@ export function RescheduleForm({
   const submission = useConfirmedSubmission(command, formState.isDirty);
   useConflictDetection(auction.startsAt, command, onConflict);
   const isLive = auction.state === 'Live';
+  const canMoveEarlier = auction.state === 'Scheduled' && auction.suspensionCause === null;
 
   /** The server also knows whether a Scheduled auction opened before it was rescheduled. */
   function findStartError(startsAt: Date): string | null {
@@ -118,9 +119,9 @@ export function RescheduleForm({
           name="date"
           label={t('operatorAuctions.reschedule.date')}
           hint={
-            isLive
-              ? undefined
-              : t('operatorAuctions.reschedule.dateHint', { hourCount: EARLIER_START_NOTICE_HOURS })
+            canMoveEarlier
+              ? t('operatorAuctions.reschedule.dateHint', { hourCount: EARLIER_START_NOTICE_HOURS })
+              : undefined
           }
         />
         <TimeField control={control} name="time" label={t('operatorAuctions.time')} />

@@ -20,7 +20,7 @@ export function UpcomingAuctionCard({ auction }: { auction: MonitoredAuction }) 
       <Touchable onPress={() => router.push(`/auctions/${id}`)}>
         <Row gap="md">
           <Stack flex>
-            <Text variant="heading">{t('operatorAuctions.card.startsAt', { startsAt })}</Text>
+            <Text variant="heading">{t('auctions.timing.date', { startsAt })}</Text>
             <Text variant="caption" color={eligibleCount === 0 ? 'danger' : 'textMuted'}>
               {t('operatorAuctions.card.eligibleTickets', { count: eligibleCount })}
             </Text>

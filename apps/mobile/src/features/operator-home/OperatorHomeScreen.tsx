@@ -86,7 +86,7 @@ function isSetupComplete({ hasCompany, hasGroup }: OperatorHome['setup']): boole
 /** A Live auction lasts only minutes, so it comes before the queues. */
 function TodaysWork({ home }: { home: OperatorHome }) {
   const hasLiveAuction = home.auctions.some(({ state }) => state === 'Live');
-  const auctions = <TodaysAuctions auctions={home.auctions} branchId={home.branchId} />;
+  const auctions = <TodaysAuctions home={home} />;
 
   return (
     <>

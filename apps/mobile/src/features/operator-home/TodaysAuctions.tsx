@@ -1,6 +1,7 @@
 import type { Translator } from '@chit/locales';
 import { router, useIsFocused } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Gavel from 'lucide-react-native/icons/gavel';
@@ -12,13 +13,14 @@ import { usePolledAuctions, type OperatorHome } from './queries';
 
 const ICONS_BY_STATE = { Scheduled: Clock, Live: Gavel, Tie: Gavel, Closed: Check };
 
-function describeAuction(t: Translator, auction: OperatorHome['auctions'][number]): string {
+type TodaysAuction = OperatorHome['auctions'][number];
+
+function describeAuction(t: Translator, auction: TodaysAuction): string {
   const { result, startsAt, eligibleCount, presentCount, topDiscountPaise } = auction;
   if (result !== null) {
     const { winnerTicketNumber, prizePaise } = result;
     return t('operatorHome.auctions.won', { winnerTicketNumber, prizePaise });
   }
-  if (auction.suspensionCause !== null) return t('operatorAuctions.card.suspended');
   if (auction.state === 'Scheduled') {
     return t('operatorHome.auctions.scheduled', { startsAt, eligibleCount });
   }
@@ -26,53 +28,61 @@ function describeAuction(t: Translator, auction: OperatorHome['auctions'][number
   return t('operatorHome.auctions.liveWithBid', { presentCount, topDiscountPaise });
 }
 
+function AuctionRow({ auction }: { auction: TodaysAuction }) {
+  const { t } = useTranslation();
+  const { id, state, groupId, groupCode, monthNumber } = auction;
+  const title = t('auctions.groupMonth', { groupCode, monthNumber });
+
+  if (auction.suspensionCause !== null) {
+    return (
+      <ListRow
+        icon={CalendarX}
+        tone="danger"
+        title={title}
+        subtitle={t('operatorAuctions.card.suspended')}
+        subtitleColor="danger"
+        onPress={() => router.push(`/operator/groups/${groupId}/schedule`)}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon={ICONS_BY_STATE[state]}
+      title={title}
+      subtitle={describeAuction(t, auction)}
+      trailing={state === 'Live' && <LiveBadge />}
+      onPress={() => router.push(`/auctions/${id}`)}
+    />
+  );
+}
+
 /** A bid invalidates no query, so the figures of a Live auction are polled. */
-function useLiveFigures(auctions: OperatorHome['auctions']) {
+function useLiveFigures({ auctions, branchId }: OperatorHome) {
   const isFocused = useIsFocused();
   const isPolling = isFocused && auctions.some(({ state }) => state === 'Live');
-  const polledAuctions = usePolledAuctions({ enabled: isPolling }).data ?? [];
+  const polledAuctions = usePolledAuctions(branchId, { enabled: isPolling }).data ?? [];
   return auctions.map((auction) => {
     const polledAuction = polledAuctions.find(({ id }) => id === auction.id);
     return auction.state === 'Live' && polledAuction?.state === 'Live' ? polledAuction : auction;
   });
 }
 
-export function TodaysAuctions(props: Pick<OperatorHome, 'auctions' | 'branchId'>) {
+export function TodaysAuctions({ home }: { home: OperatorHome }) {
   const { t } = useTranslation();
-  const auctions = useLiveFigures(props.auctions);
-  const openMonitor = () => openFilteredList('/operator/auctions', props.branchId);
+  const auctions = useLiveFigures(home);
 
   return (
     <Section title={t('operatorHome.auctions.title')}>
       <RowGroup>
         {auctions.map((auction) => (
-          <ListRow
-            key={auction.id}
-            icon={ICONS_BY_STATE[auction.state]}
-            title={t('operatorHome.auctions.name', {
-              groupCode: auction.groupCode,
-              monthNumber: auction.monthNumber,
-            })}
-            subtitle={describeAuction(t, auction)}
-            trailing={auction.state === 'Live' && <LiveBadge />}
-            onPress={() => router.push(`/auctions/${auction.id}`)}
-          />
+          <AuctionRow key={auction.id} auction={auction} />
         ))}
-        {auctions.length === 0 ? (
-          <ListRow
-            icon={Gavel}
-            tone="neutral"
-            title={t('operatorHome.auctions.none')}
-            onPress={openMonitor}
-          />
-        ) : (
-          <ListRow
-            icon={CalendarClock}
-            tone="neutral"
-            title={t('ui.actions.seeAll')}
-            onPress={openMonitor}
-          />
-        )}
+        <ListRow
+          icon={CalendarClock}
+          tone="neutral"
+          title={t(auctions.length === 0 ? 'operatorHome.auctions.none' : 'ui.actions.seeAll')}
+          onPress={() => openFilteredList('/operator/auctions', home.branchId)}
+        />
       </RowGroup>
     </Section>
   );

@@ -1,5 +1,8 @@
+import { DAY_MS } from '@chit/domain';
+import { closeAuction, createLiveAuction } from '@chit/test/factories/auctions.ts';
 import { createSecondBranch } from '@chit/test/factories/company.ts';
 import { createGroupWithDues, createPendingPayment } from '@chit/test/factories/payments.ts';
+import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createOperator, getDefaultOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import {
@@ -48,6 +51,19 @@ test('shows a new payment without a refresh', async () => {
   await createPendingPayment(server, member);
 
   expect(await screen.findByRole('button', { name: /Payments to confirm.*1$/ })).toBeOnTheScreen();
+});
+
+test("leads from today's suspended auction to the form for its new date", async () => {
+  const server = await startTestServer();
+  const group = await createRunningGroup(server, { memberCount: 4, pastMonths: [{}] });
+  server.clock.advanceTime(7 * DAY_MS);
+  await closeAuction(server, await createLiveAuction(server, group));
+  await renderApp({ server, user: await getDefaultOperator(server), path: '/operator' });
+
+  await pressText('Needs a new date');
+  await pressButton('Set a new date');
+
+  expect(await screen.findByText(t('operatorAuctions.reschedule.title'))).toBeOnTheScreen();
 });
 
 test('keeps the chosen branch after a restart', async () => {

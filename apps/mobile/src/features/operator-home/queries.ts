@@ -10,10 +10,10 @@ export function useOperatorHome(branch: string | undefined, { enabled }: { enabl
 }
 
 /** The first page of unsettled auctions, which begins with the Live ones. */
-export function usePolledAuctions({ enabled }: { enabled: boolean }) {
+export function usePolledAuctions(branchId: string | null, { enabled }: { enabled: boolean }) {
   return usePagedQuery(
     '/operator/auctions',
-    { query: { filter: 'unsettled' } },
+    { query: { filter: 'unsettled', branchId: branchId ?? undefined } },
     { enabled, refetchInterval: AUCTION_POLL_INTERVAL_MS },
   );
 }

@@ -5,11 +5,13 @@ import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-n
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from '../primitives/Text';
-import { DURATIONS_MS, FIXED_BOX_FONT_SCALE } from '../theme/metrics';
+import { DURATIONS_MS, FIXED_BOX_FONT_SCALE, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
 import { fitFontSize } from '../theme/typography';
 
 const SIZE_DP = 84;
+/** The width that the ring takes from a row, with the gap beside it. */
+export const COUNTDOWN_RING_WIDTH_DP = SIZE_DP + SPACING.sm;
 const STROKE_WIDTH_DP = 5;
 const CENTER_DP = SIZE_DP / 2;
 const RADIUS_DP = CENTER_DP - STROKE_WIDTH_DP / 2;

@@ -33,6 +33,8 @@ export interface ButtonProps {
   variant?: ButtonVariant;
   icon?: LucideIcon;
   compact?: boolean;
+  /** Takes the height of its column, to match a taller control beside it. */
+  fillsHeight?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** Disables the button and is shown under it. */
@@ -70,6 +72,7 @@ export function Button({
   variant = 'primary',
   icon,
   compact = false,
+  fillsHeight = false,
   busy = false,
   disabled = false,
   disabledReason,
@@ -85,7 +88,7 @@ export function Button({
   const buttonColors = getButtonColors(variant, isDisabled);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, fillsHeight && styles.fullHeight]}>
       <Touchable
         testID={testID}
         aria-label={accessibilityLabel}
@@ -95,6 +98,7 @@ export function Button({
         onPress={() => onPress()}
         style={[
           styles.button,
+          fillsHeight && styles.fullHeight,
           compact && styles.compact,
           compact && icon && styles.compactWithIcon,
           variant === 'text' && styles.text,
@@ -135,6 +139,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.md,
   },
+  fullHeight: { flexGrow: 1 },
   compact: { minHeight: TOUCH_TARGET_DP, paddingHorizontal: 20 },
   compactWithIcon: { gap: 6, paddingHorizontal: SPACING.sm },
   text: { minHeight: TOUCH_TARGET_DP, paddingHorizontal: 0 },

@@ -40,6 +40,7 @@ export function Input({
 }: InputProps) {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const hasInnerLabel = innerLabel !== undefined;
   const textStyle = getTextStyle(useTextLanguage(), 'heading', 'medium');
   // A development build throws when `transform` changes from an array to undefined.
   const { fontFamily, fontSize, transform = [] } = textStyle;
@@ -61,47 +62,44 @@ export function Input({
           },
         ]}
       />
-      {leading}
-      <View style={styles.column}>
-        {innerLabel !== undefined && (
-          <Text variant="caption" color="textMuted" style={styles.innerLabel}>
-            {innerLabel}
-          </Text>
-        )}
-        <TextInput
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
-          keyboardAppearance={scheme === 'light' ? 'light' : 'dark'}
-          {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            inputProps.multiline && styles.multiline,
-            innerLabel !== undefined && styles.underInnerLabel,
-            { fontFamily, fontSize, transform, color: colors.text },
-          ]}
-        />
+      {hasInnerLabel && (
+        <Text variant="caption" color="textMuted" style={styles.innerLabel}>
+          {innerLabel}
+        </Text>
+      )}
+      <View style={styles.row}>
+        {hasInnerLabel ? <View style={styles.underInnerLabel}>{leading}</View> : leading}
+        <View style={styles.column}>
+          <TextInput
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.primary}
+            keyboardAppearance={scheme === 'light' ? 'light' : 'dark'}
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              inputProps.multiline && styles.multiline,
+              hasInnerLabel && styles.underInnerLabel,
+              { fontFamily, fontSize, transform, color: colors.text },
+            ]}
+          />
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.md,
-  },
+  box: { paddingHorizontal: SPACING.lg, borderRadius: RADII.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   border: { position: 'absolute', inset: 0, borderRadius: RADII.md, pointerEvents: 'none' },
   column: { flex: 1 },
   innerLabel: { marginTop: 6, pointerEvents: 'none' },

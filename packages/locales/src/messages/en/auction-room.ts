@@ -73,6 +73,11 @@ export const auctionRoom = {
     withdrawTitle: 'Withdraw your advance bid?',
     withdrawMessage: 'We will not bid for you. You can still bid yourself when the room opens.',
     withdrawn: 'Advance bid withdrawn',
+    unplaced: {
+      title: 'Your advance bid was not placed',
+      outbid: 'Another ticket reached your maximum of {{maximumDiscountPaise, rupees}} first.',
+      overdue: 'An instalment was overdue when the room opened.',
+    },
   },
   live: {
     topBid: 'Highest discount · {{bidder}}',
@@ -139,6 +144,12 @@ export const auctionRoom = {
       own: 'Your next instalment is {{nextInstalmentPaise, rupees}}',
       perTicket: 'The next instalment is {{nextInstalmentPaise, rupees}} a ticket',
     },
+    noBids: {
+      NoBidDraw:
+        'Nobody bid, so the discount is only the commission and there is no dividend. Overdue and pledged tickets could not win.',
+      VacantTicket:
+        'Nobody bid, and no member’s ticket was eligible. So a vacant ticket won, and its prize goes to the company.',
+    },
     ownBid: 'You bid {{discountPaise, rupees}}',
     laterWin: 'Your ticket will win in a later month.',
     ownDividend: 'Your dividend',
@@ -167,6 +178,7 @@ export const auctionRoom = {
     },
     candidates: {
       valid: 'The tickets in the draw agree with the bids',
+      noBids: 'Nobody bid, so the draw was among these tickets',
       invalid: 'The tickets in the draw do not agree with the bids',
     },
     winner: {

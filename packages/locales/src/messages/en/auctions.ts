@@ -17,7 +17,8 @@ export const auctions = {
     },
     upcoming: {
       title: 'No auctions coming up',
-      message: 'Each chit that you join has one auction a month.',
+      message:
+        'Your next auction appears here once it has a date. A chit’s last month has no auction.',
     },
     closed: {
       title: 'No results yet',

@@ -21,11 +21,11 @@ export const bids = {
   alertMessages: {
     advanceBidEntered: {
       title: 'The branch entered your advance bid',
-      body: 'Ticket {{ticketNumber, ticket}} will bid up to {{maximumDiscountPaise, rupees}} in {{groupCode}}, month {{monthNumber}}. You can change or withdraw this until the room opens.',
+      body: 'Ticket {{ticketNumber}} will bid up to {{maximumDiscountPaise, rupees}} in {{groupCode}}, month {{monthNumber}}. You can change or withdraw this until the room opens.',
     },
   },
   auditMessages: {
     advanceBidEntered:
-      'Entered an advance bid on written authority for ticket {{ticketNumber, ticket}} of {{groupCode}}, month {{monthNumber}}',
+      'Entered an advance bid on written authority for ticket {{ticketNumber}} of {{groupCode}}, month {{monthNumber}}',
   },
 };

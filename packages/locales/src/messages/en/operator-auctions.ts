@@ -22,11 +22,8 @@ export const operatorAuctions = {
   },
   card: {
     terms: '{{chitValuePaise, lakhs}} · month {{monthNumber}} of {{memberCount}}',
-    startsAt: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
     scheduledFor: 'Scheduled for',
     closedOn: '{{endsAt, date}}',
-    topDiscount: 'Highest discount',
-    noBids: 'No bids yet',
     present: 'In the room',
     eligible: 'Can bid',
     bids: 'Bids',
@@ -55,7 +52,7 @@ export const operatorAuctions = {
     empty: {
       upcoming: {
         title: 'No months to come',
-        message: 'A group holds auctions only while it is running.',
+        message: 'A group holds auctions from its start until the month before its last.',
       },
       settled: {
         title: 'No results yet',
@@ -142,11 +139,11 @@ export const operatorAuctions = {
     },
     auctionTicketOverdue: {
       title: 'Pay now to bid in {{groupCode}}',
-      body: 'Ticket {{ticketNumber, ticket}} cannot bid on {{startsAt, dateTime}} unless {{amountPaise, rupees}} is paid and confirmed before then.',
+      body: 'Ticket {{ticketNumber}} cannot bid on {{startsAt, dateTime}} unless {{amountPaise, rupees}} is paid and confirmed before then.',
     },
     auctionPaymentPending: {
       title: 'Your {{groupCode}} payment is not confirmed yet',
-      body: 'Until it is, ticket {{ticketNumber, ticket}} cannot bid. The auction is on {{startsAt, dateTime}}, so please call your branch.',
+      body: 'Until it is, ticket {{ticketNumber}} cannot bid. The auction is on {{startsAt, dateTime}}, so please call your branch.',
     },
     auctionStarted: {
       title: '{{groupCode}} auction is live',

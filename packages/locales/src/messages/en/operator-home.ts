@@ -46,11 +46,10 @@ export const operatorHome = {
   auctions: {
     title: 'Auctions today',
     none: 'No auction today',
-    name: '{{groupCode}} · month {{monthNumber}}',
     scheduled: '{{startsAt, time}} · {{eligibleCount}} can bid',
     live: '{{presentCount}} in the room',
     liveWithBid: '{{presentCount}} in the room · top {{topDiscountPaise, rupees}}',
-    won: 'Ticket {{winnerTicketNumber, ticket}} won {{prizePaise, rupees}}',
+    won: 'Ticket {{winnerTicketNumber}} won {{prizePaise, rupees}}',
   },
   manage: {
     title: 'Manage',

@@ -52,23 +52,23 @@ export const settlements = {
   alertMessages: {
     auctionWon: {
       title: 'You won the {{groupCode}} auction',
-      body: 'Ticket {{ticketNumber, ticket}} won a prize of {{prizePaise, rupees}}. Give surety to receive it.',
+      body: 'Ticket {{ticketNumber}} won a prize of {{prizePaise, rupees}}. Give surety to receive it.',
     },
     auctionSettled: {
       title: '{{groupCode}}: result of month {{monthNumber}}',
-      body: 'Ticket {{ticketNumber, ticket}} won. The dividend is {{dividendPaise, rupees}} a ticket, and the next instalment is {{nextInstalmentPaise, rupees}}.',
+      body: 'Ticket {{ticketNumber}} won. The dividend is {{dividendPaise, rupees}} a ticket, and the next instalment is {{nextInstalmentPaise, rupees}}.',
     },
     foremanMonthSettled: {
       title: '{{groupCode}}: no auction in month {{monthNumber}}',
-      body: 'This month’s prize goes to the foreman, as agreed. The next instalment is {{nextInstalmentPaise, rupees}}.',
+      body: 'This month’s prize goes to the foreman (the company), as agreed. The next instalment is {{nextInstalmentPaise, rupees}}.',
     },
     lastMonthWon: {
       title: 'The last prize of {{groupCode}} is yours',
-      body: 'Ticket {{ticketNumber, ticket}} gets a prize of {{prizePaise, rupees}}. No surety is needed.',
+      body: 'Ticket {{ticketNumber}} gets a prize of {{prizePaise, rupees}}. No surety is needed.',
     },
     lastMonthSettled: {
       title: '{{groupCode}} has reached its last month',
-      body: 'Ticket {{ticketNumber, ticket}} gets the last prize. There will be no new instalments.',
+      body: 'Ticket {{ticketNumber}} gets the last prize. There will be no new instalments.',
     },
   },
 };

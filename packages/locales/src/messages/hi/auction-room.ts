@@ -68,6 +68,11 @@ export const auctionRoom = {
     withdrawTitle: 'अग्रिम बोली वापस लें?',
     withdrawMessage: 'हम आपकी ओर से बोली नहीं लगाएँगे। नीलामी शुरू होने पर आप खुद लगा सकते हैं।',
     withdrawn: 'अग्रिम बोली वापस ली गई',
+    unplaced: {
+      title: 'आपकी अग्रिम बोली नहीं लगी',
+      outbid: 'दूसरा टिकट आपकी {{maximumDiscountPaise, rupees}} की सीमा तक पहले पहुँच गया।',
+      overdue: 'नीलामी शुरू होते समय एक किस्त बकाया थी।',
+    },
   },
   live: {
     topBid: 'सबसे ऊँची छूट · {{bidder}}',
@@ -134,6 +139,12 @@ export const auctionRoom = {
       own: 'आपकी अगली किस्त {{nextInstalmentPaise, rupees}} है',
       perTicket: 'हर टिकट की अगली किस्त {{nextInstalmentPaise, rupees}} है',
     },
+    noBids: {
+      NoBidDraw:
+        'कोई बोली नहीं लगी, इसलिए छूट सिर्फ़ कमीशन जितनी है और डिविडेंड नहीं है। बकाया और गिरवी टिकट नहीं जीत सकते थे।',
+      VacantTicket:
+        'कोई बोली नहीं लगी और किसी सदस्य का टिकट योग्य नहीं था। इसलिए खाली टिकट जीता, और उसकी इनामी राशि कंपनी को मिलेगी।',
+    },
     ownBid: 'आपने {{discountPaise, rupees}} की बोली लगाई',
     laterWin: 'आपका टिकट आगे किसी महीने जीतेगा।',
     ownDividend: 'आपका डिविडेंड',
@@ -161,6 +172,7 @@ export const auctionRoom = {
     },
     candidates: {
       valid: 'ड्रॉ के टिकट बोलियों से मेल खाते हैं',
+      noBids: 'कोई बोली नहीं लगी, इसलिए ड्रॉ इन टिकटों में हुआ',
       invalid: 'ड्रॉ के टिकट बोलियों से मेल नहीं खाते',
     },
     winner: {

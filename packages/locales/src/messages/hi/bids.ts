@@ -20,11 +20,11 @@ export const bids = {
   alertMessages: {
     advanceBidEntered: {
       title: 'शाखा ने आपकी अग्रिम बोली दर्ज की',
-      body: '{{groupCode}} के महीना {{monthNumber}} में टिकट {{ticketNumber, ticket}} से {{maximumDiscountPaise, rupees}} तक बोली लगेगी। नीलामी शुरू होने तक आप इसे बदल या वापस ले सकते हैं।',
+      body: '{{groupCode}} के महीना {{monthNumber}} में टिकट {{ticketNumber}} से {{maximumDiscountPaise, rupees}} तक बोली लगेगी। नीलामी शुरू होने तक आप इसे बदल या वापस ले सकते हैं।',
     },
   },
   auditMessages: {
     advanceBidEntered:
-      '{{groupCode}}, महीना {{monthNumber}} में टिकट {{ticketNumber, ticket}} की अग्रिम बोली लिखित अनुमति पर दर्ज की',
+      '{{groupCode}}, महीना {{monthNumber}} में टिकट {{ticketNumber}} की अग्रिम बोली लिखित अनुमति पर दर्ज की',
   },
 };

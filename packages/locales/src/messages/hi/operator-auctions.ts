@@ -29,11 +29,8 @@ export const operatorAuctions = {
   },
   card: {
     terms: '{{chitValuePaise, lakhs}} · महीना {{monthNumber}} / {{memberCount}}',
-    startsAt: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
     scheduledFor: 'तय समय',
     closedOn: '{{endsAt, date}}',
-    topDiscount: 'सबसे ऊँची छूट',
-    noBids: 'अभी कोई बोली नहीं',
     present: 'उपस्थित',
     eligible: 'बोली के पात्र',
     bids: 'बोलियाँ',
@@ -64,7 +61,7 @@ export const operatorAuctions = {
     empty: {
       upcoming: {
         title: 'आगे कोई महीना नहीं',
-        message: 'नीलामी केवल चालू ग्रुप में होती है।',
+        message: 'नीलामी ग्रुप शुरू होने से लेकर आखिरी से पहले वाले महीने तक होती है।',
       },
       settled: {
         title: 'अभी कोई नतीजा नहीं',
@@ -150,11 +147,11 @@ export const operatorAuctions = {
     },
     auctionTicketOverdue: {
       title: '{{groupCode}} में बोली के लिए अभी भुगतान करें',
-      body: '{{startsAt, dateTime}} से पहले {{amountPaise, rupees}} का भुगतान और उसकी पुष्टि नहीं हुई, तो टिकट {{ticketNumber, ticket}} बोली नहीं लगा सकेगा।',
+      body: '{{startsAt, dateTime}} से पहले {{amountPaise, rupees}} का भुगतान और उसकी पुष्टि नहीं हुई, तो टिकट {{ticketNumber}} बोली नहीं लगा सकेगा।',
     },
     auctionPaymentPending: {
       title: '{{groupCode}} के आपके भुगतान की पुष्टि बाकी है',
-      body: 'पुष्टि होने तक टिकट {{ticketNumber, ticket}} बोली नहीं लगा सकता। नीलामी {{startsAt, dateTime}} को है, कृपया अपनी शाखा को फ़ोन करें।',
+      body: 'पुष्टि होने तक टिकट {{ticketNumber}} बोली नहीं लगा सकता। नीलामी {{startsAt, dateTime}} को है, कृपया अपनी शाखा को फ़ोन करें।',
     },
     auctionStarted: {
       title: '{{groupCode}} की नीलामी शुरू हो गई',

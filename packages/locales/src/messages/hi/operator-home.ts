@@ -46,11 +46,10 @@ export const operatorHome = {
   auctions: {
     title: 'आज की नीलामी',
     none: 'आज कोई नीलामी नहीं',
-    name: '{{groupCode}} · महीना {{monthNumber}}',
     scheduled: '{{startsAt, time}} · {{eligibleCount}} बोली लगा सकते हैं',
     live: 'रूम में {{presentCount}}',
     liveWithBid: 'रूम में {{presentCount}} · सबसे ऊँची {{topDiscountPaise, rupees}}',
-    won: 'टिकट {{winnerTicketNumber, ticket}} ने {{prizePaise, rupees}} जीते',
+    won: 'टिकट {{winnerTicketNumber}} ने {{prizePaise, rupees}} जीते',
   },
   manage: {
     title: 'प्रबंधन',

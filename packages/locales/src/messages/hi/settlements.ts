@@ -52,23 +52,23 @@ export const settlements = {
   alertMessages: {
     auctionWon: {
       title: 'आपने {{groupCode}} की नीलामी जीती',
-      body: 'टिकट {{ticketNumber, ticket}} ने {{prizePaise, rupees}} की इनामी राशि जीती। इसे पाने के लिए ज़मानत दें।',
+      body: 'टिकट {{ticketNumber}} ने {{prizePaise, rupees}} की इनामी राशि जीती। इसे पाने के लिए ज़मानत दें।',
     },
     auctionSettled: {
       title: '{{groupCode}}: महीना {{monthNumber}} का नतीजा',
-      body: 'टिकट {{ticketNumber, ticket}} जीता। हर टिकट का डिविडेंड {{dividendPaise, rupees}} है और अगली किस्त {{nextInstalmentPaise, rupees}}।',
+      body: 'टिकट {{ticketNumber}} जीता। हर टिकट का डिविडेंड {{dividendPaise, rupees}} है और अगली किस्त {{nextInstalmentPaise, rupees}}।',
     },
     foremanMonthSettled: {
       title: '{{groupCode}}: महीना {{monthNumber}} में नीलामी नहीं',
-      body: 'एग्रीमेंट के अनुसार इस महीने की इनामी राशि फ़ोरमैन की है। अगली किस्त {{nextInstalmentPaise, rupees}} है।',
+      body: 'एग्रीमेंट के अनुसार इस महीने की इनामी राशि फ़ोरमैन (कंपनी) की है। अगली किस्त {{nextInstalmentPaise, rupees}} है।',
     },
     lastMonthWon: {
       title: '{{groupCode}} की आखिरी इनामी राशि आपकी है',
-      body: 'टिकट {{ticketNumber, ticket}} की इनामी राशि {{prizePaise, rupees}} है। ज़मानत की ज़रूरत नहीं।',
+      body: 'टिकट {{ticketNumber}} की इनामी राशि {{prizePaise, rupees}} है। ज़मानत की ज़रूरत नहीं।',
     },
     lastMonthSettled: {
       title: '{{groupCode}} का आखिरी महीना आ गया',
-      body: 'आखिरी इनामी राशि टिकट {{ticketNumber, ticket}} की है। अब कोई नई किस्त नहीं आएगी।',
+      body: 'आखिरी इनामी राशि टिकट {{ticketNumber}} की है। अब कोई नई किस्त नहीं आएगी।',
     },
   },
 };

@@ -20,11 +20,11 @@ export const bids = {
   alertMessages: {
     advanceBidEntered: {
       title: 'ಶಾಖೆ ನಿಮ್ಮ ಮುಂಗಡ ಬಿಡ್ ದಾಖಲಿಸಿದೆ',
-      body: '{{groupCode}}, ತಿಂಗಳು {{monthNumber}}ರಲ್ಲಿ ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಪರವಾಗಿ {{maximumDiscountPaise, rupees}} ವರೆಗೆ ಬಿಡ್ ಆಗುತ್ತದೆ. ಹರಾಜು ಆರಂಭವಾಗುವವರೆಗೆ ಇದನ್ನು ಬದಲಿಸಬಹುದು ಅಥವಾ ಹಿಂಪಡೆಯಬಹುದು.',
+      body: '{{groupCode}}, ತಿಂಗಳು {{monthNumber}}ರಲ್ಲಿ ಟಿಕೆಟ್ {{ticketNumber}} ಪರವಾಗಿ {{maximumDiscountPaise, rupees}} ವರೆಗೆ ಬಿಡ್ ಆಗುತ್ತದೆ. ಹರಾಜು ಆರಂಭವಾಗುವವರೆಗೆ ಇದನ್ನು ಬದಲಿಸಬಹುದು ಅಥವಾ ಹಿಂಪಡೆಯಬಹುದು.',
     },
   },
   auditMessages: {
     advanceBidEntered:
-      '{{groupCode}}, ತಿಂಗಳು {{monthNumber}}: ಟಿಕೆಟ್ {{ticketNumber, ticket}}ಕ್ಕೆ ಲಿಖಿತ ಅನುಮತಿಯ ಮೇರೆಗೆ ಮುಂಗಡ ಬಿಡ್ ದಾಖಲಿಸಿದರು',
+      '{{groupCode}}, ತಿಂಗಳು {{monthNumber}}: ಟಿಕೆಟ್ {{ticketNumber}}ಕ್ಕೆ ಲಿಖಿತ ಅನುಮತಿಯ ಮೇರೆಗೆ ಮುಂಗಡ ಬಿಡ್ ದಾಖಲಿಸಿದರು',
   },
 };

@@ -30,11 +30,8 @@ export const operatorAuctions = {
   },
   card: {
     terms: '{{chitValuePaise, lakhs}} · ತಿಂಗಳು {{monthNumber}} / {{memberCount}}',
-    startsAt: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
     scheduledFor: 'ನಿಗದಿತ ಸಮಯ',
     closedOn: '{{endsAt, date}}',
-    topDiscount: 'ಅತಿ ಹೆಚ್ಚು ಸೋಡಿ',
-    noBids: 'ಇನ್ನೂ ಬಿಡ್ ಇಲ್ಲ',
     present: 'ಕೊಠಡಿಯಲ್ಲಿ',
     eligible: 'ಅರ್ಹರು',
     bids: 'ಬಿಡ್‌ಗಳು',
@@ -65,7 +62,7 @@ export const operatorAuctions = {
     empty: {
       upcoming: {
         title: 'ಮುಂದಿನ ತಿಂಗಳುಗಳಿಲ್ಲ',
-        message: 'ಗುಂಪು ಚಾಲ್ತಿಯಲ್ಲಿದ್ದಾಗ ಮಾತ್ರ ಹರಾಜು ನಡೆಯುತ್ತದೆ.',
+        message: 'ಗುಂಪು ಆರಂಭವಾದಾಗಿನಿಂದ ಕೊನೆಯ ತಿಂಗಳ ಹಿಂದಿನ ತಿಂಗಳವರೆಗೆ ಹರಾಜು ನಡೆಯುತ್ತದೆ.',
       },
       settled: {
         title: 'ಇನ್ನೂ ಫಲಿತಾಂಶಗಳಿಲ್ಲ',
@@ -151,11 +148,11 @@ export const operatorAuctions = {
     },
     auctionTicketOverdue: {
       title: '{{groupCode}} ರಲ್ಲಿ ಬಿಡ್ ಮಾಡಲು ಈಗಲೇ ಪಾವತಿಸಿ',
-      body: '{{startsAt, dateTime}} ಒಳಗೆ {{amountPaise, rupees}} ಪಾವತಿಯಾಗಿ ದೃಢಪಡದಿದ್ದರೆ ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಬಿಡ್ ಮಾಡಲಾಗದು.',
+      body: '{{startsAt, dateTime}} ಒಳಗೆ {{amountPaise, rupees}} ಪಾವತಿಯಾಗಿ ದೃಢಪಡದಿದ್ದರೆ ಟಿಕೆಟ್ {{ticketNumber}} ಬಿಡ್ ಮಾಡಲಾಗದು.',
     },
     auctionPaymentPending: {
       title: 'ನಿಮ್ಮ {{groupCode}} ಪಾವತಿ ಇನ್ನೂ ದೃಢಪಟ್ಟಿಲ್ಲ',
-      body: 'ದೃಢಪಡುವವರೆಗೆ ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಬಿಡ್ ಮಾಡಲಾಗದು. ಹರಾಜು {{startsAt, dateTime}}ಕ್ಕೆ ಇದೆ. ನಿಮ್ಮ ಶಾಖೆಗೆ ಕರೆ ಮಾಡಿ.',
+      body: 'ದೃಢಪಡುವವರೆಗೆ ಟಿಕೆಟ್ {{ticketNumber}} ಬಿಡ್ ಮಾಡಲಾಗದು. ಹರಾಜು {{startsAt, dateTime}}ಕ್ಕೆ ಇದೆ. ನಿಮ್ಮ ಶಾಖೆಗೆ ಕರೆ ಮಾಡಿ.',
     },
     auctionStarted: {
       title: '{{groupCode}} ಹರಾಜು ಆರಂಭವಾಗಿದೆ',

@@ -46,11 +46,10 @@ export const operatorHome = {
   auctions: {
     title: 'ಇಂದಿನ ಹರಾಜುಗಳು',
     none: 'ಇಂದು ಹರಾಜು ಇಲ್ಲ',
-    name: '{{groupCode}} · ತಿಂಗಳು {{monthNumber}}',
     scheduled: '{{startsAt, time}} · {{eligibleCount}} ಮಂದಿ ಬಿಡ್ ಮಾಡಬಹುದು',
     live: 'ಕೊಠಡಿಯಲ್ಲಿ {{presentCount}} ಮಂದಿ',
     liveWithBid: 'ಕೊಠಡಿಯಲ್ಲಿ {{presentCount}} ಮಂದಿ · ಗರಿಷ್ಠ {{topDiscountPaise, rupees}}',
-    won: 'ಟಿಕೆಟ್ {{winnerTicketNumber, ticket}} ಗೆದ್ದದ್ದು {{prizePaise, rupees}}',
+    won: 'ಟಿಕೆಟ್ {{winnerTicketNumber}} ಗೆದ್ದದ್ದು {{prizePaise, rupees}}',
   },
   manage: {
     title: 'ನಿರ್ವಹಣೆ',

@@ -52,23 +52,23 @@ export const settlements = {
   alertMessages: {
     auctionWon: {
       title: '{{groupCode}} ಹರಾಜಿನಲ್ಲಿ ನೀವು ಗೆದ್ದಿದ್ದೀರಿ',
-      body: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}}ಕ್ಕೆ ಬಹುಮಾನದ ಮೊತ್ತ {{prizePaise, rupees}}. ಅದನ್ನು ಪಡೆಯಲು ಜಾಮೀನು ನೀಡಿ.',
+      body: 'ಟಿಕೆಟ್ {{ticketNumber}}ಕ್ಕೆ ಬಹುಮಾನದ ಮೊತ್ತ {{prizePaise, rupees}}. ಅದನ್ನು ಪಡೆಯಲು ಜಾಮೀನು ನೀಡಿ.',
     },
     auctionSettled: {
       title: '{{groupCode}}: ತಿಂಗಳು {{monthNumber}}ರ ಫಲಿತಾಂಶ',
-      body: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಗೆದ್ದಿದೆ. ಪ್ರತಿ ಟಿಕೆಟ್‌ಗೆ ಡಿವಿಡೆಂಡ್ {{dividendPaise, rupees}}. ಮುಂದಿನ ಕಂತು {{nextInstalmentPaise, rupees}}.',
+      body: 'ಟಿಕೆಟ್ {{ticketNumber}} ಗೆದ್ದಿದೆ. ಪ್ರತಿ ಟಿಕೆಟ್‌ಗೆ ಡಿವಿಡೆಂಡ್ {{dividendPaise, rupees}}. ಮುಂದಿನ ಕಂತು {{nextInstalmentPaise, rupees}}.',
     },
     foremanMonthSettled: {
       title: '{{groupCode}}: ತಿಂಗಳು {{monthNumber}}ರಲ್ಲಿ ಹರಾಜು ಇಲ್ಲ',
-      body: 'ಒಪ್ಪಂದದಂತೆ ಈ ತಿಂಗಳ ಬಹುಮಾನದ ಮೊತ್ತ ಫೋರ್‌ಮನ್‌ಗೆ. ಮುಂದಿನ ಕಂತು {{nextInstalmentPaise, rupees}}.',
+      body: 'ಒಪ್ಪಂದದಂತೆ ಈ ತಿಂಗಳ ಬಹುಮಾನದ ಮೊತ್ತ ಫೋರ್‌ಮನ್‌ಗೆ (ಕಂಪನಿಗೆ). ಮುಂದಿನ ಕಂತು {{nextInstalmentPaise, rupees}}.',
     },
     lastMonthWon: {
       title: '{{groupCode}} ಕೊನೆಯ ಬಹುಮಾನದ ಮೊತ್ತ ನಿಮ್ಮದು',
-      body: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}}ಕ್ಕೆ ಬಹುಮಾನದ ಮೊತ್ತ {{prizePaise, rupees}}. ಜಾಮೀನು ಬೇಕಿಲ್ಲ.',
+      body: 'ಟಿಕೆಟ್ {{ticketNumber}}ಕ್ಕೆ ಬಹುಮಾನದ ಮೊತ್ತ {{prizePaise, rupees}}. ಜಾಮೀನು ಬೇಕಿಲ್ಲ.',
     },
     lastMonthSettled: {
       title: '{{groupCode}} ಕೊನೆಯ ತಿಂಗಳು ತಲುಪಿದೆ',
-      body: 'ಕೊನೆಯ ಬಹುಮಾನದ ಮೊತ್ತ ಟಿಕೆಟ್ {{ticketNumber, ticket}}ಕ್ಕೆ. ಇನ್ನು ಹೊಸ ಕಂತು ಇಲ್ಲ.',
+      body: 'ಕೊನೆಯ ಬಹುಮಾನದ ಮೊತ್ತ ಟಿಕೆಟ್ {{ticketNumber}}ಕ್ಕೆ. ಇನ್ನು ಹೊಸ ಕಂತು ಇಲ್ಲ.',
     },
   },
 };

@@ -22,11 +22,11 @@ export const bids = {
   alertMessages: {
     advanceBidEntered: {
       title: 'ശാഖ നിങ്ങളുടെ മുൻകൂർ വിളി ചേർത്തു',
-      body: '{{groupCode}}, മാസം {{monthNumber}}-ൽ ടിക്കറ്റ് {{ticketNumber, ticket}}-നു വേണ്ടി {{maximumDiscountPaise, rupees}} വരെ വിളിക്കും. ലേലം തുടങ്ങും വരെ ഇത് മാറ്റുകയോ പിൻവലിക്കുകയോ ചെയ്യാം.',
+      body: '{{groupCode}}, മാസം {{monthNumber}}-ൽ ടിക്കറ്റ് {{ticketNumber}}-നു വേണ്ടി {{maximumDiscountPaise, rupees}} വരെ വിളിക്കും. ലേലം തുടങ്ങും വരെ ഇത് മാറ്റുകയോ പിൻവലിക്കുകയോ ചെയ്യാം.',
     },
   },
   auditMessages: {
     advanceBidEntered:
-      '{{groupCode}}, മാസം {{monthNumber}}: ടിക്കറ്റ് {{ticketNumber, ticket}}-ന് സമ്മതപത്രം പ്രകാരം മുൻകൂർ വിളി ചേർത്തു',
+      '{{groupCode}}, മാസം {{monthNumber}}: ടിക്കറ്റ് {{ticketNumber}}-ന് സമ്മതപത്രം പ്രകാരം മുൻകൂർ വിളി ചേർത്തു',
   },
 };

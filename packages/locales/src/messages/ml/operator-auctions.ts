@@ -30,11 +30,8 @@ export const operatorAuctions = {
   },
   card: {
     terms: '{{chitValuePaise, lakhs}} · മാസം {{monthNumber}} / {{memberCount}}',
-    startsAt: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
     scheduledFor: 'നിശ്ചയിച്ച സമയം',
     closedOn: '{{endsAt, date}}',
-    topDiscount: 'ഉയർന്ന ലേലക്കിഴിവ്',
-    noBids: 'ആരും വിളിച്ചിട്ടില്ല',
     present: 'മുറിയിൽ',
     eligible: 'അർഹർ',
     bids: 'വിളികൾ',
@@ -66,7 +63,7 @@ export const operatorAuctions = {
     empty: {
       upcoming: {
         title: 'മാസങ്ങൾ വരാനില്ല',
-        message: 'നടപ്പിലുള്ള ഗ്രൂപ്പിൽ മാത്രമേ ലേലം നടക്കൂ.',
+        message: 'ഗ്രൂപ്പ് തുടങ്ങുന്നതു മുതൽ അവസാന മാസത്തിനു മുമ്പുള്ള മാസം വരെയാണ് ലേലം.',
       },
       settled: {
         title: 'ഇതുവരെ ഫലങ്ങളില്ല',
@@ -153,11 +150,11 @@ export const operatorAuctions = {
     },
     auctionTicketOverdue: {
       title: '{{groupCode}}-ൽ വിളിക്കാൻ ഇപ്പോൾ അടയ്ക്കുക',
-      body: '{{startsAt, dateTime}}-നു മുമ്പ് {{amountPaise, rupees}} അടച്ച് സ്ഥിരീകരിച്ചില്ലെങ്കിൽ ടിക്കറ്റ് {{ticketNumber, ticket}}-ന് വിളിക്കാനാവില്ല.',
+      body: '{{startsAt, dateTime}}-നു മുമ്പ് {{amountPaise, rupees}} അടച്ച് സ്ഥിരീകരിച്ചില്ലെങ്കിൽ ടിക്കറ്റ് {{ticketNumber}}-ന് വിളിക്കാനാവില്ല.',
     },
     auctionPaymentPending: {
       title: 'നിങ്ങളുടെ {{groupCode}} പേയ്മെന്റ് സ്ഥിരീകരിച്ചിട്ടില്ല',
-      body: 'അതുവരെ ടിക്കറ്റ് {{ticketNumber, ticket}}-ന് വിളിക്കാനാവില്ല. ലേലം {{startsAt, dateTime}}-നാണ്. ശാഖയുമായി ബന്ധപ്പെടുക.',
+      body: 'അതുവരെ ടിക്കറ്റ് {{ticketNumber}}-ന് വിളിക്കാനാവില്ല. ലേലം {{startsAt, dateTime}}-നാണ്. ശാഖയുമായി ബന്ധപ്പെടുക.',
     },
     auctionStarted: {
       title: '{{groupCode}} ലേലം തുടങ്ങി',

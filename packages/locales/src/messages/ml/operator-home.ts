@@ -46,11 +46,10 @@ export const operatorHome = {
   auctions: {
     title: 'ഇന്നത്തെ ലേലങ്ങൾ',
     none: 'ഇന്ന് ലേലമില്ല',
-    name: '{{groupCode}} · മാസം {{monthNumber}}',
     scheduled: '{{startsAt, time}} · {{eligibleCount}} പേർക്ക് വിളിക്കാം',
     live: 'മുറിയിൽ {{presentCount}} പേർ',
     liveWithBid: 'മുറിയിൽ {{presentCount}} പേർ · ഉയർന്നത് {{topDiscountPaise, rupees}}',
-    won: 'ടിക്കറ്റ് {{winnerTicketNumber, ticket}} പിടിച്ചു: {{prizePaise, rupees}}',
+    won: 'ടിക്കറ്റ് {{winnerTicketNumber}} പിടിച്ചു: {{prizePaise, rupees}}',
   },
   manage: {
     title: 'നടത്തിപ്പ്',

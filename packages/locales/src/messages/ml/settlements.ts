@@ -52,23 +52,23 @@ export const settlements = {
   alertMessages: {
     auctionWon: {
       title: '{{groupCode}} ലേലത്തിൽ നിങ്ങൾ ചിട്ടി പിടിച്ചു',
-      body: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന് ചിട്ടിത്തുക {{prizePaise, rupees}}. അത് ലഭിക്കാൻ ജാമ്യം നൽകുക.',
+      body: 'ടിക്കറ്റ് {{ticketNumber}}-ന് ചിട്ടിത്തുക {{prizePaise, rupees}}. അത് ലഭിക്കാൻ ജാമ്യം നൽകുക.',
     },
     auctionSettled: {
       title: '{{groupCode}}: മാസം {{monthNumber}}-ന്റെ ഫലം',
-      body: 'ടിക്കറ്റ് {{ticketNumber, ticket}} ചിട്ടി പിടിച്ചു. ഓരോ ടിക്കറ്റിനും വീതപ്പലിശ {{dividendPaise, rupees}}. അടുത്ത തവണ {{nextInstalmentPaise, rupees}}.',
+      body: 'ടിക്കറ്റ് {{ticketNumber}} ചിട്ടി പിടിച്ചു. ഓരോ ടിക്കറ്റിനും വീതപ്പലിശ {{dividendPaise, rupees}}. അടുത്ത തവണ {{nextInstalmentPaise, rupees}}.',
     },
     foremanMonthSettled: {
       title: '{{groupCode}}: മാസം {{monthNumber}}-ൽ ലേലമില്ല',
-      body: 'കരാർ പ്രകാരം ഈ മാസത്തെ ചിട്ടിത്തുക ഫോർമാനാണ്. അടുത്ത തവണ {{nextInstalmentPaise, rupees}}.',
+      body: 'കരാർ പ്രകാരം ഈ മാസത്തെ ചിട്ടിത്തുക ഫോർമാനാണ് (കമ്പനി). അടുത്ത തവണ {{nextInstalmentPaise, rupees}}.',
     },
     lastMonthWon: {
       title: '{{groupCode}}-ലെ അവസാന ചിട്ടിത്തുക നിങ്ങൾക്ക്',
-      body: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന് ചിട്ടിത്തുക {{prizePaise, rupees}}. ജാമ്യം വേണ്ട.',
+      body: 'ടിക്കറ്റ് {{ticketNumber}}-ന് ചിട്ടിത്തുക {{prizePaise, rupees}}. ജാമ്യം വേണ്ട.',
     },
     lastMonthSettled: {
       title: '{{groupCode}} അവസാന മാസത്തിലെത്തി',
-      body: 'അവസാന ചിട്ടിത്തുക ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്. ഇനി പുതിയ തവണകളില്ല.',
+      body: 'അവസാന ചിട്ടിത്തുക ടിക്കറ്റ് {{ticketNumber}}-ന്. ഇനി പുതിയ തവണകളില്ല.',
     },
   },
 };

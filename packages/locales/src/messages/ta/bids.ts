@@ -23,11 +23,11 @@ export const bids = {
   alertMessages: {
     advanceBidEntered: {
       title: 'கிளை உங்கள் முன்பதிவு ஏலத்தைப் பதிவு செய்தது',
-      body: '{{groupCode}}, மாதம் {{monthNumber}}-இல் டிக்கெட் {{ticketNumber, ticket}} சார்பாக {{maximumDiscountPaise, rupees}} வரை ஏலம் கேட்கப்படும். ஏலம் தொடங்கும் வரை இதை மாற்றலாம் அல்லது திரும்பப் பெறலாம்.',
+      body: '{{groupCode}}, மாதம் {{monthNumber}}-இல் டிக்கெட் {{ticketNumber}} சார்பாக {{maximumDiscountPaise, rupees}} வரை ஏலம் கேட்கப்படும். ஏலம் தொடங்கும் வரை இதை மாற்றலாம் அல்லது திரும்பப் பெறலாம்.',
     },
   },
   auditMessages: {
     advanceBidEntered:
-      '{{groupCode}}, மாதம் {{monthNumber}}: டிக்கெட் {{ticketNumber, ticket}}-க்கு எழுத்துமூல அனுமதியின்படி முன்பதிவு ஏலம் பதிவு செய்தார்',
+      '{{groupCode}}, மாதம் {{monthNumber}}: டிக்கெட் {{ticketNumber}}-க்கு எழுத்துமூல அனுமதியின்படி முன்பதிவு ஏலம் பதிவு செய்தார்',
   },
 };

@@ -29,11 +29,8 @@ export const operatorAuctions = {
   },
   card: {
     terms: '{{chitValuePaise, lakhs}} · மாதம் {{monthNumber}} / {{memberCount}}',
-    startsAt: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
     scheduledFor: 'குறித்த நேரம்',
     closedOn: '{{endsAt, date}}',
-    topDiscount: 'அதிகபட்சத் தள்ளு',
-    noBids: 'இன்னும் யாரும் கேட்கவில்லை',
     present: 'அறையில்',
     eligible: 'தகுதியுள்ளவை',
     bids: 'கேள்விகள்',
@@ -65,7 +62,7 @@ export const operatorAuctions = {
     empty: {
       upcoming: {
         title: 'வரும் மாதங்கள் இல்லை',
-        message: 'குழு நடப்பில் இருக்கும்போது மட்டுமே ஏலம் நடக்கும்.',
+        message: 'குழு தொடங்கியது முதல் கடைசிக்கு முந்தைய மாதம் வரை ஏலம் நடக்கும்.',
       },
       settled: {
         title: 'இன்னும் முடிவுகள் இல்லை',
@@ -153,11 +150,11 @@ export const operatorAuctions = {
     },
     auctionTicketOverdue: {
       title: '{{groupCode}} ஏலம் கேட்க இப்போதே செலுத்துங்கள்',
-      body: '{{startsAt, dateTime}} மணிக்குள் {{amountPaise, rupees}} செலுத்தி உறுதியாகாவிட்டால் டிக்கெட் {{ticketNumber, ticket}} ஏலம் கேட்க முடியாது.',
+      body: '{{startsAt, dateTime}} மணிக்குள் {{amountPaise, rupees}} செலுத்தி உறுதியாகாவிட்டால் டிக்கெட் {{ticketNumber}} ஏலம் கேட்க முடியாது.',
     },
     auctionPaymentPending: {
       title: '{{groupCode}}-க்குச் செலுத்திய பணம் இன்னும் உறுதியாகவில்லை',
-      body: 'அது உறுதியாகும் வரை டிக்கெட் {{ticketNumber, ticket}} ஏலம் கேட்க முடியாது. ஏலம் {{startsAt, dateTime}} மணிக்கு. உங்கள் கிளையை அழையுங்கள்.',
+      body: 'அது உறுதியாகும் வரை டிக்கெட் {{ticketNumber}} ஏலம் கேட்க முடியாது. ஏலம் {{startsAt, dateTime}} மணிக்கு. உங்கள் கிளையை அழையுங்கள்.',
     },
     auctionStarted: {
       title: '{{groupCode}} ஏலம் தொடங்கியது',

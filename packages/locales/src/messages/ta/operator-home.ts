@@ -46,11 +46,10 @@ export const operatorHome = {
   auctions: {
     title: 'இன்றைய ஏலங்கள்',
     none: 'இன்று ஏலம் இல்லை',
-    name: '{{groupCode}} · மாதம் {{monthNumber}}',
     scheduled: '{{startsAt, time}} · {{eligibleCount}} பேர் கேட்கலாம்',
     live: 'அறையில் {{presentCount}} பேர்',
     liveWithBid: 'அறையில் {{presentCount}} பேர் · உச்சம் {{topDiscountPaise, rupees}}',
-    won: 'டிக்கெட் {{winnerTicketNumber, ticket}} எடுத்தது: {{prizePaise, rupees}}',
+    won: 'டிக்கெட் {{winnerTicketNumber}} எடுத்தது: {{prizePaise, rupees}}',
   },
   manage: {
     title: 'நிர்வாகம்',

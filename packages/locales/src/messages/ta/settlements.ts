@@ -52,23 +52,23 @@ export const settlements = {
   alertMessages: {
     auctionWon: {
       title: '{{groupCode}} ஏலத்தில் நீங்கள் சீட்டு எடுத்தீர்கள்',
-      body: 'டிக்கெட் {{ticketNumber, ticket}}-க்குப் பரிசுத் தொகை {{prizePaise, rupees}}. அதைப் பெற ஜாமீன் கொடுங்கள்.',
+      body: 'டிக்கெட் {{ticketNumber}}-க்குப் பரிசுத் தொகை {{prizePaise, rupees}}. அதைப் பெற ஜாமீன் கொடுங்கள்.',
     },
     auctionSettled: {
       title: '{{groupCode}}: மாதம் {{monthNumber}} முடிவு',
-      body: 'டிக்கெட் {{ticketNumber, ticket}} சீட்டு எடுத்தது. ஒரு டிக்கெட்டுக்குக் கசர் {{dividendPaise, rupees}}. அடுத்த தவணை {{nextInstalmentPaise, rupees}}.',
+      body: 'டிக்கெட் {{ticketNumber}} சீட்டு எடுத்தது. ஒரு டிக்கெட்டுக்குக் கசர் {{dividendPaise, rupees}}. அடுத்த தவணை {{nextInstalmentPaise, rupees}}.',
     },
     foremanMonthSettled: {
       title: '{{groupCode}}: மாதம் {{monthNumber}}-இல் ஏலம் இல்லை',
-      body: 'ஒப்பந்தப்படி இந்த மாதப் பரிசுத் தொகை ஃபோர்மேனுக்கு. அடுத்த தவணை {{nextInstalmentPaise, rupees}}.',
+      body: 'ஒப்பந்தப்படி இந்த மாதப் பரிசுத் தொகை ஃபோர்மேனுக்கு (நிறுவனத்துக்கு). அடுத்த தவணை {{nextInstalmentPaise, rupees}}.',
     },
     lastMonthWon: {
       title: '{{groupCode}} கடைசிப் பரிசுத் தொகை உங்களுக்கு',
-      body: 'டிக்கெட் {{ticketNumber, ticket}}-க்குப் பரிசுத் தொகை {{prizePaise, rupees}}. ஜாமீன் தேவையில்லை.',
+      body: 'டிக்கெட் {{ticketNumber}}-க்குப் பரிசுத் தொகை {{prizePaise, rupees}}. ஜாமீன் தேவையில்லை.',
     },
     lastMonthSettled: {
       title: '{{groupCode}} கடைசி மாதத்தை எட்டியது',
-      body: 'கடைசிப் பரிசுத் தொகை டிக்கெட் {{ticketNumber, ticket}}-க்கு. இனி புதிய தவணை இல்லை.',
+      body: 'கடைசிப் பரிசுத் தொகை டிக்கெட் {{ticketNumber}}-க்கு. இனி புதிய தவணை இல்லை.',
     },
   },
 };

@@ -66,6 +66,11 @@ export const auctionRoom = {
     withdrawTitle: 'ముందస్తు పాటను ఉపసంహరించాలా?',
     withdrawMessage: 'మీ తరఫున మేం పాడము. వేలం మొదలయ్యాక మీరే పాడవచ్చు.',
     withdrawn: 'ముందస్తు పాట ఉపసంహరించారు',
+    unplaced: {
+      title: 'మీ ముందస్తు పాట పాడలేదు',
+      outbid: 'మీ పరిమితి {{maximumDiscountPaise, rupees}}ను మరో టికెట్ ముందుగా చేరుకుంది.',
+      overdue: 'వేలం మొదలైనప్పుడు ఒక వాయిదా బకాయి ఉంది.',
+    },
   },
   live: {
     topBid: 'అత్యధిక డిస్కౌంట్ · {{bidder}}',
@@ -131,6 +136,11 @@ export const auctionRoom = {
       own: 'మీ తదుపరి వాయిదా {{nextInstalmentPaise, rupees}}',
       perTicket: 'తదుపరి వాయిదా టికెట్‌కు {{nextInstalmentPaise, rupees}}',
     },
+    noBids: {
+      NoBidDraw: 'ఎవరూ పాడలేదు కాబట్టి డిస్కౌంట్ కమీషన్ మాత్రమే; డివిడెండ్ లేదు. బకాయిలో లేదా తాకట్టులో ఉన్న టికెట్లను చేర్చలేదు.',
+      VacantTicket:
+        'ఎవరూ పాడలేదు, ఏ సభ్యుడి టికెట్‌కూ అర్హత లేదు. అందుకే ఖాళీ టికెట్ గెలిచింది; ప్రైజ్ మొత్తం కంపెనీకి వెళ్తుంది.',
+    },
     ownBid: 'మీరు పాడినది {{discountPaise, rupees}}',
     laterWin: 'మీ టికెట్ రాబోయే నెలల్లో ఒకసారి గెలుస్తుంది.',
     ownDividend: 'మీ డివిడెండ్',
@@ -157,6 +167,7 @@ export const auctionRoom = {
     },
     candidates: {
       valid: 'డ్రాలోని టికెట్లు పాటలతో సరిపోయాయి',
+      noBids: 'ఎవరూ పాడలేదు కాబట్టి ఈ టికెట్ల మధ్య డ్రా తీశారు',
       invalid: 'డ్రాలోని టికెట్లు పాటలతో సరిపోలేదు',
     },
     winner: {

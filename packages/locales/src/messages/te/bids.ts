@@ -21,11 +21,11 @@ export const bids = {
   alertMessages: {
     advanceBidEntered: {
       title: 'బ్రాంచ్ మీ ముందస్తు పాటను నమోదు చేసింది',
-      body: '{{groupCode}}, నెల {{monthNumber}}లో టికెట్ {{ticketNumber, ticket}} తరఫున {{maximumDiscountPaise, rupees}} వరకు పాట జరుగుతుంది. వేలం మొదలయ్యే వరకు దీన్ని మార్చవచ్చు లేదా వెనక్కి తీసుకోవచ్చు.',
+      body: '{{groupCode}}, నెల {{monthNumber}}లో టికెట్ {{ticketNumber}} తరఫున {{maximumDiscountPaise, rupees}} వరకు పాట జరుగుతుంది. వేలం మొదలయ్యే వరకు దీన్ని మార్చవచ్చు లేదా వెనక్కి తీసుకోవచ్చు.',
     },
   },
   auditMessages: {
     advanceBidEntered:
-      '{{groupCode}}, నెల {{monthNumber}}: టికెట్ {{ticketNumber, ticket}}కు లిఖిత అనుమతితో ముందస్తు పాట నమోదు చేశారు',
+      '{{groupCode}}, నెల {{monthNumber}}: టికెట్ {{ticketNumber}}కు లిఖిత అనుమతితో ముందస్తు పాట నమోదు చేశారు',
   },
 };

@@ -29,11 +29,8 @@ export const operatorAuctions = {
   },
   card: {
     terms: '{{chitValuePaise, lakhs}} · నెల {{monthNumber}} / {{memberCount}}',
-    startsAt: '{{startsAt, weekdayDate}}, {{startsAt, time}}',
     scheduledFor: 'నిర్ణయించిన సమయం',
     closedOn: '{{endsAt, date}}',
-    topDiscount: 'అత్యధిక డిస్కౌంట్',
-    noBids: 'ఇంకా పాటలు లేవు',
     present: 'గదిలో',
     eligible: 'అర్హులు',
     bids: 'పాటలు',
@@ -64,7 +61,7 @@ export const operatorAuctions = {
     empty: {
       upcoming: {
         title: 'రాబోయే నెలలు లేవు',
-        message: 'గ్రూప్ నడుస్తున్నప్పుడే వేలం జరుగుతుంది.',
+        message: 'గ్రూప్ మొదలైనప్పటి నుంచి చివరి నెలకు ముందు నెల వరకు వేలం జరుగుతుంది.',
       },
       settled: {
         title: 'ఇంకా ఫలితాలు లేవు',
@@ -149,11 +146,11 @@ export const operatorAuctions = {
     },
     auctionTicketOverdue: {
       title: '{{groupCode}}లో పాడటానికి ఇప్పుడే చెల్లించండి',
-      body: '{{startsAt, dateTime}} లోపు {{amountPaise, rupees}} చెల్లించి నిర్ధారణ కాకపోతే టికెట్ {{ticketNumber, ticket}}పై పాడలేరు.',
+      body: '{{startsAt, dateTime}} లోపు {{amountPaise, rupees}} చెల్లించి నిర్ధారణ కాకపోతే టికెట్ {{ticketNumber}}పై పాడలేరు.',
     },
     auctionPaymentPending: {
       title: 'మీ {{groupCode}} చెల్లింపు ఇంకా నిర్ధారణ కాలేదు',
-      body: 'నిర్ధారణ అయ్యే వరకు టికెట్ {{ticketNumber, ticket}}పై పాడలేరు. వేలం {{startsAt, dateTime}}కు ఉంది. మీ బ్రాంచ్‌కు ఫోన్ చేయండి.',
+      body: 'నిర్ధారణ అయ్యే వరకు టికెట్ {{ticketNumber}}పై పాడలేరు. వేలం {{startsAt, dateTime}}కు ఉంది. మీ బ్రాంచ్‌కు ఫోన్ చేయండి.',
     },
     auctionStarted: {
       title: '{{groupCode}} వేలం మొదలైంది',

@@ -46,11 +46,10 @@ export const operatorHome = {
   auctions: {
     title: 'నేటి వేలాలు',
     none: 'ఈరోజు వేలం లేదు',
-    name: '{{groupCode}} · నెల {{monthNumber}}',
     scheduled: '{{startsAt, time}} · {{eligibleCount}} మంది పాడవచ్చు',
     live: 'గదిలో {{presentCount}} మంది',
     liveWithBid: 'గదిలో {{presentCount}} మంది · అత్యధికం {{topDiscountPaise, rupees}}',
-    won: 'టికెట్ {{winnerTicketNumber, ticket}} కు {{prizePaise, rupees}} వచ్చింది',
+    won: 'టికెట్ {{winnerTicketNumber}} కు {{prizePaise, rupees}} వచ్చింది',
   },
   manage: {
     title: 'నిర్వహణ',

@@ -52,23 +52,23 @@ export const settlements = {
   alertMessages: {
     auctionWon: {
       title: '{{groupCode}} వేలంలో మీరు గెలిచారు',
-      body: 'టికెట్ {{ticketNumber, ticket}}కు ప్రైజ్ మొత్తం {{prizePaise, rupees}}. అది అందుకోవడానికి ష్యూరిటీ ఇవ్వండి.',
+      body: 'టికెట్ {{ticketNumber}}కు ప్రైజ్ మొత్తం {{prizePaise, rupees}}. అది అందుకోవడానికి ష్యూరిటీ ఇవ్వండి.',
     },
     auctionSettled: {
       title: '{{groupCode}}: నెల {{monthNumber}} ఫలితం',
-      body: 'టికెట్ {{ticketNumber, ticket}} గెలిచింది. ఒక్కో టికెట్‌కు డివిడెండ్ {{dividendPaise, rupees}}. తదుపరి వాయిదా {{nextInstalmentPaise, rupees}}.',
+      body: 'టికెట్ {{ticketNumber}} గెలిచింది. ఒక్కో టికెట్‌కు డివిడెండ్ {{dividendPaise, rupees}}. తదుపరి వాయిదా {{nextInstalmentPaise, rupees}}.',
     },
     foremanMonthSettled: {
       title: '{{groupCode}}: నెల {{monthNumber}}లో వేలం లేదు',
-      body: 'ఒప్పందం ప్రకారం ఈ నెల ప్రైజ్ మొత్తం ఫోర్‌మన్‌కు. తదుపరి వాయిదా {{nextInstalmentPaise, rupees}}.',
+      body: 'ఒప్పందం ప్రకారం ఈ నెల ప్రైజ్ మొత్తం ఫోర్‌మన్‌కు (కంపెనీకి). తదుపరి వాయిదా {{nextInstalmentPaise, rupees}}.',
     },
     lastMonthWon: {
       title: '{{groupCode}} చివరి ప్రైజ్ మొత్తం మీదే',
-      body: 'టికెట్ {{ticketNumber, ticket}}కు ప్రైజ్ మొత్తం {{prizePaise, rupees}}. ష్యూరిటీ అవసరం లేదు.',
+      body: 'టికెట్ {{ticketNumber}}కు ప్రైజ్ మొత్తం {{prizePaise, rupees}}. ష్యూరిటీ అవసరం లేదు.',
     },
     lastMonthSettled: {
       title: '{{groupCode}} చివరి నెలకు చేరింది',
-      body: 'చివరి ప్రైజ్ మొత్తం టికెట్ {{ticketNumber, ticket}}కు. ఇక కొత్త వాయిదాలు ఉండవు.',
+      body: 'చివరి ప్రైజ్ మొత్తం టికెట్ {{ticketNumber}}కు. ఇక కొత్త వాయిదాలు ఉండవు.',
     },
   },
 };

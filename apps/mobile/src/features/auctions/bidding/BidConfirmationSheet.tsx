@@ -16,9 +16,9 @@ interface BidConfirmationSheetProps {
   room: RoomState;
   draft: DraftBid;
   blockedReason: string | null;
-  /** Null closes the sheet. */
-  onChange: (draft: DraftBid | null) => void;
+  onRaise: (draft: DraftBid) => void;
   onConfirm: (draft: DraftBid) => void;
+  onClose: () => void;
 }
 
 function CountdownChip({ endsAt }: { endsAt: string }) {
@@ -30,8 +30,9 @@ export function BidConfirmationSheet({
   room,
   draft,
   blockedReason,
-  onChange,
+  onRaise,
   onConfirm,
+  onClose,
 }: BidConfirmationSheetProps) {
   const { t } = useTranslation();
   const { auction } = room;
@@ -45,10 +46,6 @@ export function BidConfirmationSheet({
     return () => clearTimeout(timer);
   }, []);
 
-  function closeSheet() {
-    onChange(null);
-  }
-
   // Notices go above the buttons, so that the buttons never move while the user reaches for them.
   const footer = (
     <>
@@ -59,12 +56,12 @@ export function BidConfirmationSheet({
           message={t('auctionRoom.confirm.outbid')}
           action={{
             label: t('auctionRoom.confirm.raise', { minimumBidPaise }),
-            onPress: () => onChange({ ticket, discountPaise: minimumBidPaise }),
+            onPress: () => onRaise({ ticket, discountPaise: minimumBidPaise }),
           }}
         />
       )}
       <ButtonRow>
-        <Button variant="secondary" label={t('ui.actions.cancel')} onPress={closeSheet} />
+        <Button variant="secondary" label={t('ui.actions.cancel')} onPress={onClose} />
         <Button
           variant="accent"
           label={t('auctionRoom.confirm.submit')}
@@ -81,7 +78,7 @@ export function BidConfirmationSheet({
       title={t('auctionRoom.confirm.title', { discountPaise })}
       headerRight={<CountdownChip endsAt={auction.endsAt} />}
       footer={footer}
-      onClose={closeSheet}
+      onClose={onClose}
     >
       {auction.tickets.length > 1 && (
         <Text color="textMuted">

@@ -1,55 +1,43 @@
-import { calculateMinimumBid, formatRupees, parseRupees } from '@chit/domain';
+import { calculateMinimumBid, parseRupees } from '@chit/domain';
 import Gavel from 'lucide-react-native/icons/gavel';
-import { useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  buildAmountRule,
-  buildOptionalRule,
   Button,
+  formatAmountInput,
   Input,
   Row,
   Stack,
   Text,
   useIsRowWidthLimited,
-  useValidatedForm,
 } from '../../../ui';
 import type { Auction } from '../queries';
 import { useIsCompact } from '../room/use-is-compact';
 import { previewWin } from './preview-win';
+import type { BidFormState } from './use-bid-form';
 import type { Bidding } from './use-bidding';
 
-const RULES = { discountPaise: buildOptionalRule(buildAmountRule()) };
 const MAXIMUM_AMOUNT_LENGTH = 20;
 
 interface BidFormProps {
   auction: Auction;
   bidding: Bidding;
+  form: BidFormState;
   disabled: boolean;
 }
 
 /** A typed bid. Other bids never change the text; a blank field proposes the lowest valid bid. */
-export function BidForm({ auction, bidding, disabled }: BidFormProps) {
+export function BidForm({ auction, bidding, form, disabled }: BidFormProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const isWidthLimited = useIsRowWidthLimited();
-  const { control, getValues, handleSubmit, reset } = useValidatedForm(RULES, {
-    discountPaise: '',
-  });
+  const { control, handleSubmit } = form;
   const {
     field: { value: text, onChange },
     fieldState: { error },
   } = useController({ control, name: 'discountPaise' });
-  const { delivery } = bidding;
-  const acceptedPaise = delivery.status === 'accepted' ? delivery.bid.discountPaise : null;
   const minimumBidPaise = calculateMinimumBid(auction.limits, auction.topDiscountPaise);
-
-  useEffect(() => {
-    const typedPaise = parseRupees(getValues('discountPaise')) ?? 0;
-    // A higher amount is the next bid, typed while this one was unconfirmed.
-    if (acceptedPaise !== null && typedPaise <= acceptedPaise) reset();
-  }, [acceptedPaise, getValues, reset]);
 
   const submitForm = handleSubmit(({ discountPaise }) =>
     bidding.requestBid({
@@ -75,12 +63,17 @@ export function BidForm({ auction, bidding, disabled }: BidFormProps) {
 
   return (
     <>
-      <Row>
+      <Row align="stretch">
         <Stack flex>
           <Input
             aria-label={t('auctionRoom.bid.label')}
             innerLabel={isWidthLimited ? undefined : t('auctionRoom.bid.label')}
-            placeholder={formatRupees(minimumBidPaise)}
+            leading={
+              <Text variant="heading" weight="medium" color="textMuted">
+                ₹
+              </Text>
+            }
+            placeholder={formatAmountInput(minimumBidPaise)}
             inputMode="numeric"
             autoComplete="off"
             maxLength={MAXIMUM_AMOUNT_LENGTH}
@@ -92,6 +85,7 @@ export function BidForm({ auction, bidding, disabled }: BidFormProps) {
         </Stack>
         <Stack flex={!isCompact}>
           <Button
+            fillsHeight
             variant="accent"
             icon={isCompact ? undefined : Gavel}
             label={t('auctionRoom.bid.submit')}

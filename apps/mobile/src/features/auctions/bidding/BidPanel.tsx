@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useActionBlocker } from '../../../session';
-import { Select } from '../../../ui';
+import { formatAmountInput, Select } from '../../../ui';
 import type { Ticket } from '../queries';
 import type { RoomState } from '../room/room-state';
 import { canBid } from '../tickets';
@@ -13,8 +13,9 @@ import { BidForm } from './BidForm';
 import { BidStatus } from './BidStatus';
 import { CapBid } from './CapBid';
 import { QuickSteps } from './QuickSteps';
+import { useBidForm } from './use-bid-form';
 import type { BidSender } from './use-bid-sender';
-import { useBidding } from './use-bidding';
+import { useBidding, type DraftBid } from './use-bidding';
 
 interface BidPanelProps {
   room: RoomState;
@@ -43,11 +44,17 @@ export function BidPanel({ room, defaultTicket, sender }: BidPanelProps) {
     eligibleTickets.find(({ ticketNumber }) => ticketNumber === selectedTicketNumber) ??
     defaultTicket;
   const bidding = useBidding(room, ticket, sender);
+  const form = useBidForm(bidding.delivery);
   const blockedReason = useBlockedReason(room);
   const isBlocked = blockedReason !== null;
   const isCapReached = auction.topDiscountPaise === auction.limits.capPaise;
   // The keyboard and the notice of an unconfirmed bid each need the height of the quick steps.
   const hasQuickSteps = !isKeyboardVisible && bidding.delivery.status !== 'unconfirmed';
+
+  function raiseDraft(draft: DraftBid) {
+    form.setValue('discountPaise', formatAmountInput(draft.discountPaise));
+    bidding.setDraft(draft);
+  }
 
   return (
     <>
@@ -75,7 +82,7 @@ export function BidPanel({ room, defaultTicket, sender }: BidPanelProps) {
               onBid={bidding.requestBid}
             />
           )}
-          <BidForm auction={auction} bidding={bidding} disabled={isBlocked} />
+          <BidForm auction={auction} bidding={bidding} form={form} disabled={isBlocked} />
         </>
       )}
       {bidding.draft && (
@@ -83,8 +90,9 @@ export function BidPanel({ room, defaultTicket, sender }: BidPanelProps) {
           room={room}
           draft={bidding.draft}
           blockedReason={blockedReason}
-          onChange={bidding.setDraft}
+          onRaise={raiseDraft}
           onConfirm={bidding.confirmDraft}
+          onClose={() => bidding.setDraft(null)}
         />
       )}
     </>

@@ -1,70 +1,15 @@
 import { calculateMinimumBid } from '@chit/domain';
-import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import Dices from 'lucide-react-native/icons/dices';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
-import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../../api';
-import { ErrorNotice, Icon, Notice, Row, Text, type ColorName } from '../../../ui';
-import { getStanding, type Standing } from '../live/standing';
+import { ErrorNotice, Notice } from '../../../ui';
 import type { RoomState } from '../room/room-state';
 import { ExpiredBidNotice } from './ExpiredBidNotice';
+import { AdvanceBidLine, StandingLine } from './StandingLines';
+import { StatusLine } from './StatusLine';
 import type { Bidding } from './use-bidding';
-
-interface StatusLineProps {
-  icon: LucideIcon;
-  color: ColorName;
-  text: string;
-}
-
-const STYLES_BY_STANDING: Record<Standing, Omit<StatusLineProps, 'text'>> = {
-  leading: { icon: Trophy, color: 'success' },
-  tied: { icon: Dices, color: 'warning' },
-  outbid: { icon: TrendingUp, color: 'danger' },
-};
-
-function StatusLine({ icon, color, text }: StatusLineProps) {
-  return (
-    <Row justify="center" aria-live="polite">
-      <Icon icon={icon} size="sm" color={color} />
-      <Text variant="caption" weight="semibold" color={color}>
-        {text}
-      </Text>
-    </Row>
-  );
-}
-
-/** An advance bid stays listed while input is blocked, because the server keeps placing it. */
-function StandingLines({ room, blockedReason }: Omit<BidStatusProps, 'bidding'>) {
-  const { t } = useTranslation();
-  const { advanceBid, limits, topDiscountPaise } = room.auction;
-  const standing = getStanding(room);
-  const maximumDiscountPaise = advanceBid?.maximumDiscountPaise ?? 0;
-  const isAdvanceBidActive =
-    standing !== null && maximumDiscountPaise >= calculateMinimumBid(limits, topDiscountPaise);
-
-  return (
-    <>
-      {blockedReason !== null && (
-        <StatusLine icon={Hourglass} color="warning" text={blockedReason} />
-      )}
-      {blockedReason === null && standing !== null && (
-        <StatusLine
-          {...STYLES_BY_STANDING[standing]}
-          text={t(`auctionRoom.standing.${standing}`)}
-        />
-      )}
-      {isAdvanceBidActive && (
-        <Text variant="caption" color="textMuted" align="center">
-          {t('auctions.advanceBidUpTo', { maximumDiscountPaise })}
-        </Text>
-      )}
-    </>
-  );
-}
 
 interface BidStatusProps {
   room: RoomState;
@@ -132,9 +77,18 @@ export function BidStatus({ room, bidding, blockedReason }: BidStatusProps) {
       );
     }
     case 'expired':
-      return <ExpiredBidNotice discountPaise={delivery.bid.discountPaise} />;
+      return <ExpiredBidNotice delivery={delivery} />;
     case 'idle':
     case 'accepted':
-      return <StandingLines room={room} blockedReason={blockedReason} />;
+      return (
+        <>
+          {isBlocked ? (
+            <StatusLine icon={Hourglass} color="warning" text={blockedReason} />
+          ) : (
+            <StandingLine room={room} />
+          )}
+          <AdvanceBidLine room={room} />
+        </>
+      );
   }
 }

@@ -25,6 +25,16 @@ async function enterAfterBeingOutbid() {
   return room;
 }
 
+/** The member's ₹40,500 is outbid during its confirmation, and she takes the offered ₹42,500. */
+async function raiseOutbidDraft() {
+  const { auction, rival, enterRoom } = await setUpLiveAuction();
+  await enterRoom();
+  await typeBid('40500');
+  await screen.findByText('Bid a discount of ₹40,500?');
+  await submitBid(rival, auction, 42_000_00);
+  await pressButton('Change to ₹42,500');
+}
+
 test('shows the payout while the discount is typed', async () => {
   const { enterRoom } = await setUpLiveAuction();
   await enterRoom();
@@ -49,16 +59,19 @@ test('states the terms of a first bid before sending it', async () => {
 });
 
 test('offers a new amount when a bid is outbid during its confirmation', async () => {
-  const { auction, rival, enterRoom } = await setUpLiveAuction();
-  await enterRoom();
-  await typeBid('40500');
-  await screen.findByText('Bid a discount of ₹40,500?');
+  await raiseOutbidDraft();
 
-  await submitBid(rival, auction, 42_000_00);
-  await pressButton('Change to ₹42,500');
   await pressButton('Confirm bid');
 
   expect(await screen.findByLabelText('Ticket 1 bid ₹42,500')).toBeOnTheScreen();
+});
+
+test('replaces the typed amount when she takes the new one', async () => {
+  await raiseOutbidDraft();
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByLabelText('Your discount')).toHaveDisplayValue('42,500');
 });
 
 test('sends a later step with one tap, at the amount shown when it was touched', async () => {

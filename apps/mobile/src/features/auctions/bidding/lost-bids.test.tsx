@@ -1,20 +1,20 @@
-import { closeAuction, submitBid } from '@chit/test/factories/auctions.ts';
+import { closeAuction, submitBid, transitionAuctionAt } from '@chit/test/factories/auctions.ts';
 import { placeConfirmedBid, setUpLiveAuction, typeBid } from '@chit/test/native/auction-steps.ts';
 import { failRequests } from '@chit/test/native/fail-requests.ts';
 import { pressButton } from '@chit/test/native/user-actions.ts';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
 import { startLossyProxy } from '@chit/test/server/lossy-proxy.ts';
-import { screen } from '@testing-library/react-native';
+import { cleanup, screen } from '@testing-library/react-native';
 
 const EXPIRED_MESSAGE = 'Your bid of ₹40,500 did not count. It did not reach us in time.';
 
 async function placeLostBid() {
   const room = await setUpLiveAuction();
-  failRequests('/bids', 'request');
+  const { restoreRequests } = failRequests('/bids', 'request');
   const { device } = await room.enterRoom();
   await placeConfirmedBid('40500');
   await screen.findByText('Send again');
-  return { ...room, device };
+  return { ...room, device, restoreRequests };
 }
 
 test('keeps the typed amount of an unconfirmed bid', async () => {
@@ -45,6 +45,36 @@ test('reports on the result that a lost bid did not count', async () => {
   await closeAuction(server, auction);
 
   await screen.findByText('Ticket 2 wins');
+  expect(await screen.findByText(EXPIRED_MESSAGE)).toBeOnTheScreen();
+});
+
+test('reports a lost bid on her next visit, if she left before the result', async () => {
+  const { server, auction, device, renderRoom } = await placeLostBid();
+  await cleanup();
+  await closeAuction(server, auction);
+
+  await renderRoom({ user: undefined, device });
+
+  expect(await screen.findByText(EXPIRED_MESSAGE)).toBeOnTheScreen();
+});
+
+test('sends a lost bid again after she returns to the room', async () => {
+  const { restoreRequests } = await placeLostBid();
+  await pressButton('Back');
+  restoreRequests();
+
+  await pressButton('Enter');
+  await pressButton('Send again');
+
+  expect(await screen.findByLabelText('Ticket 1 bid ₹40,500')).toBeOnTheScreen();
+});
+
+test('reports a lost bid in the waiting room after an outage', async () => {
+  const { server, auction } = await placeLostBid();
+
+  await transitionAuctionAt(server, auction, auction.endsAt);
+
+  await screen.findByText(/^Our service was interrupted/);
   expect(await screen.findByText(EXPIRED_MESSAGE)).toBeOnTheScreen();
 });
 

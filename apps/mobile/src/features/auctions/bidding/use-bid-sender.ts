@@ -1,10 +1,10 @@
 import { calculateMinimumBid } from '@chit/domain';
 import { useEffect, useState } from 'react';
 
-import { hasErrorCode, isRejection } from '../../../api';
+import { hasErrorCode, isRejection, useCacheItem } from '../../../api';
 import { useDevice } from '../../../device';
 import { usePlaceBid } from '../queries';
-import type { RoomState } from '../room/room-state';
+import { hasAllEvents, type RoomState } from '../room/room-state';
 
 /** Far shorter than the request's timeout, because the auction may have only seconds left. */
 const RESPONSE_TIMEOUT_MS = 4000;
@@ -21,9 +21,9 @@ export type BidDelivery =
   | { status: 'acknowledged'; bid: BidBody }
   | { status: 'accepted'; bid: BidBody }
   | { status: 'refused'; error: unknown }
-  /** No response arrived. Sending the same `bid` again reuses its idempotency key. */
+  /** No response arrived. `bid` can be sent again, as the server accepts it at most once. */
   | { status: 'unconfirmed'; bid: BidBody }
-  /** `bid` did not reach the server before a higher bid or the auction's end. */
+  /** `bid` did not reach the server before a higher bid, or before bidding stopped. */
   | { status: 'expired'; bid: BidBody };
 
 export type BidSender = ReturnType<typeof useBidSender>;
@@ -35,10 +35,10 @@ function isBidInStream({ auction, lastBidsByTicket }: RoomState, bid: BidBody): 
 }
 
 /** True when the stream is complete, and the server can no longer accept `bid`. */
-function hasBidExpired({ auction, events }: RoomState, bid: BidBody): boolean {
-  const { lastSequence, result, limits, topDiscountPaise } = auction;
-  if (events.length < lastSequence) return false;
-  return result !== null || bid.discountPaise < calculateMinimumBid(limits, topDiscountPaise);
+function hasBidExpired(room: RoomState, bid: BidBody): boolean {
+  const { state, limits, topDiscountPaise } = room.auction;
+  if (!hasAllEvents(room)) return false;
+  return state !== 'Live' || bid.discountPaise < calculateMinimumBid(limits, topDiscountPaise);
 }
 
 /** Sends bids, and never retries by itself. The stream confirms a bid whose response is lost. */
@@ -47,13 +47,20 @@ export function useBidSender(room: RoomState) {
   const command = usePlaceBid();
   const [timedOutInput, setTimedOutInput] = useState<unknown>(null);
   const { variables: input, isPending, error } = command;
+  // Stored until it is accepted or refused, so that a later visit still reports its outcome.
+  const { item: storedBidJson, setItem: storeBidJson } = useCacheItem(
+    `auctions.sentBid.${room.auction.id}`,
+  );
+  const storedBid = storedBidJson === null ? undefined : (JSON.parse(storedBidJson) as BidBody);
 
   function getDelivery(): BidDelivery {
-    if (input === undefined) return { status: 'idle' };
-    const bid = input.body;
-    if (hasErrorCode(error, 'AUCTION_ENDED')) return { status: 'expired', bid };
-    if (isRejection(error)) return { status: 'refused', error };
+    const bid = input?.body ?? storedBid;
+    if (bid === undefined) return { status: 'idle' };
     if (isBidInStream(room, bid)) return { status: 'accepted', bid };
+    if (hasErrorCode(error, 'AUCTION_ENDED') || hasErrorCode(error, 'AUCTION_NOT_OPEN')) {
+      return { status: 'expired', bid };
+    }
+    if (isRejection(error)) return { status: 'refused', error };
     if (command.isSuccess) return { status: 'acknowledged', bid };
     if (isPending && timedOutInput !== input) return { status: 'sending', bid };
     return { status: hasBidExpired(room, bid) ? 'expired' : 'unconfirmed', bid };
@@ -73,10 +80,19 @@ export function useBidSender(room: RoomState) {
     }
   }, [haptics, delivery.status]);
 
+  useEffect(() => {
+    if (delivery.status === 'accepted' || delivery.status === 'refused') void storeBidJson(null);
+  }, [storeBidJson, delivery.status]);
+
+  function sendBid(body: BidBody): void {
+    void storeBidJson(JSON.stringify(body));
+    command.mutate({ path: { auctionId: room.auction.id }, body });
+  }
+
   return {
     delivery,
     isBusy: delivery.status === 'sending' || delivery.status === 'acknowledged',
-    sendBid: (body: BidBody) => command.mutate({ path: { auctionId: room.auction.id }, body }),
+    sendBid,
     resetDelivery: command.reset,
   };
 }

@@ -2,6 +2,7 @@ import {
   calculateMinimumBid,
   calculateSettlement,
   formatRupees,
+  SECOND_MS,
   TIMER_RESET_MS,
 } from '@chit/domain';
 import type { Translator } from '@chit/locales';
@@ -9,19 +10,29 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Amount, Card, CountdownRing, Divider, Row, Stack, Stat, StatRow, Text } from '../../../ui';
+import {
+  Amount,
+  Card,
+  COUNTDOWN_RING_WIDTH_DP,
+  CountdownRing,
+  Divider,
+  Row,
+  Stack,
+  Stat,
+  StatRow,
+  Text,
+} from '../../../ui';
 import type { Auction } from '../queries';
 import { useIsCompact } from '../room/use-is-compact';
 import { findTicket } from '../tickets';
 import { useRemainingMs } from '../use-countdown';
 
-const RING_WIDTH_DP = 92;
 /** At the default font size. In a shorter window the card is condensed to leave room for bids. */
 const MINIMUM_FULL_LAYOUT_HEIGHT_DP = 620;
 
 function Countdown({ auction }: { auction: Auction }) {
   const remainingMs = useRemainingMs(auction.endsAt);
-  const totalMs = auction.resetCount > 0 ? TIMER_RESET_MS : auction.durationSeconds * 1000;
+  const totalMs = auction.resetCount > 0 ? TIMER_RESET_MS : auction.durationSeconds * SECOND_MS;
   return <CountdownRing remainingMs={remainingMs} totalMs={totalMs} />;
 }
 
@@ -83,7 +94,7 @@ export function TopBidCard({ auction, isStale }: { auction: Auction; isStale: bo
             variant="display"
             color={topDiscountPaise === null || isStale ? 'textMuted' : 'accent'}
             amountPaise={discountPaise}
-            reservedWidthDp={RING_WIDTH_DP}
+            reservedWidthDp={COUNTDOWN_RING_WIDTH_DP}
           />
         </Stack>
         <Countdown auction={auction} />

@@ -1,5 +1,7 @@
+import { calculateMinimumBid } from '@chit/domain';
+
 import type { Ticket } from '../queries';
-import type { BidEvent, RoomState } from '../room/room-state';
+import { hasAllEvents, type BidEvent, type RoomState } from '../room/room-state';
 import { canBid, findTicket } from '../tickets';
 
 export type Standing = 'leading' | 'tied' | 'outbid';
@@ -19,6 +21,16 @@ export function getStanding(room: RoomState): Standing | null {
     return topTicketNumbers.length > 1 ? 'tied' : 'leading';
   }
   return findLastOwnBid(room) === undefined ? null : 'outbid';
+}
+
+/** Returns the user's advance bid if it has placed no bid, and neither has she. */
+export function findUnplacedAdvanceBid(room: RoomState) {
+  const { advanceBid, limits, topDiscountPaise } = room.auction;
+  if (advanceBid === null || !hasAllEvents(room) || findLastOwnBid(room)) return undefined;
+
+  const { maximumDiscountPaise } = advanceBid;
+  const isOutbid = maximumDiscountPaise < calculateMinimumBid(limits, topDiscountPaise);
+  return { maximumDiscountPaise, isOutbid };
 }
 
 /** Prefers the eligible ticket that bid last. Returns undefined when no ticket is eligible. */

@@ -15,7 +15,7 @@ import {
   StatusTimeline,
   type TimelineStep,
 } from '../../../ui';
-import type { DrawCheck } from './check-draw';
+import { isNoBidMethod, type DrawCheck } from './check-draw';
 
 interface DrawCheckProps {
   check: DrawCheck;
@@ -31,6 +31,7 @@ function DrawExplanation({ check, result }: DrawCheckProps) {
   const { t } = useTranslation();
   const { seedHex, winnerTicketNumber: ticketNumber } = result;
   const ticketList = result.candidateTicketNumbers.map(formatTicketNumber).join(', ');
+  const validCandidatesKey = isNoBidMethod(result.method) ? 'noBids' : 'valid';
   const steps: TimelineStep[] = [
     {
       state: 'done',
@@ -39,7 +40,9 @@ function DrawExplanation({ check, result }: DrawCheckProps) {
     },
     {
       state: check.areCandidatesValid ? 'done' : 'failed',
-      title: t(`auctionRoom.draw.candidates.${check.areCandidatesValid ? 'valid' : 'invalid'}`),
+      title: t(
+        `auctionRoom.draw.candidates.${check.areCandidatesValid ? validCandidatesKey : 'invalid'}`,
+      ),
       subtitle: ticketList,
     },
     {

@@ -1,6 +1,5 @@
 import type { AuctionResult } from '@chit/domain';
 import { router } from 'expo-router';
-import Gavel from 'lucide-react-native/icons/gavel';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,13 +17,13 @@ import {
 } from '../../../ui';
 import { ExpiredBidNotice } from '../bidding/ExpiredBidNotice';
 import type { BidDelivery } from '../bidding/use-bid-sender';
-import { findLastOwnBid } from '../live/standing';
 import type { Auction, Ticket } from '../queries';
 import { hasFinalEvent, type RoomState } from '../room/room-state';
 import { useKeepAwake } from '../room/use-keep-awake';
 import { findTicket } from '../tickets';
-import { checkDraw } from './check-draw';
+import { checkDraw, isNoBidMethod } from './check-draw';
 import { DrawCheckRow } from './DrawCheckRow';
+import { LosingBidNotice } from './LosingBidNotice';
 import { RecordRows } from './RecordRows';
 import { ResultSummary } from './ResultSummary';
 
@@ -47,21 +46,6 @@ function ChitButton({ ticket, isWinner }: { ticket: Ticket; isWinner: boolean })
       variant="accent"
       label={t(needsSurety ? 'auctionRoom.result.claimPrize' : 'auctionRoom.result.viewChit')}
       onPress={() => router.push(`/chits/${ticket.membershipId}`)}
-    />
-  );
-}
-
-/** Confirms the last bid of a ticket that did not win, and has not won since. */
-function LosingBidNotice({ room }: { room: RoomState }) {
-  const { t } = useTranslation();
-  const bid = findLastOwnBid(room);
-  if (!bid || findTicket(room.auction.tickets, bid.ticketNumber)?.status !== 'NPS') return null;
-
-  return (
-    <Notice
-      icon={Gavel}
-      title={t('auctionRoom.result.ownBid', { discountPaise: bid.discountPaise })}
-      message={t('auctionRoom.result.laterWin')}
     />
   );
 }
@@ -111,9 +95,7 @@ export function ResultRoom({
       footer={ticket && !isSpinning && <ChitButton ticket={ticket} isWinner={isWinner} />}
     >
       <StaleDataNotice query={query} />
-      {delivery.status === 'expired' && (
-        <ExpiredBidNotice discountPaise={delivery.bid.discountPaise} />
-      )}
+      <ExpiredBidNotice delivery={delivery} />
       {hasCheckFailed && <DrawCheckRow check={check} result={result} />}
       {hasWheel ? (
         <DrawWheel
@@ -135,6 +117,9 @@ export function ResultRoom({
       ) : (
         <>
           <ResultSummary auction={auction} result={result} />
+          {isNoBidMethod(result.method) && (
+            <Notice message={t(`auctionRoom.result.noBids.${result.method}`)} />
+          )}
           {!isWinner && <LosingBidNotice room={room} />}
           {hasWheel && check === null && <Notice message={t('auctionRoom.draw.pending')} />}
           {hasWheel && check !== null && !hasCheckFailed && (

@@ -20,12 +20,14 @@ interface ClosedRoom {
   events: readonly AuctionEvent[];
 }
 
+export function isNoBidMethod(method: AuctionResult['method']) {
+  return method === 'NoBidDraw' || method === 'VacantTicket';
+}
+
 /** The phone cannot know other tickets' eligibility, so a draw without bids needs only no bids. */
 function verifyCandidates(events: readonly AuctionEvent[], result: AuctionResult): boolean {
   const topTicketNumbers = getTopTicketNumbers(events.filter((event) => event.type === 'bid'));
-  if (result.method === 'NoBidDraw' || result.method === 'VacantTicket') {
-    return topTicketNumbers.length === 0;
-  }
+  if (isNoBidMethod(result.method)) return topTicketNumbers.length === 0;
   return sortTicketNumbers(topTicketNumbers).join() === result.candidateTicketNumbers.join();
 }
 

@@ -1,8 +1,12 @@
 import { DAY_MS } from '@chit/domain';
-import { CAP_PAISE, replaceDrawSeed } from '@chit/test/factories/auction-rooms.ts';
-import { closeAuction, submitBid } from '@chit/test/factories/auctions.ts';
+import {
+  CAP_PAISE,
+  createAuctionGroup,
+  replaceDrawSeed,
+} from '@chit/test/factories/auction-rooms.ts';
+import { closeAuction, createLiveAuction, submitBid } from '@chit/test/factories/auctions.ts';
 import { setUpLiveAuction } from '@chit/test/native/auction-steps.ts';
-import { t } from '@chit/test/native/render-app.tsx';
+import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { pressButton } from '@chit/test/native/user-actions.ts';
 import { cleanup, screen } from '@testing-library/react-native';
 
@@ -57,6 +61,16 @@ test("shows the user's losing bid", async () => {
   await renderRoom();
 
   expect(await screen.findByText('You bid ₹45,000')).toBeOnTheScreen();
+});
+
+test('explains why an auction without bids has no dividend', async () => {
+  const server = await startTestServer();
+  const group = await createAuctionGroup(server);
+  const auction = await closeAuction(server, await createLiveAuction(server, group));
+
+  await renderApp({ server, user: group.members[0], path: `/auctions/${auction.id}` });
+
+  expect(await screen.findByText(t('auctionRoom.result.noBids.NoBidDraw'))).toBeOnTheScreen();
 });
 
 test("omits the next instalment from an earlier month's result", async () => {

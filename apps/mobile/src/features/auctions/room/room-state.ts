@@ -68,3 +68,8 @@ export function applyConnection(
 export function hasFinalEvent(room: RoomState): boolean {
   return room.events.at(-1)?.type === 'closed';
 }
+
+/** False while the stream is still behind the snapshot. */
+export function hasAllEvents({ auction, events }: RoomState): boolean {
+  return events.length >= auction.lastSequence;
+}

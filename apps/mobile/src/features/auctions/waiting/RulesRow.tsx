@@ -1,4 +1,4 @@
-import { formatCountdown } from '@chit/domain';
+import { formatCountdown, SECOND_MS } from '@chit/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Coins from 'lucide-react-native/icons/coins';
 import Dices from 'lucide-react-native/icons/dices';
@@ -20,7 +20,7 @@ const RULES = [
 export function RulesRow({ auction }: { auction: Auction }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const countdown = formatCountdown(auction.durationSeconds * 1000);
+  const countdown = formatCountdown(auction.durationSeconds * SECOND_MS);
 
   function closeSheet() {
     setIsOpen(false);

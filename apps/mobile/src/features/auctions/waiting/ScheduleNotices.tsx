@@ -7,14 +7,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../../session';
 import { Notice } from '../../../ui';
+import { getStanding } from '../live/standing';
 import type { RoomState } from '../room/room-state';
 
 /** Explains a suspension or a new start time, and the bids that were placed before it. */
-export function ScheduleNotices({ room: { auction, events } }: { room: RoomState }) {
+export function ScheduleNotices({ room }: { room: RoomState }) {
   const { t } = useTranslation();
   const { language } = useAppLanguage();
+  const { auction, events } = room;
   const { suspensionCause, startsAt, topDiscountPaise } = auction;
   const rescheduling = events.filter((event) => event.type === 'rescheduled').at(-1);
+  const standing = getStanding(room);
 
   return (
     <>
@@ -41,6 +44,7 @@ export function ScheduleNotices({ room: { auction, events } }: { room: RoomState
       {topDiscountPaise !== null && (
         <Notice
           icon={Gavel}
+          title={standing === null ? undefined : t(`auctionRoom.standing.${standing}`)}
           message={t('auctionRoom.waiting.bidsStand', { topDiscountPaise })}
           onPress={() => router.push(`/auctions/${auction.id}/history`)}
         />

@@ -5,8 +5,10 @@ import {
   readRoom,
   scheduleAuction,
   submitAdvanceBid,
+  transitionAuctionAt,
 } from '@chit/test/factories/auctions.ts';
-import { findBidButton } from '@chit/test/native/auction-steps.ts';
+import { updateMembership } from '@chit/test/factories/groups.ts';
+import { findBidButton, setUpLiveAuction } from '@chit/test/native/auction-steps.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
 import { screen } from '@testing-library/react-native';
@@ -39,6 +41,26 @@ test('gives the overdue amount and a Pay button for an Overdue ticket', async ()
 
   expect(await screen.findByText(/^₹10,000 is overdue/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay' })).toBeEnabled();
+});
+
+test('leads from a pledged ticket to the release form', async () => {
+  const fixture = await setUpScheduledAuction();
+  await updateMembership(fixture.server, fixture.user.membershipId, { isPledged: true });
+  await renderApp(fixture);
+
+  await pressButton('Ask for release');
+
+  expect(await screen.findByRole('heading', { name: 'Pledge release' })).toBeOnTheScreen();
+});
+
+test('tells the highest bidder that she still leads after an outage', async () => {
+  const { server, auction, rival, renderRoom } = await setUpLiveAuction();
+  await transitionAuctionAt(server, auction, auction.endsAt);
+
+  await renderRoom({ user: rival });
+
+  await screen.findByText(t('auctionRoom.waiting.outage'));
+  expect(screen.getByText('Your bid is the highest')).toBeOnTheScreen();
 });
 
 test('saves an advance bid', async () => {

@@ -13,6 +13,8 @@ import {
   TicketBadge,
   type QueryState,
 } from '../../../ui';
+import { ExpiredBidNotice } from '../bidding/ExpiredBidNotice';
+import type { BidDelivery } from '../bidding/use-bid-sender';
 import type { Auction, Ticket } from '../queries';
 import { ReconnectingChip } from '../room/ReconnectingChip';
 import type { RoomState } from '../room/room-state';
@@ -29,6 +31,12 @@ import { StartCard } from './StartCard';
 
 /** The screen stays on from this long before the start, so that it is on when the room opens. */
 const KEEP_AWAKE_LEAD_MS = 10 * MINUTE_MS;
+
+interface WaitingRoomProps {
+  room: RoomState;
+  query: QueryState<Auction>;
+  delivery: BidDelivery;
+}
 
 function TicketRow({ ticket }: { ticket: Ticket }) {
   const { title, message, action } = useTicketAdvice(ticket);
@@ -49,7 +57,7 @@ function TicketRow({ ticket }: { ticket: Ticket }) {
   );
 }
 
-export function WaitingRoom({ room, query }: { room: RoomState; query: QueryState<Auction> }) {
+export function WaitingRoom({ room, query, delivery }: WaitingRoomProps) {
   const { t } = useTranslation();
   const { auction } = room;
   const { planName, chitValuePaise, groupCode, monthNumber, tickets, advanceBid } = auction;
@@ -68,6 +76,7 @@ export function WaitingRoom({ room, query }: { room: RoomState; query: QueryStat
     >
       <StaleDataNotice query={query} />
       <ScheduleNotices room={room} />
+      <ExpiredBidNotice delivery={delivery} />
       {hasStartTime && <StartCard auction={auction} />}
       {advanceBid && <AdvanceBidCard auction={auction} advanceBid={advanceBid} />}
       {tickets.length > 0 && (
