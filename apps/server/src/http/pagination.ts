@@ -63,7 +63,7 @@ export async function readLogPage<
     cursor === undefined ? query : query.where(sql<boolean>`${sql.ref(idColumn)} < ${cursor}`);
   const rows = await remainingRows
     .orderBy(idColumn, 'desc')
-    .limit(limit + 1)
+    .limit(sql.lit(limit + 1))
     .execute();
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.id) : null };

@@ -5,11 +5,16 @@ import { JOBS } from '../modules/jobs.ts';
 import type { Job } from './job.ts';
 import { createPriorityGate, type PriorityGate } from './priority-gate.ts';
 
-/** A notification or a timer starts each job on time. Polling only covers a lost notification. */
-const URGENT_POLLING_OPTIONS = { pollingIntervalSeconds: 0.5, notifyPollingIntervalSeconds: 3 };
 const BATCH_SIZE = 10;
-/** Per queue. Jobs share the connection pool with requests, so this stays well below its size. */
-const CONCURRENCY = 4;
+/** Per queue. Each new job wakes all of its queue's workers, and each of those runs two queries. */
+const CONCURRENCY = 2;
+const URGENT_OPTIONS = {
+  // Jobs share the connection pool with requests, so this stays well below its size.
+  localConcurrency: 4,
+  // A notification or a timer starts each job on time. Polling only covers a lost notification.
+  pollingIntervalSeconds: 0.5,
+  notifyPollingIntervalSeconds: 3,
+};
 
 async function runBatch(
   context: Context,
@@ -46,7 +51,7 @@ export async function startWorkers(context: Context): Promise<void> {
         burstWhenBatchFull: true,
         localConcurrency: job.cron === undefined ? CONCURRENCY : 1,
         perJobResults: true,
-        ...(isUrgent && URGENT_POLLING_OPTIONS),
+        ...(isUrgent && URGENT_OPTIONS),
       },
       (batch: Delivery[]) => runBatch(context, gate, job, batch),
     );

@@ -38,7 +38,7 @@ function selectFirstDefaulters(context: Context, filter: ArrearsFilter, ticketCo
     .orderBy('oldestDueDate')
     .orderBy('overduePaise', 'desc')
     .orderBy(sql`membership_ids[1]`)
-    .limit(ticketCount);
+    .limit(sql.lit(ticketCount));
   return selectRowTickets(context, rows);
 }
 

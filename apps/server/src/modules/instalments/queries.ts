@@ -20,7 +20,7 @@ export async function getDues(context: Context, membershipId: string) {
     .selectFrom('instalments')
     .selectAll()
     .where('membershipId', '=', membershipId)
-    .where('outstandingPaise', '>', 0)
+    .where('outstandingPaise', '>', sql.lit(0))
     .orderBy('monthNumber')
     .execute();
   const today = toBusinessDate(context.clock.getTime());
