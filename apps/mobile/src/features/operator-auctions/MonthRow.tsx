@@ -1,6 +1,6 @@
 import { calculateDueDate, listAuctionMonths } from '@chit/domain';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Flag from 'lucide-react-native/icons/flag';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -41,31 +41,26 @@ function SettledMonthRow({ groupCode, result }: SettledMonthRowProps) {
 
 function AuctionMonthRow({ title, auction }: { title: string; auction: MonitoredAuction }) {
   const { t } = useTranslation();
+  const rescheduleButton = <RescheduleButton variant="text" auctionId={auction.id} />;
+
   if (auction.suspensionCause !== null) {
-    const subtitle = t('operatorAuctions.card.suspended');
     return (
       <ListRow
-        icon={CalendarClock}
+        icon={CalendarX}
         tone="danger"
         title={title}
-        subtitle={subtitle}
+        subtitle={t('operatorAuctions.card.suspended')}
         subtitleColor="danger"
+        trailing={rescheduleButton}
       />
     );
   }
-
   return (
     <ListRow
       icon={Gavel}
       title={title}
       subtitle={t('operatorAuctions.startTime', { startsAt: auction.startsAt })}
-      trailing={
-        auction.state === 'Live' ? (
-          <LiveBadge />
-        ) : (
-          <RescheduleButton variant="text" auctionId={auction.id} />
-        )
-      }
+      trailing={auction.state === 'Live' ? <LiveBadge /> : rescheduleButton}
     />
   );
 }

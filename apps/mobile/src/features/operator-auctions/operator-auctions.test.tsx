@@ -1,5 +1,7 @@
+import { toInstant } from '@chit/domain';
 import {
   createLiveAuction,
+  openAuction,
   readRoom,
   scheduleAuction,
   submitBid,
@@ -9,7 +11,7 @@ import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { uploadPdf } from '@chit/test/native/upload-steps.ts';
 import { confirmSheet, fillField, pressText } from '@chit/test/native/user-actions.ts';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 async function setUpGroup() {
   const server = await startTestServer();
@@ -18,6 +20,7 @@ async function setUpGroup() {
   return {
     server,
     group,
+    user,
     openMonitor: () => renderApp({ server, user, path: '/operator/auctions' }),
   };
 }
@@ -76,6 +79,19 @@ test('reschedules an auction with a reason', async () => {
   await submitAndConfirm();
 
   expect(await screen.findByText(/^Saturday 16.Jan, 6:00.pm$/)).toBeOnTheScreen();
+});
+
+test("offers a new date for a suspended month that is not the group's next", async () => {
+  const { server, group, user } = await setUpGroup();
+  await scheduleAuction(server, group);
+  const startsAt = toInstant('2027-02-10', '18:00');
+  await openAuction(server, await scheduleAuction(server, group, { monthNumber: 2, startsAt }));
+  await renderApp({ server, user, path: `/operator/groups/${group.id}/schedule` });
+  await screen.findByText('Needs a new date');
+
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Change date' }).at(-1));
+
+  expect(await screen.findByText(/month 2 of 5$/)).toBeOnTheScreen();
 });
 
 async function fillAdvanceBid(device, member) {

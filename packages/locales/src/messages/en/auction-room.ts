@@ -75,7 +75,7 @@ export const auctionRoom = {
     withdrawn: 'Advance bid withdrawn',
     unplaced: {
       title: 'Your advance bid was not placed',
-      outbid: 'Another ticket reached your maximum of {{maximumDiscountPaise, rupees}} first.',
+      outbid: 'Someone reached your {{maximumDiscountPaise, rupees}} limit first.',
       overdue: 'An instalment was overdue when the room opened.',
     },
   },
@@ -153,7 +153,6 @@ export const auctionRoom = {
     ownBid: 'You bid {{discountPaise, rupees}}',
     laterWin: 'Your ticket will win in a later month.',
     ownDividend: 'Your dividend',
-    payout: 'You receive, after {{gstPaise, rupees}} GST',
     bidCount_one: '{{count}} bid',
     bidCount_other: '{{count}} bids',
     minutesHint: 'The written record, as a PDF',

@@ -148,7 +148,6 @@ export const auctionRoom = {
     ownBid: 'आपने {{discountPaise, rupees}} की बोली लगाई',
     laterWin: 'आपका टिकट आगे किसी महीने जीतेगा।',
     ownDividend: 'आपका डिविडेंड',
-    payout: '{{gstPaise, rupees}} GST के बाद आपको मिलेंगे',
     bidCount_one: '{{count}} बोली',
     bidCount_other: '{{count}} बोलियाँ',
     minutesHint: 'लिखित रिकॉर्ड, PDF में',

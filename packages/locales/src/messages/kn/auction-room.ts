@@ -146,7 +146,6 @@ export const auctionRoom = {
     ownBid: 'ನಿಮ್ಮ ಬಿಡ್ {{discountPaise, rupees}}',
     laterWin: 'ನಿಮ್ಮ ಟಿಕೆಟ್ ಮುಂದಿನ ಯಾವುದಾದರೂ ತಿಂಗಳು ಗೆಲ್ಲುತ್ತದೆ.',
     ownDividend: 'ನಿಮ್ಮ ಡಿವಿಡೆಂಡ್',
-    payout: '{{gstPaise, rupees}} GST ಕಳೆದು ನಿಮಗೆ ಸಿಗುವುದು',
     bidCount_one: '{{count}} ಬಿಡ್',
     bidCount_other: '{{count}} ಬಿಡ್‌ಗಳು',
     minutesHint: 'ಲಿಖಿತ ದಾಖಲೆ, PDF ರೂಪದಲ್ಲಿ',

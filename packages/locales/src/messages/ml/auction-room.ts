@@ -145,7 +145,6 @@ export const auctionRoom = {
     ownBid: 'നിങ്ങൾ വിളിച്ചത് {{discountPaise, rupees}}',
     laterWin: 'വരും മാസങ്ങളിലൊന്നിൽ നിങ്ങൾക്ക് ചിട്ടി കിട്ടും.',
     ownDividend: 'നിങ്ങളുടെ വീതപ്പലിശ',
-    payout: '{{gstPaise, rupees}} GST കഴിച്ച് കിട്ടുന്നത്',
     bidCount_one: '{{count}} വിളി',
     bidCount_other: '{{count}} വിളികൾ',
     minutesHint: 'രേഖ, PDF ആയി',

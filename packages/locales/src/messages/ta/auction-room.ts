@@ -148,7 +148,6 @@ export const auctionRoom = {
     ownBid: 'நீங்கள் கேட்டது {{discountPaise, rupees}}',
     laterWin: 'உங்கள் டிக்கெட் வரும் மாதங்களில் ஒன்றில் சீட்டை எடுக்கும்.',
     ownDividend: 'உங்கள் கசர்',
-    payout: '{{gstPaise, rupees}} GST போகக் கிடைப்பது',
     bidCount_one: '{{count}} கேள்வி',
     bidCount_other: '{{count}} கேள்விகள்',
     minutesHint: 'எழுத்துப் பதிவு, PDF வடிவில்',

@@ -144,7 +144,6 @@ export const auctionRoom = {
     ownBid: 'మీరు పాడినది {{discountPaise, rupees}}',
     laterWin: 'మీ టికెట్ రాబోయే నెలల్లో ఒకసారి గెలుస్తుంది.',
     ownDividend: 'మీ డివిడెండ్',
-    payout: '{{gstPaise, rupees}} GST పోగా మీకు అందేది',
     bidCount_one: '{{count}} పాట',
     bidCount_other: '{{count}} పాటలు',
     minutesHint: 'లిఖిత రికార్డు, PDF రూపంలో',

@@ -54,7 +54,7 @@ export function BidForm({ auction, bidding, form, disabled }: BidFormProps) {
   function describeAmount(): string {
     const { capPaise } = auction.limits;
     const discountPaise = text === '' ? minimumBidPaise : parseRupees(text);
-    if (discountPaise === null || discountPaise < minimumBidPaise || discountPaise > capPaise) {
+    if (discountPaise === null || bidding.validateAmount(discountPaise) !== null) {
       return t('auctionRoom.bid.range', { minimumBidPaise, capPaise });
     }
     const { payoutPaise } = previewWin(auction, discountPaise);

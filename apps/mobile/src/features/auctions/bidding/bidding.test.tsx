@@ -44,6 +44,15 @@ test('shows the payout while the discount is typed', async () => {
   expect(await screen.findByText('Win at ₹75,000 and you receive ₹4,20,500')).toBeOnTheScreen();
 });
 
+test('shows the valid range, not a payout, for an amount with paise', async () => {
+  const { enterRoom } = await setUpLiveAuction();
+  await enterRoom();
+
+  await fillField('Your discount', '75000.50');
+
+  expect(await screen.findByText('From ₹40,500 to ₹2,00,000')).toBeOnTheScreen();
+});
+
 test('states the terms of a first bid before sending it', async () => {
   const { auction, member, enterRoom } = await setUpLiveAuction();
   await enterRoom();

@@ -3,13 +3,13 @@ import { calculateGrossInstalment, calculatePayout, calculateSettlement } from '
 import type { Auction } from '../queries';
 
 /** Returns what a win pays and leaves to pay. `discountPaise` must be within `auction.limits`. */
-export function previewWin(auction: Auction, discountPaise: number) {
-  const { gstPaise, payoutPaise } = calculatePayout({
+export function previewWin(auction: Auction, discountPaise: number, overduePaise = 0) {
+  const payout = calculatePayout({
     ...calculateSettlement(auction, discountPaise),
     gstBasisPoints: auction.gstBasisPoints,
-    overduePaise: 0,
+    overduePaise,
   });
   const laterInstalmentCount = auction.memberCount - auction.monthNumber;
   const laterInstalmentsPaise = laterInstalmentCount * calculateGrossInstalment(auction);
-  return { gstPaise, payoutPaise, laterInstalmentCount, laterInstalmentsPaise };
+  return { ...payout, laterInstalmentCount, laterInstalmentsPaise };
 }

@@ -9,7 +9,7 @@ import {
 import { renderApp, startTestServer } from '@chit/test/native/render-app.tsx';
 import { screen } from '@testing-library/react-native';
 
-const OUTBID_MESSAGE = 'Another ticket reached your maximum of ₹80,000 first.';
+const OUTBID_MESSAGE = 'Someone reached your ₹80,000 limit first.';
 
 /** Opens a room in which a rival set the same maximum as `user`, a second earlier. */
 async function openWithEqualAdvanceBids({ timeSinceDueMs = 0 } = {}) {

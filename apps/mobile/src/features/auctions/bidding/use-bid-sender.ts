@@ -36,9 +36,11 @@ function isBidInStream({ auction, lastBidsByTicket }: RoomState, bid: BidBody): 
 
 /** True when the stream is complete, and the server can no longer accept `bid`. */
 function hasBidExpired(room: RoomState, bid: BidBody): boolean {
-  const { state, limits, topDiscountPaise } = room.auction;
+  const { state, result, limits, topDiscountPaise } = room.auction;
   if (!hasAllEvents(room)) return false;
-  return state !== 'Live' || bid.discountPaise < calculateMinimumBid(limits, topDiscountPaise);
+  // A cached snapshot can be Scheduled because it predates the opening.
+  if (state === 'Scheduled') return room.connection === 'current';
+  return result !== null || bid.discountPaise < calculateMinimumBid(limits, topDiscountPaise);
 }
 
 /** Sends bids, and never retries by itself. The stream confirms a bid whose response is lost. */

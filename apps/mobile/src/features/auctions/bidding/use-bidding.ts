@@ -38,6 +38,10 @@ export function useBidding(room: RoomState, ticket: Ticket, sender: BidSender) {
     return !hasSeenTerms || !isAmountRead || isRaisingOwnBid || isLargeJump(auction, discountPaise);
   }
 
+  function validateAmount(discountPaise: number): BidRefusal | null {
+    return validateBid(auction.limits, listTopBids(auction), { ticketNumber, discountPaise });
+  }
+
   function clearRefusal(): void {
     setLocalRefusal(null);
     if (delivery.status === 'refused') resetDelivery();
@@ -45,10 +49,7 @@ export function useBidding(room: RoomState, ticket: Ticket, sender: BidSender) {
 
   function requestBid(request: BidRequest): void {
     const { discountPaise } = request;
-    const refusal = validateBid(auction.limits, listTopBids(auction), {
-      ticketNumber,
-      discountPaise,
-    });
+    const refusal = validateAmount(discountPaise);
     clearRefusal();
     if (refusal !== null) {
       setLocalRefusal(refusal);
@@ -71,6 +72,7 @@ export function useBidding(room: RoomState, ticket: Ticket, sender: BidSender) {
     isBusy,
     localRefusal,
     draft,
+    validateAmount,
     requestBid,
     setDraft,
     confirmDraft,

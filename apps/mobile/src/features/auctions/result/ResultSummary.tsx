@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../../api';
 import { AmountHeading, Card, Stack, Stat, StatRow, SummaryCard, Text } from '../../../ui';
 import { previewWin } from '../bidding/preview-win';
-import type { Auction } from '../queries';
+import type { Auction, Ticket } from '../queries';
 import { useIsCompact } from '../room/use-is-compact';
 import { findTicket } from '../tickets';
 
@@ -16,16 +16,21 @@ interface ResultSummaryProps {
   result: AuctionResult;
 }
 
-function PayoutCard({ auction, result }: ResultSummaryProps) {
+function PayoutCard({ auction, result, ticket }: ResultSummaryProps & { ticket: Ticket }) {
   const { t } = useTranslation();
-  const { gstPaise, payoutPaise } = previewWin(auction, result.discountPaise);
+  const { gstPaise, setOffPaise, transferPaise } = previewWin(
+    auction,
+    result.discountPaise,
+    ticket.overduePaise,
+  );
+  const label =
+    setOffPaise > 0
+      ? t('prizes.card.unpaidAfterDues', { gstPaise, setOffPaise })
+      : t('prizes.card.unpaid', { gstPaise });
 
   return (
     <SummaryCard gap="none">
-      <AmountHeading
-        label={t('auctionRoom.result.payout', { gstPaise })}
-        amountPaise={payoutPaise}
-      />
+      <AmountHeading label={label} amountPaise={transferPaise} />
       <Text variant="caption" color="textMuted">
         {t('auctionRoom.confirm.surety')}
       </Text>
@@ -60,7 +65,7 @@ export function ResultSummary({ auction, result }: ResultSummaryProps) {
           </Text>
         )}
       </Stack>
-      {awaitsSurety && <PayoutCard auction={auction} result={result} />}
+      {awaitsSurety && <PayoutCard auction={auction} result={result} ticket={winningTicket} />}
       {isPrizeFeatured && (
         <SummaryCard>
           <AmountHeading label={t('auctions.prize')} amountPaise={result.prizePaise} />

@@ -73,6 +73,17 @@ test('explains why an auction without bids has no dividend', async () => {
   expect(await screen.findByText(t('auctionRoom.result.noBids.NoBidDraw'))).toBeOnTheScreen();
 });
 
+test("deducts an Overdue instalment from the winner's payout", async () => {
+  const { server, auction, rival, renderRoom } = await setUpLiveAuction();
+  await closeAuction(server, auction);
+  server.clock.advanceTime(40 * DAY_MS);
+
+  await renderRoom({ user: rival });
+
+  await screen.findByText('You receive, after ₹4,500 GST and ₹9,700 overdue');
+  expect(screen.getByText('₹4,45,800')).toBeOnTheScreen();
+});
+
 test("omits the next instalment from an earlier month's result", async () => {
   const { server, auction, renderRoom } = await setUpLiveAuction();
   await closeAuction(server, auction);
