@@ -26,7 +26,9 @@ test('dashboard of a newcomer', async ({ server, captureScreen }) => {
   const user = await createSubscriber(server);
   const group = await createOpenGroup(server, { memberCount: 50 });
   const hold = await createHold(server, user, group.id);
-  await captureScreen('dashboard', 'held', { user });
+  await captureScreen('dashboard', 'held', { user, variants: 'narrow' });
+  await user.api.post(`/payments/${hold.id}/attempts`, { method: 'Upi' });
+  await captureScreen('dashboard', 'held-sent', { user });
   await confirmAsOperator(server, hold);
   await captureScreen('dashboard', 'joined', { user });
 });

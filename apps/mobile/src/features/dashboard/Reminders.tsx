@@ -9,6 +9,14 @@ import { useOpenAlert } from '../alerts';
 import { AgreementReminder } from '../chits';
 import type { Dashboard } from './queries';
 
+/** Omits a hold's request to pay once that payment is sent, so that it is not paid twice. */
+function listCurrentAlerts({ enrolmentAlerts, pendingPayments }: Dashboard) {
+  const sentPaymentPaths = pendingPayments
+    .filter(({ state }) => state === 'Pending')
+    .map(({ id }) => `/payments/${id}`);
+  return enrolmentAlerts.filter(({ path }) => !sentPaymentPaths.includes(path));
+}
+
 export function Reminders({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
 
@@ -35,7 +43,7 @@ export function Reminders({ dashboard }: { dashboard: Dashboard }) {
           subtitle={describeChit(chit)}
         />
       ))}
-      {dashboard.enrolmentAlerts.map((alert) => (
+      {listCurrentAlerts(dashboard).map((alert) => (
         <EnrolmentAlertRow key={alert.id} alert={alert} />
       ))}
     </RowGroup>

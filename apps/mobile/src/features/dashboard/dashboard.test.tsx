@@ -46,6 +46,20 @@ test('shows a held ticket in place of "No chits yet"', async () => {
   expect(screen.queryByText('No chits yet')).not.toBeOnTheScreen();
 });
 
+test('stops asking her to pay for a held ticket once she has sent the payment', async () => {
+  const server = await startTestServer();
+  const user = await createSubscriber(server);
+  const hold = await createHold(server, user, (await createOpenGroup(server)).id);
+  const alertTitle = t('alertMessages.ticketHeld.title', { ticketNumber: 1 });
+  await renderApp({ server, user });
+  await screen.findByText(alertTitle);
+
+  await user.api.post(`/payments/${hold.id}/attempts`, { method: 'Upi' });
+
+  await screen.findByText(t('chits.unconfirmed.Pending', hold));
+  expect(screen.queryByText(alertTitle)).not.toBeOnTheScreen();
+});
+
 test('lists a chit that has not started when there is no payment to list', async () => {
   const server = await startTestServer();
   const user = await createSubscriber(server);
