@@ -1,4 +1,6 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ListScreen, SearchField, Text } from '../../ui';
 import { useBranchControls } from './use-branch-controls';
@@ -26,13 +28,24 @@ export function QueueScreen<Item>({
   description,
   ...listProps
 }: QueueScreenProps<Item>) {
+  const { t } = useTranslation();
   const { branchName, branchButton, branchField } = useBranchControls(branchId, onBranchChange);
   const { data, error } = listProps.query;
   const isEmptyOrFailed = data ? data.length === 0 : Boolean(error);
+  const excludesOtherBranches = branchId !== undefined && Boolean(branchButton ?? branchField);
+  const allBranchesAction = {
+    label: t('groups.allBranches'),
+    icon: MapPin,
+    onPress: () => onBranchChange(undefined),
+  };
 
   return (
     <ListScreen
       {...listProps}
+      empty={{
+        ...listProps.empty,
+        ...(excludesOtherBranches && { secondaryAction: allBranchesAction }),
+      }}
       subtitle={branchName}
       headerRight={branchButton}
       header={
