@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Headset from 'lucide-react-native/icons/headset';
-import Inbox from 'lucide-react-native/icons/inbox';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +10,8 @@ import { useCurrentUser } from '../../session';
 import { KycBadge, ListRow, RowGroup, Screen } from '../../ui';
 import { ProfileCard } from '../subscribers/ProfileCard';
 import { BankAccountRow } from './BankAccountRow';
+import { BranchesRow } from './BranchesRow';
+import { ServiceRequestsRow } from './ServiceRequestsRow';
 
 export function MoreScreen() {
   const { t } = useTranslation();
@@ -47,12 +47,7 @@ export function MoreScreen() {
           onPress={() => router.push('/kyc')}
         />
         <BankAccountRow />
-        <ListRow
-          icon={Inbox}
-          title={t('settings.more.serviceRequests')}
-          subtitle={t('settings.more.serviceRequestsHint')}
-          onPress={() => router.push('/service-requests')}
-        />
+        <ServiceRequestsRow />
       </RowGroup>
       <RowGroup>
         <ListRow
@@ -69,13 +64,7 @@ export function MoreScreen() {
           subtitle={t('settings.more.supportHint')}
           onPress={() => router.push('/support')}
         />
-        <ListRow
-          icon={MapPin}
-          tone="info"
-          title={t('settings.more.branches')}
-          subtitle={t('settings.more.branchesHint')}
-          onPress={() => router.push('/branches')}
-        />
+        <BranchesRow />
       </RowGroup>
     </Screen>
   );

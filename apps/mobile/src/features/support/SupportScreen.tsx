@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import Inbox from 'lucide-react-native/icons/inbox';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice, QueryView, RowGroup, Screen } from '../../ui';
+import { BranchesRow } from '../settings/BranchesRow';
+import { ServiceRequestsRow } from '../settings/ServiceRequestsRow';
 import { ContactCard } from './ContactCard';
 import { useSupportContact } from './queries';
 import { QuestionList } from './QuestionList';
@@ -22,18 +22,8 @@ export function SupportScreen() {
       <Notice icon={ShieldAlert} message={t('support.fraudWarning')} />
       <QuestionList />
       <RowGroup>
-        <ListRow
-          icon={MapPin}
-          title={t('settings.more.branches')}
-          subtitle={t('settings.more.branchesHint')}
-          onPress={() => router.push('/branches')}
-        />
-        <ListRow
-          icon={Inbox}
-          title={t('settings.more.serviceRequests')}
-          subtitle={t('settings.more.serviceRequestsHint')}
-          onPress={() => router.push('/service-requests')}
-        />
+        <BranchesRow />
+        <ServiceRequestsRow />
       </RowGroup>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx'
 import { confirmSheet, fillField, pressButton } from '@chit/test/native/user-actions.ts';
 import { screen, waitFor } from '@testing-library/react-native';
 
-test('gives a subscriber her tickets when the operator matches the names', async () => {
+async function openMatchScreen() {
   const server = await startTestServer();
   const { api, phone } = await createSubscriber(server, { name: 'Saroja Devi Raman' });
   await createImportedHolder(server, { name: 'R. Saroja', phone });
@@ -15,8 +15,13 @@ test('gives a subscriber her tickets when the operator matches the names', async
     user: await getDefaultOperator(server),
     path: '/operator/imported-holders',
   });
-
   await pressButton(/R\. Saroja/);
+  return { api };
+}
+
+test('gives a subscriber her tickets when the operator matches the names', async () => {
+  const { api } = await openMatchScreen();
+
   await pressButton(t('groupImports.match.action'));
   await confirmSheet();
 
@@ -43,16 +48,8 @@ test('shows the account of a corrected number', async () => {
 });
 
 test('shows no earlier failure when the confirmation opens again', async () => {
-  const server = await startTestServer();
-  const { phone } = await createSubscriber(server);
-  await createImportedHolder(server, { name: 'R. Saroja', phone });
   failRequests('/match', 'request');
-  await renderApp({
-    server,
-    user: await getDefaultOperator(server),
-    path: '/operator/imported-holders',
-  });
-  await pressButton(/R\. Saroja/);
+  await openMatchScreen();
   await pressButton(t('groupImports.match.action'));
   await confirmSheet();
   await screen.findByText(t('ui.outcomeUnknown'));
