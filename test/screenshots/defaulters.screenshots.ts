@@ -44,6 +44,7 @@ test('defaulters and removal', async ({ server, captureScreen }) => {
   });
   await createExpiredNotice(server, member.membershipId);
   await captureScreen('defaulter', 'removable', screen);
+  await captureScreen('dashboard', 'notice-ended', { user: member, variants: 'narrow' });
   await captureScreen('defaulter', 'confirm-removal', {
     ...screen,
     variants: 'narrow',

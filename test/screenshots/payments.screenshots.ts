@@ -139,6 +139,9 @@ test('join', async ({ server, captureScreen }) => {
     ...paymentScreen,
     interact: createPressStep('payments.send.cancel'),
   });
+  server.clock.advanceTime(DAY_MS);
+  await server.runDueJobs();
+  await captureScreen('payment', 'expired', { ...paymentScreen, variants: 'narrow' });
   await confirmAsOperator(server, hold, { amountPaise: 20_000_00 });
   await captureScreen('payment', 'refundable', { ...paymentScreen, variants: 'narrow' });
 

@@ -19,7 +19,8 @@ test('refunds', async ({ server, captureScreen }) => {
   await captureScreen('refund-queue', 'empty', queue);
 
   const openGroup = await createOpenGroup(server, { code: 'VY-04', memberCount: 20 });
-  const hold = await createHold(server, await createSubscriber(server), openGroup.id);
+  const payer = await createSubscriber(server);
+  const hold = await createHold(server, payer, openGroup.id);
   await confirmAsOperator(server, hold, { amountPaise: 2_500_00 });
   const { group, member } = await createGroupWithDefaulter(server, { code: 'SV-12' });
   await createRemoval(server, member.membershipId, { feePaise: 2_000_00 });
@@ -27,6 +28,7 @@ test('refunds', async ({ server, captureScreen }) => {
   const chit = { user: member, path: `/chits/${member.membershipId}` };
   await captureScreen('refund', 'deferred', refund);
   await captureScreen('chit-refund', 'deferred', { ...chit, variants: 'narrow' });
+  await captureScreen('dashboard', 'refund', { user: member, variants: 'narrow' });
 
   await addMember(server, group.id);
   await captureScreen('refund-queue', 'default', { ...queue, ...MAIN_STATE });
@@ -53,4 +55,11 @@ test('refunds', async ({ server, captureScreen }) => {
   });
   await captureScreen('refund', 'paid', refund);
   await captureScreen('chit-refund', 'paid', chit);
+
+  await createRefund(server, hold.id);
+  await captureScreen('payment', 'refunded', {
+    user: payer,
+    path: `/payments/${hold.id}`,
+    variants: 'narrow',
+  });
 });

@@ -128,6 +128,10 @@ test('request progress and review', async ({ server, captureScreen }) => {
   });
   await completeRequest(server.context, operator, transfer.id);
   await captureScreen('service-request', 'done', offer);
+  await captureScreen('service-request', 'transferred', {
+    ...buildDetail(user, transfer),
+    variants: 'narrow',
+  });
 });
 
 test('lost SIM', async ({ server, captureScreen }) => {

@@ -2,11 +2,12 @@ import { formatRupees } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Stat, StatRow } from '../../ui';
+import { hasEndedEarly } from './has-ended-early';
 import type { ChitSummary } from './queries';
 
 export function ChitTotals({ chit }: { chit: ChitSummary }) {
   const { t } = useTranslation();
-  const isRefundable = chit.phase === 'Removed' || chit.phase === 'Cancelled';
+  const isRefundable = hasEndedEarly(chit);
 
   return (
     <StatRow>

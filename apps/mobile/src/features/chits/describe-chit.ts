@@ -8,9 +8,13 @@ export function describeUnconfirmedPayment(t: Translator, payment: PaymentSummar
   return t(`chits.unconfirmed.${payment.state === 'Pending' ? 'Pending' : 'Initiated'}`, payment);
 }
 
-export function describeRemovalNotice(t: Translator, removalNoticeAt: string): string {
+export function describeRemovalNotice(
+  t: Translator,
+  removalNoticeAt: string,
+  today: string,
+): string {
   const deadline = calculateNoticeDeadline(new Date(removalNoticeAt));
-  return t('chits.notices.removal', { deadline });
+  return t(today > deadline ? 'chits.notices.removalEnded' : 'chits.notices.removal', { deadline });
 }
 
 /** Says when the chit starts, ends or ended. */

@@ -1,7 +1,8 @@
 export { AgreementReminder } from './AgreementReminder';
 export { buildCertificateSource } from './certificate-source';
 export { describeRemovalNotice, describeUnconfirmedPayment } from './describe-chit';
+export { hasEndedEarly } from './has-ended-early';
 export { HeldTicketCard } from './HeldTicketCard';
 export { NextAuction } from './NextAuction';
-export { useChits } from './queries';
+export { useCachedChits, useChits } from './queries';
 export { useNoChitsState } from './use-no-chits-state';

@@ -9,6 +9,11 @@ export function useChits() {
   return useApiQuery('/chits');
 }
 
+/** Reads what the Dashboard's prefetch has cached, and sends no request. */
+export function useCachedChits() {
+  return useApiQuery('/chits', {}, { enabled: false });
+}
+
 export function useChit(membershipId: string) {
   return useApiQuery('/chits/{membershipId}', { path: { membershipId } });
 }

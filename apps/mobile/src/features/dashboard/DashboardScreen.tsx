@@ -7,6 +7,7 @@ import { useAppLanguage } from '../../session';
 import { EmptyState, QueryScreen } from '../../ui';
 import { NotificationPrompt } from '../alerts';
 import { NextAuction, useNoChitsState } from '../chits';
+import { AwaitedRefunds } from './AwaitedRefunds';
 import { HeaderActions } from './HeaderActions';
 import { HeldTickets } from './HeldTickets';
 import { JoiningSteps } from './JoiningSteps';
@@ -72,6 +73,7 @@ function Overview({ dashboard }: { dashboard: Dashboard }) {
       {dashboard.nextAuction && <NextAuction auction={dashboard.nextAuction} />}
       <Shortcuts />
       <PaymentList dashboard={dashboard} fallback={<UnstartedChits />} />
+      <AwaitedRefunds />
       <NotificationPrompt />
       <Reminders dashboard={dashboard} />
     </>

@@ -114,7 +114,7 @@ function DueRow({ instalment, subtitle, canPay }: InstalmentRowProps & { canPay:
     >
       {instalment.removalNoticeAt !== null && (
         <Text variant="caption" color="danger">
-          {describeRemovalNotice(t, instalment.removalNoticeAt)}
+          {describeRemovalNotice(t, instalment.removalNoticeAt, today)}
         </Text>
       )}
     </ListRow>

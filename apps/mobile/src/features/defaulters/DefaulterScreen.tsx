@@ -18,7 +18,7 @@ export function DefaulterScreen() {
   const [openSheet, setOpenSheet] = useState<'notice' | 'removal' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
-  function renderFooter({ stage, userId }: Defaulter) {
+  function renderFooter({ stage, userId, pendingPaymentId }: Defaulter) {
     if (stage === 'Removed' || stage === 'NotOverdue') return null;
     if (userId === operator.id) return <SelfApprovalNotice />;
     const hasRemovalStep = stage === 'NoticeNeeded' || stage === 'Removable';
@@ -40,6 +40,9 @@ export function DefaulterScreen() {
           <Button
             variant="danger"
             label={t('ui.actions.remove')}
+            disabledReason={
+              pendingPaymentId === null ? null : t('errors.TICKET_HAS_PENDING_PAYMENT')
+            }
             requiresConnection
             onPress={() => setOpenSheet('removal')}
           />

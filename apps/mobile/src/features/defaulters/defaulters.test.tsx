@@ -1,5 +1,6 @@
 import { getTranslator } from '@chit/locales';
 import { updateMembership } from '@chit/test/factories/groups.ts';
+import { createPendingPayment } from '@chit/test/factories/payments.ts';
 import {
   createAcceptedSurety,
   createExpiredNotice,
@@ -58,6 +59,27 @@ test("offers a removed defaulter's ticket as vacant", async () => {
   await pressButton(t('explore.vacancies.title'));
 
   expect(await screen.findByText(t('explore.ticketsLeft', { count: 1 }))).toBeOnTheScreen();
+});
+
+test('disables removal while a payment is pending', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDefaulter(server);
+  await createExpiredNotice(server, member.membershipId);
+  await createPendingPayment(server, member);
+
+  await renderDefaulter(server, member);
+
+  expect(await screen.findByRole('button', { name: t('ui.actions.remove') })).toBeDisabled();
+});
+
+test('tells a defaulter that her notice has ended', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDefaulter(server);
+  await createExpiredNotice(server, member.membershipId);
+
+  await renderApp({ server, user: member, path: `/chits/${member.membershipId}` });
+
+  expect(await screen.findByText(/^Your notice ended on 16 Jan 2027/)).toBeOnTheScreen();
 });
 
 test('closes the notice sheet when another operator sends the notice first', async () => {

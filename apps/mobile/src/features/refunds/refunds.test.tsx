@@ -9,7 +9,7 @@ import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createOperator, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { confirmSheet, fillField, pressButton, pressText } from '@chit/test/native/user-actions.ts';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 /** She was removed with a refund of ₹8,000, and her ticket has been taken again. */
 async function setUpDueRefund() {
@@ -31,6 +31,25 @@ test('records a refund from the queue', async () => {
 
   expect(await screen.findByText('700944182635')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: t('refunds.voucher') })).toBeOnTheScreen();
+});
+
+test('leads from the Dashboard to her unpaid refund', async () => {
+  const { server, member } = await setUpDueRefund();
+  await renderApp({ server, user: member });
+
+  await pressText('₹8,000');
+
+  expect(await screen.findByText(t('refunds.removalFee'))).toBeOnTheScreen();
+});
+
+test('removes her refund from the Dashboard when it is paid', async () => {
+  const { server, member } = await setUpDueRefund();
+  await renderApp({ server, user: member });
+  await screen.findByText(t('chits.refundToCome'));
+
+  await createRefund(server, member.membershipId);
+
+  await waitFor(() => expect(screen.queryByText(t('chits.refundToCome'))).not.toBeOnTheScreen());
 });
 
 test('opens the voucher of her refund from Chit detail', async () => {

@@ -38,6 +38,8 @@ export const chits = {
     NotStarted: 'The group starts once every ticket is taken and the Registrar permits it.',
     overdue: 'You cannot bid until the overdue amount is paid and confirmed.',
     overduePrized: 'Please pay now. Missed instalments can be recovered from your prize or surety.',
+    removalEnded:
+      'Your notice ended on {{deadline, date}}. Pay now, or the branch may take this ticket back.',
     removalTitle: 'Removal notice',
     removal: 'Pay all that is overdue by {{deadline, date}} to keep this ticket.',
     pledged:

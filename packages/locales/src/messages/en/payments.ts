@@ -174,7 +174,7 @@ export const payments = {
     JOIN_BANK_ACCOUNT_REQUIRED: 'Add your bank account first. Your prize is paid there.',
     JOIN_HOLD_LIMIT_REACHED:
       'Two tickets are already held for you. You can join again when one is confirmed or cancelled.',
-    JOIN_NO_TICKET_LEFT: 'Every ticket in this group is taken or held for someone.',
+    JOIN_NO_TICKET_LEFT: 'This group has no ticket to offer now.',
     JOIN_QUOTE_CHANGED:
       'The amount to join is now {{payablePaise, rupees}}. Check it and pay again.',
     UPI_LIMIT_EXCEEDED: 'UPI allows up to {{upiLimitPaise, rupees}}. Use a bank transfer for more.',

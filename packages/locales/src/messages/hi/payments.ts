@@ -169,7 +169,7 @@ export const payments = {
     JOIN_KYC_REQUIRED: 'शाखा आपका KYC सत्यापित कर दे, तब आप जुड़ सकते हैं।',
     JOIN_BANK_ACCOUNT_REQUIRED: 'पहले बैंक खाता जोड़ें। इनामी राशि उसी में आएगी।',
     JOIN_HOLD_LIMIT_REACHED: 'आपके लिए दो टिकट पहले से रुके हैं। एक की पुष्टि या रद्द होने पर फिर जुड़ सकते हैं।',
-    JOIN_NO_TICKET_LEFT: 'इस ग्रुप के सभी टिकट लिए जा चुके हैं या किसी के लिए रुके हैं।',
+    JOIN_NO_TICKET_LEFT: 'इस ग्रुप में अभी कोई टिकट उपलब्ध नहीं है।',
     JOIN_QUOTE_CHANGED: 'जुड़ने की राशि अब {{payablePaise, rupees}} है। देखकर फिर भुगतान करें।',
     UPI_LIMIT_EXCEEDED: 'UPI से {{upiLimitPaise, rupees}} तक जाता है। ज़्यादा के लिए बैंक ट्रांसफ़र करें।',
     PAYMENT_TOO_LARGE: 'राशि {{maximumPaise, rupees}} से ज़्यादा नहीं हो सकती।',

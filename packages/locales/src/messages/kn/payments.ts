@@ -169,7 +169,7 @@ export const payments = {
     JOIN_BANK_ACCOUNT_REQUIRED: 'ಮೊದಲು ಬ್ಯಾಂಕ್ ಖಾತೆ ಸೇರಿಸಿ. ಬಹುಮಾನದ ಮೊತ್ತ ಅದಕ್ಕೇ ಬರುತ್ತದೆ.',
     JOIN_HOLD_LIMIT_REACHED:
       'ನಿಮಗೆ ಈಗಾಗಲೇ ಎರಡು ಟಿಕೆಟ್ ಕಾಯ್ದಿರಿಸಲಾಗಿದೆ. ಒಂದು ಖಚಿತ ಅಥವಾ ರದ್ದಾದ ಮೇಲೆ ಮತ್ತೆ ಸೇರಬಹುದು.',
-    JOIN_NO_TICKET_LEFT: 'ಈ ಗುಂಪಿನ ಎಲ್ಲ ಟಿಕೆಟ್‌ಗಳು ಭರ್ತಿಯಾಗಿವೆ ಅಥವಾ ಕಾಯ್ದಿರಿಸಲಾಗಿದೆ.',
+    JOIN_NO_TICKET_LEFT: 'ಈ ಗುಂಪಿನಲ್ಲಿ ಈಗ ಟಿಕೆಟ್ ಲಭ್ಯವಿಲ್ಲ.',
     JOIN_QUOTE_CHANGED: 'ಸೇರುವ ಮೊತ್ತ ಈಗ {{payablePaise, rupees}}. ನೋಡಿ ಮತ್ತೆ ಪಾವತಿಸಿ.',
     UPI_LIMIT_EXCEEDED: 'UPI ಮೂಲಕ {{upiLimitPaise, rupees}} ವರೆಗೆ ಮಾತ್ರ. ಹೆಚ್ಚಿನದಕ್ಕೆ ಬ್ಯಾಂಕ್ ವರ್ಗಾವಣೆ ಮಾಡಿ.',
     PAYMENT_TOO_LARGE: 'ಮೊತ್ತ {{maximumPaise, rupees}} ಮೀರಬಾರದು.',

@@ -169,7 +169,7 @@ export const payments = {
     JOIN_BANK_ACCOUNT_REQUIRED: 'ആദ്യം ബാങ്ക് അക്കൗണ്ട് ചേർക്കുക. ചിട്ടിത്തുക അതിലാണ് വരിക.',
     JOIN_HOLD_LIMIT_REACHED:
       'രണ്ട് ടിക്കറ്റ് ഇതിനകം മാറ്റിവച്ചിട്ടുണ്ട്. ഒന്ന് സ്ഥിരീകരിച്ചാലോ റദ്ദാക്കിയാലോ വീണ്ടും ചേരാം.',
-    JOIN_NO_TICKET_LEFT: 'ഈ ഗ്രൂപ്പിലെ എല്ലാ ടിക്കറ്റും എടുത്തതോ മാറ്റിവച്ചതോ ആണ്.',
+    JOIN_NO_TICKET_LEFT: 'ഈ ഗ്രൂപ്പിൽ ഇപ്പോൾ ടിക്കറ്റ് ലഭ്യമല്ല.',
     JOIN_QUOTE_CHANGED: 'ചേരാനുള്ള തുക ഇപ്പോൾ {{payablePaise, rupees}} ആണ്. നോക്കിയിട്ട് വീണ്ടും അടയ്ക്കുക.',
     UPI_LIMIT_EXCEEDED: 'UPI വഴി {{upiLimitPaise, rupees}} വരെ മാത്രം. കൂടുതലിന് ബാങ്ക് ട്രാൻസ്ഫർ ചെയ്യുക.',
     PAYMENT_TOO_LARGE: 'തുക {{maximumPaise, rupees}} ൽ കൂടരുത്.',

@@ -168,7 +168,7 @@ export const payments = {
     JOIN_KYC_REQUIRED: 'బ్రాంచ్ మీ KYC ధృవీకరించాక చేరవచ్చు.',
     JOIN_BANK_ACCOUNT_REQUIRED: 'ముందు బ్యాంక్ ఖాతా చేర్చండి. ప్రైజ్ మొత్తం అందులోనే పడుతుంది.',
     JOIN_HOLD_LIMIT_REACHED: 'మీ కోసం ఇప్పటికే రెండు టికెట్లు ఉంచాము. ఒకటి నిర్ధారణ లేదా రద్దు అయ్యాక మళ్ళీ చేరవచ్చు.',
-    JOIN_NO_TICKET_LEFT: 'ఈ గ్రూప్‌లో అన్ని టికెట్లూ తీసుకున్నారు లేదా వేరొకరి కోసం ఉంచారు.',
+    JOIN_NO_TICKET_LEFT: 'ఈ గ్రూప్‌లో ఇప్పుడు టికెట్ అందుబాటులో లేదు.',
     JOIN_QUOTE_CHANGED: 'చేరడానికి ఇప్పుడు {{payablePaise, rupees}} కావాలి. చూసి మళ్ళీ చెల్లించండి.',
     UPI_LIMIT_EXCEEDED: 'UPI ద్వారా {{upiLimitPaise, rupees}} వరకే. అంతకు మించితే బ్యాంక్ బదిలీ చేయండి.',
     PAYMENT_TOO_LARGE: 'మొత్తం {{maximumPaise, rupees}} మించకూడదు.',

@@ -24,7 +24,7 @@ export function ChitNotices({ chit }: { chit: Chit }) {
           icon={Lock}
           title={t('chits.pledged')}
           message={t('chits.notices.pledged')}
-          onPress={() => router.push('/service-requests')}
+          onPress={() => router.push('/service-requests/pledge-release')}
         />
       )}
     </>
