@@ -63,7 +63,7 @@ export function BidForm({ auction, bidding, form, disabled }: BidFormProps) {
 
   return (
     <>
-      <Row align="stretch">
+      <Row align="stretch" gap={isCompact ? 'xs' : 'sm'}>
         <Stack flex>
           <Input
             aria-label={t('auctionRoom.bid.label')}
@@ -87,7 +87,8 @@ export function BidForm({ auction, bidding, form, disabled }: BidFormProps) {
           <Button
             fillsHeight
             variant="accent"
-            icon={isCompact ? undefined : Gavel}
+            compact={isCompact}
+            icon={Gavel}
             label={t('auctionRoom.bid.submit')}
             busy={bidding.isBusy}
             disabled={disabled}
