@@ -66,7 +66,7 @@ export const PLANS: DemoPlan[] = [
     name: 'Akshaya', chitValuePaise: 2_00_000_00, memberCount: 20, tags: ['Popular', 'Dividend'],
     groups: [
       { code: 'AK-07', branchName: 'T. Nagar', ageMonths: 10, ageDays: 12, demoTicket: { prizedMonthNumber: 3 } },
-      { code: 'AK-09', branchName: 'Swaraj Round', ageMonths: -2, soldCount: 8 },
+      { code: 'AK-09', branchName: 'T. Nagar', ageMonths: -2, soldCount: 8 },
     ],
   },
   {
@@ -93,6 +93,6 @@ export const PLANS: DemoPlan[] = [
   },
   {
     name: 'Kubera', chitValuePaise: 1_00_00_000_00, memberCount: 50, tags: ['Growth', 'Dividend'],
-    groups: [{ code: 'KB-01', branchName: 'T. Nagar', ageMonths: -3, soldCount: 2 }],
+    groups: [{ code: 'KB-01', branchName: 'Swaraj Round', ageMonths: -3, soldCount: 2 }],
   },
 ];
