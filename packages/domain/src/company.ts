@@ -3,6 +3,7 @@ import { parseIdentifier } from './inputs/normalize.ts';
 export const DEFAULT_PAYOUT_PERIOD_DAYS = 7;
 export const MAXIMUM_PAYOUT_PERIOD_DAYS = 90;
 export const MAXIMUM_GST_BASIS_POINTS = 4000;
+export const MAXIMUM_BRANCH_HOURS_LENGTH = 100;
 export const MINIMUM_UPI_LIMIT_PAISE = 1_000_00;
 export const MAXIMUM_UPI_LIMIT_PAISE = 10_00_000_00;
 

@@ -1,16 +1,18 @@
-import { formatCoordinates, parseCoordinates } from '@chit/domain';
+import {
+  formatCoordinates,
+  MAXIMUM_BRANCH_HOURS_LENGTH,
+  MAXIMUM_POSTAL_ADDRESS_LENGTH,
+  parseCoordinates,
+} from '@chit/domain';
 
 import { buildParserRule, buildTextRule, NAME_RULE, useValidatedForm } from '../../ui';
 import type { Branch } from './queries';
 
-const MAXIMUM_ADDRESS_LENGTH = 300;
-const MAXIMUM_HOURS_LENGTH = 100;
-
 const RULES = {
   name: NAME_RULE,
   city: NAME_RULE,
-  address: buildTextRule({ maxLength: MAXIMUM_ADDRESS_LENGTH }),
-  hours: buildTextRule({ maxLength: MAXIMUM_HOURS_LENGTH }),
+  address: buildTextRule({ maxLength: MAXIMUM_POSTAL_ADDRESS_LENGTH }),
+  hours: buildTextRule({ maxLength: MAXIMUM_BRANCH_HOURS_LENGTH }),
   coordinates: buildParserRule(parseCoordinates, 'branches.location.invalid'),
 };
 

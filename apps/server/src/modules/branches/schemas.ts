@@ -1,3 +1,4 @@
+import { MAXIMUM_BRANCH_HOURS_LENGTH, MAXIMUM_POSTAL_ADDRESS_LENGTH } from '@chit/domain';
 import { Type, type Static } from 'typebox';
 
 import { createTextSchema, Id, Name } from '../../http/schemas.ts';
@@ -8,8 +9,8 @@ export type BranchInput = Static<typeof BranchInput>;
 export const BranchInput = Type.Object({
   name: Name,
   city: Name,
-  address: createTextSchema(300),
-  hours: createTextSchema(100),
+  address: createTextSchema(MAXIMUM_POSTAL_ADDRESS_LENGTH),
+  hours: createTextSchema(MAXIMUM_BRANCH_HOURS_LENGTH),
   latitude: Type.Number({ minimum: -90, maximum: 90 }),
   longitude: Type.Number({ minimum: -180, maximum: 180 }),
 });
