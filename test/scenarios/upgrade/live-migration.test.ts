@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { createTestDatabase } from '../../server/test-database.ts';
 import { waitUntil } from '../../support/wait-until.ts';
-import { listFixtureVersions, readFixture } from './release-fixture.ts';
+import { listFixtureVersions, listMigrations, readFixture } from './release-fixture.ts';
 import { restoreDatabase } from './start-upgraded-server.ts';
 
 async function connectToFixture(version: string) {
@@ -27,7 +27,11 @@ async function isBlockingAnotherConnection(client: pg.Client) {
   return rows.length > 0;
 }
 
-test.each(listFixtureVersions())(
+const earlierVersions = listFixtureVersions().filter(
+  (version) => version < listMigrations().at(-1).version,
+);
+
+test.each(earlierVersions)(
   'migrates format version %s without deadlocking a command of the running release',
   async (version) => {
     const { client, databaseUrl } = await connectToFixture(version);
