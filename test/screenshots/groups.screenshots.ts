@@ -80,6 +80,15 @@ test('group list and editor', async ({ server, captureScreen }) => {
     path: '/operator/groups',
     ...MAIN_STATE,
   });
+  await captureScreen('operator-groups', 'empty-branch', {
+    user,
+    path: '/operator/groups',
+    variants: 'narrow',
+    async interact({ page, t }) {
+      await page.getByRole('button', { name: t('groups.branch'), exact: true }).click();
+      await page.getByRole('radio', { name: 'Gandhipuram' }).click();
+    },
+  });
 
   const path = '/operator/groups/new';
   await captureScreen('operator-group-editor', 'choose-plan', { user, path });

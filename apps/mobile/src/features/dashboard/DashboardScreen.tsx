@@ -57,7 +57,7 @@ function FirstRun({ dashboard }: { dashboard: Dashboard }) {
     <>
       {hasHeldTicket && <HeldTickets />}
       <PaymentList dashboard={dashboard} />
-      <Reminders dashboard={dashboard} />
+      <Reminders dashboard={dashboard} omitsHolds />
       {!hasHeldTicket && <EmptyState {...noChitsState} />}
       <JoiningSteps />
       <NotificationPrompt />

@@ -9,15 +9,21 @@ import { useOpenAlert } from '../alerts';
 import { AgreementReminder } from '../chits';
 import type { Dashboard } from './queries';
 
-/** Omits a hold's request to pay once that payment is sent, so that it is not paid twice. */
-function listCurrentAlerts({ enrolmentAlerts, pendingPayments }: Dashboard) {
-  const sentPaymentPaths = pendingPayments
-    .filter(({ state }) => state === 'Pending')
-    .map(({ id }) => `/payments/${id}`);
-  return enrolmentAlerts.filter(({ path }) => !sentPaymentPaths.includes(path));
+interface RemindersProps {
+  dashboard: Dashboard;
+  /** True where the screen shows each held ticket in a card, which its alert would repeat. */
+  omitsHolds?: boolean;
 }
 
-export function Reminders({ dashboard }: { dashboard: Dashboard }) {
+/** Omits a hold's request to pay once that payment is sent, so that it is not paid twice. */
+function listAlerts({ enrolmentAlerts, pendingPayments }: Dashboard, omitsHolds: boolean) {
+  const omittedPaths = pendingPayments
+    .filter(({ state }) => omitsHolds || state === 'Pending')
+    .map(({ id }) => `/payments/${id}`);
+  return enrolmentAlerts.filter(({ path }) => !omittedPaths.includes(path));
+}
+
+export function Reminders({ dashboard, omitsHolds = false }: RemindersProps) {
   const { t } = useTranslation();
 
   function describeChit(chit: Dashboard['chitsAwaitingAgreement'][number]): string {
@@ -43,7 +49,7 @@ export function Reminders({ dashboard }: { dashboard: Dashboard }) {
           subtitle={describeChit(chit)}
         />
       ))}
-      {listCurrentAlerts(dashboard).map((alert) => (
+      {listAlerts(dashboard, omitsHolds).map((alert) => (
         <EnrolmentAlertRow key={alert.id} alert={alert} />
       ))}
     </RowGroup>

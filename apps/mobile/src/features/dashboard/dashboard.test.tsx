@@ -48,7 +48,7 @@ test('shows a held ticket in place of "No chits yet"', async () => {
 
 test('stops asking her to pay for a held ticket once she has sent the payment', async () => {
   const server = await startTestServer();
-  const user = await createSubscriber(server);
+  const { member: user } = await createGroupWithDues(server);
   const hold = await createHold(server, user, (await createOpenGroup(server)).id);
   const alertTitle = t('alertMessages.ticketHeld.title', { ticketNumber: 1 });
   await renderApp({ server, user });

@@ -1,7 +1,7 @@
 import { LEDGER_ENTRY_TYPES } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { FilterRow, Select } from '../../ui';
+import { Row, Select } from '../../ui';
 import { useChits } from '../chits';
 import type { LedgerFilter } from './queries';
 
@@ -25,7 +25,7 @@ export function LedgerFilters({ filter, onChange }: LedgerFiltersProps) {
   }));
 
   return (
-    <FilterRow>
+    <Row wrap>
       <Select
         compact
         label={t('payments.fields.chit')}
@@ -40,6 +40,6 @@ export function LedgerFilters({ filter, onChange }: LedgerFiltersProps) {
         value={filter.type}
         onChange={(type) => onChange({ ...filter, type })}
       />
-    </FilterRow>
+    </Row>
   );
 }
