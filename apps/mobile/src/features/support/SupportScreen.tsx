@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Notice, QueryView, RowGroup, Screen } from '../../ui';
+import { Notice, QueryView, RowGroup, Screen } from '../../ui';
 import { BranchesRow } from '../settings/BranchesRow';
 import { ServiceRequestsRow } from '../settings/ServiceRequestsRow';
 import { ContactCard } from './ContactCard';
