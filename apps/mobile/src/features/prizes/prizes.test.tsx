@@ -9,7 +9,7 @@ import { createOperator } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { confirmSheet, fillField, pressButton, pressText } from '@chit/test/native/user-actions.ts';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 async function renderPayablePrize(options = {}) {
   const server = await startTestServer();
