@@ -24,7 +24,7 @@ export const defaulters = {
     Removed: 'Subscriber removed',
   },
   reminder:
-    'Dear {{userName}}, ticket {{ticketNumber, ticket}} of your chit {{groupCode}} has {{overduePaise, rupees}} overdue. Please pay in the app or at the branch.',
+    'Dear {{userName}}, ticket {{ticketNumber}} of your chit {{groupCode}} has {{overduePaise, rupees}} overdue. Please pay in the app or at the branch.',
   paymentToConfirm: 'Payment to confirm',
   pendingPayment: 'A payment for this ticket is waiting to be confirmed. Check it first.',
   guarantorPayment: "Record this guarantor's payment",
@@ -56,16 +56,16 @@ export const defaulters = {
   alertMessages: {
     removalNoticeSent: {
       title: 'Removal notice for {{groupCode}}',
-      body: 'Ticket {{ticketNumber, ticket}} has {{overduePaise, rupees}} overdue. Pay by {{deadlineDate, date}} to keep it.',
+      body: 'Ticket {{ticketNumber}} has {{overduePaise, rupees}} overdue. Pay by {{deadlineDate, date}} to keep it.',
     },
     subscriberRemoved: {
       title: 'You have been removed from {{groupCode}}',
-      body: 'Ticket {{ticketNumber, ticket}} stayed unpaid after the notice. Your refund is {{refundPaise, rupees}}, after a fee of {{feePaise, rupees}}.',
+      body: 'Ticket {{ticketNumber}} stayed unpaid after the notice. Your refund is {{refundPaise, rupees}}, after a fee of {{feePaise, rupees}}.',
     },
   },
   auditMessages: {
-    removalNoticeSent: 'Sent a removal notice to ticket {{ticketNumber, ticket}}',
+    removalNoticeSent: 'Sent a removal notice to ticket {{ticketNumber}}',
     subscriberRemoved:
-      'Removed the holder of ticket {{ticketNumber, ticket}}, with a fee of {{feePaise, rupees}}',
+      'Removed the holder of ticket {{ticketNumber}}, with a fee of {{feePaise, rupees}}',
   },
 };

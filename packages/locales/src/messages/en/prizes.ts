@@ -143,7 +143,7 @@ export const prizes = {
   alertMessages: {
     suretyEntered: {
       title: 'The branch has entered your surety',
-      body: 'The surety for ticket {{ticketNumber, ticket}} of {{groupCode}} is now in review.',
+      body: 'The surety for ticket {{ticketNumber}} of {{groupCode}} is now in review.',
     },
     suretyAccepted: {
       title: 'Your surety is accepted',
@@ -163,12 +163,11 @@ export const prizes = {
     },
   },
   auditMessages: {
-    suretyEntered: 'Entered surety for ticket {{ticketNumber, ticket}}',
-    suretyAccepted: 'Accepted the surety of ticket {{ticketNumber, ticket}}',
-    suretyRejected:
-      'Rejected the surety of ticket {{ticketNumber, ticket}}: {{reason, presetReason}}',
-    prizePaid: 'Paid {{transferPaise, rupees}} as the prize of ticket {{ticketNumber, ticket}}',
+    suretyEntered: 'Entered surety for ticket {{ticketNumber}}',
+    suretyAccepted: 'Accepted the surety of ticket {{ticketNumber}}',
+    suretyRejected: 'Rejected the surety of ticket {{ticketNumber}}: {{reason, presetReason}}',
+    prizePaid: 'Paid {{transferPaise, rupees}} as the prize of ticket {{ticketNumber}}',
     prizeSetOff:
-      'Applied the prize of ticket {{ticketNumber, ticket}}, {{setOffPaise, rupees}}, to its dues',
+      'Applied the prize of ticket {{ticketNumber}}, {{setOffPaise, rupees}}, to its dues',
   },
 };

@@ -24,7 +24,7 @@ export const defaulters = {
     Removed: 'सदस्य हटाया गया',
   },
   reminder:
-    'नमस्ते {{userName}}, आपकी चिट {{groupCode}} के टिकट {{ticketNumber, ticket}} पर {{overduePaise, rupees}} बकाया है। कृपया ऐप में या शाखा में भुगतान करें।',
+    'नमस्ते {{userName}}, आपकी चिट {{groupCode}} के टिकट {{ticketNumber}} पर {{overduePaise, rupees}} बकाया है। कृपया ऐप में या शाखा में भुगतान करें।',
   paymentToConfirm: 'भुगतान की पुष्टि बाकी',
   pendingPayment: 'इस टिकट के एक भुगतान की पुष्टि बाकी है। पहले उसे देखें।',
   guarantorPayment: 'इस गारंटर का भुगतान दर्ज करें',
@@ -54,16 +54,15 @@ export const defaulters = {
   alertMessages: {
     removalNoticeSent: {
       title: '{{groupCode}} से हटाने का नोटिस',
-      body: 'टिकट {{ticketNumber, ticket}} पर {{overduePaise, rupees}} बकाया है। इसे बचाने के लिए {{deadlineDate, date}} तक भुगतान करें।',
+      body: 'टिकट {{ticketNumber}} पर {{overduePaise, rupees}} बकाया है। इसे बचाने के लिए {{deadlineDate, date}} तक भुगतान करें।',
     },
     subscriberRemoved: {
       title: 'आपको {{groupCode}} से हटा दिया गया है',
-      body: 'नोटिस के बाद भी टिकट {{ticketNumber, ticket}} का बकाया नहीं भरा गया। {{feePaise, rupees}} शुल्क के बाद आपका रिफ़ंड {{refundPaise, rupees}} है।',
+      body: 'नोटिस के बाद भी टिकट {{ticketNumber}} का बकाया नहीं भरा गया। {{feePaise, rupees}} शुल्क के बाद आपका रिफ़ंड {{refundPaise, rupees}} है।',
     },
   },
   auditMessages: {
-    removalNoticeSent: 'टिकट {{ticketNumber, ticket}} को हटाने का नोटिस भेजा',
-    subscriberRemoved:
-      'टिकट {{ticketNumber, ticket}} के सदस्य को {{feePaise, rupees}} शुल्क के साथ हटाया',
+    removalNoticeSent: 'टिकट {{ticketNumber}} को हटाने का नोटिस भेजा',
+    subscriberRemoved: 'टिकट {{ticketNumber}} के सदस्य को {{feePaise, rupees}} शुल्क के साथ हटाया',
   },
 };

@@ -137,7 +137,7 @@ export const prizes = {
   alertMessages: {
     suretyEntered: {
       title: 'शाखा ने आपकी ज़मानत दर्ज की',
-      body: '{{groupCode}} के टिकट {{ticketNumber, ticket}} की ज़मानत अब जाँच में है।',
+      body: '{{groupCode}} के टिकट {{ticketNumber}} की ज़मानत अब जाँच में है।',
     },
     suretyAccepted: {
       title: 'आपकी ज़मानत मंज़ूर हुई',
@@ -157,11 +157,10 @@ export const prizes = {
     },
   },
   auditMessages: {
-    suretyEntered: 'टिकट {{ticketNumber, ticket}} की ज़मानत दर्ज की',
-    suretyAccepted: 'टिकट {{ticketNumber, ticket}} की ज़मानत मंज़ूर की',
-    suretyRejected: 'टिकट {{ticketNumber, ticket}} की ज़मानत नामंज़ूर की: {{reason, presetReason}}',
-    prizePaid: 'टिकट {{ticketNumber, ticket}} की इनामी राशि {{transferPaise, rupees}} दी',
-    prizeSetOff:
-      'टिकट {{ticketNumber, ticket}} की इनामी राशि {{setOffPaise, rupees}} बकाया में जमा की',
+    suretyEntered: 'टिकट {{ticketNumber}} की ज़मानत दर्ज की',
+    suretyAccepted: 'टिकट {{ticketNumber}} की ज़मानत मंज़ूर की',
+    suretyRejected: 'टिकट {{ticketNumber}} की ज़मानत नामंज़ूर की: {{reason, presetReason}}',
+    prizePaid: 'टिकट {{ticketNumber}} की इनामी राशि {{transferPaise, rupees}} दी',
+    prizeSetOff: 'टिकट {{ticketNumber}} की इनामी राशि {{setOffPaise, rupees}} बकाया में जमा की',
   },
 };

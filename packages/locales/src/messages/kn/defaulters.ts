@@ -24,7 +24,7 @@ export const defaulters = {
     Removed: 'ಸದಸ್ಯರನ್ನು ತೆಗೆಯಲಾಗಿದೆ',
   },
   reminder:
-    'ನಮಸ್ಕಾರ {{userName}}, ನಿಮ್ಮ {{groupCode}} ಚೀಟಿಯ ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಮೇಲೆ {{overduePaise, rupees}} ಬಾಕಿ ಇದೆ. ದಯವಿಟ್ಟು ಆ್ಯಪ್‌ನಲ್ಲಿ ಅಥವಾ ಶಾಖೆಯಲ್ಲಿ ಪಾವತಿಸಿ.',
+    'ನಮಸ್ಕಾರ {{userName}}, ನಿಮ್ಮ {{groupCode}} ಚೀಟಿಯ ಟಿಕೆಟ್ {{ticketNumber}} ಮೇಲೆ {{overduePaise, rupees}} ಬಾಕಿ ಇದೆ. ದಯವಿಟ್ಟು ಆ್ಯಪ್‌ನಲ್ಲಿ ಅಥವಾ ಶಾಖೆಯಲ್ಲಿ ಪಾವತಿಸಿ.',
   paymentToConfirm: 'ಪಾವತಿ ದೃಢೀಕರಿಸಬೇಕು',
   pendingPayment: 'ಈ ಟಿಕೆಟ್‌ನ ಒಂದು ಪಾವತಿ ಪರಿಶೀಲನೆಯಲ್ಲಿದೆ. ಮೊದಲು ಅದನ್ನು ನೋಡಿ.',
   guarantorPayment: 'ಇವರ ಪಾವತಿ ದಾಖಲಿಸಿ',
@@ -54,15 +54,15 @@ export const defaulters = {
   alertMessages: {
     removalNoticeSent: {
       title: '{{groupCode}}: ತೆಗೆದುಹಾಕುವ ನೋಟಿಸ್',
-      body: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಮೇಲೆ {{overduePaise, rupees}} ಬಾಕಿ ಇದೆ. ಉಳಿಸಿಕೊಳ್ಳಲು {{deadlineDate, date}} ರೊಳಗೆ ಪಾವತಿಸಿ.',
+      body: 'ಟಿಕೆಟ್ {{ticketNumber}} ಮೇಲೆ {{overduePaise, rupees}} ಬಾಕಿ ಇದೆ. ಉಳಿಸಿಕೊಳ್ಳಲು {{deadlineDate, date}} ರೊಳಗೆ ಪಾವತಿಸಿ.',
     },
     subscriberRemoved: {
       title: 'ನಿಮ್ಮನ್ನು {{groupCode}} ಗುಂಪಿನಿಂದ ತೆಗೆಯಲಾಗಿದೆ',
-      body: 'ನೋಟಿಸ್ ನಂತರವೂ ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಬಾಕಿ ತೀರಲಿಲ್ಲ. {{feePaise, rupees}} ಶುಲ್ಕ ಕಳೆದು ನಿಮ್ಮ ಮರುಪಾವತಿ {{refundPaise, rupees}}.',
+      body: 'ನೋಟಿಸ್ ನಂತರವೂ ಟಿಕೆಟ್ {{ticketNumber}} ಬಾಕಿ ತೀರಲಿಲ್ಲ. {{feePaise, rupees}} ಶುಲ್ಕ ಕಳೆದು ನಿಮ್ಮ ಮರುಪಾವತಿ {{refundPaise, rupees}}.',
     },
   },
   auditMessages: {
-    removalNoticeSent: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಗೆ ತೆಗೆದುಹಾಕುವ ನೋಟಿಸ್ ಕಳುಹಿಸಿದರು',
-    subscriberRemoved: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಸದಸ್ಯರನ್ನು {{feePaise, rupees}} ಶುಲ್ಕದೊಂದಿಗೆ ತೆಗೆದರು',
+    removalNoticeSent: 'ಟಿಕೆಟ್ {{ticketNumber}} ಗೆ ತೆಗೆದುಹಾಕುವ ನೋಟಿಸ್ ಕಳುಹಿಸಿದರು',
+    subscriberRemoved: 'ಟಿಕೆಟ್ {{ticketNumber}} ಸದಸ್ಯರನ್ನು {{feePaise, rupees}} ಶುಲ್ಕದೊಂದಿಗೆ ತೆಗೆದರು',
   },
 };

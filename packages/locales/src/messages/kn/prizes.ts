@@ -137,7 +137,7 @@ export const prizes = {
   alertMessages: {
     suretyEntered: {
       title: 'ಶಾಖೆ ನಿಮ್ಮ ಜಾಮೀನನ್ನು ದಾಖಲಿಸಿದೆ',
-      body: '{{groupCode}} ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಜಾಮೀನು ಈಗ ಪರಿಶೀಲನೆಯಲ್ಲಿದೆ.',
+      body: '{{groupCode}} ಟಿಕೆಟ್ {{ticketNumber}} ಜಾಮೀನು ಈಗ ಪರಿಶೀಲನೆಯಲ್ಲಿದೆ.',
     },
     suretyAccepted: {
       title: 'ನಿಮ್ಮ ಜಾಮೀನು ಒಪ್ಪಲಾಗಿದೆ',
@@ -157,10 +157,10 @@ export const prizes = {
     },
   },
   auditMessages: {
-    suretyEntered: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಜಾಮೀನು ದಾಖಲಿಸಿದರು',
-    suretyAccepted: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಜಾಮೀನು ಒಪ್ಪಿದರು',
-    suretyRejected: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಜಾಮೀನು ತಿರಸ್ಕರಿಸಿದರು: {{reason, presetReason}}',
-    prizePaid: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಬಹುಮಾನವಾಗಿ {{transferPaise, rupees}} ಪಾವತಿಸಿದರು',
-    prizeSetOff: 'ಟಿಕೆಟ್ {{ticketNumber, ticket}} ಬಹುಮಾನ {{setOffPaise, rupees}} ಬಾಕಿಗೆ ಜಮೆ ಮಾಡಿದರು',
+    suretyEntered: 'ಟಿಕೆಟ್ {{ticketNumber}} ಜಾಮೀನು ದಾಖಲಿಸಿದರು',
+    suretyAccepted: 'ಟಿಕೆಟ್ {{ticketNumber}} ಜಾಮೀನು ಒಪ್ಪಿದರು',
+    suretyRejected: 'ಟಿಕೆಟ್ {{ticketNumber}} ಜಾಮೀನು ತಿರಸ್ಕರಿಸಿದರು: {{reason, presetReason}}',
+    prizePaid: 'ಟಿಕೆಟ್ {{ticketNumber}} ಬಹುಮಾನವಾಗಿ {{transferPaise, rupees}} ಪಾವತಿಸಿದರು',
+    prizeSetOff: 'ಟಿಕೆಟ್ {{ticketNumber}} ಬಹುಮಾನ {{setOffPaise, rupees}} ಬಾಕಿಗೆ ಜಮೆ ಮಾಡಿದರು',
   },
 };

@@ -24,7 +24,7 @@ export const defaulters = {
     Removed: 'അംഗത്തെ നീക്കി',
   },
   reminder:
-    'പ്രിയ {{userName}}, നിങ്ങളുടെ {{groupCode}} ചിട്ടിയിലെ ടിക്കറ്റ് {{ticketNumber, ticket}}-ൽ {{overduePaise, rupees}} കുടിശ്ശികയുണ്ട്. ദയവായി ആപ്പിലോ ശാഖയിലോ അടയ്ക്കുക.',
+    'പ്രിയ {{userName}}, നിങ്ങളുടെ {{groupCode}} ചിട്ടിയിലെ ടിക്കറ്റ് {{ticketNumber}}-ൽ {{overduePaise, rupees}} കുടിശ്ശികയുണ്ട്. ദയവായി ആപ്പിലോ ശാഖയിലോ അടയ്ക്കുക.',
   paymentToConfirm: 'പേയ്മെന്റ് ഉറപ്പാക്കണം',
   pendingPayment: 'ഈ ടിക്കറ്റിന്റെ ഒരു പേയ്മെന്റ് പരിശോധനയിൽ ഉണ്ട്. ആദ്യം അത് നോക്കുക.',
   guarantorPayment: 'ഇവർ അടച്ചത് ചേർക്കുക',
@@ -53,16 +53,15 @@ export const defaulters = {
   alertMessages: {
     removalNoticeSent: {
       title: '{{groupCode}}: നീക്കൽ നോട്ടീസ്',
-      body: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ൽ {{overduePaise, rupees}} കുടിശ്ശികയുണ്ട്. നിലനിർത്താൻ {{deadlineDate, date}}-നകം അടയ്ക്കുക.',
+      body: 'ടിക്കറ്റ് {{ticketNumber}}-ൽ {{overduePaise, rupees}} കുടിശ്ശികയുണ്ട്. നിലനിർത്താൻ {{deadlineDate, date}}-നകം അടയ്ക്കുക.',
     },
     subscriberRemoved: {
       title: 'നിങ്ങളെ {{groupCode}} ഗ്രൂപ്പിൽ നിന്ന് നീക്കി',
-      body: 'നോട്ടീസിന് ശേഷവും ടിക്കറ്റ് {{ticketNumber, ticket}}-ലെ കുടിശ്ശിക തീർന്നില്ല. {{feePaise, rupees}} ഫീസ് കഴിച്ച് റീഫണ്ട് {{refundPaise, rupees}}.',
+      body: 'നോട്ടീസിന് ശേഷവും ടിക്കറ്റ് {{ticketNumber}}-ലെ കുടിശ്ശിക തീർന്നില്ല. {{feePaise, rupees}} ഫീസ് കഴിച്ച് റീഫണ്ട് {{refundPaise, rupees}}.',
     },
   },
   auditMessages: {
-    removalNoticeSent: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന് നീക്കൽ നോട്ടീസ് അയച്ചു',
-    subscriberRemoved:
-      'ടിക്കറ്റ് {{ticketNumber, ticket}}-ലെ അംഗത്തെ {{feePaise, rupees}} ഫീസോടെ നീക്കി',
+    removalNoticeSent: 'ടിക്കറ്റ് {{ticketNumber}}-ന് നീക്കൽ നോട്ടീസ് അയച്ചു',
+    subscriberRemoved: 'ടിക്കറ്റ് {{ticketNumber}}-ലെ അംഗത്തെ {{feePaise, rupees}} ഫീസോടെ നീക്കി',
   },
 };

@@ -138,7 +138,7 @@ export const prizes = {
   alertMessages: {
     suretyEntered: {
       title: 'ശാഖ നിങ്ങളുടെ ജാമ്യം ചേർത്തു',
-      body: '{{groupCode}} ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ജാമ്യം പരിശോധനയിലാണ്.',
+      body: '{{groupCode}} ടിക്കറ്റ് {{ticketNumber}}-ന്റെ ജാമ്യം പരിശോധനയിലാണ്.',
     },
     suretyAccepted: {
       title: 'നിങ്ങളുടെ ജാമ്യം സ്വീകരിച്ചു',
@@ -158,11 +158,10 @@ export const prizes = {
     },
   },
   auditMessages: {
-    suretyEntered: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ജാമ്യം ചേർത്തു',
-    suretyAccepted: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ജാമ്യം സ്വീകരിച്ചു',
-    suretyRejected: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ജാമ്യം നിരസിച്ചു: {{reason, presetReason}}',
-    prizePaid: 'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ചിട്ടിത്തുക {{transferPaise, rupees}} നൽകി',
-    prizeSetOff:
-      'ടിക്കറ്റ് {{ticketNumber, ticket}}-ന്റെ ചിട്ടിത്തുക {{setOffPaise, rupees}} കുടിശ്ശികയിൽ വരവുവച്ചു',
+    suretyEntered: 'ടിക്കറ്റ് {{ticketNumber}}-ന്റെ ജാമ്യം ചേർത്തു',
+    suretyAccepted: 'ടിക്കറ്റ് {{ticketNumber}}-ന്റെ ജാമ്യം സ്വീകരിച്ചു',
+    suretyRejected: 'ടിക്കറ്റ് {{ticketNumber}}-ന്റെ ജാമ്യം നിരസിച്ചു: {{reason, presetReason}}',
+    prizePaid: 'ടിക്കറ്റ് {{ticketNumber}}-ന്റെ ചിട്ടിത്തുക {{transferPaise, rupees}} നൽകി',
+    prizeSetOff: 'ടിക്കറ്റ് {{ticketNumber}}-ന്റെ ചിട്ടിത്തുക {{setOffPaise, rupees}} കുടിശ്ശികയിൽ വരവുവച്ചു',
   },
 };

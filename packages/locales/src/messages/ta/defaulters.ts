@@ -24,7 +24,7 @@ export const defaulters = {
     Removed: 'உறுப்பினர் நீக்கப்பட்டார்',
   },
   reminder:
-    'வணக்கம் {{userName}}, உங்கள் {{groupCode}} சீட்டு, டிக்கெட் {{ticketNumber, ticket}}-இல் {{overduePaise, rupees}} நிலுவை உள்ளது. செயலியில் அல்லது கிளையில் செலுத்துங்கள்.',
+    'வணக்கம் {{userName}}, உங்கள் {{groupCode}} சீட்டு, டிக்கெட் {{ticketNumber}}-இல் {{overduePaise, rupees}} நிலுவை உள்ளது. செயலியில் அல்லது கிளையில் செலுத்துங்கள்.',
   paymentToConfirm: 'பணத்தை உறுதிசெய்ய வேண்டும்',
   pendingPayment: 'இந்த டிக்கெட்டுக்கான ஒரு பணம் சரிபார்ப்பில் உள்ளது. முதலில் அதைப் பாருங்கள்.',
   guarantorPayment: 'இவர் செலுத்தியதைப் பதியுங்கள்',
@@ -54,16 +54,15 @@ export const defaulters = {
   alertMessages: {
     removalNoticeSent: {
       title: '{{groupCode}}: நீக்க நோட்டீஸ்',
-      body: 'டிக்கெட் {{ticketNumber, ticket}}-இல் {{overduePaise, rupees}} நிலுவை. அதைத் தக்கவைக்க {{deadlineDate, date}}-க்குள் செலுத்துங்கள்.',
+      body: 'டிக்கெட் {{ticketNumber}}-இல் {{overduePaise, rupees}} நிலுவை. அதைத் தக்கவைக்க {{deadlineDate, date}}-க்குள் செலுத்துங்கள்.',
     },
     subscriberRemoved: {
       title: 'நீங்கள் {{groupCode}} குழுவிலிருந்து நீக்கப்பட்டீர்கள்',
-      body: 'நோட்டீஸுக்குப் பிறகும் டிக்கெட் {{ticketNumber, ticket}} நிலுவை தீரவில்லை. {{feePaise, rupees}} கட்டணம் போக உங்களுக்குத் திரும்ப வருவது {{refundPaise, rupees}}.',
+      body: 'நோட்டீஸுக்குப் பிறகும் டிக்கெட் {{ticketNumber}} நிலுவை தீரவில்லை. {{feePaise, rupees}} கட்டணம் போக உங்களுக்குத் திரும்ப வருவது {{refundPaise, rupees}}.',
     },
   },
   auditMessages: {
-    removalNoticeSent: 'டிக்கெட் {{ticketNumber, ticket}}-க்கு நீக்க நோட்டீஸ் அனுப்பினார்',
-    subscriberRemoved:
-      'டிக்கெட் {{ticketNumber, ticket}} உறுப்பினரை {{feePaise, rupees}} கட்டணத்துடன் நீக்கினார்',
+    removalNoticeSent: 'டிக்கெட் {{ticketNumber}}-க்கு நீக்க நோட்டீஸ் அனுப்பினார்',
+    subscriberRemoved: 'டிக்கெட் {{ticketNumber}} உறுப்பினரை {{feePaise, rupees}} கட்டணத்துடன் நீக்கினார்',
   },
 };

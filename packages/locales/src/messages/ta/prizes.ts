@@ -138,7 +138,7 @@ export const prizes = {
   alertMessages: {
     suretyEntered: {
       title: 'கிளை உங்கள் ஜாமீனைப் பதிந்தது',
-      body: '{{groupCode}} டிக்கெட் {{ticketNumber, ticket}} ஜாமீன் இப்போது சரிபார்ப்பில் உள்ளது.',
+      body: '{{groupCode}} டிக்கெட் {{ticketNumber}} ஜாமீன் இப்போது சரிபார்ப்பில் உள்ளது.',
     },
     suretyAccepted: {
       title: 'உங்கள் ஜாமீன் ஏற்கப்பட்டது',
@@ -158,11 +158,11 @@ export const prizes = {
     },
   },
   auditMessages: {
-    suretyEntered: 'டிக்கெட் {{ticketNumber, ticket}} ஜாமீனைப் பதிந்தார்',
-    suretyAccepted: 'டிக்கெட் {{ticketNumber, ticket}} ஜாமீனை ஏற்றார்',
-    suretyRejected: 'டிக்கெட் {{ticketNumber, ticket}} ஜாமீனை நிராகரித்தார்: {{reason, presetReason}}',
-    prizePaid: 'டிக்கெட் {{ticketNumber, ticket}} பரிசுத் தொகையாக {{transferPaise, rupees}} வழங்கினார்',
+    suretyEntered: 'டிக்கெட் {{ticketNumber}} ஜாமீனைப் பதிந்தார்',
+    suretyAccepted: 'டிக்கெட் {{ticketNumber}} ஜாமீனை ஏற்றார்',
+    suretyRejected: 'டிக்கெட் {{ticketNumber}} ஜாமீனை நிராகரித்தார்: {{reason, presetReason}}',
+    prizePaid: 'டிக்கெட் {{ticketNumber}} பரிசுத் தொகையாக {{transferPaise, rupees}} வழங்கினார்',
     prizeSetOff:
-      'டிக்கெட் {{ticketNumber, ticket}} பரிசுத் தொகை {{setOffPaise, rupees}} நிலுவையில் வரவு வைத்தார்',
+      'டிக்கெட் {{ticketNumber}} பரிசுத் தொகை {{setOffPaise, rupees}} நிலுவையில் வரவு வைத்தார்',
   },
 };

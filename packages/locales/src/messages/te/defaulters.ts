@@ -24,7 +24,7 @@ export const defaulters = {
     Removed: 'సభ్యులను తొలగించారు',
   },
   reminder:
-    'నమస్కారం {{userName}} గారు, మీ {{groupCode}} చిట్టీ టికెట్ {{ticketNumber, ticket}} పై {{overduePaise, rupees}} బకాయి ఉంది. దయచేసి యాప్‌లో లేదా బ్రాంచ్‌లో చెల్లించండి.',
+    'నమస్కారం {{userName}} గారు, మీ {{groupCode}} చిట్టీ టికెట్ {{ticketNumber}} పై {{overduePaise, rupees}} బకాయి ఉంది. దయచేసి యాప్‌లో లేదా బ్రాంచ్‌లో చెల్లించండి.',
   paymentToConfirm: 'చెల్లింపు నిర్ధారించాలి',
   pendingPayment: 'ఈ టికెట్ చెల్లింపు ఒకటి పరిశీలనలో ఉంది. ముందు దాన్ని చూడండి.',
   guarantorPayment: 'వీరి చెల్లింపు నమోదు చేయండి',
@@ -53,15 +53,15 @@ export const defaulters = {
   alertMessages: {
     removalNoticeSent: {
       title: '{{groupCode}}: తొలగింపు నోటీసు',
-      body: 'టికెట్ {{ticketNumber, ticket}} పై {{overduePaise, rupees}} బకాయి ఉంది. నిలుపుకోవడానికి {{deadlineDate, date}} లోగా చెల్లించండి.',
+      body: 'టికెట్ {{ticketNumber}} పై {{overduePaise, rupees}} బకాయి ఉంది. నిలుపుకోవడానికి {{deadlineDate, date}} లోగా చెల్లించండి.',
     },
     subscriberRemoved: {
       title: 'మిమ్మల్ని {{groupCode}} నుంచి తొలగించారు',
-      body: 'నోటీసు తర్వాత కూడా టికెట్ {{ticketNumber, ticket}} బకాయి తీరలేదు. {{feePaise, rupees}} రుసుము పోను మీ రీఫండ్ {{refundPaise, rupees}}.',
+      body: 'నోటీసు తర్వాత కూడా టికెట్ {{ticketNumber}} బకాయి తీరలేదు. {{feePaise, rupees}} రుసుము పోను మీ రీఫండ్ {{refundPaise, rupees}}.',
     },
   },
   auditMessages: {
-    removalNoticeSent: 'టికెట్ {{ticketNumber, ticket}} కు తొలగింపు నోటీసు పంపారు',
-    subscriberRemoved: 'టికెట్ {{ticketNumber, ticket}} సభ్యులను {{feePaise, rupees}} రుసుముతో తొలగించారు',
+    removalNoticeSent: 'టికెట్ {{ticketNumber}} కు తొలగింపు నోటీసు పంపారు',
+    subscriberRemoved: 'టికెట్ {{ticketNumber}} సభ్యులను {{feePaise, rupees}} రుసుముతో తొలగించారు',
   },
 };

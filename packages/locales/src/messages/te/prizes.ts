@@ -137,7 +137,7 @@ export const prizes = {
   alertMessages: {
     suretyEntered: {
       title: 'బ్రాంచ్ మీ ష్యూరిటీని నమోదు చేసింది',
-      body: '{{groupCode}} టికెట్ {{ticketNumber, ticket}} ష్యూరిటీ ఇప్పుడు పరిశీలనలో ఉంది.',
+      body: '{{groupCode}} టికెట్ {{ticketNumber}} ష్యూరిటీ ఇప్పుడు పరిశీలనలో ఉంది.',
     },
     suretyAccepted: {
       title: 'మీ ష్యూరిటీ ఆమోదించారు',
@@ -157,10 +157,10 @@ export const prizes = {
     },
   },
   auditMessages: {
-    suretyEntered: 'టికెట్ {{ticketNumber, ticket}} ష్యూరిటీ నమోదు చేశారు',
-    suretyAccepted: 'టికెట్ {{ticketNumber, ticket}} ష్యూరిటీ ఆమోదించారు',
-    suretyRejected: 'టికెట్ {{ticketNumber, ticket}} ష్యూరిటీ తిరస్కరించారు: {{reason, presetReason}}',
-    prizePaid: 'టికెట్ {{ticketNumber, ticket}} ప్రైజ్‌గా {{transferPaise, rupees}} చెల్లించారు',
-    prizeSetOff: 'టికెట్ {{ticketNumber, ticket}} ప్రైజ్ {{setOffPaise, rupees}} బకాయికి జమ చేశారు',
+    suretyEntered: 'టికెట్ {{ticketNumber}} ష్యూరిటీ నమోదు చేశారు',
+    suretyAccepted: 'టికెట్ {{ticketNumber}} ష్యూరిటీ ఆమోదించారు',
+    suretyRejected: 'టికెట్ {{ticketNumber}} ష్యూరిటీ తిరస్కరించారు: {{reason, presetReason}}',
+    prizePaid: 'టికెట్ {{ticketNumber}} ప్రైజ్‌గా {{transferPaise, rupees}} చెల్లించారు',
+    prizeSetOff: 'టికెట్ {{ticketNumber}} ప్రైజ్ {{setOffPaise, rupees}} బకాయికి జమ చేశారు',
   },
 };
