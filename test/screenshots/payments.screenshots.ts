@@ -2,6 +2,7 @@ import { DAY_MS } from '@chit/domain';
 
 import { waitForText } from '../browser/support/user-actions.ts';
 import { createOpenGroup } from '../factories/groups.ts';
+import { settleNextMonth } from '../factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
@@ -52,6 +53,18 @@ test('pay without the server', async ({ server, captureScreen }) => {
       await restartWithoutServer(app);
       await waitForText(app, app.t('errors.NETWORK_ERROR'));
     },
+  });
+});
+
+test("pay after the month's auction", async ({ server, captureScreen }) => {
+  const { group, member: user } = await createGroupWithDues(server);
+  await settleNextMonth(server, group.id, { winnerTicketNumber: 3 });
+  const screen = { user, path: `/chits/${user.membershipId}/pay`, variants: 'narrow' };
+
+  await captureScreen('pay', 'later-instalment', screen);
+  await captureScreen('pay', 'later-included', {
+    ...screen,
+    interact: ({ page }) => page.getByRole('checkbox').first().click(),
   });
 });
 

@@ -12,18 +12,20 @@ import {
   Text,
   TicketBadge,
 } from '../../ui';
-import { PaymentBreakdown, PaymentRows, type InstalmentQuote } from '../payments';
+import { PaymentBreakdown, PaymentRows, type CurrentDues, type InstalmentQuote } from '../payments';
 import { LatestPaymentRow } from './LatestPaymentRow';
 
 interface CounterDuesProps {
   membershipId: string;
   quote: InstalmentQuote;
+  dues: CurrentDues;
 }
 
 /** Whose ticket it is, what it owes, and what she has last paid or has started to pay. */
-export function CounterDues({ membershipId, quote }: CounterDuesProps) {
+export function CounterDues({ membershipId, quote, dues }: CounterDuesProps) {
   const { t } = useTranslation();
-  const { holder, instalments, outstandingPaise, overduePaise } = quote;
+  const { holder, overduePaise } = quote;
+  const { amountPaise, instalments } = dues;
 
   return (
     <Stack gap="md">
@@ -42,7 +44,7 @@ export function CounterDues({ membershipId, quote }: CounterDuesProps) {
         <Stack>
           <AmountHeading
             label={t('operatorPayments.counter.outstanding')}
-            amountPaise={outstandingPaise}
+            amountPaise={amountPaise}
           />
           {overduePaise > 0 && (
             <Chip tone="danger" label={t('operatorPayments.counter.overdue', { overduePaise })} />
@@ -53,7 +55,7 @@ export function CounterDues({ membershipId, quote }: CounterDuesProps) {
         <Card gap="sm">
           <PaymentBreakdown
             instalments={instalments}
-            amountPaise={outstandingPaise}
+            amountPaise={amountPaise}
             paidEarlierPaise={instalments[0]?.paidPaise}
           />
         </Card>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../api';
 import { useCurrentUser } from '../../session';
 import {
   Button,
@@ -14,7 +15,7 @@ import {
   useFormExit,
   type QueryState,
 } from '../../ui';
-import type { InstalmentQuote } from '../payments';
+import { getCurrentDues, type InstalmentQuote } from '../payments';
 import { SelfApprovalNotice } from '../queues/SelfApprovalNotice';
 import { CounterDues } from './CounterDues';
 import { CounterSheet } from './CounterSheet';
@@ -32,13 +33,15 @@ interface CounterFormProps {
 
 export function CounterForm({ membershipId, quote, query }: CounterFormProps) {
   const { t } = useTranslation();
-  const { holder, outstandingPaise } = quote;
+  const { holder } = quote;
+  // A payment that she has started in the app may never arrive, so it is not deducted.
+  const dues = getCurrentDues({ ...quote, unconfirmedPaise: 0 }, useToday());
   const { guarantorName } = useLocalSearchParams<{ guarantorName?: string }>();
   const operator = useCurrentUser();
   const record = useRecordPayment(membershipId);
   const [review, setReview] = useState<{ payment: CounterPayment; isRetry: boolean } | null>(null);
   const { control, formState, handleSubmit } = useReceivedPaymentForm({
-    amountPaise: outstandingPaise > 0 ? formatAmountInput(outstandingPaise) : '',
+    amountPaise: dues.amountPaise > 0 ? formatAmountInput(dues.amountPaise) : '',
     ...(guarantorName !== undefined && { payerType: 'Guarantor', guarantorName }),
   });
   // A first attempt is unresolved too while it is being sent, and its sheet reports the outcome.
@@ -95,13 +98,13 @@ export function CounterForm({ membershipId, quote, query }: CounterFormProps) {
           }}
         />
       )}
-      <CounterDues membershipId={membershipId} quote={quote} />
+      <CounterDues membershipId={membershipId} quote={quote} dues={dues} />
       {!unresolvedPayment && (
         <>
           <ReceivedPaymentFields
             control={control}
             amountNotice={
-              <DifferenceNotice amountPaise={amountPaise} expectedPaise={outstandingPaise} />
+              <DifferenceNotice amountPaise={amountPaise} expectedPaise={dues.amountPaise} />
             }
           />
           {holder !== null && <PayerFields control={control} />}

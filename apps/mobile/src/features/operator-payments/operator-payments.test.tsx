@@ -1,4 +1,5 @@
 import { DAY_MS } from '@chit/domain';
+import { settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
@@ -157,4 +158,17 @@ test("shows the ticket's latest payment at the counter", async () => {
   await renderApp({ server, user, path });
 
   expect(await screen.findByText('Last payment: ₹2,000')).toBeOnTheScreen();
+});
+
+test("proposes this month's instalment at the counter, without next month's", async () => {
+  const server = await startTestServer();
+  const { group, member } = await createGroupWithDues(server);
+  await settleNextMonth(server, group.id, { winnerTicketNumber: 3 });
+  const path = `/operator/record-payment?membershipId=${member.membershipId}`;
+
+  await renderApp({ server, user: await createOperator(server), path });
+
+  expect(await screen.findByLabelText(t('operatorPayments.form.amount'))).toHaveDisplayValue(
+    '8,500',
+  );
 });

@@ -1,4 +1,5 @@
 export { BANK_REFERENCE_RULE } from './bank-reference-rule';
+export { getCurrentDues, type CurrentDues } from './current-dues';
 export { APPEARANCE_BY_STATE } from './payment-appearance';
 export { PaymentBreakdown } from './PaymentBreakdown';
 export { PaymentFields } from './PaymentFields';

@@ -1,4 +1,4 @@
-import { getPayableInstalment, parseRupees } from '@chit/domain';
+import { parseRupees } from '@chit/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +22,7 @@ import {
   Text,
   useValidatedForm,
 } from '../../../ui';
+import { getCurrentDues } from '../current-dues';
 import { PaymentBreakdown } from '../PaymentBreakdown';
 import { PaymentRows } from '../PaymentRows';
 import type { InstalmentQuote, useStartPayment } from '../queries';
@@ -40,22 +41,11 @@ interface PayFormProps {
   startPayment: ReturnType<typeof useStartPayment>;
 }
 
-/** Next month's instalment exists from this month's auction on, weeks before it is asked for. */
-function getDefaultPayment({ instalments, unconfirmedPaise }: InstalmentQuote, today: string) {
-  const openInstalments = instalments.map((instalment) => ({
-    ...instalment,
-    outstandingPaise: instalment.netPaise - instalment.paidPaise,
-  }));
-  const payment = getPayableInstalment({ instalments: openInstalments, unconfirmedPaise }, today);
-  if (payment === null) throw new RangeError('quote.payablePaise must be greater than 0');
-  return payment;
-}
-
 export function PayForm({ membershipId, quote, query, startPayment }: PayFormProps) {
   const { t } = useTranslation();
   const { payablePaise, upiLimitPaise, overduePaise, ticketNumber, instalments } = quote;
-  const defaultPayment = getDefaultPayment(quote, useToday());
-  const laterPaise = payablePaise - defaultPayment.amountPaise;
+  const dues = getCurrentDues(quote, useToday());
+  const laterPaise = payablePaise - dues.amountPaise;
   const blocker = useActionBlocker('pay');
   const partRule = buildAmountRule({ minPaise: MINIMUM_PART_PAISE, maxPaise: payablePaise });
   const { control, handleSubmit, reset } = useValidatedForm(
@@ -67,12 +57,8 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
     name: ['includesLater', 'isPart', 'partPaise'],
   });
   const partPaise = isPart ? parseRupees(partText) : null;
-  const wholePaise = includesLater ? payablePaise : defaultPayment.amountPaise;
+  const wholePaise = includesLater ? payablePaise : dues.amountPaise;
   const amountPaise = Math.min(partPaise ?? wholePaise, payablePaise);
-  const coveredInstalments =
-    amountPaise > defaultPayment.amountPaise
-      ? instalments
-      : instalments.filter(({ monthNumber }) => monthNumber <= defaultPayment.lastMonthNumber);
   const checkout = useCheckout({ amountPaise, upiLimitPaise });
 
   function submitPayment() {
@@ -97,7 +83,7 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
       <SummaryCard gap="none">
         <AmountHeading label={t('payments.checkout.amount')} amountPaise={amountPaise} />
         <Text variant="caption" color="textMuted">
-          {t('payments.pay.dueOn', { dueDate: defaultPayment.dueDate })}
+          {t('payments.pay.dueOn', { dueDate: dues.dueDate })}
         </Text>
       </SummaryCard>
       {overduePaise > 0 && (
@@ -110,7 +96,7 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
       )}
       <Card gap="sm">
         <PaymentBreakdown
-          instalments={coveredInstalments}
+          instalments={amountPaise > dues.amountPaise ? instalments : dues.instalments}
           amountPaise={amountPaise}
           paidEarlierPaise={instalments[0]?.paidPaise}
           unconfirmedPaise={quote.unconfirmedPaise}
