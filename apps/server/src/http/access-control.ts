@@ -1,6 +1,6 @@
 import type { Context } from '../context.ts';
 import { ApiError } from '../errors/api-error.ts';
-import { authenticateCaller } from '../modules/auth/authenticate-caller.ts';
+import { requireAccessToken, requireSession } from '../modules/auth/authenticate-caller.ts';
 import type { Caller } from '../security/caller.ts';
 import type { App } from './app.ts';
 
@@ -16,6 +16,8 @@ type AccessRule = 'public' | 'signedIn' | 'owner' | 'operator';
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: AccessRule;
+    /** The command reads the session in a statement of its own, and must not use `caller.role`. */
+    checksOwnSession?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route whose access rule is not `public`. */
@@ -34,10 +36,13 @@ export function registerAccessControl(app: App, context: Context): void {
 
   // After every `onRequest` hook, so that a refusal has their headers, and before the body is read.
   app.addHook('preParsing', async (request) => {
-    const { access } = request.routeOptions.config;
+    const { access, checksOwnSession } = request.routeOptions.config;
     if (access === 'public') return;
     const accessToken = request.headers.authorization?.replace(/^Bearer /, '') ?? '';
-    request.caller = await authenticateCaller(context, accessToken);
+    const token = requireAccessToken(context, accessToken);
+    // Read on every request, so that sign-out and a role change take effect at once.
+    const { role } = checksOwnSession ? token : await requireSession(context, token.sessionId);
+    request.caller = { userId: token.userId, sessionId: token.sessionId, role };
     if (access === 'operator' && request.caller.role !== 'operator') {
       throw new ApiError('FORBIDDEN', `user ${request.caller.userId} is not an operator`);
     }

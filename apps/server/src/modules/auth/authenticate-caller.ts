@@ -11,16 +11,21 @@ export const findSession = batchLookups({ sessionId: 'uuid' }, ({ database }, { 
     .where('sessions.id', '=', sessionId),
 );
 
-/** Reads the session on every request, so that sign-out and a role change take effect at once. */
-export async function authenticateCaller(context: Context, accessToken: string) {
+/** The token's session may have ended, and its role may have changed: call `requireSession` too. */
+export function requireAccessToken(context: Context, accessToken: string) {
   const token = context.accessTokens.verifyToken(accessToken);
   if (token === null) {
     throw new ApiError('UNAUTHENTICATED', 'the access token is missing, invalid or expired');
   }
-  const { userId, sessionId } = token;
+  return token;
+}
+
+export function createSessionEndedError(sessionId: string): ApiError {
+  return new ApiError('UNAUTHENTICATED', `session ${sessionId} has ended`);
+}
+
+export async function requireSession(context: Context, sessionId: string) {
   const session = await findSession(context, { sessionId });
-  if (session === undefined) {
-    throw new ApiError('UNAUTHENTICATED', `session ${sessionId} has ended`);
-  }
-  return { userId, sessionId, role: session.role };
+  if (session === undefined) throw createSessionEndedError(sessionId);
+  return session;
 }

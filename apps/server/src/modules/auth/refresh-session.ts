@@ -3,6 +3,7 @@ import { DAY_MS } from '@chit/domain';
 import type { Context } from '../../context.ts';
 import { runInTransaction, type Transaction } from '../../database/transaction.ts';
 import { ApiError } from '../../errors/api-error.ts';
+import { createSessionEndedError } from './authenticate-caller.ts';
 import { issueTokens, parseRefreshToken } from './session-tokens.ts';
 import { revokeSessions } from './sessions.ts';
 
@@ -51,8 +52,6 @@ export async function refreshSession(context: Context, refreshToken: string) {
   const tokens = await runInTransaction(context, (transaction) =>
     rotateToken(transaction, token.sessionId, token.serial),
   );
-  if (tokens === null) {
-    throw new ApiError('UNAUTHENTICATED', `session ${token.sessionId} has ended`);
-  }
+  if (tokens === null) throw createSessionEndedError(token.sessionId);
   return tokens;
 }

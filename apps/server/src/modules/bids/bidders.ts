@@ -25,6 +25,7 @@ export type AuctionWithBidders = Awaited<ReturnType<typeof getAuctionWithBidders
 const FILTER_TYPES = {
   auctionId: 'uuid',
   liveMembershipId: 'uuid',
+  sessionId: 'uuid',
   overdueCutoffDate: 'date',
 } as const;
 
@@ -46,21 +47,28 @@ function selectBidders(context: DatabaseContext, filter: BidderFilter) {
 }
 
 const findAuctionWithBidders = batchLookups(FILTER_TYPES, (context, filter) =>
-  selectAuction(context, filter.auctionId).select(
+  selectAuction(context, filter.auctionId).select([
     jsonArrayFrom(selectBidders(context, filter)).as('bidders'),
-  ),
+    sql<boolean>`exists (select from sessions where id = ${filter.sessionId})`.as('hasSession'),
+  ]),
 );
 
 /**
  * `bidders` holds the tickets that have an advance bid, earliest first, and that of a live bidder.
- * One statement reads both, so they are consistent without a lock.
+ * One statement reads both, so they are consistent without a lock. It also reads whether her session
+ * exists, which saves a bid one round trip of three.
  */
 export async function getAuctionWithBidders(
   context: Context,
   auctionId: string,
-  liveMembershipId: string | null = null,
+  liveBidder?: { membershipId: string; sessionId?: string },
 ) {
-  const filter = { auctionId, liveMembershipId, overdueCutoffDate: getOverdueCutoffDate(context) };
+  const filter = {
+    auctionId,
+    liveMembershipId: liveBidder?.membershipId ?? null,
+    sessionId: liveBidder?.sessionId ?? null,
+    overdueCutoffDate: getOverdueCutoffDate(context),
+  };
   const auction = await findAuctionWithBidders(context, filter);
   if (auction === undefined) throw createNotFoundError('auction', auctionId);
   return auction;

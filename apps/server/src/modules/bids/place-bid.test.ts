@@ -235,3 +235,26 @@ test.each([
 ])('the database rejects "%s"', async (statement) => {
   await expect(sql.raw(statement).execute(server.database)).rejects.toThrow('append_only');
 });
+
+describe('after a sign-out', () => {
+  test('stores no bid', async () => {
+    const { auction, members } = await createRoom();
+    await members[0].api.delete('/auth/session');
+
+    const response = await submitBid(members[0], auction, 25_000_00);
+
+    expect(response.error.code).toBe('UNAUTHENTICATED');
+    expect(await readRoom(members[1], auction)).toMatchObject({ bidCount: 0 });
+  });
+
+  test('refuses the retry of an accepted bid', async () => {
+    const { auction, members } = await createRoom();
+    const idempotencyKey = randomUUID();
+    await submitBid(members[0], auction, 25_000_00, idempotencyKey);
+    await members[0].api.delete('/auth/session');
+
+    const response = await submitBid(members[0], auction, 25_000_00, idempotencyKey);
+
+    expect(response.error.code).toBe('UNAUTHENTICATED');
+  });
+});

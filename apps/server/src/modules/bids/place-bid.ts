@@ -15,6 +15,7 @@ import { ApiError, createNotFoundError } from '../../errors/api-error.ts';
 import type { Caller } from '../../security/caller.ts';
 import { appendEvents, LockRequiredError, type NewEvent } from '../auctions/event-log.ts';
 import { lockAuction, type Auction } from '../auctions/get-auction.ts';
+import { createSessionEndedError, requireSession } from '../auth/authenticate-caller.ts';
 import {
   buildAdvanceBidEvents,
   createAmountError,
@@ -23,7 +24,11 @@ import {
 } from './bidders.ts';
 import type { BidInput } from './schemas.ts';
 
-type BidRequest = BidInput & { idempotencyKey: string };
+interface BidRequest extends BidInput {
+  idempotencyKey: string;
+  /** The session of an HTTP request. The bid is refused if it has ended. */
+  sessionId?: string;
+}
 
 /** A bid at or after the end is refused even if the closing job has not run yet. */
 function requireOpenRoom({ id, state, endsAt }: Auction, now: Date): void {
@@ -69,7 +74,10 @@ function buildBidEvents(
 
 /** One read and one write. Outside a transaction, it may throw `LockRequiredError` instead. */
 async function acceptBid(context: Context, caller: Caller, auctionId: string, request: BidRequest) {
-  const auction = await getAuctionWithBidders(context, auctionId, request.membershipId);
+  const auction = await getAuctionWithBidders(context, auctionId, request);
+  if (request.sessionId !== undefined && !auction.hasSession) {
+    throw createSessionEndedError(request.sessionId);
+  }
   const now = context.clock.getTime();
   // The write may wait this long for a connection. After the end, a retry would already be refused.
   const isNearEnd = auction.endsAt.getTime() - now.getTime() <= CONNECTION_TIMEOUT_MS;
@@ -114,6 +122,8 @@ async function placeBidUnderLock(
   auctionId: string,
   request: BidRequest,
 ) {
+  // An ended session must learn neither of another refusal nor of an earlier bid.
+  if (request.sessionId !== undefined) await requireSession(context, request.sessionId);
   try {
     return await runInTransaction(context, async (transaction) => {
       await lockAuction(transaction, auctionId);

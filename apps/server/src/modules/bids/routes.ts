@@ -1,3 +1,5 @@
+import type { FastifyRequest } from 'fastify';
+
 import type { Context } from '../../context.ts';
 import type { App } from '../../http/app.ts';
 import { IdempotencyHeaders, runIdempotentCommand } from '../../http/idempotency.ts';
@@ -7,11 +9,14 @@ import { enterAuthorizedAdvanceBid, setAdvanceBid, withdrawAdvanceBid } from './
 import { placeBid } from './place-bid.ts';
 import { AdvanceBidInput, AuthorizedAdvanceBidInput, BidInput, BidResponse } from './schemas.ts';
 
+/** By session, so that the token of an ended one cannot use up its user's requests. */
+const BID_RATE_LIMIT = { keyGenerator: ({ caller }: FastifyRequest) => caller.sessionId };
+
 export function registerBidRoutes(app: App, context: Context): void {
   app.post(
     '/auctions/:auctionId/bids',
     {
-      config: { access: 'owner' },
+      config: { access: 'owner', checksOwnSession: true, rateLimit: BID_RATE_LIMIT },
       schema: {
         params: AuctionParameters,
         headers: IdempotencyHeaders,
@@ -22,6 +27,7 @@ export function registerBidRoutes(app: App, context: Context): void {
     ({ caller, params, headers, body }) =>
       placeBid(context, caller, params.auctionId, {
         ...body,
+        sessionId: caller.sessionId,
         idempotencyKey: headers['idempotency-key'],
       }),
   );
