@@ -5,6 +5,8 @@ import type { Clock } from '../adapters/clock.ts';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
+const CACHED_TOKEN_COUNT = 10_000;
+
 export interface AccessToken {
   userId: string;
   sessionId: string;
@@ -27,8 +29,13 @@ interface Claims {
 
 export function createAccessTokenCodec(key: Buffer, clock: Clock): AccessTokenCodec {
   const signClaims = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
-  // The library would compare `exp` with the system time; it is compared with `clock` below.
-  const verifySignature = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  const verifySignature = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    // The library would compare `exp` with the system time; it is compared with `clock` below.
+    ignoreExpiration: true,
+    cache: CACHED_TOKEN_COUNT,
+  });
 
   function readClaims(token: string): Claims | null {
     try {

@@ -22,9 +22,9 @@ function uncorkStreams(): void {
   corkedStreams.clear();
 }
 
-/** Sends the messages of one turn of the event loop in one packet, as each costs a system call. */
-function corkUntilNextTurn(stream: Writable): void {
-  if (corkedStreams.size === 0) setImmediate(uncorkStreams);
+/** Sends the messages of one tick in one packet, as each costs a system call. */
+function corkUntilNextTick(stream: Writable): void {
+  if (corkedStreams.size === 0) process.nextTick(uncorkStreams);
   if (!corkedStreams.has(stream)) stream.cork();
   corkedStreams.add(stream);
 }
@@ -32,7 +32,7 @@ function corkUntilNextTurn(stream: Writable): void {
 export function broadcastMessage(connections: Iterable<Connection>, message: ServerMessage): void {
   const payload = Buffer.from(JSON.stringify(message));
   for (const { socket, stream } of connections) {
-    corkUntilNextTurn(stream);
+    corkUntilNextTick(stream);
     if (socket.bufferedAmount > MAXIMUM_BUFFERED_BYTES) socket.terminate();
     else socket.send(payload, { binary: false });
   }

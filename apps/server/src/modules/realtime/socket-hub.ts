@@ -47,8 +47,8 @@ export async function startSocketHub(context: Context) {
         const room = rooms.findRoom(event.auctionId);
         if (room === undefined) break;
         deliverEvents(room, event.events);
-        await replayMissedEvents(context, room, event.lastSequence);
         heartbeats.sendEarlyHeartbeats(room);
+        await replayMissedEvents(context, room, event.lastSequence);
         break;
       }
     }

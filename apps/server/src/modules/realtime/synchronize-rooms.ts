@@ -8,6 +8,9 @@ import {
 import { replayMissedEvents } from './room-delivery.ts';
 import type { Room, RoomRegistry } from './room-registry.ts';
 
+/** Keeps each step short, so that it delays no bid. */
+const ROOMS_PER_BATCH = 25;
+
 function getVisitors({ status, subscriptions }: Room): RoomVisitors {
   const members = [...subscriptions].filter(({ isMember }) => isMember);
   return {
@@ -26,17 +29,12 @@ async function recordNewAttendees(context: Context, liveRooms: Room[]): Promise<
   for (const attendee of attendees) attendee.isAttendanceRecorded = true;
 }
 
-/**
- * Reports who is in this process's rooms, reads who is in them on all processes, and replays any
- * event whose notification was lost. The number of statements does not grow with the sockets.
- */
-export async function synchronizeRooms(
+async function synchronizeBatch(
   context: Context,
   rooms: RoomRegistry,
   processId: string,
+  openRooms: Room[],
 ): Promise<void> {
-  const openRooms = rooms.listRooms();
-  if (openRooms.length === 0) return;
   await recordPresence(context, processId, openRooms.map(getVisitors));
 
   const auctionIds = openRooms.map(({ status }) => status.auctionId);
@@ -53,4 +51,19 @@ export async function synchronizeRooms(
     context,
     liveAuctions.flatMap(({ id }) => rooms.findRoom(id) ?? []),
   );
+}
+
+/**
+ * Reports who is in this process's rooms, reads who is in them on all processes, and replays any
+ * event whose notification was lost.
+ */
+export async function synchronizeRooms(
+  context: Context,
+  rooms: RoomRegistry,
+  processId: string,
+): Promise<void> {
+  const remainingRooms = rooms.listRooms();
+  while (remainingRooms.length > 0) {
+    await synchronizeBatch(context, rooms, processId, remainingRooms.splice(0, ROOMS_PER_BATCH));
+  }
 }
