@@ -63,7 +63,8 @@ export async function readLogPage<
     cursor === undefined ? query : query.where(sql<boolean>`${sql.ref(idColumn)} < ${cursor}`);
   const rows = await remainingRows
     .orderBy(idColumn, 'desc')
-    .limit(sql.lit(limit + 1))
+    // Not a literal: a reused plan would scan the whole log for a filter that few rows match.
+    .limit(limit + 1)
     .execute();
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.id) : null };

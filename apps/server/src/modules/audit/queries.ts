@@ -56,7 +56,7 @@ function buildTopicCondition(
       where action between topic_action and topic_action
         and id < ${cursor ?? Number.MAX_SAFE_INTEGER} and ${filterCondition}
       order by action desc, id desc
-      limit ${sql.lit(limit + 1)}
+      limit ${limit + 1}
     ) as newest_entries
   ))`;
 }
