@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 import packageJson from '../../package.json' with { type: 'json' };
 
 /** The heap options that `npm start` passes to Node. */
-const HEAP_OPTIONS = packageJson.scripts.start.match(/--max-\S+/g) ?? [];
+const HEAP_OPTIONS = packageJson.scripts.start.match(/--\S+-space-size=\d+/g) ?? [];
 
 type Environment = Record<string, string>;
 
