@@ -3,6 +3,7 @@ import { createOperator, createUser } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer } from '@chit/test/native/render-app.tsx';
 import { pressText } from '@chit/test/native/user-actions.ts';
 import { waitUntilPersisted } from '@chit/test/native/wait-until-persisted.ts';
+import { useQueryClient } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { Button, QueryScreen, Text } from '../ui';
@@ -77,6 +78,35 @@ test('appends the items of the next page', async () => {
     server,
     user: await createOperator(server),
     TestScreen: SubscriberCountScreen,
+  });
+
+  await pressText('1 loaded');
+
+  expect(await screen.findByText('2 loaded')).toBeOnTheScreen();
+});
+
+function RefetchingCountScreen() {
+  const queryClient = useQueryClient();
+  const { data = [], fetchNextPage } = usePagedQuery('/operator/subscribers', {
+    query: { limit: 1 },
+  });
+  // The socket's connection causes a refetch of its own.
+  if (!useIsSocketConnected()) return null;
+  return (
+    <Button
+      label={`${data.length} loaded`}
+      onPress={() => Promise.all([fetchNextPage(), queryClient.invalidateQueries()])}
+    />
+  );
+}
+
+test('loads the next page when a refetch cancels its request', async () => {
+  const server = await startTestServer();
+  await Promise.all([createUser(server), createUser(server)]);
+  await renderApp({
+    server,
+    user: await createOperator(server),
+    TestScreen: RefetchingCountScreen,
   });
 
   await pressText('1 loaded');

@@ -101,10 +101,20 @@ export function usePagedQuery<Path extends ApiPath<'get'>>(
   ...[input, options]: QueryArguments<RequestInput<'get', Path>>
 ): UseInfiniteQueryResult<ResponseItem<Path>[]> {
   const api = useApi();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...buildPagedQueryOptions(api, path, input, options),
     select: flattenPages<ResponseItem<Path>>,
   });
+  const itemCount = query.data?.length ?? 0;
+
+  /** A refetch cancels a pending page request and reloads only the earlier pages: retry once. */
+  async function fetchNextPage() {
+    const result = await query.fetchNextPage();
+    const wasCancelled = result.isSuccess && result.hasNextPage && result.data.length <= itemCount;
+    return wasCancelled ? query.fetchNextPage() : result;
+  }
+
+  return { ...query, fetchNextPage };
 }
 
 /** Fills the cache for a later `useApiQuery` or `usePagedQuery`. A failed request is ignored. */
