@@ -1,6 +1,5 @@
 import { calculateDueDate, listAuctionMonths } from '@chit/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Flag from 'lucide-react-native/icons/flag';
 import Gavel from 'lucide-react-native/icons/gavel';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ListRow, LiveBadge, TicketBadge } from '../../ui';
 import { MinutesButton, RescheduleButton } from './AuctionButtons';
 import type { GroupSchedule, MonitoredAuction } from './queries';
+import { SuspendedAuctionRow } from './SuspendedAuctionRow';
 
 interface SettledMonthRowProps {
   groupCode: string;
@@ -44,16 +44,7 @@ function AuctionMonthRow({ title, auction }: { title: string; auction: Monitored
   const rescheduleButton = <RescheduleButton variant="text" auctionId={auction.id} />;
 
   if (auction.suspensionCause !== null) {
-    return (
-      <ListRow
-        icon={CalendarX}
-        tone="danger"
-        title={title}
-        subtitle={t('operatorAuctions.card.suspended')}
-        subtitleColor="danger"
-        trailing={rescheduleButton}
-      />
-    );
+    return <SuspendedAuctionRow title={title} trailing={rescheduleButton} />;
   }
   return (
     <ListRow

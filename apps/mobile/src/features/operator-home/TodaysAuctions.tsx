@@ -1,7 +1,6 @@
 import type { Translator } from '@chit/locales';
 import { router, useIsFocused } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Gavel from 'lucide-react-native/icons/gavel';
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, LiveBadge, RowGroup, Section } from '../../ui';
 import { openFilteredList } from '../branches/use-branch-filter';
+import { SuspendedAuctionRow } from '../operator-auctions/SuspendedAuctionRow';
 import { usePolledAuctions, type OperatorHome } from './queries';
 
 const ICONS_BY_STATE = { Scheduled: Clock, Live: Gavel, Tie: Gavel, Closed: Check };
@@ -35,12 +35,8 @@ function AuctionRow({ auction }: { auction: TodaysAuction }) {
 
   if (auction.suspensionCause !== null) {
     return (
-      <ListRow
-        icon={CalendarX}
-        tone="danger"
+      <SuspendedAuctionRow
         title={title}
-        subtitle={t('operatorAuctions.card.suspended')}
-        subtitleColor="danger"
         onPress={() => router.push(`/operator/groups/${groupId}/schedule`)}
       />
     );
