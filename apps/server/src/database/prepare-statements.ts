@@ -18,7 +18,7 @@ function wrapClient(client: pg.PoolClient) {
     return name;
   }
 
-  async function query(text: string, values: unknown[]) {
+  async function runQuery(text: string, values: unknown[]) {
     // Any other text may hold several statements, as a migration does, and cannot be prepared.
     const isSingleStatement = values.length > 0 || text.startsWith('select ');
     const isPrepared = isSingleStatement && values.length <= MAXIMUM_PARAMETER_COUNT;
@@ -35,13 +35,13 @@ function wrapClient(client: pg.PoolClient) {
     }
   }
 
-  function release(isBroken = false): void {
+  function releaseClient(isBroken = false): void {
     const isFull = namesByText.size >= MAXIMUM_STATEMENTS_PER_CONNECTION;
     client.release(isBroken || isFull || hasOutdatedStatement);
   }
 
   // The cast adds the cursor overload of `query`, which only Kysely's `stream` calls.
-  return { query, release } as unknown as PostgresPoolClient;
+  return { query: runQuery, release: releaseClient } as unknown as PostgresPoolClient;
 }
 
 /** Returns a pool whose connections parse each statement once, and let PostgreSQL reuse its plan. */
