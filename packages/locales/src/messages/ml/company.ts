@@ -15,7 +15,7 @@ export const company = {
   gstRateTooHigh: 'പരമാവധി {{maximumBasisPoints, percent}} നൽകുക',
   payeeName: 'ബാങ്ക് അക്കൗണ്ടിലെ പേര്',
   upiAddress: 'UPI ID',
-  upiAddressHint: 'മർച്ചന്റ് UPI ID നൽകുക. വ്യക്തിഗത ID ആപ്പുകൾ നിരസിച്ചേക്കാം.',
+  upiAddressHint: 'മർച്ചന്റ് UPI ID നൽകുക. വ്യക്തിഗത ID ആണെങ്കിൽ ആപ്പുകൾ നിരസിച്ചേക്കാം.',
   merchantCode: 'മർച്ചന്റ് കോഡ് (ഉണ്ടെങ്കിൽ)',
   upiLimit: 'പരമാവധി UPI തുക',
   payoutPeriod: 'ചിട്ടിത്തുക നൽകാനുള്ള ദിവസങ്ങൾ',

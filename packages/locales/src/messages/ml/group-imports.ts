@@ -77,7 +77,7 @@ export const groupImports = {
     action: 'ചേർക്കുക',
     question: 'രണ്ടും ഒരേ ആളാണോ?',
     effect:
-      '{{holderName}} എന്ന പേരിലെ ടിക്കറ്റും അടച്ച തുകയും ചിട്ടിത്തുകയും {{candidateName}} എന്ന അക്കൗണ്ടിലേക്ക് മാറും. ഇത് തിരികെ മാറ്റാനാവില്ല.',
+      '{{holderName}} എന്ന പേരിലെ ടിക്കറ്റും അടച്ച തുകയും ചിട്ടിത്തുകയും {{candidateName}} എന്നയാളുടെ അക്കൗണ്ടിലേക്ക് മാറും. ഇത് തിരികെ മാറ്റാനാവില്ല.',
     done: 'ചേർത്തു',
     doneMessage: '{{name}} ഇനി ഈ ടിക്കറ്റുകൾ ആപ്പിൽ കാണും.',
   },
@@ -92,7 +92,7 @@ export const groupImports = {
     done: 'നമ്പർ തിരുത്തി',
   },
   errors: {
-    GROUP_IMPORT_NOT_STARTED: 'നടക്കുന്ന ഗ്രൂപ്പ് തുടങ്ങിയ തീയതി ഇന്നിന് ശേഷം ആകരുത്.',
+    GROUP_IMPORT_NOT_STARTED: 'നടക്കുന്ന ഗ്രൂപ്പ് തുടങ്ങിയ തീയതി ഇന്നോ അതിന് മുമ്പോ ആകണം.',
     GROUP_IMPORT_REGISTRATION_TAKEN: 'ഈ രജിസ്ട്രേഷൻ നമ്പർ {{groupCode}} ഗ്രൂപ്പിന് ഉണ്ട്.',
     GROUP_IMPORT_NO_SUBSCRIBERS: 'ഈ ഷീറ്റിൽ അംഗങ്ങളുടെ പേരില്ല. പൂരിപ്പിച്ച് വീണ്ടും നൽകുക.',
     GROUP_IMPORT_SHEET_INVALID: 'ഈ ഷീറ്റിൽ തെറ്റുകളുണ്ട്. കാണാൻ വീണ്ടും നൽകുക.',
@@ -127,8 +127,8 @@ export const groupImports = {
   },
   auditMessages: {
     groupImported: '{{groupCode}} ഗ്രൂപ്പ് ഇംപോർട്ട് ചെയ്തു, ഇതുവരെ അടച്ചത് {{amountPaise, rupees}}',
-    holderMatched: 'ഇംപോർട്ട് ചെയ്ത {{holderName}} എന്ന പേര് {{candidateName}} എന്ന അക്കൗണ്ടിൽ ചേർത്തു',
-    holderMatchDismissed: '{{holderName}}, {{candidateName}} എന്നിവർ രണ്ട് പേരെന്ന് രേഖപ്പെടുത്തി',
+    holderMatched: 'ഇംപോർട്ട് ചെയ്ത {{holderName}} എന്ന പേര് {{candidateName}} എന്നയാളുടെ അക്കൗണ്ടിൽ ചേർത്തു',
+    holderMatchDismissed: '{{holderName}}, {{candidateName}} എന്നിവർ വെവ്വേറെ ആളുകളെന്ന് രേഖപ്പെടുത്തി',
     holderPhoneCorrected: 'ഇംപോർട്ട് ചെയ്ത {{previousPhone}} എന്ന നമ്പർ {{phone}} ആക്കി',
   },
 };

@@ -11,12 +11,12 @@ export const groups = {
   allStatuses: 'എല്ലാ നിലയും',
   branchName: '{{branchName}} ശാഖ',
   until: '{{endDate, monthYear}} വരെ',
-  ticketsTaken: '{{memberCount}} ൽ {{takenCount}} ടിക്കറ്റ് നിറഞ്ഞു',
+  ticketsTaken: '{{memberCount}}-ൽ {{takenCount}} ടിക്കറ്റ് നിറഞ്ഞു',
   overdueCount: '{{overdueCount}} മുടങ്ങി',
   vacantCount: '{{vacantCount}} ഒഴിവ്',
   toCollect: 'പിരിക്കാനുള്ളത്',
-  closedOn: '{{endedAt, date}} ന് അവസാനിച്ചു. എല്ലാ ബാലൻസും പൂജ്യം.',
-  cancelledOn: '{{endedAt, date}} ന് റദ്ദാക്കി. തിരികെ നൽകാനുള്ളത് റീഫണ്ടിൽ കാണാം.',
+  closedOn: '{{endedAt, date}}-ന് അവസാനിച്ചു. എല്ലാ ബാലൻസും പൂജ്യം.',
+  cancelledOn: '{{endedAt, date}}-ന് റദ്ദാക്കി. തിരികെ നൽകാനുള്ളത് റീഫണ്ടിൽ കാണാം.',
   documentsMissing: 'ചേരും മുമ്പ് വായിക്കാൻ പ്ലാനിന്റെ നിയമാവലിയും കരട് കരാറും ചേർക്കുക.',
   empty: {
     title: 'ഗ്രൂപ്പുകളില്ല',
@@ -79,7 +79,7 @@ export const groups = {
       action: 'ഗ്രൂപ്പ് തീർക്കുക',
       question: '{{groupCode}} തീർക്കണോ?',
       effect:
-        'എല്ലാ അംഗങ്ങളെയും അറിയിക്കും. രേഖകൾ നിലനിൽക്കും, പക്ഷേ പിന്നീട് പേയ്മെന്റ് ചേർക്കാനോ പിൻവലിക്കാനോ ആകില്ല.',
+        'എല്ലാ അംഗങ്ങളെയും അറിയിക്കും. രേഖകൾ നിലനിൽക്കും, പക്ഷേ പിന്നീട് പേയ്മെന്റ് ചേർക്കാനോ അസാധുവാക്കാനോ ആകില്ല.',
       done: 'ഗ്രൂപ്പ് അവസാനിച്ചു',
     },
   },
@@ -97,7 +97,7 @@ export const groups = {
   certificates: {
     title: 'സർട്ടിഫിക്കറ്റുകൾ',
     upload: 'PDF അപ്‌ലോഡ് ചെയ്യുക',
-    uploadedOn: '{{issuedAt, date}} ന് ചേർത്തു',
+    uploadedOn: '{{issuedAt, date}}-ന് ചേർത്തു',
     groupAudience: 'ഈ ഗ്രൂപ്പിലെ എല്ലാവർക്കും ഡൗൺലോഡ് ചെയ്യാം. പഴയ പകർപ്പിനു പകരം ഇതാകും.',
     ticketAudience: 'ഈ ടിക്കറ്റിന്റെ ഉടമയ്ക്കു മാത്രം ഡൗൺലോഡ് ചെയ്യാം. പഴയ പകർപ്പിനു പകരം ഇതാകും.',
     saved: 'സർട്ടിഫിക്കറ്റ് സേവ് ചെയ്തു',
@@ -133,12 +133,12 @@ export const groups = {
     },
     totalPaid: 'ആകെ അടച്ചത്',
     removed: 'നീക്കി',
-    noticeSent: 'നീക്കൽ നോട്ടീസ് {{removalNoticeAt, date}} ന് അയച്ചു.',
+    noticeSent: 'നീക്കൽ നോട്ടീസ് {{removalNoticeAt, date}}-ന് അയച്ചു.',
     pledged: 'ജാമ്യത്തിന് ഈട് വെച്ചതിനാൽ വിളിക്കാനാകില്ല.',
     releasePledge: 'ഈട് ഒഴിവാക്കുക',
     prize: 'ചിട്ടിത്തുക {{prizePaise, rupees}}',
     prizeUnpaid: 'മാസം {{monthNumber}} · നൽകിയിട്ടില്ല',
-    prizePaid: 'മാസം {{monthNumber}} · {{paidAt, date}} ന് നൽകി',
+    prizePaid: 'മാസം {{monthNumber}} · {{paidAt, date}}-ന് നൽകി',
     instalment: 'മാസം {{monthNumber}} · {{dueDate, date}}',
     partPaid: '{{paidPaise, rupees}} അടച്ചു',
     noPayments: 'പേയ്മെന്റ് ഒന്നുമില്ല',
@@ -165,7 +165,7 @@ export const groups = {
     },
     groupClosed: {
       title: '{{planName}} പൂർത്തിയായി',
-      body: 'ഗ്രൂപ്പ് {{groupCode}} അവസാനിച്ചു. ടിക്കറ്റ് {{ticketNumber}} ൽ കുടിശ്ശികയില്ല.',
+      body: 'ഗ്രൂപ്പ് {{groupCode}} അവസാനിച്ചു. ടിക്കറ്റ് {{ticketNumber}}-ൽ കുടിശ്ശികയില്ല.',
     },
     groupCancelled: {
       title: '{{planName}} തുടങ്ങില്ല',
@@ -181,6 +181,6 @@ export const groups = {
     groupCancelled: 'ഗ്രൂപ്പ് {{groupCode}} റദ്ദാക്കി: {{reason, presetReason}}',
     groupCertificateIssued: '{{groupCode}} ഗ്രൂപ്പിന്റെ {{certificateType}} അപ്‌ലോഡ് ചെയ്തു',
     membershipCertificateIssued:
-      '{{groupCode}}, ടിക്കറ്റ് {{ticketNumber}} ന്റെ {{certificateType}} അപ്‌ലോഡ് ചെയ്തു',
+      '{{groupCode}}, ടിക്കറ്റ് {{ticketNumber}}-ന്റെ {{certificateType}} അപ്‌ലോഡ് ചെയ്തു',
   },
 };

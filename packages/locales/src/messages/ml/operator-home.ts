@@ -2,7 +2,7 @@ export const operatorHome = {
   today: '{{today, weekdayDate}}',
   collection: {
     title: '{{today, month}} മാസത്തെ പിരിവ്',
-    share: '{{duePaise, rupees}} ന്റെ {{percent}}%',
+    share: '{{duePaise, rupees}}-ന്റെ {{percent}}%',
     nothingDue: 'ഈ മാസം തവണയൊന്നുമില്ല',
     overdue_one: '{{count}} ടിക്കറ്റ് മുടങ്ങി',
     overdue_other: '{{count}} ടിക്കറ്റുകൾ മുടങ്ങി',
@@ -37,8 +37,8 @@ export const operatorHome = {
   requests: {
     Transfer_one: '{{count}} കൈമാറ്റം',
     Transfer_other: '{{count}} കൈമാറ്റം',
-    PledgeRelease_one: '{{count}} ഈട് വിടുതൽ',
-    PledgeRelease_other: '{{count}} ഈട് വിടുതൽ',
+    PledgeRelease_one: '{{count}} ഈട് ഒഴിവാക്കൽ',
+    PledgeRelease_other: '{{count}} ഈട് ഒഴിവാക്കൽ',
     NumberChange_one: '{{count}} നമ്പർ മാറ്റം',
     NumberChange_other: '{{count}} നമ്പർ മാറ്റം',
   },
@@ -55,7 +55,7 @@ export const operatorHome = {
     title: 'നടത്തിപ്പ്',
     groupImport: 'നടക്കുന്ന ഗ്രൂപ്പ് ഇംപോർട്ട് ചെയ്യുക',
   },
-  matchStatement: 'സ്റ്റേറ്റ്മെന്റ് നോക്കുക',
+  matchStatement: 'വരവ് ഒത്തുനോക്കുക',
   email: {
     title: 'ഇമെയിൽ വിലാസം ചേർക്കുക',
     message: 'ബാക്കി ജോലികളും കണക്കിലെ മുന്നറിയിപ്പുകളും രാവിലെ ഇമെയിലിൽ കിട്ടും.',

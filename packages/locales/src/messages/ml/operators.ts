@@ -19,13 +19,13 @@ export const operators = {
     done: 'ഓപ്പറേറ്ററെ നീക്കി',
   },
   errors: {
-    OPERATOR_EXISTS: 'ഇദ്ദേഹം ഇപ്പോഴേ ഓപ്പറേറ്ററാണ്.',
+    OPERATOR_EXISTS: 'ഇദ്ദേഹം നിലവിൽ ഓപ്പറേറ്ററാണ്.',
     OPERATOR_LAST: 'അവസാന ഓപ്പറേറ്ററെ നീക്കാനാവില്ല. ആദ്യം മറ്റൊരു ഓപ്പറേറ്റർ സൈൻ ഇൻ ചെയ്യണം.',
   },
   alertMessages: {
     operatorAdded: {
       title: 'പുതിയ ഓപ്പറേറ്ററെ ചേർത്തു',
-      body: '{{phoneLastFour}} ൽ അവസാനിക്കുന്ന മൊബൈൽ നമ്പർ {{operatorName}} ചേർത്തു.',
+      body: '{{phoneLastFour}}-ൽ അവസാനിക്കുന്ന മൊബൈൽ നമ്പർ {{operatorName}} ചേർത്തു.',
     },
   },
   auditMessages: {

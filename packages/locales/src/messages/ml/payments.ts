@@ -23,8 +23,8 @@ export const payments = {
   },
   breakdown: {
     instalment: 'തവണ',
-    dividend: 'മാസം {{monthNumber}} ലെ വീതപ്പലിശ',
-    afterDividend: '{{grossPaise, rupees}} ൽ {{dividendPaise, rupees}} വീതപ്പലിശ കുറച്ച്',
+    dividend: 'മാസം {{monthNumber}}-ലെ വീതപ്പലിശ',
+    afterDividend: '{{grossPaise, rupees}}-ൽ {{dividendPaise, rupees}} വീതപ്പലിശ കുറച്ച്',
     paidEarlier: 'നേരത്തെ അടച്ചത്',
     unconfirmed: 'പരിശോധനയിൽ ഉള്ളത്',
     otherPayments: 'വേറെ അടയ്ക്കുന്നത്',
@@ -70,7 +70,7 @@ export const payments = {
     laterInstalments: 'ഇനിയുള്ള തവണകൾ',
     laterInstalmentAmount: 'മാസം {{grossPaise, rupees}} വരെ',
     pastDividends:
-      'മുൻ വീതപ്പലിശ {{dividendPaise, rupees}} നിങ്ങൾക്ക് കിട്ടും. സമ്പാദ്യം {{savingsPaise, rupees}} ൽ തുടങ്ങും.',
+      'മുൻ വീതപ്പലിശ {{dividendPaise, rupees}} നിങ്ങൾക്ക് കിട്ടും. സമ്പാദ്യം {{savingsPaise, rupees}}-ൽ തുടങ്ങും.',
     holdEffect: 'ഒരു ടിക്കറ്റ് {{hourCount}} മണിക്കൂർ മാറ്റിവയ്ക്കും. പേയ്മെന്റ് സ്ഥിരീകരിച്ചാൽ അത് നിങ്ങളുടേതാണ്.',
     heldUntil:
       'ടിക്കറ്റ് {{ticketNumber}} നിങ്ങൾക്കായി {{expiresAt, shortDate}}, {{expiresAt, time}} വരെ മാറ്റിവച്ചു.',
@@ -102,7 +102,7 @@ export const payments = {
   },
   pending: {
     status: 'പരിശോധനയിൽ · ശാഖ സ്ഥിരീകരിക്കും',
-    blocksBid: '{{startsAt, dateTime}} ന് ലേലം വിളിക്കാൻ ഈ പേയ്മെന്റ് ആദ്യം സ്ഥിരീകരിക്കണം.',
+    blocksBid: '{{startsAt, dateTime}}-ന് ലേലം വിളിക്കാൻ ആദ്യം ശാഖ ഈ പേയ്മെന്റ് സ്ഥിരീകരിക്കണം.',
     referenceLabel: 'വേഗം സ്ഥിരീകരിക്കാൻ',
     retryTitle: 'പണം പോയില്ലേ?',
     retryHint: 'വീണ്ടും ശ്രമിക്കാം, ബാങ്ക് വഴിയും അടയ്ക്കാം',
@@ -134,7 +134,7 @@ export const payments = {
   refundable: {
     status: 'ലഭിച്ചു · റീഫണ്ട് ചെയ്യും',
     refundedStatus: 'റീഫണ്ട് ചെയ്തു',
-    shortMessage: 'ചേരാൻ വേണ്ട {{quotedPaise, rupees}} നേക്കാൾ കുറവാണിത്. മുഴുവൻ തുകയും തിരികെ കിട്ടും.',
+    shortMessage: 'ചേരാൻ വേണ്ട {{quotedPaise, rupees}}-നേക്കാൾ കുറവാണിത്. മുഴുവൻ തുകയും തിരികെ കിട്ടും.',
     message: 'ഈ പണം ടിക്കറ്റിൽ വരവ് വയ്ക്കാനായില്ല. മുഴുവൻ തുകയും തിരികെ കിട്ടും.',
     received: 'ശാഖയ്ക്ക് പണം ലഭിച്ചു',
     refund: 'ബാങ്ക് അക്കൗണ്ടിലേക്ക് റീഫണ്ട്',
@@ -159,7 +159,7 @@ export const payments = {
     reversedTitle: 'പേയ്മെന്റ് രസീത്: അസാധു',
     reversedAmount: 'അസാധുവാക്കിയ തുക',
     reversed:
-      '{{reversedAt, date}} ന് അസാധുവാക്കി. ഇത് ഇനി പണം അടച്ചതിന് തെളിവല്ല. കാരണം: {{reason, presetReason}}',
+      '{{reversedAt, date}}-ന് അസാധുവാക്കി. ഇത് ഇനി പണം അടച്ചതിന് തെളിവല്ല. കാരണം: {{reason, presetReason}}',
     refundable: 'ഒരു ടിക്കറ്റിലും വരവ് വച്ചിട്ടില്ല. മുഴുവനും റീഫണ്ട് ചെയ്യും.',
     attached: 'നിങ്ങളുടെ രസീത് PDF ആയി ഇതോടൊപ്പം ചേർത്തിട്ടുണ്ട്.',
     footer: 'ഇത് കമ്പ്യൂട്ടർ രസീതാണ്. ഒപ്പ് ആവശ്യമില്ല.',
@@ -172,9 +172,9 @@ export const payments = {
     JOIN_NO_TICKET_LEFT: 'ഈ ഗ്രൂപ്പിൽ ഇപ്പോൾ ടിക്കറ്റ് ലഭ്യമല്ല.',
     JOIN_QUOTE_CHANGED: 'ചേരാനുള്ള തുക ഇപ്പോൾ {{payablePaise, rupees}} ആണ്. നോക്കിയിട്ട് വീണ്ടും അടയ്ക്കുക.',
     UPI_LIMIT_EXCEEDED: 'UPI വഴി {{upiLimitPaise, rupees}} വരെ മാത്രം. കൂടുതലിന് ബാങ്ക് ട്രാൻസ്ഫർ ചെയ്യുക.',
-    PAYMENT_TOO_LARGE: 'തുക {{maximumPaise, rupees}} ൽ കൂടരുത്.',
+    PAYMENT_TOO_LARGE: 'തുക {{maximumPaise, rupees}}-ൽ കൂടരുത്.',
     TOO_MANY_UNCONFIRMED_PAYMENTS:
-      'ഈ ടിക്കറ്റിൽ പല പേയ്മെന്റുകളും ബാക്കിയുണ്ട്. ഒന്ന് റദ്ദാക്കുക, അല്ലെങ്കിൽ കാത്തിരിക്കുക.',
+      'ഈ ടിക്കറ്റിൽ സ്ഥിരീകരിക്കാത്ത പല പേയ്മെന്റുകളുണ്ട്. ഒന്ന് റദ്ദാക്കുക, അല്ലെങ്കിൽ ശാഖ സ്ഥിരീകരിക്കും വരെ കാത്തിരിക്കുക.',
     TICKET_NOT_PAYABLE: 'ഈ ടിക്കറ്റിൽ ഇനി പണം സ്വീകരിക്കില്ല.',
     BANK_REFERENCE_INVALID:
       'UPI, IMPS ആണെങ്കിൽ 12 അക്കം നൽകുക. NEFT, RTGS ആണെങ്കിൽ 16 അല്ലെങ്കിൽ 22 അക്ഷരം.',
@@ -182,23 +182,23 @@ export const payments = {
   alertMessages: {
     ticketHeld: {
       title: 'ടിക്കറ്റ് {{ticketNumber}} മാറ്റിവച്ചു',
-      body: '{{planName}} ൽ ചേരാൻ {{expiresAt, dateTime}} ന് മുമ്പ് {{amountPaise, rupees}} അടയ്ക്കുക.',
+      body: '{{planName}}-ൽ ചേരാൻ {{expiresAt, dateTime}}-ന് മുമ്പ് {{amountPaise, rupees}} അടയ്ക്കുക.',
     },
     ticketConfirmed: {
-      title: 'നിങ്ങൾ {{planName}} ൽ ചേർന്നു',
+      title: 'നിങ്ങൾ {{planName}}-ൽ ചേർന്നു',
       body: '{{amountPaise, rupees}} ലഭിച്ചു. ടിക്കറ്റ് {{ticketNumber}} നിങ്ങളുടേതാണ്.',
     },
     ticketReleased: {
       title: 'ടിക്കറ്റ് {{ticketNumber}} ഒഴിവാക്കി',
-      body: '{{planName}} ൽ ചേരാനുള്ള പേയ്മെന്റ് സ്ഥിരീകരിച്ചില്ല. അടച്ചെങ്കിൽ ബാങ്ക് റഫറൻസ് അയയ്ക്കുക.',
+      body: '{{planName}}-ൽ ചേരാനുള്ള പേയ്മെന്റ് സ്ഥിരീകരിച്ചില്ല. അടച്ചെങ്കിൽ ബാങ്ക് റഫറൻസ് അയയ്ക്കുക.',
     },
     joiningAgreementDue: {
       title: 'കരാർ ഒപ്പിടുക',
-      body: '{{planName}}, ടിക്കറ്റ് {{ticketNumber}} ന്റെ കരാർ വായിച്ച് ഒപ്പിടുക.',
+      body: '{{planName}}, ടിക്കറ്റ് {{ticketNumber}}-ന്റെ കരാർ വായിച്ച് ഒപ്പിടുക.',
     },
     paymentConfirmed: {
       title: '{{amountPaise, rupees}} ലഭിച്ചു',
-      body: '{{planName}}, ടിക്കറ്റ് {{ticketNumber}} ന്റെ രസീത് തയ്യാർ.',
+      body: '{{planName}}, ടിക്കറ്റ് {{ticketNumber}}-ന്റെ രസീത് തയ്യാർ.',
     },
     paymentRefundable: {
       title: '{{amountPaise, rupees}} റീഫണ്ട് ചെയ്യും',
@@ -206,19 +206,19 @@ export const payments = {
     },
     paymentExpired: {
       title: 'പേയ്മെന്റ് സ്ഥിരീകരിച്ചില്ല',
-      body: '{{planName}} നുള്ള {{amountPaise, rupees}} കണ്ടെത്തിയില്ല. അടച്ചെങ്കിൽ ബാങ്ക് റഫറൻസ് അയയ്ക്കുക.',
+      body: '{{planName}}-നുള്ള {{amountPaise, rupees}} കണ്ടെത്തിയില്ല. അടച്ചെങ്കിൽ ബാങ്ക് റഫറൻസ് അയയ്ക്കുക.',
     },
     paymentRejected: {
       title: 'പണം ലഭിച്ചില്ല',
-      body: '{{planName}} നുള്ള {{amountPaise, rupees}} സ്ഥിരീകരിക്കാൻ ശാഖയ്ക്ക് കഴിഞ്ഞില്ല. കാരണം: {{reason, presetReason}}',
+      body: '{{planName}}-നുള്ള {{amountPaise, rupees}} സ്ഥിരീകരിക്കാൻ ശാഖയ്ക്ക് കഴിഞ്ഞില്ല. കാരണം: {{reason, presetReason}}',
     },
     paymentReversed: {
       title: 'പേയ്മെന്റ് അസാധുവാക്കി',
-      body: '{{planName}} നുള്ള {{amountPaise, rupees}} ശാഖ അസാധുവാക്കി. കാരണം: {{reason, presetReason}}',
+      body: '{{planName}}-നുള്ള {{amountPaise, rupees}} ശാഖ അസാധുവാക്കി. കാരണം: {{reason, presetReason}}',
     },
     instalmentReopened: {
       title: 'പഴയ പേയ്മെന്റ് അസാധുവാക്കി',
-      body: '{{planName}}, ടിക്കറ്റ് {{ticketNumber}} ൽ കൈമാറ്റത്തിന് മുമ്പ് അടച്ച {{amountPaise, rupees}} അസാധുവാക്കി. അടയ്ക്കാനുള്ളത് നോക്കുക.',
+      body: '{{planName}}, ടിക്കറ്റ് {{ticketNumber}}-ൽ കൈമാറ്റത്തിന് മുമ്പ് അടച്ച {{amountPaise, rupees}} അസാധുവാക്കി. അടയ്ക്കാനുള്ളത് നോക്കുക.',
     },
   },
 };

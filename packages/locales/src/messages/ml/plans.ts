@@ -30,7 +30,7 @@ export const plans = {
   },
   errors: {
     PLAN_VALUE_OUT_OF_RANGE: 'സല ₹2 ലക്ഷം മുതൽ ₹1 കോടി വരെ ആകണം.',
-    PLAN_VALUE_NOT_WHOLE_THOUSANDS: 'സല ₹1,000 ന്റെ ഗുണിതമാകണം.',
+    PLAN_VALUE_NOT_WHOLE_THOUSANDS: 'സല ₹1,000-ന്റെ ഗുണിതമാകണം.',
     PLAN_MEMBER_COUNT_OUT_OF_RANGE: 'ഒരു പ്ലാനിൽ 2 മുതൽ 120 വരെ അംഗങ്ങളാകാം.',
     PLAN_VALUE_NOT_DIVISIBLE: 'സല ഇത്രയും അംഗങ്ങൾക്ക് തുല്യമായി ഭാഗിക്കാനാകില്ല.',
     PLAN_COMMISSION_OUT_OF_RANGE: 'കമ്മീഷൻ പരമാവധി 5% ആകാം.',

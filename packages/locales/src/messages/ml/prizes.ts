@@ -102,7 +102,7 @@ export const prizes = {
     },
   },
   payout: {
-    waitingSince: '{{stageStartedAt, date}} മുതൽ ശാഖയിൽ ബാക്കിയാണ്.',
+    waitingSince: '{{stageStartedAt, date}} മുതൽ ശാഖയുടെ നടപടി കാക്കുന്നു.',
     record: 'നൽകിയതായി ചേർക്കുക',
     done: 'തുക നൽകിയത് രേഖപ്പെടുത്തി',
   },

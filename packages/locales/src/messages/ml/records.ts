@@ -11,7 +11,7 @@ export const records = {
     title: 'Excel പട്ടികകൾ',
     register: {
       title: 'അംഗങ്ങളുടെ രജിസ്റ്റർ',
-      hint: 'ഓരോ ടിക്കറ്റിന്റെയും ഉടമ, നോമിനി, ചിട്ടിത്തുക',
+      hint: 'ഉടമ, നോമിനി, ചിട്ടിത്തുക',
     },
     'day-book': {
       title: 'നാൾവഴി',
@@ -19,7 +19,7 @@ export const records = {
     },
     arrears: {
       title: 'കുടിശ്ശിക പട്ടിക',
-      hint: 'ഇന്ന് ആർക്ക്, എത്ര, എന്നു മുതൽ കുടിശ്ശിക',
+      hint: 'ആർക്ക്, എത്ര കുടിശ്ശിക',
     },
     gst: {
       title: 'GST പട്ടിക',
@@ -34,8 +34,8 @@ export const records = {
     },
     fromDate: 'ആദ്യ ദിവസം',
     toDate: 'അവസാന ദിവസം',
-    limits: 'Excel ൽ തുറക്കുന്ന CSV ഫയൽ. തുക രൂപയിൽ. ഒരു ഫയലിൽ 1,00,000 വരികൾ വരെ.',
-    rangeLimit: 'ഒരു തവണ പരമാവധി ഒരു വർഷം',
+    limits: 'Excel-ൽ തുറക്കുന്ന CSV ഫയൽ. തുക രൂപയിൽ. ഒരു ഫയലിൽ 1,00,000 വരികൾ വരെ.',
+    rangeLimit: 'ഒരു സമയം പരമാവധി ഒരു വർഷം',
   },
   columns: {
     date: 'തീയതി',
@@ -71,7 +71,7 @@ export const records = {
     prizesPaid: 'നൽകിയ ചിട്ടിത്തുക',
     refundsPaid: 'നൽകിയ റീഫണ്ട്',
     setOff:
-      '{{setOffPaise, rupees}} കുടിശ്ശിക ചിട്ടിത്തുകയിൽ കുറച്ചു. പണം കൈമാറാത്തതിനാൽ ഇവിടെ കൂട്ടിയിട്ടില്ല.',
+      '{{setOffPaise, rupees}} കുടിശ്ശിക ചിട്ടിത്തുകയിൽ നിന്ന് കുറച്ചു. പണം കൈമാറാത്തതിനാൽ ഇവിടെ കൂട്ടിയിട്ടില്ല.',
     claims: 'ഈ പണം ആരുടേത്',
     subscribers: 'അംഗങ്ങളുടെ ബാലൻസ്',
     unpaidPrizes: '{{unpaidPrizesPaise, rupees}} ചിട്ടിത്തുക ഇനിയും നൽകാനുണ്ട്.',

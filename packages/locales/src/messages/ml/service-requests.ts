@@ -115,7 +115,7 @@ export const serviceRequests = {
     compareKyc: 'KYC ഫോട്ടോ നോക്കുക',
     check: 'തിരിച്ചറിയൽ പരിശോധന',
     checkHint: 'ഏത് രേഖയാണ് കണ്ടത്? അതിന്റെ നമ്പർ എഴുതരുത്.',
-    declaration: 'ആളെ ഞാൻ നേരിട്ട് പരിശോധിച്ച് ഉറപ്പാക്കി',
+    declaration: 'ആളെ ഞാൻ നേരിട്ട് തിരിച്ചറിഞ്ഞ് ഉറപ്പാക്കി',
   },
   errors: {
     REQUEST_ALREADY_OPEN: 'ഇതിന് ഒരു അപേക്ഷ നിലവിലുണ്ട്.',
@@ -160,7 +160,7 @@ export const serviceRequests = {
     },
     numberChangeRequested: {
       title: 'നമ്പർ മാറ്റാൻ അപേക്ഷ ലഭിച്ചു',
-      body: 'പുതിയ നമ്പറിന്റെ അവസാനം {{phoneLastFour}}. നിങ്ങൾ അപേക്ഷിച്ചില്ലെങ്കിൽ ഉടൻ ഞങ്ങളെ വിളിക്കുക.',
+      body: 'പുതിയ നമ്പറിന്റെ അവസാനം {{phoneLastFour}}. അപേക്ഷിച്ചത് നിങ്ങളല്ലെങ്കിൽ ഉടൻ ഞങ്ങളെ വിളിക്കുക.',
     },
     numberChanged: {
       title: 'നമ്പർ മാറ്റി',

@@ -60,7 +60,7 @@ export const settlements = {
     },
     foremanMonthSettled: {
       title: '{{groupCode}}: മാസം {{monthNumber}}-ൽ ലേലമില്ല',
-      body: 'കരാർ പ്രകാരം ഈ മാസത്തെ ചിട്ടിത്തുക ഫോർമാനാണ് (കമ്പനി). അടുത്ത തവണ {{nextInstalmentPaise, rupees}}.',
+      body: 'കരാർ പ്രകാരം ഈ മാസത്തെ ചിട്ടിത്തുക ഫോർമാന് (കമ്പനിക്ക്) ലഭിക്കും. അടുത്ത തവണ {{nextInstalmentPaise, rupees}}.',
     },
     lastMonthWon: {
       title: '{{groupCode}}-ലെ അവസാന ചിട്ടിത്തുക നിങ്ങൾക്ക്',

@@ -136,7 +136,7 @@ export const ui = {
   paymentMethod: {
     Upi: 'UPI',
     BankTransfer: 'ബാങ്ക് ട്രാൻസ്ഫർ',
-    Cash: 'പണം',
+    Cash: 'ക്യാഷ്',
     Cheque: 'ചെക്ക്',
     SetOff: 'ചിട്ടിത്തുകയിൽ നിന്ന് കുറച്ചു',
     Imported: 'പഴയ കണക്കിൽ നിന്ന്',

@@ -15,7 +15,7 @@ export const company = {
   gstRateTooHigh: 'அதிகபட்சம் {{maximumBasisPoints, percent}} உள்ளிடுங்கள்',
   payeeName: 'வங்கிக் கணக்கில் உள்ள பெயர்',
   upiAddress: 'UPI ID',
-  upiAddressHint: 'வணிகர் UPI ID கொடுங்கள். தனிநபர் ID-யை UPI செயலிகள் மறுக்கலாம்.',
+  upiAddressHint: 'வணிகர் UPI ID கொடுங்கள். தனிநபர் ID-ஐ UPI செயலிகள் மறுக்கலாம்.',
   merchantCode: 'வணிகர் குறியீடு (இருந்தால்)',
   upiLimit: 'அதிகபட்ச UPI தொகை',
   payoutPeriod: 'பரிசுத் தொகை வழங்க நாட்கள்',

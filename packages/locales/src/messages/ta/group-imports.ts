@@ -101,7 +101,7 @@ export const groupImports = {
     CELL_ABOVE_MEMBER_COUNT:
       'வரிசை {{rowNumber}}, {{column}}: “{{value}}” அதிகம். இந்தக் குழுவில் {{memberCount}} டிக்கெட்டுகளும் மாதங்களும் உள்ளன.',
     CELL_ABOVE_CHIT_VALUE:
-      'வரிசை {{rowNumber}}, {{column}}: “{{value}}” சீட்டுத் தொகை {{chitValuePaise, rupees}} விட அதிகம்.',
+      'வரிசை {{rowNumber}}, {{column}}: “{{value}}” சீட்டுத் தொகை {{chitValuePaise, rupees}}-ஐ விட அதிகம்.',
     CELL_HOLDER_MISSING:
       'வரிசை {{rowNumber}}, {{column}}: காலி டிக்கெட்டில் பரிசோ பணமோ இருக்க முடியாது. உறுப்பினர் பெயரை எழுதுங்கள்.',
     CELL_MONTH_IN_FUTURE:

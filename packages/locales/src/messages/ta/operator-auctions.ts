@@ -78,7 +78,7 @@ export const operatorAuctions = {
     allMonthsHint: 'ஒவ்வொரு மாதமும் அதே தேதி, அதே நேரம்',
     date: 'மாதம் {{monthNumber}}-க்கான தேதி',
     dateHint: 'தவணையின் கெடு தேதி {{dueDate, date}}.',
-    duration: 'ஏலம் நடக்கும் நேரம்',
+    duration: 'ஏலத்தின் கால அளவு',
     durationHint: 'கடைசி நேரக் கேள்விகளால் 5 நிமிடம் வரை கூடலாம்.',
     minuteCount: '{{minuteCount}} நிமி.',
     confirmTitle_one: '{{count}} ஏலத்துக்குத் தேதி குறிக்கவா?',

@@ -31,8 +31,8 @@ export const operatorHome = {
     days_one: 'பழையது: {{count}} நாள்',
     days_other: 'பழையது: {{count}} நாட்கள்',
   },
-  blockingPayments_one: '{{count}} இன்று ஏலம் கேட்பதைத் தடுக்கிறது',
-  blockingPayments_other: '{{count}} இன்று ஏலம் கேட்பதைத் தடுக்கின்றன',
+  blockingPayments_one: 'இதில் {{count}} இன்று ஏலம் கேட்கத் தடை',
+  blockingPayments_other: 'இதில் {{count}} இன்று ஏலம் கேட்கத் தடை',
   latePrizes: 'கிளையில் தாமதம்: {{lateCount}}',
   requests: {
     Transfer_one: '{{count}} பெயர் மாற்றம்',
@@ -48,12 +48,12 @@ export const operatorHome = {
     none: 'இன்று ஏலம் இல்லை',
     scheduled: '{{startsAt, time}} · {{eligibleCount}} பேர் கேட்கலாம்',
     live: 'அறையில் {{presentCount}} பேர்',
-    liveWithBid: 'அறையில் {{presentCount}} பேர் · உச்சம் {{topDiscountPaise, rupees}}',
+    liveWithBid: 'அறையில் {{presentCount}} பேர் · தள்ளு {{topDiscountPaise, rupees}}',
     won: 'டிக்கெட் {{winnerTicketNumber}} எடுத்தது: {{prizePaise, rupees}}',
   },
   manage: {
     title: 'நிர்வாகம்',
-    groupImport: 'நடக்கும் குழுவை ஏற்றுங்கள்',
+    groupImport: 'நடக்கும் குழு இறக்குமதி',
   },
   matchStatement: 'ஸ்டேட்மென்ட் ஒப்பீடு',
   email: {

@@ -163,6 +163,6 @@ export const prizes = {
     suretyRejected: 'டிக்கெட் {{ticketNumber}} ஜாமீனை நிராகரித்தார்: {{reason, presetReason}}',
     prizePaid: 'டிக்கெட் {{ticketNumber}} பரிசுத் தொகையாக {{transferPaise, rupees}} வழங்கினார்',
     prizeSetOff:
-      'டிக்கெட் {{ticketNumber}} பரிசுத் தொகை {{setOffPaise, rupees}} நிலுவையில் வரவு வைத்தார்',
+      'டிக்கெட் {{ticketNumber}} பரிசுத் தொகை {{setOffPaise, rupees}}-ஐ நிலுவையில் வரவு வைத்தார்',
   },
 };

@@ -31,7 +31,7 @@ export const spreadsheets = {
     CELL_OUTSIDE_TABLE:
       'வரிசை {{rowNumber}}: “{{value}}” கடைசி நெடுவரிசைக்கு வெளியே உள்ளது. கூடுதல் கமா அல்லது கட்டத்தை நீக்குங்கள்.',
     CELL_DATE_INVALID:
-      'வரிசை {{rowNumber}}, {{column}}: “{{value}}” தேதி அல்ல. 31/01/2027 போல நாளை முதலில் எழுதுங்கள்.',
+      'வரிசை {{rowNumber}}, {{column}}: “{{value}}” தேதி அல்ல. 31/01/2027 போல நாள், மாதம், ஆண்டு என எழுதுங்கள்.',
     CELL_AMOUNT_INVALID:
       'வரிசை {{rowNumber}}, {{column}}: “{{value}}” தொகை அல்ல. 42,500.50 போல எழுதுங்கள்.',
     CELL_INTEGER_INVALID:
