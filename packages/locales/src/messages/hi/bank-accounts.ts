@@ -55,7 +55,7 @@ export const bankAccounts = {
       closed: 'खाता बंद है या चालू नहीं है',
     },
     missingTitle: 'अभी कोई बैंक खाता नहीं',
-    missingMessage: '{{name}} से कहें कि ऐप में “और” में जाकर खाता जोड़ें।',
+    missingMessage: '{{name}} से कहें कि ऐप में “अन्य” में जाकर खाता जोड़ें।',
   },
   errors: {
     BANK_ACCOUNT_NUMBER_INVALID: '9 से 18 अंकों का खाता नंबर डालें',

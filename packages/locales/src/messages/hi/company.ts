@@ -16,7 +16,7 @@ export const company = {
   payeeName: 'बैंक खाते पर दर्ज नाम',
   upiAddress: 'UPI ID',
   upiAddressHint: 'मर्चेंट UPI ID दें। UPI ऐप निजी ID पर भुगतान रोक सकते हैं।',
-  merchantCode: 'मर्चेंट कोड (वैकल्पिक)',
+  merchantCode: 'मर्चेंट कोड (अगर हो)',
   upiLimit: 'UPI भुगतान की अधिकतम राशि',
   payoutPeriod: 'इनामी राशि देने के दिन',
   payoutPeriodHint: 'ज़मानत मंज़ूर होने के दिन से गिने जाते हैं',

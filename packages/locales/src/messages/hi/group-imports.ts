@@ -54,7 +54,7 @@ export const groupImports = {
   },
   done: {
     title: '{{groupCode}} इंपोर्ट हो गया',
-    message: 'सदस्यों से साइन इन करके KYC पूरा करने को कहें। आपके नाम मिलाने के बाद उन्हें अपना टिकट दिखेगा।',
+    message: 'सदस्यों से साइन इन करके KYC पूरा करने को कहें। आप नाम मिला देंगे, तब उन्हें अपना टिकट दिखेगा।',
     openGroup: 'ग्रुप देखें',
   },
   queue: {
@@ -94,10 +94,10 @@ export const groupImports = {
   },
   errors: {
     GROUP_IMPORT_NOT_STARTED: 'चल रहे ग्रुप के शुरू होने की तारीख आगे की नहीं हो सकती।',
-    GROUP_IMPORT_REGISTRATION_TAKEN: 'यह रजिस्ट्रेशन नंबर पहले से ग्रुप {{groupCode}} का है।',
+    GROUP_IMPORT_REGISTRATION_TAKEN: 'यह पंजीकरण नंबर पहले से ग्रुप {{groupCode}} का है।',
     GROUP_IMPORT_NO_SUBSCRIBERS: 'इस शीट में किसी सदस्य का नाम नहीं है। इसे भरकर फिर चुनें।',
     GROUP_IMPORT_SHEET_INVALID: 'इस शीट में गलतियाँ हैं। देखने के लिए इसे फिर चुनें।',
-    HOLDER_CANDIDATE_INELIGIBLE: 'खाते का नंबर यही होना चाहिए और KYC सत्यापित।',
+    HOLDER_CANDIDATE_INELIGIBLE: 'खाते का मोबाइल नंबर यही हो और KYC सत्यापित हो।',
     CELL_ABOVE_MEMBER_COUNT:
       'पंक्ति {{rowNumber}}, {{column}}: “{{value}}” बहुत बड़ा है। इस ग्रुप में {{memberCount}} टिकट और महीने हैं।',
     CELL_ABOVE_CHIT_VALUE:
@@ -105,7 +105,7 @@ export const groupImports = {
     CELL_HOLDER_MISSING:
       'पंक्ति {{rowNumber}}, {{column}}: खाली टिकट पर इनाम या भुगतान नहीं हो सकता। सदस्य का नाम लिखें।',
     CELL_MONTH_IN_FUTURE:
-      'पंक्ति {{rowNumber}}, {{column}}: महीना {{value}} अभी आया नहीं है। इसे और शुरू होने की तारीख जाँचें।',
+      'पंक्ति {{rowNumber}}, {{column}}: महीना {{value}} अभी आया नहीं है। यह महीना और शुरू होने की तारीख जाँचें।',
     CELL_DISCOUNT_OUT_OF_RANGE:
       'पंक्ति {{rowNumber}}, {{column}}: “{{value}}” कमीशन समेत {{commissionPaise, rupees}} से {{capPaise, rupees}} के बीच होना चाहिए।',
     CELL_LAST_MONTH_DISCOUNT:

@@ -21,9 +21,9 @@ export const ledger = {
   entries: {
     paymentReversed: 'भुगतान पलटा गया',
     unappliedPayment: 'किसी टिकट में नहीं लगा',
-    dividend: 'महीना {{monthNumber}} से',
+    dividend: 'महीना {{monthNumber}} का',
     dividendsWithdrawn: 'हटाने पर वापस लिया',
-    earlierDividends: 'पिछले महीनों से',
+    earlierDividends: 'पिछले महीनों का',
     discount: 'महीना {{monthNumber}} जीता',
     gst: 'कमीशन पर GST',
     removalFee: 'ग्रुप से हटाने का',

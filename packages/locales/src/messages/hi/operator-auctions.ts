@@ -31,7 +31,7 @@ export const operatorAuctions = {
     terms: '{{chitValuePaise, lakhs}} · महीना {{monthNumber}} / {{memberCount}}',
     scheduledFor: 'तय समय',
     closedOn: '{{endsAt, date}}',
-    present: 'उपस्थित',
+    present: 'मौजूद',
     eligible: 'बोली के पात्र',
     bids: 'बोलियाँ',
     eligibleTickets_one: 'आज {{count}} टिकट बोली का पात्र है',

@@ -14,10 +14,10 @@ export const operatorHome = {
     Payments: 'पुष्टि के लिए भुगतान',
     BankCredits: 'जाँच के लिए बैंक जमा',
     Prizes: 'इनामी राशि और ज़मानत',
-    Refunds: 'देने वाले रिफ़ंड',
+    Refunds: 'रिफ़ंड देने हैं',
     SuspendedAuctions: 'नीलामी की नई तारीख दें',
     UnscheduledGroups: 'नीलामी की तारीख तय करें',
-    FullGroups: 'शुरू करने वाले ग्रुप',
+    FullGroups: 'ग्रुप शुरू करने हैं',
     Kyc: 'जाँच के लिए KYC',
     ImportedHolders: 'नामों का मिलान',
     BankAccounts: 'जाँच के लिए बैंक खाते',
@@ -47,13 +47,13 @@ export const operatorHome = {
     title: 'आज की नीलामी',
     none: 'आज कोई नीलामी नहीं',
     scheduled: '{{startsAt, time}} · {{eligibleCount}} बोली लगा सकते हैं',
-    live: 'रूम में {{presentCount}}',
-    liveWithBid: 'रूम में {{presentCount}} · सबसे ऊँची {{topDiscountPaise, rupees}}',
+    live: '{{presentCount}} मौजूद',
+    liveWithBid: '{{presentCount}} मौजूद · सबसे ऊँची {{topDiscountPaise, rupees}}',
     won: 'टिकट {{winnerTicketNumber}} ने {{prizePaise, rupees}} जीते',
   },
   manage: {
     title: 'प्रबंधन',
-    groupImport: 'चालू ग्रुप इम्पोर्ट करें',
+    groupImport: 'चालू ग्रुप इंपोर्ट करें',
   },
   matchStatement: 'स्टेटमेंट मिलाएँ',
   email: {
@@ -87,6 +87,6 @@ export const operatorHome = {
   },
   mail: {
     heading: '{{today, weekdayDate}} के बाकी काम',
-    message: 'ये आँकड़े सभी शाखाओं के हैं। ऐप में “और” खोलें, फिर “शाखा डेस्क”।',
+    message: 'ये आँकड़े सभी शाखाओं के हैं। ऐप में “अन्य” खोलें, फिर “शाखा डेस्क”।',
   },
 };

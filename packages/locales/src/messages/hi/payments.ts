@@ -70,7 +70,7 @@ export const payments = {
     laterInstalments: 'इसके बाद की किस्तें',
     laterInstalmentAmount: 'हर महीने {{grossPaise, rupees}} तक',
     pastDividends:
-      'आपको पिछले {{dividendPaise, rupees}} के डिविडेंड मिलते हैं, इसलिए आपकी बचत {{savingsPaise, rupees}} से शुरू होगी।',
+      'आपको {{dividendPaise, rupees}} के पिछले डिविडेंड मिलते हैं, इसलिए आपकी बचत {{savingsPaise, rupees}} से शुरू होगी।',
     holdEffect: 'हम आपके लिए एक टिकट {{hourCount}} घंटे रोककर रखते हैं। भुगतान की पुष्टि होते ही वह आपका है।',
     heldUntil:
       'टिकट {{ticketNumber}} आपके लिए {{expiresAt, shortDate}}, {{expiresAt, time}} तक रोका गया है।',
@@ -168,7 +168,7 @@ export const payments = {
   errors: {
     JOIN_KYC_REQUIRED: 'शाखा आपका KYC सत्यापित कर दे, तब आप जुड़ सकते हैं।',
     JOIN_BANK_ACCOUNT_REQUIRED: 'पहले बैंक खाता जोड़ें। इनामी राशि उसी में आएगी।',
-    JOIN_HOLD_LIMIT_REACHED: 'आपके लिए दो टिकट पहले से रुके हैं। एक की पुष्टि या रद्द होने पर फिर जुड़ सकते हैं।',
+    JOIN_HOLD_LIMIT_REACHED: 'आपके लिए दो टिकट पहले से रुके हैं। एक के पक्का या रद्द होने पर फिर जुड़ सकते हैं।',
     JOIN_NO_TICKET_LEFT: 'इस ग्रुप में अभी कोई टिकट उपलब्ध नहीं है।',
     JOIN_QUOTE_CHANGED: 'जुड़ने की राशि अब {{payablePaise, rupees}} है। देखकर फिर भुगतान करें।',
     UPI_LIMIT_EXCEEDED: 'UPI से {{upiLimitPaise, rupees}} तक जाता है। ज़्यादा के लिए बैंक ट्रांसफ़र करें।',

@@ -11,7 +11,7 @@ export const records = {
     title: 'Excel के लिए सूचियाँ',
     register: {
       title: 'सदस्य रजिस्टर',
-      hint: 'हर टिकट, उसके धारक, नॉमिनी और इनामी राशि के साथ',
+      hint: 'धारक, नॉमिनी और इनामी राशि',
     },
     'day-book': {
       title: 'रोज़नामचा',

@@ -7,7 +7,7 @@ export const settlements = {
     timestamp: '{{time, date}}, {{time, timeWithSeconds}}',
     prize: 'इनामी राशि',
     plan: 'प्लान',
-    registrationNumber: 'पंजीकरण संख्या',
+    registrationNumber: 'पंजीकरण नंबर',
     instalmentNumber: 'किस्त संख्या',
     openedAt: 'बोली शुरू हुई',
     endedAt: 'बोली खत्म हुई',

@@ -59,7 +59,7 @@ export const ui = {
   },
   noResults: {
     title: 'कुछ नहीं मिला',
-    message: 'वर्तनी जाँचें या फ़िल्टर बदलें।',
+    message: 'स्पेलिंग जाँचें या फ़िल्टर बदलें।',
   },
   discard: {
     title: 'बिना सेव किए जाएँ?',
@@ -172,7 +172,7 @@ export const ui = {
   },
   suretyType: {
     Guarantors: 'गारंटर',
-    Deposit: 'जमा राशि',
+    Deposit: 'डिपॉज़िट',
     Gold: 'सोना',
     Property: 'संपत्ति',
     Pledge: 'दूसरा टिकट गिरवी',

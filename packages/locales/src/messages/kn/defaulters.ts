@@ -2,7 +2,7 @@ export const defaulters = {
   title: 'ಸುಸ್ತಿದಾರರು',
   arrears: 'ಬಾಕಿ',
   emptyTitle: 'ಇಲ್ಲಿ ಸುಸ್ತಿದಾರರಿಲ್ಲ',
-  emptyMessage: 'ಕಂತು 5 ದಿನಕ್ಕಿಂತ ತಡವಾದರೆ ಟಿಕೆಟ್ ಇಲ್ಲಿ ಕಾಣುತ್ತದೆ.',
+  emptyMessage: 'ಕಂತು 5 ದಿನಕ್ಕಿಂತ ಹೆಚ್ಚು ತಡವಾದರೆ ಟಿಕೆಟ್ ಇಲ್ಲಿ ಕಾಣುತ್ತದೆ.',
   total_one: '{{count}} ಟಿಕೆಟ್‌ನ ಬಾಕಿ',
   total_other: '{{count}} ಟಿಕೆಟ್‌ಗಳ ಬಾಕಿ',
   ageBand: {
@@ -25,7 +25,7 @@ export const defaulters = {
   },
   reminder:
     'ನಮಸ್ಕಾರ {{userName}}, ನಿಮ್ಮ {{groupCode}} ಚೀಟಿಯ ಟಿಕೆಟ್ {{ticketNumber}} ಮೇಲೆ {{overduePaise, rupees}} ಬಾಕಿ ಇದೆ. ದಯವಿಟ್ಟು ಆ್ಯಪ್‌ನಲ್ಲಿ ಅಥವಾ ಶಾಖೆಯಲ್ಲಿ ಪಾವತಿಸಿ.',
-  paymentToConfirm: 'ಪಾವತಿ ದೃಢೀಕರಿಸಬೇಕು',
+  paymentToConfirm: 'ಪಾವತಿ ಖಚಿತಪಡಿಸಬೇಕು',
   pendingPayment: 'ಈ ಟಿಕೆಟ್‌ನ ಒಂದು ಪಾವತಿ ಪರಿಶೀಲನೆಯಲ್ಲಿದೆ. ಮೊದಲು ಅದನ್ನು ನೋಡಿ.',
   guarantorPayment: 'ಇವರ ಪಾವತಿ ದಾಖಲಿಸಿ',
   notice: {
@@ -37,7 +37,7 @@ export const defaulters = {
   },
   removal: {
     title: 'ತೆಗೆದುಹಾಕುವುದು',
-    confirmTitle: '{{userName}} ಅವರನ್ನು ತೆಗೆಯಬೇಕೆ?',
+    confirmTitle: '{{userName}} ಅವರನ್ನು ತೆಗೆಯಬೇಕೇ?',
     effect:
       'ಟಿಕೆಟ್ ಖಾಲಿಯಾಗುತ್ತದೆ; ಡಿವಿಡೆಂಡ್ ಮುಂದಿನವರಿಗೆ ಹೋಗುತ್ತದೆ. ಬೇರೆಯವರು ಪಡೆದಾಗ ಮರುಪಾವತಿ ಮಾಡಬೇಕು. ಇದನ್ನು ಹಿಂಪಡೆಯಲಾಗದು.',
     feeHint: 'ಗರಿಷ್ಠ {{maxPaise, rupees}}. ಕಡಿಮೆ ಮಾಡಬಹುದು.',
@@ -58,7 +58,7 @@ export const defaulters = {
     },
     subscriberRemoved: {
       title: 'ನಿಮ್ಮನ್ನು {{groupCode}} ಗುಂಪಿನಿಂದ ತೆಗೆಯಲಾಗಿದೆ',
-      body: 'ನೋಟಿಸ್ ನಂತರವೂ ಟಿಕೆಟ್ {{ticketNumber}} ಬಾಕಿ ತೀರಲಿಲ್ಲ. {{feePaise, rupees}} ಶುಲ್ಕ ಕಳೆದು ನಿಮ್ಮ ಮರುಪಾವತಿ {{refundPaise, rupees}}.',
+      body: 'ನೋಟಿಸ್ ನಂತರವೂ ಟಿಕೆಟ್ {{ticketNumber}} ಬಾಕಿ ತೀರಲಿಲ್ಲ. {{feePaise, rupees}} ಶುಲ್ಕ ಕಳೆದು ನಿಮಗೆ ಸಿಗುವ ಮರುಪಾವತಿ {{refundPaise, rupees}}.',
     },
   },
   auditMessages: {

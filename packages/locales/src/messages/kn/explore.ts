@@ -48,7 +48,7 @@ export const explore = {
   blockers: {
     kyc: 'KYC ಪೂರ್ಣಗೊಳಿಸಿ',
     kycStates: {
-      None: 'ಗುರುತಿನ ಚೀಟಿ, PAN, ಸೆಲ್ಫಿ',
+      None: 'ಐಡಿ, PAN, ಸೆಲ್ಫಿ',
       Submitted: 'ಶಾಖೆಯ ಪರಿಶೀಲನೆ ಮಾತ್ರ ಬಾಕಿ ಇದೆ',
       Rejected: 'ವಿವರಗಳನ್ನು ಮತ್ತೆ ಕಳುಹಿಸಿ',
     },

@@ -108,7 +108,7 @@ export const groupImports = {
     CELL_DISCOUNT_OUT_OF_RANGE:
       'ಸಾಲು {{rowNumber}}, {{column}}: “{{value}}” ಕಮಿಷನ್ ಸೇರಿ {{commissionPaise, rupees}} ರಿಂದ {{capPaise, rupees}} ವರೆಗೆ ಇರಬೇಕು.',
     CELL_LAST_MONTH_DISCOUNT:
-      'ಸಾಲು {{rowNumber}}, {{column}}: ಕೊನೆಯ ತಿಂಗಳ ಸೋಡಿ ಕಮಿಷನ್ ಮಾತ್ರ: {{commissionPaise, rupees}}.',
+      'ಸಾಲು {{rowNumber}}, {{column}}: ಕೊನೆಯ ತಿಂಗಳ ಸೋಡಿ ಕಮಿಷನ್‌ಗೆ ಸಮ: {{commissionPaise, rupees}}.',
     CELL_FOREMAN_EXPECTED:
       'ಸಾಲು {{rowNumber}}, {{column}}: ಷರತ್ತಿನಂತೆ ಟಿಕೆಟ್ 1 ಕಂಪನಿಯದು. Foreman ಎಂದು ಬರೆಯಿರಿ, ಅಥವಾ ಷರತ್ತು ಬದಲಿಸಿ.',
     CELL_FOREMAN_UNEXPECTED:

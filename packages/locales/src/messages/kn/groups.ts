@@ -14,7 +14,7 @@ export const groups = {
   ticketsTaken: '{{memberCount}} ರಲ್ಲಿ {{takenCount}} ಟಿಕೆಟ್ ಭರ್ತಿ',
   overdueCount: '{{overdueCount}} ಅವಧಿ ಮೀರಿವೆ',
   vacantCount: '{{vacantCount}} ಖಾಲಿ',
-  toCollect: 'ಸಂಗ್ರಹಿಸಬೇಕು',
+  toCollect: 'ವಸೂಲಿ ಬಾಕಿ',
   closedOn: '{{endedAt, date}} ರಂದು ಮುಗಿದಿದೆ. ಎಲ್ಲ ಶಿಲ್ಕು ಶೂನ್ಯ.',
   cancelledOn: '{{endedAt, date}} ರಂದು ರದ್ದಾಗಿದೆ. ಹಿಂತಿರುಗಿಸಬೇಕಾದ ಹಣ ಮರುಪಾವತಿಯಲ್ಲಿದೆ.',
   documentsMissing: 'ಸೇರುವ ಮೊದಲು ಓದಲು ಯೋಜನೆಯ ನಿಯಮಾವಳಿ ಮತ್ತು ಕರಡು ಒಪ್ಪಂದ ಸೇರಿಸಿ.',
@@ -85,7 +85,7 @@ export const groups = {
   cancellation: {
     action: 'ಗುಂಪು ರದ್ದುಮಾಡಿ',
     question: '{{groupCode}} ರದ್ದುಮಾಡಬೇಕೇ?',
-    effect: 'ಪ್ರತಿ ಪಾವತಿಯನ್ನು ಪೂರ್ತಿ ಮರುಪಾವತಿಸಬೇಕು. ನಿಮ್ಮ ಕಾರಣ ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ. ಇದನ್ನು ಬದಲಿಸಲಾಗದು.',
+    effect: 'ಪ್ರತಿ ಪಾವತಿಯನ್ನು ಪೂರ್ತಿ ಮರುಪಾವತಿಸಬೇಕು. ನಿಮ್ಮ ಕಾರಣ ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ. ರದ್ದತಿಯನ್ನು ಹಿಂಪಡೆಯಲಾಗದು.',
     refund: 'ಮರುಪಾವತಿಸಬೇಕು',
     reasons: {
       tooFewSubscribers: 'ಸಾಕಷ್ಟು ಸದಸ್ಯರು ಸೇರಲಿಲ್ಲ',
@@ -107,7 +107,7 @@ export const groups = {
   },
   account: {
     title: 'ಗುಂಪಿನ ಲೆಕ್ಕ',
-    description: 'ಸಂಗ್ರಹ, ಬಹುಮಾನ, ನಗದು ಶಿಲ್ಕು',
+    description: 'ವಸೂಲಿ, ಬಹುಮಾನ, ನಗದು ಶಿಲ್ಕು',
   },
   roster: {
     title: 'ಟಿಕೆಟ್‌ಗಳು',
@@ -144,7 +144,7 @@ export const groups = {
   },
   errors: {
     GROUP_CODE_TAKEN: 'ಈ ಕೋಡ್ ಬೇರೆ ಗುಂಪಿಗೆ ಇದೆ.',
-    GROUP_CAP_OUT_OF_RANGE: 'ಗರಿಷ್ಠ ಸೋಡಿ ಕಮಿಷನ್‌ಗಿಂತ ಹೆಚ್ಚು ಮತ್ತು 40% ಒಳಗೆ ಇರಬೇಕು.',
+    GROUP_CAP_OUT_OF_RANGE: 'ಗರಿಷ್ಠ ಸೋಡಿ ಕಮಿಷನ್‌ಗಿಂತ ಹೆಚ್ಚಿರಬೇಕು, 40% ಮೀರಬಾರದು.',
     GROUP_FOREMAN_MONTH_OUT_OF_RANGE: 'ಕಂಪನಿಯ ತಿಂಗಳು ಈ ಯೋಜನೆಯ ಅವಧಿಯೊಳಗೆ ಇರಬೇಕು.',
     GROUP_TERMS_FROZEN: 'ಗುಂಪು ತೆರೆದಿರುವುದರಿಂದ ಷರತ್ತುಗಳು ಬದಲಾಗುವುದಿಲ್ಲ.',
     GROUP_REGISTRATION_MISSING: 'ನೋಂದಣಿ ಸಂಖ್ಯೆ ನಮೂದಿಸಿ.',

@@ -21,13 +21,13 @@ export const ledger = {
   entries: {
     paymentReversed: 'ಪಾವತಿ ಹಿಂಪಡೆಯಲಾಗಿದೆ',
     unappliedPayment: 'ಟಿಕೆಟ್‌ಗೆ ಜಮೆಯಾಗಿಲ್ಲ',
-    dividend: 'ತಿಂಗಳು {{monthNumber}} ರಿಂದ',
+    dividend: '{{monthNumber}}ನೇ ತಿಂಗಳದು',
     dividendsWithdrawn: 'ತೆಗೆದುಹಾಕಿದಾಗ ಹಿಂಪಡೆದದ್ದು',
-    earlierDividends: 'ಹಿಂದಿನ ತಿಂಗಳುಗಳಿಂದ',
+    earlierDividends: 'ಹಿಂದಿನ ತಿಂಗಳುಗಳದು',
     discount: 'ತಿಂಗಳು {{monthNumber}} ಗೆದ್ದದ್ದು',
     gst: 'ಕಮಿಷನ್ ಮೇಲಿನ GST',
     removalFee: 'ಗುಂಪಿನಿಂದ ತೆಗೆದಿದ್ದಕ್ಕೆ',
-    paidOut: 'ನಿಮಗೆ ಪಾವತಿಸಿದೆ',
+    paidOut: 'ನಿಮಗೆ ನೀಡಿದ್ದು',
   },
   explanations: {
     Instalment: 'ನಿಮ್ಮ ಚೀಟಿಗೆ ಕಟ್ಟಿದ ಹಣ.',
@@ -35,7 +35,7 @@ export const ledger = {
     Discount: 'ಬಹುಮಾನಕ್ಕಾಗಿ ಚೀಟಿ ಮೊತ್ತದಲ್ಲಿ ನೀವು ಬಿಟ್ಟ ಭಾಗ.',
     Prize: 'GST ಕಳೆದು ನೀವು ಗೆದ್ದ ಒಟ್ಟು ಮೊತ್ತ.',
     Refund: 'ನಿಮ್ಮ ಬ್ಯಾಂಕ್ ಖಾತೆಗೆ ಮರಳಿಸಿದ ಹಣ.',
-    Fee: 'ಬಹುಮಾನದ ವೇಳೆಯ GST ಅಥವಾ ತೆಗೆದುಹಾಕಿದ ಶುಲ್ಕ.',
+    Fee: 'ಬಹುಮಾನದಿಂದ ಕಳೆದ GST, ಅಥವಾ ಗುಂಪಿನಿಂದ ತೆಗೆದಿದ್ದಕ್ಕೆ ಶುಲ್ಕ.',
   },
   statement: {
     action: 'ಸ್ಟೇಟ್‌ಮೆಂಟ್',

@@ -81,8 +81,8 @@ export const operatorAuctions = {
     duration: 'ಹರಾಜಿನ ಅವಧಿ',
     durationHint: 'ಕೊನೆಯ ಕ್ಷಣದ ಬಿಡ್‌ಗಳಿಂದ 5 ನಿಮಿಷದವರೆಗೆ ಹೆಚ್ಚಬಹುದು.',
     minuteCount: '{{minuteCount}} ನಿಮಿಷ',
-    confirmTitle_one: '{{count}} ಹರಾಜು ನಿಗದಿಪಡಿಸಬೇಕೆ?',
-    confirmTitle_other: '{{count}} ಹರಾಜುಗಳನ್ನು ನಿಗದಿಪಡಿಸಬೇಕೆ?',
+    confirmTitle_one: '{{count}} ಹರಾಜು ನಿಗದಿಪಡಿಸಬೇಕೇ?',
+    confirmTitle_other: '{{count}} ಹರಾಜುಗಳನ್ನು ನಿಗದಿಪಡಿಸಬೇಕೇ?',
     confirm: 'ನಿಗದಿಪಡಿಸಿ',
     beforeDueDate: 'ಇದು ಕಂತಿನ ಕೊನೆಯ ದಿನಾಂಕ {{dueDate, date}}ಕ್ಕಿಂತ ಮೊದಲಿದೆ.',
     afterGracePeriod: '{{dueDate, date}}ರ ಕಂತಿನ ಅವಧಿ ಅಷ್ಟರಲ್ಲಿ ಮೀರಿರುತ್ತದೆ. ಅದನ್ನು ಪಾವತಿಸದವರು ಬಿಡ್ ಮಾಡಲಾಗದು.',
@@ -103,7 +103,7 @@ export const operatorAuctions = {
       request: 'ಸದಸ್ಯರು ಹೆಚ್ಚು ಸಮಯ ಕೇಳಿದರು',
       mistake: 'ತಪ್ಪು ದಿನಾಂಕ ನಮೂದಾಗಿತ್ತು',
     },
-    confirmTitle: '{{groupCode}} ಹರಾಜಿನ ದಿನಾಂಕ ಬದಲಿಸಬೇಕೆ?',
+    confirmTitle: '{{groupCode}} ಹರಾಜಿನ ದಿನಾಂಕ ಬದಲಿಸಬೇಕೇ?',
     liveEffect: 'ಈ ಹರಾಜು ಈಗ ನಡೆಯುತ್ತಿದೆ. ಬಿಡ್ ತಕ್ಷಣ ನಿಲ್ಲುತ್ತದೆ.',
     effect: 'ಸದಸ್ಯರಿಗೆ ಈಗಲೇ ಸೂಚನೆ ಹೋಗುತ್ತದೆ. ಈವರೆಗಿನ ಬಿಡ್ ಮತ್ತು ಮುಂಗಡ ಬಿಡ್‌ಗಳು ಮಾನ್ಯವಾಗಿರುತ್ತವೆ.',
     done: 'ಹರಾಜಿನ ದಿನಾಂಕ ಬದಲಾಗಿದೆ',
@@ -120,7 +120,7 @@ export const operatorAuctions = {
     maximumHint: '{{minimumBidPaise, rupees}} ರಿಂದ {{capPaise, rupees}} ವರೆಗೆ, ₹500ರ ಗುಣಕಗಳಲ್ಲಿ.',
     authority: 'ಲಿಖಿತ ಅನುಮತಿ',
     authorityHint: 'ಟಿಕೆಟ್ ಮತ್ತು ಮೊತ್ತ ಬರೆದು ಸದಸ್ಯರು ಸಹಿ ಮಾಡಿದ ಪತ್ರ.',
-    confirmTitle: 'ಈ ಮುಂಗಡ ಬಿಡ್ ದಾಖಲಿಸಬೇಕೆ?',
+    confirmTitle: 'ಈ ಮುಂಗಡ ಬಿಡ್ ದಾಖಲಿಸಬೇಕೇ?',
     lowestPrize: 'ಈ ಸೋಡಿಗೆ ಬಹುಮಾನದ ಮೊತ್ತ',
     effect:
       'ಇದು ಈ ಸದಸ್ಯರ ಹಿಂದಿನ ಮುಂಗಡ ಬಿಡ್ ಬದಲಿಗೆ ಬರುತ್ತದೆ. ಅವರಿಗೆ ಸೂಚನೆ ಹೋಗುತ್ತದೆ, ಅವರು ಬದಲಿಸಬಹುದು. ಆಪರೇಟರ್‌ಗಳು ಇದನ್ನು ನಂತರ ನೋಡಲಾಗದು.',
@@ -148,11 +148,11 @@ export const operatorAuctions = {
     },
     auctionTicketOverdue: {
       title: '{{groupCode}} ರಲ್ಲಿ ಬಿಡ್ ಮಾಡಲು ಈಗಲೇ ಪಾವತಿಸಿ',
-      body: '{{startsAt, dateTime}} ಒಳಗೆ {{amountPaise, rupees}} ಪಾವತಿಯಾಗಿ ದೃಢಪಡದಿದ್ದರೆ ಟಿಕೆಟ್ {{ticketNumber}} ಬಿಡ್ ಮಾಡಲಾಗದು.',
+      body: '{{startsAt, dateTime}} ಒಳಗೆ {{amountPaise, rupees}} ಪಾವತಿಸಿ, ಅದು ಖಚಿತವಾದರೆ ಮಾತ್ರ ಟಿಕೆಟ್ {{ticketNumber}} ಬಿಡ್ ಮಾಡಬಹುದು.',
     },
     auctionPaymentPending: {
-      title: 'ನಿಮ್ಮ {{groupCode}} ಪಾವತಿ ಇನ್ನೂ ದೃಢಪಟ್ಟಿಲ್ಲ',
-      body: 'ದೃಢಪಡುವವರೆಗೆ ಟಿಕೆಟ್ {{ticketNumber}} ಬಿಡ್ ಮಾಡಲಾಗದು. ಹರಾಜು {{startsAt, dateTime}}ಕ್ಕೆ ಇದೆ. ನಿಮ್ಮ ಶಾಖೆಗೆ ಕರೆ ಮಾಡಿ.',
+      title: 'ನಿಮ್ಮ {{groupCode}} ಪಾವತಿ ಇನ್ನೂ ಖಚಿತವಾಗಿಲ್ಲ',
+      body: 'ಖಚಿತವಾಗುವವರೆಗೆ ಟಿಕೆಟ್ {{ticketNumber}} ಬಿಡ್ ಮಾಡಲಾಗದು. ಹರಾಜು {{startsAt, dateTime}}ಕ್ಕೆ ಇದೆ. ನಿಮ್ಮ ಶಾಖೆಗೆ ಕರೆ ಮಾಡಿ.',
     },
     auctionStarted: {
       title: '{{groupCode}} ಹರಾಜು ಆರಂಭವಾಗಿದೆ',

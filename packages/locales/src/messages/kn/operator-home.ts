@@ -11,7 +11,7 @@ export const operatorHome = {
   nothingWaiting: 'ಯಾವ ಕೆಲಸವೂ ಬಾಕಿ ಇಲ್ಲ',
   nothingWaitingHint: 'ಹೊಸ ಕೆಲಸ ತಾನಾಗಿಯೇ ಇಲ್ಲಿ ಕಾಣುತ್ತದೆ',
   queues: {
-    Payments: 'ದೃಢೀಕರಿಸಬೇಕಾದ ಪಾವತಿಗಳು',
+    Payments: 'ಖಚಿತಪಡಿಸಬೇಕಾದ ಪಾವತಿಗಳು',
     BankCredits: 'ಪರಿಶೀಲಿಸಬೇಕಾದ ಬ್ಯಾಂಕ್ ಜಮೆಗಳು',
     Prizes: 'ಬಹುಮಾನ ಮತ್ತು ಜಾಮೀನು',
     Refunds: 'ನೀಡಬೇಕಾದ ಮರುಪಾವತಿ',
@@ -31,8 +31,8 @@ export const operatorHome = {
     days_one: 'ಹಳೆಯದು: {{count}} ದಿನ',
     days_other: 'ಹಳೆಯದು: {{count}} ದಿನಗಳು',
   },
-  blockingPayments_one: '{{count}} ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆಯುತ್ತಿದೆ',
-  blockingPayments_other: '{{count}} ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆಯುತ್ತಿವೆ',
+  blockingPayments_one: 'ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆದಿರುವುದು: {{count}}',
+  blockingPayments_other: 'ಇಂದಿನ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ತಡೆದಿರುವವು: {{count}}',
   latePrizes: 'ಶಾಖೆಯಲ್ಲಿ ವಿಳಂಬ: {{lateCount}}',
   requests: {
     Transfer_one: '{{count}} ವರ್ಗಾವಣೆ',

@@ -89,10 +89,10 @@ export const prizes = {
     title: 'ಜಾಮೀನು',
     liability: 'ಗರಿಷ್ಠ {{remainingLiabilityPaise, rupees}} ಕಂತುಗಳಿಗೆ',
     accept: 'ಒಪ್ಪಿಕೊಳ್ಳಿ',
-    acceptTitle: 'ಈ ಜಾಮೀನನ್ನು ಒಪ್ಪಬೇಕೆ?',
+    acceptTitle: 'ಈ ಜಾಮೀನನ್ನು ಒಪ್ಪಬೇಕೇ?',
     acceptEffect:
       'ಟಿಕೆಟ್ PS ಆಗುತ್ತದೆ; {{transferPaise, rupees}} ಪಾವತಿಯ ಅವಧಿ ಶುರುವಾಗುತ್ತದೆ. ಇದನ್ನು ಹಿಂಪಡೆಯಲಾಗದು.',
-    rejectTitle: 'ಈ ಜಾಮೀನನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೆ?',
+    rejectTitle: 'ಈ ಜಾಮೀನನ್ನು ತಿರಸ್ಕರಿಸಬೇಕೇ?',
     rejectEffect: 'ಸದಸ್ಯರು ಕಾರಣ ನೋಡಿ ಮತ್ತೆ ಜಾಮೀನು ನೀಡಬಹುದು. ಅಡಮಾನದ ಟಿಕೆಟ್ ಬಿಡುಗಡೆಯಾಗುತ್ತದೆ.',
     reasons: {
       unreadable: 'ದಾಖಲೆ ಇಲ್ಲ ಅಥವಾ ಓದಲಾಗುತ್ತಿಲ್ಲ',

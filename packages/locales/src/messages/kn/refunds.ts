@@ -26,7 +26,7 @@ export const refunds = {
   },
   alertMessages: {
     refundPaid: {
-      title: 'ನಿಮ್ಮ ಮರುಪಾವತಿ ಆಗಿದೆ',
+      title: 'ನಿಮಗೆ ಮರುಪಾವತಿ ಆಗಿದೆ',
       body: '{{groupCode}} ಚೀಟಿಯ {{amountPaise, rupees}} ನಿಮ್ಮ ಬ್ಯಾಂಕ್ ಖಾತೆಗೆ ಕಳುಹಿಸಲಾಗಿದೆ.',
     },
   },

@@ -127,7 +127,7 @@ export const serviceRequests = {
     TRANSFER_WITH_DUES: 'ಮೊದಲು ಈ ಟಿಕೆಟ್‌ನ ಬಾಕಿ ಕಂತುಗಳನ್ನು ಪಾವತಿಸಬೇಕು.',
     TRANSFER_NOT_ACCEPTED: 'ಪಡೆಯುವವರು ಇನ್ನೂ ಒಪ್ಪಿಲ್ಲ.',
     TRANSFER_RECIPIENT_INELIGIBLE: 'ಪಡೆಯುವವರಿಗೆ ದೃಢೀಕರಿಸಿದ KYC, ಬ್ಯಾಂಕ್ ಖಾತೆ ಬೇಕು.',
-    PHONE_UNCHANGED: 'ಇದು ಇದೇ ಖಾತೆಯ ಸಂಖ್ಯೆ. ಬೇರೆಯದನ್ನು ನೀಡಿ.',
+    PHONE_UNCHANGED: 'ಇದು ಇದೇ ಖಾತೆಯ ಮೊಬೈಲ್ ಸಂಖ್ಯೆ. ಬೇರೆಯದನ್ನು ನೀಡಿ.',
     PHONE_TAKEN: 'ಈ ಸಂಖ್ಯೆಗೆ ಬೇರೆ ಖಾತೆ ಇದೆ. ಅದರ ಸೆಟ್ಟಿಂಗ್ಸ್‌ನಲ್ಲಿ ಅದನ್ನು ಅಳಿಸಿ, ಅಥವಾ ಬೇರೆ ಸಂಖ್ಯೆ ನೀಡಿ.',
   },
   alertMessages: {
@@ -161,7 +161,7 @@ export const serviceRequests = {
     },
     numberChangeRequested: {
       title: 'ಸಂಖ್ಯೆ ಬದಲಾವಣೆಯ ವಿನಂತಿ ಬಂದಿದೆ',
-      body: 'ಹೊಸ ಸಂಖ್ಯೆಯ ಕೊನೆಯಲ್ಲಿ {{phoneLastFour}} ಇದೆ. ನೀವು ಕೇಳಿಲ್ಲದಿದ್ದರೆ ತಕ್ಷಣ ನಮಗೆ ಕರೆ ಮಾಡಿ.',
+      body: 'ಹೊಸ ಸಂಖ್ಯೆಯ ಕೊನೆಯಲ್ಲಿ {{phoneLastFour}} ಇದೆ. ವಿನಂತಿಸಿದ್ದು ನೀವಲ್ಲದಿದ್ದರೆ ತಕ್ಷಣ ನಮಗೆ ಕರೆ ಮಾಡಿ.',
     },
     numberChanged: {
       title: 'ಸಂಖ್ಯೆ ಬದಲಾಗಿದೆ',

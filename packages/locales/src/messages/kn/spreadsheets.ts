@@ -39,7 +39,7 @@ export const spreadsheets = {
     CELL_DIGITS_LOST:
       'ಸಾಲು {{rowNumber}}, {{column}}: Excel ಈ ಸಂಖ್ಯೆಯನ್ನು “{{value}}” ಎಂದು ಚಿಕ್ಕದಾಗಿಸಿದೆ. ಮೂಲ ಫೈಲ್ ಬಳಸಿ, ಅಥವಾ ಕಾಲಂ ಅನ್ನು Text ಮಾಡಿ ಸಂಖ್ಯೆಯನ್ನು ಮತ್ತೆ ಬರೆಯಿರಿ.',
     CELL_DIRECTION_UNKNOWN:
-      'ಸಾಲು {{rowNumber}}, {{column}}: “{{value}}” ಕ್ರೆಡಿಟ್ ಅಥವಾ ಡೆಬಿಟ್ ಎಂದು ತಿಳಿಯುತ್ತಿಲ್ಲ. ಪರಿಶೀಲಿಸಿ, ಯಾವುದಾದರೂ ಒಂದನ್ನು ಮಾತ್ರ ಬರೆಯಿರಿ.',
+      'ಸಾಲು {{rowNumber}}, {{column}}: “{{value}}” ಜಮೆಯೋ ಖರ್ಚೋ ಎಂದು ತಿಳಿಯುತ್ತಿಲ್ಲ. ಪರಿಶೀಲಿಸಿ, ಯಾವುದಾದರೂ ಒಂದನ್ನು ಮಾತ್ರ ಬರೆಯಿರಿ.',
     CELL_STATUS_UNKNOWN:
       'ಸಾಲು {{rowNumber}}, {{column}}: “{{value}}” ಎಂಬ ಸ್ಥಿತಿ ಅರ್ಥವಾಗಲಿಲ್ಲ. ಪಾವತಿ ಪರಿಶೀಲಿಸಿ Success ಅಥವಾ Failed ಬರೆಯಿರಿ.',
   },

@@ -4,7 +4,7 @@ export const users = {
     CODE_INCORRECT: 'ಕೋಡ್ ತಪ್ಪಾಗಿದೆ',
     CODE_LOCKED: 'ಹಲವು ಬಾರಿ ತಪ್ಪು ಕೋಡ್ ಹಾಕಲಾಗಿದೆ. {{lockedUntil, time}}ಕ್ಕೆ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
     UNDER_AGE: 'ನಿಮಗೆ ಕನಿಷ್ಠ 18 ವರ್ಷ ಆಗಿರಬೇಕು.',
-    IDENTITY_LOCKED: 'ಹೆಸರು ಮತ್ತು ಜನ್ಮ ದಿನಾಂಕ ನಿಮ್ಮ KYCಗೆ ಹೊಂದಬೇಕು, ಹಾಗಾಗಿ ಇಲ್ಲಿ ಬದಲಿಸಲು ಆಗದು.',
+    IDENTITY_LOCKED: 'ಹೆಸರು ಮತ್ತು ಹುಟ್ಟಿದ ದಿನಾಂಕ ನಿಮ್ಮ KYCಗೆ ಹೊಂದಬೇಕು, ಹಾಗಾಗಿ ಇಲ್ಲಿ ಬದಲಿಸಲು ಆಗದು.',
     WALLET_ADDRESS_INVALID: 'UPI ID ನಮೂದಿಸಿ, ಉದಾ. lakshmi@okhdfcbank',
     DELETION_BY_OPERATOR: 'ನೀವು ಶಾಖೆಯ ಸಿಬ್ಬಂದಿ. ಮೊದಲು ಬೇರೆ ಆಪರೇಟರ್ ಆ ಹೊಣೆಯನ್ನು ತೆಗೆಯಬೇಕು.',
     DELETION_WITH_OPEN_TICKET: 'ನಿಮ್ಮ ಒಂದು ಚೀಟಿ ಇನ್ನೂ ಮುಗಿದಿಲ್ಲ. ಗುಂಪು ಮುಗಿಯುವವರೆಗೆ ಕಾಯಿರಿ, ಅಥವಾ ಟಿಕೆಟ್ ವರ್ಗಾಯಿಸಿ.',

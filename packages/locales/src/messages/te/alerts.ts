@@ -20,7 +20,7 @@ export const alerts = {
   },
   reminder: {
     dueTomorrow: 'రేపు {{amountPaise, rupees}} చెల్లించాలి',
-    dueToday: 'ఈరోజు {{amountPaise, rupees}} చెల్లించారా?',
+    dueToday: 'నేటి {{amountPaise, rupees}} చెల్లించారా?',
     graceEndsTomorrow: 'రేపటిలోగా {{amountPaise, rupees}} చెల్లించకపోతే గడువు దాటుతుంది',
     body: '{{planName}}, టికెట్ {{ticketNumber}}. ఇప్పటికే చెల్లించి ఉంటే పట్టించుకోకండి.',
   },

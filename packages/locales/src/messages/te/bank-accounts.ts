@@ -67,7 +67,7 @@ export const bankAccounts = {
   alertMessages: {
     bankAccountChanged: {
       title: 'మీ బ్యాంక్ ఖాతా మారింది',
-      body: 'కొత్త ఖాతా చివరి అంకెలు {{accountNumberLastFour}}. మీరు మార్చకపోతే వెంటనే బ్రాంచ్‌కు ఫోన్ చేయండి.',
+      body: 'కొత్త ఖాతా చివరి అంకెలు {{accountNumberLastFour}}. మార్చింది మీరు కాకపోతే వెంటనే బ్రాంచ్‌కు ఫోన్ చేయండి.',
     },
     bankAccountVerified: {
       title: 'బ్యాంక్ ఖాతా ధృవీకరించబడింది',

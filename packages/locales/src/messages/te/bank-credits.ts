@@ -61,7 +61,7 @@ export const bankCredits = {
   reason: {
     NoMatch: 'ఈ UTR లేదా రిఫరెన్స్ ఏ చెల్లింపులోనూ లేదు',
     AmountDiffers: 'మొత్తం చెల్లింపుతో సరిపోలడం లేదు',
-    SeveralClaims: 'ఒకటి కంటే ఎక్కువ చెల్లింపులు దీన్ని కోరుతున్నాయి',
+    SeveralClaims: 'ఒకటి కంటే ఎక్కువ చెల్లింపులతో సరిపోతోంది',
     AlreadyPaid: 'దీని చెల్లింపు ఇప్పటికే నిర్ధారణ అయింది',
     ReferenceUsed: 'గత జమకూ ఇదే రిఫరెన్స్ ఉంది',
     Duplicate: 'ఈ UTR ఇప్పటికే నమోదైంది',

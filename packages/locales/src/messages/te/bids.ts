@@ -21,7 +21,7 @@ export const bids = {
   alertMessages: {
     advanceBidEntered: {
       title: 'బ్రాంచ్ మీ ముందస్తు పాటను నమోదు చేసింది',
-      body: '{{groupCode}}, నెల {{monthNumber}}లో టికెట్ {{ticketNumber}} తరఫున {{maximumDiscountPaise, rupees}} వరకు పాట జరుగుతుంది. వేలం మొదలయ్యే వరకు దీన్ని మార్చవచ్చు లేదా వెనక్కి తీసుకోవచ్చు.',
+      body: '{{groupCode}}, నెల {{monthNumber}}లో టికెట్ {{ticketNumber}} తరఫున {{maximumDiscountPaise, rupees}} వరకు పాట జరుగుతుంది. వేలం మొదలయ్యే వరకు దీన్ని మార్చవచ్చు లేదా రద్దు చేయవచ్చు.',
     },
   },
   auditMessages: {

@@ -9,7 +9,7 @@ export const explore = {
   empty: {
     title: 'ఇప్పుడు ఇక్కడ ప్లాన్లు లేవు',
     message: 'వేరే ఫిల్టర్ చూడండి, లేదా తర్వాత రండి.',
-    showAllValues: 'అన్ని విలువలు చూపించు',
+    showAllValues: 'అన్ని విలువలు చూపండి',
   },
   estimate: {
     shortTitle: 'అంచనా డివిడెండ్',

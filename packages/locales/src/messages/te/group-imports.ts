@@ -106,7 +106,7 @@ export const groupImports = {
     CELL_DISCOUNT_OUT_OF_RANGE:
       'వరుస {{rowNumber}}, {{column}}: “{{value}}” కమీషన్‌తో కలిపి {{commissionPaise, rupees}} నుంచి {{capPaise, rupees}} వరకు ఉండాలి.',
     CELL_LAST_MONTH_DISCOUNT:
-      'వరుస {{rowNumber}}, {{column}}: చివరి నెల డిస్కౌంట్ కమీషన్ మాత్రమే: {{commissionPaise, rupees}}.',
+      'వరుస {{rowNumber}}, {{column}}: చివరి నెల డిస్కౌంట్ కమీషన్‌కు సమానం: {{commissionPaise, rupees}}.',
     CELL_FOREMAN_EXPECTED:
       'వరుస {{rowNumber}}, {{column}}: షరతుల ప్రకారం టికెట్ 1 కంపెనీది. Foreman అని రాయండి, లేదా షరతులు మార్చండి.',
     CELL_FOREMAN_UNEXPECTED:

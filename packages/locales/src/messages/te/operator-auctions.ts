@@ -57,7 +57,7 @@ export const operatorAuctions = {
     datedMethod: '{{date, date}} · {{method}}',
     dueOn: 'గడువు {{dueDate, date}}',
     noDate: 'తేదీ లేదు',
-    rescheduleFirst: 'ముందు నెల {{monthNumber}}కు కొత్త తేదీ పెట్టండి',
+    rescheduleFirst: 'మొదట నెల {{monthNumber}}కు కొత్త తేదీ పెట్టండి',
     empty: {
       upcoming: {
         title: 'రాబోయే నెలలు లేవు',
@@ -146,7 +146,7 @@ export const operatorAuctions = {
     },
     auctionTicketOverdue: {
       title: '{{groupCode}}లో పాడటానికి ఇప్పుడే చెల్లించండి',
-      body: '{{startsAt, dateTime}} లోపు {{amountPaise, rupees}} చెల్లించి నిర్ధారణ కాకపోతే టికెట్ {{ticketNumber}}పై పాడలేరు.',
+      body: '{{startsAt, dateTime}} లోపు {{amountPaise, rupees}} చెల్లించి, అది నిర్ధారణ అయితేనే టికెట్ {{ticketNumber}}పై పాడగలరు.',
     },
     auctionPaymentPending: {
       title: 'మీ {{groupCode}} చెల్లింపు ఇంకా నిర్ధారణ కాలేదు',

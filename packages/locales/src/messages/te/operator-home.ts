@@ -31,8 +31,8 @@ export const operatorHome = {
     days_one: 'పాతది: {{count}} రోజు',
     days_other: 'పాతది: {{count}} రోజులు',
   },
-  blockingPayments_one: '{{count}} నేటి వేలంలో పాటను ఆపుతోంది',
-  blockingPayments_other: '{{count}} నేటి వేలంలో పాటను ఆపుతున్నాయి',
+  blockingPayments_one: 'నేటి వేలంలో పాటను ఆపుతున్నది: {{count}}',
+  blockingPayments_other: 'నేటి వేలంలో పాటను ఆపుతున్నవి: {{count}}',
   latePrizes: 'బ్రాంచ్‌లో ఆలస్యం: {{lateCount}}',
   requests: {
     Transfer_one: '{{count}} బదిలీ',

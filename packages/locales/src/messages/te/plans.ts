@@ -32,7 +32,7 @@ export const plans = {
     PLAN_VALUE_OUT_OF_RANGE: 'చిట్టీ విలువ ₹2 లక్షల నుంచి ₹1 కోటి వరకు ఉండాలి.',
     PLAN_VALUE_NOT_WHOLE_THOUSANDS: 'చిట్టీ విలువ ₹1,000 గుణిజంగా ఉండాలి.',
     PLAN_MEMBER_COUNT_OUT_OF_RANGE: 'ప్లాన్‌లో 2 నుంచి 120 మంది సభ్యులు ఉండవచ్చు.',
-    PLAN_VALUE_NOT_DIVISIBLE: 'చిట్టీ విలువ ఇంతమందికి సమానంగా విభజించలేం.',
+    PLAN_VALUE_NOT_DIVISIBLE: 'చిట్టీ విలువను ఇంతమందికి సమానంగా విభజించలేం.',
     PLAN_COMMISSION_OUT_OF_RANGE: 'కమీషన్ గరిష్ఠంగా 5% ఉండవచ్చు.',
     PLAN_TERMS_FROZEN: 'ఈ ప్లాన్‌లో ఒక గ్రూప్ తెరిచినందున షరతులు మారవు. వేరే షరతులకు కొత్త ప్లాన్ చేయండి.',
     PLAN_CONFLICTS_WITH_GROUP:

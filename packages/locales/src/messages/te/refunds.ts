@@ -9,7 +9,7 @@ export const refunds = {
   },
   cause: {
     UnappliedPayment: 'టికెట్‌కు జమ కాని చెల్లింపు',
-    CancelledGroup: 'గ్రూప్ రద్దైంది',
+    CancelledGroup: 'గ్రూప్ రద్దయింది',
     Removal: 'గ్రూప్ నుంచి తొలగింపు',
     Excess: 'ఎక్కువ చెల్లించినది',
   },

@@ -124,7 +124,7 @@ export const serviceRequests = {
     TRANSFER_WITH_DUES: 'ముందు ఈ టికెట్ బాకీ వాయిదాలు చెల్లించాలి.',
     TRANSFER_NOT_ACCEPTED: 'తీసుకునేవారు ఇంకా అంగీకరించలేదు.',
     TRANSFER_RECIPIENT_INELIGIBLE: 'తీసుకునేవారికి ధృవీకరించిన KYC, బ్యాంక్ ఖాతా ఉండాలి.',
-    PHONE_UNCHANGED: 'ఇది ఇదే ఖాతా నంబర్. వేరేది ఇవ్వండి.',
+    PHONE_UNCHANGED: 'ఇది ఈ ఖాతాకు ఉన్న మొబైల్ నంబరే. వేరేది ఇవ్వండి.',
     PHONE_TAKEN: 'ఈ నంబర్‌కు మరో ఖాతా ఉంది. దాని సెట్టింగ్స్‌లో దాన్ని తొలగించండి, లేదా వేరే నంబర్ ఇవ్వండి.',
   },
   alertMessages: {
@@ -158,7 +158,7 @@ export const serviceRequests = {
     },
     numberChangeRequested: {
       title: 'నంబర్ మార్పు అభ్యర్థన వచ్చింది',
-      body: 'కొత్త నంబర్ చివర {{phoneLastFour}} ఉంది. మీరు అడగకపోతే వెంటనే మాకు కాల్ చేయండి.',
+      body: 'కొత్త నంబర్ చివర {{phoneLastFour}} ఉంది. అడిగింది మీరు కాకపోతే వెంటనే మాకు కాల్ చేయండి.',
     },
     numberChanged: {
       title: 'నంబర్ మారింది',
