@@ -46,6 +46,10 @@ test('auctions list', async ({ server, captureScreen }) => {
   const auction = await scheduleAuction(server, suvarna, {
     startsAt: toInstant('2027-01-09', '10:30'),
   });
+  await scheduleAuction(server, vyapar, {
+    monthNumber: 3,
+    startsAt: toInstant('2027-03-09', '18:00'),
+  });
   await captureScreen('auctions', 'upcoming', { ...scene, variants: 'narrow' });
 
   await submitBid(suvarna.members[1], await openAuction(server, auction), 74_500_00);

@@ -10,20 +10,18 @@ import { listMonthResults } from '../settlements/queries.ts';
 import { selectArrears } from '../summaries/select-arrears.ts';
 import { getAuction } from './get-auction.ts';
 import { buildPresentCount } from './presence.ts';
-import { selectFilteredSummaries, selectSummaries, selectUnsettledSummaries } from './summaries.ts';
+import {
+  buildNextAuctionCondition,
+  selectFilteredSummaries,
+  selectSummaries,
+  selectUnsettledSummaries,
+} from './summaries.ts';
 import { isEligibleTicket, selectSubscriberTickets } from './tickets.ts';
 
 const MAXIMUM_TODAYS_AUCTION_COUNT = 10;
 
 export const MONITOR_FILTERS = ['unsettled', 'closed'] as const;
 type MonitorFilter = (typeof MONITOR_FILTERS)[number];
-
-/** A calendar's later months are left to its group's schedule, unless they wait for an operator. */
-const IS_NEXT_OR_SUSPENDED = sql<boolean>`(
-  auctions.suspension_cause is not null
-  or auctions.month_number <= settled_month_count +
-    case when foreman_month_number = settled_month_count + 1 then 2 else 1 end
-)`;
 
 async function addEligibleCounts<Item extends { groupId: string }>(
   context: Context,
@@ -59,7 +57,9 @@ export async function listMonitoredAuctions(
   const query =
     filter === 'closed'
       ? selectFilteredSummaries(context, filter)
-      : selectUnsettledSummaries(context).where(IS_NEXT_OR_SUSPENDED);
+      : selectUnsettledSummaries(context).where(
+          buildNextAuctionCondition(sql`settled_month_count`),
+        );
   const { items, nextCursor } = await readPage(
     query.select(buildPresentCount(context)).where(buildGroupFilterCondition(request)),
     request,

@@ -1,4 +1,4 @@
-import { toInstant } from '@chit/domain';
+import { addDays, buildAuctionCalendar, toBusinessDate, toInstant } from '@chit/domain';
 import {
   closeAuction,
   createLiveAuction,
@@ -140,4 +140,18 @@ test('counts a polling member as present until she stops', async () => {
   const afterPolling = await readRoom(operator, auction);
 
   expect([whilePolling.presentCount, afterPolling.presentCount]).toEqual([1, 0]);
+});
+
+test("lists only the next auction of each group's calendar as upcoming", async () => {
+  const user = await createSubscriber(server);
+  const date = addDays(toBusinessDate(server.clock.getTime()), 3);
+  const auctions = buildAuctionCalendar([1, 2, 3], { date, time: '18:00' });
+  const firstGroup = await createRunningGroup(server, { subscribers: [user] });
+  const secondGroup = await createRunningGroup(server, { subscribers: [user] });
+  await operator.api.post(`/operator/groups/${firstGroup.id}/auctions`, { auctions });
+  await operator.api.post(`/operator/groups/${secondGroup.id}/auctions`, { auctions });
+
+  const { data } = await user.api.get('/auctions?filter=upcoming');
+
+  expect(data.items).toMatchObject([{ monthNumber: 1 }, { monthNumber: 1 }]);
 });

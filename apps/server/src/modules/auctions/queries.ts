@@ -1,4 +1,5 @@
 import { calculateBidLimits, getBidIneligibility } from '@chit/domain';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
 import { readPage, type PageRequest } from '../../http/pagination.ts';
@@ -10,8 +11,17 @@ import { listMonthResults } from '../settlements/queries.ts';
 import { findResult, listEvents } from './event-log.ts';
 import { buildMemberCondition, getVisibleAuction, type Auction } from './get-auction.ts';
 import { listRoomStatuses, recordAttendance, recordPresence } from './presence.ts';
-import { selectFilteredSummaries, type AuctionFilter } from './summaries.ts';
+import {
+  buildNextAuctionCondition,
+  selectFilteredSummaries,
+  type AuctionFilter,
+} from './summaries.ts';
 import { calculateOverdueAmount, selectTicketsWithDues } from './tickets.ts';
+
+const LIVE_OR_SETTLED_MONTH_NUMBER = sql<number>`coalesce(
+  (select max(month_number) from auctions where group_id = groups.id and state = 'Live'),
+  settled_month_count
+)`;
 
 /** Adds the caller's tickets and her advance bid to each auction. */
 async function addParticipation<Item extends Pick<Auction, 'id' | 'groupId' | 'startsAt'>>(
@@ -55,7 +65,10 @@ export async function listOwnAuctions(
   caller: Caller,
   { filter, ...pageRequest }: PageRequest & { filter: AuctionFilter },
 ) {
-  const query = selectFilteredSummaries(context, filter).where(buildMemberCondition(caller.userId));
+  let query = selectFilteredSummaries(context, filter).where(buildMemberCondition(caller.userId));
+  if (filter === 'upcoming') {
+    query = query.where(buildNextAuctionCondition(LIVE_OR_SETTLED_MONTH_NUMBER));
+  }
   const { items, nextCursor } = await readPage(query, pageRequest);
   return { items: await addParticipation(context, caller, items), nextCursor };
 }

@@ -1,4 +1,4 @@
-import type { ExpressionBuilder } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context.ts';
@@ -41,6 +41,18 @@ export function selectSummaries(context: Context) {
       'auctions.bidCount',
       'auctions.topDiscountPaise',
     ]);
+}
+
+/**
+ * Omits a calendar's later months: it keeps each group's auctions up to the first after the month
+ * `afterMonthNumber`, and the suspended ones. The foreman's month has no auction.
+ */
+export function buildNextAuctionCondition(afterMonthNumber: Expression<number>) {
+  return sql<boolean>`(
+    auctions.suspension_cause is not null
+    or auctions.month_number <= ${afterMonthNumber} +
+      case when foreman_month_number = ${afterMonthNumber} + 1 then 2 else 1 end
+  )`;
 }
 
 /** Closed auctions come latest first, and the others earliest first. */
