@@ -1,5 +1,6 @@
 import type { OnlinePaymentMethod } from '@chit/domain';
 import { confirmPaymentManually } from '@chit/server/modules/payments/confirm-manually.ts';
+import { expirePayment } from '@chit/server/modules/payments/fail-payment.ts';
 import { getPayment, type Payment } from '@chit/server/modules/payments/get-payment.ts';
 import type { ReceivedPaymentInput } from '@chit/server/modules/payments/input-schemas.ts';
 import { getInstalmentQuote } from '@chit/server/modules/payments/instalment-quote.ts';
@@ -78,6 +79,13 @@ export async function createPendingPayment(
   if (options.claimedBankReference !== undefined) {
     await claimBankReference(server.context, member, id, options.claimedBankReference);
   }
+  return getPayment(server.context, id);
+}
+
+/** Expires an unconfirmed payment, after which its payer gives a new UTR. */
+export async function createOpenClaim(server: TestServer, payer: Caller, { id }: Payment) {
+  await expirePayment(server.context, { paymentId: id });
+  await claimBankReference(server.context, payer, id, createBankReference());
   return getPayment(server.context, id);
 }
 

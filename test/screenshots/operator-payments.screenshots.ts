@@ -3,6 +3,7 @@ import {
   confirmAsOperator,
   createGroupWithDues,
   createHold,
+  createOpenClaim,
   createPendingPayment,
 } from '../factories/payments.ts';
 import { createSubscriber, getDefaultOperator } from '../factories/users.ts';
@@ -73,6 +74,24 @@ test('payment queue', async ({ server, captureScreen }) => {
   await captureScreen('operator-payment', 'reversed', screen);
 });
 
+test('open claim', async ({ server, captureScreen }) => {
+  const user = await getDefaultOperator(server);
+  const { member } = await createGroupWithDues(server, OVERDUE_GROUP);
+  const { id } = await createOpenClaim(server, member, await createPendingPayment(server, member));
+  const screen = { user, path: `/operator/payments/${id}` };
+
+  await captureScreen('payment-queue', 'claim', {
+    user,
+    path: '/operator/payments',
+    variants: 'narrow',
+  });
+  await captureScreen('operator-payment', 'claim', screen);
+  await captureScreen('operator-payment', 'reject-claim', {
+    ...screen,
+    interact: ({ page, t }) => page.getByRole('button', { name: t('ui.actions.reject') }).click(),
+  });
+});
+
 test('counter', async ({ server, captureScreen }) => {
   const user = await getDefaultOperator(server);
   const { group, member } = await createGroupWithDues(server, OVERDUE_GROUP);
@@ -130,5 +149,19 @@ test('counter', async ({ server, captureScreen }) => {
       await page.getByRole('button', { name: t('operatorPayments.counter.title') }).click();
       await page.getByTestId('confirm-sheet-button').click();
     },
+  });
+});
+
+test('counter after an equal payment', async ({ server, captureScreen }) => {
+  const { member } = await createGroupWithDues(server, OVERDUE_GROUP);
+  const payment = await createPendingPayment(server, member, { amountPaise: 4_250_00 });
+  await confirmAsOperator(server, payment, { method: 'Cash' });
+
+  await captureScreen('record-payment', 'duplicate', {
+    user: await getDefaultOperator(server),
+    path: `/operator/record-payment?membershipId=${member.membershipId}`,
+    variants: 'narrow',
+    interact: ({ page, t }) =>
+      page.getByRole('button', { name: t('operatorPayments.counter.title') }).click(),
   });
 });

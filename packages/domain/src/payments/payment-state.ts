@@ -14,6 +14,16 @@ export function isUnconfirmed(payment: { state: PaymentState }): boolean {
   return UNCONFIRMED_PAYMENT_STATES.includes(payment.state);
 }
 
+/** Whether a Failed payment has a UTR from its payer that no operator has rejected. */
+export function hasOpenClaim(payment: {
+  state: PaymentState;
+  claimedBankReference: string | null;
+  failureCause: string | null;
+}): boolean {
+  const { state, claimedBankReference, failureCause } = payment;
+  return state === 'Failed' && claimedBankReference !== null && failureCause !== 'Rejected';
+}
+
 /** Whether money sent by `method` reaches the company's statement with a UTR. */
 export function hasBankReference(method: CounterPaymentMethod): boolean {
   return method === 'Upi' || method === 'BankTransfer';

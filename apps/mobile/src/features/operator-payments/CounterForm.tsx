@@ -112,6 +112,7 @@ export function CounterForm({ membershipId, quote, query }: CounterFormProps) {
       )}
       {review && (
         <CounterSheet
+          membershipId={membershipId}
           quote={quote}
           payment={review.payment}
           command={record}

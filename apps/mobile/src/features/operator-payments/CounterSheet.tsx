@@ -2,17 +2,25 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, DetailRow } from '../../ui';
 import type { InstalmentQuote } from '../payments';
+import { DuplicateNotice } from './DuplicateNotice';
 import type { CounterPayment } from './queries';
 
 interface CounterSheetProps {
+  membershipId: string;
   quote: InstalmentQuote;
   payment: CounterPayment;
-  command: { isPending: boolean; error: unknown };
+  command: { isIdle: boolean; isPending: boolean; error: unknown };
   onConfirm: () => void;
   onClose: () => void;
 }
 
-export function CounterSheet({ quote, payment, command, ...sheetProps }: CounterSheetProps) {
+export function CounterSheet({
+  membershipId,
+  quote,
+  payment,
+  command,
+  ...sheetProps
+}: CounterSheetProps) {
   const { t } = useTranslation();
 
   return (
@@ -26,6 +34,10 @@ export function CounterSheet({ quote, payment, command, ...sheetProps }: Counter
       busy={command.isPending}
       error={command.error}
     >
+      {/* Once the command is sent, the equal payment may be its own result. */}
+      {command.isIdle && (
+        <DuplicateNotice membershipId={membershipId} amountPaise={payment.amountPaise} />
+      )}
       <DetailRow label={t('payments.fields.chit')} value={t('chits.groupTicket', quote)} />
       <DetailRow
         label={t('operatorPayments.form.method')}

@@ -1,4 +1,4 @@
-import { isUnconfirmed } from '@chit/domain';
+import { hasOpenClaim, isUnconfirmed } from '@chit/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
@@ -29,7 +29,7 @@ export function OperatorPaymentScreen() {
     if (payment.userId === operator.id) return <SelfApprovalNotice />;
     return (
       <ButtonRow>
-        {isUnconfirmed(payment) && (
+        {(isUnconfirmed(payment) || hasOpenClaim(payment)) && (
           <Button
             variant="secondary"
             label={t('ui.actions.reject')}

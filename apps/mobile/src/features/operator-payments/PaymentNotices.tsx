@@ -1,4 +1,4 @@
-import { formatRupees } from '@chit/domain';
+import { formatRupees, hasOpenClaim } from '@chit/domain';
 import { router } from 'expo-router';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,9 @@ export function PaymentNotices({ payment }: { payment: OperatorPayment }) {
       {failureCause !== null && (
         <Notice
           title={t(`operatorPayments.detail.${failureCause}`, { reason })}
-          message={t('operatorPayments.detail.stillConfirmable')}
+          message={t(
+            `operatorPayments.detail.${hasOpenClaim(payment) ? 'openClaim' : 'stillConfirmable'}`,
+          )}
         />
       )}
       {payment.willBeRefundable && (

@@ -1,4 +1,4 @@
-import { isUnconfirmed } from '@chit/domain';
+import { hasOpenClaim, isUnconfirmed } from '@chit/domain';
 import { router } from 'expo-router';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,7 @@ export function QueuedPaymentCard({ payment }: { payment: QueuedPayment }) {
     isRefundable,
   } = payment;
   const isInitiated = payment.state === 'Initiated';
+  const isClaimed = hasOpenClaim(payment);
   const reference =
     claimedBankReference === null ? payment.reference : `UTR ${claimedBankReference}`;
 
@@ -27,7 +28,7 @@ export function QueuedPaymentCard({ payment }: { payment: QueuedPayment }) {
         amountPaise={payment.amountPaise}
         caption={`${payment.groupCode} · ${t('payments.instant', { instant: payment.createdAt })}`}
       />
-      {(startsAt !== null || isJoining || isRefundable || isUnconfirmed(payment)) && (
+      {(startsAt !== null || isJoining || isRefundable || isClaimed || isUnconfirmed(payment)) && (
         <Row wrap gap="xs">
           {startsAt !== null && (
             <Chip
@@ -36,6 +37,7 @@ export function QueuedPaymentCard({ payment }: { payment: QueuedPayment }) {
               label={t('operatorPayments.queue.blocksBid', { startsAt })}
             />
           )}
+          {isClaimed && <Chip tone="warning" label={t('operatorPayments.queue.openClaim')} />}
           {isJoining && <Chip tone="primary" label={t('operatorPayments.queue.joining')} />}
           {isRefundable && <Chip tone="warning" label={t('operatorPayments.queue.refundable')} />}
           {isInitiated && <Chip tone="warning" label={t('payments.send.status')} />}

@@ -16,6 +16,7 @@ export function RejectPaymentSheet(props: ActionSheetProps) {
   const { t } = useTranslation();
   const reject = useRejectPayment();
   const { path, sheetProps, onSuccess } = useActionSheet(props, reject, 'reject');
+  const effectKey = props.payment.state === 'Failed' ? 'claimEffect' : 'effect';
 
   function rejectPayment(text: string) {
     const reason = translateForPayer(text, props.payment);
@@ -25,7 +26,9 @@ export function RejectPaymentSheet(props: ActionSheetProps) {
   return (
     <ReasonSheet
       {...sheetProps}
-      message={t('operatorPayments.reject.effect', { amountPaise: props.payment.amountPaise })}
+      message={t(`operatorPayments.reject.${effectKey}`, {
+        amountPaise: props.payment.amountPaise,
+      })}
       reasons={REJECTION_REASONS.map((key) => t(`operatorPayments.reject.reasons.${key}`))}
       onConfirm={rejectPayment}
     />

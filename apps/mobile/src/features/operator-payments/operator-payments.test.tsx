@@ -1,8 +1,9 @@
 import { DAY_MS } from '@chit/domain';
-import { settleNextMonth } from '@chit/test/factories/money.ts';
+import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
+  createOpenClaim,
   createPendingPayment,
 } from '@chit/test/factories/payments.ts';
 import { createOperator } from '@chit/test/factories/users.ts';
@@ -50,6 +51,20 @@ test('tells the second operator that the payment was just confirmed', async () =
   await confirmAsOperator(server, payment);
 
   expect(await screen.findByText(t('errors.ALREADY_HANDLED'))).toBeOnTheScreen();
+});
+
+test("rejects a Failed payment's UTR from the queue", async () => {
+  const { server, member, user } = await setUpDues();
+  await createOpenClaim(server, member, await createPendingPayment(server, member));
+  const reason = t('operatorPayments.reject.reasons.notInStatement');
+  await renderApp({ server, user, path: '/operator/payments' });
+
+  await pressText(t('operatorPayments.queue.openClaim'));
+  await pressButton(t('ui.actions.reject'));
+  await selectOption(reason);
+  await confirmSheet();
+
+  expect(await screen.findByText(`Rejected: ${reason}`)).toBeOnTheScreen();
 });
 
 test('records a cheque for a ticket found by phone number', async () => {
@@ -171,4 +186,36 @@ test("proposes this month's instalment at the counter, without next month's", as
   expect(await screen.findByLabelText(t('operatorPayments.form.amount'))).toHaveDisplayValue(
     '8,500',
   );
+});
+
+describe('after a colleague records ₹2,000, the confirmation sheet', () => {
+  async function reviewAmount(amountText: string, { elapsedMs = 0 } = {}) {
+    const { server, member, user } = await setUpDues();
+    await createConfirmedPayment(server, member.membershipId, { amountPaise: 2_000_00 });
+    server.clock.advanceTime(elapsedMs);
+    const path = `/operator/record-payment?membershipId=${member.membershipId}`;
+    await renderApp({ server, user, path });
+    await screen.findByText('Last payment: ₹2,000');
+    await fillField(t('operatorPayments.form.amount'), amountText);
+    await pressButton(t('operatorPayments.counter.title'));
+    await screen.findByText(t('operatorPayments.confirm.effect'));
+  }
+
+  test('warns of the same amount on the same day', async () => {
+    await reviewAmount('2,000');
+
+    expect(screen.getByText('₹2,000 is already recorded today')).toBeOnTheScreen();
+  });
+
+  test('does not warn of another amount', async () => {
+    await reviewAmount('3,000');
+
+    expect(screen.queryByText(/already recorded today/)).not.toBeOnTheScreen();
+  });
+
+  test('does not warn on the next day', async () => {
+    await reviewAmount('2,000', { elapsedMs: DAY_MS });
+
+    expect(screen.queryByText(/already recorded today/)).not.toBeOnTheScreen();
+  });
 });

@@ -24,7 +24,8 @@ export function useActionSheet(
   const { t } = useTranslation();
   const toast = useToast();
   const label = t(`operatorPayments.${action}.action`);
-  useConflictDetection(payment.state, command, onClose);
+  // Rejecting an open claim changes only the cause of a Failed payment.
+  useConflictDetection(payment.failureCause ?? payment.state, command, onClose);
 
   return {
     path: { paymentId: payment.id },

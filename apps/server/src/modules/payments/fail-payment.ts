@@ -1,4 +1,4 @@
-import { isUnconfirmed } from '@chit/domain';
+import { hasOpenClaim, isUnconfirmed } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import type { PaymentFailureCause } from '../../database/schema.generated.ts';
@@ -22,26 +22,50 @@ const INSTALMENT_ALERTS_BY_CAUSE: Record<PaymentFailureCause, PaymentAlertType[]
   Cancelled: [],
 };
 
-/** Marks an unconfirmed payment Failed, which releases its hold. The caller holds the group's lock. */
-async function failPayment(
-  transaction: Transaction,
-  group: Group,
-  payment: Payment,
-  failure: { failureCause: PaymentFailureCause; reason?: string },
-): Promise<Payment> {
-  if (!isUnconfirmed(payment)) throw createAlreadyHandledError(payment);
-  const failedPayment = await transaction.database
+interface Failure {
+  failureCause: PaymentFailureCause;
+  reason?: string;
+}
+
+function markFailed(transaction: Transaction, payment: Payment, failure: Failure) {
+  return transaction.database
     .updateTable('payments')
     .set({ ...failure, state: 'Failed' })
     .where('id', '=', payment.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Marks an unconfirmed payment Failed, which releases its hold. The caller holds the group's lock. */
+async function failPayment(
+  transaction: Transaction,
+  group: Group,
+  payment: Payment,
+  failure: Failure,
+): Promise<Payment> {
+  if (!isUnconfirmed(payment)) throw createAlreadyHandledError(payment);
+  const failedPayment = await markFailed(transaction, payment, failure);
   await createPaymentAlerts(
     transaction,
     group,
     failedPayment,
     payment.isJoining ? ['ticketReleased'] : INSTALMENT_ALERTS_BY_CAUSE[failure.failureCause],
   );
+  return failedPayment;
+}
+
+/** The payment keeps its UTR, so a later statement can still confirm it. */
+async function rejectClaim(
+  transaction: Transaction,
+  group: Group,
+  payment: Payment,
+  reason: string,
+): Promise<Payment> {
+  const failedPayment = await markFailed(transaction, payment, {
+    failureCause: 'Rejected',
+    reason,
+  });
+  await createPaymentAlerts(transaction, group, failedPayment, ['paymentRejected']);
   return failedPayment;
 }
 
@@ -62,10 +86,9 @@ export function rejectPayment(
   return runInTransaction(context, async (transaction) => {
     const { group, payment } = await lockPayment(transaction, paymentId);
     await refuseSelfApproval(transaction, operator, payment.userId);
-    const failedPayment = await failPayment(transaction, group, payment, {
-      failureCause: 'Rejected',
-      reason,
-    });
+    const failedPayment = hasOpenClaim(payment)
+      ? await rejectClaim(transaction, group, payment, reason)
+      : await failPayment(transaction, group, payment, { failureCause: 'Rejected', reason });
     await auditPayment(transaction, operator, 'paymentRejected', failedPayment);
     return { id: paymentId };
   });

@@ -49,8 +49,13 @@ async function listQueuedIds(query = {}) {
 }
 
 describe('the payment queue', () => {
-  test('lists a payment that blocks a bid, then other Pending ones, then Initiated ones', async () => {
-    expect(await listQueuedIds()).toEqual([blockingPayment.id, prizedPayment.id, hold.id]);
+  test('lists a payment that blocks a bid, then open claims and Pending ones, then Initiated ones', async () => {
+    expect(await listQueuedIds()).toEqual([
+      blockingPayment.id,
+      failedPayment.id,
+      prizedPayment.id,
+      hold.id,
+    ]);
   });
 
   test.each([
@@ -72,7 +77,7 @@ describe('the payment queue', () => {
   });
 
   test('filters by branch', async () => {
-    expect(await listQueuedIds({ branchId: group.branchId })).toHaveLength(3);
+    expect(await listQueuedIds({ branchId: group.branchId })).toHaveLength(4);
     expect(await listQueuedIds({ branchId: randomUUID() })).toEqual([]);
   });
 

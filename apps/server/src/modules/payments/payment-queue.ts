@@ -1,4 +1,4 @@
-import { addDays, toBusinessDate, toInstant, type PaymentState } from '@chit/domain';
+import { addDays, DAY_MS, toBusinessDate, toInstant, type PaymentState } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context.ts';
@@ -17,15 +17,43 @@ import {
 /** Payments that keep a ticket from bidding come first, then the Pending ones, the oldest first. */
 const QUEUE_ORDER = sql`blocked_auction_starts_at, is_pending desc, queue.created_at, payment_id desc`;
 
+/** No index holds only the open claims, so this bounds the Failed payments that a request reads. */
+const MAXIMUM_CLAIM_AGE_MS = 60 * DAY_MS;
+
+/** Selects the recent payments for which `hasOpenClaim` is true. They sort as Pending ones do. */
+function selectOpenClaims(context: Context) {
+  const earliestTime = new Date(context.clock.getTime().getTime() - MAXIMUM_CLAIM_AGE_MS);
+  return context.database
+    .selectFrom('payments')
+    .innerJoin('groups', 'groups.id', 'payments.groupId')
+    .select(['payments.id as paymentId', 'branchId', 'userId', 'reference', 'claimedBankReference'])
+    .select(['payments.createdAt', sql<boolean>`true`.as('isPending')])
+    .select(sql<Date | null>`null::timestamptz`.as('blockedAuctionStartsAt'))
+    .where('payments.state', '=', sql.lit('Failed'))
+    .where('payments.createdAt', '>', earliestTime)
+    .where('claimedBankReference', 'is not', null)
+    .where('failureCause', '<>', sql.lit('Rejected'));
+}
+
+/** Selects from the unconfirmed payments and the open claims, under the alias `queue`. */
+function selectQueue(context: Context, branchId: string | undefined) {
+  const waitingPayments = context.database
+    .selectFrom('storedUnconfirmedPayments')
+    .select(['paymentId', 'branchId', 'userId', 'reference', 'claimedBankReference'])
+    .select(['createdAt', 'isPending'])
+    .select(BLOCKED_AUCTION_STARTS_AT.as('blockedAuctionStartsAt'))
+    .unionAll(selectOpenClaims(context));
+  return context.database
+    .selectFrom(waitingPayments.as('queue'))
+    .where(buildQueueBranchCondition(branchId));
+}
+
 async function listUnconfirmedPayments(
   context: Context,
   { branchId, search, ...page }: PaymentQueueQuery,
 ) {
-  let queue = context.database
-    .selectFrom('storedUnconfirmedPayments as queue')
-    .select(['paymentId', 'isPending', 'createdAt'])
-    .select(BLOCKED_AUCTION_STARTS_AT.as('blockedAuctionStartsAt'))
-    .where(buildQueueBranchCondition(branchId))
+  let queue = selectQueue(context, branchId)
+    .select(['paymentId', 'isPending', 'createdAt', 'blockedAuctionStartsAt'])
     .orderBy(QUEUE_ORDER)
     .limit(sql.lit(countRowsToRead(page)));
   if (search !== undefined) queue = queue.where(buildUnconfirmedSearchCondition(search));
@@ -66,16 +94,14 @@ export function listPaymentQueue(context: Context, filter: PaymentQueueQuery) {
 /** `blockingCount` counts the payments that keep a ticket from bidding in one of today's auctions. */
 export function getPaymentQueueSummary(context: Context, filter: BranchFilter) {
   const dayEndsAt = toInstant(addDays(toBusinessDate(context.clock.getTime()), 1), '00:00');
-  return context.database
-    .selectFrom('storedUnconfirmedPayments as queue')
+  return selectQueue(context, filter.branchId)
     .select(({ fn }) => [
       fn.countAll<number>().as('count'),
       fn.min<Date | null>('createdAt').as('oldestAt'),
       fn
         .countAll<number>()
-        .filterWhere(BLOCKED_AUCTION_STARTS_AT, '<', dayEndsAt)
+        .filterWhere('blockedAuctionStartsAt', '<', dayEndsAt)
         .as('blockingCount'),
     ])
-    .where(buildQueueBranchCondition(filter.branchId))
     .executeTakeFirstOrThrow();
 }

@@ -44,9 +44,16 @@ export function claimBankReference(
     const { payment } = await lockOwnPayment(transaction, caller, paymentId);
     if (payment.confirmedAt !== null) throw createAlreadyHandledError(payment);
     const claimedBankReference = requireBankReference(typedBankReference);
+    // A rejection applies to the UTR that the operator saw, so a different one opens a new claim.
+    const supersedesRejection =
+      payment.failureCause === 'Rejected' && claimedBankReference !== payment.claimedBankReference;
     await transaction.database
       .updateTable('payments')
-      .set({ claimedBankReference, state: payment.state === 'Failed' ? 'Failed' : 'Pending' })
+      .set({
+        claimedBankReference,
+        state: payment.state === 'Failed' ? 'Failed' : 'Pending',
+        ...(supersedesRejection && { failureCause: 'Expired', reason: null }),
+      })
       .where('id', '=', paymentId)
       .execute();
     await matchClaimedCredit(transaction, payment, claimedBankReference);

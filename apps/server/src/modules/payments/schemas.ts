@@ -32,6 +32,7 @@ export const PaymentPage = createPageSchema(PaymentSummary);
 const QueuedPayment = Type.Object({
   ...PaymentSummary.properties,
   blockedAuctionStartsAt: createNullableSchema(Instant),
+  failureCause: createNullableSchema(createEnumSchema(['Expired', 'Cancelled', 'Rejected'])),
 });
 export const PaymentQueuePage = createPageSchema(QueuedPayment);
 
@@ -62,7 +63,6 @@ export const PaymentResponse = Type.Object({
   bankReference: createNullableSchema(Type.String()),
   chequeNumber: createNullableSchema(Type.String()),
   chequeBankName: createNullableSchema(Type.String()),
-  failureCause: createNullableSchema(createEnumSchema(['Expired', 'Cancelled', 'Rejected'])),
   reason: createNullableSchema(Type.String()),
   expiresAt: Instant,
   reversedAt: createNullableSchema(Instant),

@@ -4,7 +4,7 @@ import { compactIdentifier } from '../search/compact-identifier.ts';
 import { buildPatternSubquery } from '../search/pattern-subquery.ts';
 import { buildMatchingUserIds } from '../search/user-search.ts';
 
-/** A condition on `stored_unconfirmed_payments as queue`, in which a part of a reference matches. */
+/** A condition on the payment queue's rows, in which a part of a reference matches. */
 export function buildUnconfirmedSearchCondition(search: string) {
   const pattern = buildPatternSubquery(compactIdentifier(search));
   return sql<boolean>`(

@@ -5,6 +5,7 @@ export const operatorPayments = {
     waiting: 'Waiting',
     blocksBid: 'Blocks a bid · {{startsAt, shortDate}}, {{startsAt, time}}',
     joining: 'Joining',
+    openClaim: 'Failed · UTR to check',
     refundable: 'Refundable',
     emptyTitle: 'No payments are waiting',
     emptyMessage: 'New payments appear here as subscribers send them.',
@@ -24,6 +25,8 @@ export const operatorPayments = {
     refundable: 'This money is not applied to a ticket. Pay it back from Refunds.',
     refunded: 'Refunded on {{refundedAt, date}}',
     stillConfirmable: 'You can still confirm it if you find the money.',
+    openClaim:
+      'The payer has given a UTR. Confirm the payment if the money is in the bank, or reject it.',
     Expired: 'Not confirmed in time',
     Cancelled: 'Cancelled',
     Rejected: 'Rejected: {{reason, presetReason}}',
@@ -48,6 +51,8 @@ export const operatorPayments = {
     action: 'Reject payment',
     effect:
       'The payment of {{amountPaise, rupees}} fails, and any ticket held for it is released. The subscriber sees your reason.',
+    claimEffect:
+      'The payment of {{amountPaise, rupees}} stays failed, and leaves the waiting list. The subscriber sees your reason.',
     reasons: {
       notInStatement: 'Not in the bank statement',
       wrongReference: 'The UTR belongs to another payment',
@@ -77,6 +82,9 @@ export const operatorPayments = {
     outstanding: 'Due now',
     overdue: '{{overduePaise, rupees}} overdue',
     latestPayment: 'Last payment: {{amountPaise, rupees}}',
+    duplicateTitle: '{{amountPaise, rupees}} is already recorded today',
+    duplicateMessage:
+      '{{method}}, {{confirmedAt, time}}, on this ticket. Check that this is not the same money.',
     unresolvedTitle: '{{amountPaise, rupees}} may already be recorded',
     unresolvedMessage:
       'You sent it from this phone, but no answer came. Press Record payment to finish it. This entry counts only once.',

@@ -5,6 +5,7 @@ export const operatorPayments = {
     waiting: 'इंतज़ार में',
     blocksBid: 'बोली रुकी है · {{startsAt, shortDate}}, {{startsAt, time}}',
     joining: 'जुड़ना',
+    openClaim: 'असफल · UTR जाँचें',
     refundable: 'रिफ़ंड योग्य',
     emptyTitle: 'कोई भुगतान इंतज़ार में नहीं',
     emptyMessage: 'सदस्यों के भेजे नए भुगतान यहाँ दिखेंगे।',
@@ -22,6 +23,7 @@ export const operatorPayments = {
     refundable: 'यह पैसा किसी टिकट में जमा नहीं है। इसे रिफ़ंड सूची से लौटाएँ।',
     refunded: '{{refundedAt, date}} को रिफ़ंड हुआ',
     stillConfirmable: 'पैसे मिल जाएँ तो अब भी पुष्टि कर सकते हैं।',
+    openClaim: 'सदस्य ने UTR दिया है। पैसे बैंक में आए हों तो पुष्टि करें, वरना नामंज़ूर करें।',
     Expired: 'समय पर पुष्टि नहीं हुई',
     Cancelled: 'रद्द',
     Rejected: 'नामंज़ूर: {{reason, presetReason}}',
@@ -46,6 +48,8 @@ export const operatorPayments = {
     action: 'भुगतान नामंज़ूर करें',
     effect:
       '{{amountPaise, rupees}} का भुगतान असफल होगा, और उसके लिए रोका टिकट छूट जाएगा। सदस्य को आपका कारण दिखेगा।',
+    claimEffect:
+      '{{amountPaise, rupees}} का भुगतान असफल ही रहेगा और इंतज़ार की सूची से हट जाएगा। सदस्य को आपका कारण दिखेगा।',
     reasons: {
       notInStatement: 'बैंक स्टेटमेंट में नहीं है',
       wrongReference: 'UTR किसी दूसरे भुगतान का है',
@@ -75,6 +79,8 @@ export const operatorPayments = {
     outstanding: 'अभी देय',
     overdue: '{{overduePaise, rupees}} बकाया',
     latestPayment: 'पिछला भुगतान: {{amountPaise, rupees}}',
+    duplicateTitle: '{{amountPaise, rupees}} आज पहले ही दर्ज हो चुके हैं',
+    duplicateMessage: 'इसी टिकट पर: {{method}}, {{confirmedAt, time}}। जाँच लें कि यह वही पैसा तो नहीं।',
     unresolvedTitle: '{{amountPaise, rupees}} शायद पहले ही दर्ज हो चुके हैं',
     unresolvedMessage:
       'आपने इसे इस फ़ोन से भेजा था, पर जवाब नहीं आया। पूरा करने के लिए “भुगतान दर्ज करें” दबाएँ। यह एंट्री एक ही बार गिनी जाएगी।',

@@ -5,6 +5,7 @@ export const operatorPayments = {
     waiting: 'ಕಾಯುತ್ತಿರುವವು',
     blocksBid: 'ಬಿಡ್‌ಗೆ ಅಡ್ಡಿ · {{startsAt, shortDate}}, {{startsAt, time}}',
     joining: 'ಸೇರ್ಪಡೆ',
+    openClaim: 'ವಿಫಲ · UTR ಪರಿಶೀಲಿಸಿ',
     refundable: 'ಮರುಪಾವತಿಸಬೇಕು',
     emptyTitle: 'ಯಾವ ಪಾವತಿಯೂ ಕಾಯುತ್ತಿಲ್ಲ',
     emptyMessage: 'ಸದಸ್ಯರು ಕಳುಹಿಸುವ ಹೊಸ ಪಾವತಿಗಳು ಇಲ್ಲಿ ಕಾಣುತ್ತವೆ.',
@@ -22,6 +23,7 @@ export const operatorPayments = {
     refundable: 'ಈ ಹಣ ಯಾವ ಟಿಕೆಟ್‌ಗೂ ಜಮೆಯಾಗಿಲ್ಲ. ಮರುಪಾವತಿ ಪಟ್ಟಿಯಿಂದ ಹಿಂತಿರುಗಿಸಿ.',
     refunded: '{{refundedAt, date}} ರಂದು ಮರುಪಾವತಿ ಆಗಿದೆ',
     stillConfirmable: 'ಹಣ ಸಿಕ್ಕರೆ ಈಗಲೂ ಖಚಿತಪಡಿಸಬಹುದು.',
+    openClaim: 'ಪಾವತಿಸಿದವರು UTR ಕೊಟ್ಟಿದ್ದಾರೆ. ಹಣ ಬ್ಯಾಂಕಿಗೆ ಬಂದಿದ್ದರೆ ದೃಢೀಕರಿಸಿ, ಇಲ್ಲದಿದ್ದರೆ ತಿರಸ್ಕರಿಸಿ.',
     Expired: 'ಸಮಯಕ್ಕೆ ಖಚಿತವಾಗಲಿಲ್ಲ',
     Cancelled: 'ರದ್ದಾಗಿದೆ',
     Rejected: 'ತಿರಸ್ಕರಿಸಲಾಗಿದೆ: {{reason, presetReason}}',
@@ -46,6 +48,8 @@ export const operatorPayments = {
     action: 'ಪಾವತಿ ತಿರಸ್ಕರಿಸಿ',
     effect:
       '{{amountPaise, rupees}} ಪಾವತಿ ವಿಫಲವಾಗುತ್ತದೆ, ಕಾಯ್ದಿರಿಸಿದ ಟಿಕೆಟ್ ಬಿಡುಗಡೆಯಾಗುತ್ತದೆ. ನಿಮ್ಮ ಕಾರಣ ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ.',
+    claimEffect:
+      '{{amountPaise, rupees}} ಪಾವತಿ ವಿಫಲವಾಗಿಯೇ ಉಳಿಯುತ್ತದೆ, ಕಾಯುವ ಪಟ್ಟಿಯಿಂದ ಹೋಗುತ್ತದೆ. ನಿಮ್ಮ ಕಾರಣ ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ.',
     reasons: {
       notInStatement: 'ಬ್ಯಾಂಕ್ ಸ್ಟೇಟ್‌ಮೆಂಟ್‌ನಲ್ಲಿ ಇಲ್ಲ',
       wrongReference: 'UTR ಬೇರೆ ಪಾವತಿಯದು',
@@ -75,6 +79,8 @@ export const operatorPayments = {
     outstanding: 'ಈಗ ಪಾವತಿಸಬೇಕಾದದ್ದು',
     overdue: '{{overduePaise, rupees}} ಅವಧಿ ಮೀರಿದೆ',
     latestPayment: 'ಕೊನೆಯ ಪಾವತಿ: {{amountPaise, rupees}}',
+    duplicateTitle: '{{amountPaise, rupees}} ಇಂದು ಈಗಾಗಲೇ ದಾಖಲಾಗಿದೆ',
+    duplicateMessage: 'ಇದೇ ಟಿಕೆಟ್‌ಗೆ: {{method}}, {{confirmedAt, time}}. ಇದು ಅದೇ ಹಣ ಅಲ್ಲ ಎಂದು ಪರಿಶೀಲಿಸಿ.',
     unresolvedTitle: '{{amountPaise, rupees}} ಈಗಾಗಲೇ ದಾಖಲಾಗಿರಬಹುದು',
     unresolvedMessage:
       'ಈ ಫೋನ್‌ನಿಂದ ಕಳುಹಿಸಿದ್ದೀರಿ, ಆದರೆ ಉತ್ತರ ಬರಲಿಲ್ಲ. ಮುಗಿಸಲು “ಪಾವತಿ ದಾಖಲಿಸಿ” ಒತ್ತಿ. ಈ ದಾಖಲೆ ಒಮ್ಮೆ ಮಾತ್ರ ಲೆಕ್ಕಕ್ಕೆ ಬರುತ್ತದೆ.',

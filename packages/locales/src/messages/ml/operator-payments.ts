@@ -5,6 +5,7 @@ export const operatorPayments = {
     waiting: 'ബാക്കിയുള്ളവ',
     blocksBid: 'വിളിക്ക് തടസ്സം · {{startsAt, shortDate}}, {{startsAt, time}}',
     joining: 'ചേരൽ',
+    openClaim: 'പരാജയം · UTR നോക്കുക',
     refundable: 'റീഫണ്ട് ചെയ്യണം',
     emptyTitle: 'ഒന്നും ബാക്കിയില്ല',
     emptyMessage: 'അംഗങ്ങൾ അയയ്ക്കുന്ന പേയ്മെന്റുകൾ ഇവിടെ കാണാം.',
@@ -22,6 +23,7 @@ export const operatorPayments = {
     refundable: 'ഈ പണം ഒരു ടിക്കറ്റിലും ചേർത്തിട്ടില്ല. റീഫണ്ട് പട്ടികയിൽ നിന്ന് തിരികെ നൽകുക.',
     refunded: '{{refundedAt, date}} ന് റീഫണ്ട് ചെയ്തു',
     stillConfirmable: 'പണം കണ്ടെത്തിയാൽ ഇനിയും സ്ഥിരീകരിക്കാം.',
+    openClaim: 'അടച്ചയാൾ UTR നൽകിയിട്ടുണ്ട്. പണം ബാങ്കിൽ വന്നെങ്കിൽ സ്ഥിരീകരിക്കുക, ഇല്ലെങ്കിൽ നിരസിക്കുക.',
     Expired: 'സമയത്ത് സ്ഥിരീകരിച്ചില്ല',
     Cancelled: 'റദ്ദാക്കി',
     Rejected: 'നിരസിച്ചു: {{reason, presetReason}}',
@@ -46,6 +48,8 @@ export const operatorPayments = {
     action: 'പേയ്മെന്റ് നിരസിക്കുക',
     effect:
       '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് പരാജയപ്പെടും, മാറ്റിവച്ച ടിക്കറ്റ് ഒഴിവാകും. കാരണം അംഗത്തിന് കാണാം.',
+    claimEffect:
+      '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് പരാജയപ്പെട്ടതായി തുടരും, ബാക്കിയുള്ളവയുടെ പട്ടികയിൽ നിന്ന് മാറും. കാരണം അംഗത്തിന് കാണാം.',
     reasons: {
       notInStatement: 'ബാങ്ക് സ്റ്റേറ്റ്മെന്റിൽ ഇല്ല',
       wrongReference: 'UTR മറ്റൊരു പേയ്മെന്റിന്റേത്',
@@ -75,6 +79,8 @@ export const operatorPayments = {
     outstanding: 'ഇപ്പോൾ അടയ്ക്കാനുള്ളത്',
     overdue: '{{overduePaise, rupees}} മുടങ്ങി',
     latestPayment: 'അവസാന വരവ്: {{amountPaise, rupees}}',
+    duplicateTitle: '{{amountPaise, rupees}} ഇന്ന് ചേർത്തിട്ടുണ്ട്',
+    duplicateMessage: 'ഇതേ ടിക്കറ്റിൽ: {{method}}, {{confirmedAt, time}}. ഇത് അതേ പണമല്ലെന്ന് ഉറപ്പാക്കുക.',
     unresolvedTitle: '{{amountPaise, rupees}} നേരത്തേ ചേർത്തിരിക്കാം',
     unresolvedMessage:
       'ഈ ഫോണിൽ നിന്ന് അയച്ചു, മറുപടി വന്നില്ല. പൂർത്തിയാക്കാൻ “വരവ് ചേർക്കുക” അമർത്തുക. ഇത് ഒരു തവണയേ കണക്കിൽ വരൂ.',

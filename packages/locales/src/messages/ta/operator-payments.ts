@@ -5,6 +5,7 @@ export const operatorPayments = {
     waiting: 'காத்திருப்பவை',
     blocksBid: 'ஏலத்துக்குத் தடை · {{startsAt, shortDate}}, {{startsAt, time}}',
     joining: 'சேர்க்கை',
+    openClaim: 'தோல்வி · UTR-ஐச் சரிபாருங்கள்',
     refundable: 'திருப்பித் தர வேண்டும்',
     emptyTitle: 'எதுவும் காத்திருக்கவில்லை',
     emptyMessage: 'உறுப்பினர்கள் அனுப்பும் பணம் இங்கே தெரியும்.',
@@ -23,6 +24,8 @@ export const operatorPayments = {
     refundable: 'இந்தப் பணம் எந்த டிக்கெட்டிலும் சேரவில்லை. இதைத் திருப்பித் தாருங்கள்.',
     refunded: '{{refundedAt, date}} அன்று திருப்பித் தரப்பட்டது',
     stillConfirmable: 'பணம் கிடைத்தால் இப்போதும் உறுதிசெய்யலாம்.',
+    openClaim:
+      'செலுத்தியவர் UTR தந்துள்ளார். பணம் வங்கிக்கு வந்திருந்தால் உறுதிசெய்யுங்கள், இல்லையென்றால் நிராகரியுங்கள்.',
     Expired: 'நேரத்தில் உறுதியாகவில்லை',
     Cancelled: 'ரத்தானது',
     Rejected: 'நிராகரிப்பு: {{reason, presetReason}}',
@@ -47,6 +50,8 @@ export const operatorPayments = {
     action: 'செலுத்தலை நிராகரியுங்கள்',
     effect:
       '{{amountPaise, rupees}} செலுத்தல் தோல்வியாகும், அதற்கு ஒதுக்கிய டிக்கெட் விடுவிக்கப்படும். உங்கள் காரணம் உறுப்பினருக்குத் தெரியும்.',
+    claimEffect:
+      '{{amountPaise, rupees}} செலுத்தல் தோல்வியாகவே இருக்கும், காத்திருப்புப் பட்டியலிலிருந்து நீங்கும். உங்கள் காரணம் உறுப்பினருக்குத் தெரியும்.',
     reasons: {
       notInStatement: 'வங்கி ஸ்டேட்மென்ட்டில் இல்லை',
       wrongReference: 'UTR வேறு செலுத்தலுக்கு உரியது',
@@ -76,6 +81,9 @@ export const operatorPayments = {
     outstanding: 'இப்போது செலுத்த வேண்டியது',
     overdue: '{{overduePaise, rupees}} கெடு தாண்டியது',
     latestPayment: 'கடைசி வரவு: {{amountPaise, rupees}}',
+    duplicateTitle: '{{amountPaise, rupees}} இன்று ஏற்கெனவே பதிவாகியுள்ளது',
+    duplicateMessage:
+      'இதே டிக்கெட்டில்: {{method}}, {{confirmedAt, time}}. இது அதே பணம் இல்லை என்பதைச் சரிபாருங்கள்.',
     unresolvedTitle: '{{amountPaise, rupees}} ஏற்கெனவே பதிவாகி இருக்கலாம்',
     unresolvedMessage:
       'இந்த ஃபோனிலிருந்து அனுப்பினீர்கள்; பதில் வரவில்லை. முடிக்க “வரவுப் பதிவு” அழுத்துங்கள். இந்தப் பதிவு ஒருமுறைதான் கணக்கில் சேரும்.',

@@ -5,6 +5,7 @@ export const operatorPayments = {
     waiting: 'వేచి ఉన్నవి',
     blocksBid: 'పాటకు అడ్డంకి · {{startsAt, shortDate}}, {{startsAt, time}}',
     joining: 'చేరిక',
+    openClaim: 'విఫలమైంది · UTR చూడండి',
     refundable: 'రీఫండ్ చేయాలి',
     emptyTitle: 'వేచి ఉన్న చెల్లింపులు లేవు',
     emptyMessage: 'సభ్యులు పంపే కొత్త చెల్లింపులు ఇక్కడ కనిపిస్తాయి.',
@@ -22,6 +23,7 @@ export const operatorPayments = {
     refundable: 'ఈ డబ్బు ఏ టికెట్‌కూ జమ కాలేదు. రీఫండ్ల జాబితా నుండి తిరిగి చెల్లించండి.',
     refunded: '{{refundedAt, date}} న రీఫండ్ అయింది',
     stillConfirmable: 'డబ్బు కనిపిస్తే ఇప్పుడు కూడా నిర్ధారించవచ్చు.',
+    openClaim: 'చెల్లించినవారు UTR ఇచ్చారు. డబ్బు బ్యాంక్‌లో జమ అయితే నిర్ధారించండి, లేకపోతే తిరస్కరించండి.',
     Expired: 'సమయానికి నిర్ధారణ కాలేదు',
     Cancelled: 'రద్దయింది',
     Rejected: 'తిరస్కరించారు: {{reason, presetReason}}',
@@ -46,6 +48,8 @@ export const operatorPayments = {
     action: 'చెల్లింపు తిరస్కరించండి',
     effect:
       '{{amountPaise, rupees}} చెల్లింపు విఫలమవుతుంది, దాని కోసం ఉంచిన టికెట్ విడుదల అవుతుంది. మీ కారణం సభ్యులకు కనిపిస్తుంది.',
+    claimEffect:
+      '{{amountPaise, rupees}} చెల్లింపు విఫలంగానే ఉంటుంది, వేచి ఉన్న జాబితా నుంచి తొలగుతుంది. మీ కారణం సభ్యులకు కనిపిస్తుంది.',
     reasons: {
       notInStatement: 'బ్యాంక్ స్టేట్‌మెంట్‌లో లేదు',
       wrongReference: 'UTR వేరే చెల్లింపుది',
@@ -75,6 +79,8 @@ export const operatorPayments = {
     outstanding: 'ఇప్పుడు చెల్లించాల్సినది',
     overdue: '{{overduePaise, rupees}} గడువు దాటింది',
     latestPayment: 'చివరి చెల్లింపు: {{amountPaise, rupees}}',
+    duplicateTitle: '{{amountPaise, rupees}} ఈరోజు ఇప్పటికే నమోదైంది',
+    duplicateMessage: 'ఇదే టికెట్‌పై: {{method}}, {{confirmedAt, time}}. ఇది అదే డబ్బు కాదని సరిచూసుకోండి.',
     unresolvedTitle: '{{amountPaise, rupees}} ఇప్పటికే నమోదై ఉండవచ్చు',
     unresolvedMessage:
       'ఈ ఫోన్ నుంచి పంపారు, కానీ జవాబు రాలేదు. పూర్తి చేయడానికి “చెల్లింపు నమోదు” నొక్కండి. ఈ నమోదు ఒక్కసారే లెక్కలోకి వస్తుంది.',
