@@ -112,6 +112,16 @@ export async function createRefund(server: TestServer, sourceId: string) {
   return payRefund(server.context, await getDefaultOperator(server), sourceId, input);
 }
 
+/** As `createGroupWithDefaulter`, with a removal notice sent to `member` today. */
+export async function createGroupWithNotice(
+  server: TestServer,
+  options: RunningGroupOptions & { ageDays?: number } = {},
+) {
+  const { group, member } = await createGroupWithDefaulter(server, options);
+  await sendRemovalNotice(server.context, await getDefaultOperator(server), member.membershipId);
+  return { group, member };
+}
+
 /** Sends an Overdue ticket its notice, and moves the clock to the first day of removal. */
 export async function createExpiredNotice(server: TestServer, membershipId: string) {
   await sendRemovalNotice(server.context, await getDefaultOperator(server), membershipId);

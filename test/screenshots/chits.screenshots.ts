@@ -5,11 +5,13 @@ import { scheduleAuction } from '../factories/auctions.ts';
 import { createCancelledChit } from '../factories/chits.ts';
 import { createCompletedGroup } from '../factories/completed-groups.ts';
 import { createOpenGroup } from '../factories/groups.ts';
-import { createHold } from '../factories/payments.ts';
+import { createHold, createPendingPayment } from '../factories/payments.ts';
 import {
   createAcceptedSurety,
   createGroupWithDefaulter,
+  createGroupWithNotice,
   createGroupWithWinner,
+  createRefund,
   createRemoval,
 } from '../factories/prizes.ts';
 import { addMember, type TestMember } from '../factories/running-groups.ts';
@@ -79,4 +81,16 @@ test('chits in other states', async ({ server, captureScreen }) => {
   await sendRemovalNotice(server.context, operator, overdue.membershipId);
   await captureScreen('my-chits', 'mixed', { user, path: '/chits', variants: 'narrow' });
   await captureScreen('dashboard', 'removal-notice', { user });
+});
+
+test('a notice whose amount is sent, and a refunded chit', async ({ server, captureScreen }) => {
+  const { member: user } = await createGroupWithNotice(server, { code: 'SV-12' });
+  await createPendingPayment(server, user);
+  const refunded = await createCancelledChit(server, user, { code: 'SV-15', memberCount: 50 });
+  await createRefund(server, refunded.membershipId);
+
+  await captureScreen('my-chits', 'notice-pending', { user, path: '/chits', variants: 'narrow' });
+  await captureScreen('chit-detail', 'notice-pending', buildDetailScene(user));
+  await captureScreen('dashboard', 'notice-pending', { user });
+  await captureScreen('chit-detail', 'refunded', buildDetailScene(refunded));
 });

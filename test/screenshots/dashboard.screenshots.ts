@@ -1,4 +1,5 @@
 import { createLiveAuction } from '../factories/auctions.ts';
+import { createSettledGroup } from '../factories/completed-groups.ts';
 import { createOpenGroup } from '../factories/groups.ts';
 import { createConfirmedPayment } from '../factories/money.ts';
 import { confirmAsOperator, createHold } from '../factories/payments.ts';
@@ -31,4 +32,11 @@ test('dashboard of a newcomer', async ({ server, captureScreen }) => {
   await captureScreen('dashboard', 'held-sent', { user });
   await confirmAsOperator(server, hold);
   await captureScreen('dashboard', 'joined', { user });
+});
+
+test('dashboard after the last month', async ({ server, captureScreen }) => {
+  const [user] = (await createSettledGroup(server)).members;
+  await createConfirmedPayment(server, user.membershipId, { amountPaise: 2_000_00 });
+
+  await captureScreen('dashboard', 'payouts', { user, variants: 'narrow' });
 });

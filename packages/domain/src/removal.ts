@@ -1,4 +1,5 @@
 import { addDays, toBusinessDate } from './dates/business-date.ts';
+import { isOverdue } from './dates/due-date.ts';
 import type { MembershipStatus } from './vocabulary.ts';
 
 /** Days after a removal notice in which paying restores the ticket. */
@@ -26,6 +27,11 @@ interface RemovalFacts {
 /** The last day on which the ticket cannot yet be removed. */
 export function calculateNoticeDeadline(removalNoticeAt: Date): string {
   return addDays(toBusinessDate(removalNoticeAt), REMOVAL_NOTICE_DAYS);
+}
+
+/** A removal notice demands what was Overdue on its date. Later arrears need a new notice. */
+export function isDemandedByNotice(dueDate: string, removalNoticeAt: Date | null): boolean {
+  return removalNoticeAt !== null && isOverdue(dueDate, toBusinessDate(removalNoticeAt));
 }
 
 /** A prized ticket is never removed. Nor is a pledged one, whose refund would empty the surety. */

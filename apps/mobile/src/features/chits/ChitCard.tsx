@@ -48,7 +48,9 @@ export function ChitCard({ chit }: { chit: ChitSummary }) {
           )}
         </Stack>
       </Touchable>
-      {removalNoticeAt !== null && <RemovalNotice sentAt={removalNoticeAt} />}
+      {removalNoticeAt !== null && (
+        <RemovalNotice sentAt={removalNoticeAt} isPaymentPending={chit.isNoticePaymentPending} />
+      )}
       {chit.unconfirmedPayments.map((payment) => (
         <Notice
           key={payment.id}

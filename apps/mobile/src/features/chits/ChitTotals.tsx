@@ -22,6 +22,9 @@ export function ChitTotals({ chit }: { chit: ChitSummary }) {
       {isRefundable && chit.balancePaise > 0 && (
         <Stat label={t('chits.refundToCome')} value={formatRupees(chit.balancePaise)} />
       )}
+      {isRefundable && chit.refundedPaise > 0 && (
+        <Stat label={t('refunds.state.Paid')} value={formatRupees(chit.refundedPaise)} />
+      )}
     </StatRow>
   );
 }

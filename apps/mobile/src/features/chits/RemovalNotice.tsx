@@ -4,15 +4,19 @@ import { useToday } from '../../api';
 import { Notice } from '../../ui';
 import { describeRemovalNotice } from './describe-chit';
 
-export function RemovalNotice({ sentAt }: { sentAt: string }) {
+interface RemovalNoticeProps {
+  sentAt: string;
+  isPaymentPending: boolean;
+}
+
+export function RemovalNotice({ sentAt, isPaymentPending }: RemovalNoticeProps) {
   const { t } = useTranslation();
   const today = useToday();
+  const title = t('chits.notices.removalTitle');
 
-  return (
-    <Notice
-      tone="danger"
-      title={t('chits.notices.removalTitle')}
-      message={describeRemovalNotice(t, sentAt, today)}
-    />
+  return isPaymentPending ? (
+    <Notice tone="warning" title={title} message={t('chits.notices.removalPending')} />
+  ) : (
+    <Notice tone="danger" title={title} message={describeRemovalNotice(t, sentAt, today)} />
   );
 }

@@ -1,4 +1,6 @@
-import { createThirdMonthGroup } from '@chit/test/factories/chits.ts';
+import { createCancelledChit, createThirdMonthGroup } from '@chit/test/factories/chits.ts';
+import { createPendingPayment } from '@chit/test/factories/payments.ts';
+import { createGroupWithNotice, createRefund } from '@chit/test/factories/prizes.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { pressButton, pressText, selectTab } from '@chit/test/native/user-actions.ts';
 import { screen } from '@testing-library/react-native';
@@ -27,3 +29,30 @@ test("shows an earlier month's discount and dividend under the chart", async () 
   expect(screen.getByText('Ticket 3 won ₹4,25,000')).toBeOnTheScreen();
   expect(screen.getByText('₹1,000')).toBeOnTheScreen();
 });
+
+test('shows what she paid into a cancelled chit and what was refunded', async () => {
+  const server = await startTestServer();
+  const member = await createCancelledChit(server);
+  await createRefund(server, member.membershipId);
+
+  await renderApp({ server, user: member, path: '/chits' });
+
+  expect(await screen.findByText('Refunded')).toBeOnTheScreen();
+  expect(screen.getAllByText('₹1,00,000')).toHaveLength(2);
+});
+
+test.each(['/chits', '/chits/:membershipId'])(
+  "stops asking on %s for a removal notice's amount once she has sent it",
+  async (pathPattern) => {
+    const server = await startTestServer();
+    const { member } = await createGroupWithNotice(server);
+    const path = pathPattern.replace(':membershipId', member.membershipId);
+    await renderApp({ server, user: member, path });
+    await screen.findByText(/Pay all that is overdue/);
+
+    await createPendingPayment(server, member);
+
+    expect(await screen.findByText(t('chits.notices.removalPending'))).toBeOnTheScreen();
+    expect(screen.queryByText(/Pay all that is overdue/)).not.toBeOnTheScreen();
+  },
+);

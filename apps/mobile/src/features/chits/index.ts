@@ -4,5 +4,5 @@ export { describeRemovalNotice, describeUnconfirmedPayment } from './describe-ch
 export { hasEndedEarly } from './has-ended-early';
 export { HeldTicketCard } from './HeldTicketCard';
 export { NextAuction } from './NextAuction';
-export { useCachedChits, useChits } from './queries';
+export { useCachedChits, useChits, type ChitSummary } from './queries';
 export { useNoChitsState } from './use-no-chits-state';

@@ -7,7 +7,7 @@ import { useAppLanguage } from '../../session';
 import { EmptyState, QueryScreen } from '../../ui';
 import { NotificationPrompt } from '../alerts';
 import { NextAuction, useNoChitsState } from '../chits';
-import { AwaitedRefunds } from './AwaitedRefunds';
+import { AwaitedPayouts } from './AwaitedPayouts';
 import { HeaderActions } from './HeaderActions';
 import { HeldTickets } from './HeldTickets';
 import { JoiningSteps } from './JoiningSteps';
@@ -73,7 +73,7 @@ function Overview({ dashboard }: { dashboard: Dashboard }) {
       {dashboard.nextAuction && <NextAuction auction={dashboard.nextAuction} />}
       <Shortcuts />
       <PaymentList dashboard={dashboard} fallback={<UnstartedChits />} />
-      <AwaitedRefunds />
+      <AwaitedPayouts />
       <NotificationPrompt />
       <Reminders dashboard={dashboard} />
     </>

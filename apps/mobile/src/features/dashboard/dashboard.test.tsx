@@ -1,15 +1,18 @@
+import { createSettledGroup } from '@chit/test/factories/completed-groups.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
+import { createConfirmedPayment } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
   createHold,
   createPendingPayment,
 } from '@chit/test/factories/payments.ts';
+import { createPayout } from '@chit/test/factories/prizes.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { createFakeDevice } from '@chit/test/fakes/fake-device.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { pressButton } from '@chit/test/native/user-actions.ts';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 test('leads from a due instalment to its payment', async () => {
   const server = await startTestServer();
@@ -81,4 +84,25 @@ test('on a rooted phone, disables Pay and says how to pay and bid through the br
   expect(
     screen.getByText(/rooted\. Pay at your branch\. To bid, give the branch/),
   ).toBeOnTheScreen();
+});
+
+test("lists the last month's prize until it is paid", async () => {
+  const server = await startTestServer();
+  const [winner] = (await createSettledGroup(server)).members;
+  await renderApp({ server, user: winner });
+  await screen.findByText('₹4,75,000 prize, before GST');
+
+  await createPayout(server, winner.membershipId);
+
+  await waitFor(() => expect(screen.queryByText(/prize, before GST/)).not.toBeOnTheScreen());
+});
+
+test('lists an excess as a refund after the last month', async () => {
+  const server = await startTestServer();
+  const [member] = (await createSettledGroup(server)).members;
+  await createConfirmedPayment(server, member.membershipId, { amountPaise: 2_000_00 });
+
+  await renderApp({ server, user: member });
+
+  expect(await screen.findByText('₹2,000 refund')).toBeOnTheScreen();
 });

@@ -4,14 +4,20 @@ import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/mo
 import {
   createGroupWithDues,
   createHold,
+  createInitiatedPayment,
   createPendingPayment,
 } from '@chit/test/factories/payments.ts';
-import { createGroupWithDefaulter, createRemoval } from '@chit/test/factories/prizes.ts';
+import {
+  createGroupWithDefaulter,
+  createGroupWithNotice,
+  createRefund,
+  createRemoval,
+} from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createTransferableTicket, transferTicket } from '@chit/test/factories/service-requests.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const server = await setUpTestServer();
 
@@ -44,6 +50,57 @@ test('shows the refund of a cancelled chit, with nothing to pay or sign', async 
     balancePaise: 1_00_000_00,
     nextInstalment: null,
     isAgreementDue: false,
+  });
+});
+
+test('keeps what she paid into a cancelled chit after its refund', async () => {
+  const member = await createCancelledChit(server);
+
+  await createRefund(server, member.membershipId);
+
+  expect(await readChit(member)).toMatchObject({
+    paidCount: 1,
+    totalPaidPaise: 1_00_000_00,
+    refundedPaise: 1_00_000_00,
+  });
+});
+
+test('keeps what she paid into a removed ticket after its refund', async () => {
+  const { group, member } = await createGroupWithDefaulter(server);
+  await createRemoval(server, member.membershipId, { feePaise: 2_000_00 });
+  await addMember(server, group.id);
+
+  await createRefund(server, member.membershipId);
+
+  expect(await readChit(member)).toMatchObject({
+    totalPaidPaise: 10_000_00,
+    refundedPaise: 8_000_00,
+  });
+});
+
+describe("a removal notice's payment", () => {
+  test('is pending once she has sent the whole amount', async () => {
+    const { member } = await createGroupWithNotice(server);
+
+    await createPendingPayment(server, member);
+
+    expect((await readChit(member)).isNoticePaymentPending).toBe(true);
+  });
+
+  test('is not pending when she has sent only a part', async () => {
+    const { member } = await createGroupWithNotice(server);
+
+    await createPendingPayment(server, member, { amountPaise: 8_000_00 });
+
+    expect((await readChit(member)).isNoticePaymentPending).toBe(false);
+  });
+
+  test('is not pending while it is only Initiated', async () => {
+    const { member } = await createGroupWithNotice(server);
+
+    await createInitiatedPayment(server, member);
+
+    expect((await readChit(member)).isNoticePaymentPending).toBe(false);
   });
 });
 

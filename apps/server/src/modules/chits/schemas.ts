@@ -34,6 +34,7 @@ const ChitSummary = Type.Object({
   isPledged: Type.Boolean(),
   isAgreementDue: Type.Boolean(),
   removalNoticeAt: createNullableSchema(Instant),
+  isNoticePaymentPending: Type.Boolean(),
   startDate: Type.String(),
   endedAt: createNullableSchema(Instant),
   memberCount: Type.Integer(),
@@ -44,6 +45,9 @@ const ChitSummary = Type.Object({
   totalPaidPaise: Type.Integer(),
   dividendEarnedPaise: Type.Integer(),
   balancePaise: Type.Integer(),
+  excessPaise: Type.Integer(),
+  refundedPaise: Type.Integer(),
+  unpaidPrizePaise: Type.Integer(),
   nextInstalment: createNullableSchema(NextInstalment),
   unconfirmedPayments: Type.Array(PaymentSummary),
 });
@@ -67,7 +71,6 @@ export const ChitDetail = Type.Object({
   foremanMonthNumber: createNullableSchema(Type.Integer()),
   registrationNumber: createNullableSchema(Type.String()),
   branchName: Type.String(),
-  excessPaise: Type.Integer(),
   instalments: Type.Array(
     Type.Object({
       ...InstalmentAmounts.properties,

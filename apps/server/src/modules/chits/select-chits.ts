@@ -10,6 +10,15 @@ const DIVIDEND_EARNED_PAISE = sql<number>`(
   where owner_id = memberships.id and type = 'Dividend'
 )`;
 
+const REFUNDED_PAISE = sql<number>`(
+  select coalesce(sum(amount_paise), 0)::int8 from refunds where source_id = memberships.id
+)`;
+
+const UNPAID_PRIZE_PAISE = sql<number>`coalesce((
+  select prize_paise from settlements
+  where winner_membership_id = memberships.id and not is_paid_out
+), 0)`;
+
 /** An Agreement certificate that an operator uploaded is one that she signed on paper. */
 const IS_AGREEMENT_DUE = sql<boolean>`
   memberships.removed_at is null and groups.ended_at is null
@@ -57,6 +66,8 @@ export function selectChits(context: Context, userId: string) {
       fn.coalesce('memberships.removedAt', 'groups.endedAt').as('endedAt'),
       fn.coalesce('ledgerAccounts.balancePaise', lit(0)).as('balancePaise'),
       DIVIDEND_EARNED_PAISE.as('dividendEarnedPaise'),
+      REFUNDED_PAISE.as('refundedPaise'),
+      UNPAID_PRIZE_PAISE.as('unpaidPrizePaise'),
       IS_AGREEMENT_DUE.as('isAgreementDue'),
     ])
     .where('memberships.userId', '=', userId);

@@ -2,14 +2,18 @@ import { signAgreement } from '@chit/test/factories/agreements.ts';
 import { scheduleAuction } from '@chit/test/factories/auctions.ts';
 import { createCancelledChit, createThirdMonthGroup } from '@chit/test/factories/chits.ts';
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
-import { createConfirmedPayment } from '@chit/test/factories/money.ts';
+import { createConfirmedPayment, settleNextMonth } from '@chit/test/factories/money.ts';
 import {
   confirmAsOperator,
   createGroupWithDues,
   createHold,
   createPendingPayment,
 } from '@chit/test/factories/payments.ts';
-import { createGroupWithDefaulter, createRemoval } from '@chit/test/factories/prizes.ts';
+import {
+  createGroupWithDefaulter,
+  createGroupWithNotice,
+  createRemoval,
+} from '@chit/test/factories/prizes.ts';
 import { addMember } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber, createUser } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
@@ -96,6 +100,16 @@ describe('payment lists', () => {
       pendingPayments: [{ id }],
       activePayments: [],
     });
+  });
+
+  test('omit the removal notice from a later instalment once its amount is sent', async () => {
+    const { group, member } = await createGroupWithNotice(server, { ageDays: 29 });
+    await settleNextMonth(server, group.id, { winnerTicketNumber: 3 });
+
+    await createPendingPayment(server, member, { amountPaise: 8_500_00 });
+
+    const { duePayments } = await readDashboard(member);
+    expect(duePayments).toMatchObject([{ firstMonthNumber: 3, removalNoticeAt: null }]);
   });
 });
 

@@ -1,4 +1,4 @@
-import { isDueSoon, sumPaise, toBusinessDate } from '@chit/domain';
+import { isDueSoon, sumPaise, toBusinessDate, type NextInstalment } from '@chit/domain';
 
 import type { Context } from '../../context.ts';
 import { findNextUserAuction } from '../auctions/summaries.ts';
@@ -18,9 +18,15 @@ function calculateTotals(allChits: Chit[]) {
   };
 }
 
+/** Once the removal notice's amount is Pending, the next instalment is not subject to the notice. */
+function buildInstalmentRow(chit: Chit, instalment: NextInstalment) {
+  const removalNoticeAt = chit.isNoticePaymentPending ? null : chit.removalNoticeAt;
+  return { ...chit, ...instalment, removalNoticeAt };
+}
+
 function listNextInstalments(chits: Chit[], today: string) {
   const instalments = chits
-    .flatMap((chit) => (chit.nextInstalment ? [{ ...chit, ...chit.nextInstalment }] : []))
+    .flatMap((chit) => (chit.nextInstalment ? [buildInstalmentRow(chit, chit.nextInstalment)] : []))
     .toSorted((first, second) => first.dueDate.localeCompare(second.dueDate));
   return {
     duePayments: instalments.filter((instalment) => isDueSoon(instalment, today)),

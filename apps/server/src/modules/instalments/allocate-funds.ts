@@ -1,4 +1,4 @@
-import { allocatePayments, isOverdue, sumPaise, toBusinessDate } from '@chit/domain';
+import { allocatePayments, isDemandedByNotice, sumPaise } from '@chit/domain';
 import { sql } from 'kysely';
 
 import type { Transaction } from '../../database/transaction.ts';
@@ -37,12 +37,9 @@ export async function allocateFunds(transaction: Transaction, membershipId: stri
       and instalments.paid_paise <> allocation.paid_paise
   `.execute(transaction.database);
 
-  // A removal notice demands what was Overdue on its date. Later arrears need a new notice.
   const isNoticeUnpaid = instalments.some(
     ({ netPaise, dueDate, removalNoticeAt }, index) =>
-      removalNoticeAt !== null &&
-      allocationsPaise[index] !== netPaise &&
-      isOverdue(dueDate, toBusinessDate(removalNoticeAt)),
+      allocationsPaise[index] !== netPaise && isDemandedByNotice(dueDate, removalNoticeAt),
   );
   await transaction.database
     .updateTable('memberships')

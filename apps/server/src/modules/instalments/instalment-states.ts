@@ -5,15 +5,21 @@ import type { Instalments } from '../../database/schema.generated.ts';
 
 export type Instalment = Selectable<Instalments>;
 
+type PaymentAmount = { state: PaymentState; amountPaise: number };
+
+export function sumPendingPayments(payments: PaymentAmount[]): number {
+  const pendingPayments = payments.filter(({ state }) => state === 'Pending');
+  return sumPaise(pendingPayments.map(({ amountPaise }) => amountPaise));
+}
+
 /** `instalments` are oldest first. Only those that the Pending `payments` reach are Pending. */
 export function addInstalmentStates(
   instalments: Instalment[],
-  payments: { state: PaymentState; amountPaise: number }[],
+  payments: PaymentAmount[],
   today: string,
 ) {
-  const pendingPayments = payments.filter(({ state }) => state === 'Pending');
   const allocationsPaise = allocatePayments(
-    sumPaise(pendingPayments.map(({ amountPaise }) => amountPaise)),
+    sumPendingPayments(payments),
     instalments.map(({ outstandingPaise }) => outstandingPaise),
   );
   return instalments.map((instalment, index) => {

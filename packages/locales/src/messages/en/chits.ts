@@ -42,6 +42,8 @@ export const chits = {
       'Your notice ended on {{deadline, date}}. Pay now, or the branch may take this ticket back.',
     removalTitle: 'Removal notice',
     removal: 'Pay all that is overdue by {{deadline, date}} to keep this ticket.',
+    removalPending:
+      'You have sent the overdue amount, so do not pay it again. The notice ends when the branch confirms it.',
     pledged:
       'This ticket is surety for another prize, so it cannot bid. You can ask for its release.',
     Closed: 'This chit is complete and nothing is owed. Your records stay here.',

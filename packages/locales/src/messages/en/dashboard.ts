@@ -26,4 +26,9 @@ export const dashboard = {
     joining: 'To join',
   },
   suretyPending: 'You won. See the next step',
+  payouts: {
+    title: 'To be paid to you',
+    prize: '{{amountPaise, rupees}} prize, before GST',
+    refund: '{{amountPaise, rupees}} refund',
+  },
 };

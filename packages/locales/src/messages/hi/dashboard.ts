@@ -26,4 +26,9 @@ export const dashboard = {
     joining: 'जुड़ने के लिए',
   },
   suretyPending: 'आप जीते। अगला कदम देखें',
+  payouts: {
+    title: 'आपको मिलने वाली राशि',
+    prize: '{{amountPaise, rupees}} इनामी राशि, GST कटने से पहले',
+    refund: '{{amountPaise, rupees}} रिफ़ंड',
+  },
 };

@@ -25,4 +25,9 @@ export const dashboard = {
     joining: 'ಸೇರಲು',
   },
   suretyPending: 'ನೀವು ಗೆದ್ದಿರಿ. ಮುಂದಿನ ಹಂತ ನೋಡಿ',
+  payouts: {
+    title: 'ನಿಮಗೆ ಬರಬೇಕಾದ ಹಣ',
+    prize: '{{amountPaise, rupees}} ಬಹುಮಾನ, GST ಕಳೆಯುವ ಮೊದಲು',
+    refund: '{{amountPaise, rupees}} ಮರುಪಾವತಿ',
+  },
 };

@@ -26,4 +26,9 @@ export const dashboard = {
     joining: 'ചേരാൻ',
   },
   suretyPending: 'ചിട്ടി പിടിച്ചു. അടുത്ത ഘട്ടം കാണുക',
+  payouts: {
+    title: 'നിങ്ങൾക്ക് കിട്ടാനുള്ളത്',
+    prize: '{{amountPaise, rupees}} ചിട്ടിത്തുക, GST കിഴിക്കും മുമ്പ്',
+    refund: '{{amountPaise, rupees}} റീഫണ്ട്',
+  },
 };

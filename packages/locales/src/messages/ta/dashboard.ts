@@ -26,4 +26,9 @@ export const dashboard = {
     joining: 'சேர்வதற்கு',
   },
   suretyPending: 'சீட்டு எடுத்துவிட்டீர்கள். அடுத்தது ஜாமீன்',
+  payouts: {
+    title: 'உங்களுக்கு வர வேண்டியது',
+    prize: '{{amountPaise, rupees}} பரிசுத் தொகை, GST கழிக்கும் முன்',
+    refund: '{{amountPaise, rupees}} திரும்ப வரும்',
+  },
 };

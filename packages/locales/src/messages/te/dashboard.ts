@@ -25,4 +25,9 @@ export const dashboard = {
     joining: 'చేరడానికి',
   },
   suretyPending: 'మీరు గెలిచారు. తర్వాతి దశ చూడండి',
+  payouts: {
+    title: 'మీకు రావాల్సినవి',
+    prize: '{{amountPaise, rupees}} ప్రైజ్ మొత్తం, GST తీయక ముందు',
+    refund: '{{amountPaise, rupees}} రీఫండ్',
+  },
 };

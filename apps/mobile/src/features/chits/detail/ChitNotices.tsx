@@ -31,9 +31,14 @@ export function ChitNotices({ chit }: { chit: Chit }) {
   );
 }
 
-function ArrearsNotice({ chit: { removalNoticeAt, nextInstalment, status } }: { chit: Chit }) {
+function ArrearsNotice({ chit }: { chit: Chit }) {
   const { t } = useTranslation();
-  if (removalNoticeAt !== null) return <RemovalNotice sentAt={removalNoticeAt} />;
+  const { removalNoticeAt, nextInstalment, status } = chit;
+  if (removalNoticeAt !== null) {
+    return (
+      <RemovalNotice sentAt={removalNoticeAt} isPaymentPending={chit.isNoticePaymentPending} />
+    );
+  }
   if (nextInstalment?.state !== 'Overdue') return null;
 
   return (
