@@ -63,53 +63,46 @@ test('shows cached data after an offline start 90 days later', async () => {
   expect(screen.getByText(/Last updated 9 Jan/)).toBeOnTheScreen();
 });
 
-function SubscriberCountScreen() {
-  const { data = [], fetchNextPage } = usePagedQuery('/operator/subscribers', {
-    query: { limit: 1 },
-  });
-  const phoneCount = new Set(data.map(({ phone }) => phone)).size;
-  return <Button label={`${phoneCount} loaded`} onPress={fetchNextPage} />;
+/** Opens a list of three users, one a page, on a button that loads the next page. */
+async function openPagedList() {
+  const recordQueryClient = jest.fn();
+
+  function SubscriberCountScreen() {
+    recordQueryClient(useQueryClient());
+    const { data = [], fetchNextPage } = usePagedQuery('/operator/subscribers', {
+      query: { limit: 1 },
+    });
+    const phoneCount = new Set(data.map(({ phone }) => phone)).size;
+    return <Button label={`${phoneCount} loaded`} onPress={fetchNextPage} />;
+  }
+
+  const server = await startTestServer();
+  await Promise.all([createUser(server), createUser(server)]);
+  const user = await createOperator(server);
+  await renderApp({ server, user, TestScreen: SubscriberCountScreen });
+  await screen.findByText('1 loaded');
+  return { server, queryClient: recordQueryClient.mock.lastCall[0] };
 }
 
 test('appends the items of the next page', async () => {
-  const server = await startTestServer();
-  await Promise.all([createUser(server), createUser(server)]);
-  await renderApp({
-    server,
-    user: await createOperator(server),
-    TestScreen: SubscriberCountScreen,
-  });
+  await openPagedList();
 
   await pressText('1 loaded');
 
   expect(await screen.findByText('2 loaded')).toBeOnTheScreen();
 });
 
-function RefetchingCountScreen() {
-  const queryClient = useQueryClient();
-  const { data = [], fetchNextPage } = usePagedQuery('/operator/subscribers', {
-    query: { limit: 1 },
-  });
-  // The socket's connection causes a refetch of its own.
-  if (!useIsSocketConnected()) return null;
-  return (
-    <Button
-      label={`${data.length} loaded`}
-      onPress={() => Promise.all([fetchNextPage(), queryClient.invalidateQueries()])}
-    />
-  );
-}
-
-test('loads the next page when a refetch cancels its request', async () => {
-  const server = await startTestServer();
-  await Promise.all([createUser(server), createUser(server)]);
-  await renderApp({
-    server,
-    user: await createOperator(server),
-    TestScreen: RefetchingCountScreen,
+test('loads the next page although refetches cancel its request twice', async () => {
+  const { server, queryClient } = await openPagedList();
+  let remainingRefetchCount = 2;
+  server.app.server.on('request', ({ url }) => {
+    if (!url.includes('cursor=') || remainingRefetchCount === 0) return;
+    remainingRefetchCount -= 1;
+    void queryClient.invalidateQueries();
   });
 
   await pressText('1 loaded');
 
   expect(await screen.findByText('2 loaded')).toBeOnTheScreen();
+  expect(remainingRefetchCount).toBe(0);
 });

@@ -107,11 +107,11 @@ export function usePagedQuery<Path extends ApiPath<'get'>>(
   });
   const itemCount = query.data?.length ?? 0;
 
-  /** A refetch cancels a pending page request and reloads only the earlier pages: retry once. */
-  async function fetchNextPage() {
-    const result = await query.fetchNextPage();
-    const wasCancelled = result.isSuccess && result.hasNextPage && result.data.length <= itemCount;
-    return wasCancelled ? query.fetchNextPage() : result;
+  /** A refetch takes precedence and reloads only the earlier pages, so the request is repeated. */
+  async function fetchNextPage(): Promise<typeof query> {
+    const result = await query.fetchNextPage({ cancelRefetch: false });
+    const isPageMissing = result.isSuccess && result.hasNextPage && result.data.length <= itemCount;
+    return isPageMissing ? fetchNextPage() : result;
   }
 
   return { ...query, fetchNextPage };
