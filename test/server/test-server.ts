@@ -4,6 +4,7 @@ import { createManualClock } from '@chit/dev-server/manual-clock.ts';
 import { runDueJobs } from '@chit/dev-server/run-due-jobs.ts';
 import { buildServer } from '@chit/server/build-server.ts';
 import { closeContext, openContext, type ContextOptions } from '@chit/server/context.ts';
+import { PLANNER_OPTIONS } from '@chit/server/database/connect-database.ts';
 import cors from '@fastify/cors';
 import { pino } from 'pino';
 
@@ -32,7 +33,10 @@ export async function createTestServer({ gatewaySecret, ...overrides }: TestServ
     ...fakes,
     logger: pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' }),
     // Commits do not wait for the disk, as no test outlives a crash of PostgreSQL.
-    databaseUrl: addConnectionOptions(testDatabase.url, '-c synchronous_commit=off'),
+    databaseUrl: setConnectionOptions(
+      testDatabase.url,
+      `${PLANNER_OPTIONS} -c synchronous_commit=off`,
+    ),
     databasePoolSize: 8,
     secrets: { tokenSecret: randomBytes(32), encryptionKey: randomBytes(32), gatewaySecret },
     hasWorkers: false,
@@ -62,7 +66,7 @@ export async function createTestServer({ gatewaySecret, ...overrides }: TestServ
   };
 }
 
-function addConnectionOptions(databaseUrl: string, options: string) {
+function setConnectionOptions(databaseUrl: string, options: string) {
   const url = new URL(databaseUrl);
   url.searchParams.set('options', options);
   return url.href;

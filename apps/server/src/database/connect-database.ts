@@ -11,7 +11,7 @@ export const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_TIMEOUT_MS = 3 * MINUTE_MS;
 /** Releases the locks of a process that stopped responding inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
-const PLANNER_OPTIONS = [
+export const PLANNER_OPTIONS = [
   // Compiling a query takes longer than any of ours runs.
   '-c jit=off',
   // The default is a hard disk's.
