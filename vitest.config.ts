@@ -10,7 +10,8 @@ export default defineConfig({
     include: ['{packages,apps/server,dev/server,test/scenarios}/**/*.test.ts'],
     // Files share loaded modules, which take seconds to import, but each has its own database.
     isolate: false,
-    fsModuleCache: true,
+    // Node itself loads the code, as in production. No test mocks a module.
+    experimental: { viteModuleRunner: false, nodeLoader: false },
     // A worker often waits for PostgreSQL, so one more than the cores keeps them busy.
     maxWorkers: Math.min(availableParallelism() + 1, MAXIMUM_WORKER_COUNT),
     env: { NODE_EXTRA_CA_CERTS: `${import.meta.dirname}/test/fixtures/tls/certificate.pem` },

@@ -1,6 +1,7 @@
 import { getAuction } from '@chit/server/modules/auctions/get-auction.ts';
 import { verifyLedger } from '@chit/server/modules/ledger/verify-ledger.ts';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { getPayment } from '@chit/server/modules/payments/get-payment.ts';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { closeAuction } from '../../factories/auctions.ts';
 import { listFixtureVersions, listMigrationHashes, readFixture } from './release-fixture.ts';
@@ -60,20 +61,19 @@ describe.each(listFixtureVersions())('data of format version %s', (version) => {
 
 describe.each(listFixtureVersions())('jobs queued in format version %s', (version) => {
   const { record } = readFixture(version);
+  let server;
+
+  beforeAll(async () => {
+    server = await startUpgradedServer(version);
+    await server.runDueJobs();
+  });
+  afterAll(() => server.close());
 
   test("confirm the payment in a statement's row", async () => {
-    const server = await startUpgradedServer(version);
-    onTestFinished(() => server.close());
-
-    await server.runDueJobs();
-
-    const { data } = await server.apisByRole.subscriber.get(`/payments/${record.paymentId}`);
-    expect(data.state).toBe('Confirmed');
+    expect((await getPayment(server.context, record.paymentId)).state).toBe('Confirmed');
   });
 
   test('open an auction, which then closes with its encrypted seed', async () => {
-    const server = await startUpgradedServer(version);
-    onTestFinished(() => server.close());
     const auction = await getAuction(server.context, record.auctionId);
     server.clock.setTime(auction.startsAt);
 

@@ -1,7 +1,3 @@
-import { availableParallelism } from 'node:os';
-
-/** Each worker's server opens up to 13 of PostgreSQL's default 100 connections. */
-const MAXIMUM_WORKER_COUNT = 4;
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
   '@formatjs',
@@ -10,7 +6,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@sentry/react-native',
   'expo',
   'jail-monkey',
-  'lucide-react-native',
   'react-native',
   'standard-navigation',
 ];
@@ -34,19 +29,15 @@ function createTransformer(parser, moduleOptions = {}) {
   ];
 }
 
-/** Returns the Jest configuration that runs the tests in `testDirectories` on `platform`. */
-export function createJestConfig(platform, testDirectories) {
+/** Returns the Jest project that runs the tests in `testDirectories` on `platform`. */
+export function createJestProject(platform, testDirectories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/test'],
     testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`),
-    // A worker often waits for a timer or PostgreSQL, so one more than the cores keeps them busy.
-    maxWorkers: Math.min(availableParallelism() + 1, MAXIMUM_WORKER_COUNT),
-    testTimeout: 180_000,
-    // On a busy machine, a worker with no open handle can exceed the default of 500 ms.
-    workerGracefulExitTimeout: 10_000,
     resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/fakes/fake-icon.ts' },
     testEnvironment: '<rootDir>/test/native/environment.cjs',
     setupFilesAfterEnv: [
       '<rootDir>/test/native/mock-native-views.ts',
