@@ -49,7 +49,7 @@ export async function startHttpService(handleRequest: (request: HttpRequest) => 
   return {
     ...service,
     url: `http://${service.host}:${service.port}`,
-    /** Answers the next request with `response` instead of processing it. */
+    /** Responds to the next request with `response` instead of processing it. */
     queueResponse(response: HttpResponse) {
       queuedResponses.push(response);
     },

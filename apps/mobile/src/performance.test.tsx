@@ -51,7 +51,7 @@ async function listRenderedElements(runAction) {
   return listHostElements().filter(({ props }) => !previousProps.has(props));
 }
 
-/** Waits until every request is answered and rendering has stopped. */
+/** Waits until no request is pending and rendering has stopped. */
 function waitUntilIdle() {
   return waitFor(async () => {
     expect(screen.queryByText('Synchronized')).toBeOnTheScreen();

@@ -30,7 +30,7 @@ export function controlNetwork(page: Page) {
     /** Held requests do not count. */
     hasActiveRequests: () => activeRequests.size > 0,
 
-    /** Leaves the requests unanswered. They never reach the server. */
+    /** Leaves the requests pending. They never reach the server. */
     holdRequests: (method: Method, pathPart = '') =>
       interceptRequests(method, pathPart, (route) => activeRequests.delete(route.request())),
 

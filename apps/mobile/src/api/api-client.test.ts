@@ -21,7 +21,7 @@ test.each([
   '',
 ])('rejects "%s" as an API path', (path) => expect(isApiRelativePath(path)).toBe(false));
 
-test('aborts an unanswered download with NETWORK_ERROR', async () => {
+test('aborts a download with NETWORK_ERROR after its timeout', async () => {
   jest.useFakeTimers();
   jest
     .spyOn(globalThis, 'fetch')

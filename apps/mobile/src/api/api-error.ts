@@ -33,7 +33,7 @@ function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 }
 
-/** A proxy in front of the server can answer with a body of its own, such as an HTML page. */
+/** A proxy in front of the server can respond with a body of its own, such as an HTML page. */
 export function createResponseError(status: number, body: unknown): ApiError {
   if (isErrorBody(body)) return new ApiError(status, body);
   return new ProxyError(status, {
@@ -70,7 +70,7 @@ export function isResponseLost(error: unknown): boolean {
   );
 }
 
-/** True when the server itself answered that it cannot execute the request now. */
+/** True when the server itself responded that it cannot execute the request now. */
 export function isTemporaryRefusal(error: unknown): boolean {
   return (
     !(error instanceof ProxyError) && hasErrorCode(error, 'RATE_LIMITED', 'SERVICE_UNAVAILABLE')

@@ -24,7 +24,7 @@ test("converts a proxy's error page to SERVICE_UNAVAILABLE", async () => {
   await expect(request).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' });
 });
 
-test('aborts an unanswered request with NETWORK_ERROR', async () => {
+test('aborts a request with NETWORK_ERROR after its timeout', async () => {
   jest.useFakeTimers();
   const request = requestUser(
     ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),

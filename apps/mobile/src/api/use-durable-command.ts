@@ -41,7 +41,7 @@ export function useDurableCommand<Method extends CommandMethod, Path extends Api
   return {
     ...command,
     isRestoring,
-    /** Pass it to `mutate` to get the outcome of the request that has had no answer. */
+    /** Pass it to `mutate` to get the outcome of the request that has had no response. */
     unresolvedInput: request?.input,
     discardAttempt: () => setItem(null),
   };

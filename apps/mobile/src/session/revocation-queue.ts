@@ -9,7 +9,7 @@ const MAXIMUM_TOKEN_COUNT = 5;
 
 /**
  * Signing out works offline, but the server sends push messages until it revokes the session. So
- * the refresh token is kept, for that purpose alone, until the server has answered.
+ * the refresh token is kept, for that purpose alone, until the server has responded.
  */
 export interface RevocationQueue {
   addSession: (refreshToken: string) => Promise<void>;

@@ -8,7 +8,7 @@ import type { App } from './app.ts';
  * - `public`: no session is needed.
  * - `signedIn`: any user. The route serves the catalogue, or the caller's own data.
  * - `owner`: the request names someone's resource. The command or query checks whose it is, and
- *   answers NOT_FOUND to any other subscriber.
+ *   returns NOT_FOUND to any other subscriber.
  * - `operator`: a user who has the operator role now.
  */
 type AccessRule = 'public' | 'signedIn' | 'owner' | 'operator';

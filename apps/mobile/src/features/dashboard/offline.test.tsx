@@ -7,7 +7,7 @@ import { screen } from '@testing-library/react-native';
 
 const SIX_WEEKS_MS = 42 * DAY_MS;
 
-/** Opens only the Dashboard. Afterwards the server leaves every request unanswered. */
+/** Opens only the Dashboard. Afterwards the server responds to no request. */
 async function fillCache() {
   const server = await startTestServer();
   const { group, member } = await createGroupWithDues(server);
@@ -27,7 +27,7 @@ async function restartOfflineWeeksLater(pathPattern: string) {
   await renderApp({ server, device, path: pathPattern.replace(':membershipId', membershipId) });
 }
 
-test('paints the Dashboard from the cache before any request is answered', async () => {
+test('paints the Dashboard from the cache before any response', async () => {
   const { server, device } = await fillCache();
 
   await renderApp({ server, device });

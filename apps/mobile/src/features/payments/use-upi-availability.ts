@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useDevice, type UpiAvailability } from '../../device';
 
-/** Assumes the system's chooser until the phone has answered. */
+/** Assumes the system's chooser until `findUpiApps` resolves. */
 export function useUpiAvailability(): UpiAvailability {
   const { links } = useDevice();
   const [availability, setAvailability] = useState<UpiAvailability>({ status: 'systemChooser' });

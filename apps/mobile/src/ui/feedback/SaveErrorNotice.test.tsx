@@ -7,7 +7,7 @@ import { SaveErrorNotice } from './SaveErrorNotice';
 test.each([
   [429, 'RATE_LIMITED'],
   [503, 'SERVICE_UNAVAILABLE'],
-])('says that nothing was saved after the server answers %i %s', async (status, code) => {
+])('says that nothing was saved after the server responds %i %s', async (status, code) => {
   const error = createResponseError(status, { code, message: '' });
 
   await renderComponent(<SaveErrorNotice error={error} />);

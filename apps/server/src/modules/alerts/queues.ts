@@ -2,7 +2,7 @@ import type { Queue } from '../../jobs/job.ts';
 
 export interface PushPayload {
   alertIds: number[];
-  /** Counts the attempts that the push service answered. The job queue retries an outage itself. */
+  /** Counts the attempts that got a response. The job queue retries an outage itself. */
   attemptNumber: number;
 }
 

@@ -74,7 +74,7 @@ export async function getAuctionWithBidders(
   return auction;
 }
 
-/** Returns the bids with which the eligible advance bids answer `topBids`. */
+/** Returns the bids that the eligible advance bids place against `topBids`. */
 export function buildAdvanceBidEvents(auction: AuctionWithBidders, topBids: Bid[]): NewEvent[] {
   const advanceBids = auction.bidders
     .filter(isEligibleTicket)

@@ -91,9 +91,9 @@ test('replays only the events after afterSequence', async () => {
   await submitBid(bidder, auction, 41_000_00);
   const client = await connectSocket(server, watcher);
 
-  const answer = await client.joinRoom(auction.id, 2);
+  const response = await client.joinRoom(auction.id, 2);
 
-  expect(answer).toMatchObject({ type: 'roomJoined', lastSequence: 3 });
+  expect(response).toMatchObject({ type: 'roomJoined', lastSequence: 3 });
   expect(listSequences(client)).toEqual([3]);
 });
 
@@ -138,9 +138,9 @@ test('replays the bids made while the database listener was reconnecting', async
 test('refuses a subscriber outside the group', async () => {
   const client = await connectSocket(server, await createSubscriber(server));
 
-  const answer = await client.joinRoom(auction.id);
+  const response = await client.joinRoom(auction.id);
 
-  expect(answer.type).toBe('roomRefused');
+  expect(response.type).toBe('roomRefused');
   expect(client.listEvents()).toEqual([]);
 });
 

@@ -20,7 +20,7 @@ function commitEvent(event) {
   return runInTransaction(server.context, (transaction) => publishEvent(transaction, event));
 }
 
-/** Waits for an answer, which arrives after everything that either side had already sent. */
+/** Waits for a response, which arrives after everything that either side had already sent. */
 function waitForRoundTrip(client) {
   return client.joinRoom(crypto.randomUUID());
 }
@@ -102,7 +102,7 @@ test('closes a socket whose token has expired', async () => {
   expect(await client.closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
 });
 
-test('drops a socket that does not answer a ping', async () => {
+test('drops a socket that does not respond to a ping', async () => {
   const client = await connectSocket(server, await createUser(server), { autoPong: false });
 
   vi.advanceTimersByTime(2 * PING_INTERVAL_MS);
@@ -110,7 +110,7 @@ test('drops a socket that does not answer a ping', async () => {
   expect(await client.closeCode).toBe(ABNORMAL_CLOSE_CODE);
 });
 
-test('keeps a socket that answers pings', async () => {
+test('keeps a socket that responds to pings', async () => {
   const client = await connectSocket(server, await createUser(server));
   vi.advanceTimersByTime(PING_INTERVAL_MS);
   await once(client.socket, 'ping');

@@ -1,6 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 
-/** A socket that has not answered one ping by the time of the next is dead. */
+/** A socket that has not responded to one ping by the time of the next is dead. */
 export const PING_INTERVAL_MS = 15_000;
 
 /** Returns a function that stops the pings. */

@@ -29,7 +29,7 @@ export function StandingLine({ room }: { room: RoomState }) {
   return <StatusLine {...STYLES_BY_STANDING.outbid} text={text} />;
 }
 
-/** Shown while the server will still answer other bids for the user. */
+/** Shown while the server will still outbid other tickets for the user. */
 export function AdvanceBidLine({ room }: { room: RoomState }) {
   const { t } = useTranslation();
   const { advanceBid, limits, topDiscountPaise } = room.auction;

@@ -21,7 +21,7 @@ function buildBids(...sequences: number[]) {
   }));
 }
 
-/** A joined room whose polls stay unanswered until `respondToPoll` is called. */
+/** A joined room whose polls stay pending until `respondToPoll` is called. */
 function joinRoom() {
   const store = createObservable(createRoomState(SNAPSHOT));
   const messages = createObservable(null);

@@ -8,7 +8,7 @@ import { appendEvents, applyConnection, type RoomState } from './room-state';
 /** The room stays `current` for this long after the server last confirmed its sequence. */
 const FRESHNESS_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 1000;
 const POLL_INTERVAL_MS = 1000;
-/** After this, an unanswered poll no longer delays the next one. */
+/** After this, a pending poll no longer delays the next one. */
 const POLL_TIMEOUT_MS = 5000;
 
 /**

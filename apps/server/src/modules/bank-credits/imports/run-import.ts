@@ -40,7 +40,7 @@ async function advanceImport(transaction: Transaction, importId: string): Promis
   await publishDataChange(transaction);
 }
 
-/** Only the operator who uploaded the file starts it, so that one operator answers for its rows. */
+/** Only the operator who uploaded the file starts it, so its rows have a single importer. */
 export function startStatementImport(context: Context, operator: Caller, importId: string) {
   return runInTransaction(context, async (transaction) => {
     const { createdBy, fileName, creditCount } = await getStatementImport(transaction, importId);
