@@ -50,7 +50,7 @@ export const agreements = {
     },
     auction: {
       heading: 'The auction',
-      body: 'Each month the ticket that offers the largest discount wins. A bid is at least {{commissionPaise, rupees}} and at most {{capPaise, rupees}}. Below that maximum, it must beat the top bid by {{minimumStepPaise, rupees}}. A tie, or a month with no bids, is decided by a draw. A ticket that is overdue, is pledged or has already won cannot bid. The last ticket wins without an auction.',
+      body: 'Each month the ticket that offers the largest discount wins. A bid is at least {{commissionPaise, rupees}} and at most {{capPaise, rupees}}. Below that maximum, it must beat the top bid by at least {{minimumStepPaise, rupees}}. A tie, or a month with no bids, is decided by a draw. A ticket that is overdue, is pledged or has already won cannot bid. The last ticket wins without an auction.',
     },
     foremanMonth: {
       heading: "The foreman's month",

@@ -40,7 +40,7 @@ export const defaulters = {
     title: 'Removal',
     confirmTitle: 'Remove {{userName}}?',
     effect:
-      'The ticket becomes vacant and its dividends go to the next holder. The refund falls due when it is taken again. This cannot be undone.',
+      'The ticket becomes vacant and its dividends go to the next holder. The refund falls due when it is taken again, or the chit ends. This cannot be undone.',
     feeHint: 'At most {{maxPaise, rupees}}. You may lower it.',
     vacated: 'The ticket was vacated on {{removedAt, date}}, for a new subscriber to join.',
     viewRefund: 'View refund',

@@ -224,7 +224,7 @@ export const payments = {
     },
     instalmentReopened: {
       title: 'An earlier payment was reversed',
-      body: '{{amountPaise, rupees}} paid on {{planName}}, ticket {{ticketNumber}}, before its transfer to you was reversed. Please check what is due.',
+      body: "The previous holder's payment of {{amountPaise, rupees}} for {{planName}}, ticket {{ticketNumber}}, was reversed. Please check what is due.",
     },
   },
 };

@@ -154,7 +154,7 @@ export const ui = {
     NoBidDraw: 'Draw, as nobody bid',
     VacantTicket: 'Went to a vacant ticket',
     ForemanMonth: "Company's month, no auction",
-    LastMonth: 'Last month, no auction',
+    LastMonth: 'Final month, no auction',
     Imported: "From the branch's records",
   },
   ledgerEntryType: {
