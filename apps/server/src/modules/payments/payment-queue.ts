@@ -23,6 +23,8 @@ const MAXIMUM_CLAIM_AGE_MS = 60 * DAY_MS;
 /** Selects the recent payments for which `hasOpenClaim` is true. They sort as Pending ones do. */
 function selectOpenClaims(context: Context) {
   const earliestTime = new Date(context.clock.getTime().getTime() - MAXIMUM_CLAIM_AGE_MS);
+  // A subquery hides the time from the planner, which would otherwise plan each request again.
+  const cutoff = sql<Date>`(select ${earliestTime}::timestamptz)`;
   return context.database
     .selectFrom('payments')
     .innerJoin('groups', 'groups.id', 'payments.groupId')
@@ -30,7 +32,7 @@ function selectOpenClaims(context: Context) {
     .select(['payments.createdAt', sql<boolean>`true`.as('isPending')])
     .select(sql<Date | null>`null::timestamptz`.as('blockedAuctionStartsAt'))
     .where('payments.state', '=', sql.lit('Failed'))
-    .where('payments.createdAt', '>', earliestTime)
+    .where('payments.createdAt', '>', cutoff)
     .where('claimedBankReference', 'is not', null)
     .where('failureCause', '<>', sql.lit('Rejected'));
 }
