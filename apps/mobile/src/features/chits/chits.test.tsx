@@ -41,6 +41,17 @@ test('shows what she paid into a cancelled chit and what was refunded', async ()
   expect(screen.getAllByText('₹1,00,000')).toHaveLength(2);
 });
 
+test('does not call a refunded chit refundable', async () => {
+  const server = await startTestServer();
+  const member = await createCancelledChit(server);
+  await createRefund(server, member.membershipId);
+
+  await renderApp({ server, user: member, path: `/chits/${member.membershipId}` });
+
+  await screen.findByText(t('refunds.voucher'));
+  expect(screen.queryByText(t('chits.notices.Cancelled'))).not.toBeOnTheScreen();
+});
+
 test.each(['/chits', '/chits/:membershipId'])(
   "stops asking on %s for a removal notice's amount once she has sent it",
   async (pathPattern) => {

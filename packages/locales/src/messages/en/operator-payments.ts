@@ -25,8 +25,7 @@ export const operatorPayments = {
     refundable: 'This money is not applied to a ticket. Pay it back from Refunds.',
     refunded: 'Refunded on {{refundedAt, date}}',
     stillConfirmable: 'You can still confirm it if you find the money.',
-    openClaim:
-      'The payer has given a UTR. Confirm the payment if the money is in the bank, or reject it.',
+    openClaim: 'The payer has given a UTR. Look for it in the bank, then confirm or reject.',
     Expired: 'Not confirmed in time',
     Cancelled: 'Cancelled',
     Rejected: 'Rejected: {{reason, presetReason}}',

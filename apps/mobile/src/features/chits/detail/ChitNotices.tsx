@@ -3,16 +3,19 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../ui';
+import { hasEndedEarly } from '../has-ended-early';
 import type { Chit } from '../queries';
 import { RemovalNotice } from '../RemovalNotice';
 
 export function ChitNotices({ chit }: { chit: Chit }) {
   const { t } = useTranslation();
   const { phase } = chit;
+  // The notice would promise a refund that is already paid, and the refund's card states its cause.
+  const isRefunded = hasEndedEarly(chit) && chit.refundedPaise > 0;
 
   return (
     <>
-      {phase !== 'Running' && (
+      {phase !== 'Running' && !isRefunded && (
         <Notice
           tone={phase === 'Closed' ? 'success' : 'info'}
           message={t(`chits.notices.${phase}`)}
