@@ -11,7 +11,8 @@ export type PdfCell = string | { amountPaise: number };
 
 export type PdfBlock =
   | ContentBlock
-  | { type: 'table'; columns: PdfColumn[]; rows: PdfCell[][]; totalRow?: PdfCell[] }
+  /** `title` is repeated with the column labels on each page of the table. */
+  | { type: 'table'; title?: string; columns: PdfColumn[]; rows: PdfCell[][]; totalRow?: PdfCell[] }
   /** `declaration` stays on the page of the signatures. */
   | { type: 'signatures'; labels: string[]; declaration?: string };
 

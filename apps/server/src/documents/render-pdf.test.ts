@@ -85,6 +85,12 @@ test("repeats a long table's header on every page", async () => {
   expect(pages.map((page) => page.includes('Details Amount'))).toEqual([true, true, true]);
 });
 
+test("repeats a long table's title on every page", async () => {
+  const pages = await readPdfPages(await renderBlock({ ...LONG_TABLE, title: 'Ticket 18' }));
+
+  expect(pages.map((page) => page.includes('Ticket 18'))).toEqual([true, true, true]);
+});
+
 test("prints a table's amounts with two decimal places", async () => {
   const pdf = await renderBlock({ ...LONG_TABLE, rows: [['Month 1', { amountPaise: 9_000_00 }]] });
 

@@ -55,13 +55,17 @@
     fill: colors.primary-subtle,
     text(weight: 600, fill: colors.primary, column.label),
   )
+  let title-cells = if "title" in data {
+    let title = heading(level: 2, data.title)
+    (table.cell(colspan: data.columns.len() + 1, inset: (x: 0pt, bottom: 12pt), stroke: none, title),)
+  } else { () }
   let render-row((index, cells)) = {
     let precedes-total = "totalRow" in data and index == data.rows.len() - 1
     (render-anchor-cell(rowspan: if precedes-total { 2 } else { 1 }), ..cells)
   }
   let render-total-cell((index, value)) = table.cell(
     x: index + 1,
-    y: data.rows.len() + 1,
+    y: title-cells.len() + 1 + data.rows.len(),
     fill: colors.background,
     text(weight: 600, value),
   )
@@ -74,7 +78,7 @@
     align: (left, ..data.columns.map(column => if is-right-aligned(column) { right } else { left })),
     inset: (x: 8pt, y: 6.5pt),
     stroke: (_, _) => (bottom: border),
-    table.header(render-anchor-cell(), ..data.columns.map(render-header-cell)),
+    table.header(..title-cells, render-anchor-cell(), ..data.columns.map(render-header-cell)),
     ..data.rows.enumerate().map(render-row).flatten(),
     ..data.at("totalRow", default: ()).enumerate().map(render-total-cell),
   )

@@ -12,6 +12,8 @@
   font: fonts,
   lang: data.language,
   size: if is-latin { 11pt } else { 10pt },
+  // Spaces come from the Latin font, and are too narrow to separate Indic words.
+  spacing: if is-latin { 100% } else { 150% },
   fill: colors.text,
   top-edge: 0.75em,
   bottom-edge: -0.15em,

@@ -25,10 +25,11 @@ function buildAmountCells(entries: OwnEntry[]): PdfCell[] {
   return [debitPaise, creditPaise].map((amountPaise) => (amountPaise > 0 ? { amountPaise } : ''));
 }
 
-function buildEntryTable(language: Language, entries: OwnEntry[]): PdfBlock {
+function buildEntryTable(language: Language, title: string, entries: OwnEntry[]): PdfBlock {
   const t = getTranslator(language);
   return {
     type: 'table',
+    title,
     columns: [
       { label: t('ledger.date') },
       { label: t('ledger.statement.particulars'), isWide: true },
@@ -51,12 +52,12 @@ export function buildAccountBlocks(language: Language, entries: OwnEntry[]): Pdf
   const t = getTranslator(language);
   if (entries.length === 0) return [{ type: 'heading', text: t('ledger.noMatches') }];
 
-  const headingsByMembershipId = new Map(
+  const titlesByMembershipId = new Map(
     entries.map((entry) => [entry.membershipId, describeAccount(t, entry)]),
   );
-  const accountBlocks = [...headingsByMembershipId].flatMap(([membershipId, text]): PdfBlock[] => {
+  const accountBlocks = [...titlesByMembershipId].map(([membershipId, title]) => {
     const accountEntries = entries.filter((entry) => entry.membershipId === membershipId);
-    return [{ type: 'heading', text }, buildEntryTable(language, accountEntries)];
+    return buildEntryTable(language, title, accountEntries);
   });
   return [{ type: 'paragraph', text: t('ledger.balanceExplanation') }, ...accountBlocks];
 }
