@@ -8,6 +8,7 @@ import {
   ButtonRow,
   Card,
   Chip,
+  DetailRow,
   Divider,
   Row,
   Stack,
@@ -39,7 +40,7 @@ export function ClosedAuctionCard({ auction, result }: ClosedAuctionCardProps) {
         <TicketBadge highlighted ticketNumber={result.winnerTicketNumber} />
         <Stack flex>
           <Text variant="caption" color="textMuted">
-            {`${t('ui.ledgerEntryType.Prize')} · ${t(`ui.settlementMethod.${result.method}`)}`}
+            {t('ui.ledgerEntryType.Prize')}
           </Text>
           <Amount variant="title" amountPaise={result.prizePaise} />
         </Stack>
@@ -54,6 +55,10 @@ export function ClosedAuctionCard({ auction, result }: ClosedAuctionCardProps) {
         />
         <Stat label={t('operatorAuctions.card.bids')} value={auction.bidCount} />
       </StatRow>
+      <DetailRow
+        label={t('settlements.minutes.method')}
+        value={t(`ui.settlementMethod.${result.method}`)}
+      />
       <ButtonRow>
         <Button
           compact

@@ -5,39 +5,11 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ListRow, LiveBadge, TicketBadge } from '../../ui';
-import { MinutesButton, RescheduleButton } from './AuctionButtons';
+import { Chip, ListRow, LiveBadge } from '../../ui';
+import { RescheduleButton } from './AuctionButtons';
 import type { GroupSchedule, MonitoredAuction } from './queries';
+import { SettledMonthRow } from './SettledMonthRow';
 import { SuspendedAuctionRow } from './SuspendedAuctionRow';
-
-interface SettledMonthRowProps {
-  groupCode: string;
-  result: GroupSchedule['pastResults'][number];
-}
-
-function SettledMonthRow({ groupCode, result }: SettledMonthRowProps) {
-  const { t } = useTranslation();
-  const { auctionId, monthNumber, prizePaise, settledAt } = result;
-  const method = t(`ui.settlementMethod.${result.method}`);
-
-  return (
-    <ListRow
-      leading={<TicketBadge ticketNumber={result.winnerTicketNumber} />}
-      title={t('operatorAuctions.calendar.monthPrize', { monthNumber, prizePaise })}
-      subtitle={t('operatorAuctions.calendar.datedMethod', { date: settledAt, method })}
-      trailing={
-        auctionId !== null && (
-          <MinutesButton
-            variant="text"
-            auctionId={auctionId}
-            groupCode={groupCode}
-            monthNumber={monthNumber}
-          />
-        )
-      }
-    />
-  );
-}
 
 function AuctionMonthRow({ title, auction }: { title: string; auction: MonitoredAuction }) {
   const { t } = useTranslation();

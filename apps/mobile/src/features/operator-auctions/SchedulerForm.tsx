@@ -133,17 +133,17 @@ export function SchedulerForm({ schedule, monthNumber, onConflict }: SchedulerFo
           })}
         />
         <TimeField control={control} name="time" label={t('operatorAuctions.time')} />
+        <ChoiceField
+          control={control}
+          name="durationSeconds"
+          label={t('operatorAuctions.scheduler.duration')}
+          hint={t('operatorAuctions.scheduler.durationHint')}
+          options={DURATIONS_SECONDS.map((value) => ({
+            value,
+            label: t('operatorAuctions.scheduler.minuteCount', { minuteCount: value / 60 }),
+          }))}
+        />
       </FieldCard>
-      <ChoiceField
-        control={control}
-        name="durationSeconds"
-        label={t('operatorAuctions.scheduler.duration')}
-        hint={t('operatorAuctions.scheduler.durationHint')}
-        options={DURATIONS_SECONDS.map((value) => ({
-          value,
-          label: t('operatorAuctions.scheduler.minuteCount', { minuteCount: value / 60 }),
-        }))}
-      />
       <ConfirmSheet
         {...submission.sheetProps}
         title={t('operatorAuctions.scheduler.confirmTitle', { count: starts.length })}

@@ -39,7 +39,7 @@ export function SchedulerScreen() {
   }
 
   return (
-    <QueryBoundary query={query} title={title} skeleton={['options', 'field', 'field', 'tabs']}>
+    <QueryBoundary query={query} title={title} skeleton={['options', 'fieldCard']}>
       {renderScheduler}
     </QueryBoundary>
   );

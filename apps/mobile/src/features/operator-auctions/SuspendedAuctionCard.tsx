@@ -1,9 +1,8 @@
 import type { SuspensionCause } from '@chit/domain';
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Chip, Text } from '../../ui';
+import { Button, ButtonRow, Card, Chip, Text } from '../../ui';
 import { AuctionHeading } from './AuctionHeading';
 import type { MonitoredAuction } from './queries';
 
@@ -23,12 +22,21 @@ export function SuspendedAuctionCard({
         badge={<Chip tone="danger" label={t('operatorAuctions.card.suspended')} />}
       />
       <Text>{t(`operatorAuctions.suspensionCauses.${cause}`)}</Text>
-      <Button
-        compact
-        icon={CalendarClock}
-        label={t('operatorAuctions.actions.setNewDate')}
-        onPress={() => router.push(`/operator/auctions/${auction.id}/reschedule`)}
-      />
+      <ButtonRow>
+        {cause === 'NoEligibleTicket' && (
+          <Button
+            compact
+            variant="secondary"
+            label={t('groups.roster.title')}
+            onPress={() => router.push(`/operator/groups/${auction.groupId}/roster`)}
+          />
+        )}
+        <Button
+          compact
+          label={t('operatorAuctions.actions.setNewDate')}
+          onPress={() => router.push(`/operator/auctions/${auction.id}/reschedule`)}
+        />
+      </ButtonRow>
     </Card>
   );
 }

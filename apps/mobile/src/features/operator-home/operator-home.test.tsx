@@ -53,17 +53,30 @@ test('shows a new payment without a refresh', async () => {
   expect(await screen.findByRole('button', { name: /Payments to confirm.*1$/ })).toBeOnTheScreen();
 });
 
-test("leads from today's suspended auction to the form for its new date", async () => {
+async function openSuspendedAuction() {
   const server = await startTestServer();
   const group = await createRunningGroup(server, { memberCount: 4, pastMonths: [{}] });
   server.clock.advanceTime(7 * DAY_MS);
   await closeAuction(server, await createLiveAuction(server, group));
   await renderApp({ server, user: await getDefaultOperator(server), path: '/operator' });
-
   await pressText('Needs a new date');
+  return group;
+}
+
+test("leads from today's suspended auction to the form for its new date", async () => {
+  await openSuspendedAuction();
+
   await pressButton('Set a new date');
 
   expect(await screen.findByText(t('operatorAuctions.reschedule.title'))).toBeOnTheScreen();
+});
+
+test("leads from today's suspended auction to its overdue tickets", async () => {
+  const group = await openSuspendedAuction();
+
+  await pressButton(t('groups.roster.title'));
+
+  expect(await screen.findByText(group.members[0].name)).toBeOnTheScreen();
 });
 
 test('keeps the chosen branch after a restart', async () => {
