@@ -64,6 +64,20 @@ test('heads the preview of a one-day statement with that date alone', async () =
   expect(await screen.findByText('8 Jan 2027')).toBeOnTheScreen();
 });
 
+test("leads from an import's unreadable rows to the file picker", async () => {
+  const server = await startTestServer();
+  const { id } = await importStatement(server, [
+    { amountPaise: 120_00 },
+    { date: '32/01/2027', amountPaise: 120_00 },
+  ]);
+  const path = `/operator/statement-import/${id}/unreadable-rows`;
+  await renderApp({ server, user: await createOperator(server), path });
+
+  await pressButton(t('bankCredits.upload.chooseAnother'));
+
+  expect(await screen.findByText(t('bankCredits.upload.heading'))).toBeOnTheScreen();
+});
+
 test('says that the picked file is a PDF', async () => {
   await pickStatement(await startTestServer(), '%PDF-1.7');
 

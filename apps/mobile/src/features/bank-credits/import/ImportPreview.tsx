@@ -16,7 +16,7 @@ import {
 import { PreviewHeader } from './PreviewHeader';
 import { getRowCounts, ROW_CATEGORIES } from './row-counts';
 import { RowCountsCard } from './RowCountsCard';
-import { UnreadableRowNotice } from './UnreadableRowNotice';
+import { UnreadableRowProblem } from './UnreadableRowProblem';
 
 function describePeriod(t: Translator, { firstDate, lastDate, fileName }: StatementImport): string {
   if (firstDate === null) return fileName;
@@ -25,7 +25,7 @@ function describePeriod(t: Translator, { firstDate, lastDate, fileName }: Statem
 }
 
 function renderRow(row: StatementRow | UnreadableRow) {
-  if ('code' in row) return <UnreadableRowNotice row={row} />;
+  if ('code' in row) return <UnreadableRowProblem row={row} />;
   return (
     <RowGroup>
       <CreditSummary credit={row} />
@@ -66,6 +66,7 @@ export function ImportPreview({ statement }: { statement: StatementImport }) {
         title={t('bankCredits.preview.title')}
         subtitle={describePeriod(t, statement)}
         query={rows}
+        layout={category === 'Unreadable' ? 'joined' : 'cards'}
         header={
           firstCategory && (
             <PreviewHeader

@@ -1,24 +1,42 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 
-import { ListScreen, Text } from '../../../ui';
-import { useUnreadableRows } from '../queries';
-import { UnreadableRowNotice } from './UnreadableRowNotice';
+import { Button, ListScreen, Notice } from '../../../ui';
+import { useStatementImport, useUnreadableRows } from '../queries';
+import { UnreadableRowProblem } from './UnreadableRowProblem';
 
 export function UnreadableRowsScreen() {
   const { t } = useTranslation();
   const { importId } = useLocalSearchParams<{ importId: string }>();
+  const statement = useStatementImport(importId).data;
   const query = useUnreadableRows(importId);
 
   return (
     <ListScreen
       title={t('bankCredits.outcome.Unreadable')}
+      subtitle={statement?.fileName}
       query={query}
-      skeleton={['notice', 'notice', 'notice']}
-      header={<Text color="textMuted">{t('bankCredits.preview.hints.Unreadable')}</Text>}
+      layout="joined"
+      header={
+        statement && (
+          <Notice
+            tone="warning"
+            title={t('groupImports.problems.title', { count: statement.unreadableCount })}
+            message={t('bankCredits.preview.hints.Unreadable')}
+          />
+        )
+      }
       getItemKey={(row) => String(row.rowNumber)}
-      renderItem={(row) => <UnreadableRowNotice row={row} />}
+      renderItem={(row) => <UnreadableRowProblem row={row} />}
       empty={{ illustration: 'inbox', title: t('bankCredits.preview.empty') }}
+      footer={
+        <Button
+          icon={FileUp}
+          label={t('bankCredits.upload.chooseAnother')}
+          onPress={() => router.dismissTo('/operator/statement-import')}
+        />
+      }
     />
   );
 }

@@ -29,6 +29,8 @@ export function LikelyPayerRow({ payer, onAssign }: LikelyPayerRowProps) {
             compact
             label={label}
             accessibilityLabel={`${label}: ${name}`}
+            requiresConnection
+            hidesReason
             onPress={onAssign}
           />
         }

@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, RowGroup, RowSection, Screen, Section } from '../../../ui';
+import { Button, ConfirmSheet, RowGroup, RowSection, Screen, Section, Text } from '../../../ui';
 import type { ImportedGroup } from '../ImportSuccess';
 import { useImportGroup, type GroupImportInput, type PreviewGroup } from '../queries';
 import { PastMonthRow } from './PastMonthRow';
@@ -58,7 +58,14 @@ export function PreviewStep({ input, group, onBack, onImported }: PreviewStepPro
           <PastMonthRow key={month.monthNumber} month={month} />
         ))}
       </RowSection>
-      <Section title={t('groups.roster.title')}>
+      <Section
+        title={t('groups.roster.title')}
+        trailing={
+          <Text variant="caption" color="textMuted">
+            {t('groupImports.preview.totalPaid')}
+          </Text>
+        }
+      >
         <RowGroup>
           {tickets.map((ticket) => (
             <PreviewTicketRow key={ticket.ticketNumber} ticket={ticket} />

@@ -1,10 +1,10 @@
 import { calculateBidLimits } from '@chit/domain';
 import type { ErrorCode, Translator } from '@chit/locales';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, Notice, Row, RowGroup, Stack, Text } from '../../../ui';
+import { Notice, RowGroup } from '../../../ui';
 import type { ImportTerms, SheetProblems } from '../queries';
+import { ProblemRow } from './ProblemRow';
 
 interface ProblemListProps {
   problems: SheetProblems;
@@ -48,12 +48,7 @@ export function ProblemList({ problems, terms, onEditTerms }: ProblemListProps) 
       />
       <RowGroup>
         {describeProblems(t, problems, terms).map((message) => (
-          <Row key={message} gap="md" paddingX="lg" paddingY="md">
-            <Icon icon={CircleX} color="danger" />
-            <Stack flex>
-              <Text>{message}</Text>
-            </Stack>
-          </Row>
+          <ProblemRow key={message} message={message} />
         ))}
       </RowGroup>
     </>
