@@ -1,8 +1,18 @@
-import { formatRupees } from '@chit/domain';
+import { countDaysBetween, formatRupees } from '@chit/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { AmountHeading, Card, DetailRow, Notice, RowGroup, Section, SummaryCard } from '../../ui';
+import { useToday } from '../../api';
+import {
+  AmountHeading,
+  Chip,
+  DetailRow,
+  ListRow,
+  Notice,
+  RowGroup,
+  Section,
+  SummaryCard,
+} from '../../ui';
 import { SubscriberLinkRow } from '../subscribers/SubscriberLinkRow';
 import type { Defaulter } from './queries';
 import { ReminderButtons } from './ReminderButtons';
@@ -10,6 +20,7 @@ import { RemovalProgress } from './RemovalProgress';
 
 export function ArrearsDetails({ defaulter }: { defaulter: Defaulter }) {
   const { t } = useTranslation();
+  const today = useToday();
   const { userId, userName, phone, pendingPaymentId } = defaulter;
 
   return (
@@ -34,19 +45,24 @@ export function ArrearsDetails({ defaulter }: { defaulter: Defaulter }) {
         <SubscriberLinkRow user={{ id: userId, name: userName, phone }} />
       </RowGroup>
       <ReminderButtons defaulter={defaulter} />
-      <RemovalProgress defaulter={defaulter} />
       <Section title={t('prizes.amounts.setOff')}>
-        <Card gap="sm">
+        <RowGroup>
           {defaulter.overdueInstalments.map(({ monthNumber, dueDate, outstandingPaise }) => (
-            <DetailRow
+            <ListRow
               key={monthNumber}
-              label={t('defaulters.month', { monthNumber })}
-              hint={t('defaulters.dueOn', { dueDate })}
-              value={formatRupees(outstandingPaise)}
+              title={formatRupees(outstandingPaise)}
+              subtitle={t('groups.ticket.instalment', { monthNumber, dueDate })}
+              trailing={
+                <Chip
+                  tone="danger"
+                  label={t('defaulters.age', { ageDays: countDaysBetween(dueDate, today) })}
+                />
+              }
             />
           ))}
-        </Card>
+        </RowGroup>
       </Section>
+      <RemovalProgress defaulter={defaulter} />
     </>
   );
 }

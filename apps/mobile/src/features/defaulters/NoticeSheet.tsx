@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, Notice, useConflictDetection, useToast } from '../../ui';
+import {
+  ConfirmSheet,
+  ListRow,
+  Notice,
+  RowGroup,
+  TicketBadge,
+  useConflictDetection,
+  useToast,
+} from '../../ui';
 import { useSendRemovalNotice, type Defaulter } from './queries';
 
 export function NoticeSheet({ defaulter, onClose }: { defaulter: Defaulter; onClose: () => void }) {
@@ -27,6 +35,13 @@ export function NoticeSheet({ defaulter, onClose }: { defaulter: Defaulter; onCl
       onConfirm={() => command.mutate({ path: { membershipId } }, { onSuccess: reportSuccess })}
       onClose={onClose}
     >
+      <RowGroup>
+        <ListRow
+          leading={<TicketBadge ticketNumber={defaulter.ticketNumber} />}
+          title={defaulter.userName ?? ''}
+          subtitle={defaulter.groupCode}
+        />
+      </RowGroup>
       <Notice message={t('defaulters.notice.delivery')} />
     </ConfirmSheet>
   );

@@ -43,6 +43,7 @@ export function RemovalSheet({
     <ConfirmSheet
       visible
       title={t('defaulters.removal.confirmTitle', { userName })}
+      amount={{ label: t('ui.ledgerEntryType.Refund'), amountPaise: refundPaise }}
       message={t('defaulters.removal.effect')}
       confirmLabel={t('ui.actions.remove')}
       confirmVariant="danger"
@@ -60,7 +61,6 @@ export function RemovalSheet({
         label={t('refunds.removalFee')}
         hint={t('defaulters.removal.feeHint', { maxPaise })}
       />
-      <DetailRow total label={t('ui.ledgerEntryType.Refund')} value={formatRupees(refundPaise)} />
     </ConfirmSheet>
   );
 }

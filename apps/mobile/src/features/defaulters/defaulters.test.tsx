@@ -41,6 +41,15 @@ test('sends a notice to a defaulter from the list', async () => {
   ).toBeOnTheScreen();
 });
 
+test('shows the age of an overdue instalment', async () => {
+  const server = await startTestServer();
+  const { member } = await createGroupWithDefaulter(server, { ageDays: 10 });
+
+  await renderDefaulter(server, member);
+
+  expect(await screen.findByText('10 days late')).toBeOnTheScreen();
+});
+
 test('removes a defaulter with a lowered fee', async () => {
   const { member } = await openRemovalSheet();
 
