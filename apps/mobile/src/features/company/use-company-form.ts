@@ -2,6 +2,8 @@ import {
   DEFAULT_GST_BASIS_POINTS,
   DEFAULT_PAYOUT_PERIOD_DAYS,
   DEFAULT_UPI_LIMIT_PAISE,
+  formatHelplineNumber,
+  formatPhoneNumber,
   MAXIMUM_GST_BASIS_POINTS,
   MAXIMUM_PAYEE_NAME_LENGTH,
   MAXIMUM_PAYOUT_PERIOD_DAYS,
@@ -97,6 +99,7 @@ export function useCompanyForm(storedSettings: CompanySettings | null) {
     repeatedAccountNumber: settings.accountNumber,
     upiLimitPaise: formatAmountInput(settings.upiLimitPaise),
     payoutPeriodDays: String(settings.payoutPeriodDays),
-    whatsappPhone: settings.whatsappPhone.replace('+91', ''),
+    tollFreeNumber: formatHelplineNumber(settings.tollFreeNumber),
+    whatsappPhone: formatPhoneNumber(settings.whatsappPhone).replace('+91 ', ''),
   });
 }

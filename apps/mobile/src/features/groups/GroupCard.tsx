@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardFooter } from '../../ui';
+import { InstalmentStats } from '../plans/InstalmentStats';
 import { StatusHeading } from '../plans/StatusHeading';
 import { EnrolmentProgress } from './EnrolmentProgress';
 import { GroupProgress } from './GroupProgress';
@@ -10,16 +11,19 @@ import { TicketCountChips } from './TicketCountChips';
 
 export function GroupCard({ group }: { group: GroupSummary }) {
   const { t } = useTranslation();
-  const { status, branchName } = group;
+  const { status, startDate, branchName } = group;
+  const isEnrolling = status === 'Open' || status === 'Full';
+  const isUpcoming = status === 'Draft' || isEnrolling;
 
   return (
-    <Card gap="sm" onPress={() => router.push(`/operator/groups/${group.id}`)}>
+    <Card onPress={() => router.push(`/operator/groups/${group.id}`)}>
       <StatusHeading
         caption={`${group.code} · ${group.planName}`}
         chitValuePaise={group.chitValuePaise}
         status={status}
       />
-      {(status === 'Open' || status === 'Full') && (
+      {status === 'Draft' && <InstalmentStats terms={group} />}
+      {isEnrolling && (
         <EnrolmentProgress
           memberCount={group.memberCount}
           vacantTicketCount={group.vacantTicketCount}
@@ -34,7 +38,9 @@ export function GroupCard({ group }: { group: GroupSummary }) {
           />
         </>
       )}
-      <CardFooter text={t('groups.branchName', { branchName })} />
+      <CardFooter
+        text={t(isUpcoming ? 'explore.startsOn' : 'groups.branchName', { startDate, branchName })}
+      />
     </Card>
   );
 }

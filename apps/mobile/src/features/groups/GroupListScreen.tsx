@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Row, Select, type Option } from '../../ui';
+import { Button, ButtonRow, FilterTabs, type Option } from '../../ui';
 import { QueueScreen } from '../queues/QueueScreen';
 import { useQueueFilter } from '../queues/use-queue-filter';
 import { GroupCard } from './GroupCard';
@@ -27,7 +27,7 @@ export function GroupListScreen() {
   const groups = useGroups({ status, ...filter });
 
   const statusOptions: Option<GroupStatus | undefined>[] = [
-    { value: undefined, label: t('groups.allStatuses') },
+    { value: undefined, label: t('ui.all') },
     ...GROUP_STATUSES.map((value) => ({ value, label: t(`ui.groupStatus.${value}`) })),
   ];
 
@@ -40,15 +40,12 @@ export function GroupListScreen() {
       getItemKey={({ id }) => id}
       renderItem={(group) => <GroupCard group={group} />}
       header={
-        <Row>
-          <Select
-            compact
-            label={t('groups.status')}
-            options={statusOptions}
-            value={status}
-            onChange={setStatus}
-          />
-        </Row>
+        <FilterTabs
+          accessibilityLabel={t('groups.status')}
+          options={statusOptions}
+          value={status}
+          onChange={setStatus}
+        />
       }
       footer={
         <ButtonRow>

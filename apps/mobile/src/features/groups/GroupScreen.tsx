@@ -27,6 +27,12 @@ const NEXT_TRANSITIONS: Partial<Record<GroupStatus, GroupTransition>> = {
   Running: 'close',
 };
 
+/** A running group has no transition to prepare until its last month is settled. */
+function findNextTransition({ status, settledMonthCount, memberCount }: Group) {
+  const isMidTerm = status === 'Running' && settledMonthCount < memberCount;
+  return isMidTerm ? undefined : NEXT_TRANSITIONS[status];
+}
+
 export function GroupScreen() {
   const { t } = useTranslation();
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
@@ -35,9 +41,8 @@ export function GroupScreen() {
   const [requestedTransition, setRequestedTransition] = useState<GroupTransition | null>(null);
 
   function renderFooter(group: Group) {
-    const transition = NEXT_TRANSITIONS[group.status];
-    const isMidTerm = group.status === 'Running' && group.settledMonthCount < group.memberCount;
-    if (transition === undefined || isMidTerm) return null;
+    const transition = findNextTransition(group);
+    if (transition === undefined) return null;
 
     const unmetCount = group.requirements.filter(({ isMet }) => !isMet).length;
     return (
@@ -82,7 +87,7 @@ function GroupSections({ group }: { group: Group }) {
   const issueCertificate = useIssueGroupCertificate();
   const [uploadType, setUploadType] = useState<GroupCertificateType | null>(null);
   const [isCancelling, setIsCancelling] = useState(false);
-  const transition = NEXT_TRANSITIONS[group.status];
+  const transition = findNextTransition(group);
 
   return (
     <>

@@ -8,6 +8,11 @@ import { ListRow, RowGroup } from '../../ui';
 import type { Group } from './queries';
 import { filterRoster } from './roster-filters';
 
+interface UnmetRow {
+  subtitle: string;
+  onPress: () => void;
+}
+
 interface RequirementListProps {
   group: Group;
   onUpload: (type: 'PSO' | 'CC') => void;
@@ -16,14 +21,10 @@ interface RequirementListProps {
 /** The checklist of the group's next transition. An unmet row leads to where it can be met. */
 export function RequirementList({ group, onUpload }: RequirementListProps) {
   const { t } = useTranslation();
-  const { roster, settledMonthCount, memberCount } = group;
-  // Until the last month is settled, every ticket has a balance.
-  const requirements = group.requirements.filter(
-    ({ type }) => type !== 'AccountsCleared' || settledMonthCount === memberCount,
-  );
+  const { roster, requirements } = group;
   const openPage = (page: string) => router.push(`/operator/groups/${group.id}/${page}`);
 
-  const unmetRows: Record<GroupRequirementType, { subtitle: string; onPress: () => void }> = {
+  const unmetRows: Partial<Record<GroupRequirementType, UnmetRow>> = {
     RegistrationNumber: {
       subtitle: t('groups.checklist.notEntered'),
       onPress: () => openPage('edit'),
@@ -35,10 +36,6 @@ export function RequirementList({ group, onUpload }: RequirementListProps) {
       onPress: () => openPage('roster?filter=vacant'),
     },
     CC: { subtitle: t('groups.checklist.notUploaded'), onPress: () => onUpload('CC') },
-    MonthsSettled: {
-      subtitle: t('groups.checklist.monthsLeft', { count: memberCount - settledMonthCount }),
-      onPress: () => openPage('schedule'),
-    },
     AccountsCleared: {
       subtitle: t('explore.ticketsLeft', { count: filterRoster(roster, 'uncleared').length }),
       onPress: () => openPage('roster?filter=uncleared'),

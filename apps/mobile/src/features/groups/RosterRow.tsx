@@ -49,7 +49,7 @@ export function RosterRow(props: RosterRowProps) {
       subtitle={account.text}
       subtitleColor={account.color}
       trailing={!entry.isVacant && <TicketStatusChip compact entry={entry} />}
-      chevron={entry.isVacant && !isWidthLimited}
+      chevron={!isWidthLimited}
       onPress={() => router.push(`/operator/memberships/${entry.id}`)}
     />
   );

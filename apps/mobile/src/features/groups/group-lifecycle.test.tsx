@@ -77,14 +77,14 @@ test('closes a group whose accounts are all cleared', async () => {
   expect(await screen.findByText(t('ui.groupStatus.Closed'))).toBeOnTheScreen();
 });
 
-test('does not ask for cleared accounts before the last month is settled', async () => {
+test('shows no closing checklist before the last month is settled', async () => {
   const server = await startTestServer();
   const group = await createRunningGroup(server);
 
   await renderAsOperator(server, `/operator/groups/${group.id}`);
 
-  expect(await screen.findByText(t('groups.requirements.MonthsSettled'))).toBeOnTheScreen();
-  expect(screen.queryByText(t('groups.requirements.AccountsCleared'))).not.toBeOnTheScreen();
+  await screen.findByText(t('groups.certificates.title'));
+  expect(screen.queryByText(t('groups.transitions.close.checklist'))).not.toBeOnTheScreen();
 });
 
 test('cancels an Open group with a reason', async () => {

@@ -8,9 +8,10 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup, Section } from '../../ui';
+import { ListRow, RowGroup, Section, Stack } from '../../ui';
 import { openFilteredList } from '../branches/use-branch-filter';
 
 const LINK_GROUPS = [
@@ -37,24 +38,31 @@ const LINK_GROUPS = [
   ],
 ] as const;
 
-export function ManageSection({ branchId }: { branchId: string | null }) {
+/** `children` are set-up reminders, shown above the links. */
+export function ManageSection({
+  branchId,
+  children,
+}: PropsWithChildren<{ branchId: string | null }>) {
   const { t } = useTranslation();
 
   return (
     <Section title={t('operatorHome.manage.title')}>
-      {LINK_GROUPS.map((links) => (
-        <RowGroup key={links[0].page}>
-          {links.map(({ titleKey, icon, tone, page }) => (
-            <ListRow
-              key={page}
-              icon={icon}
-              tone={tone}
-              title={t(titleKey)}
-              onPress={() => openFilteredList(`/operator/${page}`, branchId)}
-            />
-          ))}
-        </RowGroup>
-      ))}
+      <Stack gap="md">
+        {children}
+        {LINK_GROUPS.map((links) => (
+          <RowGroup key={links[0].page}>
+            {links.map(({ titleKey, icon, tone, page }) => (
+              <ListRow
+                key={page}
+                icon={icon}
+                tone={tone}
+                title={t(titleKey)}
+                onPress={() => openFilteredList(`/operator/${page}`, branchId)}
+              />
+            ))}
+          </RowGroup>
+        ))}
+      </Stack>
     </Section>
   );
 }

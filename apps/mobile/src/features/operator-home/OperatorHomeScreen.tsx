@@ -55,22 +55,23 @@ export function OperatorHomeScreen() {
             <SetupChecklist setup={home.setup} />
           )}
           <TodaysWork home={home} />
-          {isSetupComplete(home.setup) && !home.setup.hasSecondOperator && (
-            <Notice
-              tone="warning"
-              message={t('operators.secondNeeded')}
-              onPress={() => router.push('/operator/operators')}
-            />
-          )}
-          {email === null && (
-            <Notice
-              icon={Mail}
-              title={t('operatorHome.email.title')}
-              message={t('operatorHome.email.message')}
-              onPress={() => router.push('/settings/account')}
-            />
-          )}
-          <ManageSection branchId={home.branchId} />
+          <ManageSection branchId={home.branchId}>
+            {isSetupComplete(home.setup) && !home.setup.hasSecondOperator && (
+              <Notice
+                tone="warning"
+                message={t('operators.secondNeeded')}
+                onPress={() => router.push('/operator/operators')}
+              />
+            )}
+            {email === null && (
+              <Notice
+                icon={Mail}
+                title={t('operatorHome.email.title')}
+                message={t('operatorHome.email.message')}
+                onPress={() => router.push('/settings/account')}
+              />
+            )}
+          </ManageSection>
           {home.setup.hasGroup && <EmptyQueues home={home} />}
         </>
       )}

@@ -1,6 +1,7 @@
+import { formatRupeesWithPaise } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Card, DetailRow, Divider, Section, Text } from '../../ui';
+import { Card, DetailRow, Divider, Section, Text } from '../../ui';
 import type { GroupAccount } from './queries';
 
 interface AmountRowProps {
@@ -9,9 +10,11 @@ interface AmountRowProps {
   total?: boolean;
 }
 
+/** Every row shows paise, so that the decimal points of a column align. */
 function AmountRow({ label, amountPaise, total }: AmountRowProps) {
-  const amount = <Amount amountPaise={amountPaise} variant={total ? 'heading' : 'body'} />;
-  return <DetailRow label={label} total={total} value={amount} />;
+  const sign = amountPaise < 0 ? '−\u00A0' : '';
+  const value = sign + formatRupeesWithPaise(Math.abs(amountPaise));
+  return <DetailRow label={label} total={total} value={value} />;
 }
 
 export function CashMovements({ account }: { account: GroupAccount }) {

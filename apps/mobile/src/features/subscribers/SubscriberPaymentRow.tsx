@@ -15,7 +15,7 @@ export function SubscriberPaymentRow({ payment }: { payment: SubscriberPayment }
       {...APPEARANCE_BY_STATE[payment.state]}
       title={formatRupees(payment.amountPaise)}
       subtitle={t('subscribers.payments.summary', { groupCode, ticketNumber, createdAt })}
-      trailing={<PaymentStateChip state={payment.state} />}
+      trailing={payment.state !== 'Confirmed' && <PaymentStateChip state={payment.state} />}
       onPress={() => router.push(`/operator/payments/${payment.id}`)}
     />
   );

@@ -6,6 +6,7 @@ import { HolderMatchRow } from '../group-imports/holders/HolderMatchRow';
 import { LostSimRow } from '../service-requests/operator/LostSimRow';
 import { useSubscriber } from './queries';
 import { SubscriberChecks } from './SubscriberChecks';
+import { SubscriberDetails } from './SubscriberDetails';
 import { SubscriberPayments } from './SubscriberPayments';
 import { SubscriberProfile } from './SubscriberProfile';
 import { SubscriberRequests } from './SubscriberRequests';
@@ -20,16 +21,17 @@ export function SubscriberScreen() {
     <QueryScreen
       title={t('subscribers.profile.title')}
       query={query}
-      skeleton={['summary', 'tabs', 'details', 'rows']}
+      skeleton={['summary', 'tabs', 'heading', 'rows']}
     >
       {(subscriber) => (
         <>
           <SubscriberProfile subscriber={subscriber} />
           {subscriber.isImported && <HolderMatchRow holder={subscriber} />}
-          <SubscriberChecks subscriber={subscriber} />
           <SubscriberTickets subscriber={subscriber} />
+          <SubscriberChecks subscriber={subscriber} />
           <SubscriberPayments subscriber={subscriber} />
           <SubscriberRequests subscriber={subscriber} />
+          <SubscriberDetails subscriber={subscriber} />
           <LostSimRow subscriber={subscriber} />
         </>
       )}

@@ -1,7 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { GroupStatusChip, ListRow, RowSection, Text, TicketBadge } from '../../ui';
+import {
+  GroupStatusChip,
+  ListRow,
+  RowSection,
+  Text,
+  TicketBadge,
+  useIsRowWidthLimited,
+} from '../../ui';
 import { TicketStatusChip } from '../groups/TicketStatusChip';
 import type { Subscriber } from './queries';
 
@@ -21,6 +28,7 @@ export function SubscriberTickets({ subscriber }: { subscriber: Subscriber }) {
 
 function TicketRow({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();
+  const isWidthLimited = useIsRowWidthLimited();
   const { groupCode, chitValuePaise, isOverdue, outstandingPaise: amountPaise } = ticket;
 
   return (
@@ -35,6 +43,7 @@ function TicketRow({ ticket }: { ticket: Ticket }) {
           <GroupStatusChip status={ticket.groupStatus} />
         )
       }
+      chevron={!isWidthLimited}
       onPress={() => router.push(`/operator/memberships/${ticket.membershipId}`)}
     >
       {amountPaise > 0 && (
