@@ -12,8 +12,6 @@ export const defaulters = {
     Over90: 'Over 90 days',
   },
   age: '{{ageDays}} days late',
-  month: 'Month {{monthNumber}}',
-  dueOn: 'Due {{dueDate, date}}',
   stage: {
     NotOverdue: 'Nothing is overdue',
     Prized: 'Has won, so cannot be removed',

@@ -46,7 +46,6 @@ export const groupImports = {
     prizeUnpaid: 'Prize not paid',
     ticketArrears: '{{amountPaise, rupees}} in arrears',
     ticketAdvance: '{{amountPaise, rupees}} paid ahead',
-    ticketPaid: '{{amountPaise, rupees}} paid',
     action: 'Import group',
     question: 'Import {{groupCode}}?',
     effect:

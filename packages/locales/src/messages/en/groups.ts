@@ -8,7 +8,6 @@ export const groups = {
   import: 'Import',
   status: 'Status',
   search: 'Group code or plan',
-  allStatuses: 'Any status',
   branchName: '{{branchName}} branch',
   until: 'Until {{endDate, monthYear}}',
   ticketsTaken: '{{takenCount}} of {{memberCount}} tickets taken',
@@ -56,8 +55,6 @@ export const groups = {
   checklist: {
     notEntered: 'Not entered yet',
     notUploaded: 'Not uploaded yet',
-    monthsLeft_one: '{{count}} month left',
-    monthsLeft_other: '{{count}} months left',
     stepsLeft_one: '{{count}} step left',
     stepsLeft_other: '{{count}} steps left',
   },

@@ -44,7 +44,6 @@ export const operatorAuctions = {
   },
   calendar: {
     tabs: { upcoming: 'Months to come', settled: 'Results' },
-    monthPrize: 'Month {{monthNumber}} · {{prizePaise, rupees}}',
     datedMethod: '{{date, date}} · {{method}}',
     dueOn: 'Due {{dueDate, date}}',
     noDate: 'No date',

@@ -12,8 +12,6 @@ export const defaulters = {
     Over90: '90 दिन से ज़्यादा',
   },
   age: '{{ageDays}} दिन की देरी',
-  month: 'महीना {{monthNumber}}',
-  dueOn: 'देय तारीख {{dueDate, date}}',
   stage: {
     NotOverdue: 'कुछ बकाया नहीं',
     Prized: 'चिट उठा ली है, हटा नहीं सकते',

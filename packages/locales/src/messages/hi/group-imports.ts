@@ -46,7 +46,6 @@ export const groupImports = {
     prizeUnpaid: 'इनामी राशि देनी बाकी',
     ticketArrears: '{{amountPaise, rupees}} बकाया',
     ticketAdvance: '{{amountPaise, rupees}} अग्रिम',
-    ticketPaid: '{{amountPaise, rupees}} जमा',
     action: 'इंपोर्ट करें',
     question: '{{groupCode}} इंपोर्ट करें?',
     effect:

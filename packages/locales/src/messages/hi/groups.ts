@@ -8,7 +8,6 @@ export const groups = {
   import: 'इंपोर्ट',
   status: 'स्थिति',
   search: 'ग्रुप कोड या प्लान',
-  allStatuses: 'हर स्थिति',
   branchName: '{{branchName}} शाखा',
   until: '{{endDate, monthYear}} तक',
   ticketsTaken: '{{memberCount}} में से {{takenCount}} टिकट भरे',
@@ -54,8 +53,6 @@ export const groups = {
   checklist: {
     notEntered: 'अभी नहीं भरा',
     notUploaded: 'अभी अपलोड नहीं हुआ',
-    monthsLeft_one: '{{count}} महीना बाकी',
-    monthsLeft_other: '{{count}} महीने बाकी',
     stepsLeft_one: '{{count}} काम बाकी',
     stepsLeft_other: '{{count}} काम बाकी',
   },

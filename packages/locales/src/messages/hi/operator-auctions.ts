@@ -53,7 +53,6 @@ export const operatorAuctions = {
       upcoming: 'आने वाले महीने',
       settled: 'नतीजे',
     },
-    monthPrize: 'महीना {{monthNumber}} · {{prizePaise, rupees}}',
     datedMethod: '{{date, date}} · {{method}}',
     dueOn: 'देय {{dueDate, date}}',
     noDate: 'तारीख नहीं',

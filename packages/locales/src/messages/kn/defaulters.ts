@@ -12,8 +12,6 @@ export const defaulters = {
     Over90: '90 ದಿನ ಮೀರಿದ್ದು',
   },
   age: '{{ageDays}} ದಿನ ತಡ',
-  month: 'ತಿಂಗಳು {{monthNumber}}',
-  dueOn: 'ಕೊನೆಯ ದಿನ {{dueDate, date}}',
   stage: {
     NotOverdue: 'ಬಾಕಿ ಇಲ್ಲ',
     Prized: 'ಗೆದ್ದಿದ್ದಾರೆ; ತೆಗೆಯಲಾಗದು',

@@ -46,7 +46,6 @@ export const groupImports = {
     prizeUnpaid: 'ಬಹುಮಾನ ಕೊಟ್ಟಿಲ್ಲ',
     ticketArrears: '{{amountPaise, rupees}} ಬಾಕಿ',
     ticketAdvance: '{{amountPaise, rupees}} ಮುಂಗಡ',
-    ticketPaid: '{{amountPaise, rupees}} ಪಾವತಿ',
     action: 'ಆಮದು ಮಾಡಿ',
     question: '{{groupCode}} ಆಮದು ಮಾಡಬೇಕೇ?',
     effect:

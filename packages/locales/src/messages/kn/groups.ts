@@ -8,7 +8,6 @@ export const groups = {
   import: 'ಆಮದು',
   status: 'ಸ್ಥಿತಿ',
   search: 'ಗುಂಪಿನ ಕೋಡ್, ಯೋಜನೆ',
-  allStatuses: 'ಎಲ್ಲ ಸ್ಥಿತಿಗಳು',
   branchName: '{{branchName}} ಶಾಖೆ',
   until: '{{endDate, monthYear}} ವರೆಗೆ',
   ticketsTaken: '{{memberCount}} ರಲ್ಲಿ {{takenCount}} ಟಿಕೆಟ್ ಭರ್ತಿ',
@@ -54,8 +53,6 @@ export const groups = {
   checklist: {
     notEntered: 'ಇನ್ನೂ ನಮೂದಿಸಿಲ್ಲ',
     notUploaded: 'ಇನ್ನೂ ಅಪ್‌ಲೋಡ್ ಆಗಿಲ್ಲ',
-    monthsLeft_one: '{{count}} ತಿಂಗಳು ಉಳಿದಿದೆ',
-    monthsLeft_other: '{{count}} ತಿಂಗಳು ಉಳಿದಿವೆ',
     stepsLeft_one: '{{count}} ಹಂತ ಉಳಿದಿದೆ',
     stepsLeft_other: '{{count}} ಹಂತಗಳು ಉಳಿದಿವೆ',
   },

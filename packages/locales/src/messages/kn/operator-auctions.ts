@@ -54,7 +54,6 @@ export const operatorAuctions = {
       upcoming: 'ಮುಂದಿನ ತಿಂಗಳುಗಳು',
       settled: 'ಫಲಿತಾಂಶಗಳು',
     },
-    monthPrize: 'ತಿಂಗಳು {{monthNumber}} · {{prizePaise, rupees}}',
     datedMethod: '{{date, date}} · {{method}}',
     dueOn: 'ಕೊನೆಯ ದಿನಾಂಕ {{dueDate, date}}',
     noDate: 'ದಿನಾಂಕ ಇಲ್ಲ',

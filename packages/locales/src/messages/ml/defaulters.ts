@@ -12,8 +12,6 @@ export const defaulters = {
     Over90: '90 ദിവസത്തിലേറെ',
   },
   age: '{{ageDays}} ദിവസം വൈകി',
-  month: 'മാസം {{monthNumber}}',
-  dueOn: 'തീയതി {{dueDate, date}}',
   stage: {
     NotOverdue: 'കുടിശ്ശിക ഇല്ല',
     Prized: 'ചിട്ടി പിടിച്ചു; നീക്കാനാകില്ല',

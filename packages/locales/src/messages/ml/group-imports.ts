@@ -46,7 +46,6 @@ export const groupImports = {
     prizeUnpaid: 'തുക നൽകിയില്ല',
     ticketArrears: '{{amountPaise, rupees}} കുടിശ്ശിക',
     ticketAdvance: '{{amountPaise, rupees}} മുൻകൂർ',
-    ticketPaid: '{{amountPaise, rupees}} അടച്ചു',
     action: 'ഇംപോർട്ട് ചെയ്യുക',
     question: '{{groupCode}} ഇംപോർട്ട് ചെയ്യണോ?',
     effect:

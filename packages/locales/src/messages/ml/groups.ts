@@ -8,7 +8,6 @@ export const groups = {
   import: 'ഇംപോർട്ട്',
   status: 'നില',
   search: 'കോഡ്, പ്ലാൻ',
-  allStatuses: 'എല്ലാ നിലയും',
   branchName: '{{branchName}} ശാഖ',
   until: '{{endDate, monthYear}} വരെ',
   ticketsTaken: '{{memberCount}}-ൽ {{takenCount}} ടിക്കറ്റ് നിറഞ്ഞു',
@@ -54,8 +53,6 @@ export const groups = {
   checklist: {
     notEntered: 'നൽകിയിട്ടില്ല',
     notUploaded: 'അപ്‌ലോഡ് ചെയ്തിട്ടില്ല',
-    monthsLeft_one: '{{count}} മാസം ബാക്കി',
-    monthsLeft_other: '{{count}} മാസം ബാക്കി',
     stepsLeft_one: '{{count}} ഘട്ടം ബാക്കി',
     stepsLeft_other: '{{count}} ഘട്ടങ്ങൾ ബാക്കി',
   },

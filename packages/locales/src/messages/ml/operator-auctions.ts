@@ -55,7 +55,6 @@ export const operatorAuctions = {
       upcoming: 'വരുന്നവ',
       settled: 'ഫലങ്ങൾ',
     },
-    monthPrize: 'മാസം {{monthNumber}} · {{prizePaise, rupees}}',
     datedMethod: '{{date, date}} · {{method}}',
     dueOn: 'അടയ്ക്കേണ്ടത് {{dueDate, date}}',
     noDate: 'തീയതി ഇല്ല',

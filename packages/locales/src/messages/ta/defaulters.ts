@@ -12,8 +12,6 @@ export const defaulters = {
     Over90: '90 நாளுக்கு மேல்',
   },
   age: '{{ageDays}} நாள் தாமதம்',
-  month: 'மாதம் {{monthNumber}}',
-  dueOn: 'கெடு {{dueDate, date}}',
   stage: {
     NotOverdue: 'நிலுவை இல்லை',
     Prized: 'சீட்டு எடுத்தவர்; நீக்க முடியாது',

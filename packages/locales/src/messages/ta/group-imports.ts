@@ -46,7 +46,6 @@ export const groupImports = {
     prizeUnpaid: 'பரிசு தரவில்லை',
     ticketArrears: '{{amountPaise, rupees}} நிலுவை',
     ticketAdvance: '{{amountPaise, rupees}} முன்பணம்',
-    ticketPaid: '{{amountPaise, rupees}} செலுத்தியது',
     action: 'இறக்குமதி செய்யுங்கள்',
     question: '{{groupCode}} இறக்குமதி செய்யவா?',
     effect:

@@ -8,7 +8,6 @@ export const groups = {
   import: 'இறக்குமதி',
   status: 'நிலை',
   search: 'குறியீடு, திட்டம்',
-  allStatuses: 'எல்லா நிலையும்',
   branchName: '{{branchName}} கிளை',
   until: '{{endDate, monthYear}} வரை',
   ticketsTaken: '{{memberCount}}-இல் {{takenCount}} டிக்கெட் நிரம்பின',
@@ -56,8 +55,6 @@ export const groups = {
   checklist: {
     notEntered: 'இன்னும் உள்ளிடவில்லை',
     notUploaded: 'இன்னும் பதிவேற்றவில்லை',
-    monthsLeft_one: '{{count}} மாதம் உள்ளது',
-    monthsLeft_other: '{{count}} மாதங்கள் உள்ளன',
     stepsLeft_one: '{{count}} படி உள்ளது',
     stepsLeft_other: '{{count}} படிகள் உள்ளன',
   },

@@ -54,7 +54,6 @@ export const operatorAuctions = {
       upcoming: 'வரும் மாதங்கள்',
       settled: 'முடிவுகள்',
     },
-    monthPrize: 'மாதம் {{monthNumber}} · {{prizePaise, rupees}}',
     datedMethod: '{{date, date}} · {{method}}',
     dueOn: 'கெடு {{dueDate, date}}',
     noDate: 'தேதி இல்லை',

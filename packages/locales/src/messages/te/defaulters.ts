@@ -12,8 +12,6 @@ export const defaulters = {
     Over90: '90 రోజులకు పైగా',
   },
   age: '{{ageDays}} రోజుల ఆలస్యం',
-  month: 'నెల {{monthNumber}}',
-  dueOn: 'గడువు {{dueDate, date}}',
   stage: {
     NotOverdue: 'బకాయి లేదు',
     Prized: 'పాడుకున్నారు; తొలగించలేరు',

@@ -45,7 +45,6 @@ export const groupImports = {
     prizeUnpaid: 'ప్రైజ్ ఇవ్వలేదు',
     ticketArrears: '{{amountPaise, rupees}} బకాయి',
     ticketAdvance: '{{amountPaise, rupees}} ముందస్తు',
-    ticketPaid: '{{amountPaise, rupees}} చెల్లించారు',
     action: 'ఇంపోర్ట్ చేయండి',
     question: '{{groupCode}} ఇంపోర్ట్ చేయాలా?',
     effect: 'టికెట్‌లు, గత నెలలు, చెల్లింపులు పాస్‌బుక్‌లో నమోదవుతాయి. సభ్యులకు నోటిఫికేషన్ వెళ్లదు. దీన్ని వెనక్కి తీసుకోలేరు.',

@@ -8,7 +8,6 @@ export const groups = {
   import: 'ఇంపోర్ట్',
   status: 'స్థితి',
   search: 'గ్రూప్ కోడ్, ప్లాన్',
-  allStatuses: 'అన్ని స్థితులు',
   branchName: '{{branchName}} బ్రాంచ్',
   until: '{{endDate, monthYear}} వరకు',
   ticketsTaken: '{{memberCount}}లో {{takenCount}} టికెట్లు నిండాయి',
@@ -54,8 +53,6 @@ export const groups = {
   checklist: {
     notEntered: 'ఇంకా నమోదు చేయలేదు',
     notUploaded: 'ఇంకా అప్‌లోడ్ చేయలేదు',
-    monthsLeft_one: '{{count}} నెల మిగిలింది',
-    monthsLeft_other: '{{count}} నెలలు మిగిలాయి',
     stepsLeft_one: '{{count}} దశ మిగిలింది',
     stepsLeft_other: '{{count}} దశలు మిగిలాయి',
   },

@@ -53,7 +53,6 @@ export const operatorAuctions = {
       upcoming: 'రాబోయే నెలలు',
       settled: 'ఫలితాలు',
     },
-    monthPrize: 'నెల {{monthNumber}} · {{prizePaise, rupees}}',
     datedMethod: '{{date, date}} · {{method}}',
     dueOn: 'గడువు {{dueDate, date}}',
     noDate: 'తేదీ లేదు',
