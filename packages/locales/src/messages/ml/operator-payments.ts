@@ -17,11 +17,11 @@ export const operatorPayments = {
     quotedAmount: 'കിട്ടേണ്ട തുക',
     confirmedBy: 'സ്ഥിരീകരിച്ചത്',
     reversedAt: 'അസാധുവായത്',
-    blocksBid: 'കുടിശ്ശിക സ്ഥിരീകരിക്കും വരെ ഈ ടിക്കറ്റിന് {{startsAt, dateTime}} ന് വിളിക്കാനാവില്ല.',
+    blocksBid: 'കുടിശ്ശിക അടച്ചത് സ്ഥിരീകരിക്കും വരെ ഈ ടിക്കറ്റിന് {{startsAt, dateTime}}-ന് വിളിക്കാനാവില്ല.',
     conflictTitle: 'ഈ UTR മറ്റൊന്നിലും ഉണ്ട്',
     willBeRefundable: 'ഈ പണം ടിക്കറ്റിൽ ചേരില്ല. സ്ഥിരീകരിച്ചാൽ മുഴുവനും റീഫണ്ട് ചെയ്യണം.',
     refundable: 'ഈ പണം ഒരു ടിക്കറ്റിലും ചേർത്തിട്ടില്ല. റീഫണ്ട് പട്ടികയിൽ നിന്ന് തിരികെ നൽകുക.',
-    refunded: '{{refundedAt, date}} ന് റീഫണ്ട് ചെയ്തു',
+    refunded: '{{refundedAt, date}}-ന് റീഫണ്ട് ചെയ്തു',
     stillConfirmable: 'പണം കണ്ടെത്തിയാൽ ഇനിയും സ്ഥിരീകരിക്കാം.',
     openClaim: 'അടച്ചയാൾ UTR നൽകിയിട്ടുണ്ട്. പണം ബാങ്കിൽ വന്നെങ്കിൽ സ്ഥിരീകരിക്കുക, ഇല്ലെങ്കിൽ നിരസിക്കുക.',
     Expired: 'സമയത്ത് സ്ഥിരീകരിച്ചില്ല',
@@ -47,9 +47,9 @@ export const operatorPayments = {
   reject: {
     action: 'പേയ്മെന്റ് നിരസിക്കുക',
     effect:
-      '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് പരാജയപ്പെടും, മാറ്റിവച്ച ടിക്കറ്റ് ഒഴിവാകും. കാരണം അംഗത്തിന് കാണാം.',
+      '{{amountPaise, rupees}}-ന്റെ പേയ്മെന്റ് പരാജയപ്പെടും, മാറ്റിവച്ച ടിക്കറ്റ് ഒഴിവാകും. കാരണം അംഗത്തിന് കാണാം.',
     claimEffect:
-      '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് പരാജയപ്പെട്ടതായി തുടരും, ബാക്കിയുള്ളവയുടെ പട്ടികയിൽ നിന്ന് മാറും. കാരണം അംഗത്തിന് കാണാം.',
+      '{{amountPaise, rupees}}-ന്റെ പേയ്മെന്റ് പരാജയപ്പെട്ടതായി തുടരും, ബാക്കിയുള്ളവയുടെ പട്ടികയിൽ നിന്ന് മാറും. കാരണം അംഗത്തിന് കാണാം.',
     reasons: {
       notInStatement: 'ബാങ്ക് സ്റ്റേറ്റ്മെന്റിൽ ഇല്ല',
       wrongReference: 'UTR മറ്റൊരു പേയ്മെന്റിന്റേത്',
@@ -83,7 +83,7 @@ export const operatorPayments = {
     duplicateMessage: 'ഇതേ ടിക്കറ്റിൽ: {{method}}, {{confirmedAt, time}}. ഇത് അതേ പണമല്ലെന്ന് ഉറപ്പാക്കുക.',
     unresolvedTitle: '{{amountPaise, rupees}} നേരത്തേ ചേർത്തിരിക്കാം',
     unresolvedMessage:
-      'ഈ ഫോണിൽ നിന്ന് അയച്ചു, മറുപടി വന്നില്ല. പൂർത്തിയാക്കാൻ “വരവ് ചേർക്കുക” അമർത്തുക. ഇത് ഒരു തവണയേ കണക്കിൽ വരൂ.',
+      'ഈ ഫോണിൽ നിന്ന് അയച്ചു, മറുപടി വന്നില്ല. പൂർത്തിയാക്കാൻ “വരവ് ചേർക്കുക” അമർത്തുക. ഇത് ഒരിക്കലേ കണക്കിൽ വരൂ.',
     enterAnother: 'മറ്റൊരു വരവ്',
     unconfirmedTitle: 'ആപ്പിൽ തുടങ്ങിയവ',
     unconfirmedHint: 'ഇത് അതേ പണമാണെങ്കിൽ അത് തുറന്ന് സ്ഥിരീകരിക്കുക.',
@@ -97,17 +97,17 @@ export const operatorPayments = {
     CHEQUE_INVALID: '6 അക്ക ചെക്ക് നമ്പറും ബാങ്കിന്റെ പേരും നൽകുക.',
     CHEQUE_USED: 'ഈ ചെക്ക് ഈ അംഗത്തിന് നേരത്തെ ചേർത്തതാണ്.',
     CASH_LIMIT_REACHED:
-      'ഒരാളിൽ നിന്ന് ഒരു ദിവസം പണമായി {{limitPaise, rupees}} ൽ താഴെയേ വാങ്ങാവൂ. ഇതോടെ {{totalPaise, rupees}} ആകും. ചെക്കോ ട്രാൻസ്ഫറോ വാങ്ങുക.',
+      'ഒരാളിൽ നിന്ന് ഒരു ദിവസം ക്യാഷായി {{limitPaise, rupees}}-ൽ താഴെയേ വാങ്ങാവൂ. ഇതോടെ {{totalPaise, rupees}} ആകും. ചെക്കോ ട്രാൻസ്ഫറോ വാങ്ങുക.',
     REVERSAL_OF_SET_OFF: 'ഇത് ചിട്ടിത്തുകയിൽ നിന്ന് കുറച്ചതാണ്. അസാധു ആക്കാനാവില്ല.',
     REVERSAL_AFTER_REFUND: 'ഈ പണം റീഫണ്ട് ചെയ്തു. അസാധു ആക്കാനാവില്ല.',
     REVERSAL_AFTER_CLOSURE: 'ഗ്രൂപ്പ് അവസാനിച്ചു. പേയ്മെന്റുകൾ അസാധു ആക്കാനാവില്ല.',
   },
   auditMessages: {
-    paymentConfirmed: '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} സ്ഥിരീകരിച്ചു',
-    paymentRecorded: 'കൗണ്ടറിൽ {{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} ചേർത്തു',
+    paymentConfirmed: '{{amountPaise, rupees}}-ന്റെ പേയ്മെന്റ് {{reference}} സ്ഥിരീകരിച്ചു',
+    paymentRecorded: 'കൗണ്ടറിൽ {{amountPaise, rupees}}-ന്റെ പേയ്മെന്റ് {{reference}} ചേർത്തു',
     paymentRejected:
-      '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} നിരസിച്ചു: {{reason, presetReason}}',
+      '{{amountPaise, rupees}}-ന്റെ പേയ്മെന്റ് {{reference}} നിരസിച്ചു: {{reason, presetReason}}',
     paymentReversed:
-      '{{amountPaise, rupees}} ന്റെ പേയ്മെന്റ് {{reference}} അസാധുവാക്കി: {{reason, presetReason}}',
+      '{{amountPaise, rupees}}-ന്റെ പേയ്മെന്റ് {{reference}} അസാധുവാക്കി: {{reason, presetReason}}',
   },
 };

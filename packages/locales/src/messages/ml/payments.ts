@@ -218,7 +218,7 @@ export const payments = {
     },
     instalmentReopened: {
       title: 'പഴയ പേയ്മെന്റ് അസാധുവാക്കി',
-      body: '{{planName}}, ടിക്കറ്റ് {{ticketNumber}}-ൽ കൈമാറ്റത്തിന് മുമ്പ് അടച്ച {{amountPaise, rupees}} അസാധുവാക്കി. അടയ്ക്കാനുള്ളത് നോക്കുക.',
+      body: '{{planName}}, ടിക്കറ്റ് {{ticketNumber}}-ൽ മുൻ ഉടമ അടച്ച {{amountPaise, rupees}} അസാധുവാക്കി. അടയ്ക്കാനുള്ളത് നോക്കുക.',
     },
   },
 };

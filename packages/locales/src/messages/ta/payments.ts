@@ -226,7 +226,7 @@ export const payments = {
     },
     instalmentReopened: {
       title: 'முந்தைய பணப் பதிவு ரத்தானது',
-      body: '{{planName}}, டிக்கெட் {{ticketNumber}}-இல் பெயர் மாற்றத்துக்கு முன் செலுத்திய {{amountPaise, rupees}} பதிவு ரத்தானது. நிலுவையைப் பாருங்கள்.',
+      body: '{{planName}}, டிக்கெட் {{ticketNumber}}-இல் முந்தைய உரிமையாளர் செலுத்திய {{amountPaise, rupees}} பதிவு ரத்தானது. நிலுவையைப் பாருங்கள்.',
     },
   },
 };
