@@ -23,36 +23,38 @@ interface DetailRowProps {
 
 export function DetailRow({ label, value, hint, color, total = false }: DetailRowProps) {
   const textWidthScale = useTextWidthScale();
-  const isShortLabel = hint === undefined && label.length <= SHORT_LABEL_LENGTH;
+  const isShortLabel = label.length <= SHORT_LABEL_LENGTH;
   const flexBasis = isShortLabel ? 'auto' : MINIMUM_LABEL_WIDTH_DP * textWidthScale;
 
   return (
-    <View style={styles.row}>
-      <View style={[styles.label, { flexBasis }]}>
-        <Text color={total ? 'text' : 'textMuted'} weight={total ? 'semibold' : 'regular'}>
-          {label}
-        </Text>
-        {hint !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {hint}
+    <View>
+      <View style={styles.row}>
+        <View style={[styles.label, { flexBasis }]}>
+          <Text color={total ? 'text' : 'textMuted'} weight={total ? 'semibold' : 'regular'}>
+            {label}
           </Text>
-        )}
+        </View>
+        <Row>
+          {isValidElement(value) ? (
+            value
+          ) : (
+            <Text
+              variant={total ? 'heading' : 'body'}
+              weight="semibold"
+              align="right"
+              color={color}
+              tabular
+            >
+              {value}
+            </Text>
+          )}
+        </Row>
       </View>
-      <Row>
-        {isValidElement(value) ? (
-          value
-        ) : (
-          <Text
-            variant={total ? 'heading' : 'body'}
-            weight="semibold"
-            align="right"
-            color={color}
-            tabular
-          >
-            {value}
-          </Text>
-        )}
-      </Row>
+      {hint !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -40,7 +40,9 @@ export function StatusTimeline({ steps }: { steps: readonly TimelineStep[] }) {
               )}
             </View>
             <Stack flex style={hasNextStep && styles.spaced}>
-              <Text weight="semibold">{title}</Text>
+              <Text weight="semibold" color={state === 'upcoming' ? 'textMuted' : 'text'}>
+                {title}
+              </Text>
               {subtitle !== undefined && (
                 <Text variant="caption" color={state === 'failed' ? 'danger' : 'textMuted'}>
                   {subtitle}

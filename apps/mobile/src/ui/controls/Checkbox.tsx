@@ -8,10 +8,11 @@ import { SelectionMark } from './SelectionMark';
 interface CheckboxProps {
   label: string;
   value: boolean;
+  invalid: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function Checkbox({ label, value, onChange }: CheckboxProps) {
+export function Checkbox({ label, value, invalid, onChange }: CheckboxProps) {
   return (
     <Touchable
       role="checkbox"
@@ -20,7 +21,7 @@ export function Checkbox({ label, value, onChange }: CheckboxProps) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <SelectionMark kind="checkbox" selected={value} />
+      <SelectionMark kind="checkbox" selected={value} invalid={invalid} />
       <Text>{label}</Text>
     </Touchable>
   );

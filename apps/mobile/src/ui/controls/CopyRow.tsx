@@ -15,10 +15,12 @@ interface CopyRowProps {
   value: string;
   /** The text to copy, where it differs from the displayed `value`. */
   copyText?: string;
+  /** Smaller text, for a long value that is copied and not read. */
+  compact?: boolean;
 }
 
 /** Confirms in place, because an open sheet would cover a toast. */
-export function CopyRow({ label, value, copyText = value }: CopyRowProps) {
+export function CopyRow({ label, value, copyText = value, compact = false }: CopyRowProps) {
   const { t } = useTranslation();
   const { clipboard, haptics } = useDevice();
   const [isCopied, setIsCopied] = useState(false);
@@ -41,7 +43,7 @@ export function CopyRow({ label, value, copyText = value }: CopyRowProps) {
         <Text aria-live="polite" variant="caption" color={isCopied ? 'success' : 'textMuted'}>
           {isCopied ? t('ui.copied') : label}
         </Text>
-        <Text variant="button" selectable>
+        <Text variant={compact ? 'caption' : 'button'} selectable>
           {value}
         </Text>
       </Stack>

@@ -5,14 +5,15 @@ import { Icon } from '../primitives/Icon';
 import { RADII } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeScope';
 
-export function SelectionMark({
-  kind,
-  selected,
-}: {
+interface SelectionMarkProps {
   kind: 'radio' | 'checkbox';
   selected: boolean;
-}) {
+  invalid?: boolean;
+}
+
+export function SelectionMark({ kind, selected, invalid = false }: SelectionMarkProps) {
   const { colors } = useTheme();
+  const unselectedColor = invalid ? colors.danger : colors.controlBorder;
 
   return (
     <View
@@ -20,7 +21,7 @@ export function SelectionMark({
         styles.mark,
         {
           borderRadius: kind === 'radio' ? RADII.pill : RADII.sm,
-          borderColor: selected ? colors.primary : colors.controlBorder,
+          borderColor: selected ? colors.primary : unselectedColor,
           backgroundColor: selected ? colors.primary : colors.surface,
         },
       ]}

@@ -91,7 +91,7 @@ export function CheckboxField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output>) {
   return (
     <PressableField {...fieldProps}>
-      {({ value, onChange }) => <Checkbox label={label} value={value} onChange={onChange} />}
+      {(controlProps) => <Checkbox label={label} {...controlProps} />}
     </PressableField>
   );
 }

@@ -152,6 +152,23 @@ export function SuccessDrawing({ colors }: DrawingProps) {
   );
 }
 
+export function TrophyDrawing({ colors }: DrawingProps) {
+  return (
+    <>
+      <Backdrop colors={colors} />
+      <Path
+        d="M52 51H38v7a20 20 0 0 0 20 20M108 51h14v7a20 20 0 0 1-20 20"
+        stroke={colors.accent}
+        strokeWidth={6}
+      />
+      <Path d="M80 94v20" stroke={colors.accent} strokeWidth={11} />
+      <Path d="M51 43a5 5 0 0 1 5-5h48a5 5 0 0 1 5 5v26a29 29 0 0 1-58 0Z" fill={colors.accent} />
+      <Path d="M62 119H98" stroke={colors.primary} strokeWidth={13} />
+      <Coin x={80} y={66} radius={25} />
+    </>
+  );
+}
+
 export function ErrorDrawing({ colors }: DrawingProps) {
   return (
     <>

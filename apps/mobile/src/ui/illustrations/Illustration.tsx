@@ -13,6 +13,7 @@ import {
   SearchDrawing,
   ShieldDrawing,
   SuccessDrawing,
+  TrophyDrawing,
 } from './Drawings';
 
 const DRAWINGS = {
@@ -25,6 +26,7 @@ const DRAWINGS = {
   shield: ShieldDrawing,
   branch: BranchDrawing,
   success: SuccessDrawing,
+  trophy: TrophyDrawing,
   error: ErrorDrawing,
 };
 const SIZES_DP = { sm: 112, md: 160, lg: 208 };

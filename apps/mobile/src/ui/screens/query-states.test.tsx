@@ -4,6 +4,7 @@ import { pressButton } from '@chit/test/native/user-actions.ts';
 import { screen } from '@testing-library/react-native';
 
 import { ListScreen, QueryScreen, Text } from '..';
+import { createResponseError } from '../../api/api-error';
 
 const renderName = (name) => <Text key={name}>{name}</Text>;
 
@@ -49,6 +50,14 @@ describe.each([
     await pressButton('Retry');
 
     expect(query.refetch).toHaveBeenCalledTimes(1);
+  });
+
+  test('names the cause when the server is unavailable', async () => {
+    const query = createQuery({ error: createResponseError(503, '<html>') });
+
+    await renderComponent(<Component query={query} />);
+
+    expect(await screen.findByText(/^Something went wrong on our side/)).toBeOnTheScreen();
   });
 
   test('keeps cached data on screen under an error', async () => {
