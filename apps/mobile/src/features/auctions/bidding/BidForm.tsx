@@ -78,7 +78,7 @@ export function BidForm({ auction, bidding, form, disabled }: BidFormProps) {
             autoComplete="off"
             maxLength={MAXIMUM_AMOUNT_LENGTH}
             readOnly={disabled}
-            invalid={error !== undefined}
+            invalid={error !== undefined || (text !== '' && bidding.localRefusal !== null)}
             value={text}
             onChangeText={changeText}
           />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -45,6 +46,7 @@ export function BidPanel({ room, defaultTicket, sender }: BidPanelProps) {
     defaultTicket;
   const bidding = useBidding(room, ticket, sender);
   const form = useBidForm(bidding.delivery);
+  const amountText = useWatch({ control: form.control, name: 'discountPaise' });
   const blockedReason = useBlockedReason(room);
   const isBlocked = blockedReason !== null;
   const isCapReached = auction.topDiscountPaise === auction.limits.capPaise;
@@ -78,6 +80,7 @@ export function BidPanel({ room, defaultTicket, sender }: BidPanelProps) {
           {hasQuickSteps && (
             <QuickSteps
               auction={auction}
+              hasTypedAmount={amountText !== ''}
               disabled={isBlocked || bidding.isBusy}
               onBid={bidding.requestBid}
             />

@@ -18,8 +18,15 @@ const STEP_SPACING_DP = 14;
 
 interface QuickStepsProps {
   auction: Auction;
+  /** Removes the highlight from the lowest step, which is then not what the bid button sends. */
+  hasTypedAmount: boolean;
   disabled: boolean;
   onBid: (request: BidRequest) => void;
+}
+
+interface StepButtonProps extends Pick<QuickStepsProps, 'disabled' | 'onBid'> {
+  step: QuickStep;
+  selected: boolean;
 }
 
 function describeStep(t: Translator, { size, stepPaise }: QuickStep): string {
@@ -27,11 +34,7 @@ function describeStep(t: Translator, { size, stepPaise }: QuickStep): string {
   return stepPaise === 0 ? t('auctionRoom.bid.lowest') : `+${formatRupees(stepPaise)}`;
 }
 
-function StepButton({
-  step,
-  disabled,
-  onBid,
-}: Omit<QuickStepsProps, 'auction'> & { step: QuickStep }) {
+function StepButton({ step, selected, disabled, onBid }: StepButtonProps) {
   const { t } = useTranslation();
   const { discountPaise } = step;
   const shownAtMs = useRef(0);
@@ -56,7 +59,7 @@ function StepButton({
   return (
     <ChoiceChip
       variant="accent"
-      selected={step.size === 'small'}
+      selected={selected}
       caption={describeStep(t, step)}
       label={formatRupees(discountPaise)}
       disabled={disabled}
@@ -81,13 +84,18 @@ function useVisibleSteps(auction: Auction): QuickStep[] {
 }
 
 /** Buttons that each bid the amount that they show. */
-export function QuickSteps({ auction, ...buttonProps }: QuickStepsProps) {
+export function QuickSteps({ auction, hasTypedAmount, ...buttonProps }: QuickStepsProps) {
   const steps = useVisibleSteps(auction);
 
   return (
     <Row wrap gap="xs">
       {steps.map((step) => (
-        <StepButton key={step.size} step={step} {...buttonProps} />
+        <StepButton
+          key={step.size}
+          step={step}
+          selected={step.size === 'small' && !hasTypedAmount}
+          {...buttonProps}
+        />
       ))}
     </Row>
   );

@@ -53,6 +53,15 @@ test('shows the valid range, not a payout, for an amount with paise', async () =
   expect(await screen.findByText('From ₹40,500 to ₹2,00,000')).toBeOnTheScreen();
 });
 
+test('deselects the lowest step once an amount is typed', async () => {
+  const { enterRoom } = await setUpLiveAuction();
+  await enterRoom();
+
+  await fillField('Your discount', '75000');
+
+  expect(screen.getByRole('button', { name: '+₹500, ₹40,500' })).not.toBeSelected();
+});
+
 test('states the terms of a first bid before sending it', async () => {
   const { auction, member, enterRoom } = await setUpLiveAuction();
   await enterRoom();

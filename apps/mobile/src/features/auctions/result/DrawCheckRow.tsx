@@ -63,11 +63,13 @@ function DrawExplanation({ check, result }: DrawCheckProps) {
       {check.verdict === 'recomputed' && <Notice message={t('auctionRoom.draw.seenAfterClose')} />}
       <Divider dashed />
       <CopyRow
+        compact
         label={t('auctionRoom.draw.seedHash')}
         value={groupHexDigits(check.seedHash)}
         copyText={check.seedHash}
       />
       <CopyRow
+        compact
         label={t('auctionRoom.draw.seedHex')}
         value={groupHexDigits(seedHex)}
         copyText={seedHex}

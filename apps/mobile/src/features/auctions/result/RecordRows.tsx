@@ -13,12 +13,14 @@ export function RecordRows({ auction }: { auction: Auction }) {
 
   return (
     <RowGroup>
-      <ListRow
-        icon={MessagesSquare}
-        title={t('auctionRoom.history')}
-        subtitle={t('auctionRoom.result.bidCount', { count: auction.bidCount })}
-        onPress={() => router.push(`/auctions/${auction.id}/history`)}
-      />
+      {auction.bidCount > 0 && (
+        <ListRow
+          icon={MessagesSquare}
+          title={t('auctionRoom.history')}
+          subtitle={t('auctionRoom.result.bidCount', { count: auction.bidCount })}
+          onPress={() => router.push(`/auctions/${auction.id}/history`)}
+        />
+      )}
       <ListRow
         icon={FileText}
         title={t('settlements.minutes.title')}

@@ -105,9 +105,7 @@ export function ResultRoom({
           onSettled={() => setIsSpinning(false)}
         />
       ) : (
-        <Stack align="center">
-          <Illustration name={isWinner ? 'success' : 'auction'} size="sm" />
-        </Stack>
+        <Illustration name={isWinner ? 'trophy' : 'auction'} />
       )}
       {isSpinning ? (
         <Stack align="center">

@@ -41,15 +41,20 @@ function PayoutCard({ auction, result, ticket }: ResultSummaryProps & { ticket: 
 export function ResultSummary({ auction, result }: ResultSummaryProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const { winnerTicketNumber: ticketNumber, nextInstalmentPaise } = result;
+  const { winnerTicketNumber: ticketNumber, dividendPaise, nextInstalmentPaise } = result;
   const isRecent =
     useCurrentTime().getTime() - Date.parse(auction.endsAt) < NEXT_INSTALMENT_PERIOD_MS;
   const winningTicket = findTicket(auction.tickets, ticketNumber);
   // The ticket is still NPS until the snapshot is refetched.
   const awaitsSurety = winningTicket !== undefined && winningTicket.status !== 'PS';
-  const isPrizeFeatured = !awaitsSurety && result.candidateTicketNumbers.length === 1;
+  // The one large amount is always the user's own: another ticket's prize would be read as hers.
+  const isDividendFeatured =
+    !awaitsSurety && dividendPaise > 0 && result.candidateTicketNumbers.length === 1;
   // The amounts are per ticket, so they are the user's own only if she holds exactly one.
   const audience = auction.tickets.length === 1 ? 'own' : 'perTicket';
+  const dividendLabel = t(
+    audience === 'own' ? 'auctionRoom.result.ownDividend' : 'auctions.dividendEach',
+  );
 
   return (
     <>
@@ -66,27 +71,21 @@ export function ResultSummary({ auction, result }: ResultSummaryProps) {
         )}
       </Stack>
       {awaitsSurety && <PayoutCard auction={auction} result={result} ticket={winningTicket} />}
-      {isPrizeFeatured && (
+      {isDividendFeatured && (
         <SummaryCard>
-          <AmountHeading label={t('auctions.prize')} amountPaise={result.prizePaise} />
+          <AmountHeading label={dividendLabel} amountPaise={dividendPaise} />
         </SummaryCard>
       )}
       <Card>
         <StatRow>
-          {!isPrizeFeatured && (
-            <Stat label={t('auctions.prize')} value={formatRupees(result.prizePaise)} />
-          )}
+          <Stat label={t('auctions.prize')} value={formatRupees(result.prizePaise)} />
           <Stat
             label={t('ui.ledgerEntryType.Discount')}
             value={formatRupees(result.discountPaise)}
           />
-          <Stat
-            label={t(
-              audience === 'own' ? 'auctionRoom.result.ownDividend' : 'auctions.dividendEach',
-            )}
-            value={formatRupees(result.dividendPaise)}
-            color="earnings"
-          />
+          {!isDividendFeatured && (
+            <Stat label={dividendLabel} value={formatRupees(dividendPaise)} color="earnings" />
+          )}
         </StatRow>
       </Card>
     </>
