@@ -1,6 +1,7 @@
+import { SECOND_MS } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '../../api';
+import { hasErrorCode, useServerClock } from '../../api';
 import { useIsOnline } from '../../device';
 import { Button, CodeField, ErrorNotice, Notice, Stack } from '../../ui';
 import { ResendButton } from './ResendButton';
@@ -16,8 +17,18 @@ interface CodeEntryProps {
 export function CodeEntry({ entry, initialResendSeconds = 0, onComplete }: CodeEntryProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const serverClock = useServerClock();
   const { control, delivery, redemption } = entry;
-  const resendSeconds = delivery.isIdle ? initialResendSeconds : delivery.data?.resendAfterSeconds;
+  const error = redemption.error ?? delivery.error;
+  const isLocked = hasErrorCode(error, 'CODE_LOCKED');
+
+  function getResendSeconds(): number {
+    // The server also refuses to send a code during a lockout.
+    if (isLocked) {
+      return (Date.parse(String(error.details.lockedUntil)) - serverClock.getTimeMs()) / SECOND_MS;
+    }
+    return delivery.isIdle ? initialResendSeconds : (delivery.data?.resendAfterSeconds ?? 0);
+  }
 
   return (
     <Stack gap="md">
@@ -27,7 +38,7 @@ export function CodeEntry({ entry, initialResendSeconds = 0, onComplete }: CodeE
         label={t('auth.code.label')}
         onComplete={isOnline ? onComplete : undefined}
       />
-      <CodeErrorNotice error={redemption.error ?? delivery.error} />
+      <CodeErrorNotice error={error} />
       {delivery.isPending ? (
         <Button
           variant="text"
@@ -38,8 +49,8 @@ export function CodeEntry({ entry, initialResendSeconds = 0, onComplete }: CodeE
         />
       ) : (
         <ResendButton
-          key={delivery.submittedAt}
-          delaySeconds={resendSeconds ?? 0}
+          key={isLocked ? 'locked' : delivery.submittedAt}
+          delaySeconds={getResendSeconds()}
           disabled={!isOnline || redemption.isPending}
           onPress={delivery.mutate}
         />

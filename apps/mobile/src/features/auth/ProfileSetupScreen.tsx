@@ -3,7 +3,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 
 import { useOptionalUser, useSessionStore, type User } from '../../session';
-import { Button, FieldLayout, ListRow, Row, RowGroup, SaveErrorNotice, Screen } from '../../ui';
+import { Button, ListRow, RowGroup, SaveErrorNotice, Screen } from '../../ui';
 import { LanguageButton } from './LanguageButton';
 import { ProfileFields } from './ProfileFields';
 import { useUpdateProfile } from './queries';
@@ -30,6 +30,7 @@ function ProfileSetupForm({ user }: { user: User }) {
       large
       title={t('auth.profile.title')}
       subtitle={t('auth.profile.subtitle')}
+      headerRight={<LanguageButton />}
       gap="lg"
       footer={
         <>
@@ -53,11 +54,6 @@ function ProfileSetupForm({ user }: { user: User }) {
         />
       </RowGroup>
       <ProfileFields form={form} />
-      <FieldLayout label={t('auth.language')}>
-        <Row>
-          <LanguageButton />
-        </Row>
-      </FieldLayout>
     </Screen>
   );
 }

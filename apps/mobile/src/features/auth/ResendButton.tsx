@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonAction } from '../../ui';
 
 interface ResendButtonProps extends Pick<ButtonAction, 'onPress' | 'disabled'> {
-  /** Counted from when the component mounts. */
+  /** Counted from the render that passes this value. */
   delaySeconds: number;
 }
 

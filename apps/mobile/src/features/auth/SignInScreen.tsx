@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../api';
-import { Button, PHONE_RULE, PhoneField, Screen, useValidatedForm } from '../../ui';
+import { Button, ErrorNotice, PHONE_RULE, PhoneField, Screen, useValidatedForm } from '../../ui';
 import { LanguageButton } from './LanguageButton';
 import { LanguageShortcuts } from './LanguageShortcuts';
 import { useSendSignInCode } from './queries';
@@ -10,7 +9,6 @@ import { WelcomeCard } from './WelcomeCard';
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const sendCode = useSendSignInCode();
   const form = useValidatedForm({ phone: PHONE_RULE }, { phone: '' });
 
@@ -20,8 +18,6 @@ export function SignInScreen() {
       {
         onSuccess: ({ resendAfterSeconds }) =>
           router.navigate({ pathname: '/sign-in-code', params: { phone, resendAfterSeconds } }),
-        // Shown under the field, where the keyboard cannot cover it.
-        onError: (error) => form.setError('phone', { message: getErrorMessage(error) }),
       },
     ),
   );
@@ -33,12 +29,15 @@ export function SignInScreen() {
       headerRight={<LanguageButton />}
       gap="xl"
       footer={
-        <Button
-          label={t('auth.signIn.sendCode')}
-          requiresConnection
-          busy={sendCode.isPending}
-          onPress={submitPhone}
-        />
+        <>
+          <ErrorNotice title={t('auth.signIn.notSent')} error={sendCode.error} />
+          <Button
+            label={t('auth.signIn.sendCode')}
+            requiresConnection
+            busy={sendCode.isPending}
+            onPress={submitPhone}
+          />
+        </>
       }
     >
       <WelcomeCard />

@@ -23,6 +23,15 @@ async function openCodeScreen() {
   return { server, wrongCode };
 }
 
+async function enterFiveWrongCodes() {
+  const { wrongCode } = await openCodeScreen();
+  for (const count of [4, 3, 2, 1]) {
+    await enterCode(wrongCode);
+    await screen.findByText(t('auth.code.attemptsLeft', { count }));
+  }
+  await enterCode(wrongCode);
+}
+
 test('stores the profile of a new number', async () => {
   const server = await startTestServer();
   await renderApp({ server });
@@ -83,15 +92,15 @@ test('shows "Code incorrect" and clears the field after a wrong code', async () 
 });
 
 test('shows the end of the lockout after five wrong codes', async () => {
-  const { wrongCode } = await openCodeScreen();
-  for (const count of [4, 3, 2, 1]) {
-    await enterCode(wrongCode);
-    await screen.findByText(t('auth.code.attemptsLeft', { count }));
-  }
-
-  await enterCode(wrongCode);
+  await enterFiveWrongCodes();
 
   expect(await screen.findByText(/Too many wrong codes.*10:15/)).toBeOnTheScreen();
+});
+
+test('disables Resend until the end of a lockout', async () => {
+  await enterFiveWrongCodes();
+
+  expect(await screen.findByRole('button', { name: /Resend code in 1\d:/ })).toBeDisabled();
 });
 
 test('disables Resend during the first 30 seconds', async () => {

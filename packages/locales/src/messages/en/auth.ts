@@ -9,6 +9,7 @@ export const auth = {
     tagline: 'Pay, bid and follow every rupee.',
     phone: 'Mobile number',
     phoneHint: 'We will send a 6-digit code by SMS.',
+    notSent: 'The code was not sent',
     sendCode: 'Send code',
   },
   code: {

@@ -9,6 +9,7 @@ export const auth = {
     tagline: 'തവണയും ലേലവും കണക്കും ഫോണിൽ.',
     phone: 'മൊബൈൽ നമ്പർ',
     phoneHint: '6 അക്ക കോഡ് SMS ആയി അയയ്ക്കും.',
+    notSent: 'കോഡ് അയയ്ക്കാനായില്ല',
     sendCode: 'കോഡ് അയയ്ക്കുക',
   },
   code: {

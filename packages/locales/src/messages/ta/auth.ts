@@ -9,6 +9,7 @@ export const auth = {
     tagline: 'தவணை, ஏலம், கணக்கு: உங்கள் கையில்.',
     phone: 'மொபைல் எண்',
     phoneHint: '6 இலக்க OTP குறுஞ்செய்தியில் வரும்.',
+    notSent: 'OTP அனுப்ப முடியவில்லை',
     sendCode: 'OTP பெறுங்கள்',
   },
   code: {
