@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Button, DetailRow, Row, Sheet, Stack } from '../../ui';
+import { Amount, Button, DetailRow, Divider, Row, Sheet, Stack } from '../../ui';
 import type { Vacancy } from './queries';
 
 export function ArrearsSummary({ arrears }: Pick<Vacancy, 'arrears'>) {
@@ -46,6 +46,7 @@ export function ArrearsSummary({ arrears }: Pick<Vacancy, 'arrears'>) {
         title={t('explore.arrears.byMonth')}
         footer={
           <>
+            <Divider dashed />
             {totalRow}
             <Button
               variant="secondary"

@@ -1,15 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Notice, QueryScreen, Section, Stat, SummaryCard } from '../../ui';
+import { Button, Card, Notice, QueryScreen, Section, Stat, SummaryCard } from '../../ui';
 import { GroupTerms } from '../groups/GroupTerms';
 import { InstalmentStats } from '../plans/InstalmentStats';
 import { EstimateCard } from './EstimateCard';
 import { HowItWorks } from './HowItWorks';
-import { JoinButton } from './JoinButton';
 import { OfferHeading } from './OfferHeading';
 import { PlanDocuments } from './PlanDocuments';
 import { useOffer } from './queries';
+import { useJoinAction } from './use-join-action';
 import { useJoinBlockers } from './use-join-blockers';
 import { VacancyDetails } from './VacancyDetails';
 
@@ -17,7 +17,6 @@ export function PlanDetailScreen() {
   const { t } = useTranslation();
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const query = useOffer(groupId);
-  const [blocker] = useJoinBlockers();
 
   return (
     <QueryScreen
@@ -25,12 +24,9 @@ export function PlanDetailScreen() {
       title={query.data?.planName ?? t('plans.plan')}
       subtitle={query.data && `${query.data.code} · ${query.data.branchCity}`}
       skeleton={['summary', 'card', 'details']}
-      footer={(offer) => (
-        <>
-          {blocker && offer.availableTicketCount > 0 && <Notice {...blocker} />}
-          <JoinButton offer={offer} />
-        </>
-      )}
+      footer={(offer) =>
+        offer.availableTicketCount > 0 ? <JoinFooter groupId={groupId} /> : <NoTicketFooter />
+      }
     >
       {(offer) => (
         <>
@@ -58,5 +54,28 @@ export function PlanDetailScreen() {
         </>
       )}
     </QueryScreen>
+  );
+}
+
+function JoinFooter({ groupId }: { groupId: string }) {
+  const [blocker] = useJoinBlockers();
+  const joinAction = useJoinAction(groupId);
+
+  return (
+    <>
+      {blocker && <Notice {...blocker} />}
+      <Button {...joinAction} />
+    </>
+  );
+}
+
+function NoTicketFooter() {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Notice message={t('errors.JOIN_NO_TICKET_LEFT')} />
+      <Button label={t('payments.join.explore')} onPress={() => router.dismissTo('/explore')} />
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { formatRupees } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { DetailRow, Divider, Stat, StatRow } from '../../ui';
+import { DetailRow, Divider, Stack } from '../../ui';
 import { GroupProgress } from '../groups/GroupProgress';
 import { ArrearsSummary } from './ArrearsSummary';
 import type { Vacancy } from './queries';
@@ -17,17 +17,20 @@ export function VacancyDetails({ vacancy }: { vacancy: Vacancy }) {
   return (
     <>
       <GroupProgress group={vacancy} />
-      <StatRow>
-        <Stat
+      <Stack gap="xs">
+        <DetailRow
+          label={t('explore.vacancies.subscribers')}
+          value={`${vacancy.subscriberCount} / ${vacancy.memberCount}`}
+        />
+        <DetailRow
           label={t('explore.vacancies.lastDiscount')}
           value={formatDiscount(vacancy.lastDiscountPaise)}
         />
-        <Stat
+        <DetailRow
           label={t('explore.vacancies.currentBid')}
           value={formatDiscount(vacancy.currentDiscountPaise)}
         />
-      </StatRow>
-      <DetailRow label={t('explore.vacancies.subscribers')} value={vacancy.subscriberCount} />
+      </Stack>
       <Divider dashed />
       <ArrearsSummary arrears={vacancy.arrears} />
     </>

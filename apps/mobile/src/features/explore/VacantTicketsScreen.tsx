@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, Card, ListScreen, Notice } from '../../ui';
-import { JoinButton } from './JoinButton';
 import { OfferHeading } from './OfferHeading';
 import { useVacancies, type Vacancy } from './queries';
+import { useJoinAction } from './use-join-action';
 import { useJoinBlockers } from './use-join-blockers';
 import { VacancyDetails } from './VacancyDetails';
 
@@ -33,6 +33,7 @@ export function VacantTicketsScreen() {
 
 function VacancyCard({ vacancy }: { vacancy: Vacancy }) {
   const { t } = useTranslation();
+  const joinAction = useJoinAction(vacancy.id);
 
   return (
     <Card>
@@ -44,7 +45,7 @@ function VacancyCard({ vacancy }: { vacancy: Vacancy }) {
           label={t('explore.vacancies.planDetails')}
           onPress={() => router.push(`/plans/${vacancy.id}`)}
         />
-        <JoinButton offer={vacancy} />
+        <Button {...joinAction} />
       </ButtonRow>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { createOpenGroup } from '@chit/test/factories/groups.ts';
 import { confirmAsOperator } from '@chit/test/factories/payments.ts';
-import { createRunningGroup } from '@chit/test/factories/running-groups.ts';
+import { addMember, createRunningGroup } from '@chit/test/factories/running-groups.ts';
 import { createSubscriber } from '@chit/test/factories/users.ts';
 import { renderApp, startTestServer, t } from '@chit/test/native/render-app.tsx';
 import { confirmSheet, pressButton, pressText, selectTab } from '@chit/test/native/user-actions.ts';
@@ -27,6 +27,17 @@ test('opens the bye-laws in the app before joining', async () => {
   await pressText(t('plans.byeLaws'));
 
   expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+});
+
+test('offers other chits in place of Join when no ticket is left', async () => {
+  const server = await startTestServer();
+  const group = await createOpenGroup(server, { memberCount: 2, foremanMonthNumber: 1 });
+  await addMember(server, group.id);
+
+  await renderApp({ server, user: await createSubscriber(server), path: `/plans/${group.id}` });
+
+  expect(await screen.findByRole('button', { name: t('payments.join.explore') })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: t('explore.join') })).not.toBeOnTheScreen();
 });
 
 test('joins a running group by paying its arrears net of past dividends', async () => {
