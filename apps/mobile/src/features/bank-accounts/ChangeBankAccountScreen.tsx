@@ -1,12 +1,13 @@
 import { formatMaskedAccount } from '@chit/domain';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../session';
-import { Notice, Text } from '../../ui';
+import { ListRow, Notice, RowGroup, Text } from '../../ui';
 import { FreshCodeSheet } from '../auth';
 import { BankAccountFormScreen } from './BankAccountFormScreen';
-import { useChangeBankAccount, type BankAccountInput } from './queries';
+import { useChangeBankAccount, useOwnBankAccount, type BankAccountInput } from './queries';
 import { useBankAccountForm } from './use-bank-account-form';
 
 function describeAccount({ ifsc, accountNumber }: BankAccountInput): string {
@@ -16,6 +17,7 @@ function describeAccount({ ifsc, accountNumber }: BankAccountInput): string {
 export function ChangeBankAccountScreen() {
   const { t } = useTranslation();
   const form = useBankAccountForm(useCurrentUser().name);
+  const currentAccount = useOwnBankAccount().data?.bankAccount;
   const changeAccount = useChangeBankAccount();
   const [newAccount, setNewAccount] = useState<BankAccountInput | null>(null);
 
@@ -32,6 +34,15 @@ export function ChangeBankAccountScreen() {
       submitLabel={t('ui.actions.continue')}
       onSubmit={setNewAccount}
     >
+      {currentAccount && (
+        <RowGroup>
+          <ListRow
+            icon={Landmark}
+            title={formatMaskedAccount(currentAccount)}
+            subtitle={t('bankAccounts.form.currentAccount')}
+          />
+        </RowGroup>
+      )}
       <Notice tone="warning" message={t('bankAccounts.form.changeWarning')} />
       {newAccount !== null && (
         <FreshCodeSheet

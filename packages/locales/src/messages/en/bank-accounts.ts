@@ -13,6 +13,7 @@ export const bankAccounts = {
     changeTitle: 'Change bank account',
     purpose:
       'Your prize money and refunds are paid into this account. It must be in your own name.',
+    currentAccount: 'The account that you are replacing',
     changeWarning: 'The branch must check the new account before any money is paid into it.',
     operatorPurpose: 'Copy these details from the passbook or a cancelled cheque of {{name}}.',
     holderNameHint: 'As printed in the passbook',

@@ -12,6 +12,7 @@ export const bankAccounts = {
     addTitle: 'बैंक खाता जोड़ें',
     changeTitle: 'बैंक खाता बदलें',
     purpose: 'इनामी राशि और रिफ़ंड इसी खाते में आएँगे। खाता आपके अपने नाम पर होना चाहिए।',
+    currentAccount: 'आपका मौजूदा खाता',
     changeWarning: 'नए खाते में पैसा भेजने से पहले शाखा उसकी जाँच करेगी।',
     operatorPurpose: 'यह जानकारी {{name}} की पासबुक या रद्द चेक से देखकर भरें।',
     holderNameHint: 'जैसा पासबुक में छपा है',

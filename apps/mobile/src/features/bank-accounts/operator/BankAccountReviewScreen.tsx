@@ -1,9 +1,11 @@
+import { formatMaskedAccount } from '@chit/domain';
 import { translateReason } from '@chit/locales';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useAppLanguage } from '../../../session';
-import { Button, Card, EmptyState, Notice, QueryScreen, RowGroup } from '../../../ui';
+import { Button, Card, EmptyState, Notice, QueryScreen, RowGroup, Section } from '../../../ui';
+import { WaitingTimeChip } from '../../queues/WaitingTimeChip';
 import { useSubscriber, type Subscriber } from '../../subscribers/queries';
 import { SubscriberLinkRow } from '../../subscribers/SubscriberLinkRow';
 import { getBankAccountState } from '../bank-account-state';
@@ -32,7 +34,7 @@ export function BankAccountReviewScreen() {
     <QueryScreen
       title={t('bankAccounts.title')}
       query={query}
-      skeleton={['notice', 'notice', 'details']}
+      skeleton={['row', 'heading', 'details']}
       footer={renderActions}
     >
       {(subscriber) => (
@@ -68,12 +70,19 @@ function ReviewContent({ subscriber }: { subscriber: Subscriber }) {
     );
   }
 
+  const isWaiting = getBankAccountState(bankAccount) === 'Waiting';
   return (
     <>
-      <ReviewNotice bankAccount={bankAccount} userName={name ?? ''} />
-      <Card>
-        <BankAccountDetails bankAccount={bankAccount} />
-      </Card>
+      <Section
+        title={formatMaskedAccount(bankAccount)}
+        description={isWaiting ? t('bankAccounts.review.guidance') : undefined}
+        trailing={isWaiting && <WaitingTimeChip since={bankAccount.createdAt} />}
+      >
+        <Card>
+          <ReviewNotice bankAccount={bankAccount} userName={name ?? ''} />
+          <BankAccountDetails bankAccount={bankAccount} />
+        </Card>
+      </Section>
       {isImported && (
         <Button
           variant="secondary"
@@ -106,12 +115,8 @@ function ReviewNotice({ bankAccount, userName }: { bankAccount: BankAccount; use
       />
     );
   }
+  if (normalizeName(holderName) === normalizeName(userName)) return null;
   return (
-    <>
-      <Notice message={t('bankAccounts.review.guidance')} />
-      {normalizeName(holderName) !== normalizeName(userName) && (
-        <Notice tone="warning" message={t('bankAccounts.review.nameDiffers', { name: userName })} />
-      )}
-    </>
+    <Notice tone="warning" message={t('bankAccounts.review.nameDiffers', { name: userName })} />
   );
 }
