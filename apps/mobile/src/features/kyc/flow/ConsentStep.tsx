@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import type { LocalFile, PhotoSubject } from '../../../device';
@@ -9,7 +10,6 @@ import {
   CheckboxField,
   CONSENT_RULE,
   ProgressBar,
-  Row,
   SaveErrorNotice,
   Text,
   useValidatedForm,
@@ -58,15 +58,14 @@ export function ConsentStep({ details, photos, onBack }: ConsentStepProps) {
       />
       <Card gap="sm">
         <IdentityDetails {...details} user={user} idNumber={completeIdNumber(details)} />
-        <Row>
-          <Button
-            variant="text"
-            compact
-            label={t('kyc.consent.editProfile')}
-            disabled={submission.isPending}
-            onPress={() => router.push('/settings/account')}
-          />
-        </Row>
+        <Button
+          variant="secondary"
+          compact
+          icon={Pencil}
+          label={t('kyc.consent.editProfile')}
+          disabled={submission.isPending}
+          onPress={() => router.push('/settings/account')}
+        />
       </Card>
       <CheckboxField control={control} name="hasConsented" label={t('kyc.consent.statement')} />
     </StepScreen>

@@ -62,6 +62,7 @@ export function DetailsStep({ details, onChange, onContinue }: DetailsStepProps)
           label={t('kyc.details.aadhaarLastFour')}
           hint={t('kyc.details.aadhaarHint')}
           prefix={AADHAAR_MASK}
+          placeholder="_ _ _ _"
           inputMode="numeric"
           autoComplete="off"
           onNext={() => setFocus('pan')}
