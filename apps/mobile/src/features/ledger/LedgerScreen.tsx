@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListScreen, type EmptyStateProps } from '../../ui';
+import { Button, ListScreen, Text, type EmptyStateProps } from '../../ui';
 import { useNoChitsState } from '../chits';
 import { openDocument } from '../documents';
 import { EntryRow } from './EntryRow';
@@ -20,6 +20,7 @@ export function LedgerScreen() {
   const query = useLedger(filter);
   const isFiltered = filter.membershipId !== undefined || filter.type !== undefined;
   const isEmpty = query.data?.length === 0;
+  const hasEntries = query.data !== undefined && !isEmpty;
 
   const noEntriesState: EmptyStateProps = {
     illustration: 'ledger',
@@ -36,6 +37,11 @@ export function LedgerScreen() {
     <>
       <LedgerTotals membershipId={filter.membershipId} />
       <LedgerFilters filter={filter} onChange={setFilter} />
+      {hasEntries && (
+        <Text variant="caption" color="textMuted">
+          {t('ledger.signs')}
+        </Text>
+      )}
     </>
   );
 
@@ -43,7 +49,7 @@ export function LedgerScreen() {
     <>
       <ListScreen
         title={t('ledger.title')}
-        headerRight={query.data && !isEmpty && <StatementButton filter={filter} />}
+        headerRight={hasEntries && <StatementButton filter={filter} />}
         header={(isFiltered || !isEmpty) && header}
         query={query}
         layout="joined"

@@ -67,6 +67,14 @@ describe("after this month's auction has created next month's instalment", () =>
     expect(await getLatestPayment(member)).toMatchObject({ amountPaise: 8_500_00 });
   });
 
+  test('states the amount that is due when she includes the later one', async () => {
+    await openPayScreenAfterAuction();
+
+    await pressText(/^Also pay/);
+
+    expect(await screen.findByText(/^₹8,500 due 9\sJan$/)).toBeOnTheScreen();
+  });
+
   test('pays both instalments when she includes the later one', async () => {
     const member = await openPayScreenAfterAuction();
     await pressText(

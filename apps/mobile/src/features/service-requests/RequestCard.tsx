@@ -1,7 +1,7 @@
 import { formatRupees } from '@chit/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, Stack, Stat, StatRow, SummaryCard, Text } from '../../ui';
+import { AmountHeading, Stack, Stat, StatRow, SummaryCard, Text } from '../../ui';
 import { describeSubject } from './describe-request';
 import type { ServiceRequest } from './queries';
 import { RequestStateChip } from './RequestStateChip';
@@ -20,17 +20,19 @@ export function RequestCard({ request }: { request: ServiceRequest }) {
             {t('serviceRequests.fields.newPhone')}
           </Text>
         )}
-        <Text variant={ticket ? 'body' : 'heading'}>{describeSubject(t, request)}</Text>
-        {ticket && <Amount variant="display" amountPaise={ticket.chitValuePaise} />}
+        <Text variant="heading">{describeSubject(t, request)}</Text>
       </Stack>
       {ticket && (
-        <StatRow>
-          <Stat label={t('serviceRequests.ticket.paid')} value={formatRupees(ticket.paidPaise)} />
-          <Stat
-            label={t('serviceRequests.ticket.remaining')}
-            value={formatRupees(ticket.remainingPaise)}
-          />
-        </StatRow>
+        <>
+          <AmountHeading label={t('plans.terms.chitValue')} amountPaise={ticket.chitValuePaise} />
+          <StatRow>
+            <Stat label={t('serviceRequests.ticket.paid')} value={formatRupees(ticket.paidPaise)} />
+            <Stat
+              label={t('serviceRequests.ticket.remaining')}
+              value={formatRupees(ticket.remainingPaise)}
+            />
+          </StatRow>
+        </>
       )}
     </SummaryCard>
   );

@@ -8,6 +8,7 @@ export const ledger = {
   balanceAfter: 'Balance after this',
   balanceExplanation:
     'A balance is what you paid and earned on a ticket, less what you took. It goes below zero after a prize, and ends at zero.',
+  signs: 'Money into (+) and out of (−) your chits',
   correction: 'Correction',
   correctionExplanation: 'Entries are never erased. This one corrects an earlier entry.',
   reversedExplanation: 'This payment was reversed later. A correction cancels this entry.',

@@ -17,6 +17,7 @@ import {
   RootedNotice,
   Screen,
   Section,
+  Stack,
   StaleDataNotice,
   SummaryCard,
   Text,
@@ -83,7 +84,10 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
       <SummaryCard gap="none">
         <AmountHeading label={t('payments.checkout.amount')} amountPaise={amountPaise} />
         <Text variant="caption" color="textMuted">
-          {t('payments.pay.dueOn', { dueDate: dues.dueDate })}
+          {t(
+            amountPaise === dues.amountPaise ? 'payments.pay.dueOn' : 'dashboard.payments.dueOn',
+            dues,
+          )}
         </Text>
       </SummaryCard>
       {overduePaise > 0 && (
@@ -102,17 +106,19 @@ export function PayForm({ membershipId, quote, query, startPayment }: PayFormPro
           unconfirmedPaise={quote.unconfirmedPaise}
         />
         <Divider dashed />
-        {laterPaise > 0 && !isPart && (
-          <CheckboxField
-            control={control}
-            name="includesLater"
-            label={t('payments.pay.includeLater', {
-              laterPaise,
-              dueDate: instalments.at(-1)?.dueDate,
-            })}
-          />
-        )}
-        <CheckboxField control={control} name="isPart" label={t('payments.pay.payPart')} />
+        <Stack>
+          {laterPaise > 0 && !isPart && (
+            <CheckboxField
+              control={control}
+              name="includesLater"
+              label={t('payments.pay.includeLater', {
+                laterPaise,
+                dueDate: instalments.at(-1)?.dueDate,
+              })}
+            />
+          )}
+          <CheckboxField control={control} name="isPart" label={t('payments.pay.payPart')} />
+        </Stack>
         {isPart && (
           <AmountField control={control} name="partPaise" label={t('payments.pay.partAmount')} />
         )}

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
 import { useActionBlocker } from '../../../session';
@@ -39,7 +41,13 @@ export function SendView({ payment, query }: PaymentViewProps) {
   }
 
   const upiAppRows = <UpiAppRows payment={payment} onOpened={closeRetry} />;
-  const footer = (
+  const footer = isRooted ? (
+    <Button
+      icon={MapPin}
+      label={t('settings.more.branches')}
+      onPress={() => router.push('/branches')}
+    />
+  ) : (
     <>
       <ErrorNotice error={reportAttempt.error} />
       <Button
@@ -52,12 +60,12 @@ export function SendView({ payment, query }: PaymentViewProps) {
   );
 
   return (
-    <PaymentLayout payment={payment} query={query} footer={!isRooted && footer}>
-      {isRetry ? (
-        <Notice tone="warning" message={t('payments.send.checkFirst')} />
-      ) : (
-        <PaymentHeading payment={payment} status={t('payments.send.status')} />
-      )}
+    <PaymentLayout payment={payment} query={query} footer={footer}>
+      <PaymentHeading
+        payment={payment}
+        status={t(isRetry ? 'ui.paymentState.Pending' : 'payments.send.status')}
+      />
+      {isRetry && <Notice tone="warning" message={t('payments.send.checkFirst')} />}
       <DeadlineNotice payment={payment} />
       {isRooted ? (
         <>

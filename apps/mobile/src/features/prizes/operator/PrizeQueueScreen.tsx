@@ -52,7 +52,7 @@ function QueuedPrizeCard({ prize }: { prize: QueuedPrize }) {
       <TicketAmountHeading
         ticket={prize}
         amountPaise={prize.prizePaise}
-        caption={t('auctions.groupMonth', prize)}
+        caption={`${prize.groupCode} · ${t('prizes.monthPrize', prize)}`}
       />
       <Row wrap gap="xs">
         <PrizeStageChip stage={stage} />
