@@ -14,7 +14,7 @@ export const operatorPayments = {
   detail: {
     claimedReference: 'सदस्य का दिया UTR',
     startedAt: 'शुरू हुआ',
-    quotedAmount: 'अपेक्षित राशि',
+    quotedAmount: 'तय राशि',
     confirmedBy: 'पुष्टि करने वाले',
     reversedAt: 'पलटने की तारीख',
     blocksBid: 'बकाया राशि की पुष्टि होने तक यह टिकट {{startsAt, dateTime}} को बोली नहीं लगा सकता।',
@@ -40,8 +40,8 @@ export const operatorPayments = {
     action: 'भुगतान की पुष्टि करें',
     effect: 'राशि पासबुक में दर्ज होगी और रसीद बनेगी।',
     joiningEffect: 'सदस्य को टिकट {{ticketNumber}} और रसीद मिलेगी।',
-    less: 'अपेक्षा से {{differencePaise, rupees}} कम। बाकी राशि देय रहेगी।',
-    more: 'अपेक्षा से {{differencePaise, rupees}} ज़्यादा। यह अगली किस्त में जुड़ेगा, या आखिरी के बाद रिफ़ंड होगा।',
+    less: 'तय राशि से {{differencePaise, rupees}} कम। बाकी राशि देय रहेगी।',
+    more: 'तय राशि से {{differencePaise, rupees}} ज़्यादा। यह अगली किस्त में जुड़ेगा, या आखिरी के बाद रिफ़ंड होगा।',
     done: 'भुगतान की पुष्टि हुई',
   },
   reject: {

@@ -17,13 +17,13 @@ export const operatorPayments = {
     quotedAmount: 'ಬರಬೇಕಾದ ಮೊತ್ತ',
     confirmedBy: 'ಖಚಿತಪಡಿಸಿದವರು',
     reversedAt: 'ಹಿಂಪಡೆದ ದಿನ',
-    blocksBid: 'ಬಾಕಿ ಮೊತ್ತ ಖಚಿತವಾಗುವವರೆಗೆ ಈ ಟಿಕೆಟ್ {{startsAt, dateTime}} ರಂದು ಬಿಡ್ ಮಾಡಲಾಗದು.',
+    blocksBid: 'ಬಾಕಿ ಮೊತ್ತ ಖಚಿತವಾಗುವವರೆಗೆ ಈ ಟಿಕೆಟ್ {{startsAt, dateTime}}ರ ಹರಾಜಿನಲ್ಲಿ ಬಿಡ್ ಮಾಡಲಾಗದು.',
     conflictTitle: 'ಈ UTR ಇನ್ನೊಂದು ಪಾವತಿಯಲ್ಲೂ ಇದೆ',
     willBeRefundable: 'ಈ ಹಣ ಟಿಕೆಟ್‌ಗೆ ಜಮೆಯಾಗದು. ಖಚಿತಪಡಿಸಿದರೆ ಪೂರ್ತಿ ಮರುಪಾವತಿಸಬೇಕು.',
     refundable: 'ಈ ಹಣ ಯಾವ ಟಿಕೆಟ್‌ಗೂ ಜಮೆಯಾಗಿಲ್ಲ. ಮರುಪಾವತಿ ಪಟ್ಟಿಯಿಂದ ಹಿಂತಿರುಗಿಸಿ.',
     refunded: '{{refundedAt, date}} ರಂದು ಮರುಪಾವತಿ ಆಗಿದೆ',
     stillConfirmable: 'ಹಣ ಸಿಕ್ಕರೆ ಈಗಲೂ ಖಚಿತಪಡಿಸಬಹುದು.',
-    openClaim: 'ಪಾವತಿಸಿದವರು UTR ಕೊಟ್ಟಿದ್ದಾರೆ. ಹಣ ಬ್ಯಾಂಕಿಗೆ ಬಂದಿದ್ದರೆ ದೃಢೀಕರಿಸಿ, ಇಲ್ಲದಿದ್ದರೆ ತಿರಸ್ಕರಿಸಿ.',
+    openClaim: 'ಪಾವತಿಸಿದವರು UTR ಕೊಟ್ಟಿದ್ದಾರೆ. ಹಣ ಬ್ಯಾಂಕಿಗೆ ಬಂದಿದ್ದರೆ ಖಚಿತಪಡಿಸಿ, ಇಲ್ಲದಿದ್ದರೆ ತಿರಸ್ಕರಿಸಿ.',
     Expired: 'ಸಮಯಕ್ಕೆ ಖಚಿತವಾಗಲಿಲ್ಲ',
     Cancelled: 'ರದ್ದಾಗಿದೆ',
     Rejected: 'ತಿರಸ್ಕರಿಸಲಾಗಿದೆ: {{reason, presetReason}}',
@@ -47,7 +47,7 @@ export const operatorPayments = {
   reject: {
     action: 'ಪಾವತಿ ತಿರಸ್ಕರಿಸಿ',
     effect:
-      '{{amountPaise, rupees}} ಪಾವತಿ ವಿಫಲವಾಗುತ್ತದೆ, ಕಾಯ್ದಿರಿಸಿದ ಟಿಕೆಟ್ ಬಿಡುಗಡೆಯಾಗುತ್ತದೆ. ನಿಮ್ಮ ಕಾರಣ ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ.',
+      '{{amountPaise, rupees}} ಪಾವತಿ ವಿಫಲವಾಗುತ್ತದೆ, ಕಾಯ್ದಿರಿಸಿದ ಟಿಕೆಟ್ ಖಾಲಿಯಾಗುತ್ತದೆ. ನಿಮ್ಮ ಕಾರಣ ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ.',
     claimEffect:
       '{{amountPaise, rupees}} ಪಾವತಿ ವಿಫಲವಾಗಿಯೇ ಉಳಿಯುತ್ತದೆ, ಕಾಯುವ ಪಟ್ಟಿಯಿಂದ ಹೋಗುತ್ತದೆ. ನಿಮ್ಮ ಕಾರಣ ಸದಸ್ಯರಿಗೆ ಕಾಣುತ್ತದೆ.',
     reasons: {
@@ -61,7 +61,7 @@ export const operatorPayments = {
     action: 'ಪಾವತಿ ಹಿಂಪಡೆಯಿರಿ',
     hint: 'ಚೆಕ್ ಬೌನ್ಸ್ ಆದರೆ ಅಥವಾ ತಪ್ಪಾಗಿ ಖಚಿತಪಡಿಸಿದರೆ',
     effect:
-      'ಪಾಸ್‌ಬುಕ್‌ನಿಂದ {{amountPaise, rupees}} ಹಿಂಪಡೆಯಲಾಗುತ್ತದೆ, ಅದರಿಂದ ಕಟ್ಟಿದ ಕಂತು ಮತ್ತೆ ಬಾಕಿಯಾಗುತ್ತದೆ. ಇದನ್ನು ಬದಲಿಸಲಾಗದು.',
+      'ಪಾಸ್‌ಬುಕ್‌ನಿಂದ {{amountPaise, rupees}} ಹಿಂಪಡೆಯಲಾಗುತ್ತದೆ, ಅದರಿಂದ ಕಟ್ಟಿದ ಕಂತು ಮತ್ತೆ ಬಾಕಿಯಾಗುತ್ತದೆ. ಇದನ್ನು ರದ್ದುಮಾಡಲಾಗದು.',
     joiningEffect: 'ಟಿಕೆಟ್ ಸದಸ್ಯರ ಬಳಿಯೇ ಇರುತ್ತದೆ. ಈ ಮೊತ್ತ ಮತ್ತೆ ಪಾವತಿಸಬೇಕು.',
     reasons: {
       chequeBounced: 'ಚೆಕ್ ಬೌನ್ಸ್ ಆಗಿದೆ',
@@ -80,7 +80,8 @@ export const operatorPayments = {
     overdue: '{{overduePaise, rupees}} ಅವಧಿ ಮೀರಿದೆ',
     latestPayment: 'ಕೊನೆಯ ಪಾವತಿ: {{amountPaise, rupees}}',
     duplicateTitle: '{{amountPaise, rupees}} ಇಂದು ಈಗಾಗಲೇ ದಾಖಲಾಗಿದೆ',
-    duplicateMessage: 'ಇದೇ ಟಿಕೆಟ್‌ಗೆ: {{method}}, {{confirmedAt, time}}. ಇದು ಅದೇ ಹಣ ಅಲ್ಲ ಎಂದು ಪರಿಶೀಲಿಸಿ.',
+    duplicateMessage:
+      'ಇದೇ ಟಿಕೆಟ್‌ಗೆ: {{method}}, {{confirmedAt, time}}. ಇದು ಅದೇ ಹಣ ಅಲ್ಲ ಎಂದು ಖಚಿತಪಡಿಸಿಕೊಳ್ಳಿ.',
     unresolvedTitle: '{{amountPaise, rupees}} ಈಗಾಗಲೇ ದಾಖಲಾಗಿರಬಹುದು',
     unresolvedMessage:
       'ಈ ಫೋನ್‌ನಿಂದ ಕಳುಹಿಸಿದ್ದೀರಿ, ಆದರೆ ಉತ್ತರ ಬರಲಿಲ್ಲ. ಮುಗಿಸಲು “ಪಾವತಿ ದಾಖಲಿಸಿ” ಒತ್ತಿ. ಈ ದಾಖಲೆ ಒಮ್ಮೆ ಮಾತ್ರ ಲೆಕ್ಕಕ್ಕೆ ಬರುತ್ತದೆ.',
@@ -97,7 +98,7 @@ export const operatorPayments = {
     CHEQUE_INVALID: '6 ಅಂಕಿಯ ಚೆಕ್ ಸಂಖ್ಯೆ ಮತ್ತು ಬ್ಯಾಂಕ್ ಹೆಸರು ನಮೂದಿಸಿ.',
     CHEQUE_USED: 'ಈ ಚೆಕ್ ಈ ಸದಸ್ಯರಿಗೆ ಈಗಾಗಲೇ ದಾಖಲಾಗಿದೆ.',
     CASH_LIMIT_REACHED:
-      'ಒಬ್ಬರಿಂದ ಒಂದು ದಿನದ ನಗದು {{limitPaise, rupees}} ಕ್ಕಿಂತ ಕಡಿಮೆ ಇರಬೇಕು. ಇದರಿಂದ {{totalPaise, rupees}} ಆಗುತ್ತದೆ. ಚೆಕ್ ಅಥವಾ ವರ್ಗಾವಣೆ ಪಡೆಯಿರಿ.',
+      'ಒಬ್ಬರಿಂದ ಒಂದು ದಿನದ ನಗದು {{limitPaise, rupees}} ಕ್ಕಿಂತ ಕಡಿಮೆ ಇರಬೇಕು. ಇದರಿಂದ {{totalPaise, rupees}} ಆಗುತ್ತದೆ. ಚೆಕ್ ಅಥವಾ ಬ್ಯಾಂಕ್ ವರ್ಗಾವಣೆ ಪಡೆಯಿರಿ.',
     REVERSAL_OF_SET_OFF: 'ಇದು ಬಹುಮಾನದ ಮೊತ್ತದಿಂದ ಕಡಿತವಾದದ್ದು, ಹಾಗಾಗಿ ಹಿಂಪಡೆಯಲಾಗದು.',
     REVERSAL_AFTER_REFUND: 'ಈ ಹಣ ಮರುಪಾವತಿ ಆಗಿದೆ, ಹಾಗಾಗಿ ಹಿಂಪಡೆಯಲಾಗದು.',
     REVERSAL_AFTER_CLOSURE: 'ಗುಂಪು ಮುಕ್ತಾಯವಾಗಿದೆ, ಹಾಗಾಗಿ ಅದರ ಪಾವತಿ ಹಿಂಪಡೆಯಲಾಗದು.',
