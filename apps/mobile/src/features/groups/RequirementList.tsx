@@ -24,6 +24,7 @@ export function RequirementList({ group, onUpload }: RequirementListProps) {
   const { roster, requirements } = group;
   const openPage = (page: string) => router.push(`/operator/groups/${group.id}/${page}`);
 
+  // `MonthsSettled` has no unmet row: the closing checklist is shown only after it is met.
   const unmetRows: Partial<Record<GroupRequirementType, UnmetRow>> = {
     RegistrationNumber: {
       subtitle: t('groups.checklist.notEntered'),

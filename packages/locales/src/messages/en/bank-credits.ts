@@ -29,7 +29,7 @@ export const bankCredits = {
       Matched: 'The amount and the UTR or payment reference agree.',
       Review: 'These go to the review list, for you to assign or ignore.',
       Known: 'Imported or confirmed before. These are not posted again.',
-      Unreadable: 'These are left out. Correct them and import the file again.',
+      Unreadable: 'Unreadable rows are left out. Correct them and import the file again.',
     },
     unreadable_one: '{{count}} row could not be read and is left out.',
     unreadable_other: '{{count}} rows could not be read and are left out.',

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListScreen, Notice } from '../../../ui';
@@ -32,7 +31,6 @@ export function UnreadableRowsScreen() {
       empty={{ illustration: 'inbox', title: t('bankCredits.preview.empty') }}
       footer={
         <Button
-          icon={FileUp}
           label={t('bankCredits.upload.chooseAnother')}
           onPress={() => router.dismissTo('/operator/statement-import')}
         />
