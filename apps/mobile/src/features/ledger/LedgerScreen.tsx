@@ -37,7 +37,7 @@ export function LedgerScreen() {
     <>
       <LedgerTotals membershipId={filter.membershipId} />
       <LedgerFilters filter={filter} onChange={setFilter} />
-      {hasEntries && (
+      {(hasEntries || query.isLoading) && (
         <Text variant="caption" color="textMuted">
           {t('ledger.signs')}
         </Text>
