@@ -37,7 +37,7 @@ test('leads from the Dashboard to her unpaid refund', async () => {
   const { server, member } = await setUpDueRefund();
   await renderApp({ server, user: member });
 
-  await pressText('₹8,000');
+  await pressText('₹8,000 refund');
 
   expect(await screen.findByText(t('refunds.removalFee'))).toBeOnTheScreen();
 });
@@ -45,11 +45,11 @@ test('leads from the Dashboard to her unpaid refund', async () => {
 test('removes her refund from the Dashboard when it is paid', async () => {
   const { server, member } = await setUpDueRefund();
   await renderApp({ server, user: member });
-  await screen.findByText(t('chits.refundToCome'));
+  await screen.findByText('₹8,000 refund');
 
   await createRefund(server, member.membershipId);
 
-  await waitFor(() => expect(screen.queryByText(t('chits.refundToCome'))).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText('₹8,000 refund')).not.toBeOnTheScreen());
 });
 
 test('opens the voucher of her refund from Chit detail', async () => {
