@@ -73,9 +73,9 @@ function Overview({ dashboard }: { dashboard: Dashboard }) {
       {dashboard.nextAuction && <NextAuction auction={dashboard.nextAuction} />}
       <Shortcuts />
       <PaymentList dashboard={dashboard} fallback={<UnstartedChits />} />
-      <AwaitedPayouts />
       <NotificationPrompt />
       <Reminders dashboard={dashboard} />
+      <AwaitedPayouts />
     </>
   );
 }
