@@ -8,7 +8,8 @@ const MAXIMUM_WORKER_COUNT = 4;
 export default defineConfig({
   test: {
     include: ['{packages,apps/server,dev/server,test/scenarios}/**/*.test.ts'],
-    // Files share loaded modules, which take seconds to import, but each has its own database.
+    globalSetup: 'test/server/global-setup.ts',
+    // A worker's files share loaded modules, which take seconds to import, and connections.
     isolate: false,
     // Node itself loads the code, as in production. No test mocks a module.
     experimental: { viteModuleRunner: false, nodeLoader: false },

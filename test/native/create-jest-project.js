@@ -42,6 +42,7 @@ export function createJestProject(platform, testDirectories) {
     setupFilesAfterEnv: [
       '<rootDir>/test/native/mock-native-views.ts',
       '<rootDir>/test/native/mock-layout.ts',
+      '<rootDir>/test/native/mock-svg.ts',
       '<rootDir>/test/native/unmock-performance.ts',
     ],
     transform: {

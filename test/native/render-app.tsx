@@ -10,6 +10,7 @@ import { saveSession } from '../../apps/mobile/src/session/session-storage.ts';
 import { createDeviceSession } from '../factories/sessions.ts';
 import type { TestUser } from '../factories/users.ts';
 import { createFakeDevice, type FakeDevice } from '../fakes/fake-device.ts';
+import { reuseConnections } from '../server/reuse-connections.ts';
 import { createTestServer, type TestServer } from '../server/test-server.ts';
 import { setDeviceTime } from './set-device-time.ts';
 
@@ -25,6 +26,8 @@ interface RenderOptions {
   apiUrl?: string;
 }
 
+/** The file's tests use this server's database connections, one test at a time. */
+let connectionOwner: TestServer | undefined;
 const runningServers: TestServer[] = [];
 const queryTimers = [];
 
@@ -56,9 +59,12 @@ afterEach(async () => {
   for (const timer of queryTimers.splice(0)) clearTimeout(timer);
 });
 
+afterAll(() => connectionOwner?.close());
+
 /** Starts a server with an empty database, and closes it when the current test ends. */
-export async function startTestServer(options?: Parameters<typeof createTestServer>[0]) {
-  const server = await createTestServer(options);
+export async function startTestServer() {
+  connectionOwner ??= await createTestServer();
+  const server = await reuseConnections(connectionOwner.context);
   runningServers.push(server);
   return server;
 }

@@ -1,19 +1,24 @@
 import type { App } from '@chit/server/http/app.ts';
+import { compileValidator } from '@chit/server/http/validator.ts';
 import { SerializerSelector } from '@fastify/fast-json-stringify-compiler';
 
 function createLazyCompiler(compileSchema) {
+  const functionsByKey = new Map();
   return (route) => {
-    let applySchema;
+    const key = `${route.method} ${route.url} ${route.httpPart ?? route.httpStatus}`;
     return (data) => {
-      applySchema ??= compileSchema(route);
-      return applySchema(data);
+      if (!functionsByKey.has(key)) functionsByKey.set(key, compileSchema(route));
+      return functionsByKey.get(key)(data);
     };
   };
 }
 
-/** Compiles a route's schemas at its first request, because a test calls few of the routes. */
+const buildSerializerCompiler = SerializerSelector();
+const compileValidatorLazily = createLazyCompiler(compileValidator);
+const compileSerializerLazily = createLazyCompiler(buildSerializerCompiler());
+
+/** Compiles a route's schemas at its first request, once for all the servers of this process. */
 export function deferSchemaCompilation(app: App) {
-  const buildSerializerCompiler = SerializerSelector();
-  app.setValidatorCompiler(createLazyCompiler(app.validatorCompiler));
-  app.setSerializerCompiler(createLazyCompiler(buildSerializerCompiler()));
+  app.setValidatorCompiler(compileValidatorLazily);
+  app.setSerializerCompiler(compileSerializerLazily);
 }

@@ -34,8 +34,8 @@ async function ensureTemplate(client: pg.Client) {
 }
 
 /** Creates a database of its own on the server at DATABASE_URL, migrated unless `isEmpty`. */
-export async function createTestDatabase({ isEmpty = false } = {}) {
-  const name = `chit_test_${randomBytes(6).toString('hex')}`;
+export async function createTestDatabase({ isEmpty = false, namePrefix = 'chit_test' } = {}) {
+  const name = `${namePrefix}_${randomBytes(6).toString('hex')}`;
   await runAsAdministrator(async (client) => {
     const templateName = isEmpty ? 'template0' : await ensureTemplate(client);
     await client.query(`create database ${name} template ${templateName}`);

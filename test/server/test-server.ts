@@ -3,7 +3,12 @@ import { randomBytes } from 'node:crypto';
 import { createManualClock } from '@chit/dev-server/manual-clock.ts';
 import { runDueJobs } from '@chit/dev-server/run-due-jobs.ts';
 import { buildServer } from '@chit/server/build-server.ts';
-import { closeContext, openContext, type ContextOptions } from '@chit/server/context.ts';
+import {
+  closeContext,
+  openContext,
+  type Context,
+  type ContextOptions,
+} from '@chit/server/context.ts';
 import { PLANNER_OPTIONS } from '@chit/server/database/connect-database.ts';
 import cors from '@fastify/cors';
 import { pino } from 'pino';
@@ -16,19 +21,25 @@ import { createTestDatabase } from './test-database.ts';
 /** Saturday 9 January 2027, 10:00 India time. */
 export const START_TIME = '2027-01-09T04:30:00.000Z';
 
-export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
+export type TestServer = ReturnType<typeof buildTestServer>;
 
 interface TestServerOptions extends Partial<ContextOptions> {
+  databaseNamePrefix?: string;
   gatewaySecret?: string;
 }
 
+export function createFakeAdapters() {
+  return { clock: createManualClock(START_TIME), ...createFakeServices() };
+}
+
 /** The real server on a database of its own, with recording fakes, a manual clock and no workers. */
-export async function createTestServer({ gatewaySecret, ...overrides }: TestServerOptions = {}) {
-  const testDatabase = await createTestDatabase();
-  const fakes = {
-    clock: createManualClock(START_TIME),
-    ...createFakeServices(),
-  };
+export async function createTestServer({
+  databaseNamePrefix,
+  gatewaySecret,
+  ...overrides
+}: TestServerOptions = {}) {
+  const testDatabase = await createTestDatabase({ namePrefix: databaseNamePrefix });
+  const fakes = createFakeAdapters();
   const context = await openContext({
     ...fakes,
     logger: pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' }),
@@ -42,6 +53,18 @@ export async function createTestServer({ gatewaySecret, ...overrides }: TestServ
     hasWorkers: false,
     ...overrides,
   });
+  return buildTestServer(context, fakes, async () => {
+    await closeContext(context);
+    await testDatabase.drop();
+  });
+}
+
+/** `releaseDatabase` runs when the server has closed. */
+export function buildTestServer(
+  context: Context,
+  fakes: ReturnType<typeof createFakeAdapters>,
+  releaseDatabase: () => Promise<void>,
+) {
   const app = buildServer(context);
   deferSchemaCompilation(app);
   app.register(cors, { methods: '*', exposedHeaders: '*', maxAge: 3600 });
@@ -60,8 +83,7 @@ export async function createTestServer({ gatewaySecret, ...overrides }: TestServ
     async close() {
       app.server.closeAllConnections();
       await app.close();
-      await closeContext(context);
-      await testDatabase.drop();
+      await releaseDatabase();
     },
   };
 }

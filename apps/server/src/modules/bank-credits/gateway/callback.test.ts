@@ -15,12 +15,12 @@ import {
 } from '@chit/test/factories/payments.ts';
 import { getDefaultOperator } from '@chit/test/factories/users.ts';
 import { setUpTestServer } from '@chit/test/server/set-up-test-server.ts';
-import { expect, test } from 'vitest';
+import { createTestServer } from '@chit/test/server/test-server.ts';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { getPayment } from '../../payments/get-payment.ts';
 
 const server = await setUpTestServer({ gatewaySecret: GATEWAY_SECRET });
-const serverWithoutSecret = await setUpTestServer();
 const { member } = await createGroupWithDues(server);
 
 async function createCapture() {
@@ -91,6 +91,8 @@ test('refuses a wrong signature', async () => {
 });
 
 test('is disabled without a secret', async () => {
+  const serverWithoutSecret = await createTestServer();
+  onTestFinished(() => serverWithoutSecret.close());
   const callback = buildGatewayCallback(server, { amountPaise: 100_00 });
 
   const response = await sendGatewayCallback(serverWithoutSecret, callback, '');
