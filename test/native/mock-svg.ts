@@ -11,5 +11,5 @@ jest.mock('react-native-svg', () => ({
   Path: 'Path',
   Rect: 'Rect',
   Stop: 'Stop',
-  Text: 'SvgText',
+  Text: 'Text',
 }));
